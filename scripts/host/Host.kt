@@ -1,0 +1,69 @@
+package app.storagecleaner.host
+
+import app.storagecleaner.bench.walkLikeBaseline
+import app.storagecleaner.engine.Engine
+import app.storagecleaner.engine.errorCodeOf
+import java.io.ByteArrayOutputStream
+import java.io.DataInputStream
+import java.io.DataOutputStream
+import java.io.EOFException
+import java.io.FileDescriptor
+import java.io.FileOutputStream
+import java.util.concurrent.Executors
+import kotlin.system.exitProcess
+
+// Serves the engine over stdio. A request is [call, method, arguments...], and a reply is its
+// length, then [call, error code or null, result].
+
+private val engine = Engine()
+private val replies = DataOutputStream(FileOutputStream(FileDescriptor.out).buffered())
+
+private fun dispatch(method: String, args: List<*>): Any? {
+  val first = args[0] as String
+  return when (method) {
+    "startWalk" ->
+      engine.startWalk(first, args[1] as String, (args[2] as Double).toInt(), args[3] as Boolean)
+    "nextBatch" -> engine.nextBatch(first)
+    "cancel" -> engine.cancel(first)
+    "hashFiles" -> engine.hashFiles(first, (args[1] as List<*>).map { it as String })
+    "identify" -> engine.identify(first)
+    "unlinkFile" -> engine.unlinkFile(first)
+    "removeEmptyFolder" -> engine.removeEmptyFolder(first)
+    "renameFile" -> engine.renameFile(first, args[1] as String)
+    "openForOverwrite" -> engine.openForOverwrite(first, args[1] as String)
+    "writeAt" -> engine.writeAt(first, args[1] as Double, args[2] as ByteArray)
+    "syncFile" -> engine.syncFile(first)
+    "closeFile" -> engine.closeFile(first)
+    "getStats" -> engine.getStats(first)
+    "walkLikeBaseline" -> walkLikeBaseline(first)
+    else -> error("Unknown method $method")
+  }
+}
+
+private fun answer(request: List<*>) {
+  val reply = try {
+    listOf(request[0], null, dispatch(request[1] as String, request.drop(2)))
+  } catch (error: Throwable) {
+    listOf(request[0], errorCodeOf(error), error.toString())
+  }
+  val frame = ByteArrayOutputStream().also { DataOutputStream(it).writeValue(reply) }
+  synchronized(replies) {
+    replies.writeInt(frame.size())
+    frame.writeTo(replies)
+    replies.flush()
+  }
+}
+
+fun main() {
+  val requests = DataInputStream(System.`in`)
+  val threads = Executors.newCachedThreadPool()
+  try {
+    while (true) {
+      val request = requests.readValue() as List<*>
+      // As on the phone, a cancel takes effect before any later call.
+      if (request[1] == "cancel") answer(request) else threads.execute { answer(request) }
+    }
+  } catch (_: EOFException) {
+    exitProcess(0)
+  }
+}
