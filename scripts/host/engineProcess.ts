@@ -25,7 +25,14 @@ export function startEngineProcess(options: JvmOptions = {}): EngineProcess {
   const jvm = spawn(
     programPath('java'),
     // The JVM's own warnings go to stdout unless told otherwise, and stdout carries the replies.
-    ['-Xlog:disable', '-XX:+UseSerialGC', ...javaFlags, '-cp', classPath, 'app.storagecleaner.host.HostKt'],
+    [
+      '-Xlog:disable',
+      '-XX:+UseSerialGC',
+      ...javaFlags,
+      '-cp',
+      classPath,
+      'app.storagecleaner.host.HostKt',
+    ],
     // The JVM decodes file names by the locale; Android always uses UTF-8.
     { stdio: ['pipe', 'pipe', 'inherit'], env: { ...process.env, LC_ALL: 'C.UTF-8' }, uid }
   );
@@ -55,7 +62,9 @@ export function startEngineProcess(options: JvmOptions = {}): EngineProcess {
       new Promise((resolve, reject) => {
         const call = callCount++;
         waiting.set(call, (code, result) =>
-          code === null ? resolve(result) : reject(new DeviceError(toErrorCode(code), String(result)))
+          code === null
+            ? resolve(result)
+            : reject(new DeviceError(toErrorCode(code), String(result)))
         );
         if (stopped) return stop();
         jvm.stdin.cork();

@@ -23,7 +23,7 @@ const PROGRAMS = {
 export type ProgramName = keyof typeof PROGRAMS;
 
 function onPath(commands: string[]): string | undefined {
-  const folders = (process.env.PATH ?? '').split(path.delimiter);
+  const folders: string[] = (process.env.PATH ?? '').split(path.delimiter);
   return commands
     .flatMap(command => folders.map(folder => path.join(folder, command)))
     .find(candidate => fs.existsSync(candidate));

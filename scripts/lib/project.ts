@@ -14,7 +14,9 @@ export function filesUnder(...paths: string[]): string[] {
     .map(relative => projectPath(relative))
     .flatMap(top =>
       fs.statSync(top).isDirectory()
-        ? fs.readdirSync(top, { recursive: true, encoding: 'utf8' }).map(name => path.join(top, name))
+        ? fs
+            .readdirSync(top, { recursive: true, encoding: 'utf8' })
+            .map(name => path.join(top, name))
         : [top]
     )
     .filter(file => fs.statSync(file).isFile())

@@ -1,0 +1,91 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import mime from 'mime';
+
+import { DeviceError } from '@/services/device/errors';
+import { relativeTo } from '@/services/device/paths';
+import { callDisk, forwardingDisk, pathsInCall, type Disk } from '@/services/device/simulator/disk';
+
+import { callerFolder } from '../lib/command';
+import type { EngineProcess } from './engineProcess';
+import type { WireValue } from './wire';
+
+const LARGEST_THUMBNAIL_BYTES = 8_000_000;
+
+/** The real path of a folder that the user named. */
+export function resolveFolder(named: string): string {
+  const folder = path.resolve(callerFolder(), named);
+  if (!fs.statSync(folder, { throwIfNoEntry: false })?.isDirectory()) {
+    throw new Error(`Not a folder: ${named}`);
+  }
+  return fs.realpathSync(folder);
+}
+
+/** Where a path leads, past `..` and links. For a missing path, where its nearest folder does. */
+function destinationOf(target: string): string {
+  try {
+    return fs.realpathSync.native(target);
+  } catch {
+    const parent = path.dirname(target);
+    return parent === target ? target : path.join(destinationOf(parent), path.basename(target));
+  }
+}
+
+/** What Android and expo-file-system would answer, from Node. */
+function nodeCalls(root: string): Partial<Disk> {
+  return {
+    listVolumes: async () => [{ root, uuid: null, label: root, isPrimary: true }],
+    listCacheDirs: async () => [],
+
+    async stat(target) {
+      const stat = await fs.promises.stat(target, { bigint: true }).catch(() => null);
+      return (
+        stat && {
+          isDirectory: stat.isDirectory(),
+          sizeBytes: Number(stat.size),
+          modifiedAt: Number(stat.mtimeMs),
+        }
+      );
+    },
+
+    async readBase64(target, position, length) {
+      // Without O_NONBLOCK, a pipe put in the file's place would hang the read.
+      const file = await fs.promises.open(target, fs.constants.O_RDONLY | fs.constants.O_NONBLOCK);
+      try {
+        const { buffer, bytesRead } = await file.read(
+          Buffer.allocUnsafe(length),
+          0,
+          length,
+          position
+        );
+        return buffer.toString('base64', 0, bytesRead);
+      } finally {
+        await file.close();
+      }
+    },
+
+    async thumbnailUri(target) {
+      const type = mime.getType(target) ?? '';
+      const stat = await fs.promises.stat(target);
+      if (!type.startsWith('image/') || !stat.isFile() || stat.size > LARGEST_THUMBNAIL_BYTES)
+        return null;
+      return `data:${type};base64,${await fs.promises.readFile(target, 'base64')}`;
+    },
+  };
+}
+
+/** A real folder as the primary volume, through the Kotlin engine. Nothing outside it is reached. */
+export function createHostDisk(root: string, engine: EngineProcess): Disk {
+  const fromNode = nodeCalls(root);
+  const isOutside = (target: string): boolean =>
+    !path.isAbsolute(target) || relativeTo(root, destinationOf(target)) === null;
+
+  return forwardingDisk(async (method, args) => {
+    if (pathsInCall(method, args).some(isOutside)) throw new DeviceError('DENIED');
+    if (method in fromNode) return callDisk(fromNode, method, args);
+    const reply = engine.call(method, args as WireValue[]);
+    // On the phone, cancel returns nothing that could fail later.
+    return method === 'cancel' ? reply.catch(() => null) : reply;
+  });
+}

@@ -1,0 +1,54 @@
+import type { PermissionAnswer } from '../natives';
+import { nameOf } from '../paths';
+import type { Disk } from '../simulator/disk';
+import type { SystemUi } from '../simulator/simulatedAndroid';
+import { pickInDialog } from './pickInDialog';
+import { askInDialog } from './systemDialog';
+
+const ACCESS_KEY = 'simulator:access';
+
+function remember(answer: PermissionAnswer): PermissionAnswer {
+  localStorage.setItem(ACCESS_KEY, answer);
+  return answer;
+}
+
+/** Android's prompts as browser dialogs. As on a phone, a grant outlives the app's process. */
+export function createBrowserSystem(disk: Disk): SystemUi {
+  const inform = (title: string): Promise<null> =>
+    askInDialog(title, [{ label: 'Back to the app', value: null }]);
+
+  return {
+    get granted() {
+      return localStorage.getItem(ACCESS_KEY) === 'granted';
+    },
+
+    async startActivity(action, params) {
+      if (action.endsWith('VIEW')) {
+        return inform(`A viewer opens ${nameOf(decodeURIComponent(params?.data ?? ''))}`);
+      }
+      if (action.endsWith('STORAGE_SETTINGS')) return inform("Android's storage settings open");
+      const answer = await askInDialog<PermissionAnswer | null>(
+        'Allow access to manage all files?',
+        [
+          { label: 'Allow', value: 'granted' },
+          { label: "Don't allow", value: 'denied' },
+          { label: 'Back to the app', value: null },
+        ]
+      );
+      return answer && remember(answer);
+    },
+
+    async promptForReadWrite() {
+      if (localStorage.getItem(ACCESS_KEY) === 'never_ask_again') return 'never_ask_again';
+      return remember(
+        await askInDialog<PermissionAnswer>('Allow access to photos, media and files?', [
+          { label: 'Allow', value: 'granted' },
+          { label: "Deny and don't ask again", value: 'never_ask_again' },
+          { label: 'Deny', value: 'denied' },
+        ])
+      );
+    },
+
+    pickFile: () => pickInDialog(disk),
+  };
+}

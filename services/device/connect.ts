@@ -1,0 +1,48 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getRandomValues } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
+import * as fileSystem from 'expo-file-system/legacy';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { PermissionsAndroid, Platform } from 'react-native';
+
+import { settingsPages, storageBridge } from '@/modules/storage-bridge/src';
+
+import { createDevice } from './createDevice';
+import type { Device } from './gateway';
+import { fileUriOf } from './paths';
+
+const READ_WRITE = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+] as const;
+
+/** The phone. A browser gets connect.web.ts instead, so no simulator code reaches Android. */
+export function connectDevice(): Device {
+  return createDevice({
+    apiLevel: Number(Platform.Version),
+    engine: storageBridge,
+    glue: storageBridge,
+    settingsPages,
+    fileSystem,
+    store: AsyncStorage,
+    startActivity: startActivityAsync,
+    getDocumentAsync,
+    // getRandomBytes stops at 1,024 bytes and may use Math.random in development.
+    getRandomValues,
+    thumbnailUri: async path => fileUriOf(path),
+    setAwake: (tag, awake) => (awake ? activateKeepAwakeAsync(tag) : deactivateKeepAwake(tag)),
+
+    async hasReadWrite() {
+      const held = await Promise.all(READ_WRITE.map(name => PermissionsAndroid.check(name)));
+      return held.every(Boolean);
+    },
+
+    async requestReadWrite() {
+      const answers = await PermissionsAndroid.requestMultiple([...READ_WRITE]);
+      return (
+        READ_WRITE.map(name => answers[name]).find(answer => answer !== 'granted') ?? 'granted'
+      );
+    },
+  });
+}

@@ -1,0 +1,108 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { toByteArray } from 'base64-js';
+
+import type { Device } from './gateway';
+import type { Natives } from './natives';
+import { fileUriOf } from './paths';
+
+const ANDROID_11 = 30;
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
+const ID_BYTES = 8;
+
+/** The phone's adapter. Tests and the desktop host run it too, over simulated native ends. */
+export function createDevice(natives: Natives): Device {
+  const { engine, glue, fileSystem, settingsPages } = natives;
+  const usesAllFilesAccess = natives.apiLevel >= ANDROID_11;
+
+  return {
+    engine,
+    store: natives.store,
+    usesAllFilesAccess,
+
+    hasAccess: () => (usesAllFilesAccess ? glue.hasAllFilesAccess() : natives.hasReadWrite()),
+
+    async requestAccess() {
+      if (usesAllFilesAccess) {
+        return (await settingsPages.openAllFilesSettings()) ? 'asked' : 'unavailable';
+      }
+      return (await natives.requestReadWrite()) === 'never_ask_again' ? 'blocked' : 'asked';
+    },
+
+    openAccessSettings: () =>
+      usesAllFilesAccess ? settingsPages.openAllFilesSettings() : settingsPages.openAppSettings(),
+
+    openStorageSettings: () => settingsPages.openStorageSettings(),
+
+    async listVolumes() {
+      return (await glue.listVolumes())
+        .map(volume => ({
+          ...volume,
+          id: volume.isPrimary ? 'primary' : (volume.uuid ?? volume.root),
+          label: volume.isPrimary ? 'Internal storage' : volume.label,
+        }))
+        .sort((a, b) => Number(b.isPrimary) - Number(a.isPrimary));
+    },
+
+    async capacityOf(volume) {
+      // expo-file-system knows only the data partition.
+      const { totalBytes, freeBytes } = volume.isPrimary
+        ? {
+            totalBytes: await fileSystem.getTotalDiskCapacityAsync(),
+            freeBytes: await fileSystem.getFreeDiskStorageAsync(),
+          }
+        : await engine.getStats(volume.root);
+      return { totalBytes, freeBytes, usedBytes: totalBytes - freeBytes };
+    },
+
+    listCacheDirs: () => glue.listCacheDirs(),
+
+    async statFile(path) {
+      const info = await fileSystem.getInfoAsync(fileUriOf(path));
+      if (!info.exists || info.isDirectory) return null;
+      return { sizeBytes: info.size, modifiedAt: Math.round(info.modificationTime * 1000) };
+    },
+
+    async readRange(path, position, length) {
+      const options = { encoding: 'base64', position, length } as const;
+      return toByteArray(await fileSystem.readAsStringAsync(fileUriOf(path), options));
+    },
+
+    notifyMediaStore: paths => glue.notifyMediaStore(paths),
+
+    async openInViewer(path, mimeType) {
+      try {
+        await natives.startActivity('android.intent.action.VIEW', {
+          data: await glue.contentUriOf(path),
+          type: mimeType,
+          flags: FLAG_GRANT_READ_URI_PERMISSION,
+        });
+        return true;
+      } catch {
+        return false;
+      }
+    },
+
+    thumbnailUri: path => natives.thumbnailUri(path),
+
+    async pickDocument() {
+      // With the default, the app would shred a copy and leave the original.
+      const { assets } = await natives.getDocumentAsync({ copyToCacheDirectory: false });
+      const asset = assets?.[0];
+      return asset ? { uri: asset.uri, name: asset.name, sizeBytes: asset.size ?? null } : null;
+    },
+
+    pathOfMediaId: mediaId => glue.pathOfMediaId(mediaId),
+    pathOfDescriptor: uri => glue.pathOfDescriptor(uri),
+
+    fillRandom: bytes => natives.getRandomValues(bytes),
+
+    newId() {
+      const bytes = new Uint8Array(ID_BYTES);
+      natives.getRandomValues(bytes);
+      return bytesToHex(bytes);
+    },
+
+    setAwake: (tag, awake) => natives.setAwake(tag, awake),
+    pause: () => glue.pause(),
+  };
+}

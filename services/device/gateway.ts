@@ -1,0 +1,67 @@
+import type { SettingsPages } from '@/modules/storage-bridge/src/settingsPages';
+import type { StorageEngine } from '@/modules/storage-bridge/src/types';
+import type { Capacity, Volume } from '@/types/storage';
+
+export type { EngineErrorCode, FileDigest, HashOutcome } from '@/modules/storage-bridge/src/types';
+
+export interface KeyValueStore {
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: string[]): Promise<readonly (readonly [string, string | null])[]>;
+  setItem(key: string, value: string): Promise<void>;
+  multiRemove(keys: string[]): Promise<void>;
+}
+
+export interface FileStat {
+  sizeBytes: number;
+  modifiedAt: number;
+}
+
+export interface PickedDocument {
+  uri: string;
+  name: string;
+  sizeBytes: number | null;
+}
+
+/** `blocked`: Android no longer shows its prompt. `unavailable`: no settings page would open. */
+export type AccessRequest = 'asked' | 'blocked' | 'unavailable';
+
+/** The one way to files, the store, permissions, the picker, intents and random bytes. */
+export interface Device {
+  readonly engine: StorageEngine;
+  readonly store: KeyValueStore;
+  /** Android 11 and later: access is a system setting, and other apps' folders are closed. */
+  readonly usesAllFilesAccess: boolean;
+
+  hasAccess(): Promise<boolean>;
+  requestAccess(): Promise<AccessRequest>;
+  /** The system page where access is given or taken away. False when none would open. */
+  openAccessSettings(): Promise<boolean>;
+  openStorageSettings: SettingsPages['openStorageSettings'];
+
+  /** The primary volume first. */
+  listVolumes(): Promise<Volume[]>;
+  capacityOf(volume: Volume): Promise<Capacity>;
+  listCacheDirs(): Promise<string[]>;
+
+  /** Null unless a file is there. */
+  statFile(path: string): Promise<FileStat | null>;
+  /** Reaches no further than `READABLE_BYTES` into a file. */
+  readRange(path: string, position: number, length: number): Promise<Uint8Array>;
+  notifyMediaStore(paths: string[]): Promise<void>;
+  /** False when no app can show the file. */
+  openInViewer(path: string, mimeType: string): Promise<boolean>;
+  thumbnailUri(path: string): Promise<string | null>;
+
+  pickDocument(): Promise<PickedDocument | null>;
+  pathOfMediaId(mediaId: string): Promise<string | null>;
+  pathOfDescriptor(uri: string): Promise<string | null>;
+
+  fillRandom(bytes: Uint8Array): void;
+  newId(): string;
+  setAwake(tag: string, awake: boolean): Promise<void>;
+  /** Lets the UI run. Unlike a timer, it works in the background. */
+  pause(): Promise<void>;
+}
+
+/** expo-file-system takes positions as 32-bit integers. */
+export const READABLE_BYTES = 2 ** 31 - 1;

@@ -1,0 +1,43 @@
+import type { SettingsPages, StartActivity } from '@/modules/storage-bridge/src/settingsPages';
+import type { AndroidGlue, StorageEngine } from '@/modules/storage-bridge/src/types';
+
+import type { KeyValueStore } from './gateway';
+
+export type LegacyFileInfo =
+  | { exists: false }
+  | { exists: true; isDirectory: boolean; size: number; modificationTime: number };
+
+/** The part of expo-file-system/legacy that the app uses. */
+export interface LegacyFileSystem {
+  getInfoAsync(uri: string): Promise<LegacyFileInfo>;
+  readAsStringAsync(
+    uri: string,
+    options: { encoding: 'base64'; position: number; length: number }
+  ): Promise<string>;
+  getTotalDiskCapacityAsync(): Promise<number>;
+  getFreeDiskStorageAsync(): Promise<number>;
+}
+
+export type PermissionAnswer = 'granted' | 'denied' | 'never_ask_again';
+
+export interface PickerResult {
+  assets: { uri: string; name: string; size?: number | null }[] | null;
+}
+
+/** The native ends under the gateway: Android's own on a phone, simulated anywhere else. */
+export interface Natives {
+  apiLevel: number;
+  engine: StorageEngine;
+  glue: AndroidGlue;
+  settingsPages: SettingsPages;
+  fileSystem: LegacyFileSystem;
+  store: KeyValueStore;
+  startActivity: StartActivity;
+  /** READ and WRITE_EXTERNAL_STORAGE together, for Android 8 to 10. */
+  hasReadWrite(): Promise<boolean>;
+  requestReadWrite(): Promise<PermissionAnswer>;
+  getDocumentAsync(options: { copyToCacheDirectory: boolean }): Promise<PickerResult>;
+  thumbnailUri(path: string): Promise<string | null>;
+  getRandomValues(bytes: Uint8Array): void;
+  setAwake(tag: string, awake: boolean): Promise<void>;
+}

@@ -1,0 +1,35 @@
+export function joinPath(folder: string, name: string): string {
+  if (name === '') return folder;
+  return folder === '' || folder.endsWith('/') ? folder + name : `${folder}/${name}`;
+}
+
+export function nameOf(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+export function parentOf(path: string): string {
+  const slash = path.lastIndexOf('/');
+  return slash === 0 ? '/' : path.slice(0, Math.max(slash, 0));
+}
+
+/** Empty for the root itself, and null for a path outside it. */
+export function relativeTo(root: string, path: string): string | null {
+  if (path === root) return '';
+  const prefix = root.endsWith('/') ? root : `${root}/`;
+  return path.startsWith(prefix) ? path.slice(prefix.length) : null;
+}
+
+/** The names on the way from the root to the path, or null for a path outside it. */
+export function segmentsUnder(root: string, path: string): string[] | null {
+  const relative = relativeTo(root, path);
+  return relative === null ? null : relative.split('/').filter(Boolean);
+}
+
+export function comparePaths(a: string, b: string): number {
+  return a < b ? -1 : a > b ? 1 : 0;
+}
+
+/** Android parses a URI and never encodes it for us: a raw `a#1.jpg` would address `a`. */
+export function fileUriOf(path: string): string {
+  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+}

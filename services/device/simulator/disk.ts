@@ -1,0 +1,56 @@
+import type { NativeVolume, StorageEngine } from '@/modules/storage-bridge/src/types';
+
+export interface RawStat {
+  isDirectory: boolean;
+  sizeBytes: number;
+  modifiedAt: number;
+}
+
+/** What a simulated Android keeps its files on: a tree in memory, or a real folder. */
+export interface Disk extends StorageEngine {
+  listVolumes(): Promise<NativeVolume[]>;
+  listCacheDirs(): Promise<string[]>;
+  /** Follows links, as expo-file-system does. */
+  stat(path: string): Promise<RawStat | null>;
+  readBase64(path: string, position: number, length: number): Promise<string>;
+  thumbnailUri(path: string): Promise<string | null>;
+}
+
+type Method = (...args: never[]) => unknown;
+
+/** For each method, the positions of its arguments that are paths. */
+const PATH_ARGUMENTS: Record<keyof Disk, number[]> = {
+  startWalk: [1],
+  nextBatch: [],
+  cancel: [],
+  hashFiles: [1],
+  identify: [0],
+  unlinkFile: [0],
+  removeEmptyFolder: [0],
+  renameFile: [0, 1],
+  openForOverwrite: [1],
+  writeAt: [],
+  syncFile: [],
+  closeFile: [],
+  getStats: [0],
+  listVolumes: [],
+  listCacheDirs: [],
+  stat: [0],
+  readBase64: [0],
+  thumbnailUri: [0],
+};
+
+export function pathsInCall(method: keyof Disk, args: unknown[]): string[] {
+  return PATH_ARGUMENTS[method].flatMap(position => args[position] as string | string[]);
+}
+
+/** A disk whose every method goes through one function: a guard, or a way to another process. */
+export function forwardingDisk(forward: (method: keyof Disk, args: unknown[]) => unknown): Disk {
+  const methods = Object.keys(PATH_ARGUMENTS) as (keyof Disk)[];
+  const entries = methods.map(method => [method, (...args: unknown[]) => forward(method, args)]);
+  return Object.fromEntries(entries) as Disk;
+}
+
+export function callDisk(disk: Partial<Disk>, method: keyof Disk, args: unknown[]): unknown {
+  return (disk[method] as Method)(...(args as never[]));
+}

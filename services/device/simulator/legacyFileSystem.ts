@@ -1,0 +1,33 @@
+import { READABLE_BYTES } from '../gateway';
+import type { LegacyFileSystem } from '../natives';
+import type { Disk } from './disk';
+
+/** As Android's `Uri.getPath`: the path ends at `?` or `#`, and is then decoded. */
+function pathOfUri(uri: string): string {
+  return decodeURIComponent(uri.replace(/^file:\/\//, '').split(/[?#]/)[0]);
+}
+
+/** expo-file-system/legacy over a disk, with the quirks that it has on Android. */
+export function simulateLegacyFileSystem(disk: Disk): LegacyFileSystem {
+  async function dataPartition(): ReturnType<Disk['getStats']> {
+    const [primary] = await disk.listVolumes();
+    return disk.getStats(primary.root);
+  }
+
+  return {
+    async getInfoAsync(uri) {
+      const stat = await disk.stat(pathOfUri(uri));
+      if (!stat) return { exists: false };
+      const { isDirectory, sizeBytes, modifiedAt } = stat;
+      return { exists: true, isDirectory, size: sizeBytes, modificationTime: 0.001 * modifiedAt };
+    },
+
+    async readAsStringAsync(uri, { position, length }) {
+      if (position > READABLE_BYTES) throw new RangeError('The position is not a 32-bit integer.');
+      return disk.readBase64(pathOfUri(uri), position, length);
+    },
+
+    getTotalDiskCapacityAsync: async () => (await dataPartition()).totalBytes,
+    getFreeDiskStorageAsync: async () => (await dataPartition()).freeBytes,
+  };
+}

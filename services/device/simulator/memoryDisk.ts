@@ -1,0 +1,173 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { fromByteArray } from 'base64-js';
+
+import {
+  GARBLED_NAME_MARK,
+  type HashOutcome,
+  type NativeVolume,
+  type WalkBatch,
+} from '@/modules/storage-bridge/src/types';
+
+import { DeviceError, errorCodeOf } from '../errors';
+import { parentOf } from '../paths';
+import type { Disk } from './disk';
+import { readContent, type MemoryFile, type MemoryNode, type MemoryTree } from './memoryTree';
+import { walkMemory } from './memoryWalk';
+
+export interface MemoryVolume extends NativeVolume {
+  totalBytes: number;
+  /** Used by what no scan can see: the system and installed apps. */
+  systemBytes: number;
+}
+
+export interface MemoryPhone {
+  tree: MemoryTree;
+  volumes: MemoryVolume[];
+  cacheDirs: string[];
+}
+
+/** Stands for the time that storage takes over a batch or a chunk. */
+export type Latency = (work: 'listing' | 'hashing' | 'writing') => Promise<void>;
+
+const HASH_STEP = 1_048_576;
+/** A larger file does not keep what is written to it: the last write becomes its pattern. */
+const KEPT_WRITE_BYTES = 64 * 1_048_576;
+
+export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async () => {}): Disk {
+  const { tree } = phone;
+  const walks = new Map<string, Generator<WalkBatch, null>>();
+  const openFiles = new Map<string, MemoryFile>();
+  const cancelled = new Set<string>();
+
+  function nodeAt<Kind extends MemoryNode['kind']>(
+    path: string,
+    kind: Kind
+  ): Extract<MemoryNode, { kind: Kind }> {
+    if (path.includes(GARBLED_NAME_MARK)) throw new DeviceError('GARBLED_NAME');
+    const node = tree.find(path);
+    if (!node) throw new DeviceError('NOT_FOUND');
+    if (node.kind !== kind) throw new DeviceError('WRONG_KIND');
+    return node as Extract<MemoryNode, { kind: Kind }>;
+  }
+
+  function allowing<Node extends { refuses?: string }>(
+    use: 'reading' | 'writing',
+    node: Node
+  ): Node {
+    if (node.refuses === use) throw new DeviceError('DENIED');
+    return node;
+  }
+
+  function detach(path: string): void {
+    allowing('writing', nodeAt(parentOf(path), 'folder'));
+    tree.remove(path);
+  }
+
+  function openFile(id: string): MemoryFile {
+    const file = openFiles.get(id);
+    if (!file) throw new DeviceError('IO');
+    return file;
+  }
+
+  async function digest(id: string, path: string): Promise<HashOutcome> {
+    try {
+      const file = allowing('reading', nodeAt(path, 'file'));
+      const hash = sha256.create();
+      for (let position = 0; position <= file.sizeBytes; position += HASH_STEP) {
+        if (cancelled.has(id)) throw new DeviceError('CANCELLED');
+        hash.update(readContent(file, position, HASH_STEP));
+        await latency('hashing');
+      }
+      const { sizeBytes, modifiedAt, inode } = file;
+      return { sha256: bytesToHex(hash.digest()), identity: String(inode), sizeBytes, modifiedAt };
+    } catch (error) {
+      return { error: errorCodeOf(error) };
+    }
+  }
+
+  return {
+    async startWalk(id, root, maxDepth, includeHidden) {
+      const folder = allowing('reading', nodeAt(root, 'folder'));
+      walks.set(id, walkMemory(folder, maxDepth, includeHidden));
+    },
+
+    async nextBatch(id) {
+      await latency('listing');
+      return walks.get(id)?.next().value ?? null;
+    },
+
+    cancel: id => void (walks.delete(id) || cancelled.add(id)),
+
+    async hashFiles(id, paths) {
+      const outcomes: HashOutcome[] = [];
+      for (const path of paths) outcomes.push(await digest(id, path));
+      return outcomes;
+    },
+
+    identify: async path => String(nodeAt(path, 'file').inode),
+
+    async unlinkFile(path) {
+      nodeAt(path, 'file');
+      detach(path);
+    },
+
+    async removeEmptyFolder(path) {
+      if (nodeAt(path, 'folder').children.size > 0) throw new DeviceError('NOT_EMPTY');
+      detach(path);
+    },
+
+    async renameFile(from, to) {
+      const file = nodeAt(from, 'file');
+      if (tree.find(to)) throw new DeviceError('IO');
+      detach(from);
+      tree.put(to, file);
+    },
+
+    openForOverwrite: async (id, path) =>
+      void openFiles.set(id, allowing('writing', nodeAt(path, 'file'))),
+
+    async writeAt(id, position, bytes) {
+      const file = openFile(id);
+      file.modifiedAt = Date.now();
+      if (file.sizeBytes > KEPT_WRITE_BYTES) file.pattern = bytes.slice();
+      else {
+        if (position === 0 || file.pattern.length !== file.sizeBytes) {
+          file.pattern = readContent(file, 0, file.sizeBytes);
+        }
+        file.pattern.set(bytes, position);
+      }
+      await latency('writing');
+    },
+
+    syncFile: async id => void openFile(id),
+    closeFile: async id => void openFiles.delete(id),
+
+    async getStats(root) {
+      const volume = phone.volumes.find(candidate => candidate.root === root);
+      if (!volume) throw new DeviceError('NOT_FOUND');
+      const usedBytes = volume.systemBytes + tree.bytesUnder(tree.find(root));
+      return {
+        totalBytes: volume.totalBytes,
+        freeBytes: Math.max(0, volume.totalBytes - usedBytes),
+      };
+    },
+
+    listVolumes: async () =>
+      phone.volumes.map(({ root, uuid, label, isPrimary }) => ({ root, uuid, label, isPrimary })),
+
+    listCacheDirs: async () => phone.cacheDirs,
+
+    async stat(path) {
+      const node = tree.find(path);
+      if (node?.kind === 'folder') return { isDirectory: true, sizeBytes: 0, modifiedAt: 0 };
+      if (node?.kind !== 'file') return null;
+      return { isDirectory: false, sizeBytes: node.sizeBytes, modifiedAt: node.modifiedAt };
+    },
+
+    readBase64: async (path, position, length) =>
+      fromByteArray(readContent(allowing('reading', nodeAt(path, 'file')), position, length)),
+
+    thumbnailUri: async () => null,
+  };
+}

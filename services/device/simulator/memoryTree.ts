@@ -1,0 +1,91 @@
+import { DeviceError } from '../errors';
+import { nameOf, parentOf } from '../paths';
+
+export interface MemoryFile {
+  kind: 'file';
+  inode: number;
+  sizeBytes: number;
+  modifiedAt: number;
+  /** Repeated up to the file's size, so that a gigabyte costs no memory. */
+  pattern: Uint8Array;
+  refuses?: 'reading' | 'writing';
+}
+
+export interface MemoryFolder {
+  kind: 'folder';
+  children: Map<string, MemoryNode>;
+  refuses?: 'reading' | 'writing';
+}
+
+export type MemoryNode = MemoryFile | MemoryFolder | { kind: 'link' };
+
+export interface FileOptions {
+  sizeBytes?: number;
+  modifiedAt?: number;
+  /** Files of one size with the same content are identical. The default is the file's path. */
+  content?: string | Uint8Array;
+}
+
+const encoder = new TextEncoder();
+
+export function readContent(file: MemoryFile, position: number, length: number): Uint8Array {
+  const { pattern } = file;
+  const bytes = new Uint8Array(Math.max(0, Math.min(length, file.sizeBytes - position)));
+  for (let filled = 0; filled < bytes.length;) {
+    const start = (position + filled) % pattern.length;
+    const piece = pattern.subarray(start, start + bytes.length - filled);
+    bytes.set(piece, filled);
+    filled += piece.length;
+  }
+  return bytes;
+}
+
+/** The stand-in's files, by absolute path. */
+export class MemoryTree {
+  private readonly top: MemoryFolder = { kind: 'folder', children: new Map() };
+  private inodeCount = 0;
+
+  find(path: string): MemoryNode | undefined {
+    let node: MemoryNode | undefined = this.top;
+    for (const name of path.split('/').filter(Boolean)) {
+      node = node?.kind === 'folder' ? node.children.get(name) : undefined;
+    }
+    return node;
+  }
+
+  addFolder(path: string): MemoryFolder {
+    const found = this.find(path);
+    if (found?.kind === 'folder') return found;
+    if (found) throw new DeviceError('WRONG_KIND');
+    return this.put(path, { kind: 'folder', children: new Map() });
+  }
+
+  addFile(path: string, { sizeBytes, modifiedAt, content = path }: FileOptions = {}): MemoryFile {
+    const pattern = typeof content === 'string' ? encoder.encode(content) : content;
+    return this.put(path, {
+      kind: 'file',
+      inode: ++this.inodeCount,
+      sizeBytes: sizeBytes ?? pattern.length,
+      modifiedAt: modifiedAt ?? Date.now(),
+      pattern,
+    });
+  }
+
+  /** Putting a file that is already in the tree makes a hard link. */
+  put<Node extends MemoryNode>(path: string, node: Node): Node {
+    this.addFolder(parentOf(path)).children.set(nameOf(path), node);
+    return node;
+  }
+
+  remove(path: string): void {
+    const parent = this.find(parentOf(path));
+    if (parent?.kind === 'folder') parent.children.delete(nameOf(path));
+  }
+
+  bytesUnder(node: MemoryNode | undefined): number {
+    if (node?.kind !== 'folder') return node?.kind === 'file' ? node.sizeBytes : 0;
+    let bytes = 0;
+    for (const child of node.children.values()) bytes += this.bytesUnder(child);
+    return bytes;
+  }
+}

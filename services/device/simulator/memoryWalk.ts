@@ -1,0 +1,80 @@
+import { FolderMark, type WalkBatch } from '@/modules/storage-bridge/src/types';
+
+import type { MemoryFile, MemoryFolder } from './memoryTree';
+
+const BATCH_WEIGHT = 1024;
+
+/** Writes the layout that the engine's BatchBuilder writes. */
+export class BatchWriter {
+  weight = 0;
+  private fileNames = '';
+  private folderNames = '';
+  private readonly sizes: number[] = [];
+  private readonly times: number[] = [];
+  private readonly runs: number[] = [];
+  private readonly parents: number[] = [];
+  private readonly marks: number[] = [];
+
+  addFile(folder: number, name: string, file: Pick<MemoryFile, 'sizeBytes' | 'modifiedAt'>): void {
+    if (this.runs[this.runs.length - 2] !== folder) this.runs.push(folder, 0);
+    this.runs[this.runs.length - 1]++;
+    this.fileNames += `/${name}`;
+    this.sizes.push(file.sizeBytes);
+    this.times.push(file.modifiedAt);
+    this.weight++;
+  }
+
+  addFolder(parent: number, name: string): void {
+    this.folderNames += `/${name}`;
+    this.parents.push(parent);
+    this.weight++;
+  }
+
+  addMark(folder: number, mark: number): void {
+    this.marks.push(folder, mark);
+    this.weight++;
+  }
+
+  build(): WalkBatch {
+    const { fileNames, folderNames, sizes, times, runs, parents, marks } = this;
+    const header = [sizes.length, runs.length / 2, parents.length, marks.length / 2];
+    const numbers = Float64Array.from(header.concat(sizes, times, runs, parents, marks));
+    return { fileNames, folderNames, numbers: new Uint8Array(numbers.buffer) };
+  }
+}
+
+export function* walkMemory(
+  root: MemoryFolder,
+  maxDepth: number,
+  includeHidden: boolean
+): Generator<WalkBatch, null> {
+  const waiting = [{ folder: root, id: 0, depth: 0 }];
+  let folderCount = 0;
+  let batch = new BatchWriter();
+
+  function markOf(name: string, folder: MemoryFolder, depth: number): number {
+    if (!includeHidden && name.startsWith('.')) return FolderMark.hidden;
+    if (depth === maxDepth) return FolderMark.tooDeep;
+    return folder.refuses === 'reading' ? FolderMark.refused : 0;
+  }
+
+  for (const { folder, id, depth } of waiting) {
+    for (const [name, node] of folder.children) {
+      if (node.kind === 'file') batch.addFile(id, name, node);
+      else if (node.kind === 'link') batch.addMark(id, FolderMark.holdsSpecial);
+      else {
+        batch.addFolder(id, name);
+        folderCount++;
+        const mark = markOf(name, node, depth + 1);
+        if (mark) batch.addMark(folderCount, mark);
+        else waiting.push({ folder: node, id: folderCount, depth: depth + 1 });
+      }
+      if (batch.weight >= BATCH_WEIGHT) {
+        yield batch.build();
+        batch = new BatchWriter();
+      }
+    }
+  }
+  if (batch.weight > 0) yield batch.build();
+  return null;
+}

@@ -1,0 +1,43 @@
+export const CATEGORIES = ['media', 'documents', 'downloads', 'apps', 'other'] as const;
+export type Category = (typeof CATEGORIES)[number];
+
+export const SUGGESTIONS = ['installers', 'trash', 'oldDownloads', 'largeVideos'] as const;
+export type Suggestion = (typeof SUGGESTIONS)[number];
+
+export const LIST_IDS = [...CATEGORIES, ...SUGGESTIONS] as const;
+export type ListId = (typeof LIST_IDS)[number];
+
+export interface Volume {
+  id: string;
+  uuid: string | null;
+  label: string;
+  root: string;
+  isPrimary: boolean;
+}
+
+export interface Capacity {
+  totalBytes: number;
+  usedBytes: number;
+  freeBytes: number;
+}
+
+export interface FileEntry {
+  /** Absolute. */
+  path: string;
+  sizeBytes: number;
+  /** Milliseconds since 1970. */
+  modifiedAt: number;
+  /** Where the index held this file. A hint only: the index checks it before use. */
+  indexId?: number;
+}
+
+export interface Total {
+  bytes: number;
+  fileCount: number;
+}
+
+export interface ScanScope {
+  /** Null is unlimited. */
+  depth: number | null;
+  showHidden: boolean;
+}
