@@ -1,0 +1,104 @@
+import { appNameOf } from './appNames';
+
+export type Zone =
+  | 'root'
+  | 'download'
+  | 'dcim'
+  /** `Android` itself. */
+  | 'android'
+  /** `Android/data`, `Android/obb` and all beneath them. */
+  | 'appPrivate'
+  | 'appMedia'
+  | 'androidOther'
+  | 'plain';
+
+/** What a folder's position says about the files in it. */
+export interface Place {
+  zone: Zone;
+  app: string | null;
+  /** Where media here came from: the camera, screenshots or a messenger. */
+  origin: string | null;
+  inRecycleBin: boolean;
+}
+
+export const ROOT_PLACE: Place = { zone: 'root', app: null, origin: null, inRecycleBin: false };
+
+const MESSENGERS = [
+  'WhatsApp',
+  'WhatsApp Business',
+  'Telegram',
+  'Signal',
+  'Messenger',
+  'Viber',
+  'WeChat',
+  'LINE',
+  'Snapchat',
+  'Threema',
+  'Discord',
+];
+const ORIGINS = new Map([
+  ...MESSENGERS.map(name => [name.toLowerCase(), name] as const),
+  ['weixin', 'WeChat'],
+  ['screenshots', 'Screenshots'],
+]);
+const CAMERA_FOLDER = /^((open)?camera|\d{3}\w{5})$/;
+const RECYCLE_BIN = /^\..*(trash|recycle)|^\$?recycle[ ._-]?bin$/;
+
+function zoneIn(parent: Zone, name: string): Zone {
+  if (parent === 'root') {
+    return name === 'download' || name === 'dcim' || name === 'android' ? name : 'plain';
+  }
+  if (parent === 'android') {
+    if (name === 'data' || name === 'obb') return 'appPrivate';
+    return name === 'media' ? 'appMedia' : 'androidOther';
+  }
+  return parent === 'dcim' ? 'plain' : parent;
+}
+
+/** The place of a subfolder. It is the parent's own object when nothing differs. */
+export function enterFolder(parent: Place, folderName: string): Place {
+  const name = folderName.toLowerCase();
+  const zone = zoneIn(parent.zone, name);
+  const isAppFolder = !parent.app && (parent.zone === 'appPrivate' || parent.zone === 'appMedia');
+  const app = isAppFolder ? appNameOf(folderName) : parent.app;
+  const origin =
+    parent.origin ??
+    (parent.zone === 'dcim' && CAMERA_FOLDER.test(name) ? 'Camera' : null) ??
+    ORIGINS.get(isAppFolder && app ? app.toLowerCase() : name) ??
+    null;
+  const inRecycleBin = parent.inRecycleBin || RECYCLE_BIN.test(name);
+  const isSame =
+    zone === parent.zone &&
+    app === parent.app &&
+    origin === parent.origin &&
+    inRecycleBin === parent.inRecycleBin;
+  return isSame ? parent : { zone, app, origin, inRecycleBin };
+}
+
+export function placeOf(folderNames: string[]): Place {
+  return folderNames.reduce(enterFolder, ROOT_PLACE);
+}
+
+export function isUnderAndroid({ zone }: Place): boolean {
+  return zone.startsWith('android') || zone === 'appPrivate' || zone === 'appMedia';
+}
+
+const STANDARD_FOLDERS = new Set([
+  'dcim',
+  'download',
+  'pictures',
+  'music',
+  'documents',
+  'movies',
+  'alarms',
+  'audiobooks',
+  'notifications',
+  'podcasts',
+  'recordings',
+  'ringtones',
+]);
+
+/** For a folder directly in a volume's root. */
+export function isStandardFolder(name: string): boolean {
+  return STANDARD_FOLDERS.has(name.toLowerCase());
+}

@@ -1,0 +1,20 @@
+export const VISIBILITIES = ['visible', 'hidden', 'trashed', 'pending'] as const;
+export type Visibility = (typeof VISIBILITIES)[number];
+
+/** How Android renames a file that is in the trash, or one that is still being written. */
+const TRASHED = /^\.trashed-\d+-(?=.)/i;
+const PENDING = /^\.pending-/i;
+
+export function visibilityOf(name: string): Visibility {
+  if (!name.startsWith('.')) return 'visible';
+  if (TRASHED.test(name)) return 'trashed';
+  return PENDING.test(name) ? 'pending' : 'hidden';
+}
+
+export function isListed(visibility: Visibility, showHidden: boolean): boolean {
+  return showHidden || visibility === 'visible' || visibility === 'trashed';
+}
+
+export function originalNameOf(name: string): string {
+  return name.replace(TRASHED, '');
+}

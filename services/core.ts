@@ -1,0 +1,35 @@
+import { Access } from '@/services/access/access';
+import type { Device } from '@/services/device/gateway';
+import { Notices } from '@/services/notices/notices';
+import { RecordStore } from '@/services/records/recordStore';
+import { DestructiveLock } from '@/services/runs/destructiveLock';
+import { ScanArchive } from '@/services/scan/scanArchive';
+import { Preferences } from '@/services/settings/preferences';
+import { Volumes } from '@/services/volumes/volumes';
+
+/** What every job depends on. */
+export interface Core {
+  device: Device;
+  notices: Notices;
+  records: RecordStore;
+  access: Access;
+  preferences: Preferences;
+  volumes: Volumes;
+  scans: ScanArchive;
+  lock: DestructiveLock;
+}
+
+export function createCore(device: Device): Core {
+  const notices = new Notices();
+  const records = new RecordStore(device.store, notices);
+  return {
+    device,
+    notices,
+    records,
+    access: new Access(device, records),
+    preferences: new Preferences(records),
+    volumes: new Volumes(device, notices),
+    scans: new ScanArchive(records, notices),
+    lock: new DestructiveLock(),
+  };
+}

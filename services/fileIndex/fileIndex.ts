@@ -1,0 +1,121 @@
+import { emptyTotals, type CategoryTotals } from '@/services/categories/breakdown';
+import { categoryOf } from '@/services/categories/traits';
+import { joinPath } from '@/services/device/paths';
+import { FolderMark, type BatchColumns } from '@/services/device/walkBatch';
+import type { FileEntry, ScanScope } from '@/types/storage';
+
+import { buildPage, nameAt, type FilePage } from './filePage';
+import { FolderTable, NONE, ROOT } from './folderTable';
+import { TagTable } from './tagTable';
+
+/** A file's id is its page times this, plus its slot. No batch comes near this size. */
+const IDS_PER_PAGE = 65_536;
+const NAMED_REFUSALS = 20;
+
+/** All that one walk found. The dashboard and every tool read it. */
+export class FileIndex {
+  readonly tags = new TagTable();
+  readonly folders: FolderTable;
+  readonly pages: FilePage[] = [];
+
+  fileCount = 0;
+  skippedCount = 0;
+  hiddenFolderCount = 0;
+  tooDeepCount = 0;
+  /** The first few folders that refused a listing. */
+  readonly refusedFolders: number[] = [];
+  /** The folder whose files came last. */
+  latestFolder = ROOT;
+  /** False when the walk was stopped early, so that a folder may hold more than is known. */
+  isComplete = false;
+
+  // A run is some neighbouring files of one folder. Each folder's runs form a linked list.
+  private readonly firstRuns = [NONE];
+  private readonly nextRuns: number[] = [];
+  private readonly runStarts: number[] = [];
+  private readonly runLengths: number[] = [];
+
+  constructor(
+    readonly root: string,
+    readonly scope: ScanScope
+  ) {
+    this.folders = new FolderTable(root, this.tags);
+  }
+
+  /** Without the root, and without hidden folders that were left out. */
+  get folderCount(): number {
+    return this.folders.length - 1 - this.hiddenFolderCount;
+  }
+
+  get entryCount(): number {
+    return this.fileCount + this.folders.length - 1;
+  }
+
+  add(batch: BatchColumns): void {
+    const { folderNames, folderParents, marks, runs } = batch;
+    for (let i = 0; i < folderNames.length; i++) {
+      this.folders.add(folderParents[i], folderNames[i]);
+      this.firstRuns.push(NONE);
+    }
+    for (let i = 0; i < marks.length; i += 2) this.mark(marks[i], marks[i + 1]);
+    if (runs.length === 0) return;
+
+    let fileId = this.pages.length * IDS_PER_PAGE;
+    this.pages.push(buildPage(batch, fileId, this.folders, this.tags));
+    for (let i = 0; i < runs.length; i += 2) {
+      this.nextRuns.push(this.firstRuns[runs[i]]);
+      this.firstRuns[runs[i]] = this.runStarts.push(fileId) - 1;
+      this.runLengths.push(runs[i + 1]);
+      fileId += runs[i + 1];
+    }
+    this.fileCount += batch.sizes.length;
+    this.latestFolder = runs[runs.length - 2];
+  }
+
+  private mark(folder: number, mark: number): void {
+    this.folders.marks[folder] |= mark;
+    if (mark === FolderMark.hidden) this.hiddenFolderCount++;
+    if (mark === FolderMark.tooDeep) this.tooDeepCount++;
+    if (mark === FolderMark.refused || mark === FolderMark.entryRefused) this.skippedCount++;
+    if (mark === FolderMark.refused && this.refusedFolders.length < NAMED_REFUSALS) {
+      this.refusedFolders.push(folder);
+    }
+  }
+
+  totals(): CategoryTotals {
+    const totals = emptyTotals();
+    for (const { traits, bytes, fileCount } of this.tags.groups) {
+      const total = totals[categoryOf(traits)];
+      total.bytes += bytes;
+      total.fileCount += fileCount;
+    }
+    return totals;
+  }
+
+  /** Undefined for an id that is not of this index. */
+  locate(fileId: number): { page: FilePage; slot: number } | undefined {
+    const page = this.pages[Math.floor(fileId / IDS_PER_PAGE)];
+    const slot = fileId % IDS_PER_PAGE;
+    return page && slot < page.sizes.length ? { page, slot } : undefined;
+  }
+
+  entryOf(fileId: number): FileEntry {
+    const page = this.pages[Math.floor(fileId / IDS_PER_PAGE)];
+    const slot = fileId - page.firstId;
+    return {
+      path: joinPath(this.folders.pathOf(page.folders[slot]), nameAt(page, slot)),
+      sizeBytes: page.sizes[slot],
+      modifiedAt: page.modifiedTimes[slot],
+      indexId: fileId,
+    };
+  }
+
+  /** Visits the folder's own files as ranges of slots, removed files included. */
+  forEachRun(folder: number, visit: (page: FilePage, start: number, end: number) => void): void {
+    for (let run = this.firstRuns[folder]; run !== NONE; run = this.nextRuns[run]) {
+      const page = this.pages[Math.floor(this.runStarts[run] / IDS_PER_PAGE)];
+      const start = this.runStarts[run] - page.firstId;
+      visit(page, start, start + this.runLengths[run]);
+    }
+  }
+}

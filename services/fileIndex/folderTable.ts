@@ -1,0 +1,115 @@
+import { enterFolder } from '@/services/categories/places';
+import { joinPath, segmentsUnder } from '@/services/device/paths';
+import { inRanges, type Steps } from '@/services/runs/steps';
+
+import type { TagTable } from './tagTable';
+
+export const ROOT = 0;
+export const NONE = -1;
+/** Beside the engine's marks: the app removed this folder after the scan. */
+export const REMOVED_MARK = 128;
+
+const FOLDERS_PER_STEP = 4096;
+
+/** Folders as columns. A folder's id is its row, and a parent's id is below its children's. */
+export class FolderTable {
+  readonly names = [''];
+  readonly parents = [NONE];
+  readonly firstChildren = [NONE];
+  readonly nextSiblings = [NONE];
+  readonly placeIds = [0];
+  readonly marks = [0];
+  // Of the folder's own files until `rollUp`, and of all beneath it from then on.
+  readonly bytes = [0];
+  readonly fileCounts = [0];
+  readonly folderCounts = [0];
+
+  constructor(
+    readonly root: string,
+    private readonly tags: TagTable
+  ) {}
+
+  get length(): number {
+    return this.names.length;
+  }
+
+  add(parent: number, name: string): void {
+    const id = this.names.push(name) - 1;
+    const parentPlace = this.tags.places[this.placeIds[parent]];
+    const place = enterFolder(parentPlace, name);
+    this.placeIds.push(place === parentPlace ? this.placeIds[parent] : this.tags.placeId(place));
+    this.parents.push(parent);
+    this.nextSiblings.push(this.firstChildren[parent]);
+    this.firstChildren[parent] = id;
+    this.firstChildren.push(NONE);
+    this.marks.push(0);
+    this.bytes.push(0);
+    this.fileCounts.push(0);
+    this.folderCounts.push(0);
+  }
+
+  /** Visits every folder but the root, each after all that is beneath it. */
+  bottomUp(visit: (id: number, parent: number) => void): Steps {
+    const { parents, length } = this;
+    return inRanges(length - 1, FOLDERS_PER_STEP, (start, end) => {
+      for (let id = length - 1 - start; id > length - 1 - end; id--) visit(id, parents[id]);
+    });
+  }
+
+  rollUp(): Steps {
+    const { bytes, fileCounts, folderCounts } = this;
+    return this.bottomUp((id, parent) => {
+      bytes[parent] += bytes[id];
+      fileCounts[parent] += fileCounts[id];
+      folderCounts[parent] += folderCounts[id] + 1;
+    });
+  }
+
+  subtract(folder: number, bytes: number, fileCount: number, folderCount: number): void {
+    for (let id = folder; id !== NONE; id = this.parents[id]) {
+      this.bytes[id] -= bytes;
+      this.fileCounts[id] -= fileCount;
+      this.folderCounts[id] -= folderCount;
+    }
+  }
+
+  childrenOf(folder: number): number[] {
+    const { nextSiblings, marks } = this;
+    const children: number[] = [];
+    for (let id = this.firstChildren[folder]; id !== NONE; id = nextSiblings[id]) {
+      if (!(marks[id] & REMOVED_MARK)) children.push(id);
+    }
+    return children;
+  }
+
+  itemCountOf(folder: number): number {
+    return this.fileCounts[folder] + this.folderCounts[folder];
+  }
+
+  relativePathOf(folder: number): string {
+    const { names, parents } = this;
+    const segments: string[] = [];
+    for (let id = folder; id !== ROOT; id = parents[id]) segments.push(names[id]);
+    return segments.reverse().join('/');
+  }
+
+  pathOf(folder: number): string {
+    return joinPath(this.root, this.relativePathOf(folder));
+  }
+
+  /** Returns a look-up of folders by path that remembers each folder that it has listed. */
+  finder(): (path: string) => number {
+    const listed = new Map<number, Map<string, number>>();
+    const childNamed = (folder: number, name: string): number => {
+      if (folder === NONE) return NONE;
+      let children = listed.get(folder);
+      if (!children) {
+        children = new Map();
+        for (const id of this.childrenOf(folder)) children.set(this.names[id], id);
+        listed.set(folder, children);
+      }
+      return children.get(name) ?? NONE;
+    };
+    return path => segmentsUnder(this.root, path)?.reduce(childNamed, ROOT) ?? NONE;
+  }
+}

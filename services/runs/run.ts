@@ -1,0 +1,111 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Access } from '@/services/access/access';
+import type { Device } from '@/services/device/gateway';
+
+import { AccessRemovedError, CancelledError } from './errors';
+import { runSteps, type Steps } from './steps';
+
+/** Under ten reports a second. */
+const REPORT_EVERY_MS = 125;
+
+/** What a run's work gets from it. */
+export interface Job<Progress> {
+  readonly isStopped: boolean;
+  /** Throws once the run is cancelled or has lost access. */
+  throwIfStopped(): void;
+  /** Called when the run is stopped, or at once if it already is. */
+  onStop(listener: () => void): void;
+  /** Dropped when another came just before, unless it is a `milestone`. */
+  report(progress: () => Progress, milestone?: boolean): void;
+  runSteps<Result>(steps: Steps<Result>): Promise<Result>;
+}
+
+/**
+ * Gives every kind of long work the same life: it needs access, keeps the screen awake, reports
+ * progress, can be cancelled, and outlives the screen that started it.
+ */
+export class Run<Progress, Result> {
+  /** `progress` is null while nothing runs. */
+  readonly state = createStore<{ progress: Progress | null }>(() => ({ progress: null }));
+  private active: Promise<Result> | null = null;
+  private stopReason: Error | null = null;
+  private stopListeners: (() => void)[] = [];
+
+  constructor(
+    readonly name: string,
+    private readonly device: Device,
+    private readonly access: Access
+  ) {}
+
+  /** While a run is active, a second start joins it. */
+  start(initial: Progress, work: (job: Job<Progress>) => Promise<Result>): Promise<Result> {
+    this.active ??= this.execute(initial, work);
+    return this.active;
+  }
+
+  cancel(): void {
+    this.stop(new CancelledError());
+  }
+
+  private stop(reason: Error): void {
+    if (!this.active || this.stopReason) return;
+    this.stopReason = reason;
+    this.stopListeners.forEach(listener => listener());
+  }
+
+  private async execute(
+    initial: Progress,
+    work: (job: Job<Progress>) => Promise<Result>
+  ): Promise<Result> {
+    this.state.setState({ progress: initial });
+    const unsubscribe = this.access.state.subscribe(({ status }) => {
+      if (status !== 'granted') this.stop(new AccessRemovedError());
+    });
+    this.setAwake(true);
+    try {
+      await this.access.require();
+      return await work(this.createJob());
+    } catch (error) {
+      // Lost access shows up as all sorts of errors.
+      throw await this.access.explain(error);
+    } finally {
+      unsubscribe();
+      this.setAwake(false);
+      this.active = null;
+      this.stopReason = null;
+      this.stopListeners = [];
+      this.state.setState({ progress: null });
+    }
+  }
+
+  private setAwake(awake: boolean): void {
+    // The work is right without it, only likelier to be paused.
+    this.device.setAwake(this.name, awake).catch(() => {});
+  }
+
+  private createJob(): Job<Progress> {
+    let lastReport = 0;
+    const stopReason = (): Error | null => this.stopReason;
+    const job: Job<Progress> = {
+      get isStopped() {
+        return stopReason() !== null;
+      },
+      throwIfStopped: () => {
+        if (this.stopReason) throw this.stopReason;
+      },
+      onStop: listener => (this.stopReason ? listener() : void this.stopListeners.push(listener)),
+      report: (progress, milestone) => {
+        if (!milestone && Math.abs(Date.now() - lastReport) < REPORT_EVERY_MS) return;
+        lastReport = Date.now();
+        this.state.setState({ progress: progress() });
+      },
+      runSteps: steps =>
+        runSteps(steps, async () => {
+          await this.device.pause();
+          job.throwIfStopped();
+        }),
+    };
+    return job;
+  }
+}

@@ -1,0 +1,129 @@
+import { bytesOf, perCategory } from '@/services/categories/breakdown';
+import { listRule, ruleTakes } from '@/services/categories/listRules';
+import { categoryOf, traitsOf, type Traits } from '@/services/categories/traits';
+import { parentOf, relativeTo, segmentsUnder } from '@/services/device/paths';
+import type { FolderSizes, ScanDetails, ScanSnapshot } from '@/services/records/schemas';
+import { eachInSteps, type Steps } from '@/services/runs/steps';
+import type { FileEntry, Total } from '@/types/storage';
+
+import { addToParts, mapLists } from './details';
+import { MIN_GROWTH_BYTES } from './growth';
+
+// Takes removed files out of stored results. It needs no index, so it works after a cold start.
+
+const FILES_PER_STEP = 100;
+
+export interface StoredScan {
+  snapshot: ScanSnapshot;
+  details?: ScanDetails;
+  folderSizes?: FolderSizes;
+}
+
+type Removed = FileEntry & { traits: Traits };
+
+function less(total: Total, files: FileEntry[]): Total {
+  return {
+    bytes: Math.max(0, total.bytes - bytesOf(files)),
+    fileCount: Math.max(0, total.fileCount - files.length),
+  };
+}
+
+/** Whether the scan counted the file, as far as that can be told without its index. */
+export function wasInScan(
+  { snapshot, details }: StoredScan,
+  root: string,
+  file: FileEntry
+): boolean {
+  const segments = segmentsUnder(root, file.path);
+  if (!segments || segments.length > (snapshot.depthUsed ?? Infinity)) return false;
+  if (!snapshot.showHidden && segments.slice(0, -1).some(name => name.startsWith('.')))
+    return false;
+  if (snapshot.status === 'done' && file.modifiedAt <= (snapshot.finishedAt ?? 0)) return true;
+  return Object.values(details?.lists ?? {}).some(list =>
+    list.files.some(f => f.path === file.path)
+  );
+}
+
+function snapshotWithout(snapshot: ScanSnapshot, files: Removed[]): ScanSnapshot {
+  return {
+    ...snapshot,
+    fileCount: Math.max(0, snapshot.fileCount - files.length),
+    totals: perCategory(category =>
+      less(
+        snapshot.totals[category],
+        files.filter(({ traits }) => categoryOf(traits) === category)
+      )
+    ),
+  };
+}
+
+function detailsWithout(
+  details: ScanDetails,
+  snapshot: ScanSnapshot,
+  files: Removed[]
+): ScanDetails {
+  const paths = new Set(files.map(({ path }) => path));
+  const withoutFiles = mapLists(details, (list, id) => {
+    const rule = listRule(id, snapshot);
+    const taken = files.filter(file => ruleTakes(rule, file.traits, file));
+    return { ...less(list, taken), files: list.files.filter(({ path }) => !paths.has(path)) };
+  });
+  const amounts = files.map(({ traits, sizeBytes }) => ({
+    traits,
+    bytes: -sizeBytes,
+    fileCount: -1,
+  }));
+  const growth = details.growth.map(({ path, bytes }) => ({
+    path,
+    bytes: bytes - bytesOf(files.filter(file => parentOf(file.path) === path)),
+  }));
+  return {
+    ...withoutFiles,
+    parts: addToParts(details.parts, amounts),
+    growth: growth.filter(({ bytes }) => bytes >= MIN_GROWTH_BYTES),
+  };
+}
+
+/** `files` are the removed files that the scan had counted. */
+export function* subtractFiles(
+  stored: StoredScan,
+  root: string,
+  files: FileEntry[]
+): Steps<StoredScan> {
+  let { snapshot, details } = stored;
+  const bytesByFolder = new Map<string, number>();
+  const chunks = Array.from({ length: Math.ceil(files.length / FILES_PER_STEP) }, (_, i) =>
+    files.slice(i * FILES_PER_STEP, (i + 1) * FILES_PER_STEP)
+  );
+  yield* eachInSteps(chunks, 1, chunk => {
+    const removed = chunk.map(file => ({
+      ...file,
+      traits: traitsOf(segmentsUnder(root, file.path) ?? []),
+    }));
+    snapshot = snapshotWithout(snapshot, removed);
+    details &&= detailsWithout(details, snapshot, removed);
+    for (const { path, sizeBytes } of chunk) {
+      for (let folder = relativeTo(root, path) ?? ''; folder !== '';) {
+        folder = parentOf(folder);
+        bytesByFolder.set(folder, (bytesByFolder.get(folder) ?? 0) + sizeBytes);
+      }
+    }
+  });
+  const folderSizes: FolderSizes | undefined = stored.folderSizes && {
+    floor: stored.folderSizes.floor,
+    folders: stored.folderSizes.folders.map(([path, bytes]) => [
+      path,
+      Math.max(0, bytes - (bytesByFolder.get(path) ?? 0)),
+    ]),
+  };
+  return { snapshot, details, folderSizes };
+}
+
+export function withFreedSpace(snapshot: ScanSnapshot, files: FileEntry[]): ScanSnapshot {
+  const freed = Math.min(snapshot.usedBytes, bytesOf(files));
+  return {
+    ...snapshot,
+    usedBytes: snapshot.usedBytes - freed,
+    freeBytes: snapshot.freeBytes + freed,
+  };
+}

@@ -1,0 +1,68 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Device } from '@/services/device/gateway';
+import { relativeTo } from '@/services/device/paths';
+import type { Notices } from '@/services/notices/notices';
+import { AppError } from '@/services/runs/errors';
+import type { Capacity, Volume } from '@/types/storage';
+
+export interface MountedVolume extends Volume {
+  capacity: Capacity;
+}
+
+export interface VolumesState {
+  /** The primary volume first. Never empty after launch. */
+  mounted: MountedVolume[];
+  selectedId: string;
+}
+
+export function volumeHolding<V extends Volume>(volumes: V[], path: string): V | undefined {
+  return volumes.find(({ root }) => relativeTo(root, path) !== null);
+}
+
+export class Volumes {
+  readonly state = createStore<VolumesState>(() => ({ mounted: [], selectedId: '' }));
+
+  constructor(
+    private readonly device: Device,
+    private readonly notices: Notices
+  ) {}
+
+  get mounted(): MountedVolume[] {
+    return this.state.getState().mounted;
+  }
+
+  select(selectedId: string): void {
+    this.state.setState({ selectedId });
+  }
+
+  /** Reads which volumes are there, and their used and free space. */
+  async refresh(): Promise<void> {
+    const measured = await Promise.all((await this.device.listVolumes()).map(v => this.measure(v)));
+    const mounted = measured.filter(volume => volume !== null);
+    if (mounted.length === 0) throw new AppError('Android reports no storage right now');
+    const { selectedId } = this.state.getState();
+    const selected = mounted.find(({ id }) => id === selectedId);
+    const gone = !selected && this.mounted.find(({ id }) => id === selectedId);
+    if (gone) this.notices.post(`${gone.label} was removed.`);
+    this.state.setState({ mounted, selectedId: (selected ?? mounted[0]).id });
+  }
+
+  /** The volume with fresh figures. A pulled card lists as empty, so scans end with this. */
+  async require(volume: Volume): Promise<MountedVolume> {
+    await this.refresh();
+    const found = this.mounted.find(({ id }) => id === volume.id);
+    if (!found) throw new AppError(`${volume.label} was removed`);
+    return found;
+  }
+
+  private async measure(volume: Volume): Promise<MountedVolume | null> {
+    try {
+      return { ...volume, capacity: await this.device.capacityOf(volume) };
+    } catch (error) {
+      // A card that is being pulled is still listed for a moment.
+      if (volume.isPrimary) throw error;
+      return null;
+    }
+  }
+}
