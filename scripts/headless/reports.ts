@@ -1,0 +1,72 @@
+import { breakdownOf, perCategory } from '@/services/categories/breakdown';
+import { relativeTo } from '@/services/device/paths';
+import { reclaimableBytesOf } from '@/services/duplicates/groups';
+import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
+import { ENTRY_LIMIT_MESSAGE } from '@/services/fileIndex/walkInto';
+import { runAtOnce } from '@/services/runs/steps';
+import type { Services } from '@/services/services';
+import type { Volume } from '@/types/storage';
+
+import type { ReadingJob } from './parseCall';
+
+/** Runs one job through the shipped services and shapes its result for printing. */
+export async function reportOf(
+  job: ReadingJob,
+  services: Services,
+  volume: Volume
+): Promise<object> {
+  const { scanner, duplicates, cache } = services.toolsFor(volume);
+  const relative = (path: string): string => relativeTo(volume.root, path) ?? path;
+
+  if (job === 'duplicates') {
+    const { groups, skippedCount } = await duplicates.find();
+    return {
+      groups: groups.map(group => ({
+        sizeBytes: group.sizeBytes,
+        reclaimableBytes: reclaimableBytesOf(group),
+        members: group.members.map(({ path, keep }) => ({ path: relative(path), keep })),
+      })),
+      skippedCount,
+    };
+  }
+  if (job === 'empty') {
+    const rows = runAtOnce(findEmptyFolders(await scanner.requireIndex(true)));
+    return { folders: rows.map(({ path }) => ({ path: relative(path) })) };
+  }
+  if (job === 'cache') {
+    const items = await cache.find();
+    return { folders: items.map(({ path, sizeBytes }) => ({ path: relative(path), sizeBytes })) };
+  }
+
+  const snapshot = await scanner.scan();
+  const {
+    status,
+    fileCount,
+    folderCount,
+    skippedCount,
+    depthUsed,
+    totalBytes,
+    usedBytes,
+    freeBytes,
+  } = snapshot;
+  const lists = services.scans.details.getState()[snapshot.id]?.lists;
+  return {
+    status,
+    ...(snapshot.reachedLimit && { message: ENTRY_LIMIT_MESSAGE }),
+    fileCount,
+    folderCount,
+    skippedCount,
+    depthUsed,
+    totalBytes,
+    usedBytes,
+    freeBytes,
+    unscannedBytes: breakdownOf(snapshot).unscannedBytes,
+    categories: perCategory(category => ({
+      ...snapshot.totals[category],
+      largest: lists?.[category].files.map(({ path, sizeBytes }) => ({
+        path: relative(path),
+        sizeBytes,
+      })),
+    })),
+  };
+}

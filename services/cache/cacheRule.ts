@@ -1,0 +1,60 @@
+import { appNameOf } from '@/services/categories/appNames';
+import { isStandardFolder } from '@/services/categories/places';
+import { isInTrash, type Traits } from '@/services/categories/traits';
+import { joinPath, nameOf } from '@/services/device/paths';
+
+export interface CacheLocation {
+  path: string;
+  label: string;
+}
+
+/** The names of a folder's subfolders, hidden ones too. None for a folder that refuses. */
+export type ListSubfolders = (path: string) => Promise<string[]>;
+
+type NameTest = (lowerCaseName: string) => boolean;
+
+const isThumbnails: NameTest = name => name === '.thumbnails';
+
+/** Each pattern is one test per level, down from the volume's root. */
+const PATTERNS: { levels: NameTest[]; labelOf(names: string[]): string }[] = [
+  { levels: [isThumbnails], labelOf: () => 'Thumbnails' },
+  { levels: [isStandardFolder, isThumbnails], labelOf: ([folder]) => `${folder} thumbnails` },
+  {
+    levels: [
+      name => name === 'android',
+      name => name === 'data' || name === 'media',
+      () => true,
+      name => name === 'cache' || name === '.cache',
+    ],
+    labelOf: ([, , packageFolder]) => appNameOf(packageFolder),
+  },
+];
+
+export async function findCacheLocations(
+  root: string,
+  list: ListSubfolders
+): Promise<CacheLocation[]> {
+  const locations: CacheLocation[] = [];
+  for (const { levels, labelOf } of PATTERNS) {
+    let matches: string[][] = [[]];
+    for (const test of levels) {
+      const deeper: string[][] = [];
+      for (const names of matches) {
+        const subfolders = await list(names.reduce(joinPath, root));
+        deeper.push(
+          ...subfolders.filter(name => test(name.toLowerCase())).map(name => [...names, name])
+        );
+      }
+      matches = deeper;
+    }
+    locations.push(
+      ...matches.map(names => ({ path: names.reduce(joinPath, root), label: labelOf(names) }))
+    );
+  }
+  return locations;
+}
+
+/** `.nomedia` keeps the cache out of galleries, and what is in a recycle bin is never cache. */
+export function isClearable(path: string, traits: Traits): boolean {
+  return nameOf(path).toLowerCase() !== '.nomedia' && !isInTrash(traits);
+}

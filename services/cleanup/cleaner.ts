@@ -1,0 +1,127 @@
+import type { Core } from '@/services/core';
+import type { Removal } from '@/services/fileIndex/removeFromIndex';
+import { Collection, KEPT_JOBS } from '@/services/records/collection';
+import { cleanupJobSchema, type CleanupJob } from '@/services/records/schemas';
+import { AccessRemovedError, reasonOf } from '@/services/runs/errors';
+import { Run, type Job } from '@/services/runs/run';
+
+import { tellMediaStore } from './mediaStore';
+import { itemCountOf, type RemovalPlan } from './plan';
+import { removeFile, removeFolder } from './removeItem';
+
+export interface CleanupProgress {
+  done: number;
+  total: number;
+}
+
+export interface CleanupSummary {
+  removedCount: number;
+  freedBytes: number;
+  failures: { path: string; reason: string }[];
+}
+
+/** MediaStore and the stored job hear of removals this often, in case the process dies. */
+const CHECKPOINT_ITEMS = 200;
+
+/** The one path by which the app removes files and folders. */
+export class Cleaner {
+  readonly run: Run<CleanupProgress, CleanupSummary>;
+  readonly jobs: Collection<CleanupJob>;
+  private readonly confirmed = new WeakMap<RemovalPlan, Promise<CleanupSummary>>();
+
+  constructor(
+    private readonly core: Core,
+    private readonly applyRemoval: (removal: Removal) => Promise<void>
+  ) {
+    this.run = new Run('cleanup', core.device, core.access);
+    this.jobs = new Collection(core.records, 'cleanup:', cleanupJobSchema);
+  }
+
+  async load(): Promise<void> {
+    await this.jobs.load();
+    const isUnfinished = ({ status }: CleanupJob): boolean =>
+      status === 'confirmed' || status === 'running';
+    if (await this.jobs.failUnfinished(isUnfinished, { status: 'failed' })) {
+      this.core.notices.post(
+        'A cleanup stopped when the app was closed. Scan again to see what is left.'
+      );
+    }
+  }
+
+  /** A plan runs once, however often it is confirmed. */
+  confirm(plan: RemovalPlan): Promise<CleanupSummary> {
+    return (
+      this.confirmed.get(plan) ??
+      this.core.lock.hold(() => {
+        const summary = this.run.start({ done: 0, total: itemCountOf(plan) }, job =>
+          this.carryOut(plan, job)
+        );
+        this.confirmed.set(plan, summary);
+        return summary;
+      })
+    );
+  }
+
+  private async carryOut(plan: RemovalPlan, job: Job<CleanupProgress>): Promise<CleanupSummary> {
+    const { device, access, notices } = this.core;
+    const total = itemCountOf(plan);
+    const started = { id: device.newId(), order: this.jobs.nextOrder(), createdAt: Date.now() };
+    const summary: CleanupSummary = { removedCount: 0, freedBytes: 0, failures: [] };
+    const removed: Removal = { files: [], folders: [] };
+    const untold: string[] = [];
+
+    const checkpoint = async (status: CleanupJob['status']): Promise<void> => {
+      await tellMediaStore(device, untold.splice(0));
+      const { freedBytes, failures } = summary;
+      await this.jobs.put({
+        ...started,
+        tool: plan.tool,
+        itemCount: total,
+        freedBytes,
+        failedCount: failures.length,
+        status,
+      });
+    };
+
+    const attempt = async (path: string, remove: () => Promise<void>): Promise<boolean> => {
+      job.throwIfStopped();
+      if (untold.length >= CHECKPOINT_ITEMS) await checkpoint('running');
+      job.report(() => ({ done: summary.removedCount + summary.failures.length, total }));
+      try {
+        await remove();
+      } catch (error) {
+        const cause = await access.explain(error);
+        if (cause instanceof AccessRemovedError) throw cause;
+        summary.failures.push({ path, reason: reasonOf(cause) });
+        return false;
+      }
+      summary.removedCount++;
+      untold.push(path);
+      return true;
+    };
+
+    let status: CleanupJob['status'] = 'failed';
+    await checkpoint('running');
+    try {
+      for (const file of plan.files) {
+        if (!(await attempt(file.path, () => removeFile(device, file, plan.tool)))) continue;
+        removed.files.push(file);
+        summary.freedBytes += file.sizeBytes;
+      }
+      // A path is longer than its parent's, so this is deepest first.
+      for (const folder of [...plan.folders].sort((a, b) => b.length - a.length)) {
+        if (await attempt(folder, () => removeFolder(device, folder))) removed.folders.push(folder);
+      }
+      if (summary.failures.length === 0) status = 'done';
+      else if (summary.removedCount > 0) status = 'partial';
+      return summary;
+    } catch (error) {
+      notices.post(`A cleanup stopped after removing ${summary.removedCount} of ${total}.`);
+      throw error;
+    } finally {
+      await checkpoint(status);
+      await this.jobs.keepNewest(KEPT_JOBS);
+      await this.applyRemoval(removed);
+    }
+  }
+}

@@ -1,0 +1,22 @@
+import type { CleanupJob } from '@/services/records/schemas';
+import type { FileEntry } from '@/types/storage';
+
+export interface PlannedFile extends FileEntry {
+  /** For a duplicate: it goes only while one of these still holds the same bytes. */
+  keptCopies?: FileEntry[];
+}
+
+/** What the Review sheet shows, and all that a cleanup may touch. */
+export interface RemovalPlan {
+  tool: CleanupJob['tool'];
+  files: PlannedFile[];
+  folders: string[];
+}
+
+export function planForFiles(tool: RemovalPlan['tool'], files: PlannedFile[]): RemovalPlan {
+  return { tool, files, folders: [] };
+}
+
+export function itemCountOf({ files, folders }: Omit<RemovalPlan, 'tool'>): number {
+  return files.length + folders.length;
+}

@@ -1,0 +1,140 @@
+import { sumOf } from '@/services/categories/breakdown';
+import { digestIfUnchanged } from '@/services/cleanup/recheck';
+import type { Device } from '@/services/device/gateway';
+import type { FileIndex } from '@/services/fileIndex/fileIndex';
+import { inParallel } from '@/services/runs/inParallel';
+import type { Job } from '@/services/runs/run';
+import { eachInSteps } from '@/services/runs/steps';
+import type { FileEntry } from '@/types/storage';
+
+import { createGroup, type DuplicateGroup } from './groups';
+import { deservesPartialHash, partialHashOf, readEnds } from './partialHash';
+import { groupBySize, type SizeGroup } from './sizeGroups';
+
+export interface DuplicateProgress {
+  phase: 'scan' | 'size' | 'partial' | 'full';
+  done: number;
+  total: number;
+}
+
+const FILES_AT_ONCE = 4;
+// Small files share a call to the engine, which would otherwise cost more than hashing them.
+const FILES_PER_CALL = 64;
+const BYTES_PER_CALL = 4_000_000;
+const GROUPS_PER_STEP = 100;
+
+function addTo<Item>(lists: Map<string, Item[]>, key: string, item: Item): void {
+  const list = lists.get(key);
+  if (list) list.push(item);
+  else lists.set(key, [item]);
+}
+
+/** One search of an index for files with identical bytes. */
+export class DuplicateSearch {
+  /** Candidates that could not be read, or had changed since the scan. */
+  skippedCount = 0;
+
+  constructor(
+    private readonly device: Device,
+    private readonly index: FileIndex,
+    private readonly job: Job<DuplicateProgress>
+  ) {}
+
+  async find(usePartialHash: boolean): Promise<DuplicateGroup[]> {
+    const { job, index } = this;
+    this.beginPhase('size', 0);
+    const bySize = await job.runSteps(groupBySize(index));
+    const copiesByHash = await this.hashFully(usePartialHash ? await this.narrow(bySize) : bySize);
+
+    const groups: DuplicateGroup[] = [];
+    await job.runSteps(
+      eachInSteps([...copiesByHash], GROUPS_PER_STEP, ([hash, copies]) => {
+        if (copies.length > 1) groups.push(createGroup(index.root, hash, copies));
+      })
+    );
+    return groups;
+  }
+
+  /** Returns a function that counts files as done. */
+  private beginPhase(phase: DuplicateProgress['phase'], total: number): (count: number) => void {
+    let done = 0;
+    this.job.report(() => ({ phase, done, total }), true);
+    return count => {
+      done += count;
+      this.job.report(() => ({ phase, done, total }));
+    };
+  }
+
+  /** Splits the groups of large files by their first and last bytes. */
+  private async narrow(bySize: SizeGroup[]): Promise<SizeGroup[]> {
+    const { job, device, index } = this;
+    const fileIds = bySize.filter(g => deservesPartialHash(g.sizeBytes)).flatMap(g => g.fileIds);
+    const byEnds = new Map<string, SizeGroup>();
+    const countDone = this.beginPhase('partial', fileIds.length);
+
+    await inParallel(fileIds, FILES_AT_ONCE, async fileId => {
+      job.throwIfStopped();
+      const file = index.entryOf(fileId);
+      const ends = await readEnds(device, file).catch(() => null);
+      if (ends) {
+        const hash = await job.runSteps(partialHashOf(ends, file.sizeBytes));
+        const group = byEnds.get(hash) ?? { sizeBytes: file.sizeBytes, fileIds: [] };
+        group.fileIds.push(fileId);
+        byEnds.set(hash, group);
+      } else this.skippedCount++;
+      countDone(1);
+    });
+    return [...byEnds.values()]
+      .filter(group => group.fileIds.length > 1)
+      .concat(bySize.filter(group => !deservesPartialHash(group.sizeBytes)));
+  }
+
+  private async hashFully(candidates: SizeGroup[]): Promise<Map<string, FileEntry[]>> {
+    const { job, device, index } = this;
+    const countDone = this.beginPhase(
+      'full',
+      sumOf(candidates, group => group.fileIds.length)
+    );
+    const copiesByHash = new Map<string, FileEntry[]>();
+    const identities = new Set<string>();
+    const id = device.newId();
+    job.onStop(() => device.engine.cancel(id));
+
+    await inParallel(await this.splitIntoCalls(candidates), FILES_AT_ONCE, async fileIds => {
+      job.throwIfStopped();
+      const files = fileIds.map(fileId => index.entryOf(fileId));
+      const outcomes = await device.engine.hashFiles(
+        id,
+        files.map(({ path }) => path)
+      );
+      files.forEach((file, i) => {
+        const digest = digestIfUnchanged(file, outcomes[i]);
+        if (!digest) this.skippedCount++;
+        // Two paths to one file are one file.
+        else if (!identities.has(digest.identity)) addTo(copiesByHash, digest.sha256, file);
+        if (digest) identities.add(digest.identity);
+      });
+      countDone(files.length);
+    });
+    job.throwIfStopped();
+    return copiesByHash;
+  }
+
+  private async splitIntoCalls(candidates: SizeGroup[]): Promise<number[][]> {
+    const calls: number[][] = [];
+    let bytes = Infinity;
+    await this.job.runSteps(
+      eachInSteps(candidates, 10 * GROUPS_PER_STEP, ({ sizeBytes, fileIds }) => {
+        for (const fileId of fileIds) {
+          if (bytes >= BYTES_PER_CALL || calls[calls.length - 1].length >= FILES_PER_CALL) {
+            calls.push([]);
+            bytes = 0;
+          }
+          calls[calls.length - 1].push(fileId);
+          bytes += sizeBytes;
+        }
+      })
+    );
+    return calls;
+  }
+}

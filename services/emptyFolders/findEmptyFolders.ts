@@ -1,0 +1,74 @@
+import { isStandardFolder, isUnderAndroid } from '@/services/categories/places';
+import { comparePaths, joinPath } from '@/services/device/paths';
+import { GARBLED_NAME_MARK } from '@/services/device/walkBatch';
+import type { FileIndex } from '@/services/fileIndex/fileIndex';
+import { REMOVED_MARK, ROOT } from '@/services/fileIndex/folderTable';
+import { AppError } from '@/services/runs/errors';
+import { inRanges, type Steps } from '@/services/runs/steps';
+
+/** Rows come in tree order: those beneath a row follow it directly. */
+export interface EmptyFolder {
+  path: string;
+  /** 0 for the top of an empty tree. */
+  depth: number;
+}
+
+/** Sync apps take a missing marker to mean that the whole folder is gone. */
+const SYNC_MARKERS = new Set(['.stfolder', '.stversions', '.sync', '.dropbox', '.dropbox.cache']);
+const ROWS_PER_STEP = 200;
+
+function isProtected({ folders, tags }: FileIndex, id: number, parent: number): boolean {
+  const name = folders.names[id].toLowerCase();
+  return (
+    isUnderAndroid(tags.places[folders.placeIds[id]]) ||
+    SYNC_MARKERS.has(name) ||
+    name.startsWith(GARBLED_NAME_MARK) ||
+    (parent === ROOT && isStandardFolder(name)) ||
+    (name === 'camera' && tags.places[folders.placeIds[parent]].zone === 'dcim')
+  );
+}
+
+/** A folder is empty only if all of it was seen, so any mark of the walk's counts as content. */
+export function* findEmptyFolders(index: FileIndex): Steps<EmptyFolder[]> {
+  if (!index.isComplete) {
+    throw new AppError('The scan stopped at its limit, so no folder can be proved empty');
+  }
+  const { folders } = index;
+  const { fileCounts, marks, parents, names } = folders;
+  const hasContent = new Uint8Array(folders.length);
+  const empties: number[] = [];
+  hasContent[ROOT] = 1;
+  yield* folders.bottomUp((id, parent) => {
+    if (marks[id] & REMOVED_MARK) return;
+    if (hasContent[id] || fileCounts[id] > 0 || marks[id] || isProtected(index, id, parent)) {
+      hasContent[id] = hasContent[parent] = 1;
+    } else empties.push(id);
+  });
+
+  // Walks the folders that lead to an empty one, by name, so that no long list is ever sorted.
+  const leadsToEmpty = new Uint8Array(folders.length);
+  yield* inRanges(empties.length, 10 * ROWS_PER_STEP, (start, end) => {
+    for (const empty of empties.slice(start, end)) {
+      for (let id = empty; id !== ROOT && !leadsToEmpty[id]; id = parents[id]) leadsToEmpty[id] = 1;
+    }
+  });
+  const rows: EmptyFolder[] = [];
+  const waiting = [{ id: ROOT, path: index.root, depth: -1 }];
+  function visitSome(): void {
+    for (let count = 0; count < ROWS_PER_STEP; count++) {
+      const next = waiting.pop();
+      if (!next) return;
+      if (!hasContent[next.id]) rows.push({ path: next.path, depth: next.depth });
+      const children = folders.childrenOf(next.id).filter(id => leadsToEmpty[id]);
+      for (const id of children.sort((a, b) => comparePaths(names[b], names[a]))) {
+        waiting.push({
+          id,
+          path: joinPath(next.path, names[id]),
+          depth: hasContent[id] ? -1 : next.depth + 1,
+        });
+      }
+    }
+  }
+  while (waiting.length > 0) yield visitSome();
+  return rows;
+}

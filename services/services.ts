@@ -1,0 +1,79 @@
+import { CacheFinder } from '@/services/cache/cacheFinder';
+import { Cleaner } from '@/services/cleanup/cleaner';
+import { createCore, type Core } from '@/services/core';
+import type { Device } from '@/services/device/gateway';
+import { DuplicateFinder } from '@/services/duplicates/duplicateFinder';
+import type { Removal } from '@/services/fileIndex/removeFromIndex';
+import { Scanner } from '@/services/scan/scanner';
+import { ShredHistory } from '@/services/shred/shredHistory';
+import { Shredder } from '@/services/shred/shredder';
+import type { Volume } from '@/types/storage';
+
+/** The jobs that belong to one volume. */
+export interface VolumeTools {
+  scanner: Scanner;
+  duplicates: DuplicateFinder;
+  cache: CacheFinder;
+}
+
+export interface Services extends Core {
+  cleaner: Cleaner;
+  shredder: Shredder;
+  shredHistory: ShredHistory;
+  toolsFor(volume: Volume): VolumeTools;
+  /** Reads the store and the device. Nothing else may be used before it resolves. */
+  launch(): Promise<void>;
+  /** For each return to the foreground. */
+  resume(): Promise<void>;
+}
+
+export function createServices(device: Device): Services {
+  const core = createCore(device);
+  const toolsByVolume = new Map<string, VolumeTools>();
+
+  function toolsFor(volume: Volume): VolumeTools {
+    const key = `${volume.id}:${volume.root}`;
+    let tools = toolsByVolume.get(key);
+    if (!tools) {
+      const scanner = new Scanner(core, volume);
+      tools = {
+        scanner,
+        duplicates: new DuplicateFinder(core, scanner),
+        cache: new CacheFinder(core, volume),
+      };
+      toolsByVolume.set(key, tools);
+    }
+    return tools;
+  }
+
+  async function applyRemoval(removal: Removal): Promise<void> {
+    const paths = new Set(removal.files.map(({ path }) => path));
+    for (const { scanner, duplicates, cache } of core.volumes.mounted.map(toolsFor)) {
+      duplicates.forget(paths);
+      cache.forget(paths);
+      await scanner.applyRemoval(removal);
+    }
+    // The removal has happened whether or not the new figures can be read.
+    await core.volumes.refresh().catch(() => {});
+  }
+
+  const cleaner = new Cleaner(core, applyRemoval);
+  const shredHistory = new ShredHistory(core);
+
+  return {
+    ...core,
+    cleaner,
+    shredHistory,
+    shredder: new Shredder(core, shredHistory.jobs, applyRemoval),
+    toolsFor,
+
+    async launch() {
+      const stored = [core.preferences, core.access, core.scans, cleaner, shredHistory];
+      await Promise.all([...stored.map(service => service.load()), core.volumes.refresh()]);
+    },
+
+    async resume() {
+      await Promise.all([core.access.recheck(), core.volumes.refresh()]);
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import type { Device } from '@/services/device/gateway';
+
+import { CHUNK_BYTES, type Pattern } from './passPlan';
+
+/**
+ * Writes one pass over an open file, in place, and syncs it. `beforeChunk` may throw to stop it.
+ * Two buffers take turns, so that the next random chunk is made while one is being written.
+ */
+export async function overwriteOnce(
+  device: Device,
+  handle: string,
+  sizeBytes: number,
+  pattern: Pattern,
+  beforeChunk: (bytesWritten: number) => void
+): Promise<void> {
+  const bufferBytes = Math.min(CHUNK_BYTES, sizeBytes);
+  const buffers = [new Uint8Array(bufferBytes), new Uint8Array(bufferBytes)];
+  if (pattern !== 'random') buffers.forEach(buffer => buffer.fill(pattern));
+
+  async function chunkAt(position: number): Promise<Uint8Array> {
+    const length = Math.max(0, Math.min(CHUNK_BYTES, sizeBytes - position));
+    const chunk = buffers[(position / CHUNK_BYTES) % 2].subarray(0, length);
+    if (pattern === 'random' && length > 0) device.fillRandom(chunk);
+    return chunk;
+  }
+
+  let chunk = await chunkAt(0);
+  for (let position = 0; position < sizeBytes; position += CHUNK_BYTES) {
+    beforeChunk(position);
+    [, chunk] = await Promise.all([
+      device.engine.writeAt(handle, position, chunk),
+      chunkAt(position + CHUNK_BYTES),
+    ]);
+  }
+  await device.engine.syncFile(handle);
+}
