@@ -1,3 +1,5 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import { CacheFinder } from '@/services/cache/cacheFinder';
 import { Cleaner } from '@/services/cleanup/cleaner';
 import { createCore, type Core } from '@/services/core';
@@ -20,6 +22,8 @@ export interface Services extends Core {
   cleaner: Cleaner;
   shredder: Shredder;
   shredHistory: ShredHistory;
+  /** The files that the latest cleanup or shred removed. */
+  lastRemoval: StoreApi<{ paths: Set<string> }>;
   toolsFor(volume: Volume): VolumeTools;
   /** Reads the store and the device. Nothing else may be used before it resolves. */
   launch(): Promise<void>;
@@ -30,6 +34,7 @@ export interface Services extends Core {
 export function createServices(device: Device): Services {
   const core = createCore(device);
   const toolsByVolume = new Map<string, VolumeTools>();
+  const lastRemoval = createStore(() => ({ paths: new Set<string>() }));
 
   function toolsFor(volume: Volume): VolumeTools {
     const key = `${volume.id}:${volume.root}`;
@@ -48,6 +53,7 @@ export function createServices(device: Device): Services {
 
   async function applyRemoval(removal: Removal): Promise<void> {
     const paths = new Set(removal.files.map(({ path }) => path));
+    lastRemoval.setState({ paths });
     for (const { scanner, duplicates, cache } of core.volumes.mounted.map(toolsFor)) {
       duplicates.forget(paths);
       cache.forget(paths);
@@ -65,6 +71,7 @@ export function createServices(device: Device): Services {
     cleaner,
     shredHistory,
     shredder: new Shredder(core, shredHistory.jobs, applyRemoval),
+    lastRemoval,
     toolsFor,
 
     async launch() {

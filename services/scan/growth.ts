@@ -5,7 +5,7 @@ import { TopItems } from '@/services/fileIndex/topItems';
 import type { FolderSizes, Growth } from '@/services/records/schemas';
 import { eachInSteps, type Steps } from '@/services/runs/steps';
 
-export const MIN_GROWTH_BYTES = 1_000_000;
+export const NOTABLE_CHANGE_BYTES = 1_000_000;
 const NAMED_FOLDERS = 3;
 const KEPT_FOLDERS = 1000;
 const KEPT_PATH_CHARACTERS = 80_000;
@@ -53,7 +53,7 @@ export function findGrowth(root: string, before: FolderSizes, after: FolderSizes
     return own;
   };
   // A subfolder that is too small to be named counts with its parent, in both scans alike.
-  const isApart = (path: string): boolean => (sizesAfter.get(path) ?? 0) >= MIN_GROWTH_BYTES;
+  const isApart = (path: string): boolean => (sizesAfter.get(path) ?? 0) >= NOTABLE_CHANGE_BYTES;
   const ownBefore = ownBytes(sizesBefore, isApart);
   const unkeptBefore = ownBytes(sizesBefore, () => true);
 
@@ -65,9 +65,9 @@ export function findGrowth(root: string, before: FolderSizes, after: FolderSizes
   }
 
   return [...ownBytes(sizesAfter, isApart)]
-    .filter(([path, bytes]) => bytes >= MIN_GROWTH_BYTES && (path === '' || isApart(path)))
+    .filter(([path, bytes]) => bytes >= NOTABLE_CHANGE_BYTES && (path === '' || isApart(path)))
     .map(([path, bytes]) => ({ path, bytes: bytes - (ownBefore.get(path) ?? boundBefore(path)) }))
-    .filter(({ bytes }) => bytes >= MIN_GROWTH_BYTES)
+    .filter(({ bytes }) => bytes >= NOTABLE_CHANGE_BYTES)
     .sort((a, b) => b.bytes - a.bytes)
     .slice(0, NAMED_FOLDERS)
     .map(({ path, bytes }) => ({ path: joinPath(root, path), bytes }));

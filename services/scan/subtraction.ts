@@ -7,7 +7,7 @@ import { eachInSteps, type Steps } from '@/services/runs/steps';
 import type { FileEntry, Total } from '@/types/storage';
 
 import { addToParts, mapLists } from './details';
-import { MIN_GROWTH_BYTES } from './growth';
+import { NOTABLE_CHANGE_BYTES } from './growth';
 
 // Takes removed files out of stored results. It needs no index, so it works after a cold start.
 
@@ -80,7 +80,7 @@ function detailsWithout(
   return {
     ...withoutFiles,
     parts: addToParts(details.parts, amounts),
-    growth: growth.filter(({ bytes }) => bytes >= MIN_GROWTH_BYTES),
+    growth: growth.filter(({ bytes }) => bytes >= NOTABLE_CHANGE_BYTES),
   };
 }
 

@@ -1,0 +1,18 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { RequireAccess } from '@/components/access/RequireAccess';
+import { SuggestionScreen } from '@/components/category/SuggestionScreen';
+import { LIST_LOOKS } from '@/components/looks';
+import { SUGGESTIONS } from '@/types/storage';
+
+export default function SuggestionRoute(): ReactElement {
+  const { id } = useLocalSearchParams();
+  const suggestion = SUGGESTIONS.find(known => known === id);
+  if (!suggestion) return <Redirect href="/" />;
+  return (
+    <RequireAccess title={LIST_LOOKS[suggestion].title}>
+      <SuggestionScreen suggestion={suggestion} />
+    </RequireAccess>
+  );
+}

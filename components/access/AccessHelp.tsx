@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { services } from '@/hooks/appServices';
+import type { AccessStatus } from '@/services/access/access';
+
+export function manualSteps(): string {
+  return services.device.usesAllFilesAccess
+    ? "This phone would not open the page. In Android's Settings, go to Apps, Special app access, All files access, and turn on Storage Cleaner."
+    : "This phone would not open the page. In Android's Settings, go to Apps, Storage Cleaner, Permissions, and turn on Storage.";
+}
+
+/** What to do when asking again is not enough. */
+export function AccessHelp({ status }: { status: AccessStatus }): ReactElement {
+  const blocked =
+    "Android no longer shows its prompt. Trying again opens this app's settings: choose Permissions, then Storage.";
+  return <Banner message={status === 'manual' ? manualSteps() : status === 'blocked' && blocked} />;
+}

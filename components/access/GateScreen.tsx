@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { Footnote, RowGroup, Section } from '@/components/ui/Card';
+import { IconSquare } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { ScrollingContent } from '@/components/ui/Screen';
+import { ScreenFrame } from '@/components/ui/ScreenFrame';
+import { Text } from '@/components/ui/Text';
+import { services } from '@/hooks/appServices';
+import { useAccess } from '@/hooks/useAccess';
+import { ACCESS_REMOVED } from '@/services/runs/errors';
+import { space } from '@/theme/layout';
+
+import { AccessHelp } from './AccessHelp';
+
+export const LIMITED_MODE =
+  'Limited mode: without storage access, scans and all five tools stay locked.';
+
+export function GateScreen(): ReactElement {
+  const { status, request } = useAccess();
+  const wasRefused = status !== 'notAsked' && status !== 'removed';
+  const footer = (
+    <ButtonRow>
+      <Button grow title={wasRefused ? 'Try again' : 'Grant access'} onPress={request} />
+      {status !== 'notAsked' && (
+        <Button
+          grow
+          kind="soft"
+          title="Continue without access"
+          onPress={() => services.access.continueLimited()}
+        />
+      )}
+    </ButtonRow>
+  );
+
+  return (
+    <ScreenFrame isTab title="Storage Cleaner" footer={footer}>
+      <ScrollingContent>
+        <Banner kind="error" message={status === 'removed' && ACCESS_REMOVED} />
+        <Banner message={wasRefused && LIMITED_MODE} />
+        <AccessHelp status={status} />
+        <View style={styles.welcome}>
+          <IconSquare icon="pie-chart" tone="green" size={72} />
+          <Text variant="title" role="heading" maxFontSizeMultiplier={1.5}>
+            See what fills your phone
+          </Text>
+          <Text>
+            To measure your files and remove the ones you choose, Storage Cleaner needs access to
+            your storage.
+          </Text>
+        </View>
+        <Section label="Our promise">
+          <RowGroup>
+            <Row
+              look={{ icon: 'cloud-offline-outline', tone: 'blue' }}
+              title="Nothing leaves your phone"
+              lines={['The app has no internet permission.']}
+            />
+            <Row
+              look={{ icon: 'eye-off-outline', tone: 'purple' }}
+              title="No account, no analytics"
+              lines={['It does not ask which apps you have.']}
+            />
+            <Row
+              look={{ icon: 'shield-checkmark-outline', tone: 'green' }}
+              title="You decide what goes"
+              lines={['Nothing is removed until you confirm it.']}
+            />
+          </RowGroup>
+          <Footnote>
+            {services.device.usesAllFilesAccess
+              ? 'Android will open a settings page. Turn on the switch there, then come back.'
+              : 'Android will ask whether to allow access to your files.'}
+          </Footnote>
+        </Section>
+      </ScrollingContent>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  welcome: { gap: space.medium, paddingTop: 40, paddingBottom: space.small },
+});

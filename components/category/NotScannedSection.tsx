@@ -1,0 +1,94 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { whyIncomplete } from '@/components/scan/whyIncomplete';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card, RowGroup, Section } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { services } from '@/hooks/appServices';
+import { useScan } from '@/hooks/useScan';
+import { usePathFormat, useVolume } from '@/hooks/useVolume';
+import { countOf } from '@/services/format/format';
+import type { ScanSnapshot, Settings } from '@/services/records/schemas';
+
+interface Props {
+  snapshot: ScanSnapshot;
+  refusedFolders: string[];
+}
+
+/** Says what Other's unscanned part is, and what this scan left out. */
+export function NotScannedSection({ snapshot, refusedFolders }: Props): ReactElement {
+  const { skippedCount, hiddenFolderCount, tooDeepCount, depthUsed } = snapshot;
+  const { volume } = useVolume();
+  const scan = useScan();
+  const formatPath = usePathFormat();
+  const settingsPage = useMutation({ mutationFn: () => services.device.openStorageSettings() });
+
+  function rescanWith(change: Partial<Settings>, title: string): ReactElement {
+    const rescan = (): void => {
+      void services.preferences.update(change);
+      scan.start('ifNeeded');
+    };
+    return <Button kind="soft" title={title} disabled={scan.isRunning} onPress={rescan} />;
+  }
+
+  return (
+    <>
+      <Section label="Not scanned">
+        <Banner message={whyIncomplete(snapshot)} />
+        <Card>
+          <Text>
+            {volume.isPrimary
+              ? "This is your installed apps, their private data and Android's own files. No scan can see inside them, and they are not for cleaning here."
+              : "This is the data that apps keep to themselves here, and the file system's own records. No scan can see inside them."}
+          </Text>
+          <Button
+            kind="soft"
+            icon="open-outline"
+            title="Android's storage settings"
+            onPress={() => settingsPage.mutate()}
+          />
+          <Banner
+            message={
+              settingsPage.data === false &&
+              "This phone would not open the page. Look for Storage in Android's Settings."
+            }
+          />
+        </Card>
+      </Section>
+      {skippedCount + hiddenFolderCount + tooDeepCount > 0 && (
+        <Section label="Left out of this scan">
+          <RowGroup>
+            {skippedCount > 0 && (
+              <Row
+                look={{ icon: 'lock-closed-outline', tone: 'grey' }}
+                title={countOf(skippedCount, 'protected path')}
+                lines={refusedFolders.map(formatPath)}
+              />
+            )}
+            {hiddenFolderCount > 0 && (
+              <Row
+                look={{ icon: 'eye-off-outline', tone: 'grey' }}
+                title={countOf(hiddenFolderCount, 'hidden folder')}
+                lines={['Scanning them turns on Show hidden files.']}
+              >
+                {rescanWith({ showHidden: true }, 'Scan with hidden folders')}
+              </Row>
+            )}
+            {tooDeepCount > 0 && (
+              <Row
+                look={{ icon: 'git-branch-outline', tone: 'grey' }}
+                title={`${countOf(tooDeepCount, 'folder')} past depth ${depthUsed}`}
+                lines={['Scanning them sets Scan depth to unlimited.']}
+              >
+                {rescanWith({ scanDepth: null }, 'Scan at full depth')}
+              </Row>
+            )}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { FileListScreen } from '@/components/files/FileListScreen';
+import { Card } from '@/components/ui/Card';
+import { Figures } from '@/components/ui/Figures';
+import { Text } from '@/components/ui/Text';
+import { useScanResults } from '@/hooks/useScan';
+import { formatBytes, formatCount } from '@/services/format/format';
+import type { Suggestion } from '@/types/storage';
+
+const EXPLANATIONS: Record<Suggestion, string> = {
+  installers:
+    'An installed app does not need its installer. Keep any that you could not get again.',
+  trash: 'These were put in the trash, and take up space until it is emptied.',
+  oldDownloads: 'Downloads that have not been modified for six months.',
+  largeVideos: 'Before you delete one, check that you have a copy if you want to keep it.',
+};
+
+export function SuggestionScreen({ suggestion }: { suggestion: Suggestion }): ReactElement {
+  const list = useScanResults().details?.lists[suggestion];
+  return (
+    <FileListScreen id={suggestion}>
+      <Card>
+        {list && (
+          <Figures
+            figures={[
+              ['Size', formatBytes(list.bytes)],
+              ['Files', formatCount(list.fileCount)],
+            ]}
+          />
+        )}
+        <Text variant="caption">{EXPLANATIONS[suggestion]}</Text>
+      </Card>
+    </FileListScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { TOOL_LOOKS } from '@/components/looks';
+import { CleanupProgressCard } from '@/components/review/CleanupProgressCard';
+import { Banner } from '@/components/ui/Banner';
+import { RowGroup } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { services } from '@/hooks/appServices';
+import { useProgress } from '@/hooks/useRun';
+
+/** What happened, or goes on, with no screen of its own open. */
+export function NoticeBanners(): ReactElement {
+  const { messages } = useStore(services.notices.state);
+  const shred = useProgress(services.shredder.run);
+  return (
+    <>
+      {messages.map(message => (
+        <Banner
+          key={message}
+          message={message}
+          onDismiss={() => services.notices.dismiss(message)}
+        />
+      ))}
+      <CleanupProgressCard />
+      {shred && (
+        <RowGroup>
+          <Row
+            look={TOOL_LOOKS.shredder}
+            title="Shredding a file"
+            value={`${Math.floor(shred.progress * 100)}%`}
+            onPress={() => router.push('/shredder')}
+          />
+        </RowGroup>
+      )}
+    </>
+  );
+}

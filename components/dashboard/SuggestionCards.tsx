@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { LIST_LOOKS } from '@/components/looks';
+import { RowGroup, Section } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { useScanResults } from '@/hooks/useScan';
+import { countOf, formatBytes } from '@/services/format/format';
+import { SUGGESTIONS } from '@/types/storage';
+
+export function SuggestionCards(): ReactElement | null {
+  const lists = useScanResults().details?.lists;
+  const shown = SUGGESTIONS.filter(id => lists && lists[id].fileCount > 0);
+  if (!lists || shown.length === 0) return null;
+  return (
+    <Section label="Worth a look">
+      {shown.map(id => (
+        <RowGroup key={id}>
+          <Row
+            look={LIST_LOOKS[id]}
+            title={LIST_LOOKS[id].title}
+            lines={[
+              countOf(lists[id].fileCount, 'file') +
+                (id === 'oldDownloads' ? ', six months or older' : ''),
+            ]}
+            value={formatBytes(lists[id].bytes)}
+            onPress={() => router.push(`/suggestion/${id}`)}
+          />
+        </RowGroup>
+      ))}
+    </Section>
+  );
+}

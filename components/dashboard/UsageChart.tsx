@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Polyline } from 'react-native-svg';
+
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { usePalette } from '@/hooks/usePalette';
+import { formatBytes, formatDate } from '@/services/format/format';
+import type { ScanSnapshot } from '@/services/records/schemas';
+import { KEPT_SNAPSHOTS } from '@/services/scan/scanArchive';
+import { space } from '@/theme/layout';
+
+const HEIGHT = 72;
+const MARGIN = 6;
+/** The scale spans at least this much of the volume, so that a small change looks small. */
+const LEAST_SPAN = 0.02;
+
+/** Used space at each scan, oldest first. */
+export function UsageChart({ history }: { history: ScanSnapshot[] }): ReactElement {
+  const { green } = usePalette().tones;
+  const [width, setWidth] = useState(0);
+  const ends = [history[0], history[history.length - 1]];
+  const used = history.map(({ usedBytes }) => usedBytes);
+  const middle = (Math.min(...used) + Math.max(...used)) / 2;
+  const span = Math.max(Math.max(...used) - Math.min(...used), ends[1].totalBytes * LEAST_SPAN, 1);
+  const points = used.map((bytes, position) => [
+    MARGIN + (position / (used.length - 1)) * (width - 2 * MARGIN),
+    HEIGHT / 2 - ((bytes - middle) / span) * (HEIGHT - 2 * MARGIN),
+  ]);
+
+  return (
+    <Card>
+      <Text variant="strong">Used space at each scan</Text>
+      <View
+        accessible
+        role="img"
+        aria-label={`Used space went from ${formatBytes(ends[0].usedBytes)} to ${formatBytes(ends[1].usedBytes)} over ${used.length} scans`}
+        style={styles.plot}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        <Svg width={width} height={HEIGHT}>
+          <Polyline points={points.join(' ')} fill="none" stroke={green.solid} strokeWidth={2} />
+          {points.map(([x, y], position) => (
+            <Circle key={position} cx={x} cy={y} r={3.5} fill={green.ink} />
+          ))}
+        </Svg>
+      </View>
+      <View style={styles.ends}>
+        {ends.map(({ id, usedBytes, startedAt }, position) => (
+          <Text key={id} variant="caption" align={position === 0 ? 'left' : 'right'}>
+            {`${formatBytes(usedBytes)}\n${formatDate(startedAt)}`}
+          </Text>
+        ))}
+      </View>
+      <Text variant="caption">The last {KEPT_SNAPSHOTS} scans of a volume are kept.</Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { height: HEIGHT },
+  ends: { flexDirection: 'row', justifyContent: 'space-between', gap: space.small },
+});

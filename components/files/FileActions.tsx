@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useFileViewer } from '@/hooks/useFileViewer';
+import { openFolderList } from '@/hooks/useFolderTrail';
+import { openReview } from '@/hooks/useReview';
+import { usePathFormat } from '@/hooks/useVolume';
+import { planForFiles } from '@/services/cleanup/plan';
+import { parentOf } from '@/services/device/paths';
+import { space } from '@/theme/layout';
+import type { FileEntry } from '@/types/storage';
+
+export function FileActions({
+  file,
+  isInItsFolder,
+}: {
+  file: FileEntry;
+  isInItsFolder: boolean;
+}): ReactElement {
+  const viewer = useFileViewer(file.path);
+  const formatPath = usePathFormat();
+  return (
+    <View style={styles.actions}>
+      <Text variant="caption">{formatPath(file.path)}</Text>
+      <ButtonRow>
+        <Button grow kind="soft" title="Open" onPress={viewer.open} />
+        {!isInItsFolder && (
+          <Button
+            grow
+            kind="soft"
+            title="Open folder"
+            onPress={() => openFolderList(parentOf(file.path))}
+          />
+        )}
+        <Button
+          grow
+          kind="softDanger"
+          title="Delete"
+          onPress={() => openReview(planForFiles('dashboard', [file]))}
+        />
+      </ButtonRow>
+      <Banner message={viewer.hasFailed && 'No app on this phone can open this file.'} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: space.small, paddingHorizontal: space.screen, paddingBottom: space.medium },
+});

@@ -1,0 +1,54 @@
+import { Fragment, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import type { FolderTrail } from '@/hooks/useFolderTrail';
+import { usePalette } from '@/hooks/usePalette';
+import { useVolume } from '@/hooks/useVolume';
+import { joinPath, segmentsUnder } from '@/services/device/paths';
+import { space } from '@/theme/layout';
+
+export function Breadcrumb({ trail }: { trail: FolderTrail }): ReactElement {
+  const { text, tones } = usePalette();
+  const { root, label } = useVolume().volume;
+  const scroller = useRef<ScrollView>(null);
+  const names = segmentsUnder(root, trail.path) ?? [];
+
+  return (
+    <ScrollView
+      horizontal
+      ref={scroller}
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+      style={styles.strip}
+      contentContainerStyle={styles.crumbs}
+    >
+      {[label, ...names].map((name, depth) => (
+        <Fragment key={depth}>
+          {depth > 0 && <Icon name="chevron-forward" size={14} />}
+          <Tappable
+            label={`Go to ${name}`}
+            onPress={() => trail.open(joinPath(root, names.slice(0, depth).join('/')))}
+            style={styles.crumb}
+          >
+            <Text
+              variant="strong"
+              numberOfLines={1}
+              color={depth === names.length ? text : tones.green.ink}
+            >
+              {name}
+            </Text>
+          </Tappable>
+        </Fragment>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  crumbs: { alignItems: 'center' },
+  crumb: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.tight },
+});

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { Icon, type IconLook } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Tag } from '@/components/ui/Tag';
+import { usePalette } from '@/hooks/usePalette';
+import { countOf, formatBytes, formatDateTime } from '@/services/format/format';
+import type { ShredJob } from '@/services/records/schemas';
+import { isUnfinished } from '@/services/shred/shredHistory';
+
+const RUNNING = { title: 'Running', icon: 'hourglass-outline', tone: 'blue' } as const;
+const STATUS_LOOKS: Record<ShredJob['status'], IconLook & { title: string }> = {
+  queued: RUNNING,
+  overwriting: RUNNING,
+  deleting: RUNNING,
+  done: { title: 'Done', icon: 'checkmark-outline', tone: 'green' },
+  cancelled: { title: 'Cancelled', icon: 'stop-outline', tone: 'amber' },
+  failed: { title: 'Failed', icon: 'alert-outline', tone: 'red' },
+};
+const PARTLY = 'Partly overwritten';
+
+export function HistoryRow({ job, onDelete }: { job: ShredJob; onDelete(): void }): ReactElement {
+  const { card, tones } = usePalette();
+  const look = STATUS_LOOKS[job.status];
+  const isFinished = !isUnfinished(job);
+  const isPartial = isFinished && job.partlyOverwritten;
+  const name = job.fileName || 'Name removed';
+  const lines = [
+    `${look.title} · ${countOf(job.passes, 'pass', 'passes')} · ${formatBytes(job.sizeBytes)}`,
+    formatDateTime(job.startedAt),
+    job.error,
+  ];
+  const renderUnderside = (): ReactElement => (
+    <View style={[styles.underside, { backgroundColor: tones.red.tint }]}>
+      <Icon name="trash-outline" color={tones.red.ink} />
+    </View>
+  );
+
+  return (
+    <ReanimatedSwipeable
+      enabled={isFinished}
+      renderLeftActions={renderUnderside}
+      renderRightActions={renderUnderside}
+      onSwipeableOpen={onDelete}
+    >
+      <View
+        accessible
+        role="group"
+        aria-label={[name, ...lines, isPartial && PARTLY].filter(Boolean).join(', ')}
+        accessibilityActions={isFinished ? [{ name: 'delete', label: 'Delete entry' }] : []}
+        onAccessibilityAction={onDelete}
+        style={{ backgroundColor: card }}
+      >
+        <Row look={look} title={name} lines={lines}>
+          {isPartial && <Tag tone="amber" title={PARTLY} />}
+        </Row>
+      </View>
+    </ReanimatedSwipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  underside: { width: 120, alignItems: 'center', justifyContent: 'center' },
+});

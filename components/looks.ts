@@ -1,0 +1,45 @@
+import type { FileKind } from '@/services/categories/fileKinds';
+import type { ListId } from '@/types/storage';
+
+import type { IconLook } from './ui/Icon';
+
+type Titled = IconLook & { title: string };
+
+export const LIST_LOOKS: Record<ListId, Titled> = {
+  media: { title: 'Media', icon: 'images-outline', tone: 'green' },
+  documents: { title: 'Documents', icon: 'document-text-outline', tone: 'blue' },
+  downloads: { title: 'Downloads', icon: 'download-outline', tone: 'amber' },
+  apps: { title: 'Apps', icon: 'apps-outline', tone: 'purple' },
+  other: { title: 'Other', icon: 'cube-outline', tone: 'grey' },
+  installers: { title: 'Installers', icon: 'logo-android', tone: 'purple' },
+  trash: { title: 'Files in the trash', icon: 'trash-outline', tone: 'grey' },
+  oldDownloads: { title: 'Old downloads', icon: 'time-outline', tone: 'amber' },
+  largeVideos: { title: 'Videos over 500 MB', icon: 'videocam-outline', tone: 'green' },
+};
+
+export const TOOL_LOOKS = {
+  duplicates: { title: 'Duplicates', icon: 'copy-outline', tone: 'blue' },
+  heatmap: { title: 'Heatmap', icon: 'grid-outline', tone: 'amber' },
+  'empty-folders': { title: 'Empty folders', icon: 'folder-open-outline', tone: 'teal' },
+  cache: { title: 'Cache', icon: 'layers-outline', tone: 'purple' },
+  shredder: { title: 'Shredder', icon: 'cut-outline', tone: 'red' },
+} satisfies Record<string, Titled>;
+
+export const KIND_LOOKS: Record<FileKind, IconLook> = {
+  photo: { icon: 'image-outline', tone: 'green' },
+  video: { icon: 'videocam-outline', tone: 'green' },
+  audio: { icon: 'musical-notes-outline', tone: 'teal' },
+  pdf: { icon: 'document-text-outline', tone: 'blue' },
+  writing: { icon: 'document-text-outline', tone: 'blue' },
+  spreadsheet: { icon: 'grid-outline', tone: 'blue' },
+  presentation: { icon: 'easel-outline', tone: 'blue' },
+  ebook: { icon: 'book-outline', tone: 'blue' },
+  text: { icon: 'reader-outline', tone: 'blue' },
+  installer: { icon: 'logo-android', tone: 'purple' },
+  archive: { icon: 'archive-outline', tone: 'amber' },
+  unknown: { icon: 'document-outline', tone: 'grey' },
+};
+
+export const FOLDER_LOOK: IconLook = { icon: 'folder-outline', tone: 'amber' };
+export const LOCKED_LOOK: IconLook = { icon: 'lock-closed-outline', tone: 'grey' };
+export const ALL_CLEAR_LOOK: IconLook = { icon: 'checkmark-done-outline', tone: 'green' };

@@ -1,0 +1,134 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { TOOL_LOOKS } from '@/components/looks';
+import { PASS_OPTIONS } from '@/components/shred/passOptions';
+import { Banner } from '@/components/ui/Banner';
+import { RowGroup, Section } from '@/components/ui/Card';
+import { Inert } from '@/components/ui/CheckRow';
+import { Choice } from '@/components/ui/Choice';
+import { Row, type RowProps } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { services } from '@/hooks/appServices';
+import { usePalette } from '@/hooks/usePalette';
+import type { Settings } from '@/services/records/schemas';
+import { space } from '@/theme/layout';
+
+import { AccessSection } from './AccessSection';
+import { DepthControl } from './DepthControl';
+
+const HASH_OPTIONS = [
+  { value: 'partial', title: 'Quick partial' },
+  { value: 'full', title: 'Full' },
+] as const;
+const APPEARANCE_OPTIONS = [
+  { value: 'auto', title: 'Auto' },
+  { value: 'light', title: 'Light' },
+  { value: 'dark', title: 'Dark' },
+] as const;
+
+function SettingRow({ children, ...row }: RowProps & { children: ReactNode }): ReactElement {
+  return (
+    <View>
+      <Row {...row} />
+      <View style={styles.control}>{children}</View>
+    </View>
+  );
+}
+
+export function SettingsScreen(): ReactElement {
+  const palette = usePalette();
+  const { scanDepth, showHidden, hashMode, defaultPasses, appearance } = useStore(
+    services.preferences.state
+  );
+  const { mutate: save, data: isSaved } = useMutation({
+    mutationFn: (change: Partial<Settings>) => services.preferences.update(change),
+  });
+
+  return (
+    <Screen isTab title="Settings" eyebrow="Changes apply to the next run">
+      <Banner
+        kind="error"
+        message={
+          isSaved === false && 'This could not be saved, so it lasts only until the app closes.'
+        }
+      />
+      <Section label="Scanning">
+        <RowGroup>
+          <SettingRow
+            look={{ icon: 'git-branch-outline', tone: 'green' }}
+            title="Scan depth"
+            lines={['One level is only the files at the top.']}
+          >
+            <DepthControl depth={scanDepth} onChange={depth => save({ scanDepth: depth })} />
+          </SettingRow>
+          <Row
+            look={{ icon: 'eye-outline', tone: 'purple' }}
+            title="Show hidden files"
+            lines={['Scan and list names that start with a dot.']}
+            trailing={
+              <Inert>
+                <Switch
+                  value={showHidden}
+                  trackColor={{ true: palette.accent, false: palette.unscanned }}
+                  thumbColor={showHidden ? palette.ticked : palette.muted}
+                />
+              </Inert>
+            }
+            control={{ role: 'switch', 'aria-checked': showHidden }}
+            onPress={() => save({ showHidden: !showHidden })}
+          />
+        </RowGroup>
+      </Section>
+      <Section label="Tools">
+        <RowGroup>
+          <SettingRow
+            look={TOOL_LOOKS.duplicates}
+            title="Hashing mode"
+            lines={[
+              'Both find the same duplicates. Quick partial rules out large files by their two ends first.',
+            ]}
+          >
+            <Choice
+              label="Hashing mode"
+              options={HASH_OPTIONS}
+              value={hashMode}
+              onChange={mode => save({ hashMode: mode })}
+            />
+          </SettingRow>
+          <SettingRow look={TOOL_LOOKS.shredder} title="Default shred passes">
+            <Choice
+              label="Default shred passes"
+              options={PASS_OPTIONS}
+              value={defaultPasses}
+              onChange={passes => save({ defaultPasses: passes })}
+            />
+          </SettingRow>
+        </RowGroup>
+      </Section>
+      <Section label="Appearance">
+        <RowGroup>
+          <SettingRow
+            look={{ icon: 'contrast-outline', tone: 'amber' }}
+            title="Theme"
+            lines={['Auto follows your phone.']}
+          >
+            <Choice
+              label="Theme"
+              options={APPEARANCE_OPTIONS}
+              value={appearance}
+              onChange={theme => save({ appearance: theme })}
+            />
+          </SettingRow>
+        </RowGroup>
+      </Section>
+      <AccessSection />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { gap: space.small, paddingHorizontal: space.screen, paddingBottom: space.screen },
+});

@@ -1,0 +1,54 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { queryClient } from '@/hooks/appServices';
+import { useLaunch } from '@/hooks/useLaunch';
+import { usePalette } from '@/hooks/usePalette';
+import { reasonOf } from '@/services/runs/errors';
+
+import { AppStack } from './AppStack';
+
+void SplashScreen.preventAutoHideAsync();
+
+function Launched(): ReactElement | null {
+  const launch = useLaunch();
+
+  useEffect(() => {
+    if (!launch.isPending) SplashScreen.hide();
+  }, [launch.isPending]);
+
+  if (launch.isPending) return null;
+  if (launch.isSuccess) return <AppStack />;
+  return (
+    <Screen isTab title="Storage Cleaner">
+      <EmptyState
+        look={{ icon: 'alert-circle-outline', tone: 'red' }}
+        title="Storage could not be read"
+        body={`${reasonOf(launch.error)}.`}
+      >
+        <Button title="Try again" onPress={() => void launch.refetch()} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+export function AppShell(): ReactElement {
+  const { background, isDark } = usePalette();
+  return (
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: background }]}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <QueryClientProvider client={queryClient}>
+        <Launched />
+      </QueryClientProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { TOOL_LOOKS } from '@/components/looks';
+import { Banner } from '@/components/ui/Banner';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { Footnote } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ProgressCard } from '@/components/ui/ProgressCard';
+import { Screen } from '@/components/ui/Screen';
+import { services } from '@/hooks/appServices';
+import { useProgress } from '@/hooks/useRun';
+import { useShredder } from '@/hooks/useShredder';
+import type { ShredJob } from '@/services/records/schemas';
+
+import { ShredForm } from './ShredForm';
+
+function ShredProgressCard({ onCancel }: { onCancel(): void }): ReactElement | null {
+  const job = useProgress(services.shredder.run);
+  if (!job) return null;
+  const isOverwriting = job.status === 'queued' || job.status === 'overwriting';
+  return (
+    <ProgressCard
+      title={isOverwriting ? `Pass ${Math.max(1, job.currentPass)}/${job.passes}` : 'Finishing'}
+      lines={[`${Math.floor(job.progress * 100)}%`, job.fileName]}
+      share={job.progress}
+      onCancel={isOverwriting ? onCancel : undefined}
+    />
+  );
+}
+
+function Outcome({ job }: { job: ShredJob }): ReactElement {
+  if (job.status === 'done')
+    return <Banner kind="success" message={`${job.fileName} was overwritten and deleted.`} />;
+  const state = job.partlyOverwritten
+    ? 'The file is partly overwritten.'
+    : 'The file is untouched.';
+  return <Banner kind="error" message={`${job.error ?? 'Cancelled'}. ${state}`} />;
+}
+
+export function ShredderScreen(): ReactElement {
+  const { target, isRunning, finished, error, choose, start, cancel } = useShredder();
+  return (
+    <Screen title={TOOL_LOOKS.shredder.title}>
+      <ShredProgressCard onCancel={cancel} />
+      {finished && <Outcome job={finished} />}
+      <Banner kind="error" message={error} />
+      {/* Each file is confirmed afresh. */}
+      {target && <ShredForm key={target.path} target={target} onStart={start} />}
+      {!target && !isRunning && (
+        <EmptyState
+          look={TOOL_LOOKS.shredder}
+          title="Destroy a file"
+          body="The shredder overwrites a file’s contents, then deletes it."
+        >
+          <Button title="Choose file" onPress={choose} />
+        </EmptyState>
+      )}
+      <Footnote>
+        Flash storage may keep old copies where no app can reach them, so overwriting is
+        best-effort.
+      </Footnote>
+      <ButtonRow>
+        {target && <Button grow kind="soft" title="Choose file" onPress={choose} />}
+        <Button
+          grow
+          kind="soft"
+          icon="time-outline"
+          title="History"
+          onPress={() => router.dismissTo('/history')}
+        />
+      </ButtonRow>
+    </Screen>
+  );
+}

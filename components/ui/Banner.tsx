@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { usePalette } from '@/hooks/usePalette';
+import { corners, space, TOUCH_TARGET } from '@/theme/layout';
+
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const LOOKS = {
+  note: { tone: 'amber', icon: 'information-circle-outline' },
+  error: { tone: 'red', icon: 'alert-circle-outline' },
+  success: { tone: 'green', icon: 'checkmark-circle-outline' },
+} as const;
+
+interface Props {
+  /** Without one, nothing shows. */
+  message: string | false | null | undefined;
+  kind?: keyof typeof LOOKS;
+  onDismiss?(): void;
+}
+
+export function Banner({ message, kind = 'note', onDismiss }: Props): ReactElement | null {
+  const { tone, icon } = LOOKS[kind];
+  const { tint, ink } = usePalette().tones[tone];
+  if (!message) return null;
+  return (
+    <View
+      role={kind === 'error' ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: tint }, onDismiss && styles.dismissible]}
+    >
+      <Icon name={icon} color={ink} />
+      <Text color={ink} style={styles.message}>
+        {message}
+      </Text>
+      {onDismiss && <IconButton icon="close" label="Dismiss" onPress={onDismiss} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.small,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.medium,
+    borderRadius: corners.card,
+  },
+  dismissible: { paddingRight: 0 },
+  message: { flex: 1, paddingVertical: space.medium },
+});

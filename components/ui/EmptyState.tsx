@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { usePalette } from '@/hooks/usePalette';
+import { space } from '@/theme/layout';
+
+import { Card } from './Card';
+import { IconSquare, type IconLook } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  look: IconLook;
+  title: string;
+  /** What it means, or what to do next. */
+  body: string;
+  children?: ReactNode;
+}
+
+export function EmptyState({ look, title, body, children }: Props): ReactElement {
+  const { muted } = usePalette();
+  return (
+    <Card style={styles.card}>
+      <IconSquare icon={look.icon} tone={look.tone} size={56} />
+      <Text variant="heading" role="heading" align="center" style={styles.words}>
+        {title}
+      </Text>
+      <Text color={muted} align="center" style={styles.words}>
+        {body}
+      </Text>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', paddingVertical: 28, gap: space.medium },
+  words: { alignSelf: 'stretch' },
+});

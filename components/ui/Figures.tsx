@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { usePalette } from '@/hooks/usePalette';
+import { useTextRoom } from '@/hooks/useTextRoom';
+import { space } from '@/theme/layout';
+
+import { Text } from './Text';
+
+/** A strip of big figures. */
+export function Figures({ figures }: { figures: [label: string, value: string][] }): ReactElement {
+  const { border } = usePalette();
+  const { isCramped } = useTextRoom();
+  return (
+    <View style={!isCramped && styles.strip}>
+      {figures.map(([label, value], position) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={
+            isCramped
+              ? styles.line
+              : [styles.cell, position > 0 && { borderLeftWidth: 1, borderColor: border }]
+          }
+        >
+          <Text variant="heading">{value}</Text>
+          <Text variant="caption">{label}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row' },
+  cell: { flex: 1, alignItems: 'center', paddingVertical: space.tight },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.small },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { usePalette } from '@/hooks/usePalette';
+import { space } from '@/theme/layout';
+
+import { Bar } from './Bar';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  lines?: string[];
+  /** From 0 to 1, where the end is known. */
+  share?: number;
+  onCancel?(): void;
+}
+
+export function ProgressCard({ title, lines = [], share, onCancel }: Props): ReactElement {
+  const { green } = usePalette().tones;
+  return (
+    <Card>
+      <View style={styles.top}>
+        {share === undefined && <ActivityIndicator aria-label={title} color={green.ink} />}
+        <View style={styles.words}>
+          <Text variant="strong">{title}</Text>
+          {lines.map((line, position) => (
+            <Text key={position} variant="caption" numberOfLines={1} ellipsizeMode="middle">
+              {line}
+            </Text>
+          ))}
+        </View>
+        {onCancel && <Button kind="soft" title="Cancel" onPress={onCancel} />}
+      </View>
+      {share !== undefined && (
+        <View
+          accessible
+          role="progressbar"
+          aria-label={title}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={Math.floor(share * 100)}
+        >
+          <Bar height={10} segments={[{ share, color: green.solid }]} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.medium },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+});

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { usePalette } from '@/hooks/usePalette';
+import type { Tone } from '@/theme/colors';
+import { space } from '@/theme/layout';
+
+import { Text } from './Text';
+
+export function Tag({ title, tone }: { title: string; tone: Tone }): ReactElement {
+  const { tint, ink } = usePalette().tones[tone];
+  return (
+    <View style={[styles.tag, { backgroundColor: tint }]}>
+      <Text variant="tag" color={ink}>
+        {title}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: space.small,
+    paddingVertical: 2,
+    borderRadius: 8,
+  },
+});

@@ -1,0 +1,17 @@
+import { useMutation } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+
+import type { AccessState } from '@/services/access/access';
+
+import { services } from './appServices';
+
+export interface AccessControls extends AccessState {
+  isGranted: boolean;
+  request(): void;
+}
+
+export function useAccess(): AccessControls {
+  const state = useStore(services.access.state);
+  const { mutate, isPending } = useMutation({ mutationFn: () => services.access.request() });
+  return { ...state, isGranted: state.status === 'granted', request: () => isPending || mutate() };
+}

@@ -1,0 +1,25 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { kindOf, mimeTypeOf } from '@/services/categories/fileKinds';
+import { nameOf } from '@/services/device/paths';
+import type { FileEntry } from '@/types/storage';
+
+import { services } from './appServices';
+
+export function useThumbnail({ path, modifiedAt }: FileEntry): string | null {
+  const { data } = useQuery({
+    queryKey: ['thumbnail', path, modifiedAt],
+    queryFn: () => services.device.thumbnailUri(path),
+    enabled: ['photo', 'video'].includes(kindOf(nameOf(path))),
+    gcTime: 0,
+  });
+  return data ?? null;
+}
+
+export function useFileViewer(path: string): { open(): void; hasFailed: boolean } {
+  const { mutate, data, variables } = useMutation({
+    mutationFn: (opened: string) =>
+      services.device.openInViewer(opened, mimeTypeOf(nameOf(opened))),
+  });
+  return { open: () => mutate(path), hasFailed: data === false && variables === path };
+}

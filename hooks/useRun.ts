@@ -1,0 +1,61 @@
+import { useMutation, useMutationState, type MutationState } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+
+import { AccessRemovedError, CancelledError, reasonOf } from '@/services/runs/errors';
+import type { Run } from '@/services/runs/run';
+
+import { queryClient } from './appServices';
+
+export interface RunControls<Input, Output> {
+  isRunning: boolean;
+  /** The latest start, from whichever screen. */
+  latest: MutationState<Output, Error, Input> | undefined;
+  /** Why the latest start failed. Null for a cancel, and for lost access, which the gate reports. */
+  error: string | null;
+  start(input: Input): void;
+  cancel(): void;
+  /** Forgets how earlier starts ended. */
+  reset(): void;
+}
+
+export function forgetSettled(name: string): void {
+  const cache = queryClient.getMutationCache();
+  for (const mutation of cache.findAll({ mutationKey: [name] })) {
+    if (mutation.state.status !== 'pending') cache.remove(mutation);
+  }
+}
+
+/** A run as a mutation, so that every tool starts, cancels and fails in the same way. */
+export function useRun<Progress, Result, Input = void, Output = Result>(
+  run: Run<Progress, Result>,
+  work: (input: Input) => Promise<Output>
+): RunControls<Input, Output> {
+  const { name } = run;
+  const isRunning = useStore(run.state, ({ progress }) => progress !== null);
+  const { mutate } = useMutation({ mutationKey: [name], mutationFn: work, gcTime: Infinity });
+  const states = useMutationState({ filters: { mutationKey: [name] } });
+  const latest = states.at(-1) as RunControls<Input, Output>['latest'];
+  const failure = latest?.error;
+  const isSilent = failure instanceof CancelledError || failure instanceof AccessRemovedError;
+
+  return {
+    isRunning,
+    latest,
+    error: failure && !isSilent && !isRunning ? reasonOf(failure) : null,
+    start: useCallback(
+      input => {
+        forgetSettled(name);
+        mutate(input);
+      },
+      [name, mutate]
+    ),
+    cancel: () => run.cancel(),
+    reset: () => forgetSettled(name),
+  };
+}
+
+/** Apart from `useRun`, so that only what shows progress is drawn again as it moves. */
+export function useProgress<Progress, Result>(run: Run<Progress, Result>): Progress | null {
+  return useStore(run.state, ({ progress }) => progress);
+}

@@ -1,0 +1,56 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import type { PassCount, ShredJob } from '@/services/records/schemas';
+import { reasonOf } from '@/services/runs/errors';
+import type { ShredTarget } from '@/services/shred/shredTarget';
+
+import { services } from './appServices';
+import { forgetSettled, useRun } from './useRun';
+
+export interface ShredOrder {
+  target: ShredTarget;
+  passes: PassCount;
+  typed: string;
+}
+
+export interface ShredderControls {
+  target: ShredTarget | null;
+  isRunning: boolean;
+  finished: ShredJob | undefined;
+  error: string | null;
+  choose(): void;
+  start(order: ShredOrder): void;
+  cancel(): void;
+}
+
+export function useShredder(): ShredderControls {
+  const { shredder } = services;
+  const picking = useMutation({
+    // Closing the picker keeps the file that was chosen before.
+    mutationFn: async (before: ShredTarget | null) => (await shredder.choose()) ?? before,
+  });
+  const run = useRun(shredder.run, ({ target, passes, typed }: ShredOrder) =>
+    shredder.shred(target, passes, typed)
+  );
+  const target = (picking.isPending ? picking.variables : picking.data) ?? null;
+
+  // A finished job's name belongs in History, where it can be deleted, and not on the next visit.
+  useEffect(() => () => forgetSettled(shredder.run.name), [shredder]);
+
+  return {
+    target,
+    isRunning: run.isRunning,
+    finished: run.latest?.data,
+    error: picking.error ? reasonOf(picking.error) : run.error,
+    choose: () => {
+      run.reset();
+      if (!picking.isPending) picking.mutate(target);
+    },
+    start: order => {
+      picking.reset();
+      run.start(order);
+    },
+    cancel: run.cancel,
+  };
+}

@@ -1,0 +1,48 @@
+import dayjs from 'dayjs';
+import relativeTime from 'dayjs/plugin/relativeTime';
+import prettyBytes from 'pretty-bytes';
+
+import { joinPath, relativeTo } from '@/services/device/paths';
+import { volumeHolding } from '@/services/volumes/volumes';
+import type { Volume } from '@/types/storage';
+
+dayjs.extend(relativeTime);
+
+/** SI, as in Android's Settings. */
+export function formatBytes(bytes: number): string {
+  // Rounded first, or 999,999 bytes would read "1000 kB".
+  return prettyBytes(Number(bytes.toPrecision(3)));
+}
+
+export function formatChange(bytes: number): string {
+  return `${bytes < 0 ? '−' : '+'}${formatBytes(Math.abs(bytes))}`;
+}
+
+/** Not `toLocaleString`, which on Hermes is a slow call into Java. */
+export function formatCount(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+export function countOf(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatCount(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function formatDate(time: number): string {
+  return dayjs(time).format('D MMM YYYY');
+}
+
+export function formatDateTime(time: number): string {
+  return dayjs(time).format('D MMM YYYY, HH:mm');
+}
+
+export function formatAge(time: number, now: number): string {
+  return now - time < 60_000 ? 'just now' : dayjs(time).from(now);
+}
+
+/** A path as its owner knows it: from the volume's root, after the name of a card or drive. */
+export function formatPath(path: string, volumes: Volume[]): string {
+  const volume = volumeHolding(volumes, path);
+  if (!volume) return path;
+  const relative = relativeTo(volume.root, path) ?? '';
+  return volume.isPrimary && relative !== '' ? relative : joinPath(volume.label, relative);
+}

@@ -1,0 +1,2 @@
+/** Android scales text by itself. */
+export const emulatedTextScale = 1;
