@@ -1,0 +1,160 @@
+import { test as base, expect } from '@playwright/test';
+
+import { bindHost } from '@/scripts/host/bindHost';
+import { startEngineProcess } from '@/scripts/host/engineProcess';
+import { createHostDisk } from '@/scripts/host/hostDisk';
+import { serveApp } from '@/scripts/lib/serveApp';
+import { callDisk, forwardingDisk } from '@/services/device/simulator/disk';
+
+import { TempFolder } from '../support/tempFolder';
+
+export { expect };
+export const INTERNAL = '/storage/emulated/0';
+
+/** The app in a page, as a person operates it. */
+class App {
+  /** Called before each call to the real disk, which waits for it. */
+  beforeDiskCall = async (_method, _args) => {};
+
+  constructor(page, origin, engine) {
+    Object.assign(this, { page, origin, engine });
+  }
+
+  /** On `folder`'s real files when there is one, and else on the sample phone. */
+  async open({ path = '/', granted = true, folder = null, records = {} } = {}) {
+    if (folder) {
+      const disk = createHostDisk(folder.root, this.engine());
+      const observed = forwardingDisk(async (method, args) => {
+        await this.beforeDiskCall(method, args);
+        return callDisk(disk, method, args);
+      });
+      await bindHost(this.page, this.origin, observed);
+    }
+    const items = Object.entries(records).map(([key, data]) => [
+      key,
+      JSON.stringify({ v: 1, data }),
+    ]);
+    if (granted) items.push(['simulator:access', 'granted']);
+    await this.page.addInitScript(seeds => {
+      if (sessionStorage.seeded) return;
+      sessionStorage.seeded = true;
+      seeds.forEach(([key, value]) => localStorage.setItem(key, value));
+    }, items);
+    await this.page.goto(this.origin + path);
+  }
+
+  /** Holds back the matching calls to the real disk until the returned function is called. */
+  holdDisk(matches) {
+    let release;
+    const released = new Promise(resolve => (release = resolve));
+    this.beforeDiskCall = async (method, args) => void (matches(method, args) && (await released));
+    return release;
+  }
+
+  control(name, role = 'button') {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  async tap(name, role = 'button') {
+    await this.control(name, role).click();
+  }
+
+  text(text) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  async sees(...texts) {
+    for (const text of texts) await expect(this.text(text).first()).toBeVisible();
+  }
+
+  async seesFigures(figures) {
+    for (const [label, value] of Object.entries(figures)) {
+      await expect(this.control(`${label}: ${value}`, 'group')).toBeVisible();
+    }
+  }
+
+  /** Scrolls a list that draws only the rows in view until this one is there. */
+  async scrollTo(locator) {
+    await expect(async () => {
+      if (await locator.count()) return;
+      const { width, height } = this.page.viewportSize();
+      await this.page.mouse.move(width / 2, height / 2);
+      await this.page.mouse.wheel(0, 400);
+      throw new Error(`Not drawn: ${locator}`);
+    }).toPass({ intervals: [100], timeout: 30_000 });
+    await locator.first().scrollIntoViewIfNeeded();
+    return locator.first();
+  }
+
+  async scan() {
+    const scanCount = async () =>
+      (await this.records('snapshot:')).filter(s => s.status === 'done').length;
+    await expect(this.control('Scan now')).toBeEnabled();
+    const before = await scanCount();
+    await this.tap('Scan now');
+    await expect.poll(scanCount).toBe(before + 1);
+    await expect(this.control('Scan now')).toBeEnabled();
+  }
+
+  async confirm(figures) {
+    await this.tap('Confirm');
+    await this.seesFigures(figures);
+  }
+
+  async chooseToShred(...steps) {
+    await this.tap('Choose file');
+    for (const step of steps) await this.tap(step);
+  }
+
+  async startShred(passes, typed = 'SHRED') {
+    await this.tap(passes, 'radio');
+    await this.control('Type SHRED to confirm', 'textbox').fill(typed);
+    await this.tap('Shred file');
+  }
+
+  /** What Android does when the user comes back from another app. */
+  async returnToForeground() {
+    await this.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  }
+
+  async setAccess(answer) {
+    await this.page.evaluate(value => localStorage.setItem('simulator:access', value), answer);
+  }
+
+  /** The stored records with this prefix, newest first. */
+  async records(prefix) {
+    const texts = await this.page.evaluate(
+      start =>
+        Object.keys(localStorage)
+          .filter(key => key.startsWith(start))
+          .map(key => localStorage.getItem(key)),
+      prefix
+    );
+    return texts.map(text => JSON.parse(text).data).sort((a, b) => b.order - a.order);
+  }
+}
+
+/* eslint-disable no-empty-pattern, react-hooks/rules-of-hooks -- Playwright's fixture syntax */
+export const test = base.extend({
+  server: [
+    async ({}, use) => {
+      const server = await serveApp();
+      await use(server);
+      server.close();
+    },
+    { scope: 'worker' },
+  ],
+  folder: async ({}, use) => {
+    const folder = new TempFolder();
+    await use(folder);
+    folder.dispose();
+  },
+  app: async ({ page, server }, use) => {
+    const crashes = [];
+    page.on('pageerror', error => crashes.push(error.message));
+    let engine;
+    await use(new App(page, server.origin, () => (engine ??= startEngineProcess())));
+    engine?.close();
+    expect(crashes).toEqual([]);
+  },
+});

@@ -1,0 +1,101 @@
+import { expect, INTERNAL } from './app';
+
+/** Goes through every screen of the sample phone as a new user would, calling `look` on each. */
+export async function tour(app, query, look) {
+  const { page } = app;
+  const tapFar = async (name, role = 'button') =>
+    (await app.scrollTo(app.control(name, role))).click();
+  const lookAt = async (name, text) => {
+    await app.scrollTo(app.text(text));
+    await look(name);
+  };
+
+  await app.open({ path: `/${query}`, granted: false });
+  await lookAt('gate', 'See what fills your phone');
+  await app.tap('Grant access');
+  await app.tap("Don't allow");
+  await lookAt('gate-denied', /^Limited mode/);
+  await app.tap('Continue without access');
+  await lookAt('dashboard-locked', 'Storage access is off');
+  await app.tap(/^Heatmap, locked/);
+  await lookAt('tool-locked', 'Locked');
+  await app.tap('Back');
+  await app.tap('Grant access');
+  await app.tap('Allow');
+  await lookAt('dashboard-first', 'Run a scan to see storage');
+
+  await app.scan();
+  await page.evaluate(root => {
+    window.samplePhone.tree.addFile(
+      `${root}/Movies/Telegram/A film with a very long name that goes on and on and on.mp4`,
+      { sizeBytes: 1.7e9 }
+    );
+  }, INTERNAL);
+  await app.scan();
+  await lookAt('dashboard', 'Storage');
+  await lookAt('dashboard-tools', 'Videos over 500 MB');
+  await lookAt('dashboard-changes', /scans of a volume are kept/);
+
+  await app.tap(/^Media,/);
+  await lookAt('category', 'What it is made of');
+  await tapFar(/^Select Concert/, 'checkbox');
+  await tapFar(/^VID_wedding/);
+  await lookAt('category-files', 'Open folder');
+  await app.tap('Open folder');
+  await lookAt('folder', /^[\d.]+ GB in/);
+  await app.tap('Back');
+  await app.tap('Delete selected');
+  await app.control('Confirm').click({ trial: true });
+  await look('review');
+  await app.confirm({ Freed: '3.4 GB' });
+  await look('summary');
+  await app.tap('Done');
+  await app.tap('Back');
+
+  await app.tap(/^Other,/);
+  await lookAt('other', 'Other files');
+  await app.tap('Back');
+  await app.tap(/^Old downloads/);
+  await lookAt('suggestion', 'Largest files');
+  await app.tap('Back');
+
+  await app.tap('Duplicates');
+  await lookAt('duplicates-first', 'Find identical files');
+  await app.tap('Scan');
+  await expect(app.control('Remove selected')).toBeVisible({ timeout: 120_000 });
+  await look('duplicates');
+  await tapFar(/^Passport scan/);
+  await lookAt('duplicate-group', 'Keep');
+  await app.tap('Back');
+  await app.tap('Back');
+
+  await app.tap('Heatmap');
+  await lookAt('heatmap', 'DCIM');
+  await app.tap('Back');
+  await app.tap('Empty folders');
+  await tapFar('CamScanner', 'checkbox');
+  await look('empty-folders');
+  await app.tap('Back');
+  await app.tap('Cache');
+  await tapFar(/^Telegram/, 'checkbox');
+  await look('cache');
+  await app.tap('Back');
+
+  await app.tap('Shredder');
+  await lookAt('shredder-first', 'Destroy a file');
+  await app.chooseToShred('Documents/', 'Passport scan.pdf');
+  await lookAt('shredder', 'Passport scan.pdf');
+  await app.startShred('3 passes');
+  await lookAt('shredder-done', /was overwritten and deleted/);
+  await app.chooseToShred('Backups/', 'old-phone.tar.gz');
+  await app.startShred('7 passes');
+  await lookAt('shredder-running', /^Pass \d\/7/);
+  await app.tap('Cancel');
+  await app.sees(/partly overwritten/);
+  await app.tap('History');
+  await lookAt('history', 'Partly overwritten');
+  await app.tap('Settings', 'tab');
+  await app.tap('Limited', 'radio');
+  await lookAt('settings', 'Scan depth');
+  await lookAt('settings-end', /^No internet permission/);
+}

@@ -1,0 +1,84 @@
+const expo = require('eslint-config-expo/flat');
+const prettier = require('eslint-config-prettier');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+// Each layer may import only from those after it.
+const LAYERS = ['app', 'components', 'hooks', 'services', 'modules'];
+const NATIVE_ENDS = [
+  '@react-native-async-storage/*',
+  'expo-crypto',
+  'expo-document-picker',
+  'expo-file-system',
+  'expo-intent-launcher',
+  'expo-keep-awake',
+  'node:*',
+  '@/modules/*',
+  '@/services/device/simulator/*',
+  '@/services/device/browser/*',
+];
+
+const NOT_THE_APP = {
+  group: ['@/scripts/*', '@/__tests__/*'],
+  message: 'This is not a part of the app.',
+};
+const ONE_GATEWAY = { group: NATIVE_ENDS, message: 'Go through the device gateway.' };
+const NO_REACT = {
+  regex: '^(react|react-native|expo-router|zustand)$',
+  message: 'Services are plain TypeScript.',
+};
+
+function upward(layer) {
+  const above = LAYERS.slice(0, LAYERS.indexOf(layer)).map(name => `@/${name}/*`);
+  return { group: [...above, '../../*'], message: `Imports point down: ${LAYERS.join(', ')}.` };
+}
+
+function restrictImports(files, ...patterns) {
+  return {
+    files,
+    rules: { 'no-restricted-imports': ['error', { patterns: [NOT_THE_APP, ...patterns] }] },
+  };
+}
+
+module.exports = defineConfig([
+  { ignores: ['.cache', '.expo', 'android'] },
+  expo,
+  prettier,
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: ['__tests__/**'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
+  },
+  {
+    files: ['*.js', '__tests__/**'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+  {
+    files: ['{app,components,hooks,services}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}|(rgb|hsl)a?\\(.*|white|black)$/i]',
+          message: 'Colours come from theme/.',
+        },
+        {
+          selector: 'ImportSpecifier[imported.name="Alert"]',
+          message: 'Alert does nothing in a browser.',
+        },
+      ],
+    },
+  },
+  ...['app', 'components', 'hooks'].map(layer =>
+    restrictImports([`${layer}/**`], upward(layer), ONE_GATEWAY)
+  ),
+  restrictImports(['services/**'], upward('services'), ONE_GATEWAY, NO_REACT),
+  restrictImports(['services/device/**'], upward('services'), {
+    regex: '^@/services/(?!device/)',
+    message: 'The gateway lies below the other services.',
+  }),
+  restrictImports(['{modules,theme,types}/**'], upward('modules')),
+]);
