@@ -5,7 +5,7 @@ import Svg, { Circle, Polyline } from 'react-native-svg';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/hooks/usePalette';
-import { formatBytes, formatDate } from '@/services/format/format';
+import { formatBytes, formatDateTime } from '@/services/format/format';
 import type { ScanSnapshot } from '@/services/records/schemas';
 import { KEPT_SNAPSHOTS } from '@/services/scan/scanArchive';
 import { space } from '@/theme/layout';
@@ -48,7 +48,7 @@ export function UsageChart({ history }: { history: ScanSnapshot[] }): ReactEleme
       <View style={styles.ends}>
         {ends.map(({ id, usedBytes, startedAt }, position) => (
           <Text key={id} variant="caption" align={position === 0 ? 'left' : 'right'}>
-            {`${formatBytes(usedBytes)}\n${formatDate(startedAt)}`}
+            {`${formatBytes(usedBytes)}\n${formatDateTime(startedAt)}`}
           </Text>
         ))}
       </View>

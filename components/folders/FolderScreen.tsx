@@ -54,7 +54,14 @@ export function FolderScreen({ path }: { path: string | null }): ReactElement {
     if (!listing) return <></>;
     const child = listing.childOf(ref);
     const bar = (
-      <Bar segments={[{ share: child.sizeBytes / listing.folder.sizeBytes, color: green.solid }]} />
+      <Bar
+        segments={[
+          {
+            share: child.sizeBytes / listing.childOf(listing.refs[0]).sizeBytes,
+            color: green.solid,
+          },
+        ]}
+      />
     );
     if (!isFolder(child)) {
       return (

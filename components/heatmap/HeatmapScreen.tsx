@@ -46,13 +46,7 @@ export function HeatmapScreen(): ReactElement {
 
   const footer = folder && (
     <>
-      {inspected?.within === folder ? (
-        <TileDetails tile={inspected.tile} />
-      ) : (
-        <Text variant="caption" maxFontSizeMultiplier={1.3}>
-          {'Tap a folder to look inside.\nHold anything for its path and size.'}
-        </Text>
-      )}
+      {inspected?.within === folder && <TileDetails tile={inspected.tile} />}
       <Button
         kind="soft"
         icon="list"
@@ -75,6 +69,7 @@ export function HeatmapScreen(): ReactElement {
         <>
           <Treemap folder={folder} onPress={open} onLongPress={inspect} />
           <HeatLegend />
+          <Text variant="caption">Tap a folder to look inside. Hold anything for its details.</Text>
         </>
       ) : (
         current && (

@@ -12,7 +12,9 @@ import { countOf, formatBytes } from '@/services/format/format';
 import { layOutLevel, type HeatmapTile } from '@/services/heatmap/heatmapLevel';
 import { space } from '@/theme/layout';
 
+const LARGEST_LABEL_SCALE = 1.3;
 const LABEL_WIDTH = 50;
+const SIZE_WIDTH = 62;
 const LABEL_LINE_HEIGHT = 18;
 const LABEL_PADDING = 12;
 
@@ -28,7 +30,7 @@ export function titleOf({ child, mergedCount }: HeatmapTile): string {
 
 export function Treemap({ folder, onPress, onLongPress }: Props): ReactElement {
   const { heat, background } = usePalette();
-  const { fontScale } = useTextRoom();
+  const fontScale = Math.min(useTextRoom().fontScale, LARGEST_LABEL_SCALE);
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const tiles = useMemo(
     () => (width > 0 && height > 0 ? layOutLevel(folder.index, folder.id, width, height) : []),
@@ -36,7 +38,11 @@ export function Treemap({ folder, onPress, onLongPress }: Props): ReactElement {
   );
 
   return (
-    <View style={styles.map} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+    <View
+      testID="treemap"
+      style={styles.map}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
       {tiles.map(tile => {
         const { fill, ink } = heat[tile.band];
         const lineCount =
@@ -63,11 +69,21 @@ export function Treemap({ folder, onPress, onLongPress }: Props): ReactElement {
           >
             {lineCount >= 1 && (
               <View style={styles.label}>
-                <Text variant="tag" color={ink} numberOfLines={1}>
+                <Text
+                  variant="tag"
+                  color={ink}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+                >
                   {titleOf(tile)}
                 </Text>
-                {lineCount >= 2 && (
-                  <Text variant="caption" color={ink} numberOfLines={1}>
+                {lineCount >= 2 && tile.width >= SIZE_WIDTH * fontScale && (
+                  <Text
+                    variant="caption"
+                    color={ink}
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+                  >
                     {formatBytes(tile.sizeBytes)}
                   </Text>
                 )}
@@ -81,7 +97,7 @@ export function Treemap({ folder, onPress, onLongPress }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  map: { flexGrow: 1, minHeight: 260, overflow: 'hidden' },
+  map: { flexGrow: 1, minHeight: 160, overflow: 'hidden' },
   // Area stands for size, so a tile cannot be stretched to a thumb's width.
   tile: {
     position: 'absolute',

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ButtonRow } from '@/components/ui/Button';
 import { KEYBOARD_SCROLLABLE } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useHasSettled } from '@/hooks/useHasSettled';
 import { usePalette } from '@/hooks/usePalette';
 import { useTextRoom } from '@/hooks/useTextRoom';
 import { corners, MAX_CONTENT_WIDTH, space } from '@/theme/layout';
@@ -26,7 +27,7 @@ export interface SheetContent {
 }
 
 // The sheet is as tall as this estimate, up to nearly the whole screen, and scrolls beyond it.
-const HEIGHT_WITHOUT_LINES = 370;
+const HEIGHT_WITHOUT_LINES = 320;
 const LINE_HEIGHT = 56;
 
 /** The modal around the sheet keeps screen readers inside it and takes Android's back button. */
@@ -36,6 +37,7 @@ export function Sheet(props: SheetContent & { onClose(): void }): ReactElement {
   const window = useWindowDimensions();
   const { fontScale } = useTextRoom();
   const insets = useSafeAreaInsets();
+  const pointerEvents = useHasSettled(title) ? 'auto' : 'none';
   const wanted = (HEIGHT_WITHOUT_LINES + lines.length * LINE_HEIGHT) * fontScale + insets.bottom;
   const sideMargin = Math.max((window.width - MAX_CONTENT_WIDTH) / 2, insets.left, insets.right);
 
@@ -88,7 +90,9 @@ export function Sheet(props: SheetContent & { onClose(): void }): ReactElement {
               </View>
             )}
           />
-          <View style={[styles.buttons, { paddingBottom: space.medium + insets.bottom }]}>
+          <View
+            style={[styles.buttons, { paddingBottom: space.medium + insets.bottom, pointerEvents }]}
+          >
             <ButtonRow>{buttons}</ButtonRow>
           </View>
         </BottomSheet>

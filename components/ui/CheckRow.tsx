@@ -19,7 +19,13 @@ export function TickBox({ isTicked }: { isTicked: boolean }): ReactElement {
   const { ticked, muted } = usePalette();
   return (
     <Inert>
-      <Checkbox value={isTicked} color={isTicked ? ticked : muted} style={styles.box} />
+      {/* In a browser an unticked box is always white, so the outline is drawn here. */}
+      <View style={[styles.box, styles.outline, { borderColor: muted }]} />
+      <Checkbox
+        value={isTicked}
+        color={ticked}
+        style={[styles.box, { opacity: isTicked ? 1 : 0 }]}
+      />
     </Inert>
   );
 }
@@ -41,5 +47,6 @@ export function CheckRow({
 
 const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
-  box: { width: 22, height: 22, borderRadius: 4 },
+  box: { width: 22, height: 22, borderRadius: 2 },
+  outline: { position: 'absolute', borderWidth: 2 },
 });

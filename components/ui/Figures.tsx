@@ -36,5 +36,5 @@ export function Figures({ figures }: { figures: [label: string, value: string][]
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row' },
   cell: { flex: 1, alignItems: 'center', paddingVertical: space.tight },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.small },
+  line: { paddingVertical: space.tight },
 });

@@ -31,7 +31,7 @@ const KINDS: Record<FileKind, { label: string; category: Category }> = {
   text: { label: 'Text files', category: 'documents' },
   installer: { label: 'Installers', category: 'apps' },
   archive: { label: 'Archives', category: 'other' },
-  unknown: { label: 'Other files', category: 'other' },
+  unknown: { label: 'Everything else', category: 'other' },
 };
 
 /** For a file given as the names on the way from its volume's root. */
@@ -58,7 +58,7 @@ export function partsOf(traits: Traits): PartName[] {
   if (category === 'media')
     return [byType, { facet: 'origin', label: place.origin ?? 'Elsewhere' }];
   if (category === 'apps' && !isLooseInstaller(traits)) {
-    return [{ facet: 'type', label: place.app ?? 'Other files' }];
+    return [{ facet: 'type', label: place.app ?? KINDS.unknown.label }];
   }
   return [byType];
 }

@@ -2,8 +2,8 @@ import type { CleanupJob } from '@/services/records/schemas';
 import type { FileEntry } from '@/types/storage';
 
 export interface PlannedFile extends FileEntry {
-  /** For a duplicate: it goes only while one of these still holds the same bytes. */
-  keptCopies?: FileEntry[];
+  /** A duplicate goes only while it, and one of the kept copies, still has this hash. */
+  twinOf?: { sha256: string; keptCopies: FileEntry[] };
 }
 
 /** What the Review sheet shows, and all that a cleanup may touch. */

@@ -4,6 +4,8 @@ import { DeviceError } from '@/services/device/errors';
 import { AppError } from '@/services/runs/errors';
 import type { FileEntry } from '@/types/storage';
 
+import type { PlannedFile } from './plan';
+
 export const CHANGED_SINCE_SCAN = 'changed since scan';
 export const KEPT_COPY_CHANGED = 'The copy you kept is gone or has changed, so this one stays';
 
@@ -26,21 +28,16 @@ export async function requireUnchanged(device: Device, file: FileEntry): Promise
  * Both files are read again, because an edit can keep a file's size and time, and the copy about
  * to go would then be the last of its content.
  */
-export async function requireKeptCopy(
-  device: Device,
-  file: FileEntry,
-  keptCopies: FileEntry[]
-): Promise<void> {
+export async function requireKeptCopy(device: Device, file: PlannedFile): Promise<void> {
   const hash = async ({ path }: FileEntry): Promise<HashOutcome> =>
     (await device.engine.hashFiles(device.newId(), [path]))[0];
 
-  const outcome = await hash(file);
-  if ('error' in outcome) throw new DeviceError(outcome.error);
-  for (const copy of keptCopies) {
+  const own = await hash(file);
+  if ('error' in own) throw new DeviceError(own.error);
+  if (own.sha256 !== file.twinOf?.sha256) throw new AppError(CHANGED_SINCE_SCAN);
+  for (const copy of file.twinOf.keptCopies) {
     const kept = digestIfUnchanged(copy, await hash(copy));
-    if (!kept || kept.identity === outcome.identity) continue;
-    if (kept.sha256 === outcome.sha256) return;
-    if (copy === keptCopies[keptCopies.length - 1]) throw new AppError(CHANGED_SINCE_SCAN);
+    if (kept?.sha256 === own.sha256 && kept.identity !== own.identity) return;
   }
   throw new AppError(KEPT_COPY_CHANGED);
 }

@@ -17,7 +17,7 @@ export async function removeFile(
 ): Promise<void> {
   await requireUnchanged(device, file);
   if (tool === 'duplicates') {
-    await requireKeptCopy(device, file, file.keptCopies ?? []).catch(asChange);
+    await requireKeptCopy(device, file).catch(asChange);
     // Reading both copies took time.
     await requireUnchanged(device, file);
   }

@@ -68,9 +68,9 @@ export function withoutPaths(group: DuplicateGroup, paths: Set<string>): Duplica
 }
 
 export function planForGroups(groups: DuplicateGroup[]): RemovalPlan {
-  const files = groups.flatMap(({ members }) => {
-    const keptCopies = members.filter(member => member.keep);
-    return members.filter(member => !member.keep).map(member => ({ ...member, keptCopies }));
+  const files = groups.flatMap(({ id, members }) => {
+    const twinOf = { sha256: id, keptCopies: members.filter(member => member.keep) };
+    return members.filter(member => !member.keep).map(member => ({ ...member, twinOf }));
   });
   return planForFiles('duplicates', files);
 }

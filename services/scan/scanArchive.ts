@@ -36,14 +36,13 @@ function newestPer(
   return [...ids.values()].slice(0, count);
 }
 
-function storable(details: ScanDetails): ScanDetails {
+function storable(details: ScanDetails, forgotten: Set<string>): ScanDetails {
   return mapLists(details, list => {
     let room = PATH_CHARACTERS_PER_LIST;
-    const files = list.files.filter(({ path }) => (room -= path.length) >= 0);
-    return {
-      ...list,
-      files: files.map(({ path, sizeBytes, modifiedAt }) => ({ path, sizeBytes, modifiedAt })),
-    };
+    const files = list.files
+      .filter(({ path }) => !forgotten.has(path) && (room -= path.length) >= 0)
+      .map(({ path, sizeBytes, modifiedAt }) => ({ path, sizeBytes, modifiedAt }));
+    return { ...list, files };
   });
 }
 
@@ -52,6 +51,8 @@ export class ScanArchive {
   readonly snapshots: Collection<ScanSnapshot>;
   /** By snapshot id. */
   readonly details = createStore<Partial<Record<string, ScanDetails>>>(() => ({}));
+  /** Never stored again by this process, though an index may still hold them. */
+  private readonly forgotten = new Set<string>();
 
   constructor(
     private readonly records: RecordStore,
@@ -84,17 +85,11 @@ export class ScanArchive {
 
   /** Takes the paths out of every stored list. Resolves to whether the store no longer has them. */
   async forgetFiles(paths: Set<string>): Promise<boolean> {
-    const outcomes = Object.values(this.details.getState()).map(
-      details =>
-        !details ||
-        this.saveDetails(
-          mapLists(details, list => ({
-            ...list,
-            files: list.files.filter(file => !paths.has(file.path)),
-          }))
-        )
+    paths.forEach(path => this.forgotten.add(path));
+    const all = Object.values(this.details.getState());
+    return (await Promise.all(all.map(details => !details || this.saveDetails(details)))).every(
+      Boolean
     );
-    return (await Promise.all(outcomes)).every(Boolean);
   }
 
   /** Drops the volume's oldest snapshots, and whatever belongs to none that is still needed. */
@@ -120,7 +115,10 @@ export class ScanArchive {
     this.details.setState({ [details.id]: details });
     const key = DETAILS + details.id;
     // Lists that cannot be updated would go on naming removed files.
-    return (await this.records.write(key, storable(details))) || this.records.remove([key]);
+    return (
+      (await this.records.write(key, storable(details, this.forgotten))) ||
+      this.records.remove([key])
+    );
   }
 
   private async removeExcept(prefix: string, ids: string[]): Promise<void> {

@@ -1,16 +1,33 @@
 import type { Disk } from '../simulator/disk';
 import { createMemoryDisk } from '../simulator/memoryDisk';
 import { createSamplePhone, receiveSampleVideo } from '../simulator/samplePhone';
+import { seededRandom } from '../simulator/seededRandom';
 
 const LATENCY_MS = { listing: 60, writing: 12 };
 const NEW_VIDEO_EVERY_MS = 20_000;
+
+/** Stands for a photo or a video's first frame. Each path gets its own. */
+function drawLandscape(path: string): string {
+  const random = seededRandom(
+    [...path].reduce((hash, letter) => (hash * 31 + letter.charCodeAt(0)) % 1e6, 0)
+  );
+  const between = (low: number, high: number): number => Math.round(low + random() * (high - low));
+  const paint = (hue: number, lightness: number): string => `fill="hsl(${hue} 45% ${lightness}%)"`;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="44" height="44">
+    <path d="M0 0h44v44H0z" ${paint(between(180, 390), 76)}/>
+    <circle cx="${between(8, 36)}" cy="${between(9, 16)}" r="5" ${paint(50, 94)}/>
+    <path d="M0 30L${between(8, 34)} ${between(15, 24)}L44 32v12H0z" ${paint(between(150, 240), 48)}/>
+    <path d="M0 ${between(28, 38)}Q22 28 44 ${between(30, 40)}V44H0z" ${paint(between(70, 150), 32)}/></svg>`;
+  return `data:image/svg+xml;base64,${btoa(svg)}`;
+}
 
 /** The sample phone, at about a real phone's pace. Tests reach it as `window.samplePhone`. */
 export function createSampleDisk(pause: () => Promise<void>, keepsFilling: boolean): Disk {
   const phone = createSamplePhone();
   Reflect.set(window, 'samplePhone', phone);
   if (keepsFilling) setInterval(() => receiveSampleVideo(phone), NEW_VIDEO_EVERY_MS);
-  return createMemoryDisk(phone, work =>
+  const disk = createMemoryDisk(phone, work =>
     work === 'hashing' ? pause() : new Promise(resolve => setTimeout(resolve, LATENCY_MS[work]))
   );
+  return { ...disk, thumbnailUri: async path => drawLandscape(path) };
 }

@@ -1,0 +1,138 @@
+import { expect, INTERNAL, test } from './app';
+
+const addSampleFile = (page, path, sizeBytes) =>
+  page.evaluate(
+    ([at, size]) => void window.samplePhone.tree.addFile(at, { sizeBytes: size }),
+    [`${INTERNAL}/${path}`, sizeBytes]
+  );
+
+test('a scan goes on in another tab, and Cancel keeps what it has', async ({ app, folder }) => {
+  folder.write('Photos/a.jpg', 3e6);
+  await app.open({ folder });
+  let batches = 0;
+  const release = app.holdDisk(method => method === 'nextBatch' && ++batches === 2);
+  await app.tap('Scan now');
+  await app.tap('Settings', 'tab');
+  await app.tap('Storage', 'tab');
+  await app.sees('Scanning', /^\d files?, 1 folder$/);
+  await app.tap('Cancel');
+  release();
+  await app.sees(/^This scan was cancelled/);
+  expect(await app.records('snapshot:')).toMatchObject([{ status: 'cancelled', folderCount: 1 }]);
+});
+
+test('a second scan shows what changed, and where', async ({ app, page }) => {
+  await app.open();
+  await app.scan();
+  await expect(app.text('What changed')).toHaveCount(0);
+  await addSampleFile(page, 'Movies/Telegram/new.mp4', 700e6);
+  await app.returnToForeground();
+  await app.sees('+700 MB used since this scan');
+  await app.scan();
+  await expect(app.control(/^Media,.*\+700 MB since the scan before/)).toBeVisible();
+  await expect(app.control(/over 2 scans$/, 'img')).toBeVisible();
+  await expect(app.control(/^[^,]+, \+\d/)).toHaveCount(1);
+  await app.tap('Telegram, +700 MB, Movies');
+  await app.sees('new.mp4');
+});
+
+test('a part filters the list, and a suggestion opens with nothing ticked', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.scan();
+  await app.tap(/^Media,/);
+  await app.tap(/^Show only Audio/, 'checkbox');
+  await app.sees('Largest files: Audio');
+  await expect(app.control(/^Select /, 'checkbox').first()).toHaveAccessibleName(
+    /^Select Voice \d+\.m4a/
+  );
+  await app.tap('Back');
+  await app.tap(/^Files in the trash/);
+  await app.sees('In trash', /^IMG_\d+_\d+\.jpg$/);
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
+});
+
+test('with nothing to suggest and one volume, neither shows', async ({ app, folder }) => {
+  folder.write('a.txt');
+  await app.open({ folder });
+  await app.scan();
+  await app.sees('Categories');
+  await expect(app.text('Worth a look')).toHaveCount(0);
+  await expect(app.control('Volume', 'radiogroup')).toHaveCount(0);
+});
+
+test('Other says what was left out, and one tap scans it', async ({ app, folder }) => {
+  folder.write('.hidden/a.zip', 1e6);
+  folder.write('deep/b.zip', 2e6);
+  await app.open({ folder, records: { settings: { scanDepth: 1 } } });
+  await app.scan();
+  await app.tap(/^Other,/);
+  await app.sees('1 hidden folder', '1 folder past depth 1');
+  await app.tap('Scan at full depth');
+  await app.seesFigures({ 'Other files': '2 MB' });
+  await app.tap('Scan with hidden folders');
+  await app.seesFigures({ 'Other files': '3 MB' });
+  await app.tap("Android's storage settings");
+  await app.sees("Android's storage settings open");
+});
+
+test('an SD card has its own figures, and pulling it in mid-scan says so', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.scan();
+  await app.tap('SD card', 'radio');
+  await app.seesFigures({ Total: '63.8 GB' });
+  await app.sees('Run a scan to see storage');
+  await app.scan();
+  await app.sees(/^Scanned 851 files/);
+  await page.evaluate(() => {
+    const { tree, volumes } = window.samplePhone;
+    const find = tree.find.bind(tree);
+    // The walk looks its root up first.
+    tree.find = path => (path === volumes[1]?.root && volumes.pop(), find(path));
+  });
+  await app.tap('Scan now');
+  await app.sees('SD card was removed.', /^Scanned 18,\d+ files/);
+  await app.seesFigures({ Total: '118 GB' });
+});
+
+test('a cold start shows the stored lists at once, and scans only for a filter', async ({
+  app,
+  page,
+  folder,
+}) => {
+  folder.write('a.jpg', 2e6);
+  folder.write('b.mp4', 3e6);
+  await app.open({ folder });
+  await app.scan();
+  const release = app.holdDisk(method => method === 'nextBatch');
+  await page.reload();
+  await app.tap(/^Media, 5 MB/);
+  await app.sees('a.jpg', 'b.mp4');
+  expect(await app.records('snapshot:')).toHaveLength(1);
+  await app.tap(/^Show only Photos/, 'checkbox');
+  await app.sees('Scanning');
+  release();
+  await expect(app.control(/^Select /, 'checkbox')).toHaveAccessibleName('Select a.jpg');
+});
+
+test('settings survive a restart and apply to the next run', async ({ app, page }) => {
+  await app.open({ path: '/settings' });
+  for (const choice of ['Limited', 'Full', '7 passes', 'Dark']) await app.tap(choice, 'radio');
+  await app.tap('Less deep');
+  await app.tap(/^Show hidden files/, 'switch');
+  await page.reload();
+  await app.sees('4 levels', 'Granted');
+  await expect(app.text('Scan depth')).toHaveCSS('color', 'rgb(243, 244, 240)');
+  await app.tap('Storage', 'tab');
+  await app.scan();
+  expect(await app.records('snapshot:')).toMatchObject([{ depthUsed: 4, showHidden: true }]);
+  await app.tap('Shredder');
+  await app.chooseToShred('Documents/', 'Passport scan.pdf');
+  await expect(app.control('7 passes', 'radio')).toBeChecked();
+  await expect(app.control('Shred file')).toBeDisabled();
+});

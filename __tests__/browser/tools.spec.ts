@@ -1,0 +1,69 @@
+import { expect, INTERNAL, test } from './app';
+
+test('each tool has its empty state', async ({ app, folder }) => {
+  await app.open({ folder });
+  for (const [tool, message] of [
+    ['Heatmap', 'Nothing to draw'],
+    ['Empty folders', 'No empty folders'],
+    ['Cache', 'No reachable cache'],
+  ]) {
+    await app.tap(tool);
+    await app.sees(message);
+    await app.tap('Back');
+  }
+  await app.tap('Duplicates');
+  await app.tap('Scan');
+  await app.sees('No duplicates');
+});
+
+for (const route of ['heatmap', 'empty-folders', 'cache']) {
+  test(`${route} can be cancelled, and started again`, async ({ app, folder }) => {
+    await app.open({ folder });
+    const release = app.holdDisk(method => method === 'nextBatch');
+    await app.page.goto(`${app.origin}/${route}`);
+    await app.tap('Cancel');
+    release();
+    await app.tap('Scan');
+    await app.sees(/^(Nothing to draw|No empty folders|No reachable cache)$/);
+  });
+}
+
+test('a tool’s own Scan button looks at storage afresh', async ({ app, folder }) => {
+  await app.open({ folder, path: '/empty-folders' });
+  await app.sees('No empty folders');
+  folder.mkdir('New');
+  await app.tap('Scan again');
+  await expect(app.control('New', 'checkbox')).not.toBeChecked();
+});
+
+test('the heatmap tells of a held tile, goes back up, and opens the list', async ({
+  app,
+  folder,
+}) => {
+  folder.write('Big/Inner/a.mp4', 30e6);
+  folder.write('Big/b.mp4', 20e6);
+  await app.open({ folder, path: '/heatmap' });
+  await app.tap('Big, 50 MB');
+  await app.control('Inner, 30 MB').click({ delay: 1200 });
+  await app.sees(/^Big\/Inner\s+30 MB, 1 item$/);
+  await app.tap('Open in list');
+  await app.sees('50 MB in 3 items');
+  await app.tap('Back');
+  await app.tap('Back');
+  await expect(app.control('Big, 50 MB')).toBeVisible();
+});
+
+test('a folder of 50,000 entries draws only the rows in view', async ({ app, page }) => {
+  await app.open();
+  await app.sees('Run a scan to see storage');
+  await page.evaluate(root => {
+    for (let i = 1; i <= 50_000; i++)
+      window.samplePhone.tree.addFile(`${root}/Flat/${i}.bin`, { sizeBytes: i * 10 });
+  }, INTERNAL);
+  await app.tap('Heatmap');
+  await app.tap(/^Flat, /);
+  await app.tap(/^50,000 other items/);
+  await app.sees('50000.bin');
+  await app.scrollTo(app.text('49950.bin'));
+  expect(await page.getByRole('checkbox').count()).toBeLessThan(60);
+});

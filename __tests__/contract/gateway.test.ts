@@ -1,0 +1,212 @@
+import fs from 'node:fs';
+
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
+
+import { READABLE_BYTES } from '@/services/device/gateway';
+import { FolderMark, readBatch } from '@/services/device/walkBatch';
+import { hashInSteps } from '@/services/duplicates/partialHash';
+import { runAtOnce } from '@/services/runs/steps';
+
+import { LONG_AGO, MemoryPhone } from '../support/phone';
+import { onRealFiles } from '../support/realPhone';
+
+function standIn() {
+  const world = {};
+  beforeEach(() => {
+    const phone = new MemoryPhone();
+    Object.assign(world, {
+      phone,
+      write: (path, content) =>
+        phone.add(path, typeof content === 'number' ? content : { content }),
+      mkdir: path => phone.add(`${path}/`),
+      symlink: (_target, path) => phone.tree.put(phone.at(path), { kind: 'link' }),
+      hardLink: (target, path) => phone.tree.put(phone.at(path), phone.node(target)),
+    });
+  });
+  return world;
+}
+
+function host() {
+  const real = onRealFiles();
+  return {
+    get phone() {
+      return real.phone;
+    },
+    write(path, content) {
+      real.folder.write(path, content);
+      real.folder.setModified(path, LONG_AGO);
+    },
+    mkdir: path => real.folder.mkdir(path),
+    symlink: (target, path) => fs.symlinkSync(real.folder.at(target), real.folder.at(path)),
+    hardLink: (target, path) => fs.linkSync(real.folder.at(target), real.folder.at(path)),
+  };
+}
+
+/** Reads a walk's batches by the documented layout. */
+async function walk({ device, root }, maxDepth = 0, hidden = true) {
+  const id = device.newId();
+  const folders = [''];
+  const found = { files: {}, marks: {}, batchSizes: [] };
+  await device.engine.startWalk(id, root, maxDepth, hidden);
+  for (let batch; (batch = await device.engine.nextBatch(id));) {
+    const { joinedFileNames, sizes, modifiedTimes, runs, folderNames, folderParents, marks } =
+      readBatch(batch);
+    folderNames.forEach((name, i) => folders.push(`${folders[folderParents[i]]}${name}/`));
+    const names = joinedFileNames.split('/').slice(1);
+    for (let run = 0, file = 0; run < runs.length; run += 2) {
+      for (const end = file + runs[run + 1]; file < end; file++) {
+        found.files[folders[runs[run]] + names[file]] = [sizes[file], modifiedTimes[file]];
+      }
+    }
+    for (let i = 0; i < marks.length; i += 2) found.marks[folders[marks[i]]] = marks[i + 1];
+    found.batchSizes.push(names.length + folderNames.length);
+  }
+  device.engine.cancel(id);
+  return { ...found, folders: folders.slice(1).sort() };
+}
+
+const failsWith = (call, code) => expect(call).rejects.toMatchObject({ code });
+const textOf = bytes => Buffer.from(bytes).toString();
+
+describe.each([
+  ['the stand-in', standIn],
+  ['the desktop host', host],
+])('%s', (_name, createWorld) => {
+  const world = createWorld();
+  let device, engine, at;
+  beforeEach(() => {
+    ({ device, at } = world.phone);
+    ({ engine } = device);
+  });
+
+  test('a walk gives every file with its size and time, and every folder', async () => {
+    world.write('a/b/🐊.jpg', 'abc');
+    world.write('big', 5e9);
+    world.mkdir('a/empty');
+    const { files, folders, marks } = await walk(world.phone);
+    expect(files).toEqual({ 'a/b/🐊.jpg': [3, LONG_AGO], big: [5e9, LONG_AGO] });
+    expect(folders).toEqual(['a/', 'a/b/', 'a/empty/']);
+    expect(marks).toEqual({});
+  });
+
+  test('a walk marks what it does not enter, and never follows a link', async () => {
+    ['top', '.dotfile', '.h/x', 'a/one', 'a/b/two'].forEach(path => world.write(path, 'x'));
+    world.symlink('top', 'a/link');
+    world.symlink('a', 'loop');
+    const { files, marks } = await walk(world.phone, 2, false);
+    expect(Object.keys(files).sort()).toEqual(['.dotfile', 'a/one', 'top']);
+    const { hidden, tooDeep, holdsSpecial } = FolderMark;
+    expect(marks).toEqual({ '': holdsSpecial, '.h/': hidden, 'a/': holdsSpecial, 'a/b/': tooDeep });
+  });
+
+  test('batches stay small in a wide tree, and nothing is lost', async () => {
+    for (let i = 0; i < 6000; i++) world.write(`wide/${i}/f`, 'x');
+    const { files, folders, batchSizes } = await walk(world.phone);
+    expect([Object.keys(files).length, folders.length]).toEqual([6000, 6001]);
+    expect(Math.max(...batchSizes)).toBeLessThan(2400);
+  });
+
+  test('a cancelled walk ends, and a missing root is an error', async () => {
+    world.write('a', 'x');
+    await engine.startWalk('cancelled', world.phone.root, 0, true);
+    engine.cancel('cancelled');
+    expect(await engine.nextBatch('cancelled')).toBeNull();
+    await failsWith(engine.startWalk('missing', at('nowhere'), 0, true), 'NOT_FOUND');
+  });
+
+  test.each(['a#1.jpg', 'a%20b?.txt', 'Film [1080p].mkv', 'עברית 🐊', ' -rf $(x) "\n'])(
+    'the name %j addresses its own file',
+    async name => {
+      ['a', 'a b'].forEach(decoy => world.write(decoy, 'decoy'));
+      world.write(name, '0123456789');
+      expect(await device.statFile(at(name))).toEqual({ sizeBytes: 10, modifiedAt: LONG_AGO });
+      expect(textOf(await device.readRange(at(name), 2, 3))).toBe('234');
+      await engine.unlinkFile(at(name));
+      expect(Object.keys((await walk(world.phone)).files).sort()).toEqual(['a', 'a b']);
+    }
+  );
+
+  test('a folder or a missing path has no stat, and reads stop at 2 GiB', async () => {
+    world.write('d/big', 3e9);
+    expect([await device.statFile(at('d')), await device.statFile(at('x'))]).toEqual([null, null]);
+    await expect(device.readRange(at('d/big'), READABLE_BYTES + 1, 1)).rejects.toThrow('32-bit');
+  });
+
+  test.each([0, 1, 131_072, 1_048_577])(
+    'the engine and noble agree on the SHA-256 of %d bytes',
+    async size => {
+      const content = Uint8Array.from({ length: size }, (_, i) => (i * i) % 251);
+      world.write('f', content);
+      const [digest] = await engine.hashFiles(device.newId(), [at('f')]);
+      expect(digest).toMatchObject({
+        sha256: bytesToHex(sha256(content)),
+        sizeBytes: size,
+        modifiedAt: LONG_AGO,
+      });
+      expect(runAtOnce(hashInSteps([content]))).toBe(digest.sha256);
+    }
+  );
+
+  test('one bad file does not fail the others, and hashing can be cancelled', async () => {
+    world.write('d/f', 'x');
+    const outcomes = await engine.hashFiles('mixed', ['gone', 'd', 'd/f'].map(at));
+    expect(outcomes.map(({ error }) => error)).toEqual(['NOT_FOUND', 'WRONG_KIND', undefined]);
+    engine.cancel('stopped');
+    expect(await engine.hashFiles('stopped', [at('d/f')])).toEqual([{ error: 'CANCELLED' }]);
+  });
+
+  test('two paths to one file have one identity', async () => {
+    ['a', 'twin'].forEach(name => world.write(name, 'same'));
+    world.hardLink('a', 'link');
+    const [a, link, twin] = await Promise.all(
+      ['a', 'link', 'twin'].map(name => engine.identify(at(name)))
+    );
+    expect(link).toBe(a);
+    expect(twin).not.toBe(a);
+  });
+
+  test('unlink takes only files, and rmdir only empty folders', async () => {
+    world.write('full/f', 'x');
+    world.mkdir('empty');
+    world.symlink('full/f', 'link');
+    await failsWith(engine.unlinkFile(at('empty')), 'WRONG_KIND');
+    await failsWith(engine.unlinkFile(at('link')), 'WRONG_KIND');
+    await failsWith(engine.unlinkFile(at('gone')), 'NOT_FOUND');
+    await failsWith(engine.removeEmptyFolder(at('full')), 'NOT_EMPTY');
+    await failsWith(engine.removeEmptyFolder(at('full/f')), 'WRONG_KIND');
+    await engine.removeEmptyFolder(at('empty'));
+    expect(await walk(world.phone)).toMatchObject({
+      folders: ['full/'],
+      files: { 'full/f': [1, LONG_AGO] },
+    });
+  });
+
+  test('a rename never replaces a file', async () => {
+    ['a', 'b'].forEach(name => world.write(name, name));
+    await failsWith(engine.renameFile(at('a'), at('b')), 'IO');
+    await engine.renameFile(at('a'), at('c'));
+    expect(Object.keys((await walk(world.phone)).files).sort()).toEqual(['b', 'c']);
+  });
+
+  test('an overwrite is in place, and never creates a file or follows a link', async () => {
+    world.write('f', '0123456789');
+    world.symlink('f', 'link');
+    await failsWith(engine.openForOverwrite('x', at('new')), 'NOT_FOUND');
+    await failsWith(engine.openForOverwrite('x', at('link')), 'WRONG_KIND');
+    await engine.openForOverwrite('f', at('f'));
+    await engine.writeAt('f', 3, Buffer.from('abcdef').subarray(0, 2));
+    await engine.syncFile('f');
+    await engine.closeFile('f');
+    expect(textOf(await device.readRange(at('f'), 0, 99))).toBe('012ab56789');
+    await failsWith(engine.writeAt('f', 0, new Uint8Array(1)), 'IO');
+  });
+
+  test('the volume has figures that add up', async () => {
+    const [volume] = await device.listVolumes();
+    expect(volume).toMatchObject({ id: 'primary', root: world.phone.root });
+    const { totalBytes, usedBytes, freeBytes } = await device.capacityOf(volume);
+    expect(freeBytes).toBeGreaterThan(0);
+    expect(usedBytes + freeBytes).toBe(totalBytes);
+  });
+});

@@ -1,0 +1,88 @@
+import { execFileSync, spawnSync } from 'node:child_process';
+import fs from 'node:fs';
+
+import { programPath } from '@/scripts/lib/programs';
+import { PROJECT_ROOT } from '@/scripts/lib/project';
+
+import { TempFolder } from '../support/tempFolder';
+
+const OPTIONS = { cwd: PROJECT_ROOT, encoding: 'utf8', maxBuffer: 1e9 };
+const call = (...args) => spawnSync('npm', ['run', '-s', 'headless', '--', ...args], OPTIONS);
+const report = (...args) => JSON.parse(call(...args).stdout);
+const sum = numbers => numbers.reduce((a, b) => a + b, 0);
+
+let folder;
+beforeEach(() => void (folder = new TempFolder()));
+afterEach(() => folder.dispose());
+
+test('a scan of node_modules agrees with find', () => {
+  const sizes = execFileSync('find', ['node_modules', '-type', 'f', '-printf', '%s\\n'], OPTIONS)
+    .trim()
+    .split('\n')
+    .map(Number);
+  const { fileCount, categories } = report('scan', 'node_modules', '--hidden');
+  const found = Object.values(categories);
+  expect([fileCount, sum(found.map(({ bytes }) => bytes))]).toEqual([sizes.length, sum(sizes)]);
+  const descending = (a, b) => b - a;
+  const largest = found.flatMap(category => category.largest.map(file => file.sizeBytes));
+  expect(largest.sort(descending).slice(0, 100)).toEqual(sizes.sort(descending).slice(0, 100));
+});
+
+test('the duplicates in node_modules are those of jdupes', () => {
+  const normalised = groups => groups.map(paths => paths.sort().join('\n')).sort();
+  const theirs = execFileSync(programPath('jdupes'), ['-rq', 'node_modules'], OPTIONS)
+    .trim()
+    .split('\n\n')
+    .map(group => group.split('\n').map(path => path.replace('node_modules/', '')));
+  const { groups } = report('duplicates', 'node_modules', '--hidden');
+  expect(groups.length).toBeGreaterThan(100);
+  expect(normalised(groups.map(({ members }) => members.map(({ path }) => path)))).toEqual(
+    normalised(theirs)
+  );
+});
+
+test('each job prints its result with relative paths', () => {
+  folder.write('top.pdf', 'abc');
+  folder.write('DCIM/.thumbnails/1.jpg', 'thumb');
+  folder.mkdir('Test/Empty');
+  expect(report('scan', folder.root, '--depth', '1', '--runs', '2')).toMatchObject({
+    status: 'done',
+    depthUsed: 1,
+    categories: {
+      documents: { bytes: 3, fileCount: 1, largest: [{ path: 'top.pdf', sizeBytes: 3 }] },
+    },
+    runsMs: [expect.any(Number), expect.any(Number)],
+  });
+  expect(report('empty', folder.root).folders).toEqual([{ path: 'Test' }, { path: 'Test/Empty' }]);
+  expect(report('cache', folder.root).folders).toEqual([
+    { path: 'DCIM/.thumbnails', sizeBytes: 5 },
+  ]);
+  const job = report('shred', folder.write('a#1: 100%.txt'), '--passes', '3', '--confirm', 'SHRED');
+  expect(job).toMatchObject({ status: 'done', passes: 3, fileName: 'a#1: 100%.txt' });
+  expect(folder.has('a#1: 100%.txt')).toBe(false);
+});
+
+test.each([
+  ['', /^Usage/],
+  ['scan DIR/missing', /^Not a folder/],
+  ['scan DIR --depth 0', /--depth takes a whole number from 1 to 20/],
+  ['scan DIR --hash full', /scan does not take --hash/],
+  ['scan DIR --fast', /Unknown option/],
+  ['shred DIR --confirm SHRED', /^Not an ordinary file/],
+  ['shred DIR/f --passes 2 --confirm SHRED', /--passes takes one of 1, 3, 7/],
+  ['shred DIR/f --passes 1', /Type SHRED to confirm/],
+])('the bad call "%s" gets one line and changes nothing', (line, message) => {
+  const file = folder.write('f', 'kept');
+  const { status, stdout, stderr } = call(
+    ...line
+      .split(' ')
+      .filter(Boolean)
+      .map(word => word.replace('DIR', folder.root))
+  );
+  expect([status, stdout, stderr.trim().split('\n')]).toEqual([
+    1,
+    '',
+    [expect.stringMatching(message)],
+  ]);
+  expect(fs.readFileSync(file, 'utf8')).toBe('kept');
+});

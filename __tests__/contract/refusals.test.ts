@@ -1,0 +1,66 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { buildEngine } from '@/scripts/host/buildEngine';
+import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
+import { runAtOnce } from '@/services/runs/steps';
+
+import { onRealFiles } from '../support/realPhone';
+import { TempFolder } from '../support/tempFolder';
+
+const NOBODY = 65534;
+const classes = new TempFolder();
+
+/** Nothing is refused to root, so as root the engine runs as another user, from a copy it can read. */
+function unprivileged() {
+  if (process.getuid() !== 0) return {};
+  fs.chmodSync(classes.root, 0o755);
+  const copies = buildEngine()
+    .split(path.delimiter)
+    .map(entry => {
+      fs.cpSync(entry, classes.at(path.basename(entry)), { recursive: true });
+      return classes.at(path.basename(entry));
+    });
+  return { uid: NOBODY, classPath: copies.join(path.delimiter) };
+}
+
+const real = onRealFiles(unprivileged);
+const setMode = (relative, mode) => fs.chmodSync(real.folder.at(relative), mode);
+beforeEach(() => setMode('', 0o777));
+afterAll(() => classes.dispose());
+
+test('a refused folder is skipped, counted and never offered as empty', async () => {
+  const { folder, phone } = real;
+  folder.write('seen.txt');
+  folder.mkdir('A/B');
+  setMode('A/B', 0);
+  expect(await phone.scan()).toMatchObject({ status: 'done', fileCount: 1, skippedCount: 1 });
+  expect(phone.details.refusedFolders).toEqual([folder.at('A/B')]);
+  expect(runAtOnce(findEmptyFolders(phone.index))).toEqual([]);
+  setMode('A/B', 0o755);
+});
+
+test('a file that refuses removal is a failure with its reason', async () => {
+  const { folder, phone } = real;
+  ['a.txt', 'b.txt', 'locked/c.txt'].forEach(name => folder.write(name, 'four'));
+  setMode('locked', 0o555);
+  await phone.scan();
+  expect(await phone.remove('a.txt', 'locked/c.txt', 'b.txt')).toEqual({
+    removedCount: 2,
+    freedBytes: 8,
+    failures: [{ path: folder.at('locked/c.txt'), reason: 'Android does not allow it here' }],
+  });
+  setMode('locked', 0o755);
+});
+
+test('a read-only file fails to shred and is untouched', async () => {
+  const { folder, phone } = real;
+  const file = folder.write('f', 'precious');
+  setMode('f', 0o444);
+  expect(await phone.shred('f')).toMatchObject({
+    status: 'failed',
+    error: 'Cannot write to this file',
+    partlyOverwritten: false,
+  });
+  expect(fs.readFileSync(file, 'utf8')).toBe('precious');
+});

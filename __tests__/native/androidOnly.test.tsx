@@ -1,0 +1,51 @@
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { BackHandler } from 'react-native';
+
+import { services } from '@/hooks/appServices';
+
+// What a browser cannot show: Android's back button, and a screen reader's custom action.
+
+jest.mock('@/services/device/connect', () => {
+  const { MemoryPhone } = jest.requireActual('../support/phone');
+  const phone = new MemoryPhone({ 'Big/a.mp4': 30e6, 'b.pdf': 20e6, 'secret.txt': 5 });
+  phone.system.pickFile = async () => phone.at('secret.txt');
+  return { connectDevice: () => phone.device };
+});
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
+jest.mock('@shopify/flash-list', () => ({
+  ...jest.requireActual('@shopify/flash-list'),
+  FlashList: jest.requireActual('react-native').FlatList,
+}));
+
+const PATIENT = { timeout: 60_000 };
+
+function openAt(initialUrl) {
+  renderRouter('./app', { initialUrl });
+  jest.useRealTimers();
+}
+
+test("Android's back button leads up the heatmap", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  openAt('/heatmap');
+  await screen.findByText(/^Tap a folder/, {}, PATIENT);
+  fireEvent(screen.getByTestId('treemap'), 'layout', {
+    nativeEvent: { layout: { width: 300, height: 400 } },
+  });
+  fireEvent.press(screen.getByLabelText('Big, 30 MB'));
+  expect(screen.getByLabelText('a.mp4, 30 MB')).toBeTruthy();
+
+  const [, onBack] = addListener.mock.calls.at(-1);
+  act(() => expect(onBack()).toBe(true));
+  expect(screen.getByLabelText('b.pdf, 20 MB')).toBeTruthy();
+});
+
+test('a screen reader can delete a history entry', async () => {
+  openAt('/history');
+  await screen.findByText('No shred jobs yet', {}, PATIENT);
+  await act(async () => services.shredder.shred(await services.shredder.choose(), 1, 'SHRED'));
+  const entry = screen.getByLabelText(/^secret\.txt, Done/);
+  expect(entry.props.accessibilityActions).toEqual([{ name: 'delete', label: 'Delete entry' }]);
+  fireEvent(entry, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  await screen.findByText('No shred jobs yet', {}, PATIENT);
+  expect(services.shredHistory.jobs.items).toEqual([]);
+});

@@ -1,0 +1,63 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { getInfoAsync } from 'expo-file-system/legacy';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { PermissionsAndroid, Platform } from 'react-native';
+
+import { connectDevice } from '@/services/device/connect';
+
+// The phone's own wiring, with Expo's libraries and the native module mocked.
+
+jest.mock('@react-native-async-storage/async-storage', () => ({}));
+jest.mock('expo-constants', () => ({ expoConfig: jest.requireActual('@/app.json').expo }));
+jest.mock('expo-document-picker', () => ({
+  getDocumentAsync: jest.fn(async () => ({ assets: null })),
+}));
+jest.mock('expo-file-system/legacy', () => ({
+  getInfoAsync: jest.fn(async () => ({ exists: false })),
+}));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  requireNativeModule: () => ({ contentUriOf: async () => 'content://viewer/file' }),
+}));
+
+const READ = 'android.permission.READ_EXTERNAL_STORAGE';
+const WRITE = 'android.permission.WRITE_EXTERNAL_STORAGE';
+
+function deviceOn(apiLevel) {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+  return connectDevice();
+}
+
+test('Android 10 needs both read and write access', async () => {
+  const device = deviceOn(29);
+  jest.spyOn(PermissionsAndroid, 'check').mockImplementation(async name => name === READ);
+  jest
+    .spyOn(PermissionsAndroid, 'requestMultiple')
+    .mockResolvedValue({ [READ]: 'granted', [WRITE]: 'never_ask_again' });
+  expect([await device.hasAccess(), await device.requestAccess()]).toEqual([false, 'blocked']);
+});
+
+test("Android 11 opens this package's all-files page", async () => {
+  await deviceOn(30).requestAccess();
+  expect(startActivityAsync).toHaveBeenLastCalledWith(
+    'android.settings.MANAGE_APP_ALL_FILES_ACCESS_PERMISSION',
+    {
+      data: 'package:app.storagecleaner',
+    }
+  );
+});
+
+test('the picker makes no copy, a viewer may only read, and names are encoded', async () => {
+  const device = deviceOn(35);
+  await device.pickDocument();
+  expect(getDocumentAsync).toHaveBeenCalledWith({ copyToCacheDirectory: false });
+  await device.openInViewer('/storage/a.jpg', 'image/jpeg');
+  expect(startActivityAsync).toHaveBeenLastCalledWith('android.intent.action.VIEW', {
+    data: 'content://viewer/file',
+    type: 'image/jpeg',
+    flags: 1,
+  });
+  await device.statFile('/storage/a#1 100%.jpg');
+  expect(getInfoAsync).toHaveBeenCalledWith('file:///storage/a%231%20100%25.jpg');
+});

@@ -1,0 +1,158 @@
+import fs from 'node:fs';
+
+import { projectPath } from '@/scripts/lib/project';
+import { planForFiles } from '@/services/cleanup/plan';
+import { DeviceError } from '@/services/device/errors';
+import { seededRandom } from '@/services/device/simulator/seededRandom';
+import { planForGroups } from '@/services/duplicates/groups';
+import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
+import { runAtOnce } from '@/services/runs/steps';
+import { createServices } from '@/services/services';
+
+import { MemoryPhone } from '../support/phone';
+
+const SYNCHRONOUS = ['newId', 'fillRandom', 'cancel'];
+
+function createPhone() {
+  const random = seededRandom(1);
+  const bytes = length => ({ content: Uint8Array.from({ length }, () => random() * 256) });
+  const [large, small] = [bytes(140_000), bytes(50)];
+  return new MemoryPhone({
+    'DCIM/a.jpg': large,
+    'Download/a.jpg': large,
+    'Documents/b.txt': small,
+    'Download/b.txt': small,
+    'Download/junk.zip': bytes(70),
+    'DCIM/only-copy.jpg': bytes(80),
+    'DCIM/.thumbnails/1.jpg': bytes(10),
+    'Documents/secret.pdf': bytes(90),
+    'Test/Empty/': 0,
+  });
+}
+
+/** The device, with `onCall` run before each call to the gateway or the store. */
+function intercepted(target, onCall) {
+  const wrap = ([name, member]) => {
+    if (typeof member === 'object') return [name, intercepted(member, onCall)];
+    if (typeof member !== 'function') return [name, member];
+    const call = (...args) => onCall(name, () => member(...args));
+    return [name, SYNCHRONOUS.includes(name) ? call : async (...args) => call(...args)];
+  };
+  return Object.fromEntries(Object.entries(target).map(wrap));
+}
+
+/** Each step goes on after a failure of the one before, as a user would. */
+async function useEveryJob(phone, confirmed) {
+  const { app } = phone;
+  const confirm = plan => {
+    plan.files.forEach(file => confirmed.add(phone.relative(file)));
+    return app.cleaner.confirm(plan);
+  };
+  const steps = [
+    () => app.launch().catch(() => app.launch()),
+    () => phone.scan(),
+    () => confirm(phone.planFor('Download/junk.zip')),
+    async () => confirm(planForGroups((await phone.tools.duplicates.find()).groups)),
+    () =>
+      confirm({
+        tool: 'emptyFolders',
+        files: [],
+        folders: runAtOnce(findEmptyFolders(phone.index)).map(row => row.path),
+      }),
+    async () =>
+      confirm(
+        planForFiles(
+          'cache',
+          (await phone.tools.cache.find()).flatMap(item => item.files)
+        )
+      ),
+    async () => {
+      const target = await phone.choose('Documents/secret.pdf');
+      confirmed.add('Documents/secret.pdf');
+      await app.shredder.shred(target, 3, 'SHRED');
+    },
+  ];
+  for (const step of steps) await (async () => step())().catch(() => {});
+}
+
+async function runWithFault(kind, faultAt) {
+  const phone = createPhone();
+  const before = phone.contents();
+  const confirmed = new Set();
+  let count = 0;
+  let died;
+  const death = new Promise(resolve => (died = resolve));
+
+  const device = intercepted(phone.device, (name, proceed) => {
+    const position = count++;
+    if (position < faultAt) return proceed();
+    if (kind === 'process death') {
+      died();
+      return SYNCHRONOUS.includes(name) ? proceed() : new Promise(() => {});
+    }
+    if (kind === 'lost access') phone.system.granted = false;
+    if (kind === 'an I/O error' && position === faultAt) throw new DeviceError('IO');
+    const needsSpace = ['setItem', 'multiRemove', 'writeAt', 'syncFile', 'renameFile'].includes(
+      name
+    );
+    if (kind === 'a full disk' && needsSpace) throw new DeviceError('NO_SPACE');
+    return proceed();
+  });
+  phone.app = createServices(device);
+  await Promise.race([useEveryJob(phone, confirmed), death]);
+  return { phone, before, confirmed, count };
+}
+
+function expectAtRest({ app }) {
+  const jobs = [app.scans.snapshots, app.cleaner.jobs, app.shredHistory.jobs].flatMap(
+    ({ items }) => items
+  );
+  expect(
+    jobs.filter(({ status }) => !['done', 'partial', 'cancelled', 'failed'].includes(status))
+  ).toEqual([]);
+  const tools = app.volumes.mounted.flatMap(volume => Object.values(app.toolsFor(volume)));
+  expect(
+    [app.cleaner, app.shredder, ...tools].filter(({ run }) => run.state.getState().progress)
+  ).toEqual([]);
+  expect(app.lock.state.getState().isHeld).toBe(false);
+}
+
+// A stopped clock fixes how often long work pauses, and so the number of calls.
+beforeAll(() => jest.spyOn(Date, 'now').mockReturnValue(Date.UTC(2027, 0, 1)));
+afterAll(() => jest.restoreAllMocks());
+
+test('with no fault every job does its work, in as many calls as the docs say', async () => {
+  const { phone, count } = await runWithFault('none', Infinity);
+  expect(Object.keys(phone.contents()).sort()).toEqual([
+    'DCIM/a.jpg',
+    'DCIM/only-copy.jpg',
+    'Documents/b.txt',
+  ]);
+  expect(phone.has('Test')).toBe(false);
+  expect(fs.readFileSync(projectPath('docs/testing.md'), 'utf8')).toContain(`${count} calls`);
+});
+
+test.each(['an I/O error', 'lost access', 'a full disk', 'process death'])(
+  '%s at each call in turn loses nothing',
+  async kind => {
+    const { count } = await runWithFault('none', Infinity);
+    for (let faultAt = 0; faultAt < count; faultAt++) {
+      const { phone, before, confirmed } = await runWithFault(kind, faultAt);
+      const after = phone.contents();
+      const changed = Object.keys(before).filter(
+        path => !confirmed.has(path) && after[path] !== before[path]
+      );
+      const lost = ['DCIM/a.jpg', 'Documents/b.txt'].filter(
+        path => !Object.values(after).includes(before[path])
+      );
+      expect({ faultAt, changed, lost }).toEqual({ faultAt, changed: [], lost: [] });
+      if (kind !== 'process death') expectAtRest(phone);
+
+      await phone.launch();
+      expectAtRest(phone);
+      expect([...phone.stored.keys()].filter(key => key.startsWith('damaged:'))).toEqual([]);
+      expect(phone.notices.filter(notice => /could not be read/.test(notice))).toEqual([]);
+    }
+  },
+  600_000
+);

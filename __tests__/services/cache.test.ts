@@ -1,0 +1,74 @@
+import { planForFiles } from '@/services/cleanup/plan';
+
+import { launchWith, scanned } from '../support/phone';
+
+const TREE = {
+  '.thumbnails/a.jpg': true,
+  'DCIM/.thumbnails/1.jpg': true,
+  'pictures/.Thumbnails/deep/2.jpg': true,
+  'Android/data/com.a/cache/.hidden/x': true,
+  'Android/media/com.b/.cache/y': true,
+  'DCIM/.thumbnails/.nomedia': false,
+  'DCIM/.thumbnails/.trashed-1-photo.jpg': false,
+  'DCIM/Trip/.thumbnails/3.jpg': false,
+  'Work/.thumbnails/4.jpg': false,
+  'Work/cache/notes.txt': false,
+  'Android/.Trash/x.jpg': false,
+  'Android/data/com.a/cache/.Trash/x.jpg': false,
+  'Android/data/cache/x': false,
+  'Android/obb/com.a/cache/x': false,
+  'Android/media/com.b/Documents/cache/notes.txt': false,
+};
+const FILES = Object.fromEntries(Object.keys(TREE).map(path => [path, 10]));
+const clear = (phone, items) =>
+  phone.app.cleaner.confirm(
+    planForFiles(
+      'cache',
+      items.flatMap(item => item.files)
+    )
+  );
+
+test('clearing takes exactly the cache files, whatever the scan settings, and leaves the folders', async () => {
+  const phone = await launchWith(FILES, { scanDepth: 1, showHidden: false });
+  await clear(phone, await phone.tools.cache.find());
+  expect(Object.fromEntries(Object.keys(TREE).map(path => [path, !phone.has(path)]))).toEqual(TREE);
+  expect([phone.has('.thumbnails'), phone.tools.cache.state.getState().items]).toEqual([true, []]);
+});
+
+test('what Android names for this app is listed once, and what is out of reach is not', async () => {
+  const phone = await launchWith({
+    'Android/data/app.storagecleaner/cache/x': 5,
+    'Android/media/com.b/cache/y': 9,
+  });
+  phone.tree.addFile('/data/own/cache/z', { sizeBytes: 3 });
+  phone.cacheDirs.push(
+    '/data/own/cache',
+    phone.at('Android/data/app.storagecleaner/cache'),
+    '/data/missing'
+  );
+  phone.node('Android/media').refuses = 'reading';
+  expect(
+    (await phone.tools.cache.find()).map(({ label, sizeBytes }) => [label, sizeBytes])
+  ).toEqual([
+    ['Storage Cleaner', 5],
+    ['Storage Cleaner', 3],
+  ]);
+});
+
+test.each([
+  ['with the index', false],
+  ['after a cold start', true],
+])('%s, totals lose only the cache files that the scan had counted', async (_when, relaunch) => {
+  const phone = await scanned({
+    'DCIM/.thumbnails/1.jpg': 1,
+    'Android/data/com.a/cache/x': 2,
+    'DCIM/a.jpg': 4,
+  });
+  if (relaunch) await phone.launch();
+  await clear(phone, await phone.tools.cache.find());
+  expect(phone.snapshot).toMatchObject({
+    usedBytes: 4,
+    fileCount: 1,
+    totals: { media: { bytes: 4 }, apps: { bytes: 0 } },
+  });
+});

@@ -1,0 +1,139 @@
+import { listFolder } from '@/services/fileIndex/folderListing';
+import { needsRefill } from '@/services/scan/details';
+
+import { LONG_AGO, manyFiles, MB, scanned } from '../support/phone';
+
+const THREE = { 'a.pdf': 1, 'locked/b.pdf': 2, 'c.pdf': 4 };
+const jobOf = phone => phone.app.cleaner.jobs.items[0];
+
+test('category, folder, list, free space and MediaStore update with no rescan', async () => {
+  const phone = await scanned({ 'DCIM/a.jpg': 5 * MB, 'DCIM/b.jpg': MB });
+  const freeBefore = phone.snapshot.freeBytes;
+  phone.onCall('startWalk', 1, () => Promise.reject(new Error('No rescan is expected')));
+  expect(await phone.remove('DCIM/a.jpg')).toEqual({
+    removedCount: 1,
+    freedBytes: 5 * MB,
+    failures: [],
+  });
+
+  expect(listFolder(phone.index, 1).folder).toMatchObject({ sizeBytes: MB, itemCount: 1 });
+  expect(phone.app.volumes.mounted[0].capacity.freeBytes).toBe(freeBefore + 5 * MB);
+  expect(phone.android.mediaStoreLog).toEqual([phone.at('DCIM/a.jpg')]);
+  await phone.launch();
+  expect(phone.snapshot).toMatchObject({
+    freeBytes: freeBefore + 5 * MB,
+    totals: { media: { bytes: MB, fileCount: 1 } },
+  });
+  expect(phone.listed('media')).toEqual(['DCIM/b.jpg']);
+  expect(jobOf(phone)).toMatchObject({
+    tool: 'dashboard',
+    status: 'done',
+    itemCount: 1,
+    freedBytes: 5 * MB,
+  });
+});
+
+test('a list fills up to 100 again, or asks for the index after a cold start', async () => {
+  const phone = await scanned(manyFiles(150, i => `${i}.jpg`));
+  await phone.remove('149.jpg');
+  expect([phone.listed('media').length, phone.listed('media').at(-1)]).toEqual([100, '49.jpg']);
+  await phone.launch();
+  await phone.remove('148.jpg');
+  expect([phone.snapshot.fileCount, needsRefill(phone.details.lists.media)]).toEqual([148, true]);
+});
+
+test('of three files, one that refuses is a failure with its reason', async () => {
+  const phone = await scanned(THREE);
+  phone.node('locked').refuses = 'writing';
+  expect(await phone.remove(...Object.keys(THREE))).toEqual({
+    removedCount: 2,
+    freedBytes: 5,
+    failures: [{ path: phone.at('locked/b.pdf'), reason: 'Android does not allow it here' }],
+  });
+  expect([jobOf(phone).status, jobOf(phone).failedCount, phone.listed('documents')]).toEqual([
+    'partial',
+    1,
+    ['locked/b.pdf'],
+  ]);
+});
+
+test.each([
+  ['keeps its size', phone => (phone.node('a.pdf').modifiedAt += 1000)],
+  ['keeps its time', phone => phone.add('a.pdf', 2)],
+  ['becomes a folder', phone => [phone.tree.remove(phone.at('a.pdf')), phone.add('a.pdf/')]],
+])('a file that is edited and %s is "changed since scan"', async (_how, edit) => {
+  const phone = await scanned(THREE);
+  edit(phone);
+  const { failures, freedBytes } = await phone.remove('a.pdf');
+  expect([failures[0].reason, freedBytes, phone.has('a.pdf'), jobOf(phone).status]).toEqual([
+    'changed since scan',
+    0,
+    true,
+    'failed',
+  ]);
+});
+
+test('times are compared in whole seconds', async () => {
+  const phone = await scanned({ 'a.pdf': { sizeBytes: 1, modifiedAt: LONG_AGO + 999 } });
+  phone.node('a.pdf').modifiedAt = LONG_AGO;
+  expect((await phone.remove('a.pdf')).removedCount).toBe(1);
+});
+
+test('a full disk blocks neither a scan nor a cleanup', async () => {
+  const phone = await scanned({});
+  phone.store.setItem = phone.store.multiRemove = () =>
+    Promise.reject(new Error('database or disk is full'));
+  phone.add('a.pdf', 7);
+  await phone.scan();
+  expect(await phone.remove('a.pdf')).toMatchObject({ removedCount: 1, freedBytes: 7 });
+  expect([phone.listed('documents'), phone.notices]).toEqual([
+    [],
+    [expect.stringMatching(/could not be saved/)],
+  ]);
+});
+
+test('a double tap runs once, and a second job is refused while one runs', async () => {
+  const phone = await scanned(THREE);
+  const { cleaner, shredder } = phone.app;
+  const target = await phone.choose('c.pdf');
+  const plan = phone.planFor('a.pdf');
+  const outcomes = await Promise.allSettled([
+    cleaner.confirm(plan),
+    cleaner.confirm(plan),
+    phone.remove('c.pdf'),
+    shredder.shred(target, 1, 'SHRED'),
+  ]);
+  const busy = expect.stringMatching(/^Another removal/);
+  expect(outcomes.map(({ value, reason }) => value?.removedCount ?? reason.message)).toEqual([
+    1,
+    1,
+    busy,
+    busy,
+  ]);
+  expect([cleaner.jobs.items.length, phone.has('c.pdf')]).toEqual([1, true]);
+  expect((await phone.remove('c.pdf')).removedCount).toBe(1);
+});
+
+test('losing access stops the job, and what went is accounted for', async () => {
+  const phone = await scanned(THREE);
+  phone.onCall('unlinkFile', 1, () => (phone.system.granted = false));
+  await expect(phone.remove(...Object.keys(THREE))).rejects.toThrow('Storage access was removed');
+  expect(jobOf(phone)).toMatchObject({ status: 'failed', freedBytes: 1 });
+  expect(phone.listed('documents')).toEqual(['c.pdf', 'locked/b.pdf']);
+});
+
+test('a file removed while a scan runs is not in that scan’s results', async () => {
+  const phone = await scanned(THREE);
+  const plan = phone.planFor('a.pdf');
+  phone.onCall('nextBatch', 2, () => phone.app.cleaner.confirm(plan));
+  expect(await phone.scan()).toMatchObject({ fileCount: 2, usedBytes: 6 });
+  expect(phone.listed('documents')).toEqual(['c.pdf', 'locked/b.pdf']);
+});
+
+test('MediaStore hears of removals in batches', async () => {
+  const phone = await scanned(manyFiles(450, i => `.thumbnails/${i}.jpg`));
+  const notify = jest.spyOn(phone.device, 'notifyMediaStore');
+  const [{ files }] = await phone.tools.cache.find();
+  await phone.app.cleaner.confirm({ tool: 'cache', files, folders: [] });
+  expect(notify.mock.calls.map(([paths]) => paths.length)).toEqual([200, 200, 50]);
+});

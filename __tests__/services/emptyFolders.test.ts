@@ -1,0 +1,69 @@
+import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
+import { withRowToggled } from '@/services/emptyFolders/ticking';
+import { runAtOnce } from '@/services/runs/steps';
+
+import { launchWith, scanned } from '../support/phone';
+
+const rowsOf = phone => runAtOnce(findEmptyFolders(phone.index));
+const treeOf = paths => Object.fromEntries(paths.map(path => [path, 1]));
+const removeTicked = (phone, ticked) =>
+  phone.app.cleaner.confirm({ tool: 'emptyFolders', files: [], folders: [...ticked] });
+
+test.each([
+  [['Test/Empty/Inner/'], {}, ['Test', 'Test/Empty', 'Test/Empty/Inner']],
+  [['Test/Empty/Inner/', 'Test/note'], {}, ['Test/Empty', 'Test/Empty/Inner']],
+  [['A/.h/x'], {}, []],
+  [['A/.h/'], {}, []],
+  [['A/.h/'], { showHidden: true }, ['A', 'A/.h']],
+  [['A/.nomedia'], {}, []],
+  [['A/B/x', 'C/'], { scanDepth: 1 }, []],
+  [['A/B/', 'C/'], { scanDepth: 2 }, ['C']],
+  [['Sync/.stfolder/'], { showHidden: true }, []],
+  [
+    ['dcim/camera/', 'DOWNLOAD/', 'Pictures/', 'Music/', 'Documents/', 'Movies/', 'Ringtones/'],
+    {},
+    [],
+  ],
+  [['Android/media/com.x/empty/', 'Android/else/'], {}, []],
+  [['DCIM/Old/', 'Work/Music/', 'Work/x'], {}, ['DCIM/Old', 'Work/Music']],
+])('in %j with %j, the rows are %j', async (paths, settings, expected) => {
+  const phone = await scanned(treeOf(paths), settings);
+  expect(rowsOf(phone).map(phone.relative)).toEqual(expected);
+});
+
+test('an unreadable folder or a link counts as content', async () => {
+  const phone = await launchWith(treeOf(['A/B/']));
+  phone.node('A/B').refuses = 'reading';
+  phone.tree.put(phone.at('L/link'), { kind: 'link' });
+  await phone.scan();
+  expect(rowsOf(phone)).toEqual([]);
+});
+
+test('ticking a folder removes what is beneath it, and updates the index', async () => {
+  const phone = await scanned(treeOf(['Test/Empty/Inner/', 'Test/Other/']));
+  expect(
+    (await removeTicked(phone, withRowToggled(rowsOf(phone), new Set(), 1))).removedCount
+  ).toBe(2);
+  expect([phone.has('Test/Empty'), phone.snapshot.folderCount]).toEqual([false, 2]);
+  expect(rowsOf(phone).map(phone.relative)).toEqual(['Test', 'Test/Other']);
+});
+
+test('unticking a folder unticks those above it', async () => {
+  const phone = await scanned(treeOf(['A/B/C/', 'A/D/']));
+  const rows = rowsOf(phone);
+  expect([...withRowToggled(rows, withRowToggled(rows, new Set(), 0), 2)]).toEqual([
+    phone.at('A/D'),
+  ]);
+});
+
+test('a file that appears before Confirm stays, with its folders', async () => {
+  const phone = await scanned(treeOf(['A/B/', 'A/C/']));
+  const ticked = withRowToggled(rowsOf(phone), new Set(), 0);
+  phone.add('A/B/photo.jpg');
+  const { failures } = await removeTicked(phone, ticked);
+  expect(failures.map(failure => [phone.relative(failure), failure.reason])).toEqual([
+    ['A/B', 'changed since scan'],
+    ['A', 'changed since scan'],
+  ]);
+  expect([phone.has('A/B/photo.jpg'), phone.has('A/C')]).toEqual([true, false]);
+});

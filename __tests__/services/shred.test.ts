@@ -1,0 +1,185 @@
+import { DeviceError } from '@/services/device/errors';
+import { CHUNK_BYTES, isConfirmation, progressOf } from '@/services/shred/passPlan';
+
+import { launchWith, scanned } from '../support/phone';
+
+const FILES = { 'Documents/secret.pdf': 3 * CHUNK_BYTES, 'other.pdf': 1 };
+const SECRET = 'Documents/secret.pdf';
+const storedText = phone => [...phone.stored.values()].join();
+const failWith = code => () => Promise.reject(new DeviceError(code));
+
+test('progress follows the formula', () => {
+  expect([
+    progressOf(1, 1, 0, 8),
+    progressOf(2, 3, 4, 8),
+    progressOf(7, 7, 8, 8),
+    progressOf(1, 3, 0, 0),
+  ]).toEqual([0, 0.5, 1, 1 / 3]);
+});
+
+test('the word may be in lower case or end in a space, and nothing else will do', async () => {
+  expect(['SHRED', 'shred ', 'SHRE', 'SHRED!', ''].map(isConfirmation)).toEqual([
+    true,
+    true,
+    false,
+    false,
+    false,
+  ]);
+  const phone = await launchWith(FILES);
+  await expect(phone.app.shredder.shred(await phone.choose(SECRET), 1, 'yes')).rejects.toThrow(
+    'Type SHRED'
+  );
+  expect(phone.has(SECRET)).toBe(true);
+});
+
+test('a shred writes, syncs, renames and deletes, with the screen awake', async () => {
+  const phone = await scanned(FILES);
+  const target = await phone.choose(SECRET);
+  const calls = [];
+  phone.beforeDiskCall = (method, [path]) => {
+    if (/write|sync|rename|unlink/i.test(method)) calls.push(method);
+    if (method === 'unlinkFile')
+      calls.push(path.includes('secret'), phone.android.awakeTags.has('shred'));
+  };
+  expect(await phone.app.shredder.shred(target, 1, 'SHRED')).toMatchObject({
+    status: 'done',
+    partlyOverwritten: false,
+  });
+  expect(calls).toEqual([
+    'openForOverwrite',
+    'writeAt',
+    'writeAt',
+    'writeAt',
+    'syncFile',
+    'renameFile',
+    'unlinkFile',
+    false,
+    true,
+  ]);
+  expect([phone.node('Documents').children.size, phone.android.awakeTags.size]).toEqual([0, 0]);
+  expect(phone.android.mediaStoreLog).toEqual([target.path]);
+  expect((await phone.launch()).listed('documents')).toEqual(['other.pdf']);
+});
+
+test('an empty file is done, with no NaN in its progress', async () => {
+  const phone = await launchWith({ empty: 0 });
+  const seen = [];
+  phone.app.shredder.run.state.subscribe(
+    ({ progress }) => progress && seen.push(progress.progress)
+  );
+  expect((await phone.shred('empty', 3)).status).toBe('done');
+  expect([seen.some(Number.isNaN), seen.at(-1)]).toEqual([false, 1]);
+});
+
+test('a file over 4 GB is written to its end from two buffers', async () => {
+  const size = 4_400_000_123;
+  const phone = await launchWith({ big: size });
+  const buffers = new Set();
+  let end = 0;
+  const writeAt = async (_id, position, bytes) => {
+    buffers.add(bytes.buffer);
+    if (position === end) end += bytes.length;
+  };
+  await phone.launch(null, {
+    ...phone.device,
+    fillRandom() {},
+    engine: { ...phone.device.engine, writeAt },
+  });
+  expect([(await phone.shred('big')).status, end, buffers.size]).toEqual(['done', size, 2]);
+});
+
+test('Cancel stops within one chunk, and flags the file', async () => {
+  const phone = await launchWith(FILES);
+  let writes = 0;
+  phone.beforeDiskCall = method =>
+    method === 'writeAt' && ++writes === 5 && phone.app.shredder.run.cancel();
+  expect(await phone.shred(SECRET, 7)).toMatchObject({
+    status: 'cancelled',
+    currentPass: 2,
+    partlyOverwritten: true,
+    error: null,
+  });
+  expect([writes, phone.has(SECRET)]).toEqual([5, true]);
+});
+
+test('a file that is no longer the chosen one is untouched', async () => {
+  const phone = await launchWith({ f: 'first' });
+  const target = await phone.choose('f');
+  phone.add('f', 'other');
+  expect(await phone.app.shredder.shred(target, 1, 'SHRED')).toMatchObject({
+    status: 'failed',
+    partlyOverwritten: false,
+  });
+  expect(phone.contents()).toEqual({ f: 'other' });
+});
+
+test('a file put at the path during the passes is not deleted', async () => {
+  const phone = await launchWith({ f: 'first' });
+  phone.onCall('syncFile', 1, () => phone.add('f', 'other'));
+  expect([(await phone.shred('f')).status, phone.contents()]).toEqual(['failed', { f: 'other' }]);
+});
+
+test.each([
+  ['writeAt', 'NO_SPACE', 'The storage is full'],
+  ['syncFile', 'IO', 'The storage reported an error'],
+  ['unlinkFile', 'DENIED', 'Android does not allow it here'],
+])('a failed %s fails the job with its reason', async (method, code, error) => {
+  const phone = await launchWith(FILES);
+  phone.onCall(method, 1, failWith(code));
+  expect(await phone.shred(SECRET)).toMatchObject({
+    status: 'failed',
+    error,
+    partlyOverwritten: true,
+  });
+  expect(phone.has(SECRET)).toBe(true);
+});
+
+test('a failed rename does not stop the deletion', async () => {
+  const phone = await launchWith(FILES);
+  phone.onCall('renameFile', 1, failWith('DENIED'));
+  expect([(await phone.shred(SECRET)).status, phone.has(SECRET)]).toEqual(['done', false]);
+});
+
+test('lost access fails the job with that reason', async () => {
+  const phone = await launchWith(FILES);
+  phone.onCall('writeAt', 1, () => (phone.system.granted = false));
+  expect(await phone.shred(SECRET)).toMatchObject({
+    status: 'failed',
+    error: 'Storage access was removed',
+  });
+});
+
+test('a job killed at its first write is failed and flagged on the next launch', async () => {
+  const phone = await launchWith(FILES);
+  await new Promise(died => {
+    phone.onCall('writeAt', 1, () => new Promise(died));
+    void phone.shred(SECRET);
+  });
+  expect((await phone.launch()).app.shredHistory.jobs.items).toMatchObject([
+    { status: 'failed', partlyOverwritten: true },
+  ]);
+});
+
+test('deleting a history entry takes its name out of every stored record', async () => {
+  const phone = await scanned(FILES);
+  phone.stored.set('damaged:details:old', `{"path":"${phone.at(SECRET)}`);
+  phone.beforeDiskCall = method => method === 'writeAt' && phone.app.shredder.run.cancel();
+  await phone.shred(SECRET);
+  const entry = await phone.shred(SECRET);
+  await phone.app.shredHistory.delete([entry]);
+  expect(storedText(phone)).not.toContain('secret');
+  // The index still knows the file, and must not write it back.
+  await phone.remove('other.pdf');
+  expect(storedText(phone)).not.toContain('secret');
+  expect((await phone.launch()).app.shredHistory.jobs.items).toMatchObject([
+    { status: 'cancelled', fileName: '' },
+  ]);
+});
+
+test('an entry that cannot be deleted stays, with an error', async () => {
+  const phone = await launchWith(FILES);
+  const entry = await phone.shred(SECRET);
+  phone.store.multiRemove = failWith('NO_SPACE');
+  await expect(phone.app.shredHistory.delete([entry])).rejects.toThrow('could not be changed');
+  expect(phone.app.shredHistory.jobs.items).toEqual([entry]);
+});

@@ -1,0 +1,186 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { planForFiles } from '@/services/cleanup/plan';
+import { createDevice } from '@/services/device/createDevice';
+import { callDisk, forwardingDisk } from '@/services/device/simulator/disk';
+import { createMemoryDisk } from '@/services/device/simulator/memoryDisk';
+import { MemoryTree, readContent } from '@/services/device/simulator/memoryTree';
+import { simulateAndroid } from '@/services/device/simulator/simulatedAndroid';
+import { memoryStore, unattendedSystem } from '@/services/device/simulator/unattended';
+import { createServices } from '@/services/services';
+
+export const MB = 1e6;
+export const GB = 1e9;
+export const ROOT = '/storage/emulated/0';
+export const CARD = '/storage/1234-ABCD';
+export const LONG_AGO = Date.UTC(2020, 0, 1);
+
+/** A simulated Android over a disk, with the app on it. Its store outlives each launch. */
+export class Phone {
+  stored = new Map();
+  store = memoryStore(this.stored);
+  system = unattendedSystem();
+  /** Runs before each call to the disk, and may wait, throw or change files. */
+  beforeDiskCall = (_method, _args) => undefined;
+
+  constructor(root, disk, apiLevel = 35) {
+    this.root = root;
+    const observed = forwardingDisk((method, args) =>
+      method === 'cancel'
+        ? callDisk(disk, method, args)
+        : (async () => {
+            await this.beforeDiskCall(method, args);
+            return callDisk(disk, method, args);
+          })()
+    );
+    const { system, store } = this;
+    this.android = simulateAndroid({
+      disk: observed,
+      system,
+      store,
+      apiLevel,
+      pause: () => setImmediate(),
+    });
+    this.device = createDevice(this.android);
+  }
+
+  async launch(settings = null, device = this.device) {
+    this.app = createServices(device);
+    await this.app.launch();
+    if (settings) await this.app.preferences.update(settings);
+    return this;
+  }
+
+  at = relative => `${this.root}/${relative}`;
+  relative = ({ path }) => path.slice(this.root.length + 1);
+
+  get tools() {
+    return this.app.toolsFor(this.app.volumes.mounted[0]);
+  }
+
+  get snapshot() {
+    return this.app.scans.snapshots.items[0];
+  }
+
+  get details() {
+    return this.app.scans.details.getState()[this.snapshot.id];
+  }
+
+  get index() {
+    return this.tools.scanner.state.getState().index;
+  }
+
+  get notices() {
+    return this.app.notices.state.getState().messages;
+  }
+
+  scan() {
+    return this.tools.scanner.scan();
+  }
+
+  listed(id) {
+    return this.details.lists[id].files.map(this.relative);
+  }
+
+  /** A plan for these files as the dashboard's lists have them. */
+  planFor(...relatives) {
+    const files = Object.values(this.details.lists).flatMap(list => list.files);
+    return planForFiles(
+      'dashboard',
+      relatives.map(name => files.find(file => this.relative(file) === name))
+    );
+  }
+
+  remove(...relatives) {
+    return this.app.cleaner.confirm(this.planFor(...relatives));
+  }
+
+  choose(relative) {
+    this.system.pickFile = async () => this.at(relative);
+    return this.app.shredder.choose();
+  }
+
+  async shred(relative, passes = 1) {
+    return this.app.shredder.shred(await this.choose(relative), passes, 'SHRED');
+  }
+
+  /** Calls `act` just before the nth call of a disk method. */
+  onCall(method, nth, act) {
+    let count = 0;
+    this.beforeDiskCall = (called, args) => called === method && ++count === nth && act(args);
+  }
+}
+
+/** The stand-in. In `files`, a number is a size, a string is content, and a trailing `/` a folder. */
+export class MemoryPhone extends Phone {
+  constructor(files = {}, { apiLevel = 35, systemBytes = 0 } = {}) {
+    const tree = new MemoryTree();
+    const volumes = [
+      { root: ROOT, uuid: null, label: 'Phone', isPrimary: true, totalBytes: 64 * GB, systemBytes },
+    ];
+    const cacheDirs = [];
+    super(ROOT, createMemoryDisk({ tree, volumes, cacheDirs }), apiLevel);
+    Object.assign(this, { tree, volumes, cacheDirs });
+    tree.addFolder(ROOT);
+    for (const [path, file] of Object.entries(files)) this.add(path, file);
+  }
+
+  add(relative, file = 1) {
+    if (relative.endsWith('/')) return this.tree.addFolder(this.at(relative.slice(0, -1)));
+    const options = { number: { sizeBytes: file }, string: { content: file }, object: file }[
+      typeof file
+    ];
+    return this.tree.addFile(this.at(relative), { modifiedAt: LONG_AGO, ...options });
+  }
+
+  node(relative) {
+    return this.tree.find(this.at(relative));
+  }
+
+  has(relative) {
+    return this.node(relative) !== undefined;
+  }
+
+  insertCard() {
+    this.tree.addFolder(CARD);
+    this.volumes.push({
+      root: CARD,
+      uuid: '1234-ABCD',
+      label: 'SD card',
+      isPrimary: false,
+      totalBytes: 32 * GB,
+      systemBytes: 0,
+    });
+  }
+
+  pullCard() {
+    this.volumes.pop();
+    this.tree.remove(CARD);
+  }
+
+  /** Every file's bytes, by relative path. For small trees. */
+  contents(node = this.tree.find(ROOT), prefix = '') {
+    const all = {};
+    for (const [name, child] of node.children) {
+      if (child.kind === 'folder') Object.assign(all, this.contents(child, `${prefix}${name}/`));
+      else if (child.kind === 'file') {
+        all[prefix + name] = Buffer.from(readContent(child, 0, child.sizeBytes)).toString('latin1');
+      }
+    }
+    return all;
+  }
+}
+
+export function launchWith(files, settings = null, options = {}) {
+  return new MemoryPhone(files, options).launch(settings);
+}
+
+export async function scanned(files, settings = null, options = {}) {
+  const phone = await launchWith(files, settings, options);
+  await phone.scan();
+  return phone;
+}
+
+export function manyFiles(count, nameOf, sizeOf = i => i + 1) {
+  return Object.fromEntries(Array.from({ length: count }, (_, i) => [nameOf(i), sizeOf(i)]));
+}

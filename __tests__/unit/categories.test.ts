@@ -1,0 +1,76 @@
+import { breakdownOf, emptyTotals } from '@/services/categories/breakdown';
+import { categoryOf, partsOf, traitsOf } from '@/services/categories/traits';
+
+import { GB } from '../support/phone';
+
+test.each(
+  [
+    ['IMG_1.JPG', 'media', 'Photos', 'Elsewhere'],
+    ['DCIM/Camera/a.CR3', 'media', 'Photos', 'Camera'],
+    ['dcim/100CANON/a.nef', 'media', 'Photos', 'Camera'],
+    ['DCIM/Screenshots/a.png', 'media', 'Photos', 'Screenshots'],
+    ['DCIM/Camera/.trashed-1700000000-a.mp4', 'media', 'Videos', 'Camera'],
+    ['Movies/Telegram/a.mkv', 'media', 'Videos', 'Telegram'],
+    ['Android/media/com.whatsapp/WhatsApp/Media/a.opus', 'media', 'Audio', 'WhatsApp'],
+    ['Recordings/a.awb', 'media', 'Audio', 'Elsewhere'],
+    ['download/x.pdf', 'downloads', 'PDFs'],
+    ['Download/deep/x.apk', 'downloads', 'Installers'],
+    ['Work/Download/x.pdf', 'documents', 'PDFs'],
+    ['Downloads2/x.pdf', 'documents', 'PDFs'],
+    ['a.docx', 'documents', 'Office documents'],
+    ['a.rtf', 'documents', 'Office documents'],
+    ['a.ods', 'documents', 'Spreadsheets'],
+    ['a.pptx', 'documents', 'Presentations'],
+    ['a.epub', 'documents', 'E-books'],
+    ['a.txt', 'documents', 'Text files'],
+    ['Android/media/com.example.notes/a.pdf', 'documents', 'PDFs'],
+    ['a.XAPK', 'apps', 'Installers'],
+    ['Android/data/com.spotify.music/a.mp3', 'apps', 'Spotify'],
+    ['android/OBB/com.acme.android.racer/a.apk', 'apps', 'Acme Racer'],
+    ['Android/media/com.whatsapp/msgstore.crypt14', 'apps', 'WhatsApp'],
+    ['Backup/Android/data/com.x/a.bin', 'other', 'Everything else'],
+    ['Android/a.bin', 'other', 'Everything else'],
+    ['a.tar.gz', 'other', 'Archives'],
+    ['a.7z', 'other', 'Archives'],
+    ['Download', 'other', 'Everything else'],
+    ['jpg', 'other', 'Everything else'],
+    ['.jpg', 'other', 'Everything else'],
+    ['a.constructor', 'other', 'Everything else'],
+  ].map(([path, ...expected]) => [path, expected])
+)('%s is %j', (path, expected) => {
+  const traits = traitsOf(path.split('/'));
+  expect([categoryOf(traits), ...partsOf(traits).map(({ label }) => label)]).toEqual(expected);
+});
+
+function breakdown(usedBytes, found) {
+  const totals = emptyTotals();
+  for (const [category, bytes] of Object.entries(found)) totals[category].bytes = bytes;
+  const { rows, unscannedBytes } = breakdownOf({ totals, usedBytes });
+  return {
+    unscannedBytes,
+    bytes: rows.map(row => row.bytes),
+    percents: rows.map(row => row.percent),
+  };
+}
+
+test('what no scan can see is under Other, and the rows sum to used space', () => {
+  expect(breakdown(10 * GB, { media: 1.5 * GB, other: 0.5 * GB })).toEqual({
+    unscannedBytes: 8 * GB,
+    bytes: [1.5 * GB, 0, 0, 0, 8.5 * GB],
+    percents: [15, 0, 0, 0, 85],
+  });
+});
+
+test('with more found than used, nothing is unscanned and no share passes 100%', () => {
+  expect(breakdown(GB, { media: 30 * GB, apps: 10 * GB })).toMatchObject({
+    unscannedBytes: 0,
+    percents: [75, 0, 0, 25, 0],
+  });
+});
+
+test('percentages add up to 100, or are all 0', () => {
+  expect(breakdown(3, { media: 1, documents: 1, downloads: 1 }).percents).toEqual([
+    34, 33, 33, 0, 0,
+  ]);
+  expect(breakdown(0, {}).percents).toEqual([0, 0, 0, 0, 0]);
+});

@@ -1,0 +1,34 @@
+import { countOf, formatBytes, formatChange, formatPath } from '@/services/format/format';
+
+test.each([
+  [0, '0 B'],
+  [999, '999 B'],
+  [999_999, '1 MB'],
+  [5_000_000, '5 MB'],
+  [1_000_000_000, '1 GB'],
+  [1_073_741_824, '1.07 GB'],
+])('%d bytes show as %s', (bytes, text) => expect(formatBytes(bytes)).toBe(text));
+
+test('changes and counts', () => {
+  expect([formatChange(2e6), formatChange(-2e6)]).toEqual(['+2 MB', '−2 MB']);
+  expect([countOf(1, 'file'), countOf(1_234_567, 'file')]).toEqual(['1 file', '1,234,567 files']);
+});
+
+test('a path shows from its volume', () => {
+  const volumes = [
+    { root: '/storage/emulated/1', label: 'Internal storage', isPrimary: true },
+    { root: '/storage/AB', label: 'SD card', isPrimary: false },
+  ];
+  const shown = [
+    '/storage/emulated/1/a/b',
+    '/storage/emulated/1',
+    '/storage/AB/c',
+    '/storage/emulated/10/d',
+  ];
+  expect(shown.map(path => formatPath(path, volumes))).toEqual([
+    'a/b',
+    'Internal storage',
+    'SD card/c',
+    shown[3],
+  ]);
+});
