@@ -7,11 +7,18 @@ import { services } from './appServices';
 
 export interface AccessControls extends AccessState {
   isGranted: boolean;
+  isPastGate: boolean;
   request(): void;
 }
 
 export function useAccess(): AccessControls {
   const state = useStore(services.access.state);
   const { mutate, isPending } = useMutation({ mutationFn: () => services.access.request() });
-  return { ...state, isGranted: state.status === 'granted', request: () => isPending || mutate() };
+  const isGranted = state.status === 'granted';
+  return {
+    ...state,
+    isGranted,
+    isPastGate: isGranted || state.isLimited,
+    request: () => isPending || mutate(),
+  };
 }

@@ -1,5 +1,5 @@
-import { useMutation, useMutationState, type MutationState } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useMutation, type MutationState } from '@tanstack/react-query';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { AccessRemovedError, CancelledError, reasonOf } from '@/services/runs/errors';
@@ -19,8 +19,10 @@ export interface RunControls<Input, Output> {
   reset(): void;
 }
 
+const cache = queryClient.getMutationCache();
+const subscribe = (onChange: () => void): (() => void) => cache.subscribe(onChange);
+
 export function forgetSettled(name: string): void {
-  const cache = queryClient.getMutationCache();
   for (const mutation of cache.findAll({ mutationKey: [name] })) {
     if (mutation.state.status !== 'pending') cache.remove(mutation);
   }
@@ -34,8 +36,11 @@ export function useRun<Progress, Result, Input = void, Output = Result>(
   const { name } = run;
   const isRunning = useStore(run.state, ({ progress }) => progress !== null);
   const { mutate } = useMutation({ mutationKey: [name], mutationFn: work, gcTime: Infinity });
-  const states = useMutationState({ filters: { mutationKey: [name] } });
-  const latest = states.at(-1) as RunControls<Input, Output>['latest'];
+  // Not useMutationState, which deep-copies inputs: a plan is large, and is known by its identity.
+  const latest = useSyncExternalStore(
+    subscribe,
+    () => cache.findAll({ mutationKey: [name] }).pop()?.state
+  ) as RunControls<Input, Output>['latest'];
   const failure = latest?.error;
   const isSilent = failure instanceof CancelledError || failure instanceof AccessRemovedError;
 

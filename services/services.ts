@@ -5,7 +5,7 @@ import { Cleaner } from '@/services/cleanup/cleaner';
 import { createCore, type Core } from '@/services/core';
 import type { Device } from '@/services/device/gateway';
 import { DuplicateFinder } from '@/services/duplicates/duplicateFinder';
-import type { Removal } from '@/services/fileIndex/removeFromIndex';
+import type { JobRemoval } from '@/services/scan/afterRemoval';
 import { Scanner } from '@/services/scan/scanner';
 import { ShredHistory } from '@/services/shred/shredHistory';
 import { Shredder } from '@/services/shred/shredder';
@@ -51,17 +51,20 @@ export function createServices(device: Device): Services {
     return tools;
   }
 
-  async function applyRemoval(removal: Removal): Promise<void> {
+  async function applyRemoval(removal: JobRemoval): Promise<void> {
     const paths = new Set(removal.files.map(({ path }) => path));
     lastRemoval.setState({ paths });
-    for (const { scanner, duplicates, cache } of core.volumes.mounted.map(toolsFor)) {
+    // The removal has happened whether or not the new figures can be read.
+    await core.volumes.refresh().catch(() => {});
+    for (const { scanner, duplicates, cache } of toolsByVolume.values()) {
       duplicates.forget(paths);
       cache.forget(paths);
       await scanner.applyRemoval(removal);
     }
-    // The removal has happened whether or not the new figures can be read.
-    await core.volumes.refresh().catch(() => {});
   }
+
+  // A card keeps its tools after it is pulled, so a job that it cut short is still accounted for.
+  core.volumes.state.subscribe(({ mounted }) => mounted.forEach(toolsFor));
 
   const cleaner = new Cleaner(core, applyRemoval);
   const shredHistory = new ShredHistory(core);

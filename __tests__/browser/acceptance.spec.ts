@@ -190,7 +190,7 @@ test('12. No network', async ({ app, page, context, folder }) => {
   folder.write('secret.txt');
   folder.mkdir('Empty');
   await app.open({ folder });
-  await page.waitForLoadState('networkidle');
+  await app.sees('Run a scan to see storage');
   await context.setOffline(true);
 
   const removeAndLeave = async action => {

@@ -1,7 +1,7 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 
-import { services } from '@/hooks/appServices';
+import { queryClient, services } from '@/hooks/appServices';
 
 // What a browser cannot show: Android's back button, and a screen reader's custom action.
 
@@ -11,6 +11,12 @@ jest.mock('@/services/device/connect', () => {
   phone.system.pickFile = async () => phone.at('secret.txt');
   return { connectDevice: () => phone.device };
 });
+jest.mock(
+  'react-native-gesture-handler/ReanimatedSwipeable',
+  () =>
+    ({ children }) =>
+      children
+);
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
 jest.mock('@shopify/flash-list', () => ({
   ...jest.requireActual('@shopify/flash-list'),
@@ -18,6 +24,9 @@ jest.mock('@shopify/flash-list', () => ({
 }));
 
 const PATIENT = { timeout: 60_000 };
+
+// Its timers would keep the test's process alive.
+afterAll(() => queryClient.clear());
 
 function openAt(initialUrl) {
   renderRouter('./app', { initialUrl });
@@ -45,7 +54,9 @@ test('a screen reader can delete a history entry', async () => {
   await act(async () => services.shredder.shred(await services.shredder.choose(), 1, 'SHRED'));
   const entry = screen.getByLabelText(/^secret\.txt, Done/);
   expect(entry.props.accessibilityActions).toEqual([{ name: 'delete', label: 'Delete entry' }]);
-  fireEvent(entry, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
-  await screen.findByText('No shred jobs yet', {}, PATIENT);
+  await act(async () =>
+    entry.props.onAccessibilityAction({ nativeEvent: { actionName: 'delete' } })
+  );
+  expect(screen.getByText('No shred jobs yet')).toBeTruthy();
   expect(services.shredHistory.jobs.items).toEqual([]);
 });

@@ -8,6 +8,7 @@ import { connectDevice } from '@/services/device/connect';
 // The phone's own wiring, with Expo's libraries and the native module mocked.
 
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
+jest.mock('expo-crypto', () => ({}));
 jest.mock('expo-constants', () => ({ expoConfig: jest.requireActual('@/app.json').expo }));
 jest.mock('expo-document-picker', () => ({
   getDocumentAsync: jest.fn(async () => ({ assets: null })),
@@ -15,7 +16,7 @@ jest.mock('expo-document-picker', () => ({
 jest.mock('expo-file-system/legacy', () => ({
   getInfoAsync: jest.fn(async () => ({ exists: false })),
 }));
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => {}) }));
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
   requireNativeModule: () => ({ contentUriOf: async () => 'content://viewer/file' }),
@@ -60,4 +61,12 @@ test('the picker makes no copy, a viewer may only read, and names are encoded', 
   });
   await device.statFile('/storage/a#1 100%.jpg');
   expect(getInfoAsync).toHaveBeenCalledWith('file:///storage/a%231%20100%25.jpg');
+});
+
+test('a double tap is not taken for a missing viewer', async () => {
+  const open = () => deviceOn(35).openInViewer('/storage/a.jpg', 'image/jpeg');
+  startActivityAsync.mockRejectedValueOnce({ code: 'E_ACTIVITY_ALREADY_STARTED' });
+  expect(await open()).toBe(true);
+  startActivityAsync.mockRejectedValueOnce({ code: 'ERR_UNEXPECTED' });
+  expect(await open()).toBe(false);
 });

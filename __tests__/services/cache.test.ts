@@ -15,6 +15,7 @@ const TREE = {
   'Work/cache/notes.txt': false,
   'Android/.Trash/x.jpg': false,
   'Android/data/com.a/cache/.Trash/x.jpg': false,
+  'Android/media/.Trash/cache/x.jpg': false,
   'Android/data/cache/x': false,
   'Android/obb/com.a/cache/x': false,
   'Android/media/com.b/Documents/cache/notes.txt': false,

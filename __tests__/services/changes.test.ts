@@ -77,3 +77,11 @@ test('a scan is compared only with a complete one of the same settings', async (
   });
   expect(growthOf(phone)).toEqual([['d', 7 * MB]]);
 });
+
+test('removing what grew takes it off the card', async () => {
+  const phone = await scanned({ x: MB });
+  for (let i = 0; i < 50; i++) phone.add(`chats/${i}/a.jpg`, 900_000);
+  await phone.scan();
+  await phone.remove(...phone.listed('media').slice(0, 40));
+  expect(growthOf(phone)).toEqual([['chats', 9 * MB]]);
+});

@@ -1,7 +1,7 @@
 import { listFolder } from '@/services/fileIndex/folderListing';
 import { needsRefill } from '@/services/scan/details';
 
-import { LONG_AGO, manyFiles, MB, scanned } from '../support/phone';
+import { CARD, LONG_AGO, manyFiles, MB, scanned } from '../support/phone';
 
 const THREE = { 'a.pdf': 1, 'locked/b.pdf': 2, 'c.pdf': 4 };
 const jobOf = phone => phone.app.cleaner.jobs.items[0];
@@ -136,4 +136,53 @@ test('MediaStore hears of removals in batches', async () => {
   const [{ files }] = await phone.tools.cache.find();
   await phone.app.cleaner.confirm({ tool: 'cache', files, folders: [] });
   expect(notify.mock.calls.map(([paths]) => paths.length)).toEqual([200, 200, 50]);
+});
+
+describe('stored figures stay true', () => {
+  let now;
+  // Each reading of the clock is later than the one before.
+  beforeEach(() => {
+    now = Date.now();
+    jest.spyOn(Date, 'now').mockImplementation(() => now++);
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  test('when a scan ends in the middle of a cleanup', async () => {
+    const phone = await scanned(THREE);
+    phone.onCall('unlinkFile', 2, () => phone.scan());
+    await phone.remove('c.pdf', 'a.pdf');
+    expect(phone.snapshot).toMatchObject({ usedBytes: 2, totals: { documents: { bytes: 2 } } });
+  });
+
+  test('when the removed file is newer than the scan', async () => {
+    const phone = await scanned(THREE);
+    phone.add('late.pdf', { sizeBytes: 3, modifiedAt: Date.now() });
+    await phone.shred('late.pdf');
+    await phone.remove('a.pdf');
+    expect(phone.snapshot).toMatchObject({ usedBytes: 6, measuredUsedBytes: 7, fileCount: 2 });
+  });
+
+  test('after a cold start, when the file had grown or been moved in', async () => {
+    const phone = await scanned({ 'grown.mp4': 1, 'stays.mp4': 50 });
+    phone.add('grown.mp4', 40);
+    phone.add('moved.mp4', 30);
+    await phone.launch();
+    await phone.shred('grown.mp4');
+    await phone.shred('moved.mp4');
+    expect(phone.snapshot.totals.media).toEqual({ bytes: 50, fileCount: 1 });
+  });
+
+  test('when a card is pulled in the middle of a cleanup', async () => {
+    const phone = await scanned({});
+    phone.insertCard();
+    ['a.pdf', 'b.pdf'].forEach(name => phone.tree.addFile(`${CARD}/${name}`));
+    await phone.app.resume();
+    await phone.app.toolsFor(phone.app.volumes.mounted[1]).scanner.scan();
+    phone.onCall('stat', 2, () => phone.pullCard());
+    const { files } = phone.details.lists.documents;
+    await expect(
+      phone.app.cleaner.confirm({ tool: 'dashboard', files, folders: [] })
+    ).rejects.toThrow('SD card was removed');
+    expect(phone.details.lists.documents.files).toEqual([files[1]]);
+  });
 });

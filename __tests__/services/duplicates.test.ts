@@ -79,22 +79,25 @@ test.each([
   'DCIM/.pending-1700000000-a.jpg',
   'Android/.Trash/a.jpg',
   '$RECYCLE.BIN/a.jpg',
+  'Pictures/Trash/a.jpg',
 ])('%s takes no part', async path =>
   expect(
     marksOf(await searched({ 'DCIM/a.jpg': copy(), [path]: copy(9) }, { showHidden: true }))
   ).toEqual([])
 );
 
-test.each(['Android/media/com.whatsapp/Sent/a.jpg', '.backup/a.jpg'])(
-  'beside a newer %s, the newest safe copy is kept too',
-  async path => {
-    const phone = await searched(
-      { 'old/a.jpg': copy(), 'DCIM/Camera/a.jpg': copy(1), [path]: copy(2) },
-      { showHidden: true }
-    );
-    expect(marksOf(phone)).toEqual([[`${path} keep`, 'DCIM/Camera/a.jpg keep', 'old/a.jpg']]);
-  }
-);
+test.each([
+  'Android/media/com.whatsapp/Sent/a.jpg',
+  '.backup/a.jpg',
+  'LOST.DIR/123',
+  'Sync/.a.jpg.tmp',
+])('beside a newer %s, the newest safe copy is kept too', async path => {
+  const phone = await searched(
+    { 'old/a.jpg': copy(), 'DCIM/Camera/a.jpg': copy(1), [path]: copy(2) },
+    { showHidden: true }
+  );
+  expect(marksOf(phone)).toEqual([[`${path} keep`, 'DCIM/Camera/a.jpg keep', 'old/a.jpg']]);
+});
 
 test('two paths to one file are one file', async () => {
   const phone = await launchWith({ a: copy() });
@@ -105,7 +108,8 @@ test('two paths to one file are one file', async () => {
 test('the last Keep cannot be unmarked', async () => {
   const phone = await searched({ a: copy(1), b: copy() });
   const toggle = name => phone.tools.duplicates.toggleKeep(groupsOf(phone)[0].id, phone.at(name));
-  expect([toggle('a'), toggle('b'), toggle('a'), toggle('b')]).toEqual([false, true, true, false]);
+  const refused = expect.stringMatching(/^At least one copy must stay/);
+  expect(['a', 'b', 'a', 'b'].map(toggle)).toEqual([refused, null, null, refused]);
   await removeUnkept(phone);
   expect([Object.keys(phone.contents()), groupsOf(phone)]).toEqual([['b'], []]);
 });
@@ -159,3 +163,32 @@ test.each(['nextBatch', 'readBase64', 'hashFiles'])(
     expect(duplicates.state.getState().result).toBeNull();
   }
 );
+
+test('a copy in a cache is never the only one kept', async () => {
+  const phone = await searched({
+    'Android/media/com.x/a.jpg': copy(),
+    'Android/media/com.x/cache/1': copy(1),
+  });
+  expect(marksOf(phone)).toEqual([
+    ['Android/media/com.x/cache/1 keep', 'Android/media/com.x/a.jpg keep'],
+  ]);
+});
+
+test('a kept copy in a fleeting place does not let the last safe one go', async () => {
+  const phone = await searched({
+    'DCIM/a': copy(),
+    'Download/a': copy(1),
+    'Android/media/com.x/a': copy(2),
+  });
+  phone.tree.remove(phone.at('Download/a'));
+  expect([(await removeUnkept(phone)).removedCount, phone.has('DCIM/a')]).toEqual([0, true]);
+});
+
+test('marks cannot change while a cleanup runs', async () => {
+  const phone = await searched({ a: copy(1), b: copy() });
+  const cleanup = removeUnkept(phone);
+  expect(phone.tools.duplicates.toggleKeep(groupsOf(phone)[0].id, phone.at('b'))).toMatch(
+    /still running/
+  );
+  await cleanup;
+});

@@ -16,6 +16,7 @@ test.each([
   [['A/.h/'], {}, []],
   [['A/.h/'], { showHidden: true }, ['A', 'A/.h']],
   [['A/.nomedia'], {}, []],
+  [['\uFFFD\u2060G%FF/e/'], {}, []],
   [['A/B/x', 'C/'], { scanDepth: 1 }, []],
   [['A/B/', 'C/'], { scanDepth: 2 }, ['C']],
   [['Sync/.stfolder/'], { showHidden: true }, []],

@@ -124,3 +124,12 @@ test('the last 1,000 jobs of a kind are kept', async () => {
   await (await phone.launch()).shred('b');
   expect([keysOf(phone, 'shred:').length, phone.stored.has('shred:0')]).toEqual([1000, false]);
 });
+
+test('a scan that cannot be saved leaves the last saved lists in place', async () => {
+  const phone = await scanned({ 'a.jpg': 1 });
+  const { setItem } = phone.store;
+  phone.store.setItem = () => Promise.reject(new Error('full'));
+  await phone.scan();
+  phone.store.setItem = setItem;
+  expect((await phone.launch()).listed('media')).toEqual(['a.jpg']);
+});

@@ -183,3 +183,36 @@ test('an entry that cannot be deleted stays, with an error', async () => {
   await expect(phone.app.shredHistory.delete([entry])).rejects.toThrow('could not be changed');
   expect(phone.app.shredHistory.jobs.items).toEqual([entry]);
 });
+
+test('the name goes from stored lists even if the file was scanned elsewhere', async () => {
+  const phone = await scanned(FILES);
+  phone.add('moved/SECRET.pdf');
+  await phone.app.shredHistory.delete([await phone.shred('moved/SECRET.pdf')]);
+  expect(storedText(phone)).not.toMatch(/secret/i);
+});
+
+test('a refused first write leaves the file untouched, and says so on the dashboard', async () => {
+  const phone = await launchWith(FILES);
+  phone.onCall('writeAt', 1, failWith('DENIED'));
+  expect(await phone.shred(SECRET)).toMatchObject({
+    error: 'Cannot write to this file',
+    partlyOverwritten: false,
+  });
+  expect(phone.notices).toEqual(['A shred failed. History says why.']);
+});
+
+test('Cancel during the last sync still stops the deletion', async () => {
+  const phone = await launchWith(FILES);
+  phone.onCall('syncFile', 1, () => phone.app.shredder.run.cancel());
+  expect([(await phone.shred(SECRET)).status, phone.has(SECRET)]).toEqual(['cancelled', true]);
+});
+
+test('a job killed after its rename says where the file is', async () => {
+  const phone = await launchWith(FILES);
+  await new Promise(died => {
+    phone.onCall('unlinkFile', 1, () => new Promise(died));
+    void phone.shred(SECRET);
+  });
+  const [leftName] = phone.node('Documents').children.keys();
+  expect((await phone.launch()).app.shredHistory.jobs.items[0].error).toContain(leftName);
+});

@@ -22,7 +22,10 @@ async function resolve(authority, id, picked = {}) {
   const device = {
     ...phone.device,
     pathOfMediaId: async mediaId => (mediaId === '24' ? `${ROOT}/DCIM/f.txt` : null),
-    pathOfDescriptor: async uri => (uri.endsWith('/24') ? `${ROOT}/Download/f.txt` : 'pipe:[1]'),
+    pathOfDescriptor: async uri =>
+      ({ 24: `${ROOT}/Download/f.txt`, 26: '/mnt/user/0/emulated/0/Download/f.txt' })[
+        uri.split('/').pop()
+      ] ?? 'pipe:[1]',
   };
   const uri = `content://${authority}/document/${encodeURIComponent(id)}`;
   return (
@@ -40,6 +43,7 @@ test.each([
   [EXTERNAL, 'home:f.txt', `${ROOT}/Documents/f.txt`],
   [DOWNLOADS, `raw:${ROOT}/Download/f.txt`, `${ROOT}/Download/f.txt`],
   [DOWNLOADS, 'msf:24', `${ROOT}/DCIM/f.txt`],
+  [DOWNLOADS, '26', `${ROOT}/Download/f.txt`],
   [DOWNLOADS, '24', `${ROOT}/Download/f.txt`],
   ...['image', 'video', 'audio', 'document'].map(kind => [
     MEDIA,

@@ -20,7 +20,7 @@ export function UsageChart({ history }: { history: ScanSnapshot[] }): ReactEleme
   const { green } = usePalette().tones;
   const [width, setWidth] = useState(0);
   const ends = [history[0], history[history.length - 1]];
-  const used = history.map(({ usedBytes }) => usedBytes);
+  const used = history.map(({ measuredUsedBytes }) => measuredUsedBytes);
   const middle = (Math.min(...used) + Math.max(...used)) / 2;
   const span = Math.max(Math.max(...used) - Math.min(...used), ends[1].totalBytes * LEAST_SPAN, 1);
   const points = used.map((bytes, position) => [
@@ -34,7 +34,7 @@ export function UsageChart({ history }: { history: ScanSnapshot[] }): ReactEleme
       <View
         accessible
         role="img"
-        aria-label={`Used space went from ${formatBytes(ends[0].usedBytes)} to ${formatBytes(ends[1].usedBytes)} over ${used.length} scans`}
+        aria-label={`Used space went from ${formatBytes(ends[0].measuredUsedBytes)} to ${formatBytes(ends[1].measuredUsedBytes)} over ${used.length} scans`}
         style={styles.plot}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
@@ -46,9 +46,9 @@ export function UsageChart({ history }: { history: ScanSnapshot[] }): ReactEleme
         </Svg>
       </View>
       <View style={styles.ends}>
-        {ends.map(({ id, usedBytes, startedAt }, position) => (
+        {ends.map(({ id, measuredUsedBytes, startedAt }, position) => (
           <Text key={id} variant="caption" align={position === 0 ? 'left' : 'right'}>
-            {`${formatBytes(usedBytes)}\n${formatDateTime(startedAt)}`}
+            {`${formatBytes(measuredUsedBytes)}\n${formatDateTime(startedAt)}`}
           </Text>
         ))}
       </View>

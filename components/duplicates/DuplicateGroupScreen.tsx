@@ -23,7 +23,7 @@ export function DuplicateGroupScreen({ groupId }: { groupId: string }): ReactEle
     result?.groups.find(({ id }) => id === groupId)
   );
   const formatPath = usePathFormat();
-  const [refusedPath, setRefusedPath] = useState<string | null>(null);
+  const [lastTap, setLastTap] = useState<{ path: string; refusal: string | null } | null>(null);
 
   if (!group) {
     return (
@@ -42,23 +42,19 @@ export function DuplicateGroupScreen({ groupId }: { groupId: string }): ReactEle
       footer={<DuplicateSelectionBar groups={[group]} />}
       items={group.members}
       keyOf={member => member.path}
-      renderRow={({ path, modifiedAt, keep, isAtRisk }) => (
+      renderRow={({ path, modifiedAt, keep, risk }) => (
         <CheckRow
           isTicked={keep}
           title={formatPath(path)}
           lines={[
             formatDateTime(modifiedAt),
-            isAtRisk && 'In an app or hidden folder, where files can vanish',
+            risk > 0 && 'In an app, cache or hidden folder, where files can vanish',
           ]}
           control={{ label: `Keep ${formatPath(path)}, ${formatDateTime(modifiedAt)}` }}
-          onPress={() => setRefusedPath(duplicates.toggleKeep(groupId, path) ? null : path)}
+          onPress={() => setLastTap({ path, refusal: duplicates.toggleKeep(groupId, path) })}
         >
           <Tag tone={keep ? 'green' : 'red'} title={keep ? 'Keep' : 'Remove'} />
-          <Banner
-            message={
-              refusedPath === path && 'At least one copy must stay. Mark another one Keep first.'
-            }
-          />
+          <Banner message={lastTap?.path === path && lastTap.refusal} />
         </CheckRow>
       )}
     >

@@ -8,6 +8,7 @@ import { Footnote } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListScreen } from '@/components/ui/Screen';
 import { services } from '@/hooks/appServices';
+import { forgetSettled } from '@/hooks/useRun';
 import { formatCount } from '@/services/format/format';
 import { KEPT_JOBS } from '@/services/records/collection';
 import type { ShredJob } from '@/services/records/schemas';
@@ -19,6 +20,8 @@ export function HistoryScreen(): ReactElement {
   const { items } = useStore(services.shredHistory.jobs.state);
   const { mutate, error, failureCount } = useMutation({
     mutationFn: (entries: ShredJob[]) => services.shredHistory.delete(entries),
+    // The Shredder's last result names a file too.
+    onSuccess: () => forgetSettled(services.shredder.run.name),
   });
 
   return (

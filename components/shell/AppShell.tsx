@@ -1,4 +1,6 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
@@ -19,12 +21,14 @@ void SplashScreen.preventAutoHideAsync();
 
 function Launched(): ReactElement | null {
   const launch = useLaunch();
+  const [hasIcons, iconError] = useFonts(Ionicons.font);
+  const isReady = !launch.isPending && (hasIcons || iconError !== null);
 
   useEffect(() => {
-    if (!launch.isPending) SplashScreen.hide();
-  }, [launch.isPending]);
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
 
-  if (launch.isPending) return null;
+  if (!isReady) return null;
   if (launch.isSuccess) return <AppStack />;
   return (
     <Screen isTab title="Storage Cleaner">

@@ -22,8 +22,7 @@ const ROUTES_PAST_THE_GATE = [
 
 export function AppStack(): ReactElement {
   const { background } = usePalette();
-  const { isGranted, isLimited } = useAccess();
-  const isPastGate = isGranted || isLimited;
+  const { isGranted, isPastGate } = useAccess();
 
   useEffect(() => {
     if (!isGranted) closeReview();

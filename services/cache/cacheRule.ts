@@ -1,5 +1,5 @@
 import { appNameOf } from '@/services/categories/appNames';
-import { isStandardFolder } from '@/services/categories/places';
+import { isStandardFolder, placeOf } from '@/services/categories/places';
 import { isInTrash, type Traits } from '@/services/categories/traits';
 import { joinPath, nameOf } from '@/services/device/paths';
 
@@ -45,7 +45,7 @@ export async function findCacheLocations(
           ...subfolders.filter(name => test(name.toLowerCase())).map(name => [...names, name])
         );
       }
-      matches = deeper;
+      matches = deeper.filter(names => !placeOf(names).inRecycleBin);
     }
     locations.push(
       ...matches.map(names => ({ path: names.reduce(joinPath, root), label: labelOf(names) }))

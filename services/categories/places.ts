@@ -42,7 +42,7 @@ const ORIGINS = new Map([
   ['screenshots', 'Screenshots'],
 ]);
 const CAMERA_FOLDER = /^((open)?camera|\d{3}\w{5})$/;
-const RECYCLE_BIN = /^\..*(trash|recycle)|^\$?recycle[ ._-]?bin$/;
+const RECYCLE_BIN = /^\..*(trash|recycle)|^(trash|recycler|\$?recycle[ ._-]?bin)$/;
 
 function zoneIn(parent: Zone, name: string): Zone {
   if (parent === 'root') {

@@ -1,9 +1,10 @@
 import type { Core } from '@/services/core';
-import type { Removal } from '@/services/fileIndex/removeFromIndex';
 import { Collection, KEPT_JOBS } from '@/services/records/collection';
 import { cleanupJobSchema, type CleanupJob } from '@/services/records/schemas';
 import { AccessRemovedError, reasonOf } from '@/services/runs/errors';
 import { Run, type Job } from '@/services/runs/run';
+import type { JobRemoval } from '@/services/scan/afterRemoval';
+import { volumeHolding } from '@/services/volumes/volumes';
 
 import { tellMediaStore } from './mediaStore';
 import { itemCountOf, type RemovalPlan } from './plan';
@@ -31,7 +32,7 @@ export class Cleaner {
 
   constructor(
     private readonly core: Core,
-    private readonly applyRemoval: (removal: Removal) => Promise<void>
+    private readonly applyRemoval: (removal: JobRemoval) => Promise<void>
   ) {
     this.run = new Run('cleanup', core.device, core.access);
     this.jobs = new Collection(core.records, 'cleanup:', cleanupJobSchema);
@@ -41,7 +42,7 @@ export class Cleaner {
     await this.jobs.load();
     const isUnfinished = ({ status }: CleanupJob): boolean =>
       status === 'confirmed' || status === 'running';
-    if (await this.jobs.failUnfinished(isUnfinished, { status: 'failed' })) {
+    if (await this.jobs.failUnfinished(isUnfinished, () => ({ status: 'failed' }))) {
       this.core.notices.post(
         'A cleanup stopped when the app was closed. Scan again to see what is left.'
       );
@@ -63,11 +64,12 @@ export class Cleaner {
   }
 
   private async carryOut(plan: RemovalPlan, job: Job<CleanupProgress>): Promise<CleanupSummary> {
-    const { device, access, notices } = this.core;
+    const { device, access, notices, volumes } = this.core;
+    const cards = volumes.mounted.filter(volume => !volume.isPrimary);
     const total = itemCountOf(plan);
     const started = { id: device.newId(), order: this.jobs.nextOrder(), createdAt: Date.now() };
     const summary: CleanupSummary = { removedCount: 0, freedBytes: 0, failures: [] };
-    const removed: Removal = { files: [], folders: [] };
+    const removed: JobRemoval = { files: [], folders: [], startedAt: started.createdAt };
     const untold: string[] = [];
 
     const checkpoint = async (status: CleanupJob['status']): Promise<void> => {
@@ -92,6 +94,9 @@ export class Cleaner {
       } catch (error) {
         const cause = await access.explain(error);
         if (cause instanceof AccessRemovedError) throw cause;
+        // On a pulled card every file would merely look changed.
+        const card = volumeHolding(cards, path);
+        if (card) await volumes.require(card);
         summary.failures.push({ path, reason: reasonOf(cause) });
         return false;
       }

@@ -1,6 +1,8 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { toByteArray } from 'base64-js';
 
+import { tryActivity } from '@/modules/storage-bridge/src/settingsPages';
+
 import type { Device } from './gateway';
 import type { Natives } from './natives';
 import { fileUriOf } from './paths';
@@ -70,16 +72,10 @@ export function createDevice(natives: Natives): Device {
     notifyMediaStore: paths => glue.notifyMediaStore(paths),
 
     async openInViewer(path, mimeType) {
-      try {
-        await natives.startActivity('android.intent.action.VIEW', {
-          data: await glue.contentUriOf(path),
-          type: mimeType,
-          flags: FLAG_GRANT_READ_URI_PERMISSION,
-        });
-        return true;
-      } catch {
-        return false;
-      }
+      const data = await glue.contentUriOf(path).catch(() => null);
+      if (data === null) return false;
+      const params = { data, type: mimeType, flags: FLAG_GRANT_READ_URI_PERMISSION };
+      return tryActivity(natives.startActivity, 'android.intent.action.VIEW', params);
     },
 
     thumbnailUri: path => natives.thumbnailUri(path),

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Core } from '@/services/core';
+import { BUSY } from '@/services/runs/destructiveLock';
 import { Run } from '@/services/runs/run';
 import type { Scanner } from '@/services/scan/scanner';
 
@@ -50,12 +51,15 @@ export class DuplicateFinder {
     });
   }
 
-  /** Returns false, and changes nothing, for the last kept copy of a group. */
-  toggleKeep(groupId: string, path: string): boolean {
+  /** Returns why the mark cannot change, or null when it has changed. */
+  toggleKeep(groupId: string, path: string): string | null {
+    // A running cleanup would remove the copy whatever its mark says.
+    if (this.core.lock.state.getState().isHeld) return BUSY;
     const group = this.state.getState().result?.groups.find(({ id }) => id === groupId);
     const toggled = group && withKeepToggled(group, path);
-    if (toggled) this.changeGroups(other => (other === group ? toggled : other));
-    return Boolean(toggled);
+    if (!toggled) return 'At least one copy must stay. Mark another one Keep first.';
+    this.changeGroups(other => (other === group ? toggled : other));
+    return null;
   }
 
   forget(paths: Set<string>): void {

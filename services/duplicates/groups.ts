@@ -1,12 +1,14 @@
 import { isUnderAndroid, placeOf } from '@/services/categories/places';
 import { planForFiles, type RemovalPlan } from '@/services/cleanup/plan';
-import { comparePaths, parentOf, segmentsUnder } from '@/services/device/paths';
+import { comparePaths, segmentsUnder } from '@/services/device/paths';
 import type { FileEntry } from '@/types/storage';
+
+/** How likely a copy is to vanish by itself: 1 in an app's folder, 2 in a hidden or scratch one. */
+export type Risk = 0 | 1 | 2;
 
 export interface DuplicateMember extends FileEntry {
   keep: boolean;
-  /** It lies where files vanish by themselves: under `Android`, or in a hidden folder. */
-  isAtRisk: boolean;
+  risk: Risk;
 }
 
 export interface DuplicateGroup {
@@ -17,23 +19,30 @@ export interface DuplicateGroup {
   members: DuplicateMember[];
 }
 
-function isAtRisk(root: string, path: string): boolean {
-  const folders = segmentsUnder(root, parentOf(path)) ?? [];
-  return isUnderAndroid(placeOf(folders.slice(0, 1))) || folders.some(name => name.startsWith('.'));
+const FLEETING_NAME = /^(\..*|cache|lost\.dir)$/i;
+
+function riskOf(root: string, path: string): Risk {
+  const names = segmentsUnder(root, path) ?? [];
+  if (names.some(name => FLEETING_NAME.test(name))) return 2;
+  return names.length > 1 && isUnderAndroid(placeOf([names[0]])) ? 1 : 0;
 }
 
-/** Keeps the newest copy, and the newest in a safe place if that is another. */
+function safestOf(members: DuplicateMember[]): DuplicateMember {
+  return members.reduce((safest, member) => (member.risk < safest.risk ? member : safest));
+}
+
+/** Keeps the newest copy, and the newest in the safest place if that is another. */
 function withDefaultKeeps(members: DuplicateMember[]): DuplicateMember[] {
-  const newestSafe = members.find(member => !member.isAtRisk);
+  const safest = safestOf(members);
   return members.map((member, i) => ({
     ...member,
-    keep: member.keep || i === 0 || member === newestSafe,
+    keep: member.keep || i === 0 || member === safest,
   }));
 }
 
 export function createGroup(root: string, id: string, copies: FileEntry[]): DuplicateGroup {
   const members = copies
-    .map(file => ({ ...file, keep: false, isAtRisk: isAtRisk(root, file.path) }))
+    .map(file => ({ ...file, keep: false, risk: riskOf(root, file.path) }))
     .sort((a, b) => b.modifiedAt - a.modifiedAt || comparePaths(a.path, b.path));
   return { id, sizeBytes: copies[0].sizeBytes, members: withDefaultKeeps(members) };
 }
@@ -67,9 +76,12 @@ export function withoutPaths(group: DuplicateGroup, paths: Set<string>): Duplica
   return { ...group, members: lostKeep ? withDefaultKeeps(members) : members };
 }
 
+/** If the safest kept copies are gone by then, a fleeting one does not stand in for them. */
 export function planForGroups(groups: DuplicateGroup[]): RemovalPlan {
   const files = groups.flatMap(({ id, members }) => {
-    const twinOf = { sha256: id, keptCopies: members.filter(member => member.keep) };
+    const kept = members.filter(member => member.keep);
+    const { risk } = safestOf(kept);
+    const twinOf = { sha256: id, keptCopies: kept.filter(member => member.risk === risk) };
     return members.filter(member => !member.keep).map(member => ({ ...member, twinOf }));
   });
   return planForFiles('duplicates', files);

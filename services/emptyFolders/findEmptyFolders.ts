@@ -17,12 +17,15 @@ export interface EmptyFolder {
 const SYNC_MARKERS = new Set(['.stfolder', '.stversions', '.sync', '.dropbox', '.dropbox.cache']);
 const ROWS_PER_STEP = 200;
 
+/** No path can address such a folder, or anything beneath it. */
+const isGarbled = (name: string): boolean => name.startsWith(GARBLED_NAME_MARK);
+
 function isProtected({ folders, tags }: FileIndex, id: number, parent: number): boolean {
   const name = folders.names[id].toLowerCase();
   return (
     isUnderAndroid(tags.places[folders.placeIds[id]]) ||
     SYNC_MARKERS.has(name) ||
-    name.startsWith(GARBLED_NAME_MARK) ||
+    isGarbled(name) ||
     (parent === ROOT && isStandardFolder(name)) ||
     (name === 'camera' && tags.places[folders.placeIds[parent]].zone === 'dcim')
   );
@@ -59,7 +62,9 @@ export function* findEmptyFolders(index: FileIndex): Steps<EmptyFolder[]> {
       const next = waiting.pop();
       if (!next) return;
       if (!hasContent[next.id]) rows.push({ path: next.path, depth: next.depth });
-      const children = folders.childrenOf(next.id).filter(id => leadsToEmpty[id]);
+      const children = folders
+        .childrenOf(next.id)
+        .filter(id => leadsToEmpty[id] && !isGarbled(names[id]));
       for (const id of children.sort((a, b) => comparePaths(names[b], names[a]))) {
         waiting.push({
           id,

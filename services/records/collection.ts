@@ -48,10 +48,10 @@ export class Collection<Item extends { id: string; order: number }> {
   /** For launch, when whatever is still marked as running died with the last process. */
   async failUnfinished(
     isUnfinished: (item: Item) => boolean,
-    failed: Partial<Item>
+    failureOf: (item: Item) => Partial<Item>
   ): Promise<boolean> {
     const unfinished = this.items.filter(isUnfinished);
-    for (const item of unfinished) await this.put({ ...item, ...failed });
+    for (const item of unfinished) await this.put({ ...item, ...failureOf(item) });
     return unfinished.length > 0;
   }
 

@@ -40,7 +40,9 @@ export const snapshotSchema = z.object({
   depthUsed: z.nullable(amount),
   showHidden: z.boolean(),
   totalBytes: amount,
+  /** Removals are taken out of this and of the totals, but never out of `measuredUsedBytes`. */
   usedBytes: amount,
+  measuredUsedBytes: amount,
   freeBytes: amount,
   fileCount: amount,
   folderCount: amount,

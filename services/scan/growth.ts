@@ -1,9 +1,10 @@
-import { joinPath, parentOf } from '@/services/device/paths';
+import { joinPath, parentOf, relativeTo } from '@/services/device/paths';
 import type { FileIndex } from '@/services/fileIndex/fileIndex';
 import { ROOT } from '@/services/fileIndex/folderTable';
 import { TopItems } from '@/services/fileIndex/topItems';
 import type { FolderSizes, Growth } from '@/services/records/schemas';
 import { eachInSteps, type Steps } from '@/services/runs/steps';
+import type { FileEntry } from '@/types/storage';
 
 export const NOTABLE_CHANGE_BYTES = 1_000_000;
 const NAMED_FOLDERS = 3;
@@ -71,4 +72,25 @@ export function findGrowth(root: string, before: FolderSizes, after: FolderSizes
     .sort((a, b) => b.bytes - a.bytes)
     .slice(0, NAMED_FOLDERS)
     .map(({ path, bytes }) => ({ path: joinPath(root, path), bytes }));
+}
+
+/** Takes each removed file out of the folder that `findGrowth` counted it under. */
+export function growthWithout(
+  growth: Growth[],
+  root: string,
+  sizes: FolderSizes,
+  removed: FileEntry[]
+): Growth[] {
+  if (growth.length === 0) return growth;
+  const apart = new Set(
+    sizes.folders.flatMap(([path, bytes]) => (bytes >= NOTABLE_CHANGE_BYTES ? [path] : []))
+  );
+  const left = growth.map(grown => ({ ...grown }));
+  for (const { path, sizeBytes } of removed) {
+    let folder = parentOf(relativeTo(root, path) ?? '');
+    while (folder !== '' && !apart.has(folder)) folder = parentOf(folder);
+    const grown = left.find(candidate => candidate.path === joinPath(root, folder));
+    if (grown) grown.bytes -= sizeBytes;
+  }
+  return left.filter(({ bytes }) => bytes >= NOTABLE_CHANGE_BYTES);
 }

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { nameOf } from '@/services/device/paths';
 import type { Notices } from '@/services/notices/notices';
 import { Collection } from '@/services/records/collection';
 import type { RecordStore } from '@/services/records/recordStore';
@@ -40,7 +41,9 @@ function storable(details: ScanDetails, forgotten: Set<string>): ScanDetails {
   return mapLists(details, list => {
     let room = PATH_CHARACTERS_PER_LIST;
     const files = list.files
-      .filter(({ path }) => !forgotten.has(path) && (room -= path.length) >= 0)
+      .filter(
+        ({ path }) => !forgotten.has(nameOf(path).toLowerCase()) && (room -= path.length) >= 0
+      )
       .map(({ path, sizeBytes, modifiedAt }) => ({ path, sizeBytes, modifiedAt }));
     return { ...list, files };
   });
@@ -51,8 +54,10 @@ export class ScanArchive {
   readonly snapshots: Collection<ScanSnapshot>;
   /** By snapshot id. */
   readonly details = createStore<Partial<Record<string, ScanDetails>>>(() => ({}));
-  /** Never stored again by this process, though an index may still hold them. */
+  /** Names, in lower case, that this process never stores again, though an index may hold them. */
   private readonly forgotten = new Set<string>();
+  /** Volumes whose latest results are only in memory. */
+  private readonly unsaved = new Set<string>();
 
   constructor(
     private readonly records: RecordStore,
@@ -63,7 +68,12 @@ export class ScanArchive {
 
   async load(): Promise<void> {
     await this.snapshots.load();
-    if (await this.snapshots.failUnfinished(s => s.status === 'running', { status: 'failed' })) {
+    if (
+      await this.snapshots.failUnfinished(
+        s => s.status === 'running',
+        () => ({ status: 'failed' })
+      )
+    ) {
       this.notices.post('The last scan did not finish because the app was closed.');
     }
     const stored = await this.records.read(await this.records.keysWith(DETAILS), detailsSchema);
@@ -72,7 +82,12 @@ export class ScanArchive {
 
   /** Shows both at once. The details are stored first, so a stored snapshot has its lists. */
   async save(snapshot: ScanSnapshot, details: ScanDetails | undefined): Promise<void> {
-    await Promise.all([details && this.saveDetails(details), this.snapshots.put(snapshot)]);
+    const [, isSaved] = await Promise.all([
+      details && this.saveDetails(details),
+      this.snapshots.put(snapshot),
+    ]);
+    if (isSaved) this.unsaved.delete(snapshot.volumeId);
+    else this.unsaved.add(snapshot.volumeId);
   }
 
   async readFolderSizes(snapshot: ScanSnapshot): Promise<FolderSizes | undefined> {
@@ -83,9 +98,9 @@ export class ScanArchive {
     await this.records.write(FOLDERS + snapshot.id, sizes);
   }
 
-  /** Takes the paths out of every stored list. Resolves to whether the store no longer has them. */
-  async forgetFiles(paths: Set<string>): Promise<boolean> {
-    paths.forEach(path => this.forgotten.add(path));
+  /** Takes files with these names out of every stored list. Resolves to whether the store no longer has them. */
+  async forgetNames(names: string[]): Promise<boolean> {
+    names.forEach(name => this.forgotten.add(name.toLowerCase()));
     const all = Object.values(this.details.getState());
     return (await Promise.all(all.map(details => !details || this.saveDetails(details)))).every(
       Boolean
@@ -94,11 +109,18 @@ export class ScanArchive {
 
   /** Drops the volume's oldest snapshots, and whatever belongs to none that is still needed. */
   async prune(volumeId: string): Promise<void> {
+    // What is stored is all that the next launch will have.
+    if (this.unsaved.size > 0) return;
     const own = this.snapshots.items.filter(snapshot => snapshot.volumeId === volumeId);
     const shown = shownSnapshot(own, volumeId);
     const others = own.filter(snapshot => snapshot !== shown);
     await this.snapshots.remove(others.slice(KEPT_SNAPSHOTS - (shown ? 1 : 0)));
 
+    const keys = [
+      ...(await this.records.keysWith(DETAILS)),
+      ...(await this.records.keysWith(FOLDERS)),
+    ];
+    // No await from here to the removal: another volume's scan may end at any time.
     const usable = this.snapshots.items.filter(isUsable);
     const detailIds = newestPer(usable, KEPT_DETAILS, s => s.volumeId);
     const folderIds = newestPer(
@@ -107,8 +129,8 @@ export class ScanArchive {
       s => `${s.volumeId}/${s.depthUsed}/${s.showHidden}`
     );
     this.details.setState(all => Object.fromEntries(detailIds.map(id => [id, all[id]])), true);
-    await this.removeExcept(DETAILS, detailIds);
-    await this.removeExcept(FOLDERS, folderIds);
+    const needed = [...detailIds.map(id => DETAILS + id), ...folderIds.map(id => FOLDERS + id)];
+    await this.records.remove(keys.filter(key => !needed.includes(key)));
   }
 
   private async saveDetails(details: ScanDetails): Promise<boolean> {
@@ -119,10 +141,5 @@ export class ScanArchive {
       (await this.records.write(key, storable(details, this.forgotten))) ||
       this.records.remove([key])
     );
-  }
-
-  private async removeExcept(prefix: string, ids: string[]): Promise<void> {
-    const keys = await this.records.keysWith(prefix);
-    await this.records.remove(keys.filter(key => !ids.includes(key.slice(prefix.length))));
   }
 }

@@ -23,6 +23,7 @@ export function runningSnapshot(
     showHidden: scope.showHidden,
     totalBytes: 0,
     usedBytes: 0,
+    measuredUsedBytes: 0,
     freeBytes: 0,
     fileCount: 0,
     folderCount: 0,
@@ -43,6 +44,7 @@ export function finishedSnapshot(
   return {
     ...running,
     ...capacity,
+    measuredUsedBytes: capacity.usedBytes,
     finishedAt: Date.now(),
     status: end === 'complete' ? 'done' : 'cancelled',
     reachedLimit: end === 'limit',

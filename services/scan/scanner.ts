@@ -4,7 +4,6 @@ import { emptyTotals, type CategoryTotals } from '@/services/categories/breakdow
 import type { Core } from '@/services/core';
 import { relativeTo } from '@/services/device/paths';
 import { FileIndex } from '@/services/fileIndex/fileIndex';
-import type { Removal } from '@/services/fileIndex/removeFromIndex';
 import { walkInto } from '@/services/fileIndex/walkInto';
 import type { ScanSnapshot } from '@/services/records/schemas';
 import { CancelledError } from '@/services/runs/errors';
@@ -13,10 +12,10 @@ import { runSteps, type Steps } from '@/services/runs/steps';
 import { isSameScope } from '@/services/settings/preferences';
 import type { Volume } from '@/types/storage';
 
-import { afterRemoval } from './afterRemoval';
+import { afterRemoval, type JobRemoval } from './afterRemoval';
 import { finishedSnapshot, runningSnapshot, summarise } from './scanResults';
 import { isUsable, previousComparable, shownSnapshot } from './snapshots';
-import { withFreedSpace, type StoredScan } from './subtraction';
+import type { StoredScan } from './subtraction';
 
 export interface ScanProgress {
   fileCount: number;
@@ -55,7 +54,7 @@ export class Scanner {
   readonly run: Run<ScanProgress, ScanSnapshot>;
   readonly state = createStore<IndexState>(() => ({ index: null, revision: 0 }));
   /** The running scan may have seen these before they went. */
-  private removalsDuringScan: Removal[] = [];
+  private removalsDuringScan: JobRemoval[] = [];
   private lastUpdate: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -80,11 +79,12 @@ export class Scanner {
     }
   }
 
-  applyRemoval({ files, folders }: Removal): Promise<void> {
+  applyRemoval({ files, folders, startedAt }: JobRemoval): Promise<void> {
     const isHere = (path: string): boolean => relativeTo(this.volume.root, path) !== null;
     const removal = {
       files: files.filter(({ path }) => isHere(path)),
       folders: folders.filter(isHere),
+      startedAt,
     };
     return this.inTurn(async () => {
       if (removal.files.length + removal.folders.length === 0) return;
@@ -93,17 +93,20 @@ export class Scanner {
       const snapshot = shownSnapshot(scans.snapshots.items, this.volume.id);
       if (!snapshot) return;
       const folderSizes = await scans.readFolderSizes(snapshot);
-      const stored = {
-        snapshot: withFreedSpace(snapshot, removal.files),
-        details: scans.details.getState()[snapshot.id],
-        folderSizes,
-      };
+      const stored = { snapshot, details: scans.details.getState()[snapshot.id], folderSizes };
       const { index } = this.state.getState();
-      await this.publish(
-        await this.finish(afterRemoval(stored, this.volume.root, index, removal)),
-        index
-      );
+      await this.publish(await this.without(removal, stored, index), index);
     });
+  }
+
+  private without(
+    removal: JobRemoval,
+    stored: StoredScan,
+    index: FileIndex | null
+  ): Promise<StoredScan> {
+    const { id, root } = this.volume;
+    const capacity = this.core.volumes.mounted.find(volume => volume.id === id)?.capacity;
+    return this.finish(afterRemoval(stored, { root, index, capacity }, removal));
   }
 
   private async scanAndRecord(job: Job<ScanProgress>): Promise<ScanSnapshot> {
@@ -149,7 +152,7 @@ export class Scanner {
       const earlierSizes = previous && (await scans.readFolderSizes(previous));
       let stored: StoredScan = await this.finish(summarise(index, snapshot, earlierSizes));
       for (const removal of this.removalsDuringScan) {
-        stored = await this.finish(afterRemoval(stored, index.root, index, removal));
+        stored = await this.without(removal, stored, index);
       }
       await this.publish(stored, index);
       return stored.snapshot;

@@ -7,7 +7,7 @@ import { eachInSteps, type Steps } from '@/services/runs/steps';
 import type { FileEntry, Total } from '@/types/storage';
 
 import { addToParts, mapLists } from './details';
-import { NOTABLE_CHANGE_BYTES } from './growth';
+import { growthWithout } from './growth';
 
 // Takes removed files out of stored results. It needs no index, so it works after a cold start.
 
@@ -26,22 +26,6 @@ function less(total: Total, files: FileEntry[]): Total {
     bytes: Math.max(0, total.bytes - bytesOf(files)),
     fileCount: Math.max(0, total.fileCount - files.length),
   };
-}
-
-/** Whether the scan counted the file, as far as that can be told without its index. */
-export function wasInScan(
-  { snapshot, details }: StoredScan,
-  root: string,
-  file: FileEntry
-): boolean {
-  const segments = segmentsUnder(root, file.path);
-  if (!segments || segments.length > (snapshot.depthUsed ?? Infinity)) return false;
-  if (!snapshot.showHidden && segments.slice(0, -1).some(name => name.startsWith('.')))
-    return false;
-  if (snapshot.status === 'done' && file.modifiedAt <= (snapshot.finishedAt ?? 0)) return true;
-  return Object.values(details?.lists ?? {}).some(list =>
-    list.files.some(f => f.path === file.path)
-  );
 }
 
 function snapshotWithout(snapshot: ScanSnapshot, files: Removed[]): ScanSnapshot {
@@ -73,15 +57,7 @@ function detailsWithout(
     bytes: -sizeBytes,
     fileCount: -1,
   }));
-  const growth = details.growth.map(({ path, bytes }) => ({
-    path,
-    bytes: bytes - bytesOf(files.filter(file => parentOf(file.path) === path)),
-  }));
-  return {
-    ...withoutFiles,
-    parts: addToParts(details.parts, amounts),
-    growth: growth.filter(({ bytes }) => bytes >= NOTABLE_CHANGE_BYTES),
-  };
+  return { ...withoutFiles, parts: addToParts(details.parts, amounts) };
 }
 
 /** `files` are the removed files that the scan had counted. */
@@ -116,14 +92,11 @@ export function* subtractFiles(
       Math.max(0, bytes - (bytesByFolder.get(path) ?? 0)),
     ]),
   };
+  if (details && stored.folderSizes) {
+    details = {
+      ...details,
+      growth: growthWithout(details.growth, root, stored.folderSizes, files),
+    };
+  }
   return { snapshot, details, folderSizes };
-}
-
-export function withFreedSpace(snapshot: ScanSnapshot, files: FileEntry[]): ScanSnapshot {
-  const freed = Math.min(snapshot.usedBytes, bytesOf(files));
-  return {
-    ...snapshot,
-    usedBytes: snapshot.usedBytes - freed,
-    freeBytes: snapshot.freeBytes + freed,
-  };
 }

@@ -3,7 +3,7 @@ import type { Device } from '@/services/device/gateway';
 import { CHUNK_BYTES, type Pattern } from './passPlan';
 
 /**
- * Writes one pass over an open file, in place, and syncs it. `beforeChunk` may throw to stop it.
+ * Writes one pass over an open file, in place, and syncs it. `afterChunk` may throw to stop it.
  * Two buffers take turns, so that the next random chunk is made while one is being written.
  */
 export async function overwriteOnce(
@@ -11,7 +11,7 @@ export async function overwriteOnce(
   handle: string,
   sizeBytes: number,
   pattern: Pattern,
-  beforeChunk: (bytesWritten: number) => void
+  afterChunk: (bytesWritten: number) => void
 ): Promise<void> {
   const bufferBytes = Math.min(CHUNK_BYTES, sizeBytes);
   const buffers = [new Uint8Array(bufferBytes), new Uint8Array(bufferBytes)];
@@ -26,11 +26,11 @@ export async function overwriteOnce(
 
   let chunk = await chunkAt(0);
   for (let position = 0; position < sizeBytes; position += CHUNK_BYTES) {
-    beforeChunk(position);
     [, chunk] = await Promise.all([
       device.engine.writeAt(handle, position, chunk),
       chunkAt(position + CHUNK_BYTES),
     ]);
+    afterChunk(Math.min(sizeBytes, position + CHUNK_BYTES));
   }
   await device.engine.syncFile(handle);
 }

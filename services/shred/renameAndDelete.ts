@@ -3,9 +3,13 @@ import { joinPath, parentOf } from '@/services/device/paths';
 import { AppError } from '@/services/runs/errors';
 
 /** Renames the file to a random name, deletes it, and confirms that it is gone. */
-export async function renameAndDelete(device: Device, path: string): Promise<void> {
+export async function renameAndDelete(
+  device: Device,
+  path: string,
+  randomName: string
+): Promise<void> {
   const { engine } = device;
-  const randomPath = joinPath(parentOf(path), device.newId());
+  const randomPath = joinPath(parentOf(path), randomName);
   // A failed rename must not stop the deletion.
   const current = await engine.renameFile(path, randomPath).then(
     () => randomPath,

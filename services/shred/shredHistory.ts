@@ -3,7 +3,13 @@ import { Collection } from '@/services/records/collection';
 import { shredJobSchema, type ShredJob } from '@/services/records/schemas';
 import { AppError } from '@/services/runs/errors';
 
-const INTERRUPTED = 'The app was closed before it finished';
+function interruptionOf({ id, status }: ShredJob): Partial<ShredJob> {
+  const error =
+    status === 'deleting'
+      ? `The app was closed after the last pass. The overwritten file may be left, under its own name or as ${id}`
+      : 'The app was closed before it finished';
+  return { status: 'failed', error };
+}
 
 export function isUnfinished({ status }: ShredJob): boolean {
   return status === 'queued' || status === 'overwriting' || status === 'deleting';
@@ -18,7 +24,7 @@ export class ShredHistory {
 
   async load(): Promise<void> {
     await this.jobs.load();
-    if (await this.jobs.failUnfinished(isUnfinished, { status: 'failed', error: INTERRUPTED })) {
+    if (await this.jobs.failUnfinished(isUnfinished, interruptionOf)) {
       this.core.notices.post('A shred stopped when the app was closed. History shows which file.');
     }
   }
@@ -29,14 +35,16 @@ export class ShredHistory {
     const finished = entries.filter(entry => !isUnfinished(entry));
     const ids = new Set(finished.map(({ id }) => id));
     const named = finished.filter(({ fileName }) => fileName !== '');
-    const paths = new Set(named.map(({ originalPath }) => originalPath));
+    const names = named.map(({ fileName }) => fileName);
+    const paths = new Set(named.map(({ originalPath }) => originalPath.toLowerCase()));
     const twins = this.jobs.items.filter(
-      job => paths.has(job.originalPath) && !ids.has(job.id) && !isUnfinished(job)
+      job => paths.has(job.originalPath.toLowerCase()) && !ids.has(job.id) && !isUnfinished(job)
     );
 
     const outcomes = await Promise.all([
-      scans.forgetFiles(paths),
-      records.removeSetAsideNaming(named.map(({ fileName }) => fileName)),
+      // By name, because the file may have been scanned somewhere else.
+      scans.forgetNames(names),
+      records.removeSetAsideNaming(names),
       ...twins.map(twin => this.jobs.put({ ...twin, fileName: '', originalPath: '' })),
     ]);
     // The entry goes last: while it shows, the user can try again.

@@ -18,7 +18,12 @@ export interface ShredTarget extends FileEntry {
 async function pathOf(device: Device, uri: string, volumes: Volume[]): Promise<string | null> {
   const source = sourceOfDocument(uri, volumes);
   if (source?.by === 'mediaId') return device.pathOfMediaId(source.mediaId);
-  if (source?.by === 'descriptor') return device.pathOfDescriptor(uri);
+  if (source?.by === 'descriptor') {
+    // From Android 11 a provider may open the file through its own mount of /storage.
+    return (
+      (await device.pathOfDescriptor(uri))?.replace(/^\/mnt\/user\/\d+\//, '/storage/') ?? null
+    );
+  }
   return source?.path ?? null;
 }
 

@@ -1,11 +1,12 @@
 import { tellMediaStore } from '@/services/cleanup/mediaStore';
 import type { Core } from '@/services/core';
+import { errorCodeOf } from '@/services/device/errors';
 import { nameOf } from '@/services/device/paths';
-import type { Removal } from '@/services/fileIndex/removeFromIndex';
 import { KEPT_JOBS, type Collection } from '@/services/records/collection';
 import type { PassCount, ShredJob } from '@/services/records/schemas';
 import { AppError, CancelledError, reasonOf } from '@/services/runs/errors';
 import { Run, type Job } from '@/services/runs/run';
+import type { JobRemoval } from '@/services/scan/afterRemoval';
 
 import { renameAndDelete } from './renameAndDelete';
 import { overwriteOnce } from './overwrite';
@@ -22,7 +23,7 @@ export class Shredder {
   constructor(
     private readonly core: Core,
     private readonly jobs: Collection<ShredJob>,
-    private readonly applyRemoval: (removal: Removal) => Promise<void>
+    private readonly applyRemoval: (removal: JobRemoval) => Promise<void>
   ) {
     this.run = new Run('shred', core.device, core.access);
   }
@@ -66,8 +67,9 @@ export class Shredder {
     queued: ShredJob,
     job: Job<ShredJob>
   ): Promise<ShredJob> {
-    const { device, access } = this.core;
+    const { device } = this.core;
     let record = queued;
+    let hasWritten = false;
     const advance: Advance = async change => {
       record = { ...record, ...change };
       job.report(() => record, true);
@@ -79,25 +81,42 @@ export class Shredder {
     await this.jobs.keepNewest(KEPT_JOBS);
     try {
       await this.overwrite(target, queued.passes, job, advance, progress => {
+        hasWritten = true;
         record = { ...record, progress };
         job.report(() => record);
       });
       // The path may have come to name another file while this one was open.
       await requireSameFile(device, target, true);
+      job.throwIfStopped();
       await advance({ status: 'deleting', progress: 1 });
-      await renameAndDelete(device, target.path);
+      // The job's id is random, and says where the file is if the process dies here.
+      await renameAndDelete(device, target.path, queued.id);
     } catch (error) {
-      const cause = await access.explain(error);
-      const isCancelled = cause instanceof CancelledError;
-      return advance({
-        status: isCancelled ? 'cancelled' : 'failed',
-        error: isCancelled ? null : reasonOf(cause),
-        finishedAt: Date.now(),
-      });
+      return advance(await this.endingFor(error, record, hasWritten));
     }
     await tellMediaStore(device, [target.path]);
-    await this.applyRemoval({ files: [target], folders: [] });
+    await this.applyRemoval({ files: [target], folders: [], startedAt: queued.startedAt });
     return advance({ status: 'done', partlyOverwritten: false, finishedAt: Date.now() });
+  }
+
+  private async endingFor(
+    error: unknown,
+    record: ShredJob,
+    hasWritten: boolean
+  ): Promise<Partial<ShredJob>> {
+    const cause = await this.core.access.explain(error);
+    const isCancelled = cause instanceof CancelledError;
+    const wasRefused = !hasWritten && errorCodeOf(cause) === 'DENIED';
+    // Any other failure of the first write may have come after some of its bytes.
+    const isUntouched =
+      !hasWritten && (errorCodeOf(error) === 'DENIED' || error instanceof AppError);
+    if (!isCancelled) this.core.notices.post('A shred failed. History says why.');
+    return {
+      status: isCancelled ? 'cancelled' : 'failed',
+      error: isCancelled ? null : wasRefused ? CANNOT_WRITE : reasonOf(cause),
+      partlyOverwritten: record.partlyOverwritten && !isUntouched,
+      finishedAt: Date.now(),
+    };
   }
 
   private async overwrite(
@@ -116,7 +135,6 @@ export class Shredder {
       await requireSameFile(device, target, false);
       for (const [index, pattern] of PASS_PATTERNS[passes].entries()) {
         const currentPass = index + 1;
-        job.throwIfStopped();
         // Stored before the first write, so that the flag is there if the process is killed.
         await advance({
           status: 'overwriting',
@@ -124,6 +142,7 @@ export class Shredder {
           progress: index / passes,
           partlyOverwritten: target.sizeBytes > 0,
         });
+        job.throwIfStopped();
         await overwriteOnce(device, handle, target.sizeBytes, pattern, bytesWritten => {
           onProgress(progressOf(currentPass, passes, bytesWritten, target.sizeBytes));
           job.throwIfStopped();

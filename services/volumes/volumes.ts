@@ -52,8 +52,9 @@ export class Volumes {
   async require(volume: Volume): Promise<MountedVolume> {
     await this.refresh();
     const found = this.mounted.find(({ id }) => id === volume.id);
-    if (!found) throw new AppError(`${volume.label} was removed`);
-    return found;
+    if (found) return found;
+    this.notices.post(`${volume.label} was removed.`);
+    throw new AppError(`${volume.label} was removed`);
   }
 
   private async measure(volume: Volume): Promise<MountedVolume | null> {
