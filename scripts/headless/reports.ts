@@ -4,19 +4,14 @@ import { reclaimableBytesOf } from '@/services/duplicates/groups';
 import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
 import { ENTRY_LIMIT_MESSAGE } from '@/services/fileIndex/walkInto';
 import { runAtOnce } from '@/services/runs/steps';
-import type { Services } from '@/services/services';
-import type { Volume } from '@/types/storage';
 
+import type { HostApp } from '../host/hostDevice';
 import type { ReadingJob } from './parseCall';
 
 /** Runs one job through the shipped services and shapes its result for printing. */
-export async function reportOf(
-  job: ReadingJob,
-  services: Services,
-  volume: Volume
-): Promise<object> {
-  const { scanner, duplicates, cache } = services.toolsFor(volume);
-  const relative = (path: string): string => relativeTo(volume.root, path) ?? path;
+export async function reportOf(job: ReadingJob, app: HostApp): Promise<object> {
+  const { scanner, duplicates, cache, scans } = app;
+  const relative = (path: string): string => relativeTo(scanner.volume.root, path) ?? path;
 
   if (job === 'duplicates') {
     const { groups, skippedCount } = await duplicates.find();
@@ -49,7 +44,7 @@ export async function reportOf(
     usedBytes,
     freeBytes,
   } = snapshot;
-  const lists = services.scans.details.getState()[snapshot.id]?.lists;
+  const lists = scans.details.getState()[snapshot.id]?.lists;
   return {
     status,
     ...(snapshot.reachedLimit && { message: ENTRY_LIMIT_MESSAGE }),

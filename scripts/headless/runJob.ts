@@ -1,29 +1,18 @@
 import { unattendedSystem } from '@/services/device/simulator/unattended';
 import type { ShredJob } from '@/services/records/schemas';
 import { reasonOf } from '@/services/runs/errors';
-import { createServices, type Services } from '@/services/services';
 
 import { startEngineProcess, type EngineProcess } from '../host/engineProcess';
-import { createHostDevice } from '../host/hostDevice';
+import { createHostDevice, launchOn, launchOnFolder } from '../host/hostDevice';
 import type { Call } from './parseCall';
 import { reportOf } from './reports';
-
-export async function launchOnFolder(
-  root: string,
-  engine: EngineProcess,
-  pickedFile?: string
-): Promise<Services> {
-  const system = unattendedSystem({ pickFile: async () => pickedFile ?? null });
-  const services = createServices(createHostDevice(root, engine, system));
-  await services.launch();
-  return services;
-}
 
 export async function shredFile(
   call: Extract<Call, { job: 'shred' }>,
   engine: EngineProcess
 ): Promise<ShredJob> {
-  const { shredder } = await launchOnFolder(call.root, engine, call.file);
+  const system = unattendedSystem({ pickFile: async () => call.file });
+  const { shredder } = await launchOn(createHostDevice(call.root, engine, system));
   const target = await shredder.choose();
   if (!target) throw new Error('No file was chosen.');
   return shredder.shred(target, call.passes, call.confirm);
@@ -41,10 +30,9 @@ async function runWith(engine: EngineProcess, call: Call): Promise<object> {
   const runsMs: number[] = [];
   let report = {};
   while (runsMs.length < call.runs) {
-    const services = await launchOnFolder(call.root, engine);
-    await services.preferences.update(call.settings);
+    const app = await launchOnFolder(call.root, engine, call.settings);
     const start = performance.now();
-    report = await reportOf(call.job, services, services.volumes.mounted[0]);
+    report = await reportOf(call.job, app);
     runsMs.push(Math.round((performance.now() - start) * 10) / 10);
   }
   return { ...report, runsMs };

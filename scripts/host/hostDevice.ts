@@ -4,6 +4,8 @@ import { createDevice } from '@/services/device/createDevice';
 import type { Device, KeyValueStore } from '@/services/device/gateway';
 import { simulateAndroid, type SystemUi } from '@/services/device/simulator/simulatedAndroid';
 import { memoryStore, unattendedSystem } from '@/services/device/simulator/unattended';
+import type { Settings } from '@/services/records/schemas';
+import { createServices, type Services, type VolumeTools } from '@/services/services';
 
 import type { EngineProcess } from './engineProcess';
 import { createHostDisk } from './hostDisk';
@@ -17,4 +19,22 @@ export function createHostDevice(
 ): Device {
   const disk = createHostDisk(root, engine);
   return createDevice(simulateAndroid({ disk, system, store, pause: () => setImmediate() }));
+}
+
+/** The launched services, with the tools of the one volume. */
+export type HostApp = Services & VolumeTools;
+
+export async function launchOn(device: Device, settings: Partial<Settings> = {}): Promise<HostApp> {
+  const services = createServices(device);
+  await services.launch();
+  await services.preferences.update(settings);
+  return { ...services, ...services.toolsFor(services.volumes.mounted[0]) };
+}
+
+export function launchOnFolder(
+  root: string,
+  engine: EngineProcess,
+  settings?: Partial<Settings>
+): Promise<HostApp> {
+  return launchOn(createHostDevice(root, engine), settings);
 }
