@@ -50,29 +50,23 @@ export function mimeTypeOf(name: string): string {
   return (name.lastIndexOf('.') > 0 && mime.getType(name)) || 'application/octet-stream';
 }
 
-let codesByExtension: Map<string, number> | undefined;
+const REMEMBERED_EXTENSIONS = 10_000;
+const codesByExtension = new Map<string, number>();
 
-function buildCodes(): Map<string, number> {
-  const codes = new Map<string, number>();
-  for (const table of [standardTypes, otherTypes, PHONE_TYPES]) {
-    for (const [type, extensions] of Object.entries<string[]>(table)) {
-      const kind = KIND_PATTERNS.find(([, pattern]) => pattern.test(type))?.[0] ?? 'unknown';
-      // A starred extension belongs to another type.
-      for (const extension of extensions) {
-        if (!extension.startsWith('*')) codes.set(extension, FILE_KINDS.indexOf(kind));
-      }
-    }
-  }
-  return codes;
+function learnExtension(extension: string): number {
+  const type = mime.getType(extension);
+  const kind = type && KIND_PATTERNS.find(([, pattern]) => pattern.test(type))?.[0];
+  const code = kind ? FILE_KINDS.indexOf(kind) : 0;
+  if (codesByExtension.size < REMEMBERED_EXTENSIONS) codesByExtension.set(extension, code);
+  return code;
 }
 
 /** The name's position in `FILE_KINDS`. It runs once per scanned file, so it is one look-up. */
 export function kindCodeOf(name: string): number {
   const dot = name.lastIndexOf('.');
   if (dot <= 0) return 0;
-  const codes = (codesByExtension ??= buildCodes());
   const extension = name.slice(dot + 1);
-  return codes.get(extension) ?? codes.get(extension.toLowerCase()) ?? 0;
+  return codesByExtension.get(extension) ?? learnExtension(extension);
 }
 
 export function kindOf(name: string): FileKind {

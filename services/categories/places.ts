@@ -42,7 +42,21 @@ const ORIGINS = new Map([
   ['screenshots', 'Screenshots'],
 ]);
 const CAMERA_FOLDER = /^((open)?camera|\d{3}\w{5})$/;
-const RECYCLE_BIN = /^\..*(trash|recycle)|^(trash|recycler|\$?recycle[ ._-]?bin)$/;
+const HIDDEN_BIN = /trash|recycle/;
+const VISIBLE_BINS = [
+  'trash',
+  'recycler',
+  '$recycle.bin',
+  'recycle bin',
+  'recycle_bin',
+  'recyclebin',
+];
+/** Names that change a folder's place wherever they stand, hidden ones aside. */
+const TELLING_NAMES = new Set([...ORIGINS.keys(), ...VISIBLE_BINS]);
+
+function isRecycleBin(name: string): boolean {
+  return name[0] === '.' ? HIDDEN_BIN.test(name) : VISIBLE_BINS.includes(name);
+}
 
 function zoneIn(parent: Zone, name: string): Zone {
   if (parent === 'root') {
@@ -55,10 +69,12 @@ function zoneIn(parent: Zone, name: string): Zone {
   return parent === 'dcim' ? 'plain' : parent;
 }
 
-/** The place of a subfolder. It is the parent's own object when nothing differs. */
+/** The place of a subfolder. For most it is the parent's own object, which the scan relies on. */
 export function enterFolder(parent: Place, folderName: string): Place {
   const name = folderName.toLowerCase();
-  const zone = zoneIn(parent.zone, name);
+  const isSettled = parent.app !== null || parent.zone === 'plain' || parent.zone === 'download';
+  if (isSettled && name[0] !== '.' && !TELLING_NAMES.has(name)) return parent;
+
   const isAppFolder = !parent.app && (parent.zone === 'appPrivate' || parent.zone === 'appMedia');
   const app = isAppFolder ? appNameOf(folderName) : parent.app;
   const origin =
@@ -66,13 +82,12 @@ export function enterFolder(parent: Place, folderName: string): Place {
     (parent.zone === 'dcim' && CAMERA_FOLDER.test(name) ? 'Camera' : null) ??
     ORIGINS.get(isAppFolder && app ? app.toLowerCase() : name) ??
     null;
-  const inRecycleBin = parent.inRecycleBin || RECYCLE_BIN.test(name);
-  const isSame =
-    zone === parent.zone &&
-    app === parent.app &&
-    origin === parent.origin &&
-    inRecycleBin === parent.inRecycleBin;
-  return isSame ? parent : { zone, app, origin, inRecycleBin };
+  return {
+    zone: zoneIn(parent.zone, name),
+    app,
+    origin,
+    inRecycleBin: parent.inRecycleBin || isRecycleBin(name),
+  };
 }
 
 export function placeOf(folderNames: string[]): Place {

@@ -30,7 +30,6 @@ export class FileIndex {
   isComplete = false;
 
   // A run is some neighbouring files of one folder. Each folder's runs form a linked list.
-  private readonly firstRuns = [NONE];
   private readonly nextRuns: number[] = [];
   private readonly runStarts: number[] = [];
   private readonly runLengths: number[] = [];
@@ -53,20 +52,19 @@ export class FileIndex {
 
   add(batch: BatchColumns): void {
     const { folderNames, folderParents, marks, runs } = batch;
-    for (let i = 0; i < folderNames.length; i++) {
-      this.folders.add(folderParents[i], folderNames[i]);
-      this.firstRuns.push(NONE);
-    }
+    this.folders.add(folderNames, folderParents);
     for (let i = 0; i < marks.length; i += 2) this.mark(marks[i], marks[i + 1]);
     if (runs.length === 0) return;
 
     let fileId = this.pages.length * IDS_PER_PAGE;
     this.pages.push(buildPage(batch, fileId, this.folders, this.tags));
-    for (let i = 0; i < runs.length; i += 2) {
-      this.nextRuns.push(this.firstRuns[runs[i]]);
-      this.firstRuns[runs[i]] = this.runStarts.push(fileId) - 1;
-      this.runLengths.push(runs[i + 1]);
-      fileId += runs[i + 1];
+    const { nextRuns, runStarts, runLengths } = this;
+    const { firstRuns } = this.folders;
+    for (let i = 0, run = nextRuns.length; i < runs.length; i += 2, run++) {
+      nextRuns[run] = firstRuns[runs[i]];
+      firstRuns[runs[i]] = run;
+      runStarts[run] = fileId;
+      fileId += runLengths[run] = runs[i + 1];
     }
     this.fileCount += batch.sizes.length;
     this.latestFolder = runs[runs.length - 2];
@@ -112,7 +110,7 @@ export class FileIndex {
 
   /** Visits the folder's own files as ranges of slots, removed files included. */
   forEachRun(folder: number, visit: (page: FilePage, start: number, end: number) => void): void {
-    for (let run = this.firstRuns[folder]; run !== NONE; run = this.nextRuns[run]) {
+    for (let run = this.folders.firstRuns[folder]; run !== NONE; run = this.nextRuns[run]) {
       const page = this.pages[Math.floor(this.runStarts[run] / IDS_PER_PAGE)];
       const start = this.runStarts[run] - page.firstId;
       visit(page, start, start + this.runLengths[run]);

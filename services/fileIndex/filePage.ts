@@ -48,51 +48,35 @@ export function buildPage(
   const nameStarts = new Int32Array(sizes.length + 1);
   const folders = new Int32Array(sizes.length);
   const tags = new Int32Array(sizes.length);
-  const largestByTag = new Map<number, number>();
   const { placeIds, bytes, fileCounts } = folderTable;
+  // Locals, because Hermes reads anything else from its scope each time.
+  const kindCode = kindCodeOf;
+  const tagsPerKind = TAGS_PER_KIND;
 
-  // Neighbours mostly share a tag, so totals are booked once per streak and not per file.
-  function book(tag: number, streakBytes: number, fileCount: number, largest: number): void {
-    const group = tagTable.groupOf(tag);
-    group.bytes += streakBytes;
-    group.fileCount += fileCount;
-    if (largest > (largestByTag.get(tag) ?? REMOVED_SIZE)) largestByTag.set(tag, largest);
-  }
-
-  let slot = 0;
-  let nameStart = 0;
-  let streakTag = -1;
-  let streakStart = 0;
-  let streakBytes = 0;
-  let streakLargest = 0;
-  for (let run = 0; run < runs.length; run += 2) {
+  for (let run = 0, slot = 0, nameStart = 0; run < runs.length; run += 2) {
     const folder = runs[run];
     const end = slot + runs[run + 1];
     const placeTag = placeIds[folder] * TAGS_PER_PLACE;
     let runBytes = 0;
     for (; slot < end; slot++) {
       const name = names[slot + 1];
-      const size = sizes[slot];
-      let tag = placeTag + kindCodeOf(name) * TAGS_PER_KIND;
-      if (name[0] === '.') tag += VISIBILITIES.indexOf(visibilityOf(name));
-      if (tag !== streakTag) {
-        if (slot > 0) book(streakTag, streakBytes, slot - streakStart, streakLargest);
-        streakTag = tag;
-        streakStart = slot;
-        streakBytes = streakLargest = 0;
-      }
-      tags[slot] = tag;
+      tags[slot] = placeTag + kindCode(name) * tagsPerKind;
       folders[slot] = folder;
       nameStarts[slot + 1] = nameStart += name.length + 1;
-      streakBytes += size;
-      runBytes += size;
-      if (size > streakLargest) streakLargest = size;
+      runBytes += sizes[slot];
     }
     bytes[folder] += runBytes;
     fileCounts[folder] += runs[run + 1];
   }
-  book(streakTag, streakBytes, slot - streakStart, streakLargest);
+  // Most batches have no hidden file, and one search shows that.
+  if (joinedFileNames.includes('/.')) {
+    for (let slot = 0; slot < sizes.length; slot++) {
+      const name = names[slot + 1];
+      if (name[0] === '.') tags[slot] += VISIBILITIES.indexOf(visibilityOf(name));
+    }
+  }
 
+  const largestByTag = tagTable.add(tags, sizes);
   return {
     firstId,
     names: joinedFileNames,

@@ -46,18 +46,18 @@ function nodeOf({ folders }: FileIndex, id: number): FolderNode {
  * On Hermes a sort with a comparator is several times slower than a typed array's own, so each
  * size and its position are packed into one double. The few sizes too large for that go first.
  */
-function sortLargestFirst(refs: number[], sizes: number[]): number[] {
-  const count = refs.length;
+function sortLargestFirst(refs: Float64Array, sizes: Float64Array, count: number): number[] {
   const limit = Math.floor(Number.MAX_SAFE_INTEGER / count) - 1;
   const keys = new Float64Array(count);
   const huge: number[] = [];
   for (let i = 0; i < count; i++) {
-    if (sizes[i] >= limit) huge.push(i);
-    keys[i] = sizes[i] < limit ? sizes[i] * count + i : Infinity;
+    const size = sizes[i];
+    if (size >= limit) huge.push(i);
+    keys[i] = size < limit ? size * count + i : Infinity;
   }
   keys.sort();
   const sorted = huge.sort((a, b) => sizes[b] - sizes[a]).map(i => refs[i]);
-  for (let i = count - huge.length - 1; i >= 0; i--) sorted.push(refs[keys[i] % count]);
+  for (let i = huge.length; i < count; i++) sorted[i] = refs[keys[count - 1 - i] % count];
   return sorted;
 }
 
@@ -65,15 +65,19 @@ export function listFolder(index: FileIndex, folder: number, minBytes = 0): Fold
   const { folders, scope } = index;
   const mask = index.tags.maskOf(({ visibility }) => isListed(visibility, scope.showHidden));
   // A file's ref is its id, and a folder's is its id negated.
-  const refs: number[] = [];
-  const sizes: number[] = [];
+  const subfolders = folders.childrenOf(folder);
+  let room = subfolders.length;
+  index.forEachRun(folder, (_page, start, end) => (room += end - start));
+  const refs = new Float64Array(room);
+  const sizes = new Float64Array(room);
+  let count = 0;
   const small = { bytes: 0, fileCount: 0 };
   const unnamed = { bytes: 0, fileCount: 0 };
 
   function collect(ref: number, size: number, isNamed: number): void {
     if (isNamed && size >= minBytes) {
-      refs.push(ref);
-      sizes.push(size);
+      refs[count] = ref;
+      sizes[count++] = size;
     } else {
       const total = isNamed ? small : unnamed;
       total.bytes += size;
@@ -81,7 +85,7 @@ export function listFolder(index: FileIndex, folder: number, minBytes = 0): Fold
     }
   }
 
-  for (const id of folders.childrenOf(folder)) {
+  for (const id of subfolders) {
     if (!(folders.marks[id] & FolderMark.hidden)) collect(-id, folders.bytes[id], 1);
   }
   index.forEachRun(folder, ({ sizes: pageSizes, tags, firstId }, start, end) => {
@@ -93,7 +97,7 @@ export function listFolder(index: FileIndex, folder: number, minBytes = 0): Fold
 
   return {
     folder: nodeOf(index, folder),
-    refs: sortLargestFirst(refs, sizes),
+    refs: sortLargestFirst(refs, sizes, count),
     childOf: ref => (ref < 0 ? nodeOf(index, -ref) : index.entryOf(ref)),
     small,
     unnamed,

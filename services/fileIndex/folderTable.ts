@@ -19,6 +19,8 @@ export class FolderTable {
   readonly nextSiblings = [NONE];
   readonly placeIds = [0];
   readonly marks = [0];
+  /** The head of the folder's list of runs in the index. */
+  readonly firstRuns = [NONE];
   // Of the folder's own files until `rollUp`, and of all beneath it from then on.
   readonly bytes = [0];
   readonly fileCounts = [0];
@@ -33,19 +35,21 @@ export class FolderTable {
     return this.names.length;
   }
 
-  add(parent: number, name: string): void {
-    const id = this.names.push(name) - 1;
-    const parentPlace = this.tags.places[this.placeIds[parent]];
-    const place = enterFolder(parentPlace, name);
-    this.placeIds.push(place === parentPlace ? this.placeIds[parent] : this.tags.placeId(place));
-    this.parents.push(parent);
-    this.nextSiblings.push(this.firstChildren[parent]);
-    this.firstChildren[parent] = id;
-    this.firstChildren.push(NONE);
-    this.marks.push(0);
-    this.bytes.push(0);
-    this.fileCounts.push(0);
-    this.folderCounts.push(0);
+  /** Written for Hermes, where a store by index costs half of a `push`. */
+  add(newNames: string[], newParents: Float64Array): void {
+    const { names, parents, firstChildren, nextSiblings, placeIds, marks, tags } = this;
+    const { bytes, fileCounts, folderCounts, firstRuns } = this;
+    const { places } = tags;
+    for (let i = 0, id = names.length; i < newNames.length; i++, id++) {
+      const parent = (parents[id] = newParents[i]);
+      const parentPlace = places[placeIds[parent]];
+      const place = enterFolder(parentPlace, (names[id] = newNames[i]));
+      placeIds[id] = place === parentPlace ? placeIds[parent] : tags.placeId(place);
+      nextSiblings[id] = firstChildren[parent];
+      firstChildren[parent] = id;
+      firstChildren[id] = firstRuns[id] = NONE;
+      marks[id] = bytes[id] = fileCounts[id] = folderCounts[id] = 0;
+    }
   }
 
   /** Visits every folder but the root, each after all that is beneath it. */

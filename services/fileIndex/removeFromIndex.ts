@@ -11,7 +11,7 @@ export interface Removal {
   folders: string[];
 }
 
-const REMOVALS_PER_STEP = 50;
+const REMOVALS_PER_STEP = 20;
 
 /** Takes removed items out. Returns those that the index held, with the sizes that it had. */
 export function* removeFromIndex(index: FileIndex, removal: Removal): Steps<Removal> {

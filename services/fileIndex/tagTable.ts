@@ -21,6 +21,8 @@ export class TagTable {
   readonly groups: TagGroup[] = [];
   private readonly placeIds = new Map<string, number>();
   private readonly groupsByTag = new Map<number, TagGroup>();
+  /** For each tag, its count, bytes and largest size in the page being added. Otherwise zero. */
+  private tally = new Float64Array(0);
 
   constructor() {
     this.placeId(ROOT_PLACE);
@@ -49,6 +51,31 @@ export class TagTable {
       this.groups.push(group);
     }
     return group;
+  }
+
+  /** Adds a page's files to their groups. Returns the largest size under each tag. */
+  add(tags: Int32Array, sizes: Float64Array): Map<number, number> {
+    const length = 3 * this.places.length * TAGS_PER_PLACE;
+    if (this.tally.length < length) this.tally = new Float64Array(2 * length);
+    const { tally } = this;
+    const seen: number[] = [];
+    for (let slot = 0, end = tags.length; slot < end; slot++) {
+      const at = 3 * tags[slot];
+      const size = sizes[slot];
+      if (tally[at]++ === 0) seen.push(tags[slot]);
+      tally[at + 1] += size;
+      if (size > tally[at + 2]) tally[at + 2] = size;
+    }
+    const largestByTag = new Map<number, number>();
+    for (const tag of seen) {
+      const group = this.groupOf(tag);
+      const at = 3 * tag;
+      group.fileCount += tally[at];
+      group.bytes += tally[at + 1];
+      largestByTag.set(tag, tally[at + 2]);
+      tally[at] = tally[at + 1] = tally[at + 2] = 0;
+    }
+    return largestByTag;
   }
 
   /** 1 at each tag that the rule accepts. */

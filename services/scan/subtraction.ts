@@ -11,7 +11,7 @@ import { growthWithout } from './growth';
 
 // Takes removed files out of stored results. It needs no index, so it works after a cold start.
 
-const FILES_PER_STEP = 100;
+const FILES_PER_STEP = 20;
 
 export interface StoredScan {
   snapshot: ScanSnapshot;
