@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { breakdownOf, type Breakdown, type CategoryTotals } from '@/services/categories/breakdown';
 
 import { useAccess } from './useAccess';
@@ -16,7 +18,8 @@ export interface ShownBreakdown extends Breakdown {
 export function useBreakdown(): ShownBreakdown | null {
   const { isGranted } = useAccess();
   const { volume, scanner } = useVolume();
-  const progress = useProgress(scanner.run);
+  // Deferred, so that React draws the rows in slices and a tap is never kept waiting.
+  const progress = useDeferredValue(useProgress(scanner.run));
   const { snapshot } = useScanResults();
   const scan = progress
     ? { totals: progress.totals, usedBytes: volume.capacity.usedBytes }

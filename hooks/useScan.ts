@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { FileIndex } from '@/services/fileIndex/fileIndex';
 import type { ScanDetails, ScanSnapshot } from '@/services/records/schemas';
@@ -21,7 +22,7 @@ export function useScan(): ScanControls {
 }
 
 export interface ScanResults {
-  /** Of every volume, newest first. */
+  /** The ended scans of every volume, newest first. */
   snapshots: ScanSnapshot[];
   snapshot: ScanSnapshot | undefined;
   details: ScanDetails | undefined;
@@ -29,7 +30,10 @@ export interface ScanResults {
 
 export function useScanResults(): ScanResults {
   const { volume } = useVolume();
-  const snapshots = useStore(services.scans.snapshots.state, ({ items }) => items);
+  const snapshots = useStore(
+    services.scans.snapshots.state,
+    useShallow(({ items }) => items.filter(({ status }) => status !== 'running'))
+  );
   const snapshot = shownSnapshot(snapshots, volume.id);
   const details = useStore(services.scans.details, all => snapshot && all[snapshot.id]);
   return { snapshots, snapshot, details };

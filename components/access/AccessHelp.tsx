@@ -4,6 +4,9 @@ import { Banner } from '@/components/ui/Banner';
 import { services } from '@/hooks/appServices';
 import type { AccessStatus } from '@/services/access/access';
 
+export const LIMITED_MODE =
+  'Limited mode: without storage access, scans and all five tools stay locked.';
+
 export function manualSteps(): string {
   return services.device.usesAllFilesAccess
     ? "This phone would not open the page. In Android's Settings, go to Apps, Special app access, All files access, and turn on Storage Cleaner."

@@ -14,10 +14,7 @@ import { useAccess } from '@/hooks/useAccess';
 import { ACCESS_REMOVED } from '@/services/runs/errors';
 import { space } from '@/theme/layout';
 
-import { AccessHelp } from './AccessHelp';
-
-export const LIMITED_MODE =
-  'Limited mode: without storage access, scans and all five tools stay locked.';
+import { AccessHelp, LIMITED_MODE } from './AccessHelp';
 
 export function GateScreen(): ReactElement {
   const { status, request } = useAccess();

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
 import { LIST_LOOKS } from '@/components/looks';
 import { RowGroup, Section } from '@/components/ui/Card';
@@ -9,7 +9,7 @@ import { countOf, formatBytes } from '@/services/format/format';
 import { SUGGESTIONS } from '@/types/storage';
 
 export function SuggestionCards(): ReactElement | null {
-  const lists = useScanResults().details?.lists;
+  const lists = useDeferredValue(useScanResults().details?.lists);
   const shown = SUGGESTIONS.filter(id => lists && lists[id].fileCount > 0);
   if (!lists || shown.length === 0) return null;
   return (

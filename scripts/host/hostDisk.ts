@@ -51,17 +51,12 @@ function nodeCalls(root: string): Partial<Disk> {
 
     async readBase64(target, position, length) {
       // Without O_NONBLOCK, a pipe put in the file's place would hang the read.
-      const file = await fs.promises.open(target, fs.constants.O_RDONLY | fs.constants.O_NONBLOCK);
+      const file = fs.openSync(target, fs.constants.O_RDONLY | fs.constants.O_NONBLOCK);
       try {
-        const { buffer, bytesRead } = await file.read(
-          Buffer.allocUnsafe(length),
-          0,
-          length,
-          position
-        );
-        return buffer.toString('base64', 0, bytesRead);
+        const buffer = Buffer.allocUnsafe(length);
+        return buffer.toString('base64', 0, fs.readSync(file, buffer, 0, length, position));
       } finally {
-        await file.close();
+        fs.closeSync(file);
       }
     },
 

@@ -41,8 +41,10 @@ export class Access {
 
   async recheck(): Promise<boolean> {
     const hasAccess = await this.device.hasAccess();
-    if (hasAccess) this.state.setState({ status: 'granted' });
-    else if (this.hadAccess) this.state.setState({ status: 'removed', isLimited: false });
+    const isKnownGranted = this.state.getState().status === 'granted';
+    // Every job checks, and a needless update would draw every screen again.
+    if (hasAccess && !isKnownGranted) this.state.setState({ status: 'granted' });
+    if (!hasAccess && this.hadAccess) this.state.setState({ status: 'removed', isLimited: false });
     if (hasAccess !== this.hadAccess) {
       this.hadAccess = hasAccess;
       await this.records.write(KEY, { hadAccess: hasAccess });
