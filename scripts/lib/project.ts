@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 
-export const PROJECT_ROOT = path.resolve(__dirname, '../..');
+/** npm runs every script from here. The timed ones are bundled, and so have no `__dirname`. */
+export const PROJECT_ROOT = process.cwd();
 
 export function projectPath(...segments: string[]): string {
   return path.join(PROJECT_ROOT, ...segments);
