@@ -42,7 +42,7 @@ function intercepted(target, onCall) {
 }
 
 /** Each step goes on after a failure of the one before, as a user would. */
-async function useEveryJob(phone, confirmed) {
+async function runEveryJob(phone, confirmed) {
   const { app } = phone;
   const confirm = plan => {
     plan.files.forEach(file => confirmed.add(phone.relative(file)));
@@ -99,7 +99,7 @@ async function runWithFault(kind, faultAt) {
     return proceed();
   });
   phone.app = createServices(device);
-  await Promise.race([useEveryJob(phone, confirmed), death]);
+  await Promise.race([runEveryJob(phone, confirmed), death]);
   return { phone, before, confirmed, count };
 }
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { planForFiles } from '@/services/cleanup/plan';
 import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';

@@ -39,7 +39,9 @@ async function runWith(engine: EngineProcess, call: Call): Promise<object> {
 }
 
 export async function runJob(call: Call): Promise<object> {
-  const engine = startEngineProcess();
+  // A short-lived JVM ends before its optimising compiler pays off, except for SHA-256.
+  const javaFlags = call.job === 'duplicates' ? [] : ['-XX:TieredStopAtLevel=1'];
+  const engine = startEngineProcess({ javaFlags });
   try {
     return await runWith(engine, call);
   } catch (error) {

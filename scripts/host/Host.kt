@@ -23,19 +23,33 @@ private fun dispatch(method: String, args: List<*>): Any? {
   return when (method) {
     "startWalk" ->
       engine.startWalk(first, args[1] as String, (args[2] as Double).toInt(), args[3] as Boolean)
+
     "nextBatch" -> engine.nextBatch(first)
+
     "cancel" -> engine.cancel(first)
+
     "hashFiles" -> engine.hashFiles(first, (args[1] as List<*>).map { it as String })
+
     "identify" -> engine.identify(first)
+
     "unlinkFile" -> engine.unlinkFile(first)
+
     "removeEmptyFolder" -> engine.removeEmptyFolder(first)
+
     "renameFile" -> engine.renameFile(first, args[1] as String)
+
     "openForOverwrite" -> engine.openForOverwrite(first, args[1] as String)
+
     "writeAt" -> engine.writeAt(first, args[1] as Double, args[2] as ByteArray)
+
     "syncFile" -> engine.syncFile(first)
+
     "closeFile" -> engine.closeFile(first)
+
     "getStats" -> engine.getStats(first)
+
     "walkLikeBaseline" -> walkLikeBaseline(first)
+
     else -> error("Unknown method $method")
   }
 }

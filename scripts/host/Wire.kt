@@ -26,21 +26,27 @@ fun DataInputStream.readValue(): Any? = when (val tag = readByte().toInt().toCha
 fun DataOutputStream.writeValue(value: Any?) {
   when (value) {
     null, Unit -> write('n'.code)
+
     is Double -> {
       write('d'.code)
       writeDouble(value)
     }
+
     is String -> writeBlock('s', value.toByteArray())
+
     is ByteArray -> writeBlock('y', value)
+
     is List<*> -> {
       write('l'.code)
       writeInt(value.size)
       value.forEach(::writeValue)
     }
+
     is Map<*, *> -> {
       write('m'.code)
       writeValue(value.map { listOf(it.key, it.value) })
     }
+
     else -> error("Cannot send ${value.javaClass}")
   }
 }
