@@ -91,15 +91,29 @@ test('a scan that died with the process is failed on the next launch', async () 
   ]);
 });
 
-test('at 2,000,000 entries a scan stops and keeps what it has', async () => {
+async function launchOnRepeatedBatch(batchCount) {
   const phone = await launchWith({});
   const writer = new BatchWriter();
-  for (let i = 0; i < 2000; i++) writer.addFile(0, `${i}.jpg`, { sizeBytes: 1, modifiedAt: 0 });
+  for (let i = 0; i < 2000; i++)
+    writer.addFile(0, `IMG_20260101_${100_000 + i}.jpg`, { sizeBytes: 1, modifiedAt: 0 });
   const batch = writer.build();
-  await phone.launch(null, {
-    ...phone.device,
-    engine: { ...phone.device.engine, nextBatch: async () => batch },
-  });
+  const nextBatch = async () => (batchCount-- > 0 ? batch : null);
+  return phone.launch(null, { ...phone.device, engine: { ...phone.device.engine, nextBatch } });
+}
+
+test('1,200,000 entries finish in columns of under 100 bytes a file', async () => {
+  const phone = await launchOnRepeatedBatch(600);
+  expect(await phone.scan()).toMatchObject({ status: 'done', fileCount: 1_200_000 });
+  const columns = phone.index.pages.flatMap(page => Object.values(page));
+  const bytes = columns.reduce(
+    (sum, column) => sum + (column.byteLength ?? 2 * (column.length ?? 0)),
+    0
+  );
+  expect(bytes / 1_200_000).toBeLessThan(100);
+});
+
+test('at 2,000,000 entries a scan stops and keeps what it has', async () => {
+  const phone = await launchOnRepeatedBatch(Infinity);
   expect(await phone.scan()).toMatchObject({
     status: 'cancelled',
     reachedLimit: true,

@@ -8,6 +8,17 @@ import { runAtOnce } from '@/services/runs/steps';
 import type { HostApp } from '../host/hostDevice';
 import type { ReadingJob } from './parseCall';
 
+const PRINTED_FIELDS = [
+  'status',
+  'fileCount',
+  'folderCount',
+  'skippedCount',
+  'depthUsed',
+  'totalBytes',
+  'usedBytes',
+  'freeBytes',
+] as const;
+
 /** Runs one job through the shipped services and shapes its result for printing. */
 export async function reportOf(job: ReadingJob, app: HostApp): Promise<object> {
   const { scanner, duplicates, cache, scans } = app;
@@ -34,27 +45,10 @@ export async function reportOf(job: ReadingJob, app: HostApp): Promise<object> {
   }
 
   const snapshot = await scanner.scan();
-  const {
-    status,
-    fileCount,
-    folderCount,
-    skippedCount,
-    depthUsed,
-    totalBytes,
-    usedBytes,
-    freeBytes,
-  } = snapshot;
   const lists = scans.details.getState()[snapshot.id]?.lists;
   return {
-    status,
+    ...Object.fromEntries(PRINTED_FIELDS.map(field => [field, snapshot[field]])),
     ...(snapshot.reachedLimit && { message: ENTRY_LIMIT_MESSAGE }),
-    fileCount,
-    folderCount,
-    skippedCount,
-    depthUsed,
-    totalBytes,
-    usedBytes,
-    freeBytes,
     unscannedBytes: breakdownOf(snapshot).unscannedBytes,
     categories: perCategory(category => ({
       ...snapshot.totals[category],

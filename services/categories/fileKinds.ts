@@ -51,21 +51,25 @@ export function mimeTypeOf(name: string): string {
 }
 
 const REMEMBERED_EXTENSIONS = 10_000;
+/** Each key starts with its dot. */
 const codesByExtension = new Map<string, number>();
 
 function learnExtension(extension: string): number {
-  const type = mime.getType(extension);
+  const type = mime.getType(extension.slice(1));
   const kind = type && KIND_PATTERNS.find(([, pattern]) => pattern.test(type))?.[0];
   const code = kind ? FILE_KINDS.indexOf(kind) : 0;
   if (codesByExtension.size < REMEMBERED_EXTENSIONS) codesByExtension.set(extension, code);
   return code;
 }
 
-/** The name's position in `FILE_KINDS`. It runs once per scanned file, so it is one look-up. */
+/** The name's position in `FILE_KINDS`. It runs once per scanned file. */
 export function kindCodeOf(name: string): number {
+  // Most extensions have three letters, and this spares Hermes the search for the dot.
+  const code = name.length > 4 ? codesByExtension.get(name.slice(-4)) : undefined;
+  if (code !== undefined) return code;
   const dot = name.lastIndexOf('.');
   if (dot <= 0) return 0;
-  const extension = name.slice(dot + 1);
+  const extension = name.slice(dot);
   return codesByExtension.get(extension) ?? learnExtension(extension);
 }
 

@@ -7,7 +7,7 @@ import type { FileEntry } from '@/types/storage';
 import type { PlannedFile } from './plan';
 
 export const CHANGED_SINCE_SCAN = 'changed since scan';
-export const KEPT_COPY_CHANGED = 'The copy you kept is gone or has changed, so this one stays';
+const KEPT_COPY_CHANGED = 'The copy you kept is gone or has changed, so this one stays';
 
 /** Times are compared in whole seconds, because Android's APIs differ in precision. */
 export function isUnchanged(file: FileStat, now: FileStat | null): boolean {

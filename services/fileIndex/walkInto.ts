@@ -4,7 +4,7 @@ import type { Job } from '@/services/runs/run';
 
 import type { FileIndex } from './fileIndex';
 
-export const ENTRY_LIMIT = 2_000_000;
+const ENTRY_LIMIT = 2_000_000;
 export const ENTRY_LIMIT_MESSAGE =
   'The scan stopped at its limit of 2,000,000 files and folders, and kept what it had found.';
 

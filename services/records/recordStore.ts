@@ -6,7 +6,7 @@ import type { Notices } from '@/services/notices/notices';
 const FORMAT_VERSION = 1;
 const SET_ASIDE = 'damaged:';
 
-export const COULD_NOT_SAVE =
+const COULD_NOT_SAVE =
   'Something could not be saved, most likely because the phone is full. Scanning and cleaning still work.';
 const COULD_NOT_READ = 'Some saved data could not be read. Your files are not affected.';
 const WAS_DAMAGED = 'A damaged record was set aside. Your files are not affected.';

@@ -5,7 +5,7 @@ import { CATEGORIES, type Category, type ScanScope } from '@/types/storage';
 
 // Every list of snapshots here is newest first.
 
-export function scopeOf({ depthUsed, showHidden }: ScanSnapshot): ScanScope {
+function scopeOf({ depthUsed, showHidden }: ScanSnapshot): ScanScope {
   return { depth: depthUsed, showHidden };
 }
 

@@ -8,7 +8,7 @@ import type { FileEntry, Volume } from '@/types/storage';
 import { sourceOfDocument } from './documentId';
 
 export const CANNOT_WRITE = 'Cannot write to this file';
-export const NOT_THE_CHOSEN_FILE = 'The file has changed since you chose it';
+const NOT_THE_CHOSEN_FILE = 'The file has changed since you chose it';
 
 export interface ShredTarget extends FileEntry {
   /** Tells this file from another that is later put at its path. */

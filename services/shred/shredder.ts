@@ -139,7 +139,7 @@ export class Shredder {
         await advance({
           status: 'overwriting',
           currentPass,
-          progress: index / passes,
+          progress: progressOf(currentPass, passes, 0, target.sizeBytes),
           partlyOverwritten: target.sizeBytes > 0,
         });
         job.throwIfStopped();
