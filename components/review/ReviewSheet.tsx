@@ -19,7 +19,7 @@ const PATHS_AT_FIRST = 50;
 
 function progressContent(): SheetContent {
   return {
-    title: 'Removing',
+    title: 'Cleanup in progress',
     header: (
       <>
         <CleanupProgressCard />
