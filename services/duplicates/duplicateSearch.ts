@@ -110,9 +110,11 @@ export class DuplicateSearch {
       files.forEach((file, i) => {
         const digest = digestIfUnchanged(file, outcomes[i]);
         if (!digest) this.skippedCount++;
-        // Two paths to one file are one file.
-        else if (!identities.has(digest.identity)) addTo(copiesByHash, digest.sha256, file);
-        if (digest) identities.add(digest.identity);
+        else if (!identities.has(digest.identity)) {
+          // Two paths to one file are one file.
+          identities.add(digest.identity);
+          addTo(copiesByHash, digest.sha256, file);
+        }
       });
       countDone(files.length);
     });

@@ -31,9 +31,9 @@ export class RecordStore {
     private readonly notices: Notices
   ) {}
 
-  async keysWith(prefix: string): Promise<string[]> {
+  async keysWith(...prefixes: string[]): Promise<string[]> {
     const keys = await this.attempt(this.store.getAllKeys(), COULD_NOT_READ);
-    return keys?.value.filter(key => key.startsWith(prefix)) ?? [];
+    return keys?.value.filter(key => prefixes.some(prefix => key.startsWith(prefix))) ?? [];
   }
 
   async read<Data>(keys: string[], schema: z.ZodMiniType<Data>): Promise<Data[]> {

@@ -116,10 +116,7 @@ export class ScanArchive {
     const others = own.filter(snapshot => snapshot !== shown);
     await this.snapshots.remove(others.slice(KEPT_SNAPSHOTS - (shown ? 1 : 0)));
 
-    const keys = [
-      ...(await this.records.keysWith(DETAILS)),
-      ...(await this.records.keysWith(FOLDERS)),
-    ];
+    const keys = await this.records.keysWith(DETAILS, FOLDERS);
     // No await from here to the removal: another volume's scan may end at any time.
     const usable = this.snapshots.items.filter(isUsable);
     const detailIds = newestPer(usable, KEPT_DETAILS, s => s.volumeId);

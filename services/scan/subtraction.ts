@@ -3,7 +3,7 @@ import { listRule, ruleTakes } from '@/services/categories/listRules';
 import { categoryOf, traitsOf, type Traits } from '@/services/categories/traits';
 import { parentOf, relativeTo, segmentsUnder } from '@/services/device/paths';
 import type { FolderSizes, ScanDetails, ScanSnapshot } from '@/services/records/schemas';
-import { eachInSteps, type Steps } from '@/services/runs/steps';
+import { inRanges, type Steps } from '@/services/runs/steps';
 import type { FileEntry, Total } from '@/types/storage';
 
 import { addToParts, mapLists } from './details';
@@ -68,10 +68,8 @@ export function* subtractFiles(
 ): Steps<StoredScan> {
   let { snapshot, details } = stored;
   const bytesByFolder = new Map<string, number>();
-  const chunks = Array.from({ length: Math.ceil(files.length / FILES_PER_STEP) }, (_, i) =>
-    files.slice(i * FILES_PER_STEP, (i + 1) * FILES_PER_STEP)
-  );
-  yield* eachInSteps(chunks, 1, chunk => {
+  yield* inRanges(files.length, FILES_PER_STEP, (start, end) => {
+    const chunk = files.slice(start, end);
     const removed = chunk.map(file => ({
       ...file,
       traits: traitsOf(segmentsUnder(root, file.path) ?? []),
