@@ -28,6 +28,21 @@ const NO_REACT = {
   message: 'Services are plain TypeScript.',
 };
 
+const SYNTAX_RULES = [
+  {
+    selector: 'Literal[value=/^(#[0-9a-f]{3,8}|(rgb|hsl)a?\\(.*|white|black)$/i]',
+    message: 'Colours come from theme/.',
+  },
+  {
+    selector: 'ImportSpecifier[imported.name="Alert"]',
+    message: 'Alert does nothing in a browser.',
+  },
+];
+const ONE_GUARD = {
+  selector: 'Identifier[name=/^(unlinkFile|removeEmptyFolder|renameFile|openForOverwrite)$/]',
+  message: 'Only services/guard/ removes, renames or opens a file for writing.',
+};
+
 function upward(layer) {
   const above = LAYERS.slice(0, LAYERS.indexOf(layer)).map(name => `@/${name}/*`);
   return { group: [...above, '../../*'], message: `Imports point down: ${LAYERS.join(', ')}.` };
@@ -58,19 +73,11 @@ module.exports = defineConfig([
   },
   {
     files: ['{app,components,hooks,services}/**'],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'Literal[value=/^(#[0-9a-f]{3,8}|(rgb|hsl)a?\\(.*|white|black)$/i]',
-          message: 'Colours come from theme/.',
-        },
-        {
-          selector: 'ImportSpecifier[imported.name="Alert"]',
-          message: 'Alert does nothing in a browser.',
-        },
-      ],
-    },
+    rules: { 'no-restricted-syntax': ['error', ...SYNTAX_RULES, ONE_GUARD] },
+  },
+  {
+    files: ['services/guard/**', 'services/device/simulator/**'],
+    rules: { 'no-restricted-syntax': ['error', ...SYNTAX_RULES] },
   },
   ...['app', 'components', 'hooks'].map(layer =>
     restrictImports([`${layer}/**`], upward(layer), ONE_GATEWAY)

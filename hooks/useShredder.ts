@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import type { PassCount, ShredJob } from '@/services/records/schemas';
 import { reasonOf } from '@/services/runs/errors';
-import type { ShredTarget } from '@/services/shred/shredTarget';
+import type { ShredTarget } from '@/services/guard/shreddedFile';
 
 import { services } from './appServices';
 import { forgetSettled, useRun } from './useRun';

@@ -1,5 +1,7 @@
 import { Access } from '@/services/access/access';
 import type { Device } from '@/services/device/gateway';
+import { Guard } from '@/services/guard/guard';
+import { ProtectedFolders } from '@/services/guard/protectedFolders';
 import { Notices } from '@/services/notices/notices';
 import { RecordStore } from '@/services/records/recordStore';
 import { DestructiveLock } from '@/services/runs/destructiveLock';
@@ -15,6 +17,8 @@ export interface Core {
   access: Access;
   preferences: Preferences;
   volumes: Volumes;
+  protectedFolders: ProtectedFolders;
+  guard: Guard;
   scans: ScanArchive;
   lock: DestructiveLock;
 }
@@ -22,13 +26,17 @@ export interface Core {
 export function createCore(device: Device): Core {
   const notices = new Notices();
   const records = new RecordStore(device.store, notices);
+  const volumes = new Volumes(device, notices);
+  const protectedFolders = new ProtectedFolders(records, volumes);
   return {
     device,
     notices,
     records,
     access: new Access(device, records),
     preferences: new Preferences(records),
-    volumes: new Volumes(device, notices),
+    volumes,
+    protectedFolders,
+    guard: new Guard(device, volumes, protectedFolders, records),
     scans: new ScanArchive(records, notices),
     lock: new DestructiveLock(),
   };

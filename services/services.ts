@@ -56,6 +56,7 @@ export function createServices(device: Device): Services {
     lastRemoval.setState({ paths });
     // The removal has happened whether or not the new figures can be read.
     await core.volumes.refresh().catch(() => {});
+    await core.protectedFolders.saveIfUnsaved();
     for (const { scanner, duplicates, cache } of toolsByVolume.values()) {
       duplicates.forget(paths);
       cache.forget(paths);
@@ -78,8 +79,16 @@ export function createServices(device: Device): Services {
     toolsFor,
 
     async launch() {
-      const stored = [core.preferences, core.access, core.scans, cleaner, shredHistory];
+      const stored = [
+        core.preferences,
+        core.protectedFolders,
+        core.access,
+        core.scans,
+        cleaner,
+        shredHistory,
+      ];
       await Promise.all([...stored.map(service => service.load()), core.volumes.refresh()]);
+      if (core.access.state.getState().status === 'granted') await core.guard.restoreNames();
     },
 
     async resume() {

@@ -59,7 +59,7 @@ test('the picker makes no copy, a viewer may only read, and names are encoded', 
     type: 'image/jpeg',
     flags: 1,
   });
-  await device.statFile('/storage/a#1 100%.jpg');
+  await device.exists('/storage/a#1 100%.jpg');
   expect(getInfoAsync).toHaveBeenCalledWith('file:///storage/a%231%20100%25.jpg');
 });
 

@@ -59,6 +59,7 @@ test('of three files, one that refuses is a failure with its reason', async () =
 
 test.each([
   ['keeps its size', phone => (phone.node('a.pdf').modifiedAt += 1000)],
+  ['keeps its size and its second', phone => (phone.node('a.pdf').modifiedAt += 1)],
   ['keeps its time', phone => phone.add('a.pdf', 2)],
   ['becomes a folder', phone => [phone.tree.remove(phone.at('a.pdf')), phone.add('a.pdf/')]],
 ])('a file that is edited and %s is "changed since scan"', async (_how, edit) => {
@@ -71,12 +72,6 @@ test.each([
     true,
     'failed',
   ]);
-});
-
-test('times are compared in whole seconds', async () => {
-  const phone = await scanned({ 'a.pdf': { sizeBytes: 1, modifiedAt: LONG_AGO + 999 } });
-  phone.node('a.pdf').modifiedAt = LONG_AGO;
-  expect((await phone.remove('a.pdf')).removedCount).toBe(1);
 });
 
 test('a full disk blocks neither a scan nor a cleanup', async () => {
@@ -178,7 +173,7 @@ describe('stored figures stay true', () => {
     ['a.pdf', 'b.pdf'].forEach(name => phone.tree.addFile(`${CARD}/${name}`));
     await phone.app.resume();
     await phone.app.toolsFor(phone.app.volumes.mounted[1]).scanner.scan();
-    phone.onCall('stat', 2, () => phone.pullCard());
+    phone.onCall('inspectFile', 2, () => phone.pullCard());
     const { files } = phone.details.lists.documents;
     await expect(
       phone.app.cleaner.confirm({ tool: 'dashboard', files, folders: [] })

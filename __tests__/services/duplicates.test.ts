@@ -139,12 +139,12 @@ test('a twin that is edited but keeps its size and time stays', async () => {
   expect([phone.has('b'), failures[0].reason]).toEqual([true, 'changed since scan']);
 });
 
-test('even a plan that names every copy leaves one', async () => {
+test('even a plan that names every copy removes none', async () => {
   const phone = await searched({ a: copy(1), b: copy() });
   const [{ members, id }] = groupsOf(phone);
   const files = members.map(member => ({ ...member, twinOf: { sha256: id, keptCopies: members } }));
   await phone.app.cleaner.confirm({ tool: 'duplicates', files, folders: [] });
-  expect(Object.keys(phone.contents())).toEqual(['b']);
+  expect(Object.keys(phone.contents())).toEqual(['a', 'b']);
 });
 
 test('when the kept copy is deleted elsewhere in the app, another is marked', async () => {

@@ -83,6 +83,7 @@ test('a file over 4 GB is written to its end from two buffers', async () => {
   await phone.launch(null, {
     ...phone.device,
     fillRandom() {},
+    readRange: async (_path, _position, length) => new Uint8Array(length),
     engine: { ...phone.device.engine, writeAt },
   });
   expect([(await phone.shred('big')).status, end, buffers.size]).toEqual(['done', size, 2]);

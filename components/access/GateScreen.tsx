@@ -11,7 +11,7 @@ import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { Text } from '@/components/ui/Text';
 import { services } from '@/hooks/appServices';
 import { useAccess } from '@/hooks/useAccess';
-import { ACCESS_REMOVED } from '@/services/runs/errors';
+import { REASONS } from '@/services/runs/errors';
 import { space } from '@/theme/layout';
 
 import { AccessHelp, LIMITED_MODE } from './AccessHelp';
@@ -36,7 +36,7 @@ export function GateScreen(): ReactElement {
   return (
     <ScreenFrame isTab title="Storage Cleaner" footer={footer}>
       <ScrollingContent>
-        <Banner kind="error" message={status === 'removed' && ACCESS_REMOVED} />
+        <Banner kind="error" message={status === 'removed' && REASONS.ACCESS_REMOVED} />
         <Banner message={wasRefused && LIMITED_MODE} />
         <AccessHelp status={status} />
         <View style={styles.welcome}>

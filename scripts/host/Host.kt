@@ -30,7 +30,9 @@ private fun dispatch(method: String, args: List<*>): Any? {
 
     "hashFiles" -> engine.hashFiles(first, (args[1] as List<*>).map { it as String })
 
-    "identify" -> engine.identify(first)
+    "inspectFile" -> engine.inspectFile(first)
+
+    "isWritable" -> engine.isWritable(first)
 
     "unlinkFile" -> engine.unlinkFile(first)
 

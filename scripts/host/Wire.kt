@@ -27,6 +27,11 @@ fun DataOutputStream.writeValue(value: Any?) {
   when (value) {
     null, Unit -> write('n'.code)
 
+    is Boolean -> {
+      write('b'.code)
+      writeBoolean(value)
+    }
+
     is Double -> {
       write('d'.code)
       writeDouble(value)

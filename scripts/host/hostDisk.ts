@@ -38,16 +38,11 @@ function nodeCalls(root: string): Partial<Disk> {
     listVolumes: async () => [{ root, uuid: null, label: root, isPrimary: true }],
     listCacheDirs: async () => [],
 
-    async stat(target) {
-      const stat = await fs.promises.stat(target, { bigint: true }).catch(() => null);
-      return (
-        stat && {
-          isDirectory: stat.isDirectory(),
-          sizeBytes: Number(stat.size),
-          modifiedAt: Number(stat.mtimeMs),
-        }
-      );
-    },
+    sizeOf: target =>
+      fs.promises.stat(target).then(
+        ({ size }) => size,
+        () => null
+      ),
 
     async readBase64(target, position, length) {
       // Without O_NONBLOCK, a pipe put in the file's place would hang the read.

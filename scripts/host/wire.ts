@@ -30,6 +30,7 @@ export function decode(frame: Buffer): unknown {
   function next(): unknown {
     const tag = String.fromCharCode(frame[offset++]);
     if (tag === 'n') return null;
+    if (tag === 'b') return take(1)[0] === 1;
     if (tag === 'd') return take(8).readDoubleBE();
     if (tag === 's') return take(takeLength()).toString();
     if (tag === 'y') return new Uint8Array(take(takeLength()));

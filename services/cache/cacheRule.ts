@@ -1,7 +1,8 @@
 import { appNameOf } from '@/services/categories/appNames';
-import { isStandardFolder, placeOf } from '@/services/categories/places';
+import { placeOf } from '@/services/categories/places';
 import { isInTrash, type Traits } from '@/services/categories/traits';
 import { joinPath, nameOf } from '@/services/device/paths';
+import { isStandardFolder } from '@/services/guard/standardFolders';
 
 export interface CacheLocation {
   path: string;
@@ -18,7 +19,10 @@ const isThumbnails: NameTest = name => name === '.thumbnails';
 /** Each pattern is one test per level, down from the volume's root. */
 const PATTERNS: { levels: NameTest[]; labelOf(names: string[]): string }[] = [
   { levels: [isThumbnails], labelOf: () => 'Thumbnails' },
-  { levels: [isStandardFolder, isThumbnails], labelOf: ([folder]) => `${folder} thumbnails` },
+  {
+    levels: [name => name !== 'android' && name[0] !== '.' && isStandardFolder(name), isThumbnails],
+    labelOf: ([folder]) => `${folder} thumbnails`,
+  },
   {
     levels: [
       name => name === 'android',

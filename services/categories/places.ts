@@ -97,23 +97,3 @@ export function placeOf(folderNames: string[]): Place {
 export function isUnderAndroid({ zone }: Place): boolean {
   return zone.startsWith('android') || zone === 'appPrivate' || zone === 'appMedia';
 }
-
-const STANDARD_FOLDERS = new Set([
-  'dcim',
-  'download',
-  'pictures',
-  'music',
-  'documents',
-  'movies',
-  'alarms',
-  'audiobooks',
-  'notifications',
-  'podcasts',
-  'recordings',
-  'ringtones',
-]);
-
-/** For a folder directly in a volume's root. */
-export function isStandardFolder(name: string): boolean {
-  return STANDARD_FOLDERS.has(name.toLowerCase());
-}

@@ -8,7 +8,6 @@ import { volumeHolding } from '@/services/volumes/volumes';
 
 import { tellMediaStore } from './mediaStore';
 import { itemCountOf, type RemovalPlan } from './plan';
-import { removeFile, removeFolder } from './removeItem';
 
 export interface CleanupProgress {
   done: number;
@@ -54,9 +53,14 @@ export class Cleaner {
     return (
       this.confirmed.get(plan) ??
       this.core.lock.hold(() => {
-        const summary = this.run.start({ done: 0, total: itemCountOf(plan) }, job =>
-          this.carryOut(plan, job)
-        );
+        const summary = this.run.start({ done: 0, total: itemCountOf(plan) }, async job => {
+          await this.core.protectedFolders.requireKnown().catch((error: unknown) => {
+            // Nothing has gone, so the user may confirm it again once they have seen to the list.
+            this.confirmed.delete(plan);
+            throw error;
+          });
+          return this.carryOut(plan, job);
+        });
         this.confirmed.set(plan, summary);
         return summary;
       })
@@ -64,7 +68,8 @@ export class Cleaner {
   }
 
   private async carryOut(plan: RemovalPlan, job: Job<CleanupProgress>): Promise<CleanupSummary> {
-    const { device, access, notices, volumes } = this.core;
+    const { device, access, notices, volumes, guard } = this.core;
+    const removeFile = guard.fileRemoverFor(plan);
     const cards = volumes.mounted.filter(volume => !volume.isPrimary);
     const total = itemCountOf(plan);
     const started = { id: device.newId(), order: this.jobs.nextOrder(), createdAt: Date.now() };
@@ -109,13 +114,13 @@ export class Cleaner {
     await checkpoint('running');
     try {
       for (const file of plan.files) {
-        if (!(await attempt(file.path, () => removeFile(device, file, plan.tool)))) continue;
+        if (!(await attempt(file.path, () => removeFile(file)))) continue;
         removed.files.push(file);
         summary.freedBytes += file.sizeBytes;
       }
       // A path is longer than its parent's, so this is deepest first.
       for (const folder of [...plan.folders].sort((a, b) => b.length - a.length)) {
-        if (await attempt(folder, () => removeFolder(device, folder))) removed.folders.push(folder);
+        if (await attempt(folder, () => guard.removeFolder(folder))) removed.folders.push(folder);
       }
       if (summary.failures.length === 0) status = 'done';
       else if (summary.removedCount > 0) status = 'partial';
@@ -124,6 +129,7 @@ export class Cleaner {
       notices.post(`A cleanup stopped after removing ${summary.removedCount} of ${total}.`);
       throw error;
     } finally {
+      if (summary.removedCount < total && !job.isStopped) await guard.restoreNames();
       await checkpoint(status);
       await this.jobs.keepNewest(KEPT_JOBS);
       await this.applyRemoval(removed);

@@ -58,11 +58,7 @@ export function createDevice(natives: Natives): Device {
 
     listCacheDirs: () => glue.listCacheDirs(),
 
-    async statFile(path) {
-      const info = await fileSystem.getInfoAsync(fileUriOf(path));
-      if (!info.exists || info.isDirectory) return null;
-      return { sizeBytes: info.size, modifiedAt: Math.round(info.modificationTime * 1000) };
-    },
+    exists: async path => (await fileSystem.getInfoAsync(fileUriOf(path))).exists,
 
     async readRange(path, position, length) {
       const options = { encoding: 'base64', position, length } as const;

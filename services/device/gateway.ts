@@ -2,18 +2,18 @@ import type { SettingsPages } from '@/modules/storage-bridge/src/settingsPages';
 import type { StorageEngine } from '@/modules/storage-bridge/src/types';
 import type { Capacity, Volume } from '@/types/storage';
 
-export type { EngineErrorCode, FileDigest, HashOutcome } from '@/modules/storage-bridge/src/types';
+export type {
+  EngineErrorCode,
+  FileDigest,
+  FileFacts,
+  HashOutcome,
+} from '@/modules/storage-bridge/src/types';
 
 export interface KeyValueStore {
   getAllKeys(): Promise<readonly string[]>;
   multiGet(keys: string[]): Promise<readonly (readonly [string, string | null])[]>;
   setItem(key: string, value: string): Promise<void>;
   multiRemove(keys: string[]): Promise<void>;
-}
-
-export interface FileStat {
-  sizeBytes: number;
-  modifiedAt: number;
 }
 
 export interface PickedDocument {
@@ -43,8 +43,8 @@ export interface Device {
   capacityOf(volume: Volume): Promise<Capacity>;
   listCacheDirs(): Promise<string[]>;
 
-  /** Null unless a file is there. */
-  statFile(path: string): Promise<FileStat | null>;
+  /** Asks expo-file-system, so it is a second opinion on what the engine did. */
+  exists(path: string): Promise<boolean>;
   /** Reaches no further than `READABLE_BYTES` into a file. */
   readRange(path: string, position: number, length: number): Promise<Uint8Array>;
   notifyMediaStore(paths: string[]): Promise<void>;

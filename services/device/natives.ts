@@ -3,13 +3,9 @@ import type { AndroidGlue, StorageEngine } from '@/modules/storage-bridge/src/ty
 
 import type { KeyValueStore } from './gateway';
 
-export type LegacyFileInfo =
-  | { exists: false }
-  | { exists: true; isDirectory: boolean; size: number; modificationTime: number };
-
 /** The part of expo-file-system/legacy that the app uses. */
 export interface LegacyFileSystem {
-  getInfoAsync(uri: string): Promise<LegacyFileInfo>;
+  getInfoAsync(uri: string): Promise<{ exists: boolean }>;
   readAsStringAsync(
     uri: string,
     options: { encoding: 'base64'; position: number; length: number }

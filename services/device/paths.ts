@@ -25,6 +25,17 @@ export function segmentsUnder(root: string, path: string): string[] | null {
   return relative === null ? null : relative.split('/').filter(Boolean);
 }
 
+/** Equal for two spellings that shared storage takes for one name. */
+export function foldCase(text: string): string {
+  // On Hermes `normalize` is a call into Java.
+  return (/[^ -~]/.test(text) ? text.normalize() : text).toUpperCase();
+}
+
+/** False for a path with `.`, `..` or an empty name, which may lead anywhere. */
+export function isPlainPath(path: string): boolean {
+  return path.startsWith('/') && !/\/\.{0,2}(\/|$)/.test(path);
+}
+
 export function comparePaths(a: string, b: string): number {
   return a < b ? -1 : a > b ? 1 : 0;
 }

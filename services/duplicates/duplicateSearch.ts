@@ -1,7 +1,7 @@
 import { sumOf } from '@/services/categories/breakdown';
-import { digestIfUnchanged } from '@/services/cleanup/recheck';
 import type { Device } from '@/services/device/gateway';
 import type { FileIndex } from '@/services/fileIndex/fileIndex';
+import { digestIfUnchanged, identityOf } from '@/services/guard/recheck';
 import { inParallel } from '@/services/runs/inParallel';
 import type { Job } from '@/services/runs/run';
 import { eachInSteps } from '@/services/runs/steps';
@@ -110,9 +110,9 @@ export class DuplicateSearch {
       files.forEach((file, i) => {
         const digest = digestIfUnchanged(file, outcomes[i]);
         if (!digest) this.skippedCount++;
-        else if (!identities.has(digest.identity)) {
+        else if (!identities.has(identityOf(digest))) {
           // Two paths to one file are one file.
-          identities.add(digest.identity);
+          identities.add(identityOf(digest));
           addTo(copiesByHash, digest.sha256, file);
         }
       });

@@ -1,8 +1,9 @@
-import { isStandardFolder, isUnderAndroid } from '@/services/categories/places';
+import { isUnderAndroid } from '@/services/categories/places';
 import { comparePaths, joinPath } from '@/services/device/paths';
 import { GARBLED_NAME_MARK } from '@/services/device/walkBatch';
 import type { FileIndex } from '@/services/fileIndex/fileIndex';
 import { REMOVED_MARK, ROOT } from '@/services/fileIndex/folderTable';
+import { isStandardFolder } from '@/services/guard/standardFolders';
 import { AppError } from '@/services/runs/errors';
 import { inRanges, type Steps } from '@/services/runs/steps';
 
@@ -13,21 +14,16 @@ export interface EmptyFolder {
   depth: number;
 }
 
-/** Sync apps take a missing marker to mean that the whole folder is gone. */
-const SYNC_MARKERS = new Set(['.stfolder', '.stversions', '.sync', '.dropbox', '.dropbox.cache']);
 const ROWS_PER_STEP = 200;
 
 /** No path can address such a folder, or anything beneath it. */
 const isGarbled = (name: string): boolean => name.startsWith(GARBLED_NAME_MARK);
 
-function isProtected({ folders, tags }: FileIndex, id: number, parent: number): boolean {
-  const name = folders.names[id].toLowerCase();
+function isProtected({ folders, tags }: FileIndex, id: number): boolean {
   return (
     isUnderAndroid(tags.places[folders.placeIds[id]]) ||
-    SYNC_MARKERS.has(name) ||
-    isGarbled(name) ||
-    (parent === ROOT && isStandardFolder(name)) ||
-    (name === 'camera' && tags.places[folders.placeIds[parent]].zone === 'dcim')
+    isGarbled(folders.names[id]) ||
+    isStandardFolder(folders.relativePathOf(id))
   );
 }
 
@@ -43,7 +39,7 @@ export function* findEmptyFolders(index: FileIndex): Steps<EmptyFolder[]> {
   hasContent[ROOT] = 1;
   yield* folders.bottomUp((id, parent) => {
     if (marks[id] & REMOVED_MARK) return;
-    if (hasContent[id] || fileCounts[id] > 0 || marks[id] || isProtected(index, id, parent)) {
+    if (hasContent[id] || fileCounts[id] > 0 || marks[id] || isProtected(index, id)) {
       hasContent[id] = hasContent[parent] = 1;
     } else empties.push(id);
   });

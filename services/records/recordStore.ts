@@ -49,6 +49,24 @@ export class RecordStore {
     return records;
   }
 
+  /**
+   * For a record whose loss must not pass for its absence. One that cannot be read stays in place,
+   * so the next launch finds the same trouble.
+   */
+  async readVital<Data>(
+    key: string,
+    schema: z.ZodMiniType<Data>
+  ): Promise<Data | 'absent' | 'unreadable'> {
+    try {
+      const [[, text]] = await this.store.multiGet([key]);
+      if (text === null) return 'absent';
+      const envelope = envelopeOf(text);
+      return envelope && envelope.v <= FORMAT_VERSION ? schema.parse(envelope.data) : 'unreadable';
+    } catch {
+      return 'unreadable';
+    }
+  }
+
   /** Resolves to whether it was stored. */
   async write(key: string, data: unknown): Promise<boolean> {
     const text = JSON.stringify({ v: FORMAT_VERSION, data });

@@ -29,6 +29,13 @@ export type Settings = z.infer<typeof settingsSchema>;
 
 export const accessSchema = z.object({ hadAccess: z.boolean() });
 
+/** By volume and relative path, so that it holds wherever a card is mounted next. */
+export const protectedFoldersSchema = z.array(z.object({ volumeId: z.string(), path: z.string() }));
+export type ProtectedFolder = z.infer<typeof protectedFoldersSchema>[number];
+
+/** A duplicate that has another name for a moment, while its kept copy is proved. */
+export const movedAsideSchema = z.object({ id: z.string(), path: z.string(), aside: z.string() });
+
 export const snapshotSchema = z.object({
   ...listed,
   volumeId: z.string(),

@@ -1,35 +1,64 @@
 import { errorCodeOf } from '@/services/device/errors';
 import type { EngineErrorCode } from '@/services/device/gateway';
 
-/** A failure whose message is written for the user. */
-export class AppError extends Error {}
-
-export class CancelledError extends AppError {
-  constructor() {
-    super('Cancelled');
-  }
-}
-
-export const ACCESS_REMOVED = 'Storage access was removed';
-
-export class AccessRemovedError extends AppError {
-  constructor() {
-    super(ACCESS_REMOVED);
-  }
-}
-
-const REASONS: Record<EngineErrorCode, string> = {
+const ENGINE_REASONS: Record<EngineErrorCode, string> = {
   NOT_FOUND: 'It is no longer there',
   DENIED: 'Android does not allow it here',
   NOT_EMPTY: 'The folder is not empty',
   WRONG_KIND: 'It is not an ordinary file',
+  LINKED: 'A folder on its path is now a link to somewhere else',
   NO_SPACE: 'The storage is full',
   GARBLED_NAME: 'Its name is not valid text, so it cannot be told from other files',
   CANCELLED: 'Cancelled',
   IO: 'The storage reported an error',
 };
 
-/** Never the system's own message, which may hold a path that would then be stored. */
+/** Why a removal or a shred failed, by code. */
+export const REASONS = {
+  ...ENGINE_REASONS,
+  ACCESS_REMOVED: 'Storage access was removed',
+  CHANGED: 'changed since scan',
+  PROTECTED: 'It is in a folder that you protected',
+  PROTECTION_UNKNOWN: 'Your list of protected folders could not be read, so nothing can be removed',
+  STANDARD_FOLDER: 'Android or a sync app expects this folder to be there',
+  OUTSIDE_STORAGE: 'It is not in the storage that this app looks after',
+  KEPT_COPY_CHANGED: 'The copy you kept is gone or has changed, so this one stays',
+  KEPT_COPY_IS_SAME_FILE: 'The copy you kept is this same file under another path, so it stays',
+  CANNOT_WRITE: 'Cannot write to this file',
+  NOT_THE_CHOSEN_FILE: 'The file has changed since you chose it',
+  REPLACED: 'Another app saved a new file under this name, so that file stays',
+  WRITTEN_MEANWHILE: 'Another app wrote to the file during the shred, so it stays',
+  STILL_THERE: 'The file is still there after deleting',
+};
+export type ReasonCode = keyof typeof REASONS;
+
+/** A failure whose message is written for the user. */
+export class AppError extends Error {}
+
+/** One of the failures that a job can record. */
+export class Refusal extends AppError {
+  constructor(readonly reason: ReasonCode) {
+    super(REASONS[reason]);
+  }
+}
+
+export class CancelledError extends Refusal {
+  constructor() {
+    super('CANCELLED');
+  }
+}
+
+export class AccessRemovedError extends Refusal {
+  constructor() {
+    super('ACCESS_REMOVED');
+  }
+}
+
+export function reasonCodeOf(error: unknown): ReasonCode {
+  return error instanceof Refusal ? error.reason : errorCodeOf(error);
+}
+
+/** Never the system's own message, which may hold a path. */
 export function reasonOf(error: unknown): string {
   return error instanceof AppError ? error.message : REASONS[errorCodeOf(error)];
 }

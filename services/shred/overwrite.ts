@@ -2,9 +2,12 @@ import type { Device } from '@/services/device/gateway';
 
 import { CHUNK_BYTES, type Pattern } from './passPlan';
 
+const REMEMBERED_BYTES = 32;
+
 /**
- * Writes one pass over an open file, in place, and syncs it. `afterChunk` may throw to stop it.
- * Two buffers take turns, so that the next random chunk is made while one is being written.
+ * Writes one pass over an open file, in place, syncs it, and returns the first bytes that it wrote.
+ * `afterChunk` may throw to stop it. Two buffers take turns, so that the next random chunk is made
+ * while one is being written.
  */
 export async function overwriteOnce(
   device: Device,
@@ -12,7 +15,7 @@ export async function overwriteOnce(
   sizeBytes: number,
   pattern: Pattern,
   afterChunk: (bytesWritten: number) => void
-): Promise<void> {
+): Promise<Uint8Array> {
   const bufferBytes = Math.min(CHUNK_BYTES, sizeBytes);
   const buffers = [new Uint8Array(bufferBytes), new Uint8Array(bufferBytes)];
   if (pattern !== 'random') buffers.forEach(buffer => buffer.fill(pattern));
@@ -25,6 +28,7 @@ export async function overwriteOnce(
   }
 
   let chunk = await chunkAt(0);
+  const firstBytes = chunk.slice(0, REMEMBERED_BYTES);
   for (let position = 0; position < sizeBytes; position += CHUNK_BYTES) {
     [, chunk] = await Promise.all([
       device.engine.writeAt(handle, position, chunk),
@@ -33,4 +37,5 @@ export async function overwriteOnce(
     afterChunk(Math.min(sizeBytes, position + CHUNK_BYTES));
   }
   await device.engine.syncFile(handle);
+  return firstBytes;
 }

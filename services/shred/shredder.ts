@@ -2,16 +2,16 @@ import { tellMediaStore } from '@/services/cleanup/mediaStore';
 import type { Core } from '@/services/core';
 import { errorCodeOf } from '@/services/device/errors';
 import { nameOf } from '@/services/device/paths';
+import { deleteShredded, type ShredTarget } from '@/services/guard/shreddedFile';
 import { KEPT_JOBS, type Collection } from '@/services/records/collection';
 import type { PassCount, ShredJob } from '@/services/records/schemas';
-import { AppError, CancelledError, reasonOf } from '@/services/runs/errors';
+import { AppError, CancelledError, reasonCodeOf, reasonOf, REASONS } from '@/services/runs/errors';
 import { Run, type Job } from '@/services/runs/run';
 import type { JobRemoval } from '@/services/scan/afterRemoval';
 
-import { renameAndDelete } from './renameAndDelete';
 import { overwriteOnce } from './overwrite';
 import { CONFIRMATION_WORD, isConfirmation, PASS_PATTERNS, progressOf } from './passPlan';
-import { CANNOT_WRITE, requireSameFile, resolveTarget, type ShredTarget } from './shredTarget';
+import { resolveTarget } from './shredTarget';
 
 /** Changes the job's record, stores it and shows it. */
 type Advance = (change: Partial<ShredJob>) => Promise<ShredJob>;
@@ -30,13 +30,15 @@ export class Shredder {
 
   /** Opens the system's picker. Null when the user closes it. */
   async choose(): Promise<ShredTarget | null> {
-    const { device, access, volumes } = this.core;
+    const { device, access, volumes, guard } = this.core;
     await access.require();
     const picked = await device.pickDocument();
     if (!picked) return null;
     await access.require();
     await volumes.refresh();
-    return resolveTarget(device, picked, volumes.mounted);
+    const target = await resolveTarget(device, picked, volumes.mounted);
+    await guard.requireAllowed(target.path);
+    return target;
   }
 
   /** Resolves with the finished job, whether it is done, cancelled or failed. */
@@ -80,17 +82,15 @@ export class Shredder {
     await advance({});
     await this.jobs.keepNewest(KEPT_JOBS);
     try {
-      await this.overwrite(target, queued.passes, job, advance, progress => {
+      const firstBytes = await this.overwrite(target, queued.passes, job, advance, progress => {
         hasWritten = true;
         record = { ...record, progress };
         job.report(() => record);
       });
-      // The path may have come to name another file while this one was open.
-      await requireSameFile(device, target, true);
       job.throwIfStopped();
       await advance({ status: 'deleting', progress: 1 });
       // The job's id is random, and says where the file is if the process dies here.
-      await renameAndDelete(device, target.path, queued.id);
+      await deleteShredded(device, target, firstBytes, queued.id);
     } catch (error) {
       return advance(await this.endingFor(error, record, hasWritten));
     }
@@ -113,8 +113,9 @@ export class Shredder {
     if (!isCancelled) this.core.notices.post('A shred failed. History says why.');
     return {
       status: isCancelled ? 'cancelled' : 'failed',
-      error: isCancelled ? null : wasRefused ? CANNOT_WRITE : reasonOf(cause),
-      partlyOverwritten: record.partlyOverwritten && !isUntouched,
+      error: isCancelled ? null : wasRefused ? REASONS.CANNOT_WRITE : reasonOf(cause),
+      partlyOverwritten:
+        record.partlyOverwritten && !isUntouched && reasonCodeOf(cause) !== 'REPLACED',
       finishedAt: Date.now(),
     };
   }
@@ -125,14 +126,12 @@ export class Shredder {
     job: Job<ShredJob>,
     advance: Advance,
     onProgress: (progress: number) => void
-  ): Promise<void> {
-    const { device } = this.core;
+  ): Promise<Uint8Array> {
+    const { device, guard } = this.core;
     const handle = device.newId();
-    await device.engine.openForOverwrite(handle, target.path).catch(() => {
-      throw new AppError(CANNOT_WRITE);
-    });
+    let firstBytes: Uint8Array = new Uint8Array(0);
     try {
-      await requireSameFile(device, target, false);
+      await guard.openToShred(handle, target);
       for (const [index, pattern] of PASS_PATTERNS[passes].entries()) {
         const currentPass = index + 1;
         // Stored before the first write, so that the flag is there if the process is killed.
@@ -143,11 +142,18 @@ export class Shredder {
           partlyOverwritten: target.sizeBytes > 0,
         });
         job.throwIfStopped();
-        await overwriteOnce(device, handle, target.sizeBytes, pattern, bytesWritten => {
-          onProgress(progressOf(currentPass, passes, bytesWritten, target.sizeBytes));
-          job.throwIfStopped();
-        });
+        firstBytes = await overwriteOnce(
+          device,
+          handle,
+          target.sizeBytes,
+          pattern,
+          bytesWritten => {
+            onProgress(progressOf(currentPass, passes, bytesWritten, target.sizeBytes));
+            job.throwIfStopped();
+          }
+        );
       }
+      return firstBytes;
     } finally {
       // Every finished pass is synced, so a failed close loses nothing.
       await device.engine.closeFile(handle).catch(() => {});

@@ -1,17 +1,11 @@
 import type { NativeVolume, StorageEngine } from '@/modules/storage-bridge/src/types';
 
-export interface RawStat {
-  isDirectory: boolean;
-  sizeBytes: number;
-  modifiedAt: number;
-}
-
 /** What a simulated Android keeps its files on: a tree in memory, or a real folder. */
 export interface Disk extends StorageEngine {
   listVolumes(): Promise<NativeVolume[]>;
   listCacheDirs(): Promise<string[]>;
-  /** Follows links, as expo-file-system does. */
-  stat(path: string): Promise<RawStat | null>;
+  /** Null when nothing is there. Follows links, as expo-file-system and the picker do. */
+  sizeOf(path: string): Promise<number | null>;
   readBase64(path: string, position: number, length: number): Promise<string>;
   thumbnailUri(path: string): Promise<string | null>;
 }
@@ -24,7 +18,8 @@ const PATH_ARGUMENTS: Record<keyof Disk, number[]> = {
   nextBatch: [],
   cancel: [],
   hashFiles: [1],
-  identify: [0],
+  inspectFile: [0],
+  isWritable: [0],
   unlinkFile: [0],
   removeEmptyFolder: [0],
   renameFile: [0, 1],
@@ -35,7 +30,7 @@ const PATH_ARGUMENTS: Record<keyof Disk, number[]> = {
   getStats: [0],
   listVolumes: [],
   listCacheDirs: [],
-  stat: [0],
+  sizeOf: [0],
   readBase64: [0],
   thumbnailUri: [0],
 };

@@ -15,12 +15,7 @@ export function simulateLegacyFileSystem(disk: Disk): LegacyFileSystem {
   }
 
   return {
-    async getInfoAsync(uri) {
-      const stat = await disk.stat(pathOfUri(uri));
-      if (!stat) return { exists: false };
-      const { isDirectory, sizeBytes, modifiedAt } = stat;
-      return { exists: true, isDirectory, size: sizeBytes, modificationTime: 0.001 * modifiedAt };
-    },
+    getInfoAsync: async uri => ({ exists: (await disk.sizeOf(pathOfUri(uri))) !== null }),
 
     async readAsStringAsync(uri, { position, length }) {
       if (position > READABLE_BYTES) throw new RangeError('The position is not a 32-bit integer.');

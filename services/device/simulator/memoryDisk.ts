@@ -4,6 +4,7 @@ import { fromByteArray } from 'base64-js';
 
 import {
   GARBLED_NAME_MARK,
+  type FileFacts,
   type HashOutcome,
   type NativeVolume,
   type WalkBatch,
@@ -34,6 +35,10 @@ const HASH_STEP = 1_048_576;
 /** A larger file does not keep what is written to it: the last write becomes its pattern. */
 const KEPT_WRITE_BYTES = 64 * 1_048_576;
 
+function factsOf({ inode, sizeBytes, modifiedAt }: MemoryFile): FileFacts {
+  return { inode: String(inode), sizeBytes, modifiedAt };
+}
+
 export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async () => {}): Disk {
   const { tree } = phone;
   const walks = new Map<string, Generator<WalkBatch, null>>();
@@ -46,7 +51,7 @@ export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async ()
   ): Extract<MemoryNode, { kind: Kind }> {
     if (path.includes(GARBLED_NAME_MARK)) throw new DeviceError('GARBLED_NAME');
     const node = tree.find(path);
-    if (!node) throw new DeviceError('NOT_FOUND');
+    if (!node) throw new DeviceError(tree.leadsThroughLink(path) ? 'LINKED' : 'NOT_FOUND');
     if (node.kind !== kind) throw new DeviceError('WRONG_KIND');
     return node as Extract<MemoryNode, { kind: Kind }>;
   }
@@ -79,8 +84,7 @@ export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async ()
         hash.update(readContent(file, position, HASH_STEP));
         await latency('hashing');
       }
-      const { sizeBytes, modifiedAt, inode } = file;
-      return { sha256: bytesToHex(hash.digest()), identity: String(inode), sizeBytes, modifiedAt };
+      return { ...factsOf(file), sha256: bytesToHex(hash.digest()) };
     } catch (error) {
       return { error: errorCodeOf(error) };
     }
@@ -105,7 +109,12 @@ export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async ()
       return outcomes;
     },
 
-    identify: async path => String(nodeAt(path, 'file').inode),
+    inspectFile: async path => factsOf(nodeAt(path, 'file')),
+
+    async isWritable(path) {
+      const node = tree.find(path);
+      return node !== undefined && node.kind !== 'link' && node.refuses !== 'writing';
+    },
 
     async unlinkFile(path) {
       nodeAt(path, 'file');
@@ -158,11 +167,9 @@ export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async ()
 
     listCacheDirs: async () => phone.cacheDirs,
 
-    async stat(path) {
+    async sizeOf(path) {
       const node = tree.find(path);
-      if (node?.kind === 'folder') return { isDirectory: true, sizeBytes: 0, modifiedAt: 0 };
-      if (node?.kind !== 'file') return null;
-      return { isDirectory: false, sizeBytes: node.sizeBytes, modifiedAt: node.modifiedAt };
+      return node ? tree.bytesUnder(node) : null;
     },
 
     readBase64: async (path, position, length) =>

@@ -53,6 +53,13 @@ export class MemoryTree {
     return node;
   }
 
+  leadsThroughLink(path: string): boolean {
+    const folder = parentOf(path);
+    return (
+      folder.length > 1 && (this.find(folder)?.kind === 'link' || this.leadsThroughLink(folder))
+    );
+  }
+
   addFolder(path: string): MemoryFolder {
     const found = this.find(path);
     if (found?.kind === 'folder') return found;
