@@ -43,3 +43,4 @@ export const KIND_LOOKS: Record<FileKind, IconLook> = {
 export const FOLDER_LOOK: IconLook = { icon: 'folder-outline', tone: 'amber' };
 export const LOCKED_LOOK: IconLook = { icon: 'lock-closed-outline', tone: 'grey' };
 export const ALL_CLEAR_LOOK: IconLook = { icon: 'checkmark-done-outline', tone: 'green' };
+export const PROTECTED_LOOK: IconLook = { icon: 'shield-checkmark-outline', tone: 'teal' };

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import type { FileEntry } from '@/types/storage';
 
 import { services } from './appServices';
+import { useProtectorOf } from './useProtection';
 
 export interface FileSelection {
   files: FileEntry[];
@@ -11,9 +12,11 @@ export interface FileSelection {
   clear(): void;
 }
 
-/** Starts empty. A file leaves it when the app removes that file. */
+/** Starts empty. A file leaves it when the app removes that file, or its folder is protected. */
 export function useFileSelection(): FileSelection {
-  const [files, setFiles] = useState<FileEntry[]>([]);
+  const [ticked, setFiles] = useState<FileEntry[]>([]);
+  const protectorOf = useProtectorOf();
+  const files = ticked.filter(({ path }) => !protectorOf(path));
   const has = (file: FileEntry): boolean => files.some(({ path }) => path === file.path);
 
   useEffect(

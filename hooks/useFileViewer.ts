@@ -16,10 +16,14 @@ export function useThumbnail({ path, modifiedAt }: FileEntry): string | null {
   return data ?? null;
 }
 
-export function useFileViewer(path: string): { open(): void; hasFailed: boolean } {
+export function useFileViewer(path: string): { open(): void; problem: string | null } {
   const { mutate, data, variables } = useMutation({
     mutationFn: (opened: string) =>
       services.device.openInViewer(opened, mimeTypeOf(nameOf(opened))),
   });
-  return { open: () => mutate(path), hasFailed: data === false && variables === path };
+  const hasFailed = data === false && variables === path;
+  return {
+    open: () => mutate(path),
+    problem: hasFailed ? 'No app on this phone can open this file.' : null,
+  };
 }

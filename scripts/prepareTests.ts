@@ -5,7 +5,7 @@ import { installPrograms } from './lib/programs';
 
 // Builds once what the tests share, so that their workers do not race to build it.
 runCommand(() => {
-  installPrograms('java', 'chromium', 'jdupes');
+  installPrograms('java', 'chromium', 'jdupes', 'bindfs');
   buildEngine();
   exportApp('web');
 });

@@ -61,10 +61,10 @@ test('2. Grant and scan', async ({ app, page }) => {
 test('3. Keep at least one copy', async ({ app, folder }) => {
   await findTwoCopies(app, folder);
   await app.tap(/^newer\.bin/);
-  await expect(app.control(/^Keep Download\/older/, 'checkbox')).not.toBeChecked();
-  await app.tap(/^Keep Download\/newer/, 'checkbox');
+  await expect(app.mark('Download/older.bin', 'Remove')).toBeChecked();
+  await app.mark('Download/newer.bin', 'Remove').click();
   await app.sees(/^At least one copy must stay/);
-  await expect(app.control(/^Keep Download\/newer/, 'checkbox')).toBeChecked();
+  await expect(app.mark('Download/newer.bin', 'Keep')).toBeChecked();
 });
 
 test('4. Remove a duplicate', async ({ app, folder }) => {
@@ -185,7 +185,7 @@ test('12. No network', async ({ app, page, context, folder }) => {
   );
   page.on('requestfailed', request => failed.push(request.url()));
   page.on('websocket', socket => foreign.push(socket.url()));
-  ['a.txt', 'b.txt'].forEach(name => folder.write(name, 'same'));
+  ['a.pdf', 'b.pdf'].forEach(name => folder.write(name, 'same'));
   folder.write('DCIM/.thumbnails/1.jpg');
   folder.write('secret.txt');
   folder.mkdir('Empty');

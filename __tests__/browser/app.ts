@@ -59,6 +59,11 @@ class App {
     await this.control(name, role).click();
   }
 
+  /** The Keep or Remove of one copy in a group of duplicates. */
+  mark(path, name) {
+    return this.control(path, 'radiogroup').getByRole('radio', { name });
+  }
+
   text(text) {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }

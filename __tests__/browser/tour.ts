@@ -43,6 +43,8 @@ export async function tour(app, query, look) {
   await lookAt('category-files', 'Open folder');
   await app.tap('Open folder');
   await lookAt('folder', /^[\d.]+ GB in/);
+  await app.tap('Protect this folder');
+  await lookAt('folder-protected', /^This folder is protected/);
   await app.tap('Back');
   await app.tap('Delete selected');
   await app.control('Confirm').click({ trial: true });
@@ -64,8 +66,8 @@ export async function tour(app, query, look) {
   await app.tap('Scan');
   await expect(app.control('Remove selected')).toBeVisible({ timeout: 120_000 });
   await look('duplicates');
-  await tapFar(/^Passport scan/);
-  await lookAt('duplicate-group', 'Keep');
+  await tapFar(/^School play/);
+  await lookAt('duplicate-group', 'The original, the newest');
   await app.tap('Back');
   await app.tap('Back');
 
@@ -97,5 +99,6 @@ export async function tour(app, query, look) {
   await app.tap('Settings', 'tab');
   await app.tap('Limited', 'radio');
   await lookAt('settings', 'Scan depth');
+  await lookAt('settings-protected', 'DCIM/Camera');
   await lookAt('settings-end', /^No internet permission/);
 }

@@ -62,8 +62,31 @@ test('each job prints its result with relative paths', () => {
   expect(folder.has('a#1: 100%.txt')).toBe(false);
 });
 
+test('--keep and --protect change what is offered', () => {
+  ['DCIM/Camera/a.jpg', 'Download/a.jpg', 'Trips/a.jpg'].forEach((name, i) => {
+    folder.write(name, 'same');
+    folder.setModified(name, 1e12 + i * 1000);
+  });
+  folder.mkdir('Download/Empty');
+  const kept = (...options) =>
+    report('duplicates', folder.root, ...options)
+      .groups[0].members.filter(m => m.keep)
+      .map(m => m.path);
+  expect(kept()).toEqual(['Trips/a.jpg', 'DCIM/Camera/a.jpg']);
+  expect(kept('--keep', 'original')).toEqual(['DCIM/Camera/a.jpg']);
+  expect(kept('--keep', 'original', '--protect', 'download/', '--protect', 'Trips')).toEqual([
+    'Trips/a.jpg',
+    'Download/a.jpg',
+  ]);
+  expect(report('empty', folder.root, '--protect', 'Download').folders).toEqual([]);
+});
+
 test.each([
   ['', /^Usage/],
+  ['duplicates DIR --keep oldest', /--keep takes one of newest, original/],
+  ['empty DIR --protect missing', /--protect takes a folder inside/],
+  ['empty DIR --protect ..', /--protect takes a folder inside/],
+  ['shred DIR/f --confirm SHRED --protect .', /a folder that you protected/],
   ['scan DIR/missing', /^Not a folder/],
   ['scan DIR --depth 0', /--depth takes a whole number from 1 to 20/],
   ['scan DIR --hash full', /scan does not take --hash/],

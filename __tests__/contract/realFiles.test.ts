@@ -56,6 +56,16 @@ test('an unchanged file dated 2046 is removed', async () => {
   expect((await phone.remove('future.txt')).removedCount).toBe(1);
 });
 
+test('an edit of the same size within the same second is a change', async () => {
+  const { folder, phone } = real;
+  folder.write('a.pdf', 'first');
+  folder.setModified('a.pdf', 1e12 + 100);
+  await phone.scan();
+  folder.write('a.pdf', 'other');
+  folder.setModified('a.pdf', 1e12 + 600);
+  expect((await phone.remove('a.pdf')).failures[0].reason).toBe('changed since scan');
+});
+
 test('shredding overwrites a second hard link too, at the same length', async () => {
   const { folder, phone } = real;
   fs.linkSync(folder.write('secret', Buffer.alloc(3 * MB, 'secret')), folder.at('link'));

@@ -36,7 +36,7 @@ test('a refused folder is skipped, counted and never offered as empty', async ()
   setMode('A/B', 0);
   expect(await phone.scan()).toMatchObject({ status: 'done', fileCount: 1, skippedCount: 1 });
   expect(phone.details.refusedFolders).toEqual([folder.at('A/B')]);
-  expect(runAtOnce(findEmptyFolders(phone.index))).toEqual([]);
+  expect(runAtOnce(findEmptyFolders(phone.index, []))).toEqual([]);
   setMode('A/B', 0o755);
 });
 
@@ -53,14 +53,19 @@ test('a file that refuses removal is a failure with its reason', async () => {
   setMode('locked', 0o755);
 });
 
-test('a read-only file fails to shred and is untouched', async () => {
+test.each([
+  ['a read-only file', 0o444, 0o777],
+  ['a writable file in a read-only folder', 0o666, 0o555],
+])('%s fails to shred and is untouched', async (_what, fileMode, folderMode) => {
   const { folder, phone } = real;
   const file = folder.write('f', 'precious');
-  setMode('f', 0o444);
+  setMode('f', fileMode);
+  setMode('', folderMode);
   expect(await phone.shred('f')).toMatchObject({
     status: 'failed',
     error: 'Cannot write to this file',
     partlyOverwritten: false,
   });
   expect(fs.readFileSync(file, 'utf8')).toBe('precious');
+  setMode('', 0o777);
 });

@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 
-import { planForGroups } from '@/services/duplicates/groups';
-
+import { copy, groupsOf, planOf, selectedOf } from '../support/duplicates';
 import { launchWith } from '../support/phone';
 import { collidingFiles, SEEDED, trees } from './trees';
 
@@ -20,7 +19,7 @@ test('both modes give exactly the groups of a byte-by-byte comparison', () =>
       for (const hashMode of ['partial', 'full']) {
         await phone.app.preferences.update({ hashMode });
         const { groups } = await phone.tools.duplicates.find();
-        expect(normalised(groups.map(({ members }) => members.map(phone.relative)))).toEqual(
+        expect(normalised(groups.map(({ copies }) => copies.map(phone.relative)))).toEqual(
           normalised([...byContent.values()].filter(paths => paths.length > 1))
         );
       }
@@ -29,7 +28,7 @@ test('both modes give exactly the groups of a byte-by-byte comparison', () =>
   ));
 
 const action = fc.tuple(
-  fc.constantFrom('toggle', 'toggle', 'toggle', 'plan', 'confirm'),
+  fc.constantFrom('toggle', 'toggle', 'toggle', 'rule', 'search', 'plan', 'confirm'),
   fc.nat(),
   fc.nat()
 );
@@ -47,11 +46,13 @@ test('a copy of every content survives any sequence of choices, stale plans incl
         await duplicates.find();
         const plans = [];
         for (const [kind, first, second] of actions) {
-          const { groups } = duplicates.state.getState().result;
+          const groups = groupsOf(phone);
           const group = groups[first % groups.length];
           if (kind === 'toggle' && group)
-            duplicates.toggleKeep(group.id, group.members[second % group.members.length].path);
-          if (kind === 'plan') plans.push(planForGroups(groups));
+            duplicates.toggleKeep(group.id, group.copies[second % group.copies.length].path);
+          if (kind === 'plan') plans.push(planOf(phone));
+          if (kind === 'rule') duplicates.setKeepRule(first % 2 ? 'newest' : 'original');
+          if (kind === 'search') await duplicates.find();
           if (kind === 'confirm' && plans.length > 0)
             await phone.app.cleaner.confirm(plans[first % plans.length]);
         }
@@ -60,4 +61,69 @@ test('a copy of every content survives any sequence of choices, stale plans incl
       }
     ),
     FEWER
+  ));
+
+// Each folder and name says for itself whether a copy there is needed, apart from the app's rules.
+const FOLDERS = {
+  'DCIM/Camera': false,
+  Trips: false,
+  Saved: false,
+  Download: false,
+  'WhatsApp/Media': false,
+  'Android/media/com.x': false,
+  'Android/obb/g': true,
+  '.vault/deep': true,
+  'Sync/Work': true,
+  'Code/docs': true,
+  'Site/img': true,
+  'Protected/deep': true,
+};
+const SURROUNDINGS = { 'Sync/.stfolder/': 0, 'Code/.git/HEAD': 'ref', 'Site/index.html': 'page' };
+const NAMES = {
+  'a.jpg': false,
+  'b.pdf': false,
+  'c (1).mp4': false,
+  'cover.jpg': true,
+  CURRENT: true,
+};
+const placedCopy = fc.tuple(
+  fc.constantFrom(...Object.keys(FOLDERS)),
+  fc.constantFrom(...Object.keys(NAMES)),
+  fc.nat(3),
+  fc.nat(2)
+);
+
+test('default marks never select a needed copy or the last one, under either rule', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.array(placedCopy, { minLength: 2, maxLength: 30, size: 'max' }),
+      fc.constantFrom('newest', 'original'),
+      async (copies, rule) => {
+        const files = copies.map(([folder, name, content, age]) => [
+          `${folder}/${name}`,
+          copy(age, `${content}`),
+        ]);
+        const phone = await launchWith(
+          { ...SURROUNDINGS, ...Object.fromEntries(files) },
+          { showHidden: true }
+        );
+        await phone.app.protectedFolders.protect(phone.at('protected'));
+        phone.tools.duplicates.setKeepRule(rule);
+        await phone.tools.duplicates.find();
+
+        const needed = copies
+          .filter(([folder, name]) => FOLDERS[folder] || (NAMES[name] && folder !== 'Download'))
+          .map(([folder, name]) => `${folder}/${name}`);
+        const selected = selectedOf(phone);
+        expect(selected.filter(path => needed.includes(path))).toEqual([]);
+        for (const group of groupsOf(phone)) {
+          const kept = group.copies.map(phone.relative).filter(path => !selected.includes(path));
+          expect(kept.length).toBeGreaterThan(0);
+          expect(kept.filter(path => !needed.includes(path)).length).toBeLessThanOrEqual(
+            rule === 'newest' ? 2 : 1
+          );
+        }
+      }
+    ),
+    { ...SEEDED, numRuns: 150 }
   ));

@@ -17,8 +17,8 @@ function createPhone() {
   return new MemoryPhone({
     'DCIM/a.jpg': large,
     'Download/a.jpg': large,
-    'Documents/b.txt': small,
-    'Download/b.txt': small,
+    'Documents/b.pdf': small,
+    'Download/b (1).pdf': small,
     'Download/junk.zip': bytes(70),
     'DCIM/only-copy.jpg': bytes(80),
     'DCIM/.thumbnails/1.jpg': bytes(10),
@@ -49,12 +49,12 @@ async function runEveryJob(phone, confirmed) {
     () => app.launch().catch(() => app.launch()),
     () => phone.scan(),
     () => confirm(phone.planFor('Download/junk.zip')),
-    async () => confirm(planForGroups((await phone.tools.duplicates.find()).groups)),
+    async () => confirm(planForGroups((await phone.tools.duplicates.find()).groups, 'newest')),
     () =>
       confirm({
         tool: 'emptyFolders',
         files: [],
-        folders: runAtOnce(findEmptyFolders(phone.index)).map(row => row.path),
+        folders: runAtOnce(findEmptyFolders(phone.index, [])).map(row => row.path),
       }),
     async () =>
       confirm(
@@ -123,7 +123,7 @@ test('with no fault every job does its work', async () => {
   expect(Object.keys(phone.contents()).sort()).toEqual([
     'DCIM/a.jpg',
     'DCIM/only-copy.jpg',
-    'Documents/b.txt',
+    'Documents/b.pdf',
   ]);
   expect(phone.has('Test')).toBe(false);
 });
@@ -138,7 +138,7 @@ test.each(['an I/O error', 'lost access', 'a full disk', 'process death'])(
       const changed = Object.keys(before).filter(
         path => !confirmed.has(path) && after[path] !== before[path]
       );
-      const lost = ['DCIM/a.jpg', 'Documents/b.txt'].filter(
+      const lost = ['DCIM/a.jpg', 'Documents/b.pdf'].filter(
         path => !Object.values(after).includes(before[path])
       );
       expect({ faultAt, changed, lost }).toEqual({ faultAt, changed: [], lost: [] });

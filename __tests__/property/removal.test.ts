@@ -24,7 +24,7 @@ function viewOf({ index, snapshot, details }) {
     ...list,
     files: list.files.map(({ path }) => path),
   }));
-  const empty = runAtOnce(findEmptyFolders(index));
+  const empty = runAtOnce(findEmptyFolders(index, []));
   return {
     folders,
     totals,
@@ -57,7 +57,7 @@ test('after any removals the index equals a fresh scan, and nothing unselected i
           await phone.app.cleaner.confirm(planForFiles('dashboard', files));
           files.forEach(file => delete expected[phone.relative(file)]);
 
-          const rows = runAtOnce(findEmptyFolders(phone.index));
+          const rows = runAtOnce(findEmptyFolders(phone.index, []));
           const ticked = folderPicks.reduce(
             (set, pick) => (rows.length ? withRowToggled(rows, set, pick % rows.length) : set),
             new Set()
@@ -82,7 +82,7 @@ test('removing empty folders never loses a file, even one that arrives after the
   fc.assert(
     fc.asyncProperty(trees(sizedFiles), scanSettings, picks, async (tree, settings, latePicks) => {
       const phone = await scanned(tree, settings);
-      const rows = runAtOnce(findEmptyFolders(phone.index));
+      const rows = runAtOnce(findEmptyFolders(phone.index, []));
       if (rows.length > 0)
         latePicks.forEach(pick => phone.add(`${phone.relative(rows[pick % rows.length])}/late`));
       const before = phone.contents();

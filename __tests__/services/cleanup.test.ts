@@ -1,7 +1,7 @@
 import { listFolder } from '@/services/fileIndex/folderListing';
 import { needsRefill } from '@/services/scan/details';
 
-import { CARD, LONG_AGO, manyFiles, MB, scanned } from '../support/phone';
+import { CARD, manyFiles, MB, scanned } from '../support/phone';
 
 const THREE = { 'a.pdf': 1, 'locked/b.pdf': 2, 'c.pdf': 4 };
 const jobOf = phone => phone.app.cleaner.jobs.items[0];

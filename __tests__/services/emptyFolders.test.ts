@@ -4,7 +4,7 @@ import { runAtOnce } from '@/services/runs/steps';
 
 import { launchWith, scanned } from '../support/phone';
 
-const rowsOf = phone => runAtOnce(findEmptyFolders(phone.index));
+const rowsOf = phone => runAtOnce(findEmptyFolders(phone.index, []));
 const treeOf = paths => Object.fromEntries(paths.map(path => [path, 1]));
 const removeTicked = (phone, ticked) =>
   phone.app.cleaner.confirm({ tool: 'emptyFolders', files: [], folders: [...ticked] });
@@ -25,6 +25,19 @@ test.each([
     {},
     [],
   ],
+  [['Alarms/', 'Audiobooks/', 'Notifications/', 'Podcasts/', 'Recordings/'], {}, []],
+  [
+    ['LOST.DIR/', '.android_secure/', 'DCIM/Screenshots/', 'Pictures/Screenshots/'],
+    { showHidden: true },
+    [],
+  ],
+  [['A/.h/inner/'], { showHidden: true }, []],
+  [['Code/.git/refs/heads/', 'Code/.git/HEAD', 'Code/build/'], { showHidden: true }, []],
+  [['Code/.git/HEAD', 'Code/src/empty/'], {}, []],
+  [['Code/.git/'], { showHidden: true }, []],
+  [['Bare/refs/tags/', 'Bare/objects/info/', 'Bare/HEAD'], {}, []],
+  [['Sync/.stfolder/', 'Sync/Projects/', 'Else/'], {}, ['Else']],
+  [['World/level.dat', 'World/packs/'], {}, []],
   [['Android/media/com.x/empty/', 'Android/else/'], {}, []],
   [['DCIM/Old/', 'Work/Music/', 'Work/x'], {}, ['DCIM/Old', 'Work/Music']],
 ])('in %j with %j, the rows are %j', async (paths, settings, expected) => {

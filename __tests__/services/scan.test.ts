@@ -120,7 +120,7 @@ test('at 2,000,000 entries a scan stops and keeps what it has', async () => {
     fileCount: 2_000_000,
   });
   expect(phone.listed('media')).toHaveLength(100);
-  expect(() => runAtOnce(findEmptyFolders(phone.index))).toThrow('limit');
+  expect(() => runAtOnce(findEmptyFolders(phone.index, []))).toThrow('limit');
 });
 
 test('a card pulled during its scan says so, and leaves internal storage alone', async () => {

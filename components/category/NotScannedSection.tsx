@@ -64,7 +64,7 @@ export function NotScannedSection({ snapshot, refusedFolders }: Props): ReactEle
             {skippedCount > 0 && (
               <Row
                 look={{ icon: 'lock-closed-outline', tone: 'grey' }}
-                title={countOf(skippedCount, 'protected path')}
+                title={countOf(skippedCount, 'closed path')}
                 lines={refusedFolders.map(formatPath)}
               />
             )}

@@ -33,7 +33,7 @@ function coverageOf({
 }: ScanSnapshot): string {
   return [
     `Scanned ${countOf(fileCount, 'file')} in ${countOf(folderCount, 'folder')}.`,
-    skippedCount > 0 && `Skipped ${countOf(skippedCount, 'protected path')}.`,
+    skippedCount > 0 && `Skipped ${countOf(skippedCount, 'path')} that Android keeps closed.`,
     hiddenFolderCount > 0 && `Left out ${countOf(hiddenFolderCount, 'hidden folder')}.`,
   ]
     .filter(Boolean)

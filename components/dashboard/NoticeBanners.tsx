@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { TOOL_LOOKS } from '@/components/looks';
+import { ProtectionProblem } from '@/components/protection/ProtectionProblem';
 import { CleanupProgressCard } from '@/components/review/CleanupProgressCard';
 import { Banner } from '@/components/ui/Banner';
 import { RowGroup } from '@/components/ui/Card';
@@ -23,6 +24,7 @@ export function NoticeBanners(): ReactElement {
           onDismiss={() => services.notices.dismiss(message)}
         />
       ))}
+      <ProtectionProblem />
       <CleanupProgressCard />
       {shred && (
         <RowGroup>

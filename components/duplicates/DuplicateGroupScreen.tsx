@@ -1,29 +1,23 @@
-import { useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
+import type { ReactElement } from 'react';
 
 import { ALL_CLEAR_LOOK } from '@/components/looks';
 import { Banner } from '@/components/ui/Banner';
-import { Card, Section } from '@/components/ui/Card';
-import { CheckRow } from '@/components/ui/CheckRow';
+import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Figures } from '@/components/ui/Figures';
 import { ListScreen, Screen } from '@/components/ui/Screen';
-import { Tag } from '@/components/ui/Tag';
-import { usePathFormat, useVolume } from '@/hooks/useVolume';
+import { useDuplicates } from '@/hooks/useDuplicates';
 import { reclaimableBytesOf } from '@/services/duplicates/groups';
-import { formatBytes, formatCount, formatDateTime } from '@/services/format/format';
+import { formatBytes, formatCount } from '@/services/format/format';
 
+import { CopyRow } from './CopyRow';
 import { DuplicateSelectionBar } from './DuplicateSelectionBar';
 
 const TITLE = 'Identical copies';
 
 export function DuplicateGroupScreen({ groupId }: { groupId: string }): ReactElement {
-  const { duplicates } = useVolume();
-  const group = useStore(duplicates.state, ({ result }) =>
-    result?.groups.find(({ id }) => id === groupId)
-  );
-  const formatPath = usePathFormat();
-  const [lastTap, setLastTap] = useState<{ path: string; refusal: string | null } | null>(null);
+  const { result, keepRule, refusal, toggleKeep } = useDuplicates();
+  const group = result?.groups.find(({ id }) => id === groupId);
 
   if (!group) {
     return (
@@ -39,35 +33,33 @@ export function DuplicateGroupScreen({ groupId }: { groupId: string }): ReactEle
   return (
     <ListScreen
       title={TITLE}
-      footer={<DuplicateSelectionBar groups={[group]} />}
-      items={group.members}
-      keyOf={member => member.path}
-      renderRow={({ path, modifiedAt, keep, risk }) => (
-        <CheckRow
-          isTicked={keep}
-          title={formatPath(path)}
-          lines={[
-            formatDateTime(modifiedAt),
-            risk > 0 && 'In an app, cache or hidden folder, where files can vanish',
-          ]}
-          control={{ label: `Keep ${formatPath(path)}, ${formatDateTime(modifiedAt)}` }}
-          onPress={() => setLastTap({ path, refusal: duplicates.toggleKeep(groupId, path) })}
-        >
-          <Tag tone={keep ? 'green' : 'red'} title={keep ? 'Keep' : 'Remove'} />
-          <Banner message={lastTap?.path === path && lastTap.refusal} />
-        </CheckRow>
+      footer={<DuplicateSelectionBar groups={[group]} rule={keepRule} />}
+      items={group.copies}
+      keyOf={copy => copy.path}
+      renderRow={copy => (
+        <CopyRow
+          copy={copy}
+          rule={keepRule}
+          refusal={refusal?.path === copy.path && refusal.message}
+          onToggle={() => toggleKeep(groupId, copy.path)}
+        />
       )}
     >
       <Card>
         <Figures
           figures={[
-            ['Copies', formatCount(group.members.length)],
+            ['Copies', formatCount(group.copies.length)],
             ['Each', formatBytes(group.sizeBytes)],
-            ['Reclaimable', formatBytes(reclaimableBytesOf(group))],
+            ['Reclaimable', formatBytes(reclaimableBytesOf(group, keepRule))],
           ]}
         />
       </Card>
-      <Section label="Tick the copies to keep" />
+      <Banner
+        message={
+          group.isLeftOut &&
+          "You left this group out of the list's selection. Only the button here removes from it."
+        }
+      />
     </ListScreen>
   );
 }

@@ -2,24 +2,30 @@ import type { ReactElement } from 'react';
 
 import { SelectionBar } from '@/components/ui/SelectionBar';
 import { openReview } from '@/hooks/useReview';
-import { sumOf } from '@/services/categories/breakdown';
+import { bytesOf } from '@/services/categories/breakdown';
 import {
   planForGroups,
-  reclaimableBytesOf,
-  unkeptCountOf,
+  spareCopiesOf,
   type DuplicateGroup,
+  type KeepRule,
 } from '@/services/duplicates/groups';
 import { countOf, formatBytes } from '@/services/format/format';
 
 /** Leads to the removal of every copy in these groups that is not marked Keep. */
-export function DuplicateSelectionBar({ groups }: { groups: DuplicateGroup[] }): ReactElement {
-  const count = sumOf(groups, unkeptCountOf);
+export function DuplicateSelectionBar({
+  groups,
+  rule,
+}: {
+  groups: DuplicateGroup[];
+  rule: KeepRule;
+}): ReactElement {
+  const spare = groups.flatMap(group => spareCopiesOf(group, rule));
   return (
     <SelectionBar
-      summary={`${countOf(count, 'copy', 'copies')}, ${formatBytes(sumOf(groups, reclaimableBytesOf))}`}
+      summary={`${countOf(spare.length, 'copy', 'copies')}, ${formatBytes(bytesOf(spare))}`}
       actionTitle="Remove selected"
-      isEmpty={count === 0}
-      onAction={() => openReview(planForGroups(groups))}
+      isEmpty={spare.length === 0}
+      onAction={() => openReview(planForGroups(groups, rule))}
     />
   );
 }

@@ -1,54 +1,58 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
-import { Thumbnail } from '@/components/files/Thumbnail';
 import { ALL_CLEAR_LOOK, TOOL_LOOKS } from '@/components/looks';
 import { Banner } from '@/components/ui/Banner';
-import { Button, IconButton } from '@/components/ui/Button';
-import { Footnote } from '@/components/ui/Card';
+import { Button, ButtonRow, IconButton } from '@/components/ui/Button';
+import { Footnote, Section } from '@/components/ui/Card';
+import { Choice } from '@/components/ui/Choice';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Row } from '@/components/ui/Row';
 import { ListScreen } from '@/components/ui/Screen';
+import { useDuplicates } from '@/hooks/useDuplicates';
 import { useRun } from '@/hooks/useRun';
 import { useVolume } from '@/hooks/useVolume';
-import { nameOf } from '@/services/device/paths';
-import { reclaimableBytesOf, type DuplicateGroup } from '@/services/duplicates/groups';
+import { sumOf } from '@/services/categories/breakdown';
+import { KEEP_RULES, reclaimableBytesOf } from '@/services/duplicates/groups';
 import { countOf, formatBytes } from '@/services/format/format';
 
 import { DuplicateProgressCard } from './DuplicateProgressCard';
 import { DuplicateSelectionBar } from './DuplicateSelectionBar';
+import { GroupRow } from './GroupRow';
 
-function GroupRow({ group }: { group: DuplicateGroup }): ReactElement {
-  const { id, members, sizeBytes } = group;
-  return (
-    <Row
-      clamp
-      leading={<Thumbnail file={members[0]} />}
-      title={nameOf(members[0].path)}
-      lines={[
-        `${countOf(members.length, 'copy', 'copies')}, ${formatBytes(sizeBytes)} each`,
-        `${formatBytes(reclaimableBytesOf(group))} reclaimable`,
-      ]}
-      onPress={() => router.push(`/duplicates/${id}`)}
-    />
-  );
-}
+const RULE_TITLES = { newest: 'Original and newest', original: 'Only the original' };
 
 export function DuplicatesScreen(): ReactElement {
   const { duplicates } = useVolume();
-  const { result } = useStore(duplicates.state);
+  const { result, keepRule, refusal, setKeepRule, setLeftOut } = useDuplicates();
   const search = useRun(duplicates.run, () => duplicates.find());
   const groups = result?.groups ?? [];
+  const selected = groups.filter(group => !group.isLeftOut);
+  const rules = KEEP_RULES.map(rule => ({
+    value: rule,
+    title: RULE_TITLES[rule],
+    note: `frees ${formatBytes(sumOf(selected, group => reclaimableBytesOf(group, rule)))}`,
+  }));
 
   return (
     <ListScreen
       title={TOOL_LOOKS.duplicates.title}
       action={result && <IconButton icon="refresh" label="Scan again" onPress={search.start} />}
-      footer={groups.length > 0 && <DuplicateSelectionBar groups={groups} />}
+      footer={
+        groups.length > 0 && (
+          <>
+            <Banner message={refusal?.message} />
+            <DuplicateSelectionBar groups={selected} rule={keepRule} />
+          </>
+        )
+      }
       items={groups}
       keyOf={group => group.id}
-      renderRow={group => <GroupRow group={group} />}
+      renderRow={group => (
+        <GroupRow
+          group={group}
+          rule={keepRule}
+          onLeaveOut={isLeftOut => setLeftOut(isLeftOut, group.id)}
+        />
+      )}
     >
       <DuplicateProgressCard />
       <Banner kind="error" message={search.error} />
@@ -74,10 +78,17 @@ export function DuplicatesScreen(): ReactElement {
         />
       )}
       {groups.length > 0 && (
-        <Footnote>
-          {countOf(groups.length, 'group')}. Copies not marked Keep are selected for removal. Open a
-          group to choose.
-        </Footnote>
+        <Section label="Keep">
+          <Choice label="Keep" options={rules} value={keepRule} onChange={setKeepRule} />
+          <Footnote>
+            {countOf(groups.length, 'group')}. Copies that an app may need stay too, and a group
+            that you changed keeps your marks.
+          </Footnote>
+          <ButtonRow>
+            <Button grow kind="soft" title="Select all" onPress={() => setLeftOut(false)} />
+            <Button grow kind="soft" title="Leave all out" onPress={() => setLeftOut(true)} />
+          </ButtonRow>
+        </Section>
       )}
     </ListScreen>
   );

@@ -16,9 +16,11 @@ import type { FileEntry } from '@/types/storage';
 export function FileActions({
   file,
   isInItsFolder,
+  canDelete,
 }: {
   file: FileEntry;
   isInItsFolder: boolean;
+  canDelete: boolean;
 }): ReactElement {
   const viewer = useFileViewer(file.path);
   const formatPath = usePathFormat();
@@ -35,14 +37,16 @@ export function FileActions({
             onPress={() => openFolderList(parentOf(file.path))}
           />
         )}
-        <Button
-          grow
-          kind="softDanger"
-          title="Delete"
-          onPress={() => openReview(planForFiles('dashboard', [file]))}
-        />
+        {canDelete && (
+          <Button
+            grow
+            kind="softDanger"
+            title="Delete"
+            onPress={() => openReview(planForFiles('dashboard', [file]))}
+          />
+        )}
       </ButtonRow>
-      <Banner message={viewer.hasFailed && 'No app on this phone can open this file.'} />
+      <Banner message={viewer.problem} />
     </View>
   );
 }

@@ -1,19 +1,20 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { TickBox } from '@/components/ui/CheckRow';
+import { PROTECTED_LOOK } from '@/components/looks';
+import { ProtectedTag } from '@/components/protection/ProtectedTag';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
-import { Tappable } from '@/components/ui/Tappable';
+import { BESIDE_TICK, WithTick } from '@/components/ui/WithTick';
 import type { FileSelection } from '@/hooks/useFileSelection';
+import { useProtectorOf } from '@/hooks/useProtection';
 import { useTextRoom } from '@/hooks/useTextRoom';
 import { usePathFormat } from '@/hooks/useVolume';
 import { originalNameOf, visibilityOf } from '@/services/categories/visibility';
 import { nameOf, parentOf } from '@/services/device/paths';
 import { formatBytes, formatDate } from '@/services/format/format';
-import { space } from '@/theme/layout';
 import type { FileEntry } from '@/types/storage';
 
 import { FileActions } from './FileActions';
@@ -34,20 +35,16 @@ export function FileRow({ file, selection, isInItsFolder = false, children }: Pr
   const formatPath = usePathFormat();
   const name = originalNameOf(nameOf(file.path));
   const isTrashed = visibilityOf(nameOf(file.path)) === 'trashed';
-  const isTicked = selection.has(file);
+  const isProtected = useProtectorOf()(file.path) !== undefined;
 
   return (
     <View>
-      <View style={styles.line}>
-        <Tappable
-          role="checkbox"
-          aria-checked={isTicked}
-          label={`Select ${name}`}
-          onPress={() => selection.toggle(file)}
-          style={styles.tick}
-        >
-          <TickBox isTicked={isTicked} />
-        </Tappable>
+      <WithTick
+        label={`Select ${name}`}
+        isTicked={selection.has(file)}
+        onToggle={() => selection.toggle(file)}
+        instead={isProtected && <Icon name={PROTECTED_LOOK.icon} />}
+      >
         <Row
           clamp
           title={name}
@@ -60,21 +57,16 @@ export function FileRow({ file, selection, isInItsFolder = false, children }: Pr
           onPress={() => setIsOpen(!isOpen)}
           control={{
             'aria-expanded': isOpen,
-            accessibilityHint: isTrashed ? 'In trash' : undefined,
+            accessibilityHint: isProtected ? 'Protected' : isTrashed ? 'In trash' : undefined,
           }}
-          style={styles.row}
+          style={BESIDE_TICK}
         >
           {isTrashed && <Tag tone="grey" title="In trash" />}
+          {isProtected && <ProtectedTag />}
           {children}
         </Row>
-      </View>
-      {isOpen && <FileActions file={file} isInItsFolder={isInItsFolder} />}
+      </WithTick>
+      {isOpen && <FileActions file={file} isInItsFolder={isInItsFolder} canDelete={!isProtected} />}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row' },
-  tick: { alignItems: 'center', justifyContent: 'center', paddingLeft: space.tight },
-  row: { flex: 1, paddingLeft: 0 },
-});

@@ -3,6 +3,8 @@ import { useMemo, type ReactElement } from 'react';
 import { FileRow } from '@/components/files/FileRow';
 import { FileSelectionBar } from '@/components/files/FileSelectionBar';
 import { FOLDER_LOOK } from '@/components/looks';
+import { ProtectedTag } from '@/components/protection/ProtectedTag';
+import { ProtectButton, ProtectionNote } from '@/components/protection/ProtectFolder';
 import { RescanButton, ScanStatus } from '@/components/scan/ScanStatus';
 import { Bar } from '@/components/ui/Bar';
 import { Footnote } from '@/components/ui/Card';
@@ -13,6 +15,7 @@ import { useFileSelection } from '@/hooks/useFileSelection';
 import { useFolder } from '@/hooks/useFolder';
 import { useFolderTrail } from '@/hooks/useFolderTrail';
 import { usePalette } from '@/hooks/usePalette';
+import { useProtectorOf } from '@/hooks/useProtection';
 import { useIndex } from '@/hooks/useScan';
 import { useVolume } from '@/hooks/useVolume';
 import { nameOf } from '@/services/device/paths';
@@ -26,7 +29,7 @@ import { countOf, formatBytes } from '@/services/format/format';
 
 import { Breadcrumb } from './Breadcrumb';
 
-const WHY_UNREAD = { refused: 'Protected, so not scanned', tooDeep: 'Past the scan depth' };
+const WHY_UNREAD = { refused: 'Closed by Android, so not scanned', tooDeep: 'Past the scan depth' };
 
 function contentsOf({ unread, itemCount }: FolderNode): string {
   return unread ? WHY_UNREAD[unread] : countOf(itemCount, 'item');
@@ -48,6 +51,7 @@ export function FolderScreen({ path }: { path: string | null }): ReactElement {
   const current = useIndex('shown');
   const folder = useFolder(current, trail.path);
   const listing = useMemo(() => folder && listFolder(folder.index, folder.id), [folder]);
+  const protectorOf = useProtectorOf();
   const selection = useFileSelection();
 
   function renderChild(ref: number): ReactElement {
@@ -79,6 +83,7 @@ export function FolderScreen({ path }: { path: string | null }): ReactElement {
         value={child.unread ? undefined : formatBytes(child.sizeBytes)}
         onPress={() => trail.open(child.path)}
       >
+        {protectorOf(child.path) && <ProtectedTag />}
         {bar}
       </Row>
     );
@@ -89,7 +94,12 @@ export function FolderScreen({ path }: { path: string | null }): ReactElement {
     <ListScreen
       title={trail.path === volume.root ? volume.label : nameOf(trail.path)}
       onBack={trail.back}
-      action={<RescanButton />}
+      action={
+        <>
+          {listing && <ProtectButton path={trail.path} />}
+          <RescanButton />
+        </>
+      }
       footer={selection.files.length > 0 && <FileSelectionBar selection={selection} />}
       listKey={trail.path}
       items={listing?.refs ?? []}
@@ -105,6 +115,7 @@ export function FolderScreen({ path }: { path: string | null }): ReactElement {
       }
     >
       <Breadcrumb trail={trail} />
+      <ProtectionNote path={trail.path} />
       <ScanStatus isEmpty={!current} />
       {current && !listing?.refs.length && <NothingToList listing={listing} />}
       {listing && listing.refs.length > 0 && (

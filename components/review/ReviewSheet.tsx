@@ -1,9 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
+import { ProtectionProblem } from '@/components/protection/ProtectionProblem';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Figures } from '@/components/ui/Figures';
 import { Text } from '@/components/ui/Text';
+import { useProtection } from '@/hooks/useProtection';
 import { closeReview, useCleanup, useIsLockHeld, useReviewedPlan } from '@/hooks/useReview';
 import { usePathFormat } from '@/hooks/useVolume';
 import { bytesOf } from '@/services/categories/breakdown';
@@ -63,6 +65,7 @@ function summaryContent(
 function PlanSheet({ plan }: { plan: RemovalPlan }): ReactElement {
   const cleanup = useCleanup(plan);
   const isLockHeld = useIsLockHeld();
+  const { problem } = useProtection();
   const formatPath = usePathFormat();
   const [expandedPlan, setExpandedPlan] = useState<RemovalPlan | null>(null);
   const count = itemCountOf(plan);
@@ -90,6 +93,7 @@ function PlanSheet({ plan }: { plan: RemovalPlan }): ReactElement {
           ]}
         />
         <Banner message="Removal is permanent. Nothing goes to a trash, and it cannot be undone." />
+        <ProtectionProblem />
         <Banner kind="error" message={cleanup.error ?? (isLockHeld && BUSY)} />
       </>
     ),
@@ -108,7 +112,7 @@ function PlanSheet({ plan }: { plan: RemovalPlan }): ReactElement {
           grow
           kind="danger"
           title="Confirm"
-          disabled={isLockHeld}
+          disabled={isLockHeld || problem === 'unreadable'}
           onPress={cleanup.confirm}
         />
       </>

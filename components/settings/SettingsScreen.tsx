@@ -18,6 +18,7 @@ import { space } from '@/theme/layout';
 
 import { AccessSection } from './AccessSection';
 import { DepthControl } from './DepthControl';
+import { ProtectedSection } from './ProtectedSection';
 
 const HASH_OPTIONS = [
   { value: 'partial', title: 'Quick partial' },
@@ -82,6 +83,7 @@ export function SettingsScreen(): ReactElement {
           />
         </RowGroup>
       </Section>
+      <ProtectedSection />
       <Section label="Tools">
         <RowGroup>
           <SettingRow

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { TOOL_LOOKS } from '@/components/looks';
+import { ProtectionProblem } from '@/components/protection/ProtectionProblem';
 import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Card';
@@ -42,6 +43,7 @@ export function ShredderScreen(): ReactElement {
   const { target, isRunning, finished, error, choose, start, cancel } = useShredder();
   return (
     <Screen title={TOOL_LOOKS.shredder.title}>
+      <ProtectionProblem />
       <ShredProgressCard onCancel={cancel} />
       {finished && <Outcome job={finished} />}
       <Banner kind="error" message={error} />

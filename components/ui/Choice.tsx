@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
+import type { Tone } from '@/theme/colors';
 import { corners, space } from '@/theme/layout';
 
 import { Icon } from './Icon';
@@ -10,7 +11,7 @@ import { Text } from './Text';
 
 interface Props<Value> {
   label: string;
-  options: readonly { value: Value; title: string }[];
+  options: readonly { value: Value; title: string; note?: string; tone?: Tone }[];
   value: Value;
   onChange(value: Value): void;
 }
@@ -22,28 +23,36 @@ export function Choice<Value>({ label, options, value, onChange }: Props<Value>)
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option, position) => {
         const isChosen = option.value === value;
-        const ink = isChosen ? palette.tones.green.ink : palette.text;
+        const tone = palette.tones[option.tone ?? 'green'];
+        const ink = isChosen ? tone.ink : palette.text;
         return (
           <Tappable
             key={position}
             role="radio"
             aria-checked={isChosen}
-            label={option.title}
+            label={option.note ? `${option.title}, ${option.note}` : option.title}
             onPress={() => onChange(option.value)}
             style={[
               styles.option,
               isChosen
                 ? {
-                    backgroundColor: palette.tones.green.tint,
-                    borderColor: palette.tones.green.solid,
+                    backgroundColor: tone.tint,
+                    borderColor: tone.solid,
                   }
                 : { backgroundColor: palette.card, borderColor: palette.border },
             ]}
           >
             {isChosen && <Icon name="checkmark" color={ink} size={16} />}
-            <Text variant="strong" color={ink}>
-              {option.title}
-            </Text>
+            <View style={styles.words}>
+              <Text variant="strong" color={ink} align="center">
+                {option.title}
+              </Text>
+              {option.note && (
+                <Text variant="caption" color={ink} align="center">
+                  {option.note}
+                </Text>
+              )}
+            </View>
           </Tappable>
         );
       })}
@@ -53,6 +62,7 @@ export function Choice<Value>({ label, options, value, onChange }: Props<Value>)
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small },
+  words: { flexShrink: 1, paddingVertical: space.tight },
   option: {
     flexGrow: 1,
     maxWidth: '100%',

@@ -2,27 +2,47 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { foldCase, relativeTo } from '@/services/device/paths';
+import { KEEP_RULES, type KeepRule } from '@/services/duplicates/groups';
 import { MAX_DEPTH, PASS_COUNTS, type PassCount, type Settings } from '@/services/records/schemas';
 
 import { resolveFolder } from '../host/hostDisk';
 import { callerFolder } from '../lib/command';
 
-const READING_OPTIONS = ['depth', 'hidden', 'runs'];
+const READING_OPTIONS = ['depth', 'hidden', 'runs', 'protect'];
 const OPTIONS_BY_JOB = {
   scan: READING_OPTIONS,
-  duplicates: [...READING_OPTIONS, 'hash'],
+  duplicates: [...READING_OPTIONS, 'hash', 'keep'],
   empty: READING_OPTIONS,
   cache: READING_OPTIONS,
-  shred: ['passes', 'confirm'],
+  shred: ['passes', 'confirm', 'protect'],
 };
 export type ReadingJob = Exclude<keyof typeof OPTIONS_BY_JOB, 'shred'>;
 
-export type Call =
-  | { job: ReadingJob; root: string; settings: Partial<Settings>; runs: number }
-  | { job: 'shred'; root: string; file: string; passes: PassCount; confirm: string };
+interface OnFolder {
+  root: string;
+  /** Absolute. */
+  protectedFolders: string[];
+}
+
+export interface ReadingCall extends OnFolder {
+  job: ReadingJob;
+  settings: Partial<Settings>;
+  keepRule: KeepRule;
+  runs: number;
+}
+
+export interface ShredCall extends OnFolder {
+  job: 'shred';
+  file: string;
+  passes: PassCount;
+  confirm: string;
+}
+
+export type Call = ReadingCall | ShredCall;
 
 const USAGE =
-  'Usage: headless scan|duplicates|empty|cache DIR [--depth N] [--hidden] [--runs N] [--hash partial|full], or headless shred FILE --passes 1|3|7 --confirm SHRED';
+  'Usage: headless scan|duplicates|empty|cache DIR [--depth N] [--hidden] [--runs N] [--protect REL] [--hash partial|full] [--keep newest|original], or headless shred FILE --passes 1|3|7 --confirm SHRED';
 const MAX_RUNS = 1000;
 
 function wholeNumber(option: string, text: string, max: number): number {
@@ -39,6 +59,27 @@ function oneOf<Value>(option: string, text: string, allowed: readonly Value[]): 
   return value;
 }
 
+/** A misspelt folder would protect nothing, so it is refused. Letter case is free, as on a phone. */
+function protectedFolderOf(root: string, named: string): string {
+  const relative = relativeTo(root, path.resolve(root, named));
+  const subfoldersNamed = (folder: string, name: string): string[] =>
+    fs
+      .readdirSync(folder, { withFileTypes: true })
+      .filter(entry => entry.isDirectory() && foldCase(entry.name) === foldCase(name))
+      .map(entry => path.join(folder, entry.name));
+  const [found] = (relative ?? '')
+    .split('/')
+    .filter(Boolean)
+    .reduce<string[]>(
+      (folders, name) => folders.flatMap(folder => subfoldersNamed(folder, name)),
+      [root]
+    );
+  if (named === '' || relative === null || !found) {
+    throw new Error(`--protect takes a folder inside ${root}, not "${named}".`);
+  }
+  return found;
+}
+
 export function parseCall(args: string[]): Call {
   const text = { type: 'string' } as const;
   const { values, positionals } = parseArgs({
@@ -48,6 +89,8 @@ export function parseCall(args: string[]): Call {
       depth: text,
       runs: text,
       hash: text,
+      keep: text,
+      protect: { type: 'string', multiple: true },
       passes: text,
       confirm: text,
       hidden: { type: 'boolean' },
@@ -60,6 +103,11 @@ export function parseCall(args: string[]): Call {
   const stray = Object.keys(values).find(option => !OPTIONS_BY_JOB[job].includes(option));
   if (stray) throw new Error(`${job} does not take --${stray}.`);
 
+  const onFolder = (root: string): OnFolder => ({
+    root,
+    protectedFolders: (values.protect ?? []).map(named => protectedFolderOf(root, named)),
+  });
+
   if (job === 'shred') {
     const file = path.resolve(callerFolder(), target);
     if (!fs.lstatSync(file, { throwIfNoEntry: false })?.isFile()) {
@@ -69,7 +117,7 @@ export function parseCall(args: string[]): Call {
     const passes = oneOf('passes', values.passes ?? '1', PASS_COUNTS);
     return {
       job,
-      root,
+      ...onFolder(root),
       file: path.join(root, path.basename(file)),
       passes,
       confirm: values.confirm ?? '',
@@ -82,8 +130,9 @@ export function parseCall(args: string[]): Call {
   };
   return {
     job,
-    root: resolveFolder(target),
+    ...onFolder(resolveFolder(target)),
     settings,
+    keepRule: oneOf('keep', values.keep ?? 'newest', KEEP_RULES),
     runs: wholeNumber('runs', values.runs ?? '1', MAX_RUNS),
   };
 }

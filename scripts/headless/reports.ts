@@ -1,6 +1,6 @@
 import { breakdownOf, perCategory } from '@/services/categories/breakdown';
 import { relativeTo } from '@/services/device/paths';
-import { reclaimableBytesOf } from '@/services/duplicates/groups';
+import { isKept, reasonsToKeep, reclaimableBytesOf } from '@/services/duplicates/groups';
 import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
 import { ENTRY_LIMIT_MESSAGE } from '@/services/fileIndex/walkInto';
 import { runAtOnce } from '@/services/runs/steps';
@@ -26,17 +26,25 @@ export async function reportOf(job: ReadingJob, app: HostApp): Promise<object> {
 
   if (job === 'duplicates') {
     const { groups, skippedCount } = await duplicates.find();
+    const { keepRule } = duplicates.state.getState();
     return {
       groups: groups.map(group => ({
         sizeBytes: group.sizeBytes,
-        reclaimableBytes: reclaimableBytesOf(group),
-        members: group.members.map(({ path, keep }) => ({ path: relative(path), keep })),
+        reclaimableBytes: reclaimableBytesOf(group, keepRule),
+        members: group.copies.map(copy => ({
+          path: relative(copy.path),
+          keep: isKept(copy, keepRule),
+          reasons: reasonsToKeep(copy, keepRule),
+        })),
       })),
       skippedCount,
     };
   }
   if (job === 'empty') {
-    const rows = runAtOnce(findEmptyFolders(await scanner.requireIndex(true)));
+    const index = await scanner.requireIndex(true);
+    const rows = runAtOnce(
+      findEmptyFolders(index, app.protectedFolders.pathsOn(scanner.volume.id))
+    );
     return { folders: rows.map(({ path }) => ({ path: relative(path) })) };
   }
   if (job === 'cache') {

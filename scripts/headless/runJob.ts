@@ -4,15 +4,15 @@ import { reasonOf } from '@/services/runs/errors';
 
 import { startEngineProcess, type EngineProcess } from '../host/engineProcess';
 import { createHostDevice, launchOn, launchOnFolder } from '../host/hostDevice';
-import type { Call } from './parseCall';
+import type { Call, ShredCall } from './parseCall';
 import { reportOf } from './reports';
 
-export async function shredFile(
-  call: Extract<Call, { job: 'shred' }>,
-  engine: EngineProcess
-): Promise<ShredJob> {
+export async function shredFile(call: ShredCall, engine: EngineProcess): Promise<ShredJob> {
   const system = unattendedSystem({ pickFile: async () => call.file });
-  const { shredder } = await launchOn(createHostDevice(call.root, engine, system));
+  const { shredder, protectedFolders } = await launchOn(
+    createHostDevice(call.root, engine, system)
+  );
+  for (const folder of call.protectedFolders) await protectedFolders.protect(folder);
   const target = await shredder.choose();
   if (!target) throw new Error('No file was chosen.');
   return shredder.shred(target, call.passes, call.confirm);
@@ -31,6 +31,8 @@ async function runWith(engine: EngineProcess, call: Call): Promise<object> {
   let report = {};
   while (runsMs.length < call.runs) {
     const app = await launchOnFolder(call.root, engine, call.settings);
+    for (const folder of call.protectedFolders) await app.protectedFolders.protect(folder);
+    app.duplicates.setKeepRule(call.keepRule);
     const start = performance.now();
     report = await reportOf(call.job, app);
     runsMs.push(Math.round((performance.now() - start) * 10) / 10);

@@ -87,13 +87,14 @@ export class CacheFinder {
 
   private async clearableFilesIn(folder: string, job: Job<CacheProgress>): Promise<FileEntry[]> {
     const index = await this.walk(folder, null, job);
+    const { protectedFolders } = this.core;
     const files: FileEntry[] = [];
     await job.runSteps(
       eachInSteps(index.pages, 1, ({ tags, firstId }) =>
         tags.forEach((tag, slot) => {
           // The id is of this walk's index, and would be no hint to the scan's.
           const { path, sizeBytes, modifiedAt } = index.entryOf(firstId + slot);
-          if (isClearable(path, index.tags.groupOf(tag).traits))
+          if (isClearable(path, index.tags.groupOf(tag).traits) && !protectedFolders.covers(path))
             files.push({ path, sizeBytes, modifiedAt });
         })
       )

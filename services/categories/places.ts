@@ -97,3 +97,6 @@ export function placeOf(folderNames: string[]): Place {
 export function isUnderAndroid({ zone }: Place): boolean {
   return zone.startsWith('android') || zone === 'appPrivate' || zone === 'appMedia';
 }
+export function isFromMessenger({ origin }: Place): boolean {
+  return origin !== null && MESSENGERS.includes(origin);
+}

@@ -1,22 +1,47 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Core } from '@/services/core';
+import { comparePaths } from '@/services/device/paths';
 import { BUSY } from '@/services/runs/destructiveLock';
 import { Run } from '@/services/runs/run';
+import { eachInSteps, type Steps } from '@/services/runs/steps';
 import type { Scanner } from '@/services/scan/scanner';
 
 import { DuplicateSearch, type DuplicateProgress } from './duplicateSearch';
-import { byReclaimable, withKeepToggled, withoutPaths, type DuplicateGroup } from './groups';
+import {
+  markGroup,
+  reclaimableBytesOf,
+  withChoicesOf,
+  withKeepToggled,
+  type DuplicateGroup,
+  type FoundGroup,
+  type KeepRule,
+} from './groups';
+import { OriginalPicker } from './originals';
+import { placeCopies } from './placeCopies';
 
 export interface DuplicateResult {
+  /** In the order that the search gave them, whatever is marked later. */
   groups: DuplicateGroup[];
   skippedCount: number;
 }
 
+export interface DuplicateState {
+  result: DuplicateResult | null;
+  keepRule: KeepRule;
+}
+
+const GROUPS_PER_STEP = 50;
+
 /** Finds one volume's duplicates, and holds the user's choice of which copies to keep. */
 export class DuplicateFinder {
   readonly run: Run<DuplicateProgress, DuplicateResult>;
-  readonly state = createStore<{ result: DuplicateResult | null }>(() => ({ result: null }));
+  readonly state = createStore<DuplicateState>(() => ({ result: null, keepRule: 'newest' }));
+  /** The shown groups as found, less the copies that have gone since. */
+  private found = new Map<string, FoundGroup>();
+  private picker = new OriginalPicker();
+  /** Each group that the user changed, as they left it. It outlives the search. */
+  private readonly chosen = new Map<string, DuplicateGroup>();
   /** Files that went while a search ran, and may be in its result. */
   private removedMeanwhile: Set<string>[] = [];
 
@@ -25,11 +50,14 @@ export class DuplicateFinder {
     private readonly scanner: Scanner
   ) {
     this.run = new Run(`duplicates:${scanner.volume.id}`, core.device, core.access);
+    core.protectedFolders.state.subscribe((now, before) => {
+      if (now.folders !== before.folders) this.changeGroups(({ id }) => this.markAgain(id));
+    });
   }
 
   /** Looks at storage afresh. */
   find(): Promise<DuplicateResult> {
-    const { device, access, preferences, volumes } = this.core;
+    const { device, access, preferences, volumes, protectedFolders } = this.core;
     return this.run.start({ phase: 'scan', done: 0, total: 0 }, async job => {
       this.state.setState({ result: null });
       this.removedMeanwhile = [];
@@ -40,39 +68,117 @@ export class DuplicateFinder {
       isScanning = false;
 
       const search = new DuplicateSearch(device, index, job);
-      const groups = await search.find(preferences.state.getState().hashMode === 'partial');
+      const hashed = await search.find(preferences.state.getState().hashMode === 'partial');
       // Without access, or without the card, every file would merely count as skipped.
       await access.require();
       await volumes.require(this.scanner.volume);
-      const result = { groups: byReclaimable(groups), skippedCount: search.skippedCount };
+      const found = await job.runSteps(placeCopies(index, hashed, this.isProtected));
+      const { folders } = protectedFolders.state.getState();
+      const groups = await job.runSteps(this.markAll(found));
+      const result = { groups, skippedCount: search.skippedCount };
       this.state.setState({ result });
+      if (folders !== protectedFolders.state.getState().folders) {
+        this.changeGroups(({ id }) => this.markAgain(id));
+      }
       this.removedMeanwhile.splice(0).forEach(paths => this.forget(paths));
       return result;
     });
   }
 
-  /** Returns why the mark cannot change, or null when it has changed. */
+  // Each choice returns why it cannot be made, or null when it has been.
+
+  setKeepRule(keepRule: KeepRule): string | null {
+    if (this.isCleaning()) return BUSY;
+    this.state.setState({ keepRule });
+    return null;
+  }
+
   toggleKeep(groupId: string, path: string): string | null {
-    // A running cleanup would remove the copy whatever its mark says.
-    if (this.core.lock.state.getState().isHeld) return BUSY;
-    const group = this.state.getState().result?.groups.find(({ id }) => id === groupId);
-    const toggled = group && withKeepToggled(group, path);
+    if (this.isCleaning()) return BUSY;
+    if (this.isProtected(path)) return 'This copy is in a protected folder, so it stays.';
+    const { result, keepRule } = this.state.getState();
+    const group = result?.groups.find(({ id }) => id === groupId);
+    const toggled = group && withKeepToggled(group, path, keepRule);
     if (!toggled) return 'At least one copy must stay. Mark another one Keep first.';
-    this.changeGroups(other => (other === group ? toggled : other));
+    this.changeGroups(other => (other === group ? this.remember(toggled) : other));
+    return null;
+  }
+
+  /** Without an id, for every group. */
+  setLeftOut(isLeftOut: boolean, groupId?: string): string | null {
+    if (this.isCleaning()) return BUSY;
+    this.changeGroups(group =>
+      group.id === (groupId ?? group.id) ? this.remember({ ...group, isLeftOut }) : group
+    );
     return null;
   }
 
   forget(paths: Set<string>): void {
-    if (this.state.getState().result) this.changeGroups(group => withoutPaths(group, paths));
-    else if (this.run.state.getState().progress) this.removedMeanwhile.push(paths);
+    if (!this.state.getState().result) {
+      if (this.run.state.getState().progress) this.removedMeanwhile.push(paths);
+      return;
+    }
+    this.changeGroups(group => {
+      if (!group.copies.some(({ path }) => paths.has(path))) return group;
+      const copies = this.found.get(group.id)?.copies.filter(({ path }) => !paths.has(path)) ?? [];
+      if (copies.length > 1) this.found.set(group.id, { id: group.id, copies });
+      else this.found.delete(group.id);
+      return this.markAgain(group.id);
+    });
+  }
+
+  private readonly isProtected = (path: string): boolean => this.core.protectedFolders.covers(path);
+
+  /** A running cleanup would remove a copy whatever its mark says by then. */
+  private isCleaning(): boolean {
+    return this.core.lock.state.getState().isHeld;
+  }
+
+  private remember(group: DuplicateGroup): DuplicateGroup {
+    this.chosen.set(group.id, group);
+    return group;
+  }
+
+  private mark(found: FoundGroup): DuplicateGroup {
+    const group = markGroup(found, this.picker, this.isProtected);
+    const earlier = this.chosen.get(found.id);
+    return earlier ? withChoicesOf(earlier, group) : group;
+  }
+
+  private markAgain(id: string): DuplicateGroup | null {
+    const found = this.found.get(id);
+    return found ? this.mark(found) : null;
+  }
+
+  /** Those that free the most come first, and then those that could. */
+  private *markAll(found: FoundGroup[]): Steps<DuplicateGroup[]> {
+    this.found = new Map();
+    this.picker = new OriginalPicker();
+    yield* eachInSteps(found, GROUPS_PER_STEP, group => {
+      this.found.set(group.id, group);
+      for (const copy of group.copies) this.picker.add(group.id, copy);
+    });
+    const { keepRule } = this.state.getState();
+    const rows: { group: DuplicateGroup; frees: number; couldFree: number }[] = [];
+    yield* eachInSteps(found, GROUPS_PER_STEP, unmarked => {
+      const group = this.mark(unmarked);
+      const couldFree = reclaimableBytesOf(group, 'original');
+      rows.push({ group, frees: reclaimableBytesOf(group, keepRule), couldFree });
+    });
+    return rows
+      .sort(
+        (a, b) =>
+          b.frees - a.frees ||
+          b.couldFree - a.couldFree ||
+          b.group.sizeBytes - a.group.sizeBytes ||
+          comparePaths(a.group.id, b.group.id)
+      )
+      .map(({ group }) => group);
   }
 
   private changeGroups(change: (group: DuplicateGroup) => DuplicateGroup | null): void {
     this.state.setState(({ result }) => ({
-      result: result && {
-        ...result,
-        groups: byReclaimable(result.groups.flatMap(g => change(g) ?? [])),
-      },
+      result: result && { ...result, groups: result.groups.flatMap(group => change(group) ?? []) },
     }));
   }
 }

@@ -5,10 +5,9 @@ import { digestIfUnchanged, identityOf } from '@/services/guard/recheck';
 import { inParallel } from '@/services/runs/inParallel';
 import type { Job } from '@/services/runs/run';
 import { eachInSteps } from '@/services/runs/steps';
-import type { FileEntry } from '@/types/storage';
 
-import { createGroup, type DuplicateGroup } from './groups';
 import { deservesPartialHash, partialHashOf, readEnds } from './partialHash';
+import type { HashedFile } from './placeCopies';
 import { groupBySize, type SizeGroup } from './sizeGroups';
 
 export interface DuplicateProgress {
@@ -40,19 +39,10 @@ export class DuplicateSearch {
     private readonly job: Job<DuplicateProgress>
   ) {}
 
-  async find(usePartialHash: boolean): Promise<DuplicateGroup[]> {
-    const { job, index } = this;
+  async find(usePartialHash: boolean): Promise<Map<string, HashedFile[]>> {
     this.beginPhase('size', 0);
-    const bySize = await job.runSteps(groupBySize(index));
-    const copiesByHash = await this.hashFully(usePartialHash ? await this.narrow(bySize) : bySize);
-
-    const groups: DuplicateGroup[] = [];
-    await job.runSteps(
-      eachInSteps([...copiesByHash], GROUPS_PER_STEP, ([hash, copies]) => {
-        if (copies.length > 1) groups.push(createGroup(index.root, hash, copies));
-      })
-    );
-    return groups;
+    const bySize = await this.job.runSteps(groupBySize(this.index));
+    return this.hashFully(usePartialHash ? await this.narrow(bySize) : bySize);
   }
 
   /** Returns a function that counts files as done. */
@@ -89,14 +79,13 @@ export class DuplicateSearch {
       .concat(bySize.filter(group => !deservesPartialHash(group.sizeBytes)));
   }
 
-  private async hashFully(candidates: SizeGroup[]): Promise<Map<string, FileEntry[]>> {
+  private async hashFully(candidates: SizeGroup[]): Promise<Map<string, HashedFile[]>> {
     const { job, device, index } = this;
     const countDone = this.beginPhase(
       'full',
       sumOf(candidates, group => group.fileIds.length)
     );
-    const copiesByHash = new Map<string, FileEntry[]>();
-    const identities = new Set<string>();
+    const filesByHash = new Map<string, HashedFile[]>();
     const id = device.newId();
     job.onStop(() => device.engine.cancel(id));
 
@@ -110,16 +99,13 @@ export class DuplicateSearch {
       files.forEach((file, i) => {
         const digest = digestIfUnchanged(file, outcomes[i]);
         if (!digest) this.skippedCount++;
-        else if (!identities.has(identityOf(digest))) {
-          // Two paths to one file are one file.
-          identities.add(identityOf(digest));
-          addTo(copiesByHash, digest.sha256, file);
-        }
+        else
+          addTo(filesByHash, digest.sha256, { fileId: fileIds[i], identity: identityOf(digest) });
       });
       countDone(files.length);
     });
     job.throwIfStopped();
-    return copiesByHash;
+    return filesByHash;
   }
 
   private async splitIntoCalls(candidates: SizeGroup[]): Promise<number[][]> {

@@ -1,88 +1,123 @@
-import { isUnderAndroid, placeOf } from '@/services/categories/places';
 import { planForFiles, type RemovalPlan } from '@/services/cleanup/plan';
-import { comparePaths, segmentsUnder } from '@/services/device/paths';
-import type { FileEntry } from '@/types/storage';
 
-/** How likely a copy is to vanish by itself: 1 in an app's folder, 2 in a hidden or scratch one. */
-export type Risk = 0 | 1 | 2;
+import type { Need } from './neededCopies';
+import { Standing, type OriginalPicker, type PlacedFile } from './originals';
 
-export interface DuplicateMember extends FileEntry {
-  keep: boolean;
-  risk: Risk;
+/** The choice above the list: keep the newest copy beside the original, or the original alone. */
+export const KEEP_RULES = ['newest', 'original'] as const;
+export type KeepRule = (typeof KEEP_RULES)[number];
+
+export type KeepReason = 'protected' | 'original' | 'newest' | Need;
+
+/** A copy as the search found it. */
+export interface FoundCopy extends PlacedFile {
+  need: Need | null;
+}
+
+export interface FoundGroup {
+  /** The content's SHA-256. */
+  id: string;
+  /** Newest first. */
+  copies: FoundCopy[];
+}
+
+export interface Copy extends PlacedFile {
+  /** All that speaks for keeping it, under either rule. */
+  reasons: KeepReason[];
+  /** The user's own mark. Once they change one, every copy in the group has one. */
+  chosenKeep?: boolean;
 }
 
 export interface DuplicateGroup {
-  /** The content's SHA-256. */
   id: string;
   sizeBytes: number;
-  /** Newest first. */
-  members: DuplicateMember[];
+  copies: Copy[];
+  isLeftOut: boolean;
 }
 
-const FLEETING_NAME = /^(\..*|cache|lost\.dir)$/i;
-
-function riskOf(root: string, path: string): Risk {
-  const names = segmentsUnder(root, path) ?? [];
-  if (names.some(name => FLEETING_NAME.test(name))) return 2;
-  return names.length > 1 && isUnderAndroid(placeOf([names[0]])) ? 1 : 0;
+export function reasonsToKeep({ reasons }: Copy, rule: KeepRule): KeepReason[] {
+  return rule === 'newest' ? reasons : reasons.filter(reason => reason !== 'newest');
 }
 
-function safestOf(members: DuplicateMember[]): DuplicateMember {
-  return members.reduce((safest, member) => (member.risk < safest.risk ? member : safest));
+export function isProtected({ standing }: Copy): boolean {
+  return standing === Standing.protected;
 }
 
-/** Keeps the newest copy, and the newest in the safest place if that is another. */
-function withDefaultKeeps(members: DuplicateMember[]): DuplicateMember[] {
-  const safest = safestOf(members);
-  return members.map((member, i) => ({
-    ...member,
-    keep: member.keep || i === 0 || member === safest,
-  }));
+export function isKept(copy: Copy, rule: KeepRule): boolean {
+  return isProtected(copy) || (copy.chosenKeep ?? reasonsToKeep(copy, rule).length > 0);
 }
 
-export function createGroup(root: string, id: string, copies: FileEntry[]): DuplicateGroup {
-  const members = copies
-    .map(file => ({ ...file, keep: false, risk: riskOf(root, file.path) }))
-    .sort((a, b) => b.modifiedAt - a.modifiedAt || comparePaths(a.path, b.path));
-  return { id, sizeBytes: copies[0].sizeBytes, members: withDefaultKeeps(members) };
+export function spareCopiesOf({ copies }: DuplicateGroup, rule: KeepRule): Copy[] {
+  return copies.filter(copy => !isKept(copy, rule));
 }
 
-export function unkeptCountOf({ members }: DuplicateGroup): number {
-  return members.filter(member => !member.keep).length;
+export function reclaimableBytesOf(group: DuplicateGroup, rule: KeepRule): number {
+  return group.sizeBytes * spareCopiesOf(group, rule).length;
 }
 
-export function reclaimableBytesOf(group: DuplicateGroup): number {
-  return group.sizeBytes * unkeptCountOf(group);
-}
-
-export function byReclaimable(groups: DuplicateGroup[]): DuplicateGroup[] {
-  return groups
-    .map(group => ({ group, bytes: reclaimableBytesOf(group) }))
-    .sort((a, b) => b.bytes - a.bytes || (a.group.id < b.group.id ? -1 : 1))
-    .map(({ group }) => group);
+export function markGroup(
+  { id, copies }: FoundGroup,
+  picker: OriginalPicker,
+  isInProtectedFolder: (path: string) => boolean
+): DuplicateGroup {
+  const placed = copies.map(copy =>
+    isInProtectedFolder(copy.path) ? { ...copy, standing: Standing.protected } : copy
+  );
+  const original = picker.pick(placed);
+  // At equal dates the original counts as the newest, so no second copy is kept for nothing.
+  const newest = original.modifiedAt === placed[0].modifiedAt ? original : placed[0];
+  const marked = placed.map((copy): Copy => {
+    const reasons: KeepReason[] = [];
+    if (copy.standing === Standing.protected) reasons.push('protected');
+    if (copy === original) reasons.push('original');
+    if (copy.need) reasons.push(copy.need);
+    if (copy === newest) reasons.push('newest');
+    return { ...copy, reasons };
+  });
+  return { id, sizeBytes: original.sizeBytes, copies: marked, isLeftOut: false };
 }
 
 /** Null when that would leave no copy kept. */
-export function withKeepToggled(group: DuplicateGroup, path: string): DuplicateGroup | null {
-  const members = group.members.map(m => (m.path === path ? { ...m, keep: !m.keep } : m));
-  return members.some(member => member.keep) ? { ...group, members } : null;
+export function withKeepToggled(
+  group: DuplicateGroup,
+  path: string,
+  rule: KeepRule
+): DuplicateGroup | null {
+  const copies = group.copies.map(copy => ({
+    ...copy,
+    chosenKeep: isKept(copy, rule) !== (copy.path === path),
+  }));
+  return copies.some(copy => copy.chosenKeep) ? { ...group, copies } : null;
 }
 
-/** Null when it is no longer a group. When a kept copy went, the default marks are added again. */
-export function withoutPaths(group: DuplicateGroup, paths: Set<string>): DuplicateGroup | null {
-  const members = group.members.filter(({ path }) => !paths.has(path));
-  if (members.length < 2) return null;
-  const lostKeep = group.members.some(({ keep, path }) => keep && paths.has(path));
-  return { ...group, members: lostKeep ? withDefaultKeeps(members) : members };
+/**
+ * Carries the user's choices over to a group that was marked afresh. A Keep always holds. A Remove
+ * holds only while no copy is new or edited, and every copy that they kept is still there.
+ */
+export function withChoicesOf(earlier: DuplicateGroup, group: DuplicateGroup): DuplicateGroup {
+  const before = new Map(earlier.copies.map(copy => [copy.path, copy]));
+  const paths = new Set(group.copies.map(({ path }) => path));
+  const isUnchanged =
+    group.copies.every(copy => before.get(copy.path)?.modifiedAt === copy.modifiedAt) &&
+    earlier.copies.every(copy => !copy.chosenKeep || paths.has(copy.path));
+  const copies = group.copies.map(copy => {
+    const chosenKeep = before.get(copy.path)?.chosenKeep;
+    return chosenKeep || isUnchanged ? { ...copy, chosenKeep } : copy;
+  });
+  return { ...group, copies, isLeftOut: earlier.isLeftOut };
 }
 
-/** If the safest kept copies are gone by then, a fleeting one does not stand in for them. */
-export function planForGroups(groups: DuplicateGroup[]): RemovalPlan {
-  const files = groups.flatMap(({ id, members }) => {
-    const kept = members.filter(member => member.keep);
-    const { risk } = safestOf(kept);
-    const twinOf = { sha256: id, keptCopies: kept.filter(member => member.risk === risk) };
-    return members.filter(member => !member.keep).map(member => ({ ...member, twinOf }));
+/** The kept copies in the best place. If they are gone by then, a worse one does not stand in. */
+export function bestKeptCopiesOf({ copies }: DuplicateGroup, rule: KeepRule): Copy[] {
+  const kept = copies.filter(copy => isKept(copy, rule));
+  const best = kept.reduce((least, copy) => Math.min(least, copy.standing), Infinity);
+  return kept.filter(copy => copy.standing === best);
+}
+
+export function planForGroups(groups: DuplicateGroup[], rule: KeepRule): RemovalPlan {
+  const files = groups.flatMap(group => {
+    const twinOf = { sha256: group.id, keptCopies: bestKeptCopiesOf(group, rule) };
+    return spareCopiesOf(group, rule).map(copy => ({ ...copy, twinOf }));
   });
   return planForFiles('duplicates', files);
 }

@@ -3,6 +3,7 @@ import { comparePaths, joinPath } from '@/services/device/paths';
 import { GARBLED_NAME_MARK } from '@/services/device/walkBatch';
 import type { FileIndex } from '@/services/fileIndex/fileIndex';
 import { REMOVED_MARK, ROOT } from '@/services/fileIndex/folderTable';
+import { surveyFolders } from '@/services/fileIndex/folderSurvey';
 import { isStandardFolder } from '@/services/guard/standardFolders';
 import { AppError } from '@/services/runs/errors';
 import { inRanges, type Steps } from '@/services/runs/steps';
@@ -19,7 +20,7 @@ const ROWS_PER_STEP = 200;
 /** No path can address such a folder, or anything beneath it. */
 const isGarbled = (name: string): boolean => name.startsWith(GARBLED_NAME_MARK);
 
-function isProtected({ folders, tags }: FileIndex, id: number): boolean {
+function isExpected({ folders, tags }: FileIndex, id: number): boolean {
   return (
     isUnderAndroid(tags.places[folders.placeIds[id]]) ||
     isGarbled(folders.names[id]) ||
@@ -28,18 +29,31 @@ function isProtected({ folders, tags }: FileIndex, id: number): boolean {
 }
 
 /** A folder is empty only if all of it was seen, so any mark of the walk's counts as content. */
-export function* findEmptyFolders(index: FileIndex): Steps<EmptyFolder[]> {
+export function* findEmptyFolders(
+  index: FileIndex,
+  protectedPaths: string[]
+): Steps<EmptyFolder[]> {
   if (!index.isComplete) {
     throw new AppError('The scan stopped at its limit, so no folder can be proved empty');
   }
   const { folders } = index;
   const { fileCounts, marks, parents, names } = folders;
+  const parentsOfFileless: number[] = [];
+  yield* folders.bottomUp((id, parent) => fileCounts[id] === 0 && parentsOfFileless.push(parent));
+  const survey = yield* surveyFolders(index, parentsOfFileless);
+  const isProtected = yield* folders.maskBeneath(protectedPaths);
+  function mustStay(id: number, parent: number): boolean {
+    // A site does not need its empty folders. Git, games and sync apps do.
+    const use = survey.get(parent)?.use;
+    return (use && use !== 'website') || isProtected[id] === 1 || isExpected(index, id);
+  }
+
   const hasContent = new Uint8Array(folders.length);
   const empties: number[] = [];
   hasContent[ROOT] = 1;
   yield* folders.bottomUp((id, parent) => {
     if (marks[id] & REMOVED_MARK) return;
-    if (hasContent[id] || fileCounts[id] > 0 || marks[id] || isProtected(index, id)) {
+    if (hasContent[id] || fileCounts[id] > 0 || marks[id] || mustStay(id, parent)) {
       hasContent[id] = hasContent[parent] = 1;
     } else empties.push(id);
   });

@@ -97,6 +97,10 @@ export class FileIndex {
     return page && slot < page.sizes.length ? { page, slot } : undefined;
   }
 
+  folderOf(fileId: number): number {
+    return this.pages[Math.floor(fileId / IDS_PER_PAGE)].folders[fileId % IDS_PER_PAGE];
+  }
+
   entryOf(fileId: number): FileEntry {
     const page = this.pages[Math.floor(fileId / IDS_PER_PAGE)];
     const slot = fileId - page.firstId;

@@ -1,6 +1,6 @@
 import { enterFolder } from '@/services/categories/places';
-import { joinPath, segmentsUnder } from '@/services/device/paths';
-import { inRanges, type Steps } from '@/services/runs/steps';
+import { foldCase, joinPath, segmentsUnder } from '@/services/device/paths';
+import { eachInSteps, inRanges, type Steps } from '@/services/runs/steps';
 
 import type { TagTable } from './tagTable';
 
@@ -10,6 +10,7 @@ export const NONE = -1;
 export const REMOVED_MARK = 128;
 
 const FOLDERS_PER_STEP = 4096;
+const NAMES_PER_STEP = 500;
 
 /** Folders as columns. A folder's id is its row, and a parent's id is below its children's. */
 export class FolderTable {
@@ -99,6 +100,28 @@ export class FolderTable {
 
   pathOf(folder: number): string {
     return joinPath(this.root, this.relativePathOf(folder));
+  }
+
+  /** 1 at each folder that is at or beneath one of the relative paths, in any letter case. */
+  *maskBeneath(relativePaths: string[]): Steps<Uint8Array> {
+    const mask = new Uint8Array(this.length);
+    if (relativePaths.length === 0) return mask;
+    for (const path of relativePaths) {
+      let matches = [ROOT];
+      for (const name of foldCase(path).split('/').filter(Boolean)) {
+        const children = matches.flatMap(id => this.childrenOf(id));
+        matches = [];
+        yield* eachInSteps(children, NAMES_PER_STEP, id => {
+          if (foldCase(this.names[id]) === name) matches.push(id);
+        });
+      }
+      for (const id of matches) mask[id] = 1;
+    }
+    const { parents } = this;
+    yield* inRanges(this.length, 4 * FOLDERS_PER_STEP, (start, end) => {
+      for (let id = start || 1; id < end; id++) mask[id] |= mask[parents[id]];
+    });
+    return mask;
   }
 
   /** Returns a look-up of folders by path that remembers each folder that it has listed. */

@@ -1,0 +1,217 @@
+import {
+  copy,
+  groupsOf,
+  marksOf,
+  removeSelected,
+  searched,
+  selectedOf,
+} from '../support/duplicates';
+
+/** What goes by default, and what goes when only originals are kept. */
+async function selections(files, settings = null) {
+  const phone = await searched(files, settings);
+  expect(groupsOf(phone).length).toBeGreaterThan(0);
+  const byDefault = selectedOf(phone);
+  phone.tools.duplicates.setKeepRule('original');
+  return [byDefault, selectedOf(phone)];
+}
+
+const toggle = (phone, path) =>
+  phone.tools.duplicates.toggleKeep(groupsOf(phone)[0].id, phone.at(path));
+
+describe('the original', () => {
+  test.each([
+    ['DCIM/Camera/a.jpg', 'Pictures/To print/a.jpg'],
+    ['DCIM/Camera/a.jpg', 'Download/a.jpg'],
+    ['DCIM/Camera/a.jpg', 'WhatsApp/Media/Sent/a.jpg'],
+    ['dcim/100CANON/a.jpg', 'DCIM/Screenshots/a.jpg'],
+    ['Documents/Lease.pdf', 'Download/Lease (1).pdf'],
+    ['Trips/a.jpg', 'bluetooth/a.jpg'],
+    ['Trips/a.jpg', 'Pictures/Telegram/a.jpg'],
+    ['Download/a.jpg', 'Android/media/com.whatsapp/WhatsApp/Media/a.jpg'],
+    ['Android/media/com.x/a.jpg', 'Android/media/com.x/cache/a.jpg'],
+    ['Download/a.jpg', 'LOST.DIR/a.jpg'],
+    ['Download/a.jpg', 'DCIM/Camera/.a.jpg'],
+  ])('is %s, beside a newer %s', async (original, newer) =>
+    expect(
+      await selections({ [original]: copy(), [newer]: copy(1) }, { showHidden: true })
+    ).toEqual([[], [newer]])
+  );
+
+  test.each([
+    ['Download/ticket.pdf', 0, 'Download/ticket (1).pdf', 0],
+    ['Download/ticket.pdf', 0, 'Download/Copy of ticket.pdf', 0],
+    ['Download/a much longer name.pdf', 0, 'Download/a - Copy.pdf', 0],
+    ['Download/ticket (1).pdf', 1, 'Download/ticket.pdf', 0],
+    ['Download/b.bin', 1, 'Download/a.bin', 0],
+    ['Family/a.jpg', 1, 'Trips/a.jpg', 0],
+    ['Trips/a.jpg', 1, 'Family/a.jpg', 0],
+    ['DCIM/Camera/a.jpg', 0, 'Backup/a.jpg', 0],
+    ['Trips/a.jpg', 0, 'Trips (1)/a.jpg', 0],
+  ])('and the newest is %s at %d, so %s at %d goes', async (stays, time, goes, itsTime) =>
+    expect(await selections({ [goes]: copy(itsTime), [stays]: copy(time) })).toEqual([
+      [goes],
+      [goes],
+    ])
+  );
+
+  const MIRRORS = {
+    'Trips/1.jpg': copy(0, 'one'),
+    'Trips/2.jpg': copy(1, 'two'),
+    'Trips/3.jpg': copy(0, 'three'),
+    'Saved/1.jpg': copy(1, 'one'),
+    'Saved/2.jpg': copy(0, 'two'),
+    'Saved/3.jpg': copy(1, 'three'),
+  };
+
+  test('of two equal folders, one stays whole', async () =>
+    expect(await selections(MIRRORS)).toEqual([
+      ['Trips/1.jpg', 'Trips/3.jpg'],
+      ['Trips/1.jpg', 'Trips/2.jpg', 'Trips/3.jpg'],
+    ]));
+
+  test('two folders are judged only on what they share', async () => {
+    const others = [4, 5, 6, 7].flatMap(n => [
+      [`Trips/${n}.jpg`, copy(1, `n${n}`)],
+      [`Old/${n}.jpg`, copy(0, `n${n}`)],
+    ]);
+    const [, goes] = await selections({ ...MIRRORS, ...Object.fromEntries(others) });
+    expect(goes.filter(path => !path.startsWith('Old/'))).toEqual([
+      'Trips/1.jpg',
+      'Trips/2.jpg',
+      'Trips/3.jpg',
+    ]);
+  });
+
+  test('the whole folder stays the same one while its rival is cleared bit by bit', async () => {
+    const phone = await searched(MIRRORS);
+    await removeSelected(phone);
+    phone.tools.duplicates.setKeepRule('original');
+    expect(selectedOf(phone)).toEqual(['Trips/2.jpg']);
+  });
+});
+
+describe('a needed copy is kept under either rule, and says why', () => {
+  test.each([
+    ['Worlds/b/db/CURRENT', 'appFile', []],
+    ['Sites/b/lib.js', 'appFile', []],
+    ['Work/src/types.ts', 'appFile', []],
+    ['Notes/a.txt', 'appFile', []],
+    ['Download/unpacked/a.bin', 'appFile', []],
+    ['Worlds/b/icon.png', 'gameSave', ['Worlds/b/level.dat']],
+    ['Sites/b/logo.png', 'website', ['Sites/b/index.html']],
+    ['Sites/b/2020/05/logo.png', 'website', ['Sites/b/INDEX.HTM']],
+    ['Sites/b/logo.png', 'website', ['Sites/b/about.html']],
+    ['Sites/b/img/logo.png', 'website', ['Sites/b/about.html']],
+    ['Download/A recipe_files/logo.png', 'website', ['Download/A recipe.html']],
+    ['Download/Rezept-Dateien/logo.png', 'website', ['Download/Rezept.htm']],
+    ['Music/b/cover.jpg', 'albumArt', []],
+    ['Music/b/AlbumArt_{1}_Large.JPG', 'albumArt', []],
+    ['Raw/a.cr3', 'sidecar', ['Raw/a.xmp']],
+    ['Raw/a.cr3', 'sidecar', ['Raw/A.CR3.XMP']],
+    ['Films/a.mkv', 'sidecar', ['Films/a.en.srt']],
+    ['Code/docs/a.png', 'repository', ['Code/.git/HEAD']],
+    ['Code/docs/a.png', 'repository', ['Code/.git']],
+    ['Bare/objects/a.zip', 'repository', ['Bare/HEAD', 'Bare/refs/']],
+    ['Sync/a.pdf', 'synced', ['Sync/.stfolder/']],
+    ['Sync/deep/a.pdf', 'synced', ['Sync/.stfolder']],
+    ['Android/obb/g/main.obb', 'appData', []],
+    ['android/Data/g/a.jpg', 'appData', []],
+  ])('%s is %s, with %j', async (path, reason, around) => {
+    const phone = await searched({
+      [path]: copy(),
+      'DCIM/Camera/best.jpg': copy(1),
+      ...Object.fromEntries(around.map(name => [name, name])),
+    });
+    phone.tools.duplicates.setKeepRule('original');
+    expect([selectedOf(phone), groupsOf(phone)[0].copies[1].reasons]).toEqual([[], [reason]]);
+  });
+
+  test('with Show hidden on, two repositories and a hidden folder lose nothing', async () => {
+    const files = { 'a/.git/HEAD': copy(), 'b/.git/HEAD': copy(1), '.vault/x/a.jpg': copy(2) };
+    const phone = await searched({ ...files, 'a.jpg': copy(3) }, { showHidden: true });
+    expect(groupsOf(phone)[0].copies.map(({ reasons }) => reasons[0])).toEqual([
+      'original',
+      'hiddenFolder',
+      'repository',
+      'repository',
+    ]);
+  });
+
+  test.each([
+    ['Download/a.jpg', ['Download/index.html']],
+    ['Download/images/a.jpg', ['Download/page.html']],
+    ['Download/cover.jpg', []],
+    ['Raw/a.cr3', ['Raw/b.xmp']],
+    ['Other/a.pdf', ['Sync/.stfolder/', 'Code/.git/HEAD']],
+  ])('%s is not needed, with %j', async (path, around) => {
+    const others = Object.fromEntries(around.map(name => [name, name]));
+    const phone = await searched({ [path]: copy(), 'DCIM/Camera/a.jpg': copy(1), ...others });
+    expect(selectedOf(phone)).toEqual([path]);
+  });
+
+  test('the user may unmark it', async () => {
+    const phone = await searched({ 'Music/a/cover.jpg': copy(), 'Music/b/cover.jpg': copy(1) });
+    expect([toggle(phone, 'Music/a/cover.jpg'), selectedOf(phone)]).toEqual([
+      null,
+      ['Music/a/cover.jpg'],
+    ]);
+  });
+});
+
+describe("the user's choices", () => {
+  const THREE = { 'a.jpg': copy(2), 'b.jpg': copy(1), 'c.jpg': copy() };
+
+  test('the last Keep cannot be unmarked', async () => {
+    const phone = await searched({ 'a.jpg': copy(1), 'b.jpg': copy() });
+    const refused = expect.stringMatching(/^At least one copy must stay/);
+    expect(['a', 'b', 'a', 'b'].map(name => toggle(phone, `${name}.jpg`))).toEqual([
+      refused,
+      null,
+      null,
+      refused,
+    ]);
+    await removeSelected(phone);
+    expect([Object.keys(phone.contents()), groupsOf(phone)]).toEqual([['b.jpg'], []]);
+  });
+
+  test('survive another search, and the other rule', async () => {
+    const phone = await searched(THREE);
+    ['c.jpg', 'a.jpg'].forEach(name => toggle(phone, name));
+    await phone.tools.duplicates.find();
+    phone.tools.duplicates.setKeepRule('original');
+    expect(marksOf(phone)).toEqual([['a.jpg', 'b.jpg', 'c.jpg keep']]);
+  });
+
+  test.each([
+    [
+      'gains a copy',
+      phone => phone.add('d.jpg', copy(-1)),
+      ['a.jpg keep', 'b.jpg', 'c.jpg keep', 'd.jpg'],
+    ],
+    ['loses the kept copy', phone => phone.tree.remove(phone.at('c.jpg')), ['a.jpg keep', 'b.jpg']],
+  ])('when a group %s, a Keep holds and a Remove does not', async (_how, change, marks) => {
+    const phone = await searched(THREE);
+    ['c.jpg', 'a.jpg'].forEach(name => toggle(phone, name));
+    change(phone);
+    await phone.tools.duplicates.find();
+    expect(marksOf(phone)).toEqual([marks]);
+  });
+
+  test('groups can be left out, stay out, and never change places', async () => {
+    const phone = await searched({
+      ...THREE,
+      'x.pdf': copy(1, 'x', 3000),
+      'y.pdf': copy(0, 'x', 3000),
+    });
+    const { duplicates } = phone.tools;
+    const order = groupsOf(phone).map(({ id }) => id);
+    ['b.jpg', 'c.jpg'].forEach(name => toggle(phone, name));
+    expect(groupsOf(phone).map(({ id }) => id)).toEqual(order);
+    duplicates.setLeftOut(true, order[1]);
+    await duplicates.find();
+    expect(selectedOf(phone)).toEqual([]);
+    duplicates.setLeftOut(false);
+    expect(selectedOf(phone)).toEqual(['y.pdf']);
+  });
+});

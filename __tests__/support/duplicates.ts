@@ -1,0 +1,33 @@
+import { isKept, planForGroups } from '@/services/duplicates/groups';
+
+import { launchWith, LONG_AGO } from './phone';
+
+/** One of several identical files, this many seconds newer than the oldest. */
+export const copy = (seconds = 0, content = 'same', sizeBytes = 2000) => ({
+  content,
+  sizeBytes,
+  modifiedAt: LONG_AGO + seconds * 1000,
+});
+
+const stateOf = phone => phone.tools.duplicates.state.getState();
+export const groupsOf = phone => stateOf(phone).result.groups;
+
+export const marksOf = phone =>
+  groupsOf(phone).map(({ copies }) =>
+    copies.map(c => phone.relative(c) + (isKept(c, stateOf(phone).keepRule) ? ' keep' : ''))
+  );
+
+export const planOf = phone =>
+  planForGroups(
+    groupsOf(phone).filter(group => !group.isLeftOut),
+    stateOf(phone).keepRule
+  );
+
+export const selectedOf = phone => planOf(phone).files.map(phone.relative).sort();
+export const removeSelected = phone => phone.app.cleaner.confirm(planOf(phone));
+
+export async function searched(files, settings = null) {
+  const phone = await launchWith(files, settings);
+  await phone.tools.duplicates.find();
+  return phone;
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Thumbnail } from '@/components/files/Thumbnail';
+import { Banner } from '@/components/ui/Banner';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { Choice } from '@/components/ui/Choice';
+import { Row } from '@/components/ui/Row';
+import { useFileViewer } from '@/hooks/useFileViewer';
+import { usePathFormat } from '@/hooks/useVolume';
+import { isKept, type Copy, type KeepRule } from '@/services/duplicates/groups';
+import { formatDateTime } from '@/services/format/format';
+import { space } from '@/theme/layout';
+
+import { listOf, wordsForKeeping } from './keepReasons';
+
+const MARKS = [
+  { value: true, title: 'Keep' },
+  { value: false, title: 'Remove', tone: 'red' },
+] as const;
+
+interface Props {
+  copy: Copy;
+  rule: KeepRule;
+  refusal: string | false;
+  onToggle(): void;
+}
+
+export function CopyRow({ copy, rule, refusal, onToggle }: Props): ReactElement {
+  const viewer = useFileViewer(copy.path);
+  const path = usePathFormat()(copy.path);
+  const keeps = isKept(copy, rule);
+  return (
+    <View>
+      <Row
+        leading={<Thumbnail file={copy} />}
+        title={path}
+        lines={[formatDateTime(copy.modifiedAt), listOf(wordsForKeeping(copy, rule)) || null]}
+      />
+      <View style={styles.controls}>
+        <ButtonRow>
+          <View style={styles.marks}>
+            <Choice
+              label={path}
+              options={MARKS}
+              value={keeps}
+              onChange={mark => mark !== keeps && onToggle()}
+            />
+          </View>
+          <Button kind="soft" title="Open" onPress={viewer.open} />
+        </ButtonRow>
+        <Banner message={refusal || viewer.problem} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: space.small, paddingHorizontal: space.screen, paddingBottom: space.medium },
+  marks: { flexGrow: 1, maxWidth: '100%' },
+});

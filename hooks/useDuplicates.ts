@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { DuplicateState } from '@/services/duplicates/duplicateFinder';
+import type { KeepRule } from '@/services/duplicates/groups';
+
+import { useVolume } from './useVolume';
+
+export interface DuplicateChoices extends DuplicateState {
+  /** Why the last choice could not be made. `path` is the copy that it was about. */
+  refusal: { message: string; path?: string } | null;
+  setKeepRule(rule: KeepRule): void;
+  toggleKeep(groupId: string, path: string): void;
+  /** Without an id, for every group. */
+  setLeftOut(isLeftOut: boolean, groupId?: string): void;
+}
+
+export function useDuplicates(): DuplicateChoices {
+  const { duplicates } = useVolume();
+  const [refusal, setRefusal] = useState<DuplicateChoices['refusal']>(null);
+  const report = (message: string | null, path?: string): void =>
+    setRefusal(message === null ? null : { message, path });
+  return {
+    ...useStore(duplicates.state),
+    refusal,
+    setKeepRule: rule => report(duplicates.setKeepRule(rule)),
+    toggleKeep: (groupId, path) => report(duplicates.toggleKeep(groupId, path), path),
+    setLeftOut: (isLeftOut, groupId) => report(duplicates.setLeftOut(isLeftOut, groupId)),
+  };
+}

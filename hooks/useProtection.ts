@@ -1,0 +1,35 @@
+import { useMutation } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+
+import { protectorOf, type ProtectionState } from '@/services/guard/protectedFolders';
+import type { ProtectedFolder } from '@/services/records/schemas';
+
+import { services } from './appServices';
+
+/** Returns a look-up of the protected folder that is at or above a path. */
+export function useProtectorOf(): (path: string) => ProtectedFolder | undefined {
+  const folders = useStore(services.protectedFolders.state, state => state.folders);
+  const mounted = useStore(services.volumes.state, state => state.mounted);
+  return useCallback(path => protectorOf(path, folders, mounted), [folders, mounted]);
+}
+
+export interface ProtectionControls extends ProtectionState {
+  protect(path: string): void;
+  unprotect(folder: ProtectedFolder): void;
+  readAgain(): void;
+  startAgain(): void;
+}
+
+/** A change that fails shows as `problem`. */
+export function useProtection(): ProtectionControls {
+  const { protectedFolders } = services;
+  const { mutate } = useMutation({ mutationFn: (change: () => Promise<void>) => change() });
+  return {
+    ...useStore(protectedFolders.state),
+    protect: path => mutate(() => protectedFolders.protect(path)),
+    unprotect: folder => mutate(() => protectedFolders.unprotect(folder)),
+    readAgain: () => mutate(() => protectedFolders.load()),
+    startAgain: () => mutate(() => protectedFolders.startAgain()),
+  };
+}

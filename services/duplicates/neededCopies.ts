@@ -1,0 +1,45 @@
+import { kindOf, type FileKind } from '@/services/categories/fileKinds';
+import type { Place } from '@/services/categories/places';
+import { stemOf, type FolderUse, type SurveyedFolder } from '@/services/fileIndex/folderSurvey';
+import { isStandardFolder } from '@/services/guard/standardFolders';
+
+/** Why something may need a copy where it lies, however many others there are. */
+export type Need = FolderUse | 'appData' | 'albumArt' | 'sidecar' | 'appFile';
+
+/** What people open themselves, wherever it is. A program finds anything else by its path. */
+const STANDS_ALONE: FileKind[] = [
+  'photo',
+  'video',
+  'audio',
+  'pdf',
+  'writing',
+  'spreadsheet',
+  'presentation',
+  'ebook',
+  'archive',
+  'installer',
+];
+/** Video to a phone, and source code to a programmer. */
+const AMBIGUOUS_NAME = /\.m?ts$/;
+const ART_NAME = /^((album)?art(work)?(small|_.*)?|album|cover|folder|front|back|poster|fanart)$/;
+
+/** `folderPath` is relative to the volume's root. */
+export function needOf(
+  fileName: string,
+  folderPath: string,
+  place: Place,
+  folder: SurveyedFolder
+): Need | null {
+  if (place.zone === 'appPrivate') return 'appData';
+  if (folder.use) return folder.use;
+  const name = fileName.toLowerCase();
+  const stem = stemOf(name);
+  const kind = kindOf(name);
+  const standsAlone = STANDS_ALONE.includes(kind) && !AMBIGUOUS_NAME.test(name);
+  const isDownload = folderPath.toLowerCase() === 'download';
+  if (!standsAlone) return isDownload ? null : 'appFile';
+  if (folder.sidecarOwners.has(stem) || folder.sidecarOwners.has(name)) return 'sidecar';
+  if (kind !== 'photo' || isDownload) return null;
+  if (ART_NAME.test(stem)) return 'albumArt';
+  return folder.pageStems.length > 0 && !isStandardFolder(folderPath) ? 'website' : null;
+}

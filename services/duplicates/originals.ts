@@ -1,0 +1,105 @@
+import { isFromMessenger, isUnderAndroid, type Place } from '@/services/categories/places';
+import { comparePaths, nameOf, parentOf } from '@/services/device/paths';
+import { stemOf } from '@/services/fileIndex/folderSurvey';
+import type { FileEntry } from '@/types/storage';
+
+/** How good a home a place is for the one copy that stays. Lower is better. */
+export const Standing = {
+  protected: 0,
+  camera: 1,
+  own: 2,
+  received: 3,
+  /** An uninstall wipes it. */
+  underAndroid: 4,
+  fleeting: 5,
+} as const;
+
+export interface PlacedFile extends FileEntry {
+  standing: number;
+}
+
+const FLEETING_NAME = /(^|\/)(\.[^/]*|caches?|lost\.dir)(\/|$)/i;
+const COPY_NAME = /^copy (\(\d+\) )?of | ?\(\d+\)$|[ _-]\(?copy( \d+)?\)?$/i;
+
+/** By the file's path from its volume's root, protection aside. */
+export function standingOf(relativePath: string, place: Place): number {
+  if (FLEETING_NAME.test(relativePath)) return Standing.fleeting;
+  if (isUnderAndroid(place)) return Standing.underAndroid;
+  if (place.origin === 'Camera' || place.zone === 'dcim') return Standing.camera;
+  const isReceived =
+    place.zone === 'download' || isFromMessenger(place) || /^bluetooth\//i.test(relativePath);
+  return isReceived ? Standing.received : Standing.own;
+}
+
+const isNamedAsCopy = (name: string): number => Number(COPY_NAME.test(name));
+
+/** Negative when `a` is newer or, at equal dates, has the plainer name. */
+function byDateAndName(a: FileEntry, b: FileEntry): number {
+  return (
+    b.modifiedAt - a.modifiedAt ||
+    isNamedAsCopy(stemOf(nameOf(a.path))) - isNamedAsCopy(stemOf(nameOf(b.path)))
+  );
+}
+
+function isBetterInFolder(a: FileEntry, b: FileEntry): boolean {
+  return (byDateAndName(a, b) || a.path.length - b.path.length || comparePaths(a.path, b.path)) < 0;
+}
+
+function offerAsBest<File extends FileEntry>(
+  best: Map<string, File>,
+  key: string,
+  file: File
+): void {
+  const rival = best.get(key);
+  if (!rival || isBetterInFolder(file, rival)) best.set(key, file);
+}
+
+/**
+ * Picks each group's original. It knows every group of the search, because two equal folders are
+ * judged on all that they share: one of them then stays whole. It is not told of removals, so the
+ * winner cannot change halfway through a cleanup.
+ */
+export class OriginalPicker {
+  /** For each folder, its best copy in each of its groups. */
+  private readonly copiesByFolder = new Map<string, Map<string, FileEntry>>();
+  private readonly verdicts = new Map<string, boolean>();
+
+  add(groupId: string, copy: FileEntry): void {
+    const folder = parentOf(copy.path);
+    const copies = this.copiesByFolder.get(folder) ?? new Map<string, FileEntry>();
+    this.copiesByFolder.set(folder, copies);
+    offerAsBest(copies, groupId, copy);
+  }
+
+  pick<File extends PlacedFile>(copies: File[]): File {
+    const standing = copies.reduce((best, copy) => Math.min(best, copy.standing), Infinity);
+    const bestByFolder = new Map<string, File>();
+    for (const copy of copies) {
+      if (copy.standing === standing) offerAsBest(bestByFolder, parentOf(copy.path), copy);
+    }
+    // In a fixed order, so that groups with the same folders get the same winner.
+    const winner = [...bestByFolder.keys()]
+      .sort()
+      .reduce((holder, folder) => (this.beats(folder, holder) ? folder : holder));
+    return bestByFolder.get(winner) ?? copies[0];
+  }
+
+  private beats(folder: string, holder: string): boolean {
+    const key = `${folder}//${holder}`;
+    const verdict = this.verdicts.get(key) ?? this.compareFolders(folder, holder) < 0;
+    this.verdicts.set(key, verdict);
+    return verdict;
+  }
+
+  private compareFolders(a: string, b: string): number {
+    const [ofA, ofB] = [a, b].map(
+      folder => this.copiesByFolder.get(folder) ?? new Map<string, FileEntry>()
+    );
+    let votes = 0;
+    for (const groupId of (ofA.size < ofB.size ? ofA : ofB).keys()) {
+      const [inA, inB] = [ofA.get(groupId), ofB.get(groupId)];
+      if (inA && inB) votes += Math.sign(byDateAndName(inA, inB));
+    }
+    return votes || isNamedAsCopy(nameOf(a)) - isNamedAsCopy(nameOf(b)) || a.length - b.length;
+  }
+}
