@@ -55,12 +55,22 @@ const SINGLE_FILES: [path: string, bytes: number, daysOld: number][] = [
   [`${INTERNAL}/Download/racing-game.xapk`, 612 * MB, 95],
   [`${INTERNAL}/Download/عقد الإيجار النهائي.pdf`, 14 * MB, 61],
   [`${INTERNAL}/Download/旅行の写真 🐊.zip`, 233 * MB, 250],
+  [`${INTERNAL}/Download/Boarding pass.pdf`, 410 * KB, 120],
+  [`${INTERNAL}/Download/Kitchen catalogue.pdf`, 18 * MB, 45],
+  [`${INTERNAL}/Download/School play.mp4`, 31 * MB, 20],
   [`${INTERNAL}/Documents/Passport scan.pdf`, 10 * MB, 500],
   [`${INTERNAL}/Backups/old-phone.tar.gz`, 1.9 * GB, 700],
   [`${INTERNAL}/Backups/launcher-2.1.apk`, 19 * MB, 700],
   [`${INTERNAL}/Backups/messages.xml`, 86 * MB, 700],
   [`${INTERNAL}/DCIM/.thumbnails/.nomedia`, 0, 900],
   [`${CARD}/Movies/Holiday.mp4`, 5 * GB, 540],
+];
+
+/** Files that were downloaded again, and how many more times. */
+const REPEATED_DOWNLOADS: [path: string, extraCopies: number][] = [
+  [`${INTERNAL}/Download/Boarding pass.pdf`, 2],
+  [`${INTERNAL}/Download/Kitchen catalogue.pdf`, 1],
+  [`${INTERNAL}/Download/School play.mp4`, 1],
 ];
 
 const EMPTY_FOLDERS = [
@@ -106,6 +116,12 @@ export function createSamplePhone(): MemoryPhone {
   photos.slice(10, 15).forEach(path => copy(path, `${WHATSAPP}/Media/Sent/${nameOf(path)}`));
   copy(`${INTERNAL}/Documents/Passport scan.pdf`, `${INTERNAL}/Download/Passport scan (1).pdf`);
   copy(`${INTERNAL}/Backups/launcher-2.1.apk`, `${INTERNAL}/Download/launcher-2.1.apk`);
+  for (const [path, extraCopies] of REPEATED_DOWNLOADS) {
+    const numbered = (number: number): string => path.replace(/(\.\w+)$/, ` (${number})$1`);
+    for (let number = 1; number <= extraCopies; number++) {
+      copy(number === 1 ? path : numbered(number - 1), numbered(number));
+    }
+  }
 
   EMPTY_FOLDERS.forEach(path => tree.addFolder(`${INTERNAL}/${path}`));
   tree.addFolder(`${INTERNAL}/Android/data`).refuses = 'reading';
