@@ -1,0 +1,111 @@
+import { execFileSync, spawnSync } from 'node:child_process';
+import fs from 'node:fs';
+
+import { programPath } from '@/scripts/lib/programs';
+import { planForFiles } from '@/services/cleanup/plan';
+import { REASONS } from '@/services/runs/errors';
+
+import { groupsOf } from '../support/duplicates';
+import { LONG_AGO } from '../support/phone';
+import { onRealFiles } from '../support/realPhone';
+import { TempFolder } from '../support/tempFolder';
+
+const real = onRealFiles();
+
+/** Returns the function that unmounts it, or null where FUSE cannot be mounted. */
+function mountView(folder) {
+  folder.mkdir('View');
+  const args = ['--no-allow-other', folder.at('DCIM'), folder.at('View')];
+  if (spawnSync(programPath('bindfs'), args).status !== 0) return null;
+  return () => execFileSync('fusermount', ['-uz', folder.at('View')]);
+}
+
+function canMount() {
+  const folder = new TempFolder();
+  folder.mkdir('DCIM');
+  const unmount = mountView(folder);
+  unmount?.();
+  folder.dispose();
+  return unmount !== null;
+}
+
+(canMount() ? describe : describe.skip)('with DCIM mounted again as View', () => {
+  let unmount;
+  beforeEach(() => {
+    real.folder.write('DCIM/only.jpg', 'precious');
+    unmount = mountView(real.folder);
+  });
+  afterEach(() => unmount());
+
+  test('the two paths form no group', async () => {
+    await real.phone.tools.duplicates.find();
+    expect([real.phone.snapshot.fileCount, groupsOf(real.phone)]).toEqual([2, []]);
+  });
+
+  describe.each([
+    ['the same', (digest, _path) => digest],
+    ['different', (digest, path) => ({ ...digest, inode: path })],
+  ])('and %s inode numbers', (_inodes, renumber) => {
+    test.each([
+      ['View', 'DCIM'],
+      ['DCIM', 'View'],
+    ])('a plan to remove the file in %s and keep it in %s is refused', async (goes, stays) => {
+      const { folder, phone } = real;
+      const { engine } = phone.device;
+      const hashFiles = async (id, paths) =>
+        (await engine.hashFiles(id, paths)).map((digest, i) => renumber(digest, paths[i]));
+      await phone.launch(null, { ...phone.device, engine: { ...engine, hashFiles } });
+      const [path, keptPath] = [goes, stays].map(name => folder.at(`${name}/only.jpg`));
+      const [{ sha256, ...facts }] = await engine.hashFiles('plan', [path]);
+      const twinOf = { sha256, keptCopies: [{ ...facts, path: keptPath }] };
+
+      const { failures } = await phone.app.cleaner.confirm(
+        planForFiles('duplicates', [{ ...facts, path, twinOf }])
+      );
+      expect(failures).toEqual([{ path, reason: REASONS.KEPT_COPY_IS_SAME_FILE }]);
+      expect(fs.readdirSync(folder.at('DCIM'))).toEqual(['only.jpg']);
+    });
+  });
+});
+
+describe('when a folder becomes a link to DCIM', () => {
+  const CACHE = 'Android/media/com.x/cache';
+
+  beforeEach(() => {
+    for (const name of [`${CACHE}/a.jpg`, 'DCIM/a.jpg']) {
+      real.folder.write(name, 'same size');
+      real.folder.setModified(name, LONG_AGO);
+    }
+  });
+
+  function swapInLink() {
+    fs.rmSync(real.folder.at(CACHE), { recursive: true });
+    fs.symlinkSync(real.folder.at('DCIM'), real.folder.at(CACHE));
+  }
+
+  test('just before its cache walk, nothing is followed', async () => {
+    const { phone } = real;
+    phone.beforeDiskCall = (method, [, root]) =>
+      method === 'startWalk' && root === phone.at(CACHE) && swapInLink();
+    expect(await phone.tools.cache.find()).toEqual([]);
+  });
+
+  test.each(['inspectFile', 'unlinkFile'])(
+    'after Review, just before %s, nothing is removed',
+    async method => {
+      const { folder, phone } = real;
+      const [{ files }] = await phone.tools.cache.find();
+      phone.onCall(method, 1, swapInLink);
+      const { failures } = await phone.app.cleaner.confirm(planForFiles('cache', files));
+      expect([failures[0].reason, folder.has('DCIM/a.jpg')]).toEqual([REASONS.LINKED, true]);
+    }
+  );
+
+  test('after a file in it was chosen to shred, nothing is overwritten', async () => {
+    const { folder, phone } = real;
+    const target = await phone.choose(`${CACHE}/a.jpg`);
+    swapInLink();
+    expect((await phone.app.shredder.shred(target, 1, 'SHRED')).error).toBe(REASONS.LINKED);
+    expect(fs.readFileSync(folder.at('DCIM/a.jpg'), 'utf8')).toBe('same size');
+  });
+});

@@ -1,0 +1,289 @@
+import { planForFiles } from '@/services/cleanup/plan';
+import { DeviceError } from '@/services/device/errors';
+import { REASONS } from '@/services/runs/errors';
+
+import { copy, groupsOf, planOf, removeSelected, searched } from '../support/duplicates';
+import { launchWith, LONG_AGO } from '../support/phone';
+
+const PAIR = { 'kept.jpg': copy(1), 'spare.jpg': copy() };
+const reasonsOf = ({ failures }) => failures.map(({ reason }) => reason);
+const namesOf = phone => Object.keys(phone.contents()).sort();
+const removeFolders = (phone, folders) =>
+  phone.app.cleaner.confirm({ tool: 'dashboard', files: [], folders });
+
+test.each([
+  '',
+  ...'DCIM dcim/camera DCIM/Screenshots Pictures/Screenshots Download Pictures Music Documents Movies'.split(
+    ' '
+  ),
+  ...'Alarms Audiobooks Notifications Podcasts Recordings Ringtones LOST.DIR .android_secure'.split(
+    ' '
+  ),
+  'Android',
+  'Android/media',
+  'Sync/.stfolder',
+])('the empty standard folder "%s" stays, whatever the plan says', async name => {
+  const phone = await launchWith(name ? { [`${name}/`]: 0 } : {});
+  const path = name ? phone.at(name) : phone.root;
+  expect(reasonsOf(await removeFolders(phone, [path]))).toEqual([REASONS.STANDARD_FOLDER]);
+  expect(phone.has(name)).toBe(true);
+});
+
+test('a path that is not plain, or not in storage, is refused', async () => {
+  const phone = await launchWith({ 'DCIM/': 0, 'a/': 0 });
+  phone.tree.addFolder('/data/other');
+  const paths = [...['DCIM/', 'a/../DCIM', './DCIM', '/DCIM'].map(phone.at), '/data/other'];
+  expect(reasonsOf(await removeFolders(phone, paths))).toEqual(
+    paths.map(() => REASONS.OUTSIDE_STORAGE)
+  );
+});
+
+test("this app's own cache, which lies on no volume, can be cleared", async () => {
+  const phone = await launchWith({});
+  phone.tree.addFile('/data/own/cache/z');
+  phone.cacheDirs.push('/data/own/cache');
+  const [{ files }] = await phone.tools.cache.find();
+  expect((await phone.app.cleaner.confirm(planForFiles('cache', files))).removedCount).toBe(1);
+});
+
+describe('a duplicate stays', () => {
+  const gone = phone => phone.tree.remove(phone.at('kept.jpg'));
+
+  test.each([
+    ['vanishes', gone],
+    ['is edited', phone => phone.add('kept.jpg', copy(60))],
+    ['is edited but keeps its size and time', phone => phone.add('kept.jpg', copy(1, 'else'))],
+  ])('when the kept copy %s', async (_how, change) => {
+    const phone = await searched(PAIR);
+    change(phone);
+    expect([reasonsOf(await removeSelected(phone)), phone.has('spare.jpg')]).toEqual([
+      [REASONS.KEPT_COPY_CHANGED],
+      true,
+    ]);
+  });
+
+  test.each(['dashboard', 'cache', 'emptyFolders'])(
+    'when its kept copy is gone, under the label %s',
+    async tool => {
+      const phone = await searched(PAIR);
+      gone(phone);
+      const summary = await phone.app.cleaner.confirm({ ...planOf(phone), tool });
+      expect([reasonsOf(summary), phone.has('spare.jpg')]).toEqual([
+        [REASONS.KEPT_COPY_CHANGED],
+        true,
+      ]);
+    }
+  );
+
+  test('when the plan names no kept copy', async () => {
+    const phone = await searched(PAIR);
+    await phone.app.cleaner.confirm(planForFiles('duplicates', groupsOf(phone)[0].copies));
+    expect(namesOf(phone)).toEqual(['kept.jpg', 'spare.jpg']);
+  });
+
+  test('when the same plan goes on to remove its kept copy', async () => {
+    const phone = await searched(PAIR);
+    const files = [...planOf(phone).files, groupsOf(phone)[0].copies[0]];
+    await phone.app.cleaner.confirm(planForFiles('dashboard', files));
+    expect(namesOf(phone)).toEqual(['spare.jpg']);
+  });
+
+  test('when it is edited but keeps its size and time', async () => {
+    const phone = await searched(PAIR);
+    phone.add('spare.jpg', copy(0, 'else'));
+    expect([reasonsOf(await removeSelected(phone)), phone.has('spare.jpg')]).toEqual([
+      [REASONS.CHANGED],
+      true,
+    ]);
+  });
+
+  test('when both are edited alike, since that is not what was reviewed', async () => {
+    const phone = await searched(PAIR);
+    phone.add('spare.jpg', copy(0, 'else'));
+    phone.add('kept.jpg', copy(1, 'else'));
+    expect(reasonsOf(await removeSelected(phone))).toEqual([REASONS.CHANGED]);
+  });
+
+  test('when it is edited while its kept copy is being read', async () => {
+    const phone = await searched(PAIR);
+    phone.onCall('hashFiles', 2, () => phone.add('spare.jpg', copy(5, 'edit')));
+    expect([reasonsOf(await removeSelected(phone)), phone.has('spare.jpg')]).toEqual([
+      [REASONS.CHANGED],
+      true,
+    ]);
+  });
+
+  test('when the kept copy goes just after it was read', async () => {
+    const phone = await searched(PAIR);
+    phone.onCall('inspectFile', 2, () => gone(phone));
+    expect([reasonsOf(await removeSelected(phone)), phone.has('spare.jpg')]).toEqual([
+      [REASONS.KEPT_COPY_CHANGED],
+      true,
+    ]);
+  });
+
+  test('when its folder is protected while the copies are being read', async () => {
+    const phone = await searched(PAIR);
+    phone.onCall('hashFiles', 2, () => phone.app.protectedFolders.protect(phone.root));
+    expect([reasonsOf(await removeSelected(phone)), phone.has('spare.jpg')]).toEqual([
+      [REASONS.PROTECTED],
+      true,
+    ]);
+  });
+
+  test('when the kept path has become a second path to it, at the same size and time', async () => {
+    const phone = await searched({ 'a.jpg': copy(), 'b.jpg': copy() });
+    phone.tree.put(phone.at('a.jpg'), phone.node('b.jpg'));
+    expect([reasonsOf(await removeSelected(phone)), namesOf(phone)]).toEqual([
+      [REASONS.KEPT_COPY_IS_SAME_FILE],
+      ['a.jpg', 'b.jpg'],
+    ]);
+  });
+
+  test('when only a kept copy in a worse place is left', async () => {
+    const phone = await searched({
+      'DCIM/a.jpg': copy(1),
+      'Trips/a.jpg': copy(),
+      'Android/media/x/a.jpg': copy(2),
+    });
+    phone.tree.remove(phone.at('DCIM/a.jpg'));
+    expect([(await removeSelected(phone)).removedCount, phone.has('Trips/a.jpg')]).toEqual([
+      0,
+      true,
+    ]);
+  });
+});
+
+describe('on a mount that shows a folder twice, with other inode numbers', () => {
+  async function withAlias() {
+    const phone = await launchWith({ 'DCIM/only.jpg': copy() });
+    phone.tree.put(phone.at('View'), phone.node('DCIM'));
+    const { engine } = phone.device;
+    const hashFiles = async (id, paths) =>
+      (await engine.hashFiles(id, paths)).map((digest, i) => ({ ...digest, inode: paths[i] }));
+    await phone.launch(null, { ...phone.device, engine: { ...engine, hashFiles } });
+    await phone.tools.duplicates.find();
+    return phone;
+  }
+
+  test('the only file stays, under its own name', async () => {
+    const phone = await withAlias();
+    expect(reasonsOf(await removeSelected(phone))).toEqual([REASONS.KEPT_COPY_IS_SAME_FILE]);
+    expect(namesOf(phone)).toEqual(['DCIM/only.jpg', 'View/only.jpg']);
+    expect([...phone.stored.values()].join()).not.toContain('aside');
+  });
+
+  test('if the process dies halfway the file is there, and the next launch gives its name back', async () => {
+    const phone = await withAlias();
+    await new Promise(died => {
+      phone.onCall('renameFile', 2, () => new Promise(died));
+      void removeSelected(phone);
+    });
+    expect([...phone.node('DCIM').children.keys()]).toEqual([
+      expect.stringMatching(/^only \w+\.jpg$/),
+    ]);
+    expect([...(await phone.launch()).node('DCIM').children.keys()]).toEqual(['only.jpg']);
+  });
+
+  test('a look that fails proves nothing', async () => {
+    const phone = await withAlias();
+    phone.onCall('inspectFile', 4, () => Promise.reject(new DeviceError('IO')));
+    expect([reasonsOf(await removeSelected(phone)), phone.has('DCIM/only.jpg')]).toEqual([
+      [REASONS.IO],
+      true,
+    ]);
+  });
+
+  test('a kept copy that goes while the other is aside saves that one', async () => {
+    const phone = await searched({ 'DCIM/a.jpg': copy(), 'Backup/a.jpg': copy() });
+    phone.onCall('renameFile', 1, () => phone.tree.remove(phone.at('DCIM/a.jpg')));
+    await removeSelected(phone);
+    expect(namesOf(phone)).toEqual(['Backup/a.jpg']);
+  });
+
+  test('a true copy with the same name and time goes, even when the store is full', async () => {
+    const name = `${'🐊'.repeat(62)}.jpg`;
+    const phone = await searched({ [`DCIM/${name}`]: copy(), [`Backup/${name}`]: copy() });
+    phone.store.setItem = () => Promise.reject(new Error('full'));
+    phone.onCall('renameFile', 1, ([, to]) =>
+      expect(Buffer.byteLength(to.split('/').pop())).toBeLessThan(256)
+    );
+    expect([(await removeSelected(phone)).removedCount, namesOf(phone)]).toEqual([
+      1,
+      [`DCIM/${name}`],
+    ]);
+  });
+});
+
+describe('the shredder', () => {
+  const FILES = { 'd/f': { content: 'first', modifiedAt: LONG_AGO } };
+
+  test.each([
+    ['grows', file => file.sizeBytes++],
+    ['is edited in place', file => file.modifiedAt++],
+  ])('leaves a file that %s after it was chosen', async (_how, edit) => {
+    const phone = await launchWith(FILES);
+    const target = await phone.choose('d/f');
+    edit(phone.node('d/f'));
+    const before = phone.contents();
+    expect(await phone.app.shredder.shred(target, 1, 'SHRED')).toMatchObject({
+      error: REASONS.NOT_THE_CHOSEN_FILE,
+      partlyOverwritten: false,
+    });
+    expect(phone.contents()).toEqual(before);
+  });
+
+  test('refuses a writable file in a read-only folder before the first write', async () => {
+    const phone = await launchWith(FILES);
+    phone.node('d').refuses = 'writing';
+    expect(await phone.shred('d/f')).toMatchObject({
+      error: REASONS.CANNOT_WRITE,
+      partlyOverwritten: false,
+    });
+    expect(phone.contents()).toEqual({ 'd/f': 'first' });
+  });
+
+  test.each(['syncFile', 'closeFile', 'renameFile'])(
+    'leaves a new file that is saved over the path before %s',
+    async method => {
+      const phone = await launchWith(FILES);
+      phone.onCall(method, 1, () => phone.add('d/f', 'other'));
+      expect(await phone.shred('d/f')).toMatchObject({
+        status: 'failed',
+        error: REASONS.REPLACED,
+        partlyOverwritten: false,
+      });
+      expect(phone.contents()).toEqual({ 'd/f': 'other' });
+    }
+  );
+
+  test('leaves an empty new file that replaces an empty one', async () => {
+    const phone = await launchWith({ f: 0 });
+    phone.onCall('closeFile', 1, () => phone.add('f', 0));
+    expect([(await phone.shred('f')).error, phone.has('f')]).toEqual([REASONS.REPLACED, true]);
+  });
+
+  test.each([
+    ['rewrites', file => (file.pattern = Buffer.from('other'))],
+    ['adds to', file => file.sizeBytes++],
+  ])('leaves a file that another app %s after the last pass', async (_how, edit) => {
+    const phone = await launchWith({ 'd/f': 100 });
+    phone.onCall('closeFile', 1, () => edit(phone.node('d/f')));
+    expect([(await phone.shred('d/f')).error, namesOf(phone)]).toEqual([
+      REASONS.WRITTEN_MEANWHILE,
+      ['d/f'],
+    ]);
+  });
+
+  test('is not done when the storage says that it deleted the file, and did not', async () => {
+    const phone = await launchWith(FILES);
+    await phone.launch(null, {
+      ...phone.device,
+      engine: { ...phone.device.engine, unlinkFile: async () => {} },
+    });
+    expect(await phone.shred('d/f')).toMatchObject({
+      status: 'failed',
+      error: REASONS.STILL_THERE,
+    });
+  });
+});

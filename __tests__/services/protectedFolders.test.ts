@@ -1,0 +1,146 @@
+import { planForFiles } from '@/services/cleanup/plan';
+import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
+import { REASONS } from '@/services/runs/errors';
+import { runAtOnce } from '@/services/runs/steps';
+
+import { copy, groupsOf, marksOf, searched } from '../support/duplicates';
+import { CARD, launchWith, LONG_AGO, scanned } from '../support/phone';
+
+const protect = (phone, relative) => phone.app.protectedFolders.protect(phone.at(relative));
+const stateOf = phone => phone.app.protectedFolders.state.getState();
+const removePaths = (phone, ...paths) =>
+  phone.app.cleaner.confirm(
+    planForFiles(
+      'dashboard',
+      paths.map(path => ({ path, sizeBytes: 1, modifiedAt: LONG_AGO }))
+    )
+  );
+
+test('nothing in it goes, in any letter case and after a restart, and its bytes still count', async () => {
+  const phone = await launchWith({
+    'Éte\u0301/deep/a.jpg': 1,
+    'Éte\u0301/empty/': 0,
+    'Éte\u0301 2/b.jpg': 1,
+  });
+  await protect(phone, 'éTÉ');
+  await phone.launch();
+  expect((await phone.scan()).totals.media.bytes).toBe(2);
+  const { failures } = await removePaths(phone, ...Object.keys(phone.contents()).map(phone.at));
+  const folders = [phone.at('Éte\u0301/empty')];
+  const summary = await phone.app.cleaner.confirm({ tool: 'emptyFolders', files: [], folders });
+  expect([...failures, ...summary.failures].map(({ reason }) => reason)).toEqual([
+    REASONS.PROTECTED,
+    REASONS.PROTECTED,
+  ]);
+  expect(Object.keys(phone.contents())).toEqual(['Éte\u0301/deep/a.jpg']);
+});
+
+test('the shredder refuses when the file is chosen, and again when it starts', async () => {
+  const phone = await launchWith({ 'Keep/a.pdf': 'precious' });
+  const target = await phone.choose('Keep/a.pdf');
+  await protect(phone, 'Keep');
+  await expect(phone.choose('Keep/a.pdf')).rejects.toThrow(REASONS.PROTECTED);
+  expect(await phone.app.shredder.shred(target, 1, 'SHRED')).toMatchObject({
+    error: REASONS.PROTECTED,
+    partlyOverwritten: false,
+  });
+  expect(phone.contents()).toEqual({ 'Keep/a.pdf': 'precious' });
+});
+
+test('no cache or empty folder in it is offered', async () => {
+  const phone = await scanned({ 'DCIM/.thumbnails/1.jpg': 1, 'A/Keep/e/': 0, 'A/Else/': 0 });
+  await protect(phone, 'dcim');
+  await protect(phone, 'a/keep');
+  const rows = runAtOnce(
+    findEmptyFolders(phone.index, phone.app.protectedFolders.pathsOn('primary'))
+  );
+  expect([await phone.tools.cache.find(), rows.map(phone.relative)]).toEqual([[], ['A/Else']]);
+});
+
+test('its copies are the originals and cannot be unmarked, from the moment it is protected', async () => {
+  const phone = await searched({
+    'Keep/a.jpg': copy(),
+    'Keep/b.jpg': copy(1),
+    'Trips/a.jpg': copy(2),
+  });
+  const { duplicates } = phone.tools;
+  const toggle = name => duplicates.toggleKeep(groupsOf(phone)[0].id, phone.at(name));
+  duplicates.setKeepRule('original');
+  await protect(phone, 'Keep');
+  expect(toggle('Keep/a.jpg')).toMatch(/protected/);
+  expect(marksOf(phone)).toEqual([['Trips/a.jpg', 'Keep/b.jpg keep', 'Keep/a.jpg keep']]);
+  await phone.app.protectedFolders.unprotect(stateOf(phone).folders[0]);
+  expect(marksOf(phone)).toEqual([['Trips/a.jpg keep', 'Keep/b.jpg', 'Keep/a.jpg']]);
+
+  // A Remove that the user gave earlier yields too.
+  toggle('Keep/b.jpg');
+  await protect(phone, 'Keep');
+  expect(marksOf(phone)).toEqual([['Trips/a.jpg keep', 'Keep/b.jpg keep', 'Keep/a.jpg keep']]);
+});
+
+test('it holds for a card that comes back elsewhere, and only for that card', async () => {
+  const phone = await launchWith({ 'DCIM/a.jpg': 1 });
+  phone.insertCard();
+  await phone.app.resume();
+  await phone.app.protectedFolders.protect(`${CARD}/DCIM`);
+  phone.pullCard();
+  await phone.launch();
+  phone.insertCard();
+  phone.volumes[1].root = '/mnt/card';
+  phone.tree.addFile('/mnt/card/DCIM/a.jpg', { sizeBytes: 1, modifiedAt: LONG_AGO });
+  await phone.app.resume();
+  expect(await removePaths(phone, '/mnt/card/DCIM/a.jpg', phone.at('DCIM/a.jpg'))).toMatchObject({
+    removedCount: 1,
+    failures: [{ path: '/mnt/card/DCIM/a.jpg', reason: REASONS.PROTECTED }],
+  });
+});
+
+test('a list that cannot be saved says so, holds, and is saved once there is room', async () => {
+  const phone = await launchWith({ 'Keep/a.jpg': 1, 'b.jpg': 1 });
+  const { setItem } = phone.store;
+  phone.store.setItem = () => Promise.reject(new Error('full'));
+  await protect(phone, 'Keep');
+  expect(stateOf(phone).problem).toBe('unsaved');
+  phone.store.setItem = setItem;
+  expect((await removePaths(phone, phone.at('Keep/a.jpg'), phone.at('b.jpg'))).removedCount).toBe(
+    1
+  );
+  expect(stateOf(await phone.launch())).toEqual({
+    folders: [{ volumeId: 'primary', path: 'Keep' }],
+    problem: null,
+  });
+});
+
+test.each(['{"v":1,"da', '{"v":1,"data":[5]}', '{"v":99,"data":[]}'])(
+  'while the list reads %s, nothing goes until the user starts a new one',
+  async text => {
+    const phone = await launchWith({ 'a.jpg': 1 });
+    phone.stored.set('protectedFolders', text);
+    await (await phone.launch()).launch();
+    const plan = planForFiles('dashboard', [
+      { path: phone.at('a.jpg'), sizeBytes: 1, modifiedAt: LONG_AGO },
+    ]);
+    for (const act of [
+      () => phone.app.cleaner.confirm(plan),
+      () => phone.shred('a.jpg'),
+      () => protect(phone, 'x'),
+    ]) {
+      await expect(act()).rejects.toThrow(REASONS.PROTECTION_UNKNOWN);
+    }
+    expect([phone.has('a.jpg'), phone.stored.get('protectedFolders')]).toEqual([true, text]);
+    await phone.app.protectedFolders.startAgain();
+    expect((await phone.app.cleaner.confirm(plan)).removedCount).toBe(1);
+  }
+);
+
+test('a list that could not be read at launch is read again before a removal', async () => {
+  const phone = await launchWith({ 'Keep/a.jpg': 1 });
+  await protect(phone, 'Keep');
+  const { multiGet } = phone.store;
+  phone.store.multiGet = () => Promise.reject(new Error('busy'));
+  await phone.launch();
+  phone.store.multiGet = multiGet;
+  expect((await removePaths(phone, phone.at('Keep/a.jpg'))).failures[0].reason).toBe(
+    REASONS.PROTECTED
+  );
+});
