@@ -14,8 +14,7 @@ const NATIVE_ENDS = [
   'expo-keep-awake',
   'node:*',
   '@/modules/*',
-  '@/services/device/simulator/*',
-  '@/services/device/browser/*',
+  '@/simulator/*',
 ];
 
 const NOT_THE_APP = {
@@ -76,7 +75,7 @@ module.exports = defineConfig([
     rules: { 'no-restricted-syntax': ['error', ...SYNTAX_RULES, ONE_GUARD] },
   },
   {
-    files: ['services/guard/**', 'services/device/simulator/**'],
+    files: ['services/guard/**'],
     rules: { 'no-restricted-syntax': ['error', ...SYNTAX_RULES] },
   },
   ...['app', 'components', 'hooks'].map(layer =>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { RequireAccess } from '@/components/access/RequireAccess';
-import { ShredderScreen } from '@/components/shred/ShredderScreen';
 import { TOOL_LOOKS } from '@/components/looks';
+import { ShredderScreen } from '@/components/shred/ShredderScreen';
 
 export default function ShredderRoute(): ReactElement {
   return (

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import type { ShredTarget } from '@/services/guard/shreddedFile';
 import type { PassCount, ShredJob } from '@/services/records/schemas';
 import { reasonOf } from '@/services/runs/errors';
-import type { ShredTarget } from '@/services/guard/shreddedFile';
 
 import { services } from './appServices';
 import { forgetSettled, useRun } from './useRun';

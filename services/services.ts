@@ -7,8 +7,8 @@ import type { Device } from '@/services/device/gateway';
 import { DuplicateFinder } from '@/services/duplicates/duplicateFinder';
 import type { JobRemoval } from '@/services/scan/afterRemoval';
 import { Scanner } from '@/services/scan/scanner';
-import { ShredHistory } from '@/services/shred/shredHistory';
 import { Shredder } from '@/services/shred/shredder';
+import { ShredHistory } from '@/services/shred/shredHistory';
 import type { Volume } from '@/types/storage';
 
 /** The jobs that belong to one volume. */

@@ -4,7 +4,7 @@ import { bindHost } from '@/scripts/host/bindHost';
 import { startEngineProcess } from '@/scripts/host/engineProcess';
 import { createHostDisk } from '@/scripts/host/hostDisk';
 import { serveApp } from '@/scripts/lib/serveApp';
-import { callDisk, forwardingDisk } from '@/services/device/simulator/disk';
+import { callDisk, forwardingDisk } from '@/simulator/disk';
 
 import { TempFolder } from '../support/tempFolder';
 

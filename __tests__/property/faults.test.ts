@@ -1,10 +1,10 @@
 import { planForFiles } from '@/services/cleanup/plan';
 import { DeviceError } from '@/services/device/errors';
-import { seededRandom } from '@/services/device/simulator/seededRandom';
 import { planForGroups } from '@/services/duplicates/groups';
 import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
 import { runAtOnce } from '@/services/runs/steps';
 import { createServices } from '@/services/services';
+import { seededRandom } from '@/simulator/seededRandom';
 
 import { MemoryPhone } from '../support/phone';
 

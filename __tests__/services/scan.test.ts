@@ -1,10 +1,10 @@
 import { listRule } from '@/services/categories/listRules';
-import { BatchWriter } from '@/services/device/simulator/memoryWalk';
 import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
 import { listFolder } from '@/services/fileIndex/folderListing';
 import { largestFiles } from '@/services/fileIndex/queries';
 import { runAtOnce } from '@/services/runs/steps';
 import { shownSnapshot } from '@/services/scan/snapshots';
+import { BatchWriter } from '@/simulator/memoryWalk';
 
 import { CARD, GB, launchWith, LONG_AGO, manyFiles, MB, scanned } from '../support/phone';
 

@@ -2,12 +2,12 @@ import { setImmediate } from 'node:timers/promises';
 
 import { planForFiles } from '@/services/cleanup/plan';
 import { createDevice } from '@/services/device/createDevice';
-import { callDisk, forwardingDisk } from '@/services/device/simulator/disk';
-import { createMemoryDisk } from '@/services/device/simulator/memoryDisk';
-import { MemoryTree, readContent } from '@/services/device/simulator/memoryTree';
-import { simulateAndroid } from '@/services/device/simulator/simulatedAndroid';
-import { memoryStore, unattendedSystem } from '@/services/device/simulator/unattended';
 import { createServices } from '@/services/services';
+import { callDisk, forwardingDisk } from '@/simulator/disk';
+import { createMemoryDisk } from '@/simulator/memoryDisk';
+import { MemoryTree, readContent } from '@/simulator/memoryTree';
+import { simulateAndroid } from '@/simulator/simulatedAndroid';
+import { memoryStore, unattendedSystem } from '@/simulator/unattended';
 
 export const MB = 1e6;
 export const GB = 1e9;

@@ -9,8 +9,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { useBreakdown, type ShownBreakdown } from '@/hooks/useBreakdown';
 import { useScanResults } from '@/hooks/useScan';
-import type { ScanSnapshot } from '@/services/records/schemas';
 import { countOf, formatBytes, formatChange } from '@/services/format/format';
+import type { ScanSnapshot } from '@/services/records/schemas';
 import { changesBetween, previousComparable } from '@/services/scan/snapshots';
 import type { Category } from '@/types/storage';
 

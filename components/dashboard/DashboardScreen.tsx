@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { LockedState } from '@/components/access/RequireAccess';
 import { LIMITED_MODE } from '@/components/access/AccessHelp';
+import { LockedState } from '@/components/access/RequireAccess';
 import { ScanStatus } from '@/components/scan/ScanStatus';
 import { ScrollingContent } from '@/components/ui/Screen';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';

@@ -1,6 +1,6 @@
-import { unattendedSystem } from '@/services/device/simulator/unattended';
 import type { ShredJob } from '@/services/records/schemas';
 import { reasonOf } from '@/services/runs/errors';
+import { unattendedSystem } from '@/simulator/unattended';
 
 import { startEngineProcess, type EngineProcess } from '../host/engineProcess';
 import { createHostDevice, launchOn, launchOnFolder } from '../host/hostDevice';

@@ -1,8 +1,8 @@
 import type { Page } from 'playwright-core';
 
-import { HOST_BINDING, type HostReply } from '@/services/device/browser/hostBinding';
 import { errorCodeOf } from '@/services/device/errors';
-import { callDisk, type Disk } from '@/services/device/simulator/disk';
+import { HOST_BINDING, type HostReply } from '@/simulator/browser/hostBinding';
+import { callDisk, type Disk } from '@/simulator/disk';
 
 /** Gives the app in this page the disk. No socket is involved, and no other origin is served. */
 export async function bindHost(page: Page, origin: string, disk: Disk): Promise<void> {

@@ -2,10 +2,10 @@ import { setImmediate } from 'node:timers/promises';
 
 import { createDevice } from '@/services/device/createDevice';
 import type { Device, KeyValueStore } from '@/services/device/gateway';
-import { simulateAndroid, type SystemUi } from '@/services/device/simulator/simulatedAndroid';
-import { memoryStore, unattendedSystem } from '@/services/device/simulator/unattended';
 import type { Settings } from '@/services/records/schemas';
 import { createServices, type Services, type VolumeTools } from '@/services/services';
+import { simulateAndroid, type SystemUi } from '@/simulator/simulatedAndroid';
+import { memoryStore, unattendedSystem } from '@/simulator/unattended';
 
 import type { EngineProcess } from './engineProcess';
 import { createHostDisk } from './hostDisk';

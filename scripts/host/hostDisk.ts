@@ -5,7 +5,7 @@ import mime from 'mime';
 
 import { DeviceError } from '@/services/device/errors';
 import { relativeTo } from '@/services/device/paths';
-import { callDisk, forwardingDisk, pathsInCall, type Disk } from '@/services/device/simulator/disk';
+import { callDisk, forwardingDisk, pathsInCall, type Disk } from '@/simulator/disk';
 
 import { callerFolder } from '../lib/command';
 import type { EngineProcess } from './engineProcess';

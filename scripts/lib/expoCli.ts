@@ -8,6 +8,7 @@ const APP_SOURCES = [
   'components',
   'hooks',
   'services',
+  'simulator',
   'theme',
   'types',
   'modules/storage-bridge/src',

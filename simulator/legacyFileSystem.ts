@@ -1,5 +1,6 @@
-import { READABLE_BYTES } from '../gateway';
-import type { LegacyFileSystem } from '../natives';
+import { READABLE_BYTES } from '@/services/device/gateway';
+import type { LegacyFileSystem } from '@/services/device/natives';
+
 import type { Disk } from './disk';
 
 /** As Android's `Uri.getPath`: the path ends at `?` or `#`, and is then decoded. */

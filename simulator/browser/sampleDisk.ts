@@ -1,7 +1,7 @@
-import type { Disk } from '../simulator/disk';
-import { createMemoryDisk } from '../simulator/memoryDisk';
-import { createSamplePhone, receiveSampleVideo } from '../simulator/samplePhone';
-import { seededRandom } from '../simulator/seededRandom';
+import type { Disk } from '../disk';
+import { createMemoryDisk } from '../memoryDisk';
+import { createSamplePhone, receiveSampleVideo } from '../samplePhone';
+import { seededRandom } from '../seededRandom';
 
 const LATENCY_MS = { listing: 60, writing: 12 };
 const NEW_VIDEO_EVERY_MS = 20_000;

@@ -1,4 +1,5 @@
-import type { KeyValueStore } from '../gateway';
+import type { KeyValueStore } from '@/services/device/gateway';
+
 import type { SystemUi } from './simulatedAndroid';
 
 /** A system with access granted and nobody to operate it. */

@@ -2,11 +2,11 @@ import {
   createSettingsPages,
   type StartActivity,
 } from '@/modules/storage-bridge/src/settingsPages';
+import { DeviceError } from '@/services/device/errors';
+import type { KeyValueStore } from '@/services/device/gateway';
+import type { Natives, PermissionAnswer, PickerResult } from '@/services/device/natives';
+import { nameOf, relativeTo } from '@/services/device/paths';
 
-import { DeviceError } from '../errors';
-import type { KeyValueStore } from '../gateway';
-import type { Natives, PermissionAnswer, PickerResult } from '../natives';
-import { nameOf, relativeTo } from '../paths';
 import { callDisk, forwardingDisk, type Disk } from './disk';
 import { simulateLegacyFileSystem } from './legacyFileSystem';
 

@@ -1,6 +1,7 @@
-import { comparePaths, joinPath, parentOf } from '../paths';
-import type { Disk } from '../simulator/disk';
-import { readBatch } from '../walkBatch';
+import { comparePaths, joinPath, parentOf } from '@/services/device/paths';
+import { readBatch } from '@/services/device/walkBatch';
+
+import type { Disk } from '../disk';
 import { askInDialog, type Choice } from './systemDialog';
 
 type Pick = { path: string; isFolder: boolean } | null;

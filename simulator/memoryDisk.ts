@@ -9,9 +9,9 @@ import {
   type NativeVolume,
   type WalkBatch,
 } from '@/modules/storage-bridge/src/types';
+import { DeviceError, errorCodeOf } from '@/services/device/errors';
+import { parentOf } from '@/services/device/paths';
 
-import { DeviceError, errorCodeOf } from '../errors';
-import { parentOf } from '../paths';
 import type { Disk } from './disk';
 import { readContent, type MemoryFile, type MemoryNode, type MemoryTree } from './memoryTree';
 import { walkMemory } from './memoryWalk';

@@ -1,5 +1,5 @@
-import { DeviceError } from '../errors';
-import { nameOf, parentOf } from '../paths';
+import { DeviceError } from '@/services/device/errors';
+import { nameOf, parentOf } from '@/services/device/paths';
 
 export interface MemoryFile {
   kind: 'file';

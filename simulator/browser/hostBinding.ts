@@ -1,5 +1,6 @@
-import { DeviceError, toErrorCode } from '../errors';
-import { forwardingDisk, type Disk } from '../simulator/disk';
+import { DeviceError, toErrorCode } from '@/services/device/errors';
+
+import { forwardingDisk, type Disk } from '../disk';
 
 export const HOST_BINDING = 'callDesktopHost';
 

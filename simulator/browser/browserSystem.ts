@@ -1,7 +1,8 @@
-import type { PermissionAnswer } from '../natives';
-import { nameOf } from '../paths';
-import type { Disk } from '../simulator/disk';
-import type { SystemUi } from '../simulator/simulatedAndroid';
+import type { PermissionAnswer } from '@/services/device/natives';
+import { nameOf } from '@/services/device/paths';
+
+import type { Disk } from '../disk';
+import type { SystemUi } from '../simulatedAndroid';
 import { pickInDialog } from './pickInDialog';
 import { askInDialog } from './systemDialog';
 

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
-import { nameOf } from '../paths';
+import { nameOf } from '@/services/device/paths';
+
 import type { MemoryPhone } from './memoryDisk';
 import { MemoryTree } from './memoryTree';
 import { seededRandom } from './seededRandom';
