@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { RequireAccess } from '@/components/access/RequireAccess';
-import { TOOL_LOOKS } from '@/components/looks';
+import { TOOL_ICONS } from '@/components/icons';
 import { ShredderScreen } from '@/components/shred/ShredderScreen';
 
 export default function ShredderRoute(): ReactElement {
   return (
-    <RequireAccess title={TOOL_LOOKS.shredder.title}>
+    <RequireAccess title={TOOL_ICONS.shredder.title}>
       <ShredderScreen />
     </RequireAccess>
   );

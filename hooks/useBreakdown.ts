@@ -3,8 +3,8 @@ import { useDeferredValue } from 'react';
 import { breakdownOf, type Breakdown, type CategoryTotals } from '@/services/categories/breakdown';
 
 import { useAccess } from './useAccess';
-import { useProgress } from './useRun';
 import { useScanResults } from './useScan';
+import { useProgress } from './useTask';
 import { useVolume } from './useVolume';
 
 export interface ShownBreakdown extends Breakdown {
@@ -19,7 +19,7 @@ export function useBreakdown(): ShownBreakdown | null {
   const { isGranted } = useAccess();
   const { volume, scanner } = useVolume();
   // Deferred, so that React draws the rows in slices and a tap is never kept waiting.
-  const progress = useDeferredValue(useProgress(scanner.run));
+  const progress = useDeferredValue(useProgress(scanner.task));
   const { snapshot } = useScanResults();
   const scan = progress
     ? { totals: progress.totals, usedBytes: volume.capacity.usedBytes }

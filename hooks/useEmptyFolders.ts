@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { findEmptyFolders, type EmptyFolder } from '@/services/emptyFolders/findEmptyFolders';
-import { runSteps } from '@/services/runs/steps';
+import { runSteps } from '@/services/tasks/steps';
 
 import { services } from './appServices';
 import type { CurrentIndex } from './useScan';

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
+import type { PartName } from '@/services/categories/fileClass';
 import { listRule } from '@/services/categories/listRules';
-import type { PartName } from '@/services/categories/traits';
 import { largestFiles } from '@/services/fileIndex/queries';
-import { runAtOnce } from '@/services/runs/steps';
 import { needsRefill } from '@/services/scan/details';
+import { runAtOnce } from '@/services/tasks/steps';
 import type { FileEntry, ListId } from '@/types/storage';
 
 import { useIndex, useScanResults } from './useScan';

@@ -5,7 +5,7 @@ import type { RemovalPlan } from '@/services/cleanup/plan';
 import { countOf, formatBytes, formatCount } from '@/services/format/format';
 
 import { services } from './appServices';
-import { useRun } from './useRun';
+import { useTask } from './useTask';
 
 const useSheet = create<{ plan: RemovalPlan | null }>(() => ({ plan: null }));
 
@@ -48,7 +48,7 @@ export interface Cleanup {
 }
 
 export function useCleanup(plan: RemovalPlan): Cleanup {
-  const { latest, error, start } = useRun(services.cleaner.run, confirmAndReport);
+  const { latest, error, start } = useTask(services.cleaner.task, confirmAndReport);
   const own = latest?.variables === plan ? latest : undefined;
   return {
     isRunning: own?.status === 'pending',

@@ -8,15 +8,15 @@ import { shownSnapshot } from '@/services/scan/snapshots';
 import { isSameScope } from '@/services/settings/preferences';
 
 import { services } from './appServices';
-import { useRun, type RunControls } from './useRun';
+import { useTask, type TaskControls } from './useTask';
 import { useVolume } from './useVolume';
 
 /** `afresh` always scans. `ifNeeded` scans until there is an index made with today's settings. */
-export type ScanControls = RunControls<'afresh' | 'ifNeeded', void>;
+export type ScanControls = TaskControls<'afresh' | 'ifNeeded', void>;
 
 export function useScan(): ScanControls {
   const { scanner } = useVolume();
-  return useRun(scanner.run, async (when: 'afresh' | 'ifNeeded') => {
+  return useTask(scanner.task, async (when: 'afresh' | 'ifNeeded') => {
     await (when === 'afresh' ? scanner.scan() : scanner.requireIndex());
   });
 }

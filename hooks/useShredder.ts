@@ -3,10 +3,10 @@ import { useEffect } from 'react';
 
 import type { ShredTarget } from '@/services/guard/shreddedFile';
 import type { PassCount, ShredJob } from '@/services/records/schemas';
-import { reasonOf } from '@/services/runs/errors';
+import { reasonOf } from '@/services/tasks/errors';
 
 import { services } from './appServices';
-import { forgetSettled, useRun } from './useRun';
+import { forgetSettled, useTask } from './useTask';
 
 export interface ShredOrder {
   target: ShredTarget;
@@ -30,27 +30,27 @@ export function useShredder(): ShredderControls {
     // Closing the picker keeps the file that was chosen before.
     mutationFn: async (before: ShredTarget | null) => (await shredder.choose()) ?? before,
   });
-  const run = useRun(shredder.run, ({ target, passes, typed }: ShredOrder) =>
+  const task = useTask(shredder.task, ({ target, passes, typed }: ShredOrder) =>
     shredder.shred(target, passes, typed)
   );
   const target = (picking.isPending ? picking.variables : picking.data) ?? null;
 
   // A finished job's name belongs in History, where it can be deleted, and not on the next visit.
-  useEffect(() => () => forgetSettled(shredder.run.name), [shredder]);
+  useEffect(() => () => forgetSettled(shredder.task.name), [shredder]);
 
   return {
     target,
-    isRunning: run.isRunning,
-    finished: run.latest?.data,
-    error: picking.error ? reasonOf(picking.error) : run.error,
+    isRunning: task.isRunning,
+    finished: task.latest?.data,
+    error: picking.error ? reasonOf(picking.error) : task.error,
     choose: () => {
-      run.reset();
+      task.reset();
       if (!picking.isPending) picking.mutate(target);
     },
     start: order => {
       picking.reset();
-      run.start(order);
+      task.start(order);
     },
-    cancel: run.cancel,
+    cancel: task.cancel,
   };
 }

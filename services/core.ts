@@ -4,9 +4,9 @@ import { Guard } from '@/services/guard/guard';
 import { ProtectedFolders } from '@/services/guard/protectedFolders';
 import { Notices } from '@/services/notices/notices';
 import { RecordStore } from '@/services/records/recordStore';
-import { DestructiveLock } from '@/services/runs/destructiveLock';
 import { ScanArchive } from '@/services/scan/scanArchive';
 import { Preferences } from '@/services/settings/preferences';
+import { DestructiveLock } from '@/services/tasks/destructiveLock';
 import { Volumes } from '@/services/volumes/volumes';
 
 /** What every job depends on. */

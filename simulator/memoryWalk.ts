@@ -11,13 +11,13 @@ export class BatchWriter {
   private folderNames = '';
   private readonly sizes: number[] = [];
   private readonly times: number[] = [];
-  private readonly runs: number[] = [];
+  private readonly spans: number[] = [];
   private readonly parents: number[] = [];
   private readonly marks: number[] = [];
 
   addFile(folder: number, name: string, file: Pick<MemoryFile, 'sizeBytes' | 'modifiedAt'>): void {
-    if (this.runs[this.runs.length - 2] !== folder) this.runs.push(folder, 0);
-    this.runs[this.runs.length - 1]++;
+    if (this.spans[this.spans.length - 2] !== folder) this.spans.push(folder, 0);
+    this.spans[this.spans.length - 1]++;
     this.fileNames += `/${name}`;
     this.sizes.push(file.sizeBytes);
     this.times.push(file.modifiedAt);
@@ -36,9 +36,9 @@ export class BatchWriter {
   }
 
   build(): WalkBatch {
-    const { fileNames, folderNames, sizes, times, runs, parents, marks } = this;
-    const header = [sizes.length, runs.length / 2, parents.length, marks.length / 2];
-    const numbers = Float64Array.from(header.concat(sizes, times, runs, parents, marks));
+    const { fileNames, folderNames, sizes, times, spans, parents, marks } = this;
+    const header = [sizes.length, spans.length / 2, parents.length, marks.length / 2];
+    const numbers = Float64Array.from(header.concat(sizes, times, spans, parents, marks));
     return { fileNames, folderNames, numbers: new Uint8Array(numbers.buffer) };
   }
 }

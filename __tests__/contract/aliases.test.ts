@@ -3,7 +3,7 @@ import fs from 'node:fs';
 
 import { programPath } from '@/scripts/lib/programs';
 import { planForFiles } from '@/services/cleanup/plan';
-import { REASONS } from '@/services/runs/errors';
+import { REASONS } from '@/services/tasks/errors';
 
 import { groupsOf } from '../support/duplicates';
 import { LONG_AGO } from '../support/phone';

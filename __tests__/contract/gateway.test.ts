@@ -6,7 +6,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { READABLE_BYTES } from '@/services/device/gateway';
 import { FolderMark, readBatch } from '@/services/device/walkBatch';
 import { hashInSteps } from '@/services/duplicates/partialHash';
-import { runAtOnce } from '@/services/runs/steps';
+import { runAtOnce } from '@/services/tasks/steps';
 
 import { LONG_AGO, MemoryPhone } from '../support/phone';
 import { onRealFiles } from '../support/realPhone';
@@ -50,13 +50,13 @@ async function walk({ device, root }, maxDepth = 0, hidden = true) {
   const found = { files: {}, marks: {}, batchSizes: [] };
   await device.engine.startWalk(id, root, maxDepth, hidden);
   for (let batch; (batch = await device.engine.nextBatch(id));) {
-    const { joinedFileNames, sizes, modifiedTimes, runs, folderNames, folderParents, marks } =
+    const { joinedFileNames, sizes, modifiedTimes, spans, folderNames, folderParents, marks } =
       readBatch(batch);
     folderNames.forEach((name, i) => folders.push(`${folders[folderParents[i]]}${name}/`));
     const names = joinedFileNames.split('/').slice(1);
-    for (let run = 0, file = 0; run < runs.length; run += 2) {
-      for (const end = file + runs[run + 1]; file < end; file++) {
-        found.files[folders[runs[run]] + names[file]] = [sizes[file], modifiedTimes[file]];
+    for (let span = 0, file = 0; span < spans.length; span += 2) {
+      for (const end = file + spans[span + 1]; file < end; file++) {
+        found.files[folders[spans[span]] + names[file]] = [sizes[file], modifiedTimes[file]];
       }
     }
     for (let i = 0; i < marks.length; i += 2) found.marks[folders[marks[i]]] = marks[i + 1];

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { buildEngine } from '@/scripts/host/buildEngine';
 import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
-import { runAtOnce } from '@/services/runs/steps';
+import { runAtOnce } from '@/services/tasks/steps';
 
 import { onRealFiles } from '../support/realPhone';
 import { TempFolder } from '../support/tempFolder';

@@ -2,8 +2,8 @@ import { planForFiles } from '@/services/cleanup/plan';
 import { DeviceError } from '@/services/device/errors';
 import { planForGroups } from '@/services/duplicates/groups';
 import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
-import { runAtOnce } from '@/services/runs/steps';
 import { createServices } from '@/services/services';
+import { runAtOnce } from '@/services/tasks/steps';
 import { seededRandom } from '@/simulator/seededRandom';
 
 import { MemoryPhone } from '../support/phone';
@@ -109,7 +109,7 @@ function expectAtRest({ app }) {
   ).toEqual([]);
   const tools = app.volumes.mounted.flatMap(volume => Object.values(app.toolsFor(volume)));
   expect(
-    [app.cleaner, app.shredder, ...tools].filter(({ run }) => run.state.getState().progress)
+    [app.cleaner, app.shredder, ...tools].filter(({ task }) => task.state.getState().progress)
   ).toEqual([]);
   expect(app.lock.state.getState().isHeld).toBe(false);
 }

@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 
 import { planForFiles } from '@/services/cleanup/plan';
 import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
-import { withRowToggled } from '@/services/emptyFolders/ticking';
+import { withRowToggled } from '@/services/emptyFolders/treeSelection';
 import { isFolder, listFolder } from '@/services/fileIndex/folderListing';
-import { runAtOnce } from '@/services/runs/steps';
+import { runAtOnce } from '@/services/tasks/steps';
 import { CATEGORIES } from '@/types/storage';
 
 import { manyFiles, scanned } from '../support/phone';

@@ -48,7 +48,7 @@ describe.each(['partial', 'full'])('in %s mode', hashMode => {
   test('the phases come in order', async () => {
     const phone = await launchWith({ 'a.jpg': copy(), 'b.jpg': copy() }, { hashMode });
     const phases = new Set();
-    phone.tools.duplicates.run.state.subscribe(
+    phone.tools.duplicates.task.state.subscribe(
       ({ progress }) => progress && phases.add(progress.phase)
     );
     await phone.tools.duplicates.find();
@@ -93,7 +93,7 @@ test.each(['nextBatch', 'readBase64', 'hashFiles'])(
   async method => {
     const phone = await launchWith({ 'a.jpg': copy(), 'b.jpg': copy() });
     const { duplicates } = phone.tools;
-    phone.onCall(method, 1, () => duplicates.run.cancel());
+    phone.onCall(method, 1, () => duplicates.task.cancel());
     await expect(duplicates.find()).rejects.toThrow('Cancelled');
     expect(duplicates.state.getState().result).toBeNull();
   }

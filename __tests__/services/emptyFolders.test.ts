@@ -1,6 +1,6 @@
 import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
-import { withRowToggled } from '@/services/emptyFolders/ticking';
-import { runAtOnce } from '@/services/runs/steps';
+import { withRowToggled } from '@/services/emptyFolders/treeSelection';
+import { runAtOnce } from '@/services/tasks/steps';
 
 import { launchWith, scanned } from '../support/phone';
 

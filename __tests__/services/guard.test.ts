@@ -1,6 +1,6 @@
 import { planForFiles } from '@/services/cleanup/plan';
 import { DeviceError } from '@/services/device/errors';
-import { REASONS } from '@/services/runs/errors';
+import { REASONS } from '@/services/tasks/errors';
 
 import { copy, groupsOf, planOf, removeSelected, searched } from '../support/duplicates';
 import { launchWith, LONG_AGO } from '../support/phone';

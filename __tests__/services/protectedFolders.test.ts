@@ -1,7 +1,7 @@
 import { planForFiles } from '@/services/cleanup/plan';
 import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
-import { REASONS } from '@/services/runs/errors';
-import { runAtOnce } from '@/services/runs/steps';
+import { REASONS } from '@/services/tasks/errors';
+import { runAtOnce } from '@/services/tasks/steps';
 
 import { copy, groupsOf, marksOf, searched } from '../support/duplicates';
 import { CARD, launchWith, LONG_AGO, scanned } from '../support/phone';

@@ -2,8 +2,8 @@ import { listRule } from '@/services/categories/listRules';
 import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
 import { listFolder } from '@/services/fileIndex/folderListing';
 import { largestFiles } from '@/services/fileIndex/queries';
-import { runAtOnce } from '@/services/runs/steps';
 import { shownSnapshot } from '@/services/scan/snapshots';
+import { runAtOnce } from '@/services/tasks/steps';
 import { BatchWriter } from '@/simulator/memoryWalk';
 
 import { CARD, GB, launchWith, LONG_AGO, manyFiles, MB, scanned } from '../support/phone';
@@ -52,10 +52,10 @@ test('hidden files count but are not named, and hidden folders are left out', as
 
 test('progress moves and Cancel works inside one large folder', async () => {
   const phone = await launchWith(HUGE_FOLDER);
-  const { run } = phone.tools.scanner;
+  const { task } = phone.tools.scanner;
   const seen = [];
-  run.state.subscribe(({ progress }) => progress?.fileCount && seen.push(progress));
-  phone.onCall('nextBatch', 5, () => run.cancel());
+  task.state.subscribe(({ progress }) => progress?.fileCount && seen.push(progress));
+  phone.onCall('nextBatch', 5, () => task.cancel());
   const snapshot = await phone.scan();
   expect(seen[0]).toMatchObject({
     folder: 'Messenger',
@@ -71,7 +71,7 @@ test('progress moves and Cancel works inside one large folder', async () => {
 test('no number of cancelled scans displaces the last complete one', async () => {
   const phone = await scanned({ 'a.jpg': 1 });
   const { id } = phone.snapshot;
-  phone.beforeDiskCall = method => method === 'nextBatch' && phone.tools.scanner.run.cancel();
+  phone.beforeDiskCall = method => method === 'nextBatch' && phone.tools.scanner.task.cancel();
   for (let i = 0; i < 35; i++) await phone.scan();
   await phone.launch();
   expect([phone.app.scans.snapshots.items.length, shown(phone).id]).toEqual([30, id]);

@@ -64,7 +64,7 @@ test('a shred writes, syncs, renames and deletes, with the screen awake', async 
 test('an empty file is done, with no NaN in its progress', async () => {
   const phone = await launchWith({ empty: 0 });
   const seen = [];
-  phone.app.shredder.run.state.subscribe(
+  phone.app.shredder.task.state.subscribe(
     ({ progress }) => progress && seen.push(progress.progress)
   );
   expect((await phone.shred('empty', 3)).status).toBe('done');
@@ -93,7 +93,7 @@ test('Cancel stops within one chunk, and flags the file', async () => {
   const phone = await launchWith(FILES);
   let writes = 0;
   phone.beforeDiskCall = method =>
-    method === 'writeAt' && ++writes === 5 && phone.app.shredder.run.cancel();
+    method === 'writeAt' && ++writes === 5 && phone.app.shredder.task.cancel();
   expect(await phone.shred(SECRET, 7)).toMatchObject({
     status: 'cancelled',
     currentPass: 2,
@@ -164,7 +164,7 @@ test('a job killed at its first write is failed and flagged on the next launch',
 test('deleting a history entry takes its name out of every stored record', async () => {
   const phone = await scanned(FILES);
   phone.stored.set('damaged:details:old', `{"path":"${phone.at(SECRET)}`);
-  phone.beforeDiskCall = method => method === 'writeAt' && phone.app.shredder.run.cancel();
+  phone.beforeDiskCall = method => method === 'writeAt' && phone.app.shredder.task.cancel();
   await phone.shred(SECRET);
   const entry = await phone.shred(SECRET);
   await phone.app.shredHistory.delete([entry]);
@@ -204,7 +204,7 @@ test('a refused first write leaves the file untouched, and says so on the dashbo
 
 test('Cancel during the last sync still stops the deletion', async () => {
   const phone = await launchWith(FILES);
-  phone.onCall('syncFile', 1, () => phone.app.shredder.run.cancel());
+  phone.onCall('syncFile', 1, () => phone.app.shredder.task.cancel());
   expect([(await phone.shred(SECRET)).status, phone.has(SECRET)]).toEqual(['cancelled', true]);
 });
 

@@ -1,5 +1,5 @@
 import { breakdownOf, emptyTotals } from '@/services/categories/breakdown';
-import { categoryOf, partsOf, traitsOf } from '@/services/categories/traits';
+import { categoryOf, partsOf, classify } from '@/services/categories/fileClass';
 
 import { GB } from '../support/phone';
 
@@ -38,8 +38,10 @@ test.each(
     ['a.constructor', 'other', 'Everything else'],
   ].map(([path, ...expected]) => [path, expected])
 )('%s is %j', (path, expected) => {
-  const traits = traitsOf(path.split('/'));
-  expect([categoryOf(traits), ...partsOf(traits).map(({ label }) => label)]).toEqual(expected);
+  const fileClass = classify(path.split('/'));
+  expect([categoryOf(fileClass), ...partsOf(fileClass).map(({ label }) => label)]).toEqual(
+    expected
+  );
 });
 
 function breakdown(usedBytes, found) {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { RequireAccess } from '@/components/access/RequireAccess';
 import { CategoryScreen } from '@/components/category/CategoryScreen';
-import { LIST_LOOKS } from '@/components/looks';
+import { LIST_ICONS } from '@/components/icons';
 import { CATEGORIES } from '@/types/storage';
 
 export default function CategoryRoute(): ReactElement {
@@ -11,7 +11,7 @@ export default function CategoryRoute(): ReactElement {
   const category = CATEGORIES.find(known => known === id);
   if (!category) return <Redirect href="/" />;
   return (
-    <RequireAccess title={LIST_LOOKS[category].title}>
+    <RequireAccess title={LIST_ICONS[category].title}>
       <CategoryScreen category={category} />
     </RequireAccess>
   );

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 
 import { RequireAccess } from '@/components/access/RequireAccess';
 import { DuplicateGroupScreen } from '@/components/duplicates/DuplicateGroupScreen';
-import { TOOL_LOOKS } from '@/components/looks';
+import { TOOL_ICONS } from '@/components/icons';
 
 export default function DuplicateGroupRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <RequireAccess title={TOOL_LOOKS.duplicates.title}>
+    <RequireAccess title={TOOL_ICONS.duplicates.title}>
       <DuplicateGroupScreen groupId={id} />
     </RequireAccess>
   );

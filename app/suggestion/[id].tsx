@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { RequireAccess } from '@/components/access/RequireAccess';
 import { SuggestionScreen } from '@/components/category/SuggestionScreen';
-import { LIST_LOOKS } from '@/components/looks';
+import { LIST_ICONS } from '@/components/icons';
 import { SUGGESTIONS } from '@/types/storage';
 
 export default function SuggestionRoute(): ReactElement {
@@ -11,7 +11,7 @@ export default function SuggestionRoute(): ReactElement {
   const suggestion = SUGGESTIONS.find(known => known === id);
   if (!suggestion) return <Redirect href="/" />;
   return (
-    <RequireAccess title={LIST_LOOKS[suggestion].title}>
+    <RequireAccess title={LIST_ICONS[suggestion].title}>
       <SuggestionScreen suggestion={suggestion} />
     </RequireAccess>
   );

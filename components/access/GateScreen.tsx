@@ -11,7 +11,7 @@ import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { Text } from '@/components/ui/Text';
 import { services } from '@/hooks/appServices';
 import { useAccess } from '@/hooks/useAccess';
-import { REASONS } from '@/services/runs/errors';
+import { REASONS } from '@/services/tasks/errors';
 import { space } from '@/theme/layout';
 
 import { AccessHelp, LIMITED_MODE } from './AccessHelp';
@@ -52,17 +52,17 @@ export function GateScreen(): ReactElement {
         <Section label="Our promise">
           <RowGroup>
             <Row
-              look={{ icon: 'cloud-offline-outline', tone: 'blue' }}
+              icon={{ icon: 'cloud-offline-outline', tone: 'blue' }}
               title="Nothing leaves your phone"
               lines={['The app has no internet permission.']}
             />
             <Row
-              look={{ icon: 'eye-off-outline', tone: 'purple' }}
+              icon={{ icon: 'eye-off-outline', tone: 'purple' }}
               title="No account, no analytics"
               lines={['It does not ask which apps you have.']}
             />
             <Row
-              look={{ icon: 'shield-checkmark-outline', tone: 'green' }}
+              icon={{ icon: 'shield-checkmark-outline', tone: 'green' }}
               title="You decide what goes"
               lines={['Nothing is removed until you confirm it.']}
             />

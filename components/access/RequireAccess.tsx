@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { LOCKED_LOOK } from '@/components/looks';
+import { LOCKED_ICON } from '@/components/icons';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -12,7 +12,7 @@ export function LockedState({ title, body }: { title: string; body: string }): R
   const { status, request } = useAccess();
   return (
     <>
-      <EmptyState look={LOCKED_LOOK} title={title} body={body}>
+      <EmptyState icon={LOCKED_ICON} title={title} body={body}>
         <Button title="Grant access" onPress={request} />
       </EmptyState>
       <AccessHelp status={status} />

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { ALL_CLEAR_LOOK, TOOL_LOOKS } from '@/components/looks';
+import { ALL_CLEAR_ICON, TOOL_ICONS } from '@/components/icons';
 import { Banner } from '@/components/ui/Banner';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Card';
@@ -12,17 +12,17 @@ import { ListScreen } from '@/components/ui/Screen';
 import { SelectionBar } from '@/components/ui/SelectionBar';
 import { services } from '@/hooks/appServices';
 import { openReview } from '@/hooks/useReview';
-import { useProgress, useRun } from '@/hooks/useRun';
+import { useProgress, useTask } from '@/hooks/useTask';
 import { usePathFormat, useVolume } from '@/hooks/useVolume';
-import { bytesOf } from '@/services/categories/breakdown';
 import { planForFiles } from '@/services/cleanup/plan';
 import { countOf, formatBytes } from '@/services/format/format';
+import { bytesOf } from '@/services/sums';
 
 export function CacheScreen(): ReactElement {
   const { cache } = useVolume();
   const { items } = useStore(cache.state);
-  const { start, cancel, error, isRunning } = useRun(cache.run, () => cache.find());
-  const progress = useProgress(cache.run);
+  const { start, cancel, error, isRunning } = useTask(cache.task, () => cache.find());
+  const progress = useProgress(cache.task);
   const formatPath = usePathFormat();
   const [ticked, setTicked] = useState<string[]>([]);
   const selected = items?.filter(({ path }) => ticked.includes(path)) ?? [];
@@ -32,7 +32,7 @@ export function CacheScreen(): ReactElement {
 
   return (
     <ListScreen
-      title={TOOL_LOOKS.cache.title}
+      title={TOOL_ICONS.cache.title}
       action={<IconButton icon="refresh" label="Scan again" disabled={isRunning} onPress={start} />}
       footer={
         Boolean(items?.length) && (
@@ -84,7 +84,7 @@ export function CacheScreen(): ReactElement {
       <Banner kind="error" message={error} />
       {!items && !isRunning && (
         <EmptyState
-          look={TOOL_LOOKS.cache}
+          icon={TOOL_ICONS.cache}
           title="Find cache folders"
           body="Apps make these files again when they need them."
         >
@@ -93,7 +93,7 @@ export function CacheScreen(): ReactElement {
       )}
       {items?.length === 0 && (
         <EmptyState
-          look={ALL_CLEAR_LOOK}
+          icon={ALL_CLEAR_ICON}
           title="No reachable cache"
           body="The cache folders that this app can reach are empty."
         />

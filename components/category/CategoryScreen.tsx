@@ -6,7 +6,7 @@ import { Figures } from '@/components/ui/Figures';
 import { Text } from '@/components/ui/Text';
 import { useScanResults } from '@/hooks/useScan';
 import { breakdownOf } from '@/services/categories/breakdown';
-import { FACETS, isSamePart, type PartName } from '@/services/categories/traits';
+import { FACETS, isSamePart, type PartName } from '@/services/categories/fileClass';
 import { formatBytes, formatChange, formatCount } from '@/services/format/format';
 import { changesBetween, previousComparable } from '@/services/scan/snapshots';
 import type { Category } from '@/types/storage';

@@ -63,14 +63,14 @@ export function NotScannedSection({ snapshot, refusedFolders }: Props): ReactEle
           <RowGroup>
             {skippedCount > 0 && (
               <Row
-                look={{ icon: 'lock-closed-outline', tone: 'grey' }}
+                icon={{ icon: 'lock-closed-outline', tone: 'grey' }}
                 title={countOf(skippedCount, 'closed path')}
                 lines={refusedFolders.map(formatPath)}
               />
             )}
             {hiddenFolderCount > 0 && (
               <Row
-                look={{ icon: 'eye-off-outline', tone: 'grey' }}
+                icon={{ icon: 'eye-off-outline', tone: 'grey' }}
                 title={countOf(hiddenFolderCount, 'hidden folder')}
                 lines={['Scanning them turns on Show hidden files.']}
               >
@@ -79,7 +79,7 @@ export function NotScannedSection({ snapshot, refusedFolders }: Props): ReactEle
             )}
             {tooDeepCount > 0 && (
               <Row
-                look={{ icon: 'git-branch-outline', tone: 'grey' }}
+                icon={{ icon: 'git-branch-outline', tone: 'grey' }}
                 title={`${countOf(tooDeepCount, 'folder')} past depth ${depthUsed}`}
                 lines={['Scanning them sets Scan depth to unlimited.']}
               >

@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { LIST_LOOKS } from '@/components/looks';
+import { LIST_ICONS } from '@/components/icons';
 import { Bar } from '@/components/ui/Bar';
 import { RowGroup, Section } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { usePalette } from '@/hooks/usePalette';
-import { sumOf } from '@/services/categories/breakdown';
-import { isSamePart, type PartName } from '@/services/categories/traits';
+import { isSamePart, type PartName } from '@/services/categories/fileClass';
 import { countOf, formatBytes, formatCount } from '@/services/format/format';
 import type { Part } from '@/services/records/schemas';
+import { sumOf } from '@/services/sums';
 import { space } from '@/theme/layout';
 
 const SHOWN_AT_FIRST = 4;
@@ -26,7 +26,7 @@ export function PartBars({ parts, filter, onFilter }: Props): ReactElement | nul
   const palette = usePalette();
   const [showsAll, setShowsAll] = useState(false);
   if (parts.length === 0) return null;
-  const { solid, tint, ink } = palette.tones[LIST_LOOKS[parts[0].category].tone];
+  const { solid, tint, ink } = palette.tones[LIST_ICONS[parts[0].category].tone];
   const wholeBytes = sumOf(parts, part => part.bytes);
   const shown =
     showsAll || parts.length <= SHOWN_AT_FIRST + 1 ? parts : parts.slice(0, SHOWN_AT_FIRST);

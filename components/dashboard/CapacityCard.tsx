@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { LIST_LOOKS } from '@/components/looks';
+import { LIST_ICONS } from '@/components/icons';
 import { Bar, type Segment } from '@/components/ui/Bar';
 import { Card } from '@/components/ui/Card';
 import { Figures } from '@/components/ui/Figures';
@@ -8,9 +8,9 @@ import { Text } from '@/components/ui/Text';
 import { useBreakdown, type ShownBreakdown } from '@/hooks/useBreakdown';
 import { usePalette } from '@/hooks/usePalette';
 import { useVolume } from '@/hooks/useVolume';
-import { sumOf } from '@/services/categories/breakdown';
 import { formatBytes, formatChange } from '@/services/format/format';
 import { NOTABLE_CHANGE_BYTES } from '@/services/scan/growth';
+import { sumOf } from '@/services/sums';
 import type { Palette } from '@/theme/colors';
 import { CATEGORIES } from '@/types/storage';
 
@@ -26,7 +26,7 @@ function segmentsOf(
   return [
     ...CATEGORIES.map(category => ({
       share: shareOf(breakdown.totals[category].bytes),
-      color: palette.tones[LIST_LOOKS[category].tone].solid,
+      color: palette.tones[LIST_ICONS[category].tone].solid,
     })),
     { share: shareOf(breakdown.unscannedBytes), color: palette.unscanned },
   ];

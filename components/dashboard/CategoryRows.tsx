@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { LIST_LOOKS } from '@/components/looks';
+import { LIST_ICONS } from '@/components/icons';
 import { whyIncomplete } from '@/components/scan/whyIncomplete';
 import { Banner } from '@/components/ui/Banner';
 import { Footnote, RowGroup, Section } from '@/components/ui/Card';
@@ -46,7 +46,7 @@ export function CategoryRows(): ReactElement {
   if (!breakdown) {
     return (
       <EmptyState
-        look={{ icon: 'pie-chart-outline', tone: 'green' }}
+        icon={{ icon: 'pie-chart-outline', tone: 'green' }}
         title="Run a scan to see storage"
         body="A scan only reads names and sizes. It changes nothing."
       />
@@ -71,8 +71,8 @@ export function CategoryRows(): ReactElement {
         {breakdown.rows.map(({ category, bytes, percent }) => (
           <Row
             key={category}
-            look={LIST_LOOKS[category]}
-            title={LIST_LOOKS[category].title}
+            icon={LIST_ICONS[category]}
+            title={LIST_ICONS[category].title}
             lines={[
               ...describe(category, breakdown),
               changes &&

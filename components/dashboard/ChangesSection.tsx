@@ -28,7 +28,7 @@ export function ChangesSection(): ReactElement | null {
             <Row
               key={path}
               clamp
-              look={{ icon: 'trending-up-outline', tone: 'amber' }}
+              icon={{ icon: 'trending-up-outline', tone: 'amber' }}
               title={nameOf(formatPath(path))}
               lines={[parentOf(formatPath(path)) || null]}
               value={formatChange(bytes)}

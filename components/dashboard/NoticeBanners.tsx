@@ -2,19 +2,19 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { TOOL_LOOKS } from '@/components/looks';
+import { TOOL_ICONS } from '@/components/icons';
 import { ProtectionProblem } from '@/components/protection/ProtectionProblem';
 import { CleanupProgressCard } from '@/components/review/CleanupProgressCard';
 import { Banner } from '@/components/ui/Banner';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { services } from '@/hooks/appServices';
-import { useProgress } from '@/hooks/useRun';
+import { useProgress } from '@/hooks/useTask';
 
 /** What happened, or goes on, with no screen of its own open. */
 export function NoticeBanners(): ReactElement {
   const { messages } = useStore(services.notices.state);
-  const shred = useProgress(services.shredder.run);
+  const shred = useProgress(services.shredder.task);
   return (
     <>
       {messages.map(message => (
@@ -29,7 +29,7 @@ export function NoticeBanners(): ReactElement {
       {shred && (
         <RowGroup>
           <Row
-            look={TOOL_LOOKS.shredder}
+            icon={TOOL_ICONS.shredder}
             title="Shredding a file"
             value={`${Math.floor(shred.progress * 100)}%`}
             onPress={() => router.push('/shredder')}

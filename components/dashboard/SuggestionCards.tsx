@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useDeferredValue, type ReactElement } from 'react';
 
-import { LIST_LOOKS } from '@/components/looks';
+import { LIST_ICONS } from '@/components/icons';
 import { RowGroup, Section } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { useScanResults } from '@/hooks/useScan';
@@ -17,8 +17,8 @@ export function SuggestionCards(): ReactElement | null {
       {shown.map(id => (
         <RowGroup key={id}>
           <Row
-            look={LIST_LOOKS[id]}
-            title={LIST_LOOKS[id].title}
+            icon={LIST_ICONS[id]}
+            title={LIST_ICONS[id].title}
             lines={[
               countOf(lists[id].fileCount, 'file') +
                 (id === 'oldDownloads' ? ', six months or older' : ''),

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LOCKED_LOOK, TOOL_LOOKS } from '@/components/looks';
+import { LOCKED_ICON, TOOL_ICONS } from '@/components/icons';
 import { Section } from '@/components/ui/Card';
 import { IconSquare } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
@@ -19,14 +19,14 @@ export function ToolTiles(): ReactElement {
   return (
     <Section label="Tools">
       <View style={styles.grid}>
-        {Object.entries(TOOL_LOOKS).map(([route, { title, ...look }]) => (
+        {Object.entries(TOOL_ICONS).map(([route, { title, ...icon }]) => (
           <Tappable
             key={route}
             label={isGranted ? title : `${title}, locked, Grant access`}
             onPress={() => router.push(`/${route}`)}
             style={[styles.tile, { backgroundColor: card, flexBasis: isCramped ? '100%' : '30%' }]}
           >
-            <IconSquare {...(isGranted ? look : LOCKED_LOOK)} />
+            <IconSquare {...(isGranted ? icon : LOCKED_ICON)} />
             <Text variant="strong" align="center">
               {title}
             </Text>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ALL_CLEAR_LOOK } from '@/components/looks';
+import { ALL_CLEAR_ICON } from '@/components/icons';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -23,7 +23,7 @@ export function DuplicateGroupScreen({ groupId }: { groupId: string }): ReactEle
     return (
       <Screen title={TITLE}>
         <EmptyState
-          look={ALL_CLEAR_LOOK}
+          icon={ALL_CLEAR_ICON}
           title="No extra copies left"
           body="Go back to see the other groups."
         />

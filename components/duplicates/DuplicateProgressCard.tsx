@@ -2,24 +2,24 @@ import type { ReactElement } from 'react';
 
 import { ScanProgressCard } from '@/components/scan/ScanStatus';
 import { ProgressCard } from '@/components/ui/ProgressCard';
-import { useProgress } from '@/hooks/useRun';
+import { useProgress } from '@/hooks/useTask';
 import { useVolume } from '@/hooks/useVolume';
 import { countOf, formatCount } from '@/services/format/format';
 
 const PHASE_TITLES = { size: 'Size grouping', partial: 'Partial hash', full: 'Full hash' };
 
 export function DuplicateProgressCard(): ReactElement | null {
-  const { run } = useVolume().duplicates;
-  const progress = useProgress(run);
+  const { task } = useVolume().duplicates;
+  const progress = useProgress(task);
   if (!progress) return null;
   const { phase, done, total } = progress;
-  if (phase === 'scan') return <ScanProgressCard onCancel={() => run.cancel()} />;
+  if (phase === 'scan') return <ScanProgressCard onCancel={() => task.cancel()} />;
   return (
     <ProgressCard
       title={PHASE_TITLES[phase]}
       lines={total > 0 ? [`${formatCount(done)} of ${countOf(total, 'file')}`] : []}
       share={total > 0 ? done / total : undefined}
-      onCancel={() => run.cancel()}
+      onCancel={() => task.cancel()}
     />
   );
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { SelectionBar } from '@/components/ui/SelectionBar';
 import { openReview } from '@/hooks/useReview';
-import { bytesOf } from '@/services/categories/breakdown';
 import {
   planForGroups,
   spareCopiesOf,
@@ -10,6 +9,7 @@ import {
   type KeepRule,
 } from '@/services/duplicates/groups';
 import { countOf, formatBytes } from '@/services/format/format';
+import { bytesOf } from '@/services/sums';
 
 /** Leads to the removal of every copy in these groups that is not marked Keep. */
 export function DuplicateSelectionBar({

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ALL_CLEAR_LOOK, TOOL_LOOKS } from '@/components/looks';
+import { ALL_CLEAR_ICON, TOOL_ICONS } from '@/components/icons';
 import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow, IconButton } from '@/components/ui/Button';
 import { Footnote, Section } from '@/components/ui/Card';
@@ -8,11 +8,11 @@ import { Choice } from '@/components/ui/Choice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListScreen } from '@/components/ui/Screen';
 import { useDuplicates } from '@/hooks/useDuplicates';
-import { useRun } from '@/hooks/useRun';
+import { useTask } from '@/hooks/useTask';
 import { useVolume } from '@/hooks/useVolume';
-import { sumOf } from '@/services/categories/breakdown';
 import { KEEP_RULES, reclaimableBytesOf } from '@/services/duplicates/groups';
 import { countOf, formatBytes } from '@/services/format/format';
+import { sumOf } from '@/services/sums';
 
 import { DuplicateProgressCard } from './DuplicateProgressCard';
 import { DuplicateSelectionBar } from './DuplicateSelectionBar';
@@ -23,7 +23,7 @@ const RULE_TITLES = { newest: 'Original and newest', original: 'Only the origina
 export function DuplicatesScreen(): ReactElement {
   const { duplicates } = useVolume();
   const { result, keepRule, refusal, setKeepRule, setLeftOut } = useDuplicates();
-  const search = useRun(duplicates.run, () => duplicates.find());
+  const search = useTask(duplicates.task, () => duplicates.find());
   const groups = result?.groups ?? [];
   const selected = groups.filter(group => !group.isLeftOut);
   const rules = KEEP_RULES.map(rule => ({
@@ -34,7 +34,7 @@ export function DuplicatesScreen(): ReactElement {
 
   return (
     <ListScreen
-      title={TOOL_LOOKS.duplicates.title}
+      title={TOOL_ICONS.duplicates.title}
       action={result && <IconButton icon="refresh" label="Scan again" onPress={search.start} />}
       footer={
         groups.length > 0 && (
@@ -58,7 +58,7 @@ export function DuplicatesScreen(): ReactElement {
       <Banner kind="error" message={search.error} />
       {!result && !search.isRunning && (
         <EmptyState
-          look={TOOL_LOOKS.duplicates}
+          icon={TOOL_ICONS.duplicates}
           title="Find identical files"
           body="Files are compared by their contents, not their names. One copy of each always stays."
         >
@@ -72,7 +72,7 @@ export function DuplicatesScreen(): ReactElement {
       )}
       {result?.groups.length === 0 && (
         <EmptyState
-          look={ALL_CLEAR_LOOK}
+          icon={ALL_CLEAR_ICON}
           title="No duplicates"
           body="No two scanned files have the same contents."
         />

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { ALL_CLEAR_LOOK, TOOL_LOOKS } from '@/components/looks';
+import { ALL_CLEAR_ICON, TOOL_ICONS } from '@/components/icons';
 import { RescanButton, ScanStatus } from '@/components/scan/ScanStatus';
 import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow } from '@/components/ui/Button';
@@ -14,12 +14,12 @@ import { useEmptyFolders } from '@/hooks/useEmptyFolders';
 import { openReview } from '@/hooks/useReview';
 import { useIndex, type CurrentIndex } from '@/hooks/useScan';
 import { usePathFormat } from '@/hooks/useVolume';
-import { withRowToggled } from '@/services/emptyFolders/ticking';
+import { withRowToggled } from '@/services/emptyFolders/treeSelection';
 import { countOf } from '@/services/format/format';
-import { reasonOf } from '@/services/runs/errors';
+import { reasonOf } from '@/services/tasks/errors';
 import { space } from '@/theme/layout';
 
-const { title } = TOOL_LOOKS['empty-folders'];
+const { title } = TOOL_ICONS['empty-folders'];
 const DEEPEST_INDENT = 4;
 
 function Checklist({ current }: { current: CurrentIndex }): ReactElement {
@@ -63,7 +63,7 @@ function Checklist({ current }: { current: CurrentIndex }): ReactElement {
       <Banner kind="error" message={error && reasonOf(error)} />
       {isSuccess && rows.length === 0 && (
         <EmptyState
-          look={ALL_CLEAR_LOOK}
+          icon={ALL_CLEAR_ICON}
           title="No empty folders"
           body="Standard folders such as DCIM and Download are never offered."
         />

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { ALL_CLEAR_LOOK, LIST_LOOKS } from '@/components/looks';
+import { ALL_CLEAR_ICON, LIST_ICONS } from '@/components/icons';
 import { RescanButton, ScanStatus } from '@/components/scan/ScanStatus';
 import { Footnote, Section } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -8,8 +8,8 @@ import { ListScreen } from '@/components/ui/Screen';
 import { useFileList } from '@/hooks/useFileList';
 import { useFileSelection } from '@/hooks/useFileSelection';
 import { useScanResults } from '@/hooks/useScan';
+import type { PartName } from '@/services/categories/fileClass';
 import { LIST_LENGTH } from '@/services/categories/listRules';
-import type { PartName } from '@/services/categories/traits';
 import type { ListId } from '@/types/storage';
 
 import { FileRow } from './FileRow';
@@ -30,7 +30,7 @@ export function FileListScreen({ id, part = null, children }: Props): ReactEleme
 
   return (
     <ListScreen
-      title={LIST_LOOKS[id].title}
+      title={LIST_ICONS[id].title}
       action={<RescanButton />}
       footer={selection.files.length > 0 && <FileSelectionBar selection={selection} />}
       items={files ?? []}
@@ -49,7 +49,7 @@ export function FileListScreen({ id, part = null, children }: Props): ReactEleme
         <ScanStatus isEmpty={!files} />
         {files?.length === 0 && (
           <EmptyState
-            look={ALL_CLEAR_LOOK}
+            icon={ALL_CLEAR_ICON}
             title="No files here"
             body={
               snapshot?.showHidden

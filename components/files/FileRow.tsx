@@ -2,11 +2,11 @@ import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PROTECTED_LOOK } from '@/components/looks';
-import { ProtectedTag } from '@/components/protection/ProtectedTag';
+import { PROTECTED_ICON } from '@/components/icons';
+import { ProtectedBadge } from '@/components/protection/ProtectedBadge';
+import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
-import { Tag } from '@/components/ui/Tag';
 import { BESIDE_TICK, WithTick } from '@/components/ui/WithTick';
 import type { FileSelection } from '@/hooks/useFileSelection';
 import { useProtectorOf } from '@/hooks/useProtection';
@@ -43,7 +43,7 @@ export function FileRow({ file, selection, isInItsFolder = false, children }: Pr
         label={`Select ${name}`}
         isTicked={selection.has(file)}
         onToggle={() => selection.toggle(file)}
-        instead={isProtected && <Icon name={PROTECTED_LOOK.icon} />}
+        instead={isProtected && <Icon name={PROTECTED_ICON.icon} />}
       >
         <Row
           clamp
@@ -61,8 +61,8 @@ export function FileRow({ file, selection, isInItsFolder = false, children }: Pr
           }}
           style={BESIDE_TICK}
         >
-          {isTrashed && <Tag tone="grey" title="In trash" />}
-          {isProtected && <ProtectedTag />}
+          {isTrashed && <Badge tone="grey" title="In trash" />}
+          {isProtected && <ProtectedBadge />}
           {children}
         </Row>
       </WithTick>

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { SelectionBar } from '@/components/ui/SelectionBar';
 import type { FileSelection } from '@/hooks/useFileSelection';
 import { openReview } from '@/hooks/useReview';
-import { bytesOf } from '@/services/categories/breakdown';
 import { planForFiles } from '@/services/cleanup/plan';
 import { countOf, formatBytes } from '@/services/format/format';
+import { bytesOf } from '@/services/sums';
 
 export function FileSelectionBar({ selection }: { selection: FileSelection }): ReactElement {
   const { files, clear } = selection;

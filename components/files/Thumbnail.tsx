@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { KIND_LOOKS } from '@/components/looks';
+import { KIND_ICONS } from '@/components/icons';
 import { IconSquare } from '@/components/ui/Icon';
 import { useThumbnail } from '@/hooks/useFileViewer';
 import { kindOf } from '@/services/categories/fileKinds';
@@ -16,7 +16,7 @@ export function Thumbnail({ file }: { file: FileEntry }): ReactElement {
   const uri = useThumbnail(file);
   return (
     <View aria-hidden>
-      <IconSquare {...KIND_LOOKS[kindOf(nameOf(file.path))]} size={SIZE} />
+      <IconSquare {...KIND_ICONS[kindOf(nameOf(file.path))]} size={SIZE} />
       {uri && <Image key={uri} source={{ uri }} resizeMethod="resize" style={styles.picture} />}
     </View>
   );

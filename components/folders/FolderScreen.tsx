@@ -2,8 +2,8 @@ import { useMemo, type ReactElement } from 'react';
 
 import { FileRow } from '@/components/files/FileRow';
 import { FileSelectionBar } from '@/components/files/FileSelectionBar';
-import { FOLDER_LOOK } from '@/components/looks';
-import { ProtectedTag } from '@/components/protection/ProtectedTag';
+import { FOLDER_ICON } from '@/components/icons';
+import { ProtectedBadge } from '@/components/protection/ProtectedBadge';
 import { ProtectButton, ProtectionNote } from '@/components/protection/ProtectFolder';
 import { RescanButton, ScanStatus } from '@/components/scan/ScanStatus';
 import { Bar } from '@/components/ui/Bar';
@@ -40,7 +40,7 @@ function NothingToList({ listing }: { listing: FolderListing | null }): ReactEle
   const body = !listing
     ? 'This folder was not in the last scan. It may have been moved or removed.'
     : `${unread ? WHY_UNREAD[unread] : 'The scan found nothing to list in this folder'}.`;
-  return <EmptyState look={FOLDER_LOOK} title="Nothing to list" body={body} />;
+  return <EmptyState icon={FOLDER_ICON} title="Nothing to list" body={body} />;
 }
 
 /** A folder's children by size. Without a path, the volume's root. */
@@ -77,13 +77,13 @@ export function FolderScreen({ path }: { path: string | null }): ReactElement {
     return (
       <Row
         clamp
-        look={FOLDER_LOOK}
+        icon={FOLDER_ICON}
         title={nameOf(child.path)}
         lines={[contentsOf(child)]}
         value={child.unread ? undefined : formatBytes(child.sizeBytes)}
         onPress={() => trail.open(child.path)}
       >
-        {protectorOf(child.path) && <ProtectedTag />}
+        {protectorOf(child.path) && <ProtectedBadge />}
         {bar}
       </Row>
     );

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { Breadcrumb } from '@/components/folders/Breadcrumb';
-import { TOOL_LOOKS } from '@/components/looks';
+import { TOOL_ICONS } from '@/components/icons';
 import { RescanButton, ScanStatus } from '@/components/scan/ScanStatus';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -58,7 +58,7 @@ export function HeatmapScreen(): ReactElement {
 
   return (
     <Screen
-      title={TOOL_LOOKS.heatmap.title}
+      title={TOOL_ICONS.heatmap.title}
       onBack={trail.back}
       action={<RescanButton />}
       footer={footer}
@@ -74,7 +74,7 @@ export function HeatmapScreen(): ReactElement {
       ) : (
         current && (
           <EmptyState
-            look={TOOL_LOOKS.heatmap}
+            icon={TOOL_ICONS.heatmap}
             title="Nothing to draw"
             body="The scan found nothing here that takes up space."
           />

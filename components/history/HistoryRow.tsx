@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { Icon, type IconLook } from '@/components/ui/Icon';
+import { Badge } from '@/components/ui/Badge';
+import { Icon, type TintedIcon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
-import { Tag } from '@/components/ui/Tag';
 import { usePalette } from '@/hooks/usePalette';
 import { countOf, formatBytes, formatDateTime } from '@/services/format/format';
 import type { ShredJob } from '@/services/records/schemas';
 import { isUnfinished } from '@/services/shred/shredHistory';
 
 const RUNNING = { title: 'Running', icon: 'hourglass-outline', tone: 'blue' } as const;
-const STATUS_LOOKS: Record<ShredJob['status'], IconLook & { title: string }> = {
+const STATUS_ICONS: Record<ShredJob['status'], TintedIcon & { title: string }> = {
   queued: RUNNING,
   overwriting: RUNNING,
   deleting: RUNNING,
@@ -23,12 +23,12 @@ const PARTLY = 'Partly overwritten';
 
 export function HistoryRow({ job, onDelete }: { job: ShredJob; onDelete(): void }): ReactElement {
   const { card, tones } = usePalette();
-  const look = STATUS_LOOKS[job.status];
+  const status = STATUS_ICONS[job.status];
   const isFinished = !isUnfinished(job);
   const isPartial = isFinished && job.partlyOverwritten;
   const name = job.fileName || 'Name removed';
   const lines = [
-    `${look.title} · ${countOf(job.passes, 'pass', 'passes')} · ${formatBytes(job.sizeBytes)}`,
+    `${status.title} · ${countOf(job.passes, 'pass', 'passes')} · ${formatBytes(job.sizeBytes)}`,
     formatDateTime(job.startedAt),
     job.error,
   ];
@@ -53,8 +53,8 @@ export function HistoryRow({ job, onDelete }: { job: ShredJob; onDelete(): void 
         onAccessibilityAction={onDelete}
         style={{ backgroundColor: card }}
       >
-        <Row look={look} title={name} lines={lines}>
-          {isPartial && <Tag tone="amber" title={PARTLY} />}
+        <Row icon={status} title={name} lines={lines}>
+          {isPartial && <Badge tone="amber" title={PARTLY} />}
         </Row>
       </View>
     </ReanimatedSwipeable>

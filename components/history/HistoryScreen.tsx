@@ -8,11 +8,11 @@ import { Footnote } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListScreen } from '@/components/ui/Screen';
 import { services } from '@/hooks/appServices';
-import { forgetSettled } from '@/hooks/useRun';
+import { forgetSettled } from '@/hooks/useTask';
 import { formatCount } from '@/services/format/format';
 import { KEPT_JOBS } from '@/services/records/collection';
 import type { ShredJob } from '@/services/records/schemas';
-import { reasonOf } from '@/services/runs/errors';
+import { reasonOf } from '@/services/tasks/errors';
 
 import { HistoryRow } from './HistoryRow';
 
@@ -21,7 +21,7 @@ export function HistoryScreen(): ReactElement {
   const { mutate, error, failureCount } = useMutation({
     mutationFn: (entries: ShredJob[]) => services.shredHistory.delete(entries),
     // The Shredder's last result names a file too.
-    onSuccess: () => forgetSettled(services.shredder.run.name),
+    onSuccess: () => forgetSettled(services.shredder.task.name),
   });
 
   return (
@@ -51,7 +51,7 @@ export function HistoryScreen(): ReactElement {
       <Banner kind="error" message={error && reasonOf(error)} />
       {items.length === 0 && (
         <EmptyState
-          look={{ icon: 'time-outline', tone: 'green' }}
+          icon={{ icon: 'time-outline', tone: 'green' }}
           title="No shred jobs yet"
           body="Files that you destroy with the Shredder are listed here."
         />

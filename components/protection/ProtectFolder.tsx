@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { PROTECTED_LOOK } from '@/components/looks';
+import { PROTECTED_ICON } from '@/components/icons';
 import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/Button';
 import { useProtection, useProtectorOf } from '@/hooks/useProtection';
@@ -15,7 +15,7 @@ export function ProtectButton({ path }: { path: string }): ReactElement | null {
   if (useProtectorOf()(path)) return null;
   return (
     <IconButton
-      icon={PROTECTED_LOOK.icon}
+      icon={PROTECTED_ICON.icon}
       label="Protect this folder"
       onPress={() => protect(path)}
     />

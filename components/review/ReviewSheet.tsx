@@ -8,11 +8,11 @@ import { Text } from '@/components/ui/Text';
 import { useProtection } from '@/hooks/useProtection';
 import { closeReview, useCleanup, useIsLockHeld, useReviewedPlan } from '@/hooks/useReview';
 import { usePathFormat } from '@/hooks/useVolume';
-import { bytesOf } from '@/services/categories/breakdown';
 import type { CleanupSummary } from '@/services/cleanup/cleaner';
 import { itemCountOf, type RemovalPlan } from '@/services/cleanup/plan';
 import { formatBytes, formatCount } from '@/services/format/format';
-import { BUSY } from '@/services/runs/destructiveLock';
+import { bytesOf } from '@/services/sums';
+import { BUSY } from '@/services/tasks/destructiveLock';
 
 import { CleanupProgressCard } from './CleanupProgressCard';
 import { Sheet, type SheetContent, type SheetLine } from './Sheet';

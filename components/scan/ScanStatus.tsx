@@ -4,14 +4,14 @@ import { Banner } from '@/components/ui/Banner';
 import { Button, IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressCard } from '@/components/ui/ProgressCard';
-import { useProgress } from '@/hooks/useRun';
 import { useScan } from '@/hooks/useScan';
+import { useProgress } from '@/hooks/useTask';
 import { useVolume } from '@/hooks/useVolume';
 import { countOf } from '@/services/format/format';
 
 export function ScanProgressCard({ onCancel }: { onCancel(): void }): ReactElement | null {
   const { scanner, volume } = useVolume();
-  const progress = useProgress(scanner.run);
+  const progress = useProgress(scanner.task);
   if (!progress) return null;
   const { fileCount, folderCount, folder } = progress;
   return (
@@ -36,7 +36,7 @@ export function ScanStatus({ isEmpty = false }: { isEmpty?: boolean }): ReactEle
       <Banner kind="error" message={scan.error} onDismiss={scan.reset} />
       {isEmpty && isIdle && (
         <EmptyState
-          look={{ icon: 'search-outline', tone: 'green' }}
+          icon={{ icon: 'search-outline', tone: 'green' }}
           title="This needs a scan"
           body="A scan only reads names and sizes. It changes nothing."
         >

@@ -15,7 +15,7 @@ export function AccessSection(): ReactElement {
     <Section label="Privacy">
       <RowGroup>
         <Row
-          look={
+          icon={
             isGranted
               ? { icon: 'lock-open-outline', tone: 'green' }
               : { icon: 'lock-closed-outline', tone: 'red' }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { PROTECTED_LOOK } from '@/components/looks';
+import { PROTECTED_ICON } from '@/components/icons';
 import { ProtectionProblem } from '@/components/protection/ProtectionProblem';
 import { IconButton } from '@/components/ui/Button';
 import { RowGroup, Section } from '@/components/ui/Card';
@@ -22,7 +22,7 @@ export function ProtectedSection(): ReactElement {
           return (
             <Row
               key={`${folder.volumeId}/${folder.path}`}
-              look={PROTECTED_LOOK}
+              icon={PROTECTED_ICON}
               title={name}
               lines={[where ? `On ${where}` : 'On a card or drive that is not here now']}
               trailing={
@@ -36,7 +36,7 @@ export function ProtectedSection(): ReactElement {
           );
         })}
         <Row
-          look={{ icon: 'add-outline', tone: PROTECTED_LOOK.tone }}
+          icon={{ icon: 'add-outline', tone: PROTECTED_ICON.tone }}
           title="Protect a folder"
           lines={['Open it and tap the shield. No tool then removes anything in it.']}
           onPress={() => openFolderList(volume.root)}

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { TOOL_LOOKS } from '@/components/looks';
+import { TOOL_ICONS } from '@/components/icons';
 import { PASS_OPTIONS } from '@/components/shred/passOptions';
 import { Banner } from '@/components/ui/Banner';
 import { RowGroup, Section } from '@/components/ui/Card';
@@ -59,14 +59,14 @@ export function SettingsScreen(): ReactElement {
       <Section label="Scanning">
         <RowGroup>
           <SettingRow
-            look={{ icon: 'git-branch-outline', tone: 'green' }}
+            icon={{ icon: 'git-branch-outline', tone: 'green' }}
             title="Scan depth"
             lines={['One level is only the files at the top.']}
           >
             <DepthControl depth={scanDepth} onChange={depth => save({ scanDepth: depth })} />
           </SettingRow>
           <Row
-            look={{ icon: 'eye-outline', tone: 'purple' }}
+            icon={{ icon: 'eye-outline', tone: 'purple' }}
             title="Show hidden files"
             lines={['Scan and list names that start with a dot.']}
             trailing={
@@ -87,7 +87,7 @@ export function SettingsScreen(): ReactElement {
       <Section label="Tools">
         <RowGroup>
           <SettingRow
-            look={TOOL_LOOKS.duplicates}
+            icon={TOOL_ICONS.duplicates}
             title="Hashing mode"
             lines={[
               'Both find the same duplicates. Quick partial rules out large files by their two ends first.',
@@ -100,7 +100,7 @@ export function SettingsScreen(): ReactElement {
               onChange={mode => save({ hashMode: mode })}
             />
           </SettingRow>
-          <SettingRow look={TOOL_LOOKS.shredder} title="Default shred passes">
+          <SettingRow icon={TOOL_ICONS.shredder} title="Default shred passes">
             <Choice
               label="Default shred passes"
               options={PASS_OPTIONS}
@@ -113,7 +113,7 @@ export function SettingsScreen(): ReactElement {
       <Section label="Appearance">
         <RowGroup>
           <SettingRow
-            look={{ icon: 'contrast-outline', tone: 'amber' }}
+            icon={{ icon: 'contrast-outline', tone: 'amber' }}
             title="Theme"
             lines={['Auto follows your phone.']}
           >

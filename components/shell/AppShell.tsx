@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { queryClient } from '@/hooks/appServices';
 import { useLaunch } from '@/hooks/useLaunch';
 import { usePalette } from '@/hooks/usePalette';
-import { reasonOf } from '@/services/runs/errors';
+import { reasonOf } from '@/services/tasks/errors';
 
 import { AppStack } from './AppStack';
 
@@ -33,7 +33,7 @@ function Launched(): ReactElement | null {
   return (
     <Screen isTab title="Storage Cleaner">
       <EmptyState
-        look={{ icon: 'alert-circle-outline', tone: 'red' }}
+        icon={{ icon: 'alert-circle-outline', tone: 'red' }}
         title="Storage could not be read"
         body={`${reasonOf(launch.error)}.`}
       >

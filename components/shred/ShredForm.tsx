@@ -16,8 +16,8 @@ import { usePathFormat } from '@/hooks/useVolume';
 import { nameOf, parentOf } from '@/services/device/paths';
 import { formatBytes } from '@/services/format/format';
 import type { ShredTarget } from '@/services/guard/shreddedFile';
-import { BUSY } from '@/services/runs/destructiveLock';
 import { CONFIRMATION_WORD, isConfirmation } from '@/services/shred/passPlan';
+import { BUSY } from '@/services/tasks/destructiveLock';
 import { corners, space, TOUCH_TARGET } from '@/theme/layout';
 
 import { PASS_OPTIONS } from './passOptions';

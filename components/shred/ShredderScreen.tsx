@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { TOOL_LOOKS } from '@/components/looks';
+import { TOOL_ICONS } from '@/components/icons';
 import { ProtectionProblem } from '@/components/protection/ProtectionProblem';
 import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow } from '@/components/ui/Button';
@@ -10,14 +10,14 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressCard } from '@/components/ui/ProgressCard';
 import { Screen } from '@/components/ui/Screen';
 import { services } from '@/hooks/appServices';
-import { useProgress } from '@/hooks/useRun';
 import { useShredder } from '@/hooks/useShredder';
+import { useProgress } from '@/hooks/useTask';
 import type { ShredJob } from '@/services/records/schemas';
 
 import { ShredForm } from './ShredForm';
 
 function ShredProgressCard({ onCancel }: { onCancel(): void }): ReactElement | null {
-  const job = useProgress(services.shredder.run);
+  const job = useProgress(services.shredder.task);
   if (!job) return null;
   const isOverwriting = job.status === 'queued' || job.status === 'overwriting';
   return (
@@ -42,7 +42,7 @@ function Outcome({ job }: { job: ShredJob }): ReactElement {
 export function ShredderScreen(): ReactElement {
   const { target, isRunning, finished, error, choose, start, cancel } = useShredder();
   return (
-    <Screen title={TOOL_LOOKS.shredder.title}>
+    <Screen title={TOOL_ICONS.shredder.title}>
       <ProtectionProblem />
       <ShredProgressCard onCancel={cancel} />
       {finished && <Outcome job={finished} />}
@@ -51,7 +51,7 @@ export function ShredderScreen(): ReactElement {
       {target && <ShredForm key={target.path} target={target} onStart={start} />}
       {!target && !isRunning && (
         <EmptyState
-          look={TOOL_LOOKS.shredder}
+          icon={TOOL_ICONS.shredder}
           title="Destroy a file"
           body="The shredder overwrites a file’s contents, then deletes it."
         >

@@ -8,7 +8,7 @@ import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const LOOKS = {
+const STYLES = {
   note: { tone: 'amber', icon: 'information-circle-outline' },
   error: { tone: 'red', icon: 'alert-circle-outline' },
   success: { tone: 'green', icon: 'checkmark-circle-outline' },
@@ -17,12 +17,12 @@ const LOOKS = {
 interface Props {
   /** Without one, nothing shows. */
   message: string | false | null | undefined;
-  kind?: keyof typeof LOOKS;
+  kind?: keyof typeof STYLES;
   onDismiss?(): void;
 }
 
 export function Banner({ message, kind = 'note', onDismiss }: Props): ReactElement | null {
-  const { tone, icon } = LOOKS[kind];
+  const { tone, icon } = STYLES[kind];
   const { tint, ink } = usePalette().tones[tone];
   if (!message) return null;
   return (

@@ -5,22 +5,22 @@ import { usePalette } from '@/hooks/usePalette';
 import { space } from '@/theme/layout';
 
 import { Card } from './Card';
-import { IconSquare, type IconLook } from './Icon';
+import { IconSquare, type TintedIcon } from './Icon';
 import { Text } from './Text';
 
 interface Props {
-  look: IconLook;
+  icon: TintedIcon;
   title: string;
   /** What it means, or what to do next. */
   body: string;
   children?: ReactNode;
 }
 
-export function EmptyState({ look, title, body, children }: Props): ReactElement {
+export function EmptyState({ icon, title, body, children }: Props): ReactElement {
   const { muted } = usePalette();
   return (
     <Card style={styles.card}>
-      <IconSquare icon={look.icon} tone={look.tone} size={56} />
+      <IconSquare {...icon} size={56} />
       <Text variant="heading" role="heading" align="center" style={styles.words}>
         {title}
       </Text>

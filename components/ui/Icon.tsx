@@ -8,7 +8,7 @@ import { corners } from '@/theme/layout';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-export interface IconLook {
+export interface TintedIcon {
   icon: IconName;
   tone: Tone;
 }
@@ -31,7 +31,11 @@ export function Icon({
   );
 }
 
-export function IconSquare({ icon, tone, size = 38 }: IconLook & { size?: number }): ReactElement {
+export function IconSquare({
+  icon,
+  tone,
+  size = 38,
+}: TintedIcon & { size?: number }): ReactElement {
   const { tint, ink } = usePalette().tones[tone];
   return (
     <View

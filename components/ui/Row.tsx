@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useTextRoom } from '@/hooks/useTextRoom';
 import { space } from '@/theme/layout';
 
-import { Icon, IconSquare, type IconLook } from './Icon';
+import { Icon, IconSquare, type TintedIcon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
@@ -12,7 +12,7 @@ export interface RowProps {
   title: string;
   /** Quiet lines under the title. Empty ones are left out. */
   lines?: (string | false | null | undefined)[];
-  look?: IconLook;
+  icon?: TintedIcon;
   /** In place of the icon square. */
   leading?: ReactNode;
   /** A figure at the end, with a quiet line under it. */
@@ -29,7 +29,7 @@ export interface RowProps {
 }
 
 export function Row(props: RowProps): ReactElement {
-  const { title, look, leading, value, valueNote, trailing, clamp, children, onPress } = props;
+  const { title, icon, leading, value, valueNote, trailing, clamp, children, onPress } = props;
   const { isCramped } = useTextRoom();
   const lines = (props.lines ?? []).filter(line => typeof line === 'string');
   const figure = value !== undefined && (
@@ -40,7 +40,7 @@ export function Row(props: RowProps): ReactElement {
   );
   const content = (
     <>
-      {leading ?? (look && !isCramped && <IconSquare {...look} />)}
+      {leading ?? (icon && !isCramped && <IconSquare {...icon} />)}
       <View style={styles.middle}>
         <View style={!isCramped && styles.beside}>
           <View style={!isCramped && styles.words}>

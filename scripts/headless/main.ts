@@ -1,7 +1,7 @@
 import { runCommand } from '../lib/command';
 import { parseCall } from './parseCall';
-import { runJob } from './runJob';
+import { runCall } from './runCall';
 
 runCommand(async () => {
-  console.log(JSON.stringify(await runJob(parseCall(process.argv.slice(2)))));
+  console.log(JSON.stringify(await runCall(parseCall(process.argv.slice(2)))));
 });

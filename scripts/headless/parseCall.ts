@@ -10,14 +10,14 @@ import { resolveFolder } from '../host/hostDisk';
 import { callerFolder } from '../lib/command';
 
 const READING_OPTIONS = ['depth', 'hidden', 'runs', 'protect'];
-const OPTIONS_BY_JOB = {
+const OPTIONS_BY_COMMAND = {
   scan: READING_OPTIONS,
   duplicates: [...READING_OPTIONS, 'hash', 'keep'],
   empty: READING_OPTIONS,
   cache: READING_OPTIONS,
   shred: ['passes', 'confirm', 'protect'],
 };
-export type ReadingJob = Exclude<keyof typeof OPTIONS_BY_JOB, 'shred'>;
+export type ReadingCommand = Exclude<keyof typeof OPTIONS_BY_COMMAND, 'shred'>;
 
 interface OnFolder {
   root: string;
@@ -26,14 +26,14 @@ interface OnFolder {
 }
 
 export interface ReadingCall extends OnFolder {
-  job: ReadingJob;
+  command: ReadingCommand;
   settings: Partial<Settings>;
   keepRule: KeepRule;
   runs: number;
 }
 
 export interface ShredCall extends OnFolder {
-  job: 'shred';
+  command: 'shred';
   file: string;
   passes: PassCount;
   confirm: string;
@@ -97,18 +97,18 @@ export function parseCall(args: string[]): Call {
     },
   });
   const [name, target] = positionals;
-  if (positionals.length !== 2 || !target || !Object.hasOwn(OPTIONS_BY_JOB, name))
+  if (positionals.length !== 2 || !target || !Object.hasOwn(OPTIONS_BY_COMMAND, name))
     throw new Error(USAGE);
-  const job = name as keyof typeof OPTIONS_BY_JOB;
-  const stray = Object.keys(values).find(option => !OPTIONS_BY_JOB[job].includes(option));
-  if (stray) throw new Error(`${job} does not take --${stray}.`);
+  const command = name as keyof typeof OPTIONS_BY_COMMAND;
+  const stray = Object.keys(values).find(option => !OPTIONS_BY_COMMAND[command].includes(option));
+  if (stray) throw new Error(`${command} does not take --${stray}.`);
 
   const onFolder = (root: string): OnFolder => ({
     root,
     protectedFolders: (values.protect ?? []).map(named => protectedFolderOf(root, named)),
   });
 
-  if (job === 'shred') {
+  if (command === 'shred') {
     const file = path.resolve(callerFolder(), target);
     if (!fs.lstatSync(file, { throwIfNoEntry: false })?.isFile()) {
       throw new Error(`Not an ordinary file: ${target}`);
@@ -116,7 +116,7 @@ export function parseCall(args: string[]): Call {
     const root = resolveFolder(path.dirname(file));
     const passes = oneOf('passes', values.passes ?? '1', PASS_COUNTS);
     return {
-      job,
+      command,
       ...onFolder(root),
       file: path.join(root, path.basename(file)),
       passes,
@@ -129,7 +129,7 @@ export function parseCall(args: string[]): Call {
     hashMode: oneOf('hash', values.hash ?? 'partial', ['partial', 'full'] as const),
   };
   return {
-    job,
+    command,
     ...onFolder(resolveFolder(target)),
     settings,
     keepRule: oneOf('keep', values.keep ?? 'newest', KEEP_RULES),

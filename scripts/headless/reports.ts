@@ -3,10 +3,10 @@ import { relativeTo } from '@/services/device/paths';
 import { isKept, reasonsToKeep, reclaimableBytesOf } from '@/services/duplicates/groups';
 import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
 import { ENTRY_LIMIT_MESSAGE } from '@/services/fileIndex/walkInto';
-import { runAtOnce } from '@/services/runs/steps';
+import { runAtOnce } from '@/services/tasks/steps';
 
 import type { HostApp } from '../host/hostDevice';
-import type { ReadingJob } from './parseCall';
+import type { ReadingCommand } from './parseCall';
 
 const PRINTED_FIELDS = [
   'status',
@@ -19,12 +19,12 @@ const PRINTED_FIELDS = [
   'freeBytes',
 ] as const;
 
-/** Runs one job through the shipped services and shapes its result for printing. */
-export async function reportOf(job: ReadingJob, app: HostApp): Promise<object> {
+/** Runs one command through the shipped services and shapes its result for printing. */
+export async function reportOf(command: ReadingCommand, app: HostApp): Promise<object> {
   const { scanner, duplicates, cache, scans } = app;
   const relative = (path: string): string => relativeTo(scanner.volume.root, path) ?? path;
 
-  if (job === 'duplicates') {
+  if (command === 'duplicates') {
     const { groups, skippedCount } = await duplicates.find();
     const { keepRule } = duplicates.state.getState();
     return {
@@ -40,14 +40,14 @@ export async function reportOf(job: ReadingJob, app: HostApp): Promise<object> {
       skippedCount,
     };
   }
-  if (job === 'empty') {
+  if (command === 'empty') {
     const index = await scanner.requireIndex(true);
     const rows = runAtOnce(
       findEmptyFolders(index, app.protectedFolders.pathsOn(scanner.volume.id))
     );
     return { folders: rows.map(({ path }) => ({ path: relative(path) })) };
   }
-  if (job === 'cache') {
+  if (command === 'cache') {
     const items = await cache.find();
     return { folders: items.map(({ path, sizeBytes }) => ({ path: relative(path), sizeBytes })) };
   }

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Device } from '@/services/device/gateway';
 import type { RecordStore } from '@/services/records/recordStore';
 import { accessSchema } from '@/services/records/schemas';
-import { AccessRemovedError } from '@/services/runs/errors';
+import { AccessRemovedError } from '@/services/tasks/errors';
 
 export type AccessStatus =
   | 'granted'

@@ -1,13 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
-import { bytesOf } from '@/services/categories/breakdown';
 import type { Core } from '@/services/core';
 import { errorCodeOf } from '@/services/device/errors';
 import { comparePaths, relativeTo } from '@/services/device/paths';
 import { FileIndex } from '@/services/fileIndex/fileIndex';
 import { walkInto } from '@/services/fileIndex/walkInto';
-import { Run, type Job } from '@/services/runs/run';
-import { eachInSteps } from '@/services/runs/steps';
+import { bytesOf } from '@/services/sums';
+import { eachInSteps } from '@/services/tasks/steps';
+import { Task, type TaskContext } from '@/services/tasks/task';
 import { volumeHolding } from '@/services/volumes/volumes';
 import type { FileEntry, Volume } from '@/types/storage';
 
@@ -31,23 +31,23 @@ function itemsOf(found: Omit<CacheItem, 'sizeBytes'>[]): CacheItem[] {
 
 /** Finds one volume's cache folders with short walks of its own, whatever the scan settings say. */
 export class CacheFinder {
-  readonly run: Run<CacheProgress, CacheItem[]>;
+  readonly task: Task<CacheProgress, CacheItem[]>;
   readonly state = createStore<{ items: CacheItem[] | null }>(() => ({ items: null }));
 
   constructor(
     private readonly core: Core,
     private readonly volume: Volume
   ) {
-    this.run = new Run(`cache:${volume.id}`, core.device, core.access);
+    this.task = new Task(`cache:${volume.id}`, core.device, core.access);
   }
 
   find(): Promise<CacheItem[]> {
-    return this.run.start({ folderCount: 0 }, async job => {
+    return this.task.start({ folderCount: 0 }, async context => {
       this.state.setState({ items: null });
       const found: Omit<CacheItem, 'sizeBytes'>[] = [];
-      for (const location of await this.locations(job)) {
-        found.push({ ...location, files: await this.clearableFilesIn(location.path, job) });
-        job.report(() => ({ folderCount: found.length }));
+      for (const location of await this.locations(context)) {
+        found.push({ ...location, files: await this.clearableFilesIn(location.path, context) });
+        context.report(() => ({ folderCount: found.length }));
       }
       await this.core.access.require();
       await this.core.volumes.require(this.volume);
@@ -67,12 +67,12 @@ export class CacheFinder {
     }));
   }
 
-  private async locations(job: Job<CacheProgress>): Promise<CacheLocation[]> {
+  private async locations(context: TaskContext<CacheProgress>): Promise<CacheLocation[]> {
     const { device, volumes } = this.core;
     const listings = new Map<string, string[]>();
     const byRule = await findCacheLocations(this.volume.root, async path => {
       if (!listings.has(path))
-        listings.set(path, (await this.walk(path, 1, job)).folders.names.slice(1));
+        listings.set(path, (await this.walk(path, 1, context)).folders.names.slice(1));
       return listings.get(path) ?? [];
     });
     // The app's private cache lies on no volume, and takes its space from the primary one.
@@ -85,16 +85,22 @@ export class CacheFinder {
     ];
   }
 
-  private async clearableFilesIn(folder: string, job: Job<CacheProgress>): Promise<FileEntry[]> {
-    const index = await this.walk(folder, null, job);
+  private async clearableFilesIn(
+    folder: string,
+    context: TaskContext<CacheProgress>
+  ): Promise<FileEntry[]> {
+    const index = await this.walk(folder, null, context);
     const { protectedFolders } = this.core;
     const files: FileEntry[] = [];
-    await job.runSteps(
-      eachInSteps(index.pages, 1, ({ tags, firstId }) =>
-        tags.forEach((tag, slot) => {
+    await context.runSteps(
+      eachInSteps(index.pages, 1, ({ classIds, firstId }) =>
+        classIds.forEach((classId, slot) => {
           // The id is of this walk's index, and would be no hint to the scan's.
           const { path, sizeBytes, modifiedAt } = index.entryOf(firstId + slot);
-          if (isClearable(path, index.tags.groupOf(tag).traits) && !protectedFolders.covers(path))
+          if (
+            isClearable(path, index.classes.totalOf(classId).fileClass) &&
+            !protectedFolders.covers(path)
+          )
             files.push({ path, sizeBytes, modifiedAt });
         })
       )
@@ -106,13 +112,13 @@ export class CacheFinder {
   private async walk(
     folder: string,
     depth: number | null,
-    job: Job<CacheProgress>
+    context: TaskContext<CacheProgress>
   ): Promise<FileIndex> {
     const index = new FileIndex(folder, { depth, showHidden: true });
-    await walkInto(index, this.core.device, job).catch((error: unknown) => {
+    await walkInto(index, this.core.device, context).catch((error: unknown) => {
       if (errorCodeOf(error) === 'IO') throw error;
     });
-    job.throwIfStopped();
+    context.throwIfStopped();
     return index;
   }
 }

@@ -1,6 +1,6 @@
 import { appNameOf } from '@/services/categories/appNames';
-import { placeOf } from '@/services/categories/places';
-import { isInTrash, type Traits } from '@/services/categories/traits';
+import { isInTrash, type FileClass } from '@/services/categories/fileClass';
+import { folderInfoOf } from '@/services/categories/folderInfo';
 import { joinPath, nameOf } from '@/services/device/paths';
 import { isStandardFolder } from '@/services/guard/standardFolders';
 
@@ -49,7 +49,7 @@ export async function findCacheLocations(
           ...subfolders.filter(name => test(name.toLowerCase())).map(name => [...names, name])
         );
       }
-      matches = deeper.filter(names => !placeOf(names).inRecycleBin);
+      matches = deeper.filter(names => !folderInfoOf(names).inRecycleBin);
     }
     locations.push(
       ...matches.map(names => ({ path: names.reduce(joinPath, root), label: labelOf(names) }))
@@ -59,6 +59,6 @@ export async function findCacheLocations(
 }
 
 /** `.nomedia` keeps the cache out of galleries, and what is in a recycle bin is never cache. */
-export function isClearable(path: string, traits: Traits): boolean {
-  return nameOf(path).toLowerCase() !== '.nomedia' && !isInTrash(traits);
+export function isClearable(path: string, fileClass: FileClass): boolean {
+  return nameOf(path).toLowerCase() !== '.nomedia' && !isInTrash(fileClass);
 }

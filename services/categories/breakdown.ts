@@ -1,3 +1,4 @@
+import { sumOf } from '@/services/sums';
 import { CATEGORIES, type Category, type Total } from '@/types/storage';
 
 export type CategoryTotals = Record<Category, Total>;
@@ -24,14 +25,6 @@ export function perCategory<Value>(
 
 export function emptyTotals(): CategoryTotals {
   return perCategory(() => ({ bytes: 0, fileCount: 0 }));
-}
-
-export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + valueOf(item), 0);
-}
-
-export function bytesOf(items: readonly { sizeBytes: number }[]): number {
-  return sumOf(items, item => item.sizeBytes);
 }
 
 /** Rounds down, then gives the missing points to the largest remainders. */

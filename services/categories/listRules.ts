@@ -9,8 +9,8 @@ import {
   isSamePart,
   partsOf,
   type PartName,
-  type Traits,
-} from './traits';
+  type FileClass,
+} from './fileClass';
 import { isListed } from './visibility';
 
 export const LIST_LENGTH = 100;
@@ -19,7 +19,7 @@ const OLD_DOWNLOAD_MONTHS = 6;
 
 /** Which files a list holds. Size and time stand apart so that the index can test them quickly. */
 export interface ListRule {
-  accepts(traits: Traits): boolean;
+  accepts(fileClass: FileClass): boolean;
   largerThan: number;
   modifiedBefore: number;
 }
@@ -38,13 +38,13 @@ function baseRule(id: ListId, startedAt: number): Pick<ListRule, 'accepts'> & Pa
       return { accepts: isInTrash };
     case 'oldDownloads':
       return {
-        accepts: traits => categoryOf(traits) === 'downloads',
+        accepts: fileClass => categoryOf(fileClass) === 'downloads',
         modifiedBefore: dayjs(startedAt).subtract(OLD_DOWNLOAD_MONTHS, 'month').valueOf(),
       };
     case 'largeVideos':
       return { accepts: ({ kind }) => kind === 'video', largerThan: LARGE_VIDEO_BYTES };
     default:
-      return { accepts: traits => categoryOf(traits) === id };
+      return { accepts: fileClass => categoryOf(fileClass) === id };
   }
 }
 
@@ -53,17 +53,17 @@ export function listRule(id: ListId, context: ListContext, part?: PartName | nul
   return {
     largerThan,
     modifiedBefore,
-    accepts: traits =>
-      isListed(traits.visibility, context.showHidden) &&
-      accepts(traits) &&
-      (!part || partsOf(traits).some(other => isSamePart(other, part))),
+    accepts: fileClass =>
+      isListed(fileClass.visibility, context.showHidden) &&
+      accepts(fileClass) &&
+      (!part || partsOf(fileClass).some(other => isSamePart(other, part))),
   };
 }
 
-export function ruleTakes(rule: ListRule, traits: Traits, file: FileEntry): boolean {
+export function ruleTakes(rule: ListRule, fileClass: FileClass, file: FileEntry): boolean {
   return (
     file.sizeBytes > rule.largerThan &&
     file.modifiedAt < rule.modifiedBefore &&
-    rule.accepts(traits)
+    rule.accepts(fileClass)
   );
 }

@@ -1,9 +1,9 @@
 import type { Core } from '@/services/core';
 import { Collection, KEPT_JOBS } from '@/services/records/collection';
 import { cleanupJobSchema, type CleanupJob } from '@/services/records/schemas';
-import { AccessRemovedError, reasonOf } from '@/services/runs/errors';
-import { Run, type Job } from '@/services/runs/run';
 import type { JobRemoval } from '@/services/scan/afterRemoval';
+import { AccessRemovedError, reasonOf } from '@/services/tasks/errors';
+import { Task, type TaskContext } from '@/services/tasks/task';
 import { volumeHolding } from '@/services/volumes/volumes';
 
 import { tellMediaStore } from './mediaStore';
@@ -25,7 +25,7 @@ const CHECKPOINT_ITEMS = 200;
 
 /** The one path by which the app removes files and folders. */
 export class Cleaner {
-  readonly run: Run<CleanupProgress, CleanupSummary>;
+  readonly task: Task<CleanupProgress, CleanupSummary>;
   readonly jobs: Collection<CleanupJob>;
   private readonly confirmed = new WeakMap<RemovalPlan, Promise<CleanupSummary>>();
 
@@ -33,7 +33,7 @@ export class Cleaner {
     private readonly core: Core,
     private readonly applyRemoval: (removal: JobRemoval) => Promise<void>
   ) {
-    this.run = new Run('cleanup', core.device, core.access);
+    this.task = new Task('cleanup', core.device, core.access);
     this.jobs = new Collection(core.records, 'cleanup:', cleanupJobSchema);
   }
 
@@ -53,13 +53,13 @@ export class Cleaner {
     return (
       this.confirmed.get(plan) ??
       this.core.lock.hold(() => {
-        const summary = this.run.start({ done: 0, total: itemCountOf(plan) }, async job => {
+        const summary = this.task.start({ done: 0, total: itemCountOf(plan) }, async context => {
           await this.core.protectedFolders.requireKnown().catch((error: unknown) => {
             // Nothing has gone, so the user may confirm it again once they have seen to the list.
             this.confirmed.delete(plan);
             throw error;
           });
-          return this.carryOut(plan, job);
+          return this.carryOut(plan, context);
         });
         this.confirmed.set(plan, summary);
         return summary;
@@ -67,7 +67,10 @@ export class Cleaner {
     );
   }
 
-  private async carryOut(plan: RemovalPlan, job: Job<CleanupProgress>): Promise<CleanupSummary> {
+  private async carryOut(
+    plan: RemovalPlan,
+    context: TaskContext<CleanupProgress>
+  ): Promise<CleanupSummary> {
     const { device, access, notices, volumes, guard } = this.core;
     const removeFile = guard.fileRemoverFor(plan);
     const cards = volumes.mounted.filter(volume => !volume.isPrimary);
@@ -75,10 +78,10 @@ export class Cleaner {
     const started = { id: device.newId(), order: this.jobs.nextOrder(), createdAt: Date.now() };
     const summary: CleanupSummary = { removedCount: 0, freedBytes: 0, failures: [] };
     const removed: JobRemoval = { files: [], folders: [], startedAt: started.createdAt };
-    const untold: string[] = [];
+    const unknownToMediaStore: string[] = [];
 
     const checkpoint = async (status: CleanupJob['status']): Promise<void> => {
-      await tellMediaStore(device, untold.splice(0));
+      await tellMediaStore(device, unknownToMediaStore.splice(0));
       const { freedBytes, failures } = summary;
       await this.jobs.put({
         ...started,
@@ -91,9 +94,9 @@ export class Cleaner {
     };
 
     const attempt = async (path: string, remove: () => Promise<void>): Promise<boolean> => {
-      job.throwIfStopped();
-      if (untold.length >= CHECKPOINT_ITEMS) await checkpoint('running');
-      job.report(() => ({ done: summary.removedCount + summary.failures.length, total }));
+      context.throwIfStopped();
+      if (unknownToMediaStore.length >= CHECKPOINT_ITEMS) await checkpoint('running');
+      context.report(() => ({ done: summary.removedCount + summary.failures.length, total }));
       try {
         await remove();
       } catch (error) {
@@ -106,7 +109,7 @@ export class Cleaner {
         return false;
       }
       summary.removedCount++;
-      untold.push(path);
+      unknownToMediaStore.push(path);
       return true;
     };
 
@@ -129,7 +132,7 @@ export class Cleaner {
       notices.post(`A cleanup stopped after removing ${summary.removedCount} of ${total}.`);
       throw error;
     } finally {
-      if (summary.removedCount < total && !job.isStopped) await guard.restoreNames();
+      if (summary.removedCount < total && !context.isStopped) await guard.restoreNames();
       await checkpoint(status);
       await this.jobs.keepNewest(KEPT_JOBS);
       await this.applyRemoval(removed);

@@ -9,7 +9,7 @@ export interface BatchColumns {
   sizes: Float64Array;
   modifiedTimes: Float64Array;
   /** Pairs of (folder, file count). */
-  runs: Float64Array;
+  spans: Float64Array;
   folderNames: string[];
   folderParents: Float64Array;
   /** Pairs of (folder, mark). */
@@ -27,7 +27,7 @@ export function readBatch({ fileNames, folderNames, numbers }: WalkBatch): Batch
     folderNames: folderNames.split('/').slice(1),
     sizes: take(all[0]),
     modifiedTimes: take(all[0]),
-    runs: take(all[1] * 2),
+    spans: take(all[1] * 2),
     folderParents: take(all[2]),
     marks: take(all[3] * 2),
   };

@@ -2,11 +2,12 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Core } from '@/services/core';
 import { comparePaths } from '@/services/device/paths';
-import { BUSY } from '@/services/runs/destructiveLock';
-import { Run } from '@/services/runs/run';
-import { eachInSteps, type Steps } from '@/services/runs/steps';
 import type { Scanner } from '@/services/scan/scanner';
+import { BUSY } from '@/services/tasks/destructiveLock';
+import { eachInSteps, type Steps } from '@/services/tasks/steps';
+import { Task } from '@/services/tasks/task';
 
+import { describeCopies } from './describeCopies';
 import { DuplicateSearch, type DuplicateProgress } from './duplicateSearch';
 import {
   markGroup,
@@ -18,7 +19,6 @@ import {
   type KeepRule,
 } from './groups';
 import { OriginalPicker } from './originals';
-import { placeCopies } from './placeCopies';
 
 export interface DuplicateResult {
   /** In the order that the search gave them, whatever is marked later. */
@@ -35,7 +35,7 @@ const GROUPS_PER_STEP = 50;
 
 /** Finds one volume's duplicates, and holds the user's choice of which copies to keep. */
 export class DuplicateFinder {
-  readonly run: Run<DuplicateProgress, DuplicateResult>;
+  readonly task: Task<DuplicateProgress, DuplicateResult>;
   readonly state = createStore<DuplicateState>(() => ({ result: null, keepRule: 'newest' }));
   /** The shown groups as found, less the copies that have gone since. */
   private found = new Map<string, FoundGroup>();
@@ -49,7 +49,7 @@ export class DuplicateFinder {
     private readonly core: Core,
     private readonly scanner: Scanner
   ) {
-    this.run = new Run(`duplicates:${scanner.volume.id}`, core.device, core.access);
+    this.task = new Task(`duplicates:${scanner.volume.id}`, core.device, core.access);
     core.protectedFolders.state.subscribe((now, before) => {
       if (now.folders !== before.folders) this.changeGroups(({ id }) => this.markAgain(id));
     });
@@ -58,23 +58,23 @@ export class DuplicateFinder {
   /** Looks at storage afresh. */
   find(): Promise<DuplicateResult> {
     const { device, access, preferences, volumes, protectedFolders } = this.core;
-    return this.run.start({ phase: 'scan', done: 0, total: 0 }, async job => {
+    return this.task.start({ phase: 'scan', done: 0, total: 0 }, async context => {
       this.state.setState({ result: null });
       this.removedMeanwhile = [];
       let isScanning = true;
-      job.onStop(() => isScanning && this.scanner.run.cancel());
-      job.throwIfStopped();
+      context.onStop(() => isScanning && this.scanner.task.cancel());
+      context.throwIfStopped();
       const index = await this.scanner.requireIndex(true);
       isScanning = false;
 
-      const search = new DuplicateSearch(device, index, job);
+      const search = new DuplicateSearch(device, index, context);
       const hashed = await search.find(preferences.state.getState().hashMode === 'partial');
       // Without access, or without the card, every file would merely count as skipped.
       await access.require();
       await volumes.require(this.scanner.volume);
-      const found = await job.runSteps(placeCopies(index, hashed, this.isProtected));
+      const found = await context.runSteps(describeCopies(index, hashed, this.isProtected));
       const { folders } = protectedFolders.state.getState();
-      const groups = await job.runSteps(this.markAll(found));
+      const groups = await context.runSteps(this.markAll(found));
       const result = { groups, skippedCount: search.skippedCount };
       this.state.setState({ result });
       if (folders !== protectedFolders.state.getState().folders) {
@@ -115,7 +115,7 @@ export class DuplicateFinder {
 
   forget(paths: Set<string>): void {
     if (!this.state.getState().result) {
-      if (this.run.state.getState().progress) this.removedMeanwhile.push(paths);
+      if (this.task.state.getState().progress) this.removedMeanwhile.push(paths);
       return;
     }
     this.changeGroups(group => {

@@ -1,13 +1,13 @@
-import { sumOf } from '@/services/categories/breakdown';
 import type { Device } from '@/services/device/gateway';
 import type { FileIndex } from '@/services/fileIndex/fileIndex';
 import { digestIfUnchanged, identityOf } from '@/services/guard/recheck';
-import { inParallel } from '@/services/runs/inParallel';
-import type { Job } from '@/services/runs/run';
-import { eachInSteps } from '@/services/runs/steps';
+import { sumOf } from '@/services/sums';
+import { inParallel } from '@/services/tasks/inParallel';
+import { eachInSteps } from '@/services/tasks/steps';
+import type { TaskContext } from '@/services/tasks/task';
 
+import type { HashedFile } from './describeCopies';
 import { deservesPartialHash, partialHashOf, readEnds } from './partialHash';
-import type { HashedFile } from './placeCopies';
 import { groupBySize, type SizeGroup } from './sizeGroups';
 
 export interface DuplicateProgress {
@@ -36,38 +36,38 @@ export class DuplicateSearch {
   constructor(
     private readonly device: Device,
     private readonly index: FileIndex,
-    private readonly job: Job<DuplicateProgress>
+    private readonly context: TaskContext<DuplicateProgress>
   ) {}
 
   async find(usePartialHash: boolean): Promise<Map<string, HashedFile[]>> {
     this.beginPhase('size', 0);
-    const bySize = await this.job.runSteps(groupBySize(this.index));
+    const bySize = await this.context.runSteps(groupBySize(this.index));
     return this.hashFully(usePartialHash ? await this.narrow(bySize) : bySize);
   }
 
   /** Returns a function that counts files as done. */
   private beginPhase(phase: DuplicateProgress['phase'], total: number): (count: number) => void {
     let done = 0;
-    this.job.report(() => ({ phase, done, total }), true);
+    this.context.report(() => ({ phase, done, total }), true);
     return count => {
       done += count;
-      this.job.report(() => ({ phase, done, total }));
+      this.context.report(() => ({ phase, done, total }));
     };
   }
 
   /** Splits the groups of large files by their first and last bytes. */
   private async narrow(bySize: SizeGroup[]): Promise<SizeGroup[]> {
-    const { job, device, index } = this;
+    const { context, device, index } = this;
     const fileIds = bySize.filter(g => deservesPartialHash(g.sizeBytes)).flatMap(g => g.fileIds);
     const byEnds = new Map<string, SizeGroup>();
     const countDone = this.beginPhase('partial', fileIds.length);
 
     await inParallel(fileIds, FILES_AT_ONCE, async fileId => {
-      job.throwIfStopped();
+      context.throwIfStopped();
       const file = index.entryOf(fileId);
       const ends = await readEnds(device, file).catch(() => null);
       if (ends) {
-        const hash = await job.runSteps(partialHashOf(ends, file.sizeBytes));
+        const hash = await context.runSteps(partialHashOf(ends, file.sizeBytes));
         const group = byEnds.get(hash) ?? { sizeBytes: file.sizeBytes, fileIds: [] };
         group.fileIds.push(fileId);
         byEnds.set(hash, group);
@@ -80,17 +80,17 @@ export class DuplicateSearch {
   }
 
   private async hashFully(candidates: SizeGroup[]): Promise<Map<string, HashedFile[]>> {
-    const { job, device, index } = this;
+    const { context, device, index } = this;
     const countDone = this.beginPhase(
       'full',
       sumOf(candidates, group => group.fileIds.length)
     );
     const filesByHash = new Map<string, HashedFile[]>();
     const id = device.newId();
-    job.onStop(() => device.engine.cancel(id));
+    context.onStop(() => device.engine.cancel(id));
 
     await inParallel(await this.splitIntoCalls(candidates), FILES_AT_ONCE, async fileIds => {
-      job.throwIfStopped();
+      context.throwIfStopped();
       const files = fileIds.map(fileId => index.entryOf(fileId));
       const outcomes = await device.engine.hashFiles(
         id,
@@ -104,14 +104,14 @@ export class DuplicateSearch {
       });
       countDone(files.length);
     });
-    job.throwIfStopped();
+    context.throwIfStopped();
     return filesByHash;
   }
 
   private async splitIntoCalls(candidates: SizeGroup[]): Promise<number[][]> {
     const calls: number[][] = [];
     let bytes = Infinity;
-    await this.job.runSteps(
+    await this.context.runSteps(
       eachInSteps(candidates, 10 * GROUPS_PER_STEP, ({ sizeBytes, fileIds }) => {
         for (const fileId of fileIds) {
           if (bytes >= BYTES_PER_CALL || calls[calls.length - 1].length >= FILES_PER_CALL) {

@@ -1,7 +1,7 @@
 import { planForFiles, type RemovalPlan } from '@/services/cleanup/plan';
 
 import type { Need } from './neededCopies';
-import { Standing, type OriginalPicker, type PlacedFile } from './originals';
+import { Standing, type OriginalPicker, type RankedFile } from './originals';
 
 /** The choice above the list: keep the newest copy beside the original, or the original alone. */
 export const KEEP_RULES = ['newest', 'original'] as const;
@@ -10,7 +10,7 @@ export type KeepRule = (typeof KEEP_RULES)[number];
 export type KeepReason = 'protected' | 'original' | 'newest' | Need;
 
 /** A copy as the search found it. */
-export interface FoundCopy extends PlacedFile {
+export interface FoundCopy extends RankedFile {
   need: Need | null;
 }
 
@@ -21,7 +21,7 @@ export interface FoundGroup {
   copies: FoundCopy[];
 }
 
-export interface Copy extends PlacedFile {
+export interface Copy extends RankedFile {
   /** All that speaks for keeping it, under either rule. */
   reasons: KeepReason[];
   /** The user's own mark. Once they change one, every copy in the group has one. */
@@ -60,13 +60,13 @@ export function markGroup(
   picker: OriginalPicker,
   isInProtectedFolder: (path: string) => boolean
 ): DuplicateGroup {
-  const placed = copies.map(copy =>
+  const ranked = copies.map(copy =>
     isInProtectedFolder(copy.path) ? { ...copy, standing: Standing.protected } : copy
   );
-  const original = picker.pick(placed);
+  const original = picker.pick(ranked);
   // At equal dates the original counts as the newest, so no second copy is kept for nothing.
-  const newest = original.modifiedAt === placed[0].modifiedAt ? original : placed[0];
-  const marked = placed.map((copy): Copy => {
+  const newest = original.modifiedAt === ranked[0].modifiedAt ? original : ranked[0];
+  const marked = ranked.map((copy): Copy => {
     const reasons: KeepReason[] = [];
     if (copy.standing === Standing.protected) reasons.push('protected');
     if (copy === original) reasons.push('original');

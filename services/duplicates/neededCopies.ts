@@ -1,5 +1,5 @@
 import { kindOf, type FileKind } from '@/services/categories/fileKinds';
-import type { Place } from '@/services/categories/places';
+import type { FolderInfo } from '@/services/categories/folderInfo';
 import { stemOf, type FolderUse, type SurveyedFolder } from '@/services/fileIndex/folderSurvey';
 import { isStandardFolder } from '@/services/guard/standardFolders';
 
@@ -27,10 +27,10 @@ const ART_NAME = /^((album)?art(work)?(small|_.*)?|album|cover|folder|front|back
 export function needOf(
   fileName: string,
   folderPath: string,
-  place: Place,
+  folderInfo: FolderInfo,
   folder: SurveyedFolder
 ): Need | null {
-  if (place.zone === 'appPrivate') return 'appData';
+  if (folderInfo.area === 'appPrivate') return 'appData';
   if (folder.use) return folder.use;
   const name = fileName.toLowerCase();
   const stem = stemOf(name);

@@ -1,4 +1,4 @@
-import { isFromMessenger, isUnderAndroid, type Place } from '@/services/categories/places';
+import { isFromMessenger, isUnderAndroid, type FolderInfo } from '@/services/categories/folderInfo';
 import { comparePaths, nameOf, parentOf } from '@/services/device/paths';
 import { stemOf } from '@/services/fileIndex/folderSurvey';
 import type { FileEntry } from '@/types/storage';
@@ -14,7 +14,7 @@ export const Standing = {
   fleeting: 5,
 } as const;
 
-export interface PlacedFile extends FileEntry {
+export interface RankedFile extends FileEntry {
   standing: number;
 }
 
@@ -22,12 +22,14 @@ const FLEETING_NAME = /(^|\/)(\.[^/]*|caches?|lost\.dir)(\/|$)/i;
 const COPY_NAME = /^copy (\(\d+\) )?of | ?\(\d+\)$|[ _-]\(?copy( \d+)?\)?$/i;
 
 /** By the file's path from its volume's root, protection aside. */
-export function standingOf(relativePath: string, place: Place): number {
+export function standingOf(relativePath: string, folderInfo: FolderInfo): number {
   if (FLEETING_NAME.test(relativePath)) return Standing.fleeting;
-  if (isUnderAndroid(place)) return Standing.underAndroid;
-  if (place.origin === 'Camera' || place.zone === 'dcim') return Standing.camera;
+  if (isUnderAndroid(folderInfo)) return Standing.underAndroid;
+  if (folderInfo.source === 'Camera' || folderInfo.area === 'dcim') return Standing.camera;
   const isReceived =
-    place.zone === 'download' || isFromMessenger(place) || /^bluetooth\//i.test(relativePath);
+    folderInfo.area === 'download' ||
+    isFromMessenger(folderInfo) ||
+    /^bluetooth\//i.test(relativePath);
   return isReceived ? Standing.received : Standing.own;
 }
 
@@ -71,7 +73,7 @@ export class OriginalPicker {
     offerAsBest(copies, groupId, copy);
   }
 
-  pick<File extends PlacedFile>(copies: File[]): File {
+  pick<File extends RankedFile>(copies: File[]): File {
     const standing = copies.reduce((best, copy) => Math.min(best, copy.standing), Infinity);
     const bestByFolder = new Map<string, File>();
     for (const copy of copies) {

@@ -2,7 +2,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 
 import { READABLE_BYTES, type Device } from '@/services/device/gateway';
-import { inRanges, type Steps } from '@/services/runs/steps';
+import { inRanges, type Steps } from '@/services/tasks/steps';
 import type { FileEntry } from '@/types/storage';
 
 const END_BYTES = 65_536;

@@ -1,8 +1,8 @@
-import { isInTrash } from '@/services/categories/traits';
+import { isInTrash } from '@/services/categories/fileClass';
 import { isListed } from '@/services/categories/visibility';
 import type { FileIndex } from '@/services/fileIndex/fileIndex';
 import type { FilePage } from '@/services/fileIndex/filePage';
-import { eachInSteps, type Steps } from '@/services/runs/steps';
+import { eachInSteps, type Steps } from '@/services/tasks/steps';
 
 export interface SizeGroup {
   sizeBytes: number;
@@ -16,11 +16,11 @@ const GOLDEN_RATIO_32 = 0x9e3779b1;
  * because a Map of a million sizes stalls Hermes each time it grows.
  */
 export function* groupBySize(index: FileIndex): Steps<SizeGroup[]> {
-  const mask = index.tags.maskOf(
-    traits =>
-      !isInTrash(traits) &&
-      traits.visibility !== 'pending' &&
-      isListed(traits.visibility, index.scope.showHidden)
+  const mask = index.classes.maskOf(
+    fileClass =>
+      !isInTrash(fileClass) &&
+      fileClass.visibility !== 'pending' &&
+      isListed(fileClass.visibility, index.scope.showHidden)
   );
   const bits = Math.ceil(Math.log2(index.fileCount * 1.5 + 2));
   const slotSizes = new Float64Array(2 ** bits);
@@ -30,11 +30,11 @@ export function* groupBySize(index: FileIndex): Steps<SizeGroup[]> {
   yield;
   const groups: SizeGroup[] = [];
 
-  function addPage({ sizes, tags, firstId }: FilePage): void {
+  function addPage({ sizes, classIds, firstId }: FilePage): void {
     const lastSlot = slotSizes.length - 1;
     for (let file = 0, end = sizes.length; file < end; file++) {
       const size = sizes[file];
-      if (size <= 0 || !mask[tags[file]]) continue;
+      if (size <= 0 || !mask[classIds[file]]) continue;
       let slot = Math.imul(size, GOLDEN_RATIO_32) >>> (32 - bits);
       while (slotSizes[slot] !== 0 && slotSizes[slot] !== size) slot = (slot + 1) & lastSlot;
       const owner = slotOwners[slot];

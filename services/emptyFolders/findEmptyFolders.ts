@@ -1,12 +1,12 @@
-import { isUnderAndroid } from '@/services/categories/places';
+import { isUnderAndroid } from '@/services/categories/folderInfo';
 import { comparePaths, joinPath } from '@/services/device/paths';
 import { GARBLED_NAME_MARK } from '@/services/device/walkBatch';
 import type { FileIndex } from '@/services/fileIndex/fileIndex';
 import { surveyFolders } from '@/services/fileIndex/folderSurvey';
 import { REMOVED_MARK, ROOT } from '@/services/fileIndex/folderTable';
 import { isStandardFolder } from '@/services/guard/standardFolders';
-import { AppError } from '@/services/runs/errors';
-import { inRanges, type Steps } from '@/services/runs/steps';
+import { AppError } from '@/services/tasks/errors';
+import { inRanges, type Steps } from '@/services/tasks/steps';
 
 /** Rows come in tree order: those beneath a row follow it directly. */
 export interface EmptyFolder {
@@ -20,9 +20,9 @@ const ROWS_PER_STEP = 200;
 /** No path can address such a folder, or anything beneath it. */
 const isGarbled = (name: string): boolean => name.startsWith(GARBLED_NAME_MARK);
 
-function isExpected({ folders, tags }: FileIndex, id: number): boolean {
+function isExpected({ folders, classes }: FileIndex, id: number): boolean {
   return (
-    isUnderAndroid(tags.places[folders.placeIds[id]]) ||
+    isUnderAndroid(classes.folderInfos[folders.infoIds[id]]) ||
     isGarbled(folders.names[id]) ||
     isStandardFolder(folders.relativePathOf(id))
   );

@@ -1,12 +1,12 @@
 import { emptyTotals, type CategoryTotals } from '@/services/categories/breakdown';
-import { categoryOf } from '@/services/categories/traits';
+import { categoryOf } from '@/services/categories/fileClass';
 import { joinPath } from '@/services/device/paths';
 import { FolderMark, type BatchColumns } from '@/services/device/walkBatch';
 import type { FileEntry, ScanScope } from '@/types/storage';
 
+import { ClassTable } from './classTable';
 import { buildPage, nameAt, type FilePage } from './filePage';
 import { FolderTable, NONE, ROOT } from './folderTable';
-import { TagTable } from './tagTable';
 
 /** A file's id is its page times this, plus its slot. No batch comes near this size. */
 const IDS_PER_PAGE = 65_536;
@@ -14,7 +14,7 @@ const NAMED_REFUSALS = 20;
 
 /** All that one walk found. The dashboard and every tool read it. */
 export class FileIndex {
-  readonly tags = new TagTable();
+  readonly classes = new ClassTable();
   readonly folders: FolderTable;
   readonly pages: FilePage[] = [];
 
@@ -29,16 +29,16 @@ export class FileIndex {
   /** False when the walk was stopped early, so that a folder may hold more than is known. */
   isComplete = false;
 
-  // A run is some neighbouring files of one folder. Each folder's runs form a linked list.
-  private readonly nextRuns: number[] = [];
-  private readonly runStarts: number[] = [];
-  private readonly runLengths: number[] = [];
+  // A span is some neighbouring files of one folder. Each folder's spans form a linked list.
+  private readonly nextSpans: number[] = [];
+  private readonly spanStarts: number[] = [];
+  private readonly spanLengths: number[] = [];
 
   constructor(
     readonly root: string,
     readonly scope: ScanScope
   ) {
-    this.folders = new FolderTable(root, this.tags);
+    this.folders = new FolderTable(root, this.classes);
   }
 
   /** Without the root, and without hidden folders that were left out. */
@@ -51,23 +51,23 @@ export class FileIndex {
   }
 
   add(batch: BatchColumns): void {
-    const { folderNames, folderParents, marks, runs } = batch;
+    const { folderNames, folderParents, marks, spans } = batch;
     this.folders.add(folderNames, folderParents);
     for (let i = 0; i < marks.length; i += 2) this.mark(marks[i], marks[i + 1]);
-    if (runs.length === 0) return;
+    if (spans.length === 0) return;
 
     let fileId = this.pages.length * IDS_PER_PAGE;
-    this.pages.push(buildPage(batch, fileId, this.folders, this.tags));
-    const { nextRuns, runStarts, runLengths } = this;
-    const { firstRuns } = this.folders;
-    for (let i = 0, run = nextRuns.length; i < runs.length; i += 2, run++) {
-      nextRuns[run] = firstRuns[runs[i]];
-      firstRuns[runs[i]] = run;
-      runStarts[run] = fileId;
-      fileId += runLengths[run] = runs[i + 1];
+    this.pages.push(buildPage(batch, fileId, this.folders, this.classes));
+    const { nextSpans, spanStarts, spanLengths } = this;
+    const { firstSpans } = this.folders;
+    for (let i = 0, span = nextSpans.length; i < spans.length; i += 2, span++) {
+      nextSpans[span] = firstSpans[spans[i]];
+      firstSpans[spans[i]] = span;
+      spanStarts[span] = fileId;
+      fileId += spanLengths[span] = spans[i + 1];
     }
     this.fileCount += batch.sizes.length;
-    this.latestFolder = runs[runs.length - 2];
+    this.latestFolder = spans[spans.length - 2];
   }
 
   private mark(folder: number, mark: number): void {
@@ -82,8 +82,8 @@ export class FileIndex {
 
   totals(): CategoryTotals {
     const totals = emptyTotals();
-    for (const { traits, bytes, fileCount } of this.tags.groups) {
-      const total = totals[categoryOf(traits)];
+    for (const { fileClass, bytes, fileCount } of this.classes.totals) {
+      const total = totals[categoryOf(fileClass)];
       total.bytes += bytes;
       total.fileCount += fileCount;
     }
@@ -113,11 +113,11 @@ export class FileIndex {
   }
 
   /** Visits the folder's own files as ranges of slots, removed files included. */
-  forEachRun(folder: number, visit: (page: FilePage, start: number, end: number) => void): void {
-    for (let run = this.folders.firstRuns[folder]; run !== NONE; run = this.nextRuns[run]) {
-      const page = this.pages[Math.floor(this.runStarts[run] / IDS_PER_PAGE)];
-      const start = this.runStarts[run] - page.firstId;
-      visit(page, start, start + this.runLengths[run]);
+  forEachSpan(folder: number, visit: (page: FilePage, start: number, end: number) => void): void {
+    for (let span = this.folders.firstSpans[folder]; span !== NONE; span = this.nextSpans[span]) {
+      const page = this.pages[Math.floor(this.spanStarts[span] / IDS_PER_PAGE)];
+      const start = this.spanStarts[span] - page.firstId;
+      visit(page, start, start + this.spanLengths[span]);
     }
   }
 }

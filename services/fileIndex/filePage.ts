@@ -2,8 +2,8 @@ import { kindCodeOf } from '@/services/categories/fileKinds';
 import { VISIBILITIES, visibilityOf } from '@/services/categories/visibility';
 import type { BatchColumns } from '@/services/device/walkBatch';
 
+import { CLASSES_PER_KIND, CLASSES_PER_FOLDER_INFO, type ClassTable } from './classTable';
 import type { FolderTable } from './folderTable';
-import { TAGS_PER_KIND, TAGS_PER_PLACE, type TagTable } from './tagTable';
 
 /** The size of a file that was removed. Every list asks for more, so it drops out of all. */
 export const REMOVED_SIZE = -1;
@@ -18,9 +18,9 @@ export interface FilePage {
   sizes: Float64Array;
   modifiedTimes: Float64Array;
   folders: Int32Array;
-  tags: Int32Array;
-  /** The largest size under each tag, which lets a search skip the page. */
-  largestByTag: Map<number, number>;
+  classIds: Int32Array;
+  /** The largest size in each class, which lets a search skip the page. */
+  largestByClass: Map<number, number>;
 }
 
 export function nameAt({ names, nameStarts }: FilePage, slot: number): string {
@@ -30,8 +30,8 @@ export function nameAt({ names, nameStarts }: FilePage, slot: number): string {
 /** No file on the page that the mask accepts is larger than this. */
 export function sizeBoundOf(page: FilePage, mask: Uint8Array): number {
   let bound = REMOVED_SIZE;
-  page.largestByTag.forEach((size, tag) => {
-    if (size > bound && mask[tag]) bound = size;
+  page.largestByClass.forEach((size, classId) => {
+    if (size > bound && mask[classId]) bound = size;
   });
   return bound;
 }
@@ -41,42 +41,42 @@ export function buildPage(
   batch: BatchColumns,
   firstId: number,
   folderTable: FolderTable,
-  tagTable: TagTable
+  classTable: ClassTable
 ): FilePage {
-  const { sizes, modifiedTimes, runs, joinedFileNames } = batch;
+  const { sizes, modifiedTimes, spans, joinedFileNames } = batch;
   const names = joinedFileNames.split('/');
   const nameStarts = new Int32Array(sizes.length + 1);
   const folders = new Int32Array(sizes.length);
-  const tags = new Int32Array(sizes.length);
-  const { placeIds, bytes, fileCounts } = folderTable;
+  const classIds = new Int32Array(sizes.length);
+  const { infoIds, bytes, fileCounts } = folderTable;
   // Locals, because Hermes reads anything else from its scope each time.
   const kindCode = kindCodeOf;
-  const tagsPerKind = TAGS_PER_KIND;
+  const classesPerKind = CLASSES_PER_KIND;
 
-  for (let run = 0, slot = 0, nameStart = 0; run < runs.length; run += 2) {
-    const folder = runs[run];
-    const end = slot + runs[run + 1];
-    const placeTag = placeIds[folder] * TAGS_PER_PLACE;
-    let runBytes = 0;
+  for (let span = 0, slot = 0, nameStart = 0; span < spans.length; span += 2) {
+    const folder = spans[span];
+    const end = slot + spans[span + 1];
+    const firstClassId = infoIds[folder] * CLASSES_PER_FOLDER_INFO;
+    let spanBytes = 0;
     for (; slot < end; slot++) {
       const name = names[slot + 1];
-      tags[slot] = placeTag + kindCode(name) * tagsPerKind;
+      classIds[slot] = firstClassId + kindCode(name) * classesPerKind;
       folders[slot] = folder;
       nameStarts[slot + 1] = nameStart += name.length + 1;
-      runBytes += sizes[slot];
+      spanBytes += sizes[slot];
     }
-    bytes[folder] += runBytes;
-    fileCounts[folder] += runs[run + 1];
+    bytes[folder] += spanBytes;
+    fileCounts[folder] += spans[span + 1];
   }
   // Most batches have no hidden file, and one search shows that.
   if (joinedFileNames.includes('/.')) {
     for (let slot = 0; slot < sizes.length; slot++) {
       const name = names[slot + 1];
-      if (name[0] === '.') tags[slot] += VISIBILITIES.indexOf(visibilityOf(name));
+      if (name[0] === '.') classIds[slot] += VISIBILITIES.indexOf(visibilityOf(name));
     }
   }
 
-  const largestByTag = tagTable.add(tags, sizes);
+  const largestByClass = classTable.add(classIds, sizes);
   return {
     firstId,
     names: joinedFileNames,
@@ -84,7 +84,7 @@ export function buildPage(
     sizes,
     modifiedTimes,
     folders,
-    tags,
-    largestByTag,
+    classIds,
+    largestByClass,
   };
 }

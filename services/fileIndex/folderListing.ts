@@ -63,11 +63,11 @@ function sortLargestFirst(refs: Float64Array, sizes: Float64Array, count: number
 
 export function listFolder(index: FileIndex, folder: number, minBytes = 0): FolderListing {
   const { folders, scope } = index;
-  const mask = index.tags.maskOf(({ visibility }) => isListed(visibility, scope.showHidden));
+  const mask = index.classes.maskOf(({ visibility }) => isListed(visibility, scope.showHidden));
   // A file's ref is its id, and a folder's is its id negated.
   const subfolders = folders.childrenOf(folder);
   let room = subfolders.length;
-  index.forEachRun(folder, (_page, start, end) => (room += end - start));
+  index.forEachSpan(folder, (_page, start, end) => (room += end - start));
   const refs = new Float64Array(room);
   const sizes = new Float64Array(room);
   let count = 0;
@@ -88,10 +88,10 @@ export function listFolder(index: FileIndex, folder: number, minBytes = 0): Fold
   for (const id of subfolders) {
     if (!(folders.marks[id] & FolderMark.hidden)) collect(-id, folders.bytes[id], 1);
   }
-  index.forEachRun(folder, ({ sizes: pageSizes, tags, firstId }, start, end) => {
+  index.forEachSpan(folder, ({ sizes: pageSizes, classIds, firstId }, start, end) => {
     for (let slot = start; slot < end; slot++) {
       const size = pageSizes[slot];
-      if (size !== REMOVED_SIZE) collect(firstId + slot, size, mask[tags[slot]]);
+      if (size !== REMOVED_SIZE) collect(firstId + slot, size, mask[classIds[slot]]);
     }
   });
 

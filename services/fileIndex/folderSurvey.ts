@@ -1,5 +1,5 @@
 import { isStandardFolder, SYNC_MARKERS } from '@/services/guard/standardFolders';
-import { eachInSteps, type Steps } from '@/services/runs/steps';
+import { eachInSteps, type Steps } from '@/services/tasks/steps';
 
 import type { FileIndex } from './fileIndex';
 import { nameAt, REMOVED_SIZE, type FilePage } from './filePage';
@@ -47,11 +47,11 @@ export function stemOf(name: string): string {
 /** The lower-case names in one folder that can say something of it. Media files never do. */
 function* tellingNamesIn(index: FileIndex, id: number, isTelling: Uint8Array): Steps<string[]> {
   const names: string[] = [];
-  const runs: [FilePage, number, number][] = [];
-  index.forEachRun(id, (...run) => runs.push(run));
-  yield* eachInSteps(runs, 1, ([page, start, end]) => {
+  const spans: [FilePage, number, number][] = [];
+  index.forEachSpan(id, (...span) => spans.push(span));
+  yield* eachInSteps(spans, 1, ([page, start, end]) => {
     for (let slot = start; slot < end; slot++) {
-      if (isTelling[page.tags[slot]] && page.sizes[slot] !== REMOVED_SIZE) {
+      if (isTelling[page.classIds[slot]] && page.sizes[slot] !== REMOVED_SIZE) {
         names.push(nameAt(page, slot).toLowerCase());
       }
     }
@@ -120,7 +120,7 @@ export function* surveyFolders(
   yield* eachInSteps(folderIds, FOLDERS_PER_STEP, folder => {
     for (let id = folder; id !== NONE && !isWanted[id]; id = parents[id]) isWanted[id] = 1;
   });
-  const isTelling = index.tags.maskOf(({ kind }) => !MEDIA_KINDS.includes(kind));
+  const isTelling = index.classes.maskOf(({ kind }) => !MEDIA_KINDS.includes(kind));
   const survey = new Map<number, SurveyedFolder>();
   // A parent's id is below its children's.
   for (let id = isWanted.indexOf(1); id >= 0; id = isWanted.indexOf(1, id + 1)) {

@@ -1,8 +1,8 @@
-import { enterFolder } from '@/services/categories/places';
+import { enterFolder } from '@/services/categories/folderInfo';
 import { foldCase, joinPath, segmentsUnder } from '@/services/device/paths';
-import { eachInSteps, inRanges, type Steps } from '@/services/runs/steps';
+import { eachInSteps, inRanges, type Steps } from '@/services/tasks/steps';
 
-import type { TagTable } from './tagTable';
+import type { ClassTable } from './classTable';
 
 export const ROOT = 0;
 export const NONE = -1;
@@ -18,10 +18,10 @@ export class FolderTable {
   readonly parents = [NONE];
   readonly firstChildren = [NONE];
   readonly nextSiblings = [NONE];
-  readonly placeIds = [0];
+  readonly infoIds = [0];
   readonly marks = [0];
-  /** The head of the folder's list of runs in the index. */
-  readonly firstRuns = [NONE];
+  /** The head of the folder's list of spans in the index. */
+  readonly firstSpans = [NONE];
   // Of the folder's own files until `rollUp`, and of all beneath it from then on.
   readonly bytes = [0];
   readonly fileCounts = [0];
@@ -29,7 +29,7 @@ export class FolderTable {
 
   constructor(
     readonly root: string,
-    private readonly tags: TagTable
+    private readonly classes: ClassTable
   ) {}
 
   get length(): number {
@@ -38,17 +38,17 @@ export class FolderTable {
 
   /** Written for Hermes, where a store by index costs half of a `push`. */
   add(newNames: string[], newParents: Float64Array): void {
-    const { names, parents, firstChildren, nextSiblings, placeIds, marks, tags } = this;
-    const { bytes, fileCounts, folderCounts, firstRuns } = this;
-    const { places } = tags;
+    const { names, parents, firstChildren, nextSiblings, infoIds, marks, classes } = this;
+    const { bytes, fileCounts, folderCounts, firstSpans } = this;
+    const { folderInfos } = classes;
     for (let i = 0, id = names.length; i < newNames.length; i++, id++) {
       const parent = (parents[id] = newParents[i]);
-      const parentPlace = places[placeIds[parent]];
-      const place = enterFolder(parentPlace, (names[id] = newNames[i]));
-      placeIds[id] = place === parentPlace ? placeIds[parent] : tags.placeId(place);
+      const parentInfo = folderInfos[infoIds[parent]];
+      const folderInfo = enterFolder(parentInfo, (names[id] = newNames[i]));
+      infoIds[id] = folderInfo === parentInfo ? infoIds[parent] : classes.infoId(folderInfo);
       nextSiblings[id] = firstChildren[parent];
       firstChildren[parent] = id;
-      firstChildren[id] = firstRuns[id] = NONE;
+      firstChildren[id] = firstSpans[id] = NONE;
       marks[id] = bytes[id] = fileCounts[id] = folderCounts[id] = 0;
     }
   }

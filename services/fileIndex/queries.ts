@@ -1,7 +1,7 @@
-import { sumOf } from '@/services/categories/breakdown';
 import { LIST_LENGTH, type ListRule } from '@/services/categories/listRules';
 import { comparePaths } from '@/services/device/paths';
-import { eachInSteps, type Steps } from '@/services/runs/steps';
+import { sumOf } from '@/services/sums';
+import { eachInSteps, type Steps } from '@/services/tasks/steps';
 import type { FileEntry, Total } from '@/types/storage';
 
 import type { FileIndex } from './fileIndex';
@@ -26,11 +26,11 @@ function* candidatePages(
 }
 
 function offerPage(page: FilePage, rule: ListRule, mask: Uint8Array, top: TopItems): void {
-  const { sizes, tags, modifiedTimes, firstId } = page;
+  const { sizes, classIds, modifiedTimes, firstId } = page;
   const { modifiedBefore } = rule;
   let { floor } = top;
   for (let slot = 0, end = sizes.length; slot < end; slot++) {
-    if (sizes[slot] > floor && mask[tags[slot]] && modifiedTimes[slot] < modifiedBefore) {
+    if (sizes[slot] > floor && mask[classIds[slot]] && modifiedTimes[slot] < modifiedBefore) {
       top.offer(firstId + slot, sizes[slot]);
       floor = top.floor;
     }
@@ -38,7 +38,7 @@ function offerPage(page: FilePage, rule: ListRule, mask: Uint8Array, top: TopIte
 }
 
 export function* largestFiles(index: FileIndex, rule: ListRule): Steps<FileEntry[]> {
-  const mask = index.tags.maskOf(rule.accepts);
+  const mask = index.classes.maskOf(rule.accepts);
   const top = new TopItems(LIST_LENGTH, rule.largerThan);
   for (const { page, bound } of yield* candidatePages(index, rule, mask)) {
     if (bound <= top.floor) break;
@@ -51,10 +51,10 @@ export function* largestFiles(index: FileIndex, rule: ListRule): Steps<FileEntry
 }
 
 function addPage(page: FilePage, rule: ListRule, mask: Uint8Array, total: Total): void {
-  const { sizes, tags, modifiedTimes } = page;
+  const { sizes, classIds, modifiedTimes } = page;
   const { largerThan, modifiedBefore } = rule;
   for (let slot = 0, end = sizes.length; slot < end; slot++) {
-    if (mask[tags[slot]] && sizes[slot] > largerThan && modifiedTimes[slot] < modifiedBefore) {
+    if (mask[classIds[slot]] && sizes[slot] > largerThan && modifiedTimes[slot] < modifiedBefore) {
       total.bytes += sizes[slot];
       total.fileCount++;
     }
@@ -63,10 +63,10 @@ function addPage(page: FilePage, rule: ListRule, mask: Uint8Array, total: Total)
 
 export function* totalOf(index: FileIndex, rule: ListRule): Steps<Total> {
   if (rule.largerThan === REMOVED_SIZE && rule.modifiedBefore === Infinity) {
-    const groups = index.tags.groups.filter(({ traits }) => rule.accepts(traits));
+    const groups = index.classes.totals.filter(({ fileClass }) => rule.accepts(fileClass));
     return { bytes: sumOf(groups, g => g.bytes), fileCount: sumOf(groups, g => g.fileCount) };
   }
-  const mask = index.tags.maskOf(rule.accepts);
+  const mask = index.classes.maskOf(rule.accepts);
   const total = { bytes: 0, fileCount: 0 };
   for (const { page } of yield* candidatePages(index, rule, mask)) {
     addPage(page, rule, mask, total);

@@ -1,5 +1,5 @@
 import { nameOf, parentOf } from '@/services/device/paths';
-import { eachInSteps, type Steps } from '@/services/runs/steps';
+import { eachInSteps, type Steps } from '@/services/tasks/steps';
 import type { FileEntry } from '@/types/storage';
 
 import type { FileIndex } from './fileIndex';
@@ -25,7 +25,7 @@ export function* removeFromIndex(index: FileIndex, removal: Removal): Steps<Remo
     if (size === REMOVED_SIZE) return;
     held.files.push(index.entryOf(page.firstId + slot));
     page.sizes[slot] = REMOVED_SIZE;
-    const group = index.tags.groupOf(page.tags[slot]);
+    const group = index.classes.totalOf(page.classIds[slot]);
     group.bytes -= size;
     group.fileCount--;
     index.fileCount--;
@@ -41,9 +41,9 @@ export function* removeFromIndex(index: FileIndex, removal: Removal): Steps<Remo
   });
 
   for (const [folder, names] of unlocated) {
-    const runs: [FilePage, number, number][] = [];
-    index.forEachRun(folder, (...run) => runs.push(run));
-    yield* eachInSteps(runs, 1, ([page, start, end]) => {
+    const spans: [FilePage, number, number][] = [];
+    index.forEachSpan(folder, (...span) => spans.push(span));
+    yield* eachInSteps(spans, 1, ([page, start, end]) => {
       for (let slot = start; slot < end; slot++)
         if (names.has(nameAt(page, slot))) drop(page, slot);
     });

@@ -1,6 +1,6 @@
 import type { Device } from '@/services/device/gateway';
 import { readBatch } from '@/services/device/walkBatch';
-import type { Job } from '@/services/runs/run';
+import type { TaskContext } from '@/services/tasks/task';
 
 import type { FileIndex } from './fileIndex';
 
@@ -14,7 +14,7 @@ export type WalkEnd = 'complete' | 'stopped' | 'limit';
 export async function walkInto(
   index: FileIndex,
   device: Device,
-  job: Pick<Job<never>, 'isStopped' | 'onStop'>,
+  context: Pick<TaskContext<never>, 'isStopped' | 'onStop'>,
   onBatch: () => void = () => {}
 ): Promise<WalkEnd> {
   const { engine } = device;
@@ -25,9 +25,9 @@ export async function walkInto(
     if (isOpen) engine.cancel(id);
     isOpen = false;
   };
-  job.onStop(close);
+  context.onStop(close);
   try {
-    for (let batch = await engine.nextBatch(id); batch && !job.isStopped;) {
+    for (let batch = await engine.nextBatch(id); batch && !context.isStopped;) {
       // The next batch travels while this one is indexed.
       const next = engine.nextBatch(id);
       next.catch(() => {});
@@ -42,6 +42,6 @@ export async function walkInto(
   } finally {
     close();
   }
-  index.isComplete = !job.isStopped;
+  index.isComplete = !context.isStopped;
   return index.isComplete ? 'complete' : 'stopped';
 }

@@ -3,7 +3,7 @@ import { errorCodeOf } from '@/services/device/errors';
 import type { Device } from '@/services/device/gateway';
 import { isPlainPath, parentOf, relativeTo } from '@/services/device/paths';
 import type { RecordStore } from '@/services/records/recordStore';
-import { Refusal } from '@/services/runs/errors';
+import { Refusal } from '@/services/tasks/errors';
 import { volumeHolding, type Volumes } from '@/services/volumes/volumes';
 
 import { findKeptCopy, mayBeAlias, requireOutlives, requireStillKept } from './keptCopy';

@@ -2,7 +2,7 @@ import type { PlannedFile } from '@/services/cleanup/plan';
 import { DeviceError, errorCodeOf } from '@/services/device/errors';
 import type { Device, HashOutcome } from '@/services/device/gateway';
 import { foldCase, joinPath, nameOf, parentOf } from '@/services/device/paths';
-import { Refusal } from '@/services/runs/errors';
+import { Refusal } from '@/services/tasks/errors';
 import type { FileEntry } from '@/types/storage';
 
 import { digestIfUnchanged, identityOf, requireUnchanged } from './recheck';

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { foldCase, relativeTo } from '@/services/device/paths';
 import type { RecordStore } from '@/services/records/recordStore';
 import { protectedFoldersSchema, type ProtectedFolder } from '@/services/records/schemas';
-import { Refusal } from '@/services/runs/errors';
+import { Refusal } from '@/services/tasks/errors';
 import { volumeHolding, type Volumes } from '@/services/volumes/volumes';
 import type { Volume } from '@/types/storage';
 

@@ -1,6 +1,6 @@
 import { errorCodeOf } from '@/services/device/errors';
 import type { Device, FileDigest, FileFacts, HashOutcome } from '@/services/device/gateway';
-import { Refusal } from '@/services/runs/errors';
+import { Refusal } from '@/services/tasks/errors';
 import type { FileEntry } from '@/types/storage';
 
 export function isUnchanged(file: FileEntry, now: FileFacts): boolean {

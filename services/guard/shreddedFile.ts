@@ -1,6 +1,6 @@
 import type { Device } from '@/services/device/gateway';
 import { joinPath, parentOf } from '@/services/device/paths';
-import { Refusal } from '@/services/runs/errors';
+import { Refusal } from '@/services/tasks/errors';
 import type { FileEntry } from '@/types/storage';
 
 import { unlinkRenamed } from './movedAside';

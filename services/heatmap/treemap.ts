@@ -1,4 +1,4 @@
-import { sumOf } from '@/services/categories/breakdown';
+import { sumOf } from '@/services/sums';
 
 export interface Rectangle {
   x: number;

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { FACETS } from '@/services/categories/traits';
+import { FACETS } from '@/services/categories/fileClass';
 import { CATEGORIES, LIST_IDS } from '@/types/storage';
 
 // Stored format 1. A released shape changes only with a new version and a migration.

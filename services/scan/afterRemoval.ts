@@ -1,11 +1,11 @@
-import { bytesOf } from '@/services/categories/breakdown';
-import { categoryOf, traitsOf } from '@/services/categories/traits';
+import { categoryOf, classify } from '@/services/categories/fileClass';
 import { isListed } from '@/services/categories/visibility';
 import { segmentsUnder } from '@/services/device/paths';
 import type { FileIndex } from '@/services/fileIndex/fileIndex';
 import { removeFromIndex, type Removal } from '@/services/fileIndex/removeFromIndex';
 import type { ScanSnapshot } from '@/services/records/schemas';
-import { eachInSteps, type Steps } from '@/services/runs/steps';
+import { bytesOf } from '@/services/sums';
+import { eachInSteps, type Steps } from '@/services/tasks/steps';
 import type { Capacity, FileEntry } from '@/types/storage';
 
 import { refillLists } from './details';
@@ -36,9 +36,9 @@ function wasCountedUnlisted(
   if (segments.length > (snapshot.depthUsed ?? Infinity)) return false;
   if (!snapshot.showHidden && segments.slice(0, -1).some(name => name.startsWith('.')))
     return false;
-  const traits = traitsOf(segments);
-  const list = details?.lists[categoryOf(traits)];
-  if (!list || !isListed(traits.visibility, snapshot.showHidden)) return true;
+  const fileClass = classify(segments);
+  const list = details?.lists[categoryOf(fileClass)];
+  if (!list || !isListed(fileClass.visibility, snapshot.showHidden)) return true;
   // One that would have made its list was moved here after the scan.
   const smallestListed = list.files[list.files.length - 1]?.sizeBytes ?? Infinity;
   return list.files.length < list.fileCount && file.sizeBytes <= smallestListed;

@@ -1,9 +1,9 @@
+import { categoryOf, partsOf, type FileClass } from '@/services/categories/fileClass';
 import { LIST_LENGTH, listRule, type ListContext } from '@/services/categories/listRules';
-import { categoryOf, partsOf, type Traits } from '@/services/categories/traits';
 import type { FileIndex } from '@/services/fileIndex/fileIndex';
 import { largestFiles, totalOf } from '@/services/fileIndex/queries';
 import type { FileList, Part, ScanDetails, ScanSnapshot } from '@/services/records/schemas';
-import type { Steps } from '@/services/runs/steps';
+import type { Steps } from '@/services/tasks/steps';
 import { LIST_IDS, type ListId, type Total } from '@/types/storage';
 
 export function mapLists(
@@ -21,12 +21,12 @@ export function needsRefill({ files, fileCount }: FileList): boolean {
 }
 
 /** The parts with the amounts added, largest first. An amount is negative for a removed file. */
-export function addToParts(parts: Part[], amounts: (Total & { traits: Traits })[]): Part[] {
+export function addToParts(parts: Part[], amounts: (Total & { fileClass: FileClass })[]): Part[] {
   const keyOf = ({ category, facet, label }: Part): string => `${category}/${facet}/${label}`;
   const byKey = new Map(parts.map(part => [keyOf(part), { ...part }]));
-  for (const { traits, bytes, fileCount } of amounts) {
-    for (const { facet, label } of partsOf(traits)) {
-      const blank = { category: categoryOf(traits), facet, label, bytes: 0, fileCount: 0 };
+  for (const { fileClass, bytes, fileCount } of amounts) {
+    for (const { facet, label } of partsOf(fileClass)) {
+      const blank = { category: categoryOf(fileClass), facet, label, bytes: 0, fileCount: 0 };
       const part = byKey.get(keyOf(blank)) ?? blank;
       part.bytes = Math.max(0, part.bytes + bytes);
       part.fileCount += fileCount;
@@ -47,7 +47,7 @@ export function* buildDetails(index: FileIndex, snapshot: ScanSnapshot): Steps<S
   return {
     id: snapshot.id,
     lists: lists as ScanDetails['lists'],
-    parts: addToParts([], index.tags.groups),
+    parts: addToParts([], index.classes.totals),
     growth: [],
     refusedFolders: index.refusedFolders.map(id => index.folders.pathOf(id)),
   };

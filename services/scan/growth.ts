@@ -3,7 +3,7 @@ import type { FileIndex } from '@/services/fileIndex/fileIndex';
 import { ROOT } from '@/services/fileIndex/folderTable';
 import { TopItems } from '@/services/fileIndex/topItems';
 import type { FolderSizes, Growth } from '@/services/records/schemas';
-import { eachInSteps, type Steps } from '@/services/runs/steps';
+import { eachInSteps, type Steps } from '@/services/tasks/steps';
 import type { FileEntry } from '@/types/storage';
 
 export const NOTABLE_CHANGE_BYTES = 1_000_000;

@@ -2,7 +2,7 @@ import { emptyTotals } from '@/services/categories/breakdown';
 import type { FileIndex } from '@/services/fileIndex/fileIndex';
 import type { WalkEnd } from '@/services/fileIndex/walkInto';
 import type { FolderSizes, ScanSnapshot } from '@/services/records/schemas';
-import type { Steps } from '@/services/runs/steps';
+import type { Steps } from '@/services/tasks/steps';
 import type { Capacity, ScanScope } from '@/types/storage';
 
 import { buildDetails } from './details';

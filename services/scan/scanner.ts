@@ -6,10 +6,10 @@ import { relativeTo } from '@/services/device/paths';
 import { FileIndex } from '@/services/fileIndex/fileIndex';
 import { walkInto } from '@/services/fileIndex/walkInto';
 import type { ScanSnapshot } from '@/services/records/schemas';
-import { CancelledError } from '@/services/runs/errors';
-import { Run, type Job } from '@/services/runs/run';
-import { runSteps, type Steps } from '@/services/runs/steps';
 import { isSameScope } from '@/services/settings/preferences';
+import { CancelledError } from '@/services/tasks/errors';
+import { runSteps, type Steps } from '@/services/tasks/steps';
+import { Task, type TaskContext } from '@/services/tasks/task';
 import type { Volume } from '@/types/storage';
 
 import { afterRemoval, type JobRemoval } from './afterRemoval';
@@ -51,7 +51,7 @@ function progressOf(index: FileIndex): ScanProgress {
 
 /** Scans one volume, and keeps its index and stored results true as files are removed. */
 export class Scanner {
-  readonly run: Run<ScanProgress, ScanSnapshot>;
+  readonly task: Task<ScanProgress, ScanSnapshot>;
   readonly state = createStore<IndexState>(() => ({ index: null, revision: 0 }));
   /** The running scan may have seen these before they went. */
   private removalsDuringScan: JobRemoval[] = [];
@@ -61,12 +61,12 @@ export class Scanner {
     private readonly core: Core,
     readonly volume: Volume
   ) {
-    this.run = new Run(`scan:${volume.id}`, core.device, core.access);
+    this.task = new Task(`scan:${volume.id}`, core.device, core.access);
   }
 
   /** Resolves with the snapshot, also when it was cancelled. */
   scan(): Promise<ScanSnapshot> {
-    return this.run.start(NO_PROGRESS, job => this.scanAndRecord(job));
+    return this.task.start(NO_PROGRESS, context => this.scanAndRecord(context));
   }
 
   /** An index made with today's settings, from a new scan if there is none or `afresh` is set. */
@@ -88,7 +88,7 @@ export class Scanner {
     };
     return this.inTurn(async () => {
       if (removal.files.length + removal.folders.length === 0) return;
-      if (this.run.state.getState().progress) this.removalsDuringScan.push(removal);
+      if (this.task.state.getState().progress) this.removalsDuringScan.push(removal);
       const { scans } = this.core;
       const snapshot = shownSnapshot(scans.snapshots.items, this.volume.id);
       if (!snapshot) return;
@@ -109,7 +109,7 @@ export class Scanner {
     return this.finish(afterRemoval(stored, { root, index, capacity }, removal));
   }
 
-  private async scanAndRecord(job: Job<ScanProgress>): Promise<ScanSnapshot> {
+  private async scanAndRecord(context: TaskContext<ScanProgress>): Promise<ScanSnapshot> {
     const { device, scans, preferences } = this.core;
     const identity = {
       id: device.newId(),
@@ -121,7 +121,7 @@ export class Scanner {
     this.removalsDuringScan = [];
     await scans.snapshots.put(running);
     try {
-      return await this.walkAndPublish(job, index, running);
+      return await this.walkAndPublish(context, index, running);
     } catch (error) {
       await scans.snapshots.put({ ...running, status: 'failed', finishedAt: Date.now() });
       await this.core.volumes.require(this.volume);
@@ -132,12 +132,14 @@ export class Scanner {
   }
 
   private async walkAndPublish(
-    job: Job<ScanProgress>,
+    context: TaskContext<ScanProgress>,
     index: FileIndex,
     running: ScanSnapshot
   ): Promise<ScanSnapshot> {
     const { device, scans, access, volumes } = this.core;
-    const end = await walkInto(index, device, job, () => job.report(() => progressOf(index)));
+    const end = await walkInto(index, device, context, () =>
+      context.report(() => progressOf(index))
+    );
     // Without access, or without the card, a walk finds nothing and reports no error.
     await access.require();
     const { capacity } = await volumes.require(this.volume);

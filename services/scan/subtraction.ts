@@ -1,9 +1,10 @@
-import { bytesOf, perCategory } from '@/services/categories/breakdown';
+import { perCategory } from '@/services/categories/breakdown';
+import { categoryOf, classify, type FileClass } from '@/services/categories/fileClass';
 import { listRule, ruleTakes } from '@/services/categories/listRules';
-import { categoryOf, traitsOf, type Traits } from '@/services/categories/traits';
 import { parentOf, relativeTo, segmentsUnder } from '@/services/device/paths';
 import type { FolderSizes, ScanDetails, ScanSnapshot } from '@/services/records/schemas';
-import { inRanges, type Steps } from '@/services/runs/steps';
+import { bytesOf } from '@/services/sums';
+import { inRanges, type Steps } from '@/services/tasks/steps';
 import type { FileEntry, Total } from '@/types/storage';
 
 import { addToParts, mapLists } from './details';
@@ -19,7 +20,7 @@ export interface StoredScan {
   folderSizes?: FolderSizes;
 }
 
-type Removed = FileEntry & { traits: Traits };
+type Removed = FileEntry & { fileClass: FileClass };
 
 function less(total: Total, files: FileEntry[]): Total {
   return {
@@ -35,7 +36,7 @@ function snapshotWithout(snapshot: ScanSnapshot, files: Removed[]): ScanSnapshot
     totals: perCategory(category =>
       less(
         snapshot.totals[category],
-        files.filter(({ traits }) => categoryOf(traits) === category)
+        files.filter(({ fileClass }) => categoryOf(fileClass) === category)
       )
     ),
   };
@@ -49,11 +50,11 @@ function detailsWithout(
   const paths = new Set(files.map(({ path }) => path));
   const withoutFiles = mapLists(details, (list, id) => {
     const rule = listRule(id, snapshot);
-    const taken = files.filter(file => ruleTakes(rule, file.traits, file));
+    const taken = files.filter(file => ruleTakes(rule, file.fileClass, file));
     return { ...less(list, taken), files: list.files.filter(({ path }) => !paths.has(path)) };
   });
-  const amounts = files.map(({ traits, sizeBytes }) => ({
-    traits,
+  const amounts = files.map(({ fileClass, sizeBytes }) => ({
+    fileClass,
     bytes: -sizeBytes,
     fileCount: -1,
   }));
@@ -72,7 +73,7 @@ export function* subtractFiles(
     const chunk = files.slice(start, end);
     const removed = chunk.map(file => ({
       ...file,
-      traits: traitsOf(segmentsUnder(root, file.path) ?? []),
+      fileClass: classify(segmentsUnder(root, file.path) ?? []),
     }));
     snapshot = snapshotWithout(snapshot, removed);
     details &&= detailsWithout(details, snapshot, removed);

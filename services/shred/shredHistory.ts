@@ -1,7 +1,7 @@
 import type { Core } from '@/services/core';
 import { Collection } from '@/services/records/collection';
 import { shredJobSchema, type ShredJob } from '@/services/records/schemas';
-import { AppError } from '@/services/runs/errors';
+import { AppError } from '@/services/tasks/errors';
 
 function interruptionOf({ id, status }: ShredJob): Partial<ShredJob> {
   const error =

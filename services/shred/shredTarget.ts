@@ -1,7 +1,7 @@
 import type { Device, PickedDocument } from '@/services/device/gateway';
 import { isPlainPath, nameOf } from '@/services/device/paths';
 import type { ShredTarget } from '@/services/guard/shreddedFile';
-import { Refusal } from '@/services/runs/errors';
+import { Refusal } from '@/services/tasks/errors';
 import { volumeHolding } from '@/services/volumes/volumes';
 import type { Volume } from '@/types/storage';
 

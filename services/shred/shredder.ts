@@ -5,9 +5,9 @@ import { nameOf } from '@/services/device/paths';
 import { deleteShredded, type ShredTarget } from '@/services/guard/shreddedFile';
 import { KEPT_JOBS, type Collection } from '@/services/records/collection';
 import type { PassCount, ShredJob } from '@/services/records/schemas';
-import { AppError, CancelledError, reasonCodeOf, reasonOf, REASONS } from '@/services/runs/errors';
-import { Run, type Job } from '@/services/runs/run';
 import type { JobRemoval } from '@/services/scan/afterRemoval';
+import { AppError, CancelledError, reasonCodeOf, reasonOf, REASONS } from '@/services/tasks/errors';
+import { Task, type TaskContext } from '@/services/tasks/task';
 
 import { overwriteOnce } from './overwrite';
 import { CONFIRMATION_WORD, isConfirmation, PASS_PATTERNS, progressOf } from './passPlan';
@@ -18,14 +18,14 @@ type Advance = (change: Partial<ShredJob>) => Promise<ShredJob>;
 
 export class Shredder {
   /** Its progress is the job's record as it stands. */
-  readonly run: Run<ShredJob, ShredJob>;
+  readonly task: Task<ShredJob, ShredJob>;
 
   constructor(
     private readonly core: Core,
     private readonly jobs: Collection<ShredJob>,
     private readonly applyRemoval: (removal: JobRemoval) => Promise<void>
   ) {
-    this.run = new Run('shred', core.device, core.access);
+    this.task = new Task('shred', core.device, core.access);
   }
 
   /** Opens the system's picker. Null when the user closes it. */
@@ -60,21 +60,21 @@ export class Shredder {
       finishedAt: null,
     };
     return this.core.lock.hold(() =>
-      this.run.start(queued, job => this.carryOut(target, queued, job))
+      this.task.start(queued, context => this.carryOut(target, queued, context))
     );
   }
 
   private async carryOut(
     target: ShredTarget,
     queued: ShredJob,
-    job: Job<ShredJob>
+    context: TaskContext<ShredJob>
   ): Promise<ShredJob> {
     const { device } = this.core;
     let record = queued;
     let hasWritten = false;
     const advance: Advance = async change => {
       record = { ...record, ...change };
-      job.report(() => record, true);
+      context.report(() => record, true);
       await this.jobs.put(record);
       return record;
     };
@@ -82,12 +82,12 @@ export class Shredder {
     await advance({});
     await this.jobs.keepNewest(KEPT_JOBS);
     try {
-      const firstBytes = await this.overwrite(target, queued.passes, job, advance, progress => {
+      const firstBytes = await this.overwrite(target, queued.passes, context, advance, progress => {
         hasWritten = true;
         record = { ...record, progress };
-        job.report(() => record);
+        context.report(() => record);
       });
-      job.throwIfStopped();
+      context.throwIfStopped();
       await advance({ status: 'deleting', progress: 1 });
       // The job's id is random, and says where the file is if the process dies here.
       await deleteShredded(device, target, firstBytes, queued.id);
@@ -123,7 +123,7 @@ export class Shredder {
   private async overwrite(
     target: ShredTarget,
     passes: PassCount,
-    job: Job<ShredJob>,
+    context: TaskContext<ShredJob>,
     advance: Advance,
     onProgress: (progress: number) => void
   ): Promise<Uint8Array> {
@@ -141,7 +141,7 @@ export class Shredder {
           progress: progressOf(currentPass, passes, 0, target.sizeBytes),
           partlyOverwritten: target.sizeBytes > 0,
         });
-        job.throwIfStopped();
+        context.throwIfStopped();
         firstBytes = await overwriteOnce(
           device,
           handle,
@@ -149,7 +149,7 @@ export class Shredder {
           pattern,
           bytesWritten => {
             onProgress(progressOf(currentPass, passes, bytesWritten, target.sizeBytes));
-            job.throwIfStopped();
+            context.throwIfStopped();
           }
         );
       }

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Device } from '@/services/device/gateway';
 import { relativeTo } from '@/services/device/paths';
 import type { Notices } from '@/services/notices/notices';
-import { AppError } from '@/services/runs/errors';
+import { AppError } from '@/services/tasks/errors';
 import type { Capacity, Volume } from '@/types/storage';
 
 export interface MountedVolume extends Volume {

@@ -9,12 +9,12 @@ import { runSteps, type Steps } from './steps';
 /** Under ten reports a second. */
 const REPORT_EVERY_MS = 125;
 
-/** What a run's work gets from it. */
-export interface Job<Progress> {
+/** What a task's work gets from it. */
+export interface TaskContext<Progress> {
   readonly isStopped: boolean;
-  /** Throws once the run is cancelled or has lost access. */
+  /** Throws once the task is cancelled or has lost access. */
   throwIfStopped(): void;
-  /** Called when the run is stopped, or at once if it already is. */
+  /** Called when the task is stopped, or at once if it already is. */
   onStop(listener: () => void): void;
   /** Dropped when another came just before, unless it is a `milestone`. */
   report(progress: () => Progress, milestone?: boolean): void;
@@ -25,7 +25,7 @@ export interface Job<Progress> {
  * Gives every kind of long work the same life: it needs access, keeps the screen awake, reports
  * progress, can be cancelled, and outlives the screen that started it.
  */
-export class Run<Progress, Result> {
+export class Task<Progress, Result> {
   /** `progress` is null while nothing runs. */
   readonly state = createStore<{ progress: Progress | null }>(() => ({ progress: null }));
   private active: Promise<Result> | null = null;
@@ -38,8 +38,11 @@ export class Run<Progress, Result> {
     private readonly access: Access
   ) {}
 
-  /** While a run is active, a second start joins it. */
-  start(initial: Progress, work: (job: Job<Progress>) => Promise<Result>): Promise<Result> {
+  /** While a task is active, a second start joins it. */
+  start(
+    initial: Progress,
+    work: (context: TaskContext<Progress>) => Promise<Result>
+  ): Promise<Result> {
     this.active ??= this.execute(initial, work);
     return this.active;
   }
@@ -56,7 +59,7 @@ export class Run<Progress, Result> {
 
   private async execute(
     initial: Progress,
-    work: (job: Job<Progress>) => Promise<Result>
+    work: (context: TaskContext<Progress>) => Promise<Result>
   ): Promise<Result> {
     this.state.setState({ progress: initial });
     const unsubscribe = this.access.state.subscribe(({ status }) => {
@@ -65,7 +68,7 @@ export class Run<Progress, Result> {
     this.setAwake(true);
     try {
       await this.access.require();
-      return await work(this.createJob());
+      return await work(this.createContext());
     } catch (error) {
       // Lost access shows up as all sorts of errors.
       throw await this.access.explain(error);
@@ -84,10 +87,10 @@ export class Run<Progress, Result> {
     this.device.setAwake(this.name, awake).catch(() => {});
   }
 
-  private createJob(): Job<Progress> {
+  private createContext(): TaskContext<Progress> {
     let lastReport = 0;
     const stopReason = (): Error | null => this.stopReason;
-    const job: Job<Progress> = {
+    const context: TaskContext<Progress> = {
       get isStopped() {
         return stopReason() !== null;
       },
@@ -103,9 +106,9 @@ export class Run<Progress, Result> {
       runSteps: steps =>
         runSteps(steps, async () => {
           await this.device.pause();
-          job.throwIfStopped();
+          context.throwIfStopped();
         }),
     };
-    return job;
+    return context;
   }
 }

@@ -1,6 +1,6 @@
 import { appNameOf } from './appNames';
 
-export type Zone =
+export type Area =
   | 'root'
   | 'download'
   | 'dcim'
@@ -13,15 +13,15 @@ export type Zone =
   | 'plain';
 
 /** What a folder's position says about the files in it. */
-export interface Place {
-  zone: Zone;
+export interface FolderInfo {
+  area: Area;
   app: string | null;
   /** Where media here came from: the camera, screenshots or a messenger. */
-  origin: string | null;
+  source: string | null;
   inRecycleBin: boolean;
 }
 
-export const ROOT_PLACE: Place = { zone: 'root', app: null, origin: null, inRecycleBin: false };
+export const ROOT_INFO: FolderInfo = { area: 'root', app: null, source: null, inRecycleBin: false };
 
 const MESSENGERS = [
   'WhatsApp',
@@ -36,7 +36,7 @@ const MESSENGERS = [
   'Threema',
   'Discord',
 ];
-const ORIGINS = new Map([
+const SOURCES = new Map([
   ...MESSENGERS.map(name => [name.toLowerCase(), name] as const),
   ['weixin', 'WeChat'],
   ['screenshots', 'Screenshots'],
@@ -52,13 +52,13 @@ const VISIBLE_BINS = [
   'recyclebin',
 ];
 /** Names that change a folder's place wherever they stand, hidden ones aside. */
-const TELLING_NAMES = new Set([...ORIGINS.keys(), ...VISIBLE_BINS]);
+const TELLING_NAMES = new Set([...SOURCES.keys(), ...VISIBLE_BINS]);
 
 function isRecycleBin(name: string): boolean {
   return name[0] === '.' ? HIDDEN_BIN.test(name) : VISIBLE_BINS.includes(name);
 }
 
-function zoneIn(parent: Zone, name: string): Zone {
+function areaIn(parent: Area, name: string): Area {
   if (parent === 'root') {
     return name === 'download' || name === 'dcim' || name === 'android' ? name : 'plain';
   }
@@ -70,33 +70,33 @@ function zoneIn(parent: Zone, name: string): Zone {
 }
 
 /** The place of a subfolder. For most it is the parent's own object, which the scan relies on. */
-export function enterFolder(parent: Place, folderName: string): Place {
+export function enterFolder(parent: FolderInfo, folderName: string): FolderInfo {
   const name = folderName.toLowerCase();
-  const isSettled = parent.app !== null || parent.zone === 'plain' || parent.zone === 'download';
+  const isSettled = parent.app !== null || parent.area === 'plain' || parent.area === 'download';
   if (isSettled && name[0] !== '.' && !TELLING_NAMES.has(name)) return parent;
 
-  const isAppFolder = !parent.app && (parent.zone === 'appPrivate' || parent.zone === 'appMedia');
+  const isAppFolder = !parent.app && (parent.area === 'appPrivate' || parent.area === 'appMedia');
   const app = isAppFolder ? appNameOf(folderName) : parent.app;
-  const origin =
-    parent.origin ??
-    (parent.zone === 'dcim' && CAMERA_FOLDER.test(name) ? 'Camera' : null) ??
-    ORIGINS.get(isAppFolder && app ? app.toLowerCase() : name) ??
+  const source =
+    parent.source ??
+    (parent.area === 'dcim' && CAMERA_FOLDER.test(name) ? 'Camera' : null) ??
+    SOURCES.get(isAppFolder && app ? app.toLowerCase() : name) ??
     null;
   return {
-    zone: zoneIn(parent.zone, name),
+    area: areaIn(parent.area, name),
     app,
-    origin,
+    source,
     inRecycleBin: parent.inRecycleBin || isRecycleBin(name),
   };
 }
 
-export function placeOf(folderNames: string[]): Place {
-  return folderNames.reduce(enterFolder, ROOT_PLACE);
+export function folderInfoOf(folderNames: string[]): FolderInfo {
+  return folderNames.reduce(enterFolder, ROOT_INFO);
 }
 
-export function isUnderAndroid({ zone }: Place): boolean {
-  return zone.startsWith('android') || zone === 'appPrivate' || zone === 'appMedia';
+export function isUnderAndroid({ area }: FolderInfo): boolean {
+  return area.startsWith('android') || area === 'appPrivate' || area === 'appMedia';
 }
-export function isFromMessenger({ origin }: Place): boolean {
-  return origin !== null && MESSENGERS.includes(origin);
+export function isFromMessenger({ source }: FolderInfo): boolean {
+  return source !== null && MESSENGERS.includes(source);
 }

@@ -1,11 +1,11 @@
 import type { FileKind } from '@/services/categories/fileKinds';
 import type { ListId } from '@/types/storage';
 
-import type { IconLook } from './ui/Icon';
+import type { TintedIcon } from './ui/Icon';
 
-type Titled = IconLook & { title: string };
+type Titled = TintedIcon & { title: string };
 
-export const LIST_LOOKS: Record<ListId, Titled> = {
+export const LIST_ICONS: Record<ListId, Titled> = {
   media: { title: 'Media', icon: 'images-outline', tone: 'green' },
   documents: { title: 'Documents', icon: 'document-text-outline', tone: 'blue' },
   downloads: { title: 'Downloads', icon: 'download-outline', tone: 'amber' },
@@ -17,7 +17,7 @@ export const LIST_LOOKS: Record<ListId, Titled> = {
   largeVideos: { title: 'Videos over 500 MB', icon: 'videocam-outline', tone: 'green' },
 };
 
-export const TOOL_LOOKS = {
+export const TOOL_ICONS = {
   duplicates: { title: 'Duplicates', icon: 'copy-outline', tone: 'blue' },
   heatmap: { title: 'Heatmap', icon: 'grid-outline', tone: 'amber' },
   'empty-folders': { title: 'Empty folders', icon: 'folder-open-outline', tone: 'teal' },
@@ -25,7 +25,7 @@ export const TOOL_LOOKS = {
   shredder: { title: 'Shredder', icon: 'cut-outline', tone: 'red' },
 } satisfies Record<string, Titled>;
 
-export const KIND_LOOKS: Record<FileKind, IconLook> = {
+export const KIND_ICONS: Record<FileKind, TintedIcon> = {
   photo: { icon: 'image-outline', tone: 'green' },
   video: { icon: 'videocam-outline', tone: 'green' },
   audio: { icon: 'musical-notes-outline', tone: 'teal' },
@@ -40,7 +40,7 @@ export const KIND_LOOKS: Record<FileKind, IconLook> = {
   unknown: { icon: 'document-outline', tone: 'grey' },
 };
 
-export const FOLDER_LOOK: IconLook = { icon: 'folder-outline', tone: 'amber' };
-export const LOCKED_LOOK: IconLook = { icon: 'lock-closed-outline', tone: 'grey' };
-export const ALL_CLEAR_LOOK: IconLook = { icon: 'checkmark-done-outline', tone: 'green' };
-export const PROTECTED_LOOK: IconLook = { icon: 'shield-checkmark-outline', tone: 'teal' };
+export const FOLDER_ICON: TintedIcon = { icon: 'folder-outline', tone: 'amber' };
+export const LOCKED_ICON: TintedIcon = { icon: 'lock-closed-outline', tone: 'grey' };
+export const ALL_CLEAR_ICON: TintedIcon = { icon: 'checkmark-done-outline', tone: 'green' };
+export const PROTECTED_ICON: TintedIcon = { icon: 'shield-checkmark-outline', tone: 'teal' };

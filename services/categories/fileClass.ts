@@ -1,12 +1,12 @@
 import type { Category } from '@/types/storage';
 
 import { kindOf, type FileKind } from './fileKinds';
-import { placeOf, type Place } from './places';
+import { folderInfoOf, type FolderInfo } from './folderInfo';
 import { visibilityOf, type Visibility } from './visibility';
 
 /** All that the rules need to know of a file, apart from its size and time. */
-export interface Traits {
-  place: Place;
+export interface FileClass {
+  folderInfo: FolderInfo;
   kind: FileKind;
   visibility: Visibility;
 }
@@ -35,30 +35,30 @@ const KINDS: Record<FileKind, { label: string; category: Category }> = {
 };
 
 /** For a file given as the names on the way from its volume's root. */
-export function traitsOf(segments: string[]): Traits {
+export function classify(segments: string[]): FileClass {
   const name = segments[segments.length - 1];
   return {
-    place: placeOf(segments.slice(0, -1)),
+    folderInfo: folderInfoOf(segments.slice(0, -1)),
     kind: kindOf(name),
     visibility: visibilityOf(name),
   };
 }
 
-export function categoryOf({ place, kind }: Traits): Category {
-  if (place.zone === 'download') return 'downloads';
-  if (place.zone === 'appPrivate') return 'apps';
+export function categoryOf({ folderInfo, kind }: FileClass): Category {
+  if (folderInfo.area === 'download') return 'downloads';
+  if (folderInfo.area === 'appPrivate') return 'apps';
   const { category } = KINDS[kind];
-  return category === 'other' && place.zone === 'appMedia' ? 'apps' : category;
+  return category === 'other' && folderInfo.area === 'appMedia' ? 'apps' : category;
 }
 
-export function partsOf(traits: Traits): PartName[] {
-  const { place, kind } = traits;
-  const category = categoryOf(traits);
+export function partsOf(fileClass: FileClass): PartName[] {
+  const { folderInfo, kind } = fileClass;
+  const category = categoryOf(fileClass);
   const byType: PartName = { facet: 'type', label: KINDS[kind].label };
   if (category === 'media')
-    return [byType, { facet: 'origin', label: place.origin ?? 'Elsewhere' }];
-  if (category === 'apps' && !isLooseInstaller(traits)) {
-    return [{ facet: 'type', label: place.app ?? KINDS.unknown.label }];
+    return [byType, { facet: 'origin', label: folderInfo.source ?? 'Elsewhere' }];
+  if (category === 'apps' && !isLooseInstaller(fileClass)) {
+    return [{ facet: 'type', label: folderInfo.app ?? KINDS.unknown.label }];
   }
   return [byType];
 }
@@ -68,10 +68,10 @@ export function isSamePart(a: PartName, b: PartName): boolean {
 }
 
 /** One inside an app's own folder may be a part of that app. */
-export function isLooseInstaller({ place, kind }: Traits): boolean {
-  return kind === 'installer' && place.zone !== 'appPrivate';
+export function isLooseInstaller({ folderInfo, kind }: FileClass): boolean {
+  return kind === 'installer' && folderInfo.area !== 'appPrivate';
 }
 
-export function isInTrash({ place, visibility }: Traits): boolean {
-  return visibility === 'trashed' || place.inRecycleBin;
+export function isInTrash({ folderInfo, visibility }: FileClass): boolean {
+  return visibility === 'trashed' || folderInfo.inRecycleBin;
 }

@@ -1,7 +1,7 @@
 import { comparePaths, nameOf, parentOf, relativeTo } from '@/services/device/paths';
 import type { FileIndex } from '@/services/fileIndex/fileIndex';
 import { surveyFolders, type SurveyedFolder } from '@/services/fileIndex/folderSurvey';
-import { eachInSteps, type Steps } from '@/services/runs/steps';
+import { eachInSteps, type Steps } from '@/services/tasks/steps';
 
 import type { FoundCopy, FoundGroup } from './groups';
 import { needOf } from './neededCopies';
@@ -15,20 +15,20 @@ export interface HashedFile {
 
 const COPIES_PER_STEP = 50;
 
-function placeCopy(
+function describeCopy(
   index: FileIndex,
   fileId: number,
   survey: Map<number, SurveyedFolder>
 ): FoundCopy {
   const file = index.entryOf(fileId);
   const folderId = index.folderOf(fileId);
-  const place = index.tags.places[index.folders.placeIds[folderId]];
+  const folderInfo = index.classes.folderInfos[index.folders.infoIds[folderId]];
   const path = relativeTo(index.root, file.path) ?? '';
   const folder = survey.get(folderId);
   return {
     ...file,
-    standing: standingOf(path, place),
-    need: folder ? needOf(nameOf(path), parentOf(path), place, folder) : null,
+    standing: standingOf(path, folderInfo),
+    need: folder ? needOf(nameOf(path), parentOf(path), folderInfo, folder) : null,
   };
 }
 
@@ -43,7 +43,7 @@ function isBetterPath(a: FoundCopy, b: FoundCopy, isProtected: (path: string) =>
 }
 
 /** Turns files with equal hashes into groups, and notes what each copy's place says about it. */
-export function* placeCopies(
+export function* describeCopies(
   index: FileIndex,
   filesByHash: Map<string, HashedFile[]>,
   isProtected: (path: string) => boolean
@@ -61,7 +61,7 @@ export function* placeCopies(
   for (const [id, files] of matches) {
     const byIdentity = new Map<string, FoundCopy>();
     yield* eachInSteps(files, COPIES_PER_STEP, ({ fileId, identity }) => {
-      const copy = placeCopy(index, fileId, survey);
+      const copy = describeCopy(index, fileId, survey);
       const other = byIdentity.get(identity);
       if (!other || isBetterPath(copy, other, isProtected)) byIdentity.set(identity, copy);
     });

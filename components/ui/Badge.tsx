@@ -7,7 +7,7 @@ import { space } from '@/theme/layout';
 
 import { Text } from './Text';
 
-export function Tag({ title, tone }: { title: string; tone: Tone }): ReactElement {
+export function Badge({ title, tone }: { title: string; tone: Tone }): ReactElement {
   const { tint, ink } = usePalette().tones[tone];
   return (
     <View style={[styles.tag, { backgroundColor: tint }]}>

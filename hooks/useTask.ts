@@ -2,12 +2,12 @@ import { useMutation, type MutationState } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
-import { AccessRemovedError, CancelledError, reasonOf } from '@/services/runs/errors';
-import type { Run } from '@/services/runs/run';
+import { AccessRemovedError, CancelledError, reasonOf } from '@/services/tasks/errors';
+import type { Task } from '@/services/tasks/task';
 
 import { queryClient } from './appServices';
 
-export interface RunControls<Input, Output> {
+export interface TaskControls<Input, Output> {
   isRunning: boolean;
   /** The latest start, from whichever screen. */
   latest: MutationState<Output, Error, Input> | undefined;
@@ -28,19 +28,19 @@ export function forgetSettled(name: string): void {
   }
 }
 
-/** A run as a mutation, so that every tool starts, cancels and fails in the same way. */
-export function useRun<Progress, Result, Input = void, Output = Result>(
-  run: Run<Progress, Result>,
+/** A task as a mutation, so that every tool starts, cancels and fails in the same way. */
+export function useTask<Progress, Result, Input = void, Output = Result>(
+  task: Task<Progress, Result>,
   work: (input: Input) => Promise<Output>
-): RunControls<Input, Output> {
-  const { name } = run;
-  const isRunning = useStore(run.state, ({ progress }) => progress !== null);
+): TaskControls<Input, Output> {
+  const { name } = task;
+  const isRunning = useStore(task.state, ({ progress }) => progress !== null);
   const { mutate } = useMutation({ mutationKey: [name], mutationFn: work, gcTime: Infinity });
   // Not useMutationState, which deep-copies inputs: a plan is large, and is known by its identity.
   const latest = useSyncExternalStore(
     subscribe,
     () => cache.findAll({ mutationKey: [name] }).pop()?.state
-  ) as RunControls<Input, Output>['latest'];
+  ) as TaskControls<Input, Output>['latest'];
   const failure = latest?.error;
   const isSilent = failure instanceof CancelledError || failure instanceof AccessRemovedError;
 
@@ -55,12 +55,12 @@ export function useRun<Progress, Result, Input = void, Output = Result>(
       },
       [name, mutate]
     ),
-    cancel: () => run.cancel(),
+    cancel: () => task.cancel(),
     reset: () => forgetSettled(name),
   };
 }
 
-/** Apart from `useRun`, so that only what shows progress is drawn again as it moves. */
-export function useProgress<Progress, Result>(run: Run<Progress, Result>): Progress | null {
-  return useStore(run.state, ({ progress }) => progress);
+/** Apart from `useTask`, so that only what shows progress is drawn again as it moves. */
+export function useProgress<Progress, Result>(task: Task<Progress, Result>): Progress | null {
+  return useStore(task.state, ({ progress }) => progress);
 }

@@ -1,5 +1,5 @@
 import type { ShredJob } from '@/services/records/schemas';
-import { reasonOf } from '@/services/runs/errors';
+import { reasonOf } from '@/services/tasks/errors';
 import { unattendedSystem } from '@/simulator/unattended';
 
 import { startEngineProcess, type EngineProcess } from '../host/engineProcess';
@@ -19,7 +19,7 @@ export async function shredFile(call: ShredCall, engine: EngineProcess): Promise
 }
 
 async function runWith(engine: EngineProcess, call: Call): Promise<object> {
-  if (call.job === 'shred') {
+  if (call.command === 'shred') {
     const job = await shredFile(call, engine);
     if (job.status !== 'done') {
       console.error(job.error);
@@ -34,20 +34,20 @@ async function runWith(engine: EngineProcess, call: Call): Promise<object> {
     for (const folder of call.protectedFolders) await app.protectedFolders.protect(folder);
     app.duplicates.setKeepRule(call.keepRule);
     const start = performance.now();
-    report = await reportOf(call.job, app);
+    report = await reportOf(call.command, app);
     runsMs.push(Math.round((performance.now() - start) * 10) / 10);
   }
   return { ...report, runsMs };
 }
 
-export async function runJob(call: Call): Promise<object> {
+export async function runCall(call: Call): Promise<object> {
   // A short-lived JVM ends before its optimising compiler pays off, except for SHA-256.
-  const javaFlags = call.job === 'duplicates' ? [] : ['-XX:TieredStopAtLevel=1'];
+  const javaFlags = call.command === 'duplicates' ? [] : ['-XX:TieredStopAtLevel=1'];
   const engine = startEngineProcess({ javaFlags });
   try {
     return await runWith(engine, call);
   } catch (error) {
-    throw new Error(`${call.job} failed: ${reasonOf(error)}.`);
+    throw new Error(`${call.command} failed: ${reasonOf(error)}.`);
   } finally {
     engine.close();
   }
