@@ -22,6 +22,10 @@ const NOT_THE_APP = {
   message: 'This is not a part of the app.',
 };
 const ONE_GATEWAY = { group: NATIVE_ENDS, message: 'Go through the device gateway.' };
+const THROUGH_HOOKS = {
+  group: ['@/hooks/appServices', 'zustand'],
+  message: 'A component reaches a service through a hook.',
+};
 const NO_REACT = {
   regex: '^(react|react-native|expo-router|zustand)$',
   message: 'Services are plain TypeScript.',
@@ -78,9 +82,10 @@ module.exports = defineConfig([
     files: ['services/guard/**'],
     rules: { 'no-restricted-syntax': ['error', ...SYNTAX_RULES] },
   },
-  ...['app', 'components', 'hooks'].map(layer =>
-    restrictImports([`${layer}/**`], upward(layer), ONE_GATEWAY)
+  ...['app', 'components'].map(layer =>
+    restrictImports([`${layer}/**`], upward(layer), ONE_GATEWAY, THROUGH_HOOKS)
   ),
+  restrictImports(['hooks/**'], upward('hooks'), ONE_GATEWAY),
   restrictImports(['services/**'], upward('services'), ONE_GATEWAY, NO_REACT),
   restrictImports(['services/device/**'], upward('services'), {
     regex: '^@/services/(?!device/)',

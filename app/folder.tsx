@@ -4,12 +4,16 @@ import type { ReactElement } from 'react';
 import { RequireAccess } from '@/components/access/RequireAccess';
 import { FolderScreen } from '@/components/folders/FolderScreen';
 import { pathOfFolderParam } from '@/hooks/useFolderTrail';
+import { SORTS } from '@/services/query/firstRows';
 
 export default function FolderRoute(): ReactElement {
-  const { at } = useLocalSearchParams();
+  const { at, sort } = useLocalSearchParams();
   return (
     <RequireAccess title="Folder">
-      <FolderScreen path={pathOfFolderParam(at)} />
+      <FolderScreen
+        path={pathOfFolderParam(at)}
+        sort={SORTS.find(known => known === sort) ?? 'largest'}
+      />
     </RequireAccess>
   );
 }

@@ -1,11 +1,11 @@
 import type { FileKind } from '@/services/categories/fileKinds';
-import type { ListId } from '@/types/storage';
+import type { Category, Suggestion } from '@/types/storage';
 
 import type { TintedIcon } from './ui/Icon';
 
 type Titled = TintedIcon & { title: string };
 
-export const LIST_ICONS: Record<ListId, Titled> = {
+export const LIST_ICONS: Record<Category | Suggestion, Titled> = {
   media: { title: 'Media', icon: 'images-outline', tone: 'green' },
   documents: { title: 'Documents', icon: 'document-text-outline', tone: 'blue' },
   downloads: { title: 'Downloads', icon: 'download-outline', tone: 'amber' },

@@ -8,7 +8,10 @@ import { services } from './appServices';
 export interface AccessControls extends AccessState {
   isGranted: boolean;
   isPastGate: boolean;
+  /** Android 11 and later: access is a system setting, and other apps' folders are closed. */
+  usesAllFilesAccess: boolean;
   request(): void;
+  continueLimited(): void;
 }
 
 export function useAccess(): AccessControls {
@@ -19,6 +22,8 @@ export function useAccess(): AccessControls {
     ...state,
     isGranted,
     isPastGate: isGranted || state.isLimited,
+    usesAllFilesAccess: services.device.usesAllFilesAccess,
+    continueLimited: () => services.access.continueLimited(),
     request: () => isPending || mutate(),
   };
 }

@@ -1,10 +1,10 @@
 import { useDeferredValue } from 'react';
+import { useStore } from 'zustand';
 
 import { breakdownOf, type Breakdown, type CategoryTotals } from '@/services/categories/breakdown';
 
 import { useAccess } from './useAccess';
-import { useScanResults } from './useScan';
-import { useProgress } from './useTask';
+import { useShownScan } from './useScan';
 import { useVolume } from './useVolume';
 
 export interface ShownBreakdown extends Breakdown {
@@ -14,21 +14,22 @@ export interface ShownBreakdown extends Breakdown {
   isLive: boolean;
 }
 
-/** The running scan's figures as they fill in, or else the shown snapshot's. */
+/** The shown scan's figures or, during a volume's first scan, those that are filling in. */
 export function useBreakdown(): ShownBreakdown | null {
   const { isGranted } = useAccess();
   const { volume, scanner } = useVolume();
+  const { snapshot } = useShownScan();
   // Deferred, so that React draws the rows in slices and a tap is never kept waiting.
-  const progress = useDeferredValue(useProgress(scanner.task));
-  const { snapshot } = useScanResults();
-  const scan = progress
-    ? { totals: progress.totals, usedBytes: volume.capacity.usedBytes }
-    : snapshot;
+  const progress = useDeferredValue(
+    useStore(scanner.task.state, state => (snapshot ? null : state.progress))
+  );
+  const scan =
+    snapshot ?? (progress && { totals: progress.totals, usedBytes: volume.capacity.usedBytes });
   if (!scan || !isGranted) return null;
   return {
     ...breakdownOf(scan),
     totals: scan.totals,
     usedBytes: scan.usedBytes,
-    isLive: progress !== null,
+    isLive: !snapshot,
   };
 }

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import type { DuplicateState } from '@/services/duplicates/duplicateFinder';
+import type { DuplicateResult, DuplicateState } from '@/services/duplicates/duplicateFinder';
+import type { DuplicateProgress } from '@/services/duplicates/duplicateSearch';
 import type { KeepRule } from '@/services/duplicates/groups';
 
+import { useProgress, useTask, type TaskControls } from './useTask';
 import { useVolume } from './useVolume';
 
 export interface DuplicateChoices extends DuplicateState {
@@ -27,4 +29,13 @@ export function useDuplicates(): DuplicateChoices {
     toggleKeep: (groupId, path) => report(duplicates.toggleKeep(groupId, path), path),
     setLeftOut: (isLeftOut, groupId) => report(duplicates.setLeftOut(isLeftOut, groupId)),
   };
+}
+
+export function useDuplicateSearch(): TaskControls<void, DuplicateResult> {
+  const { duplicates } = useVolume();
+  return useTask(duplicates.task, () => duplicates.find());
+}
+
+export function useDuplicateProgress(): DuplicateProgress | null {
+  return useProgress(useVolume().duplicates.task);
 }

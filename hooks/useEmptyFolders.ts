@@ -1,18 +1,21 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
 
-import { findEmptyFolders, type EmptyFolder } from '@/services/emptyFolders/findEmptyFolders';
-import { runSteps } from '@/services/tasks/steps';
+import type { EmptyFolder } from '@/services/emptyFolders/findEmptyFolders';
 
-import { services } from './appServices';
-import type { CurrentIndex } from './useScan';
+import { useProgress, useTask, type TaskControls } from './useTask';
 import { useVolume } from './useVolume';
 
-export function useEmptyFolders({ index, revision }: CurrentIndex): UseQueryResult<EmptyFolder[]> {
-  const protectedPaths = services.protectedFolders.pathsOn(useVolume().volume.id);
-  return useQuery({
-    queryKey: ['emptyFolders', index.root, revision, protectedPaths],
-    queryFn: () => runSteps(findEmptyFolders(index, protectedPaths), services.device.pause),
-    gcTime: 0,
-    structuralSharing: false,
-  });
+export interface EmptyFolderSearch extends TaskControls<void, EmptyFolder[]> {
+  rows: EmptyFolder[] | null;
+  phase: 'scan' | 'search' | null;
+}
+
+/** Looks at storage afresh on each visit. */
+export function useEmptyFolders(): EmptyFolderSearch {
+  const { emptyFolders } = useVolume();
+  const search = useTask(emptyFolders.task, () => emptyFolders.find());
+  const { start } = search;
+  useEffect(() => start(), [start]);
+  return { ...search, ...useStore(emptyFolders.state), phase: useProgress(emptyFolders.task) };
 }

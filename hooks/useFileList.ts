@@ -1,26 +1,22 @@
-import { useMemo } from 'react';
+import type { FolderChild } from '@/services/fileIndex/folderNode';
+import type { FileFilter } from '@/services/query/fileFilter';
+import { firstFiles, type Sort } from '@/services/query/firstRows';
+import { listFolder } from '@/services/query/listFolder';
+import { matchFiles } from '@/services/query/matchFiles';
+import type { Total } from '@/types/storage';
 
-import type { PartName } from '@/services/categories/fileClass';
-import { listRule } from '@/services/categories/listRules';
-import { largestFiles } from '@/services/fileIndex/queries';
-import { needsRefill } from '@/services/scan/details';
-import { runAtOnce } from '@/services/tasks/steps';
-import type { FileEntry, ListId } from '@/types/storage';
+import { useIndexQuery } from './useIndexQuery';
 
-import { useIndex, useScanResults } from './useScan';
-
-/** A list's largest files: stored ones at once, a filter or a refill from the index. Null until known. */
-export function useFileList(id: ListId, part: PartName | null): FileEntry[] | null {
-  const { snapshot, details } = useScanResults();
-  const stored = part ? undefined : details?.lists[id];
-  const needsIndex = !stored || needsRefill(stored);
-  const current = useIndex(needsIndex ? 'shown' : 'none');
-
-  return useMemo(
-    () =>
-      needsIndex && current && snapshot
-        ? runAtOnce(largestFiles(current.index, listRule(id, snapshot, part)))
-        : (stored?.files ?? null),
-    [needsIndex, current, snapshot, id, part, stored]
-  );
+export function useFileList(
+  filter: FileFilter,
+  sort: Sort,
+  count: number
+): (Total & { rows: FolderChild[] }) | undefined {
+  return useIndexQuery(['files', filter, sort, count], function* (index, context) {
+    const matches = yield* matchFiles(index, filter, context);
+    const listing = filter.inFolder
+      ? yield* listFolder(index, filter.inFolder, count, context)
+      : null;
+    return { ...matches, rows: listing?.children ?? (yield* firstFiles(matches, sort, count)) };
+  }).data;
 }

@@ -2,6 +2,8 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
+import type { Sort } from '@/services/query/firstRows';
+
 export interface FolderTrail {
   path: string;
   open(path: string): void;
@@ -39,9 +41,9 @@ export function useFolderTrail(first: string): FolderTrail {
 
 // A router decodes its parameters more than once, so a path travels with no `%` in it.
 
-export function openFolderList(path: string): void {
+export function openFolderList(path: string, sort: Sort = 'largest'): void {
   const at = encodeURIComponent(path).replace(/~/g, '%7E').replace(/%/g, '~');
-  router.push({ pathname: '/folder', params: { at } });
+  router.push({ pathname: '/folder', params: { at, sort } });
 }
 
 /** Null for a parameter that `openFolderList` did not write. */

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 const TICK_MS = 30_000;
 
@@ -7,7 +8,12 @@ export function useNow(): number {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), TICK_MS);
-    return () => clearInterval(timer);
+    // Timers stop in the background.
+    const subscription = AppState.addEventListener('change', () => setNow(Date.now()));
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
   }, []);
   return now;
 }

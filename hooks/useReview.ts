@@ -1,11 +1,11 @@
 import { create, useStore } from 'zustand';
 
-import type { CleanupSummary } from '@/services/cleanup/cleaner';
+import type { CleanupProgress, CleanupSummary } from '@/services/cleanup/cleaner';
 import type { RemovalPlan } from '@/services/cleanup/plan';
 import { countOf, formatBytes, formatCount } from '@/services/format/format';
 
 import { services } from './appServices';
-import { useTask } from './useTask';
+import { useProgress, useTask } from './useTask';
 
 const useSheet = create<{ plan: RemovalPlan | null }>(() => ({ plan: null }));
 
@@ -42,18 +42,23 @@ async function confirmAndReport(plan: RemovalPlan): Promise<CleanupSummary> {
 
 export interface Cleanup {
   isRunning: boolean;
-  summary: CleanupSummary | undefined;
+  summary: CleanupSummary | null;
   error: string | null;
   confirm(): void;
 }
 
 export function useCleanup(plan: RemovalPlan): Cleanup {
-  const { latest, error, start } = useTask(services.cleaner.task, confirmAndReport);
-  const own = latest?.variables === plan ? latest : undefined;
+  const { cleaner } = services;
+  const { isRunning, result, error, start } = useTask(cleaner.task, confirmAndReport);
+  const isOwn = useStore(cleaner.latestPlan) === plan;
   return {
-    isRunning: own?.status === 'pending',
-    summary: own?.data,
-    error: own ? error : null,
+    isRunning: isOwn && isRunning,
+    summary: isOwn ? result : null,
+    error: isOwn ? error : null,
     confirm: () => start(plan),
   };
+}
+
+export function useCleanupProgress(): CleanupProgress | null {
+  return useProgress(services.cleaner.task);
 }

@@ -1,66 +1,75 @@
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { FileIndex } from '@/services/fileIndex/fileIndex';
-import type { ScanDetails, ScanSnapshot } from '@/services/records/schemas';
-import { shownSnapshot } from '@/services/scan/snapshots';
-import { isSameScope } from '@/services/settings/preferences';
+import type { ScanSnapshot } from '@/services/records/schemas';
+import type { ScanProgress, Waiter } from '@/services/scan/scanner';
+import type { ShownState } from '@/services/scan/shownScan';
+import { baselineOf } from '@/services/scan/snapshots';
 
 import { services } from './appServices';
-import { useTask, type TaskControls } from './useTask';
+import { useAccess } from './useAccess';
+import { useProgress, useTask, type TaskControls } from './useTask';
 import { useVolume } from './useVolume';
 
-/** `afresh` always scans. `ifNeeded` scans until there is an index made with today's settings. */
-export type ScanControls = TaskControls<'afresh' | 'ifNeeded', void>;
+export interface ScanControls extends TaskControls<void, ScanSnapshot> {
+  waiters: Waiter[];
+}
 
+/** The scan of the screens that show the volume's index. Its Cancel leaves a tool's scan running. */
 export function useScan(): ScanControls {
   const { scanner } = useVolume();
-  return useTask(scanner.task, async (when: 'afresh' | 'ifNeeded') => {
-    await (when === 'afresh' ? scanner.scan() : scanner.requireIndex());
-  });
-}
-
-export interface ScanResults {
-  /** The ended scans of every volume, newest first. */
-  snapshots: ScanSnapshot[];
-  snapshot: ScanSnapshot | undefined;
-  details: ScanDetails | undefined;
-}
-
-export function useScanResults(): ScanResults {
-  const { volume } = useVolume();
-  const snapshots = useStore(
-    services.scans.snapshots.state,
-    useShallow(({ items }) => items.filter(({ status }) => status !== 'running'))
+  const waiters = useStore(
+    scanner.waiters,
+    useShallow(entries => entries.map(({ waiter }) => waiter))
   );
-  const snapshot = shownSnapshot(snapshots, volume.id);
-  const details = useStore(services.scans.details, all => snapshot && all[snapshot.id]);
-  return { snapshots, snapshot, details };
+  return {
+    ...useTask(scanner.task, () => scanner.scan()),
+    waiters,
+    cancel: () => scanner.cancel(),
+  };
 }
 
-/** A new object whenever the index is replaced or changed, so memos can depend on it. */
-export interface CurrentIndex {
-  index: FileIndex;
-  revision: number;
+export function useScanProgress(): ScanProgress | null {
+  return useProgress(useVolume().scanner.task);
 }
 
-/**
- * The volume's index, with a scan started when it is needed and missing. A tool needs one made
- * with today's settings; a list belongs to the shown scan, whatever its settings were.
- */
-export function useIndex(need: 'none' | 'shown' | 'todays'): CurrentIndex | null {
-  const state = useStore(useVolume().scanner.state);
-  const { scanDepth, showHidden } = useStore(services.preferences.state);
+export function useShownScan(): ShownState {
+  return useStore(useVolume().shown.state);
+}
+
+/** The volume's ended scans, newest first. */
+export function useScanHistory(): ScanSnapshot[] {
+  const { id } = useVolume().volume;
+  return useStore(
+    services.scans.snapshots.state,
+    useShallow(({ items }) =>
+      items.filter(scan => scan.volumeId === id && scan.status !== 'running')
+    )
+  );
+}
+
+/** What the shown scan is compared with. */
+export function useBaseline(): ScanSnapshot | undefined {
+  const history = useScanHistory();
+  const { snapshot } = useShownScan();
+  return snapshot ? baselineOf(history, snapshot) : undefined;
+}
+
+/** Scans behind a saved scan that is over a day old, when the app opens on it. */
+export function useRefreshWhenStale(): void {
+  const { scanner } = useVolume();
+  const { isGranted } = useAccess();
   const { start } = useScan();
-  const isUsable =
-    state.index !== null &&
-    (need !== 'todays' || isSameScope(state.index.scope, { depth: scanDepth, showHidden }));
-  const isMissing = need !== 'none' && !isUsable;
-
   useEffect(() => {
-    if (isMissing) start('ifNeeded');
-  }, [isMissing, start]);
-
-  return isUsable ? (state as CurrentIndex) : null;
+    if (!isGranted) return;
+    const refresh = (): unknown => scanner.takeRefreshIfStale() && start();
+    refresh();
+    const subscription = AppState.addEventListener(
+      'change',
+      state => state === 'active' && refresh()
+    );
+    return () => subscription.remove();
+  }, [scanner, isGranted, start]);
 }

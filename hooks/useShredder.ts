@@ -6,7 +6,7 @@ import type { PassCount, ShredJob } from '@/services/records/schemas';
 import { reasonOf } from '@/services/tasks/errors';
 
 import { services } from './appServices';
-import { forgetSettled, useTask } from './useTask';
+import { useProgress, useTask } from './useTask';
 
 export interface ShredOrder {
   target: ShredTarget;
@@ -17,7 +17,7 @@ export interface ShredOrder {
 export interface ShredderControls {
   target: ShredTarget | null;
   isRunning: boolean;
-  finished: ShredJob | undefined;
+  finished: ShredJob | null;
   error: string | null;
   choose(): void;
   start(order: ShredOrder): void;
@@ -36,12 +36,12 @@ export function useShredder(): ShredderControls {
   const target = (picking.isPending ? picking.variables : picking.data) ?? null;
 
   // A finished job's name belongs in History, where it can be deleted, and not on the next visit.
-  useEffect(() => () => forgetSettled(shredder.task.name), [shredder]);
+  useEffect(() => () => shredder.task.reset(), [shredder]);
 
   return {
     target,
     isRunning: task.isRunning,
-    finished: task.latest?.data,
+    finished: task.result,
     error: picking.error ? reasonOf(picking.error) : task.error,
     choose: () => {
       task.reset();
@@ -53,4 +53,8 @@ export function useShredder(): ShredderControls {
     },
     cancel: task.cancel,
   };
+}
+
+export function useShredProgress(): ShredJob | null {
+  return useProgress(services.shredder.task);
 }

@@ -1,4 +1,5 @@
-import { useCallback } from 'react';
+import { router } from 'expo-router';
+import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { formatPath } from '@/services/format/format';
@@ -12,6 +13,21 @@ export function useVolume(): VolumeTools & { volume: MountedVolume; mounted: Mou
   const { mounted, selectedId } = useStore(services.volumes.state);
   const volume = mounted.find(({ id }) => id === selectedId) ?? mounted[0];
   return { volume, mounted, ...services.toolsFor(volume) };
+}
+
+export function selectVolume(id: string): void {
+  services.volumes.select(id);
+}
+
+/** When a card is pulled, its screens must not carry on over another volume. */
+export function useLeaveScreensWithVolume(): void {
+  useEffect(
+    () =>
+      services.volumes.state.subscribe((now, before) => {
+        if (now.selectedId !== before.selectedId && router.canDismiss()) router.dismissAll();
+      }),
+    []
+  );
 }
 
 export function usePathFormat(): (path: string) => string {

@@ -1,10 +1,12 @@
 import { Access } from '@/services/access/access';
+import { ChangeFeed } from '@/services/changes/changeFeed';
 import type { Device } from '@/services/device/gateway';
 import { Guard } from '@/services/guard/guard';
 import { ProtectedFolders } from '@/services/guard/protectedFolders';
 import { Notices } from '@/services/notices/notices';
 import { RecordStore } from '@/services/records/recordStore';
-import { ScanArchive } from '@/services/scan/scanArchive';
+import { IndexStore } from '@/services/savedIndex/indexStore';
+import { ScanHistory } from '@/services/scan/scanHistory';
 import { Preferences } from '@/services/settings/preferences';
 import { DestructiveLock } from '@/services/tasks/destructiveLock';
 import { Volumes } from '@/services/volumes/volumes';
@@ -19,7 +21,9 @@ export interface Core {
   volumes: Volumes;
   protectedFolders: ProtectedFolders;
   guard: Guard;
-  scans: ScanArchive;
+  scans: ScanHistory;
+  indexStore: IndexStore;
+  changes: ChangeFeed;
   lock: DestructiveLock;
 }
 
@@ -37,7 +41,9 @@ export function createCore(device: Device): Core {
     volumes,
     protectedFolders,
     guard: new Guard(device, volumes, protectedFolders, records),
-    scans: new ScanArchive(records, notices),
+    scans: new ScanHistory(device, records, notices),
+    indexStore: new IndexStore(device, records),
+    changes: new ChangeFeed(() => volumes.refresh()),
     lock: new DestructiveLock(),
   };
 }

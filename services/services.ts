@@ -1,20 +1,23 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import { CacheFinder } from '@/services/cache/cacheFinder';
 import { Cleaner } from '@/services/cleanup/cleaner';
 import { createCore, type Core } from '@/services/core';
 import type { Device } from '@/services/device/gateway';
 import { DuplicateFinder } from '@/services/duplicates/duplicateFinder';
-import type { JobRemoval } from '@/services/scan/afterRemoval';
+import { EmptyFolderFinder } from '@/services/emptyFolders/emptyFolderFinder';
+import { makeRoom } from '@/services/records/makeRoom';
+import { openSavedScans } from '@/services/scan/openSavedScans';
 import { Scanner } from '@/services/scan/scanner';
+import { ShownScan } from '@/services/scan/shownScan';
 import { Shredder } from '@/services/shred/shredder';
 import { ShredHistory } from '@/services/shred/shredHistory';
 import type { Volume } from '@/types/storage';
 
-/** The jobs that belong to one volume. */
+/** The services that belong to one volume. */
 export interface VolumeTools {
+  shown: ShownScan;
   scanner: Scanner;
   duplicates: DuplicateFinder;
+  emptyFolders: EmptyFolderFinder;
   cache: CacheFinder;
 }
 
@@ -22,8 +25,6 @@ export interface Services extends Core {
   cleaner: Cleaner;
   shredder: Shredder;
   shredHistory: ShredHistory;
-  /** The files that the latest cleanup or shred removed. */
-  lastRemoval: StoreApi<{ paths: Set<string> }>;
   toolsFor(volume: Volume): VolumeTools;
   /** Reads the store and the device. Nothing else may be used before it resolves. */
   launch(): Promise<void>;
@@ -34,16 +35,22 @@ export interface Services extends Core {
 export function createServices(device: Device): Services {
   const core = createCore(device);
   const toolsByVolume = new Map<string, VolumeTools>();
-  const lastRemoval = createStore(() => ({ paths: new Set<string>() }));
+  const cleaner = new Cleaner(core);
+  const shredHistory = new ShredHistory(core);
+  core.records.makeRoom = bytes => makeRoom(bytes, core, cleaner.jobs, shredHistory.jobs);
+  core.changes.subscribe({ apply: () => core.protectedFolders.saveIfUnsaved() });
 
   function toolsFor(volume: Volume): VolumeTools {
     const key = `${volume.id}:${volume.root}`;
     let tools = toolsByVolume.get(key);
     if (!tools) {
-      const scanner = new Scanner(core, volume);
+      const shown = new ShownScan(core, volume);
+      const scanner = new Scanner(core, shown);
       tools = {
+        shown,
         scanner,
         duplicates: new DuplicateFinder(core, scanner),
+        emptyFolders: new EmptyFolderFinder(core, scanner),
         cache: new CacheFinder(core, volume),
       };
       toolsByVolume.set(key, tools);
@@ -51,44 +58,26 @@ export function createServices(device: Device): Services {
     return tools;
   }
 
-  async function applyRemoval(removal: JobRemoval): Promise<void> {
-    const paths = new Set(removal.files.map(({ path }) => path));
-    lastRemoval.setState({ paths });
-    // The removal has happened whether or not the new figures can be read.
-    await core.volumes.refresh().catch(() => {});
-    await core.protectedFolders.saveIfUnsaved();
-    for (const { scanner, duplicates, cache } of toolsByVolume.values()) {
-      duplicates.forget(paths);
-      cache.forget(paths);
-      await scanner.applyRemoval(removal);
-    }
+  /** A card keeps its tools after it is pulled, so a job that it cut short is still accounted for. */
+  function greetVolumes(): void {
+    for (const volume of core.volumes.mounted) void toolsFor(volume).shown.markSeen();
   }
-
-  // A card keeps its tools after it is pulled, so a job that it cut short is still accounted for.
-  core.volumes.state.subscribe(({ mounted }) => mounted.forEach(toolsFor));
-
-  const cleaner = new Cleaner(core, applyRemoval);
-  const shredHistory = new ShredHistory(core);
 
   return {
     ...core,
     cleaner,
     shredHistory,
-    shredder: new Shredder(core, shredHistory.jobs, applyRemoval),
-    lastRemoval,
+    shredder: new Shredder(core, shredHistory.jobs),
     toolsFor,
 
     async launch() {
-      const stored = [
-        core.preferences,
-        core.protectedFolders,
-        core.access,
-        core.scans,
-        cleaner,
-        shredHistory,
-      ];
-      await Promise.all([...stored.map(service => service.load()), core.volumes.refresh()]);
+      // Only these can fail, so they come first, and a failed launch can be tried again.
+      await Promise.all([core.volumes.refresh(), core.access.load()]);
+      const stored = [core.preferences, core.protectedFolders, cleaner, shredHistory];
+      await Promise.all([...stored.map(service => service.load()), openSavedScans(core)]);
       if (core.access.state.getState().status === 'granted') await core.guard.restoreNames();
+      core.volumes.state.subscribe(greetVolumes);
+      greetVolumes();
     },
 
     async resume() {

@@ -1,4 +1,5 @@
 import { FolderMark, type WalkBatch } from '@/modules/storage-bridge/src/types';
+import { writeBatch } from '@/services/device/walkBatch';
 
 import type { MemoryFile, MemoryFolder } from './memoryTree';
 
@@ -8,7 +9,7 @@ const BATCH_WEIGHT = 1024;
 export class BatchWriter {
   weight = 0;
   private fileNames = '';
-  private folderNames = '';
+  private readonly folderNames: string[] = [];
   private readonly sizes: number[] = [];
   private readonly times: number[] = [];
   private readonly spans: number[] = [];
@@ -25,7 +26,7 @@ export class BatchWriter {
   }
 
   addFolder(parent: number, name: string): void {
-    this.folderNames += `/${name}`;
+    this.folderNames.push(name);
     this.parents.push(parent);
     this.weight++;
   }
@@ -36,10 +37,15 @@ export class BatchWriter {
   }
 
   build(): WalkBatch {
-    const { fileNames, folderNames, sizes, times, spans, parents, marks } = this;
-    const header = [sizes.length, spans.length / 2, parents.length, marks.length / 2];
-    const numbers = Float64Array.from(header.concat(sizes, times, spans, parents, marks));
-    return { fileNames, folderNames, numbers: new Uint8Array(numbers.buffer) };
+    return writeBatch({
+      joinedFileNames: this.fileNames,
+      folderNames: this.folderNames,
+      sizes: Float64Array.from(this.sizes),
+      modifiedTimes: Float64Array.from(this.times),
+      spans: Float64Array.from(this.spans),
+      folderParents: Float64Array.from(this.parents),
+      marks: Float64Array.from(this.marks),
+    });
   }
 }
 

@@ -3,7 +3,7 @@ import {
   type StartActivity,
 } from '@/modules/storage-bridge/src/settingsPages';
 import { DeviceError } from '@/services/device/errors';
-import type { KeyValueStore } from '@/services/device/gateway';
+import type { KeyValueStore, PrivateFiles } from '@/services/device/gateway';
 import type { Natives, PermissionAnswer, PickerResult } from '@/services/device/natives';
 import { nameOf, relativeTo } from '@/services/device/paths';
 
@@ -23,6 +23,7 @@ export interface SimulatorParts {
   disk: Disk;
   system: SystemUi;
   store: KeyValueStore;
+  privateFiles: PrivateFiles;
   pause(): Promise<void>;
   apiLevel?: number;
 }
@@ -61,7 +62,7 @@ async function documentFor(disk: Disk, path: string): Promise<PickerResult> {
 }
 
 export function simulateAndroid(parts: SimulatorParts): SimulatedAndroid {
-  const { system, store, pause, apiLevel = 35 } = parts;
+  const { system, store, privateFiles, pause, apiLevel = 35 } = parts;
   const disk = behindPermission(parts.disk, system);
   const mediaStoreLog: string[] = [];
   const awakeTags = new Set<string>();
@@ -70,6 +71,7 @@ export function simulateAndroid(parts: SimulatorParts): SimulatedAndroid {
   return {
     apiLevel,
     store,
+    privateFiles,
     mediaStoreLog,
     awakeTags,
     startActivity,

@@ -4,9 +4,6 @@ export type Category = (typeof CATEGORIES)[number];
 export const SUGGESTIONS = ['installers', 'trash', 'oldDownloads', 'largeVideos'] as const;
 export type Suggestion = (typeof SUGGESTIONS)[number];
 
-export const LIST_IDS = [...CATEGORIES, ...SUGGESTIONS] as const;
-export type ListId = (typeof LIST_IDS)[number];
-
 export interface Volume {
   id: string;
   uuid: string | null;

@@ -105,7 +105,7 @@ describe('when a folder becomes a link to DCIM', () => {
     const { folder, phone } = real;
     const target = await phone.choose(`${CACHE}/a.jpg`);
     swapInLink();
-    expect((await phone.app.shredder.shred(target, 1, 'SHRED')).error).toBe(REASONS.LINKED);
+    expect((await phone.app.shredder.shred(target, 1, 'SHRED')).error).toBe('LINKED');
     expect(fs.readFileSync(folder.at('DCIM/a.jpg'), 'utf8')).toBe('same size');
   });
 });

@@ -81,8 +81,47 @@ test('--keep and --protect change what is offered', () => {
   expect(report('empty', folder.root, '--protect', 'Download').folders).toEqual([]);
 });
 
+test('with --state a saved index answers, and a scan says what grew', () => {
+  const state = new TempFolder();
+  const other = new TempFolder();
+  const withState = (command, root, ...options) =>
+    report(command, root, '--state', state.at('made/here'), ...options);
+  folder.write('DCIM/Camera/a.jpg', 5e6);
+  folder.setModified('DCIM/Camera/a.jpg', 1e12);
+  expect(withState('scan', folder.root).growth).toEqual([]);
+  folder.write('Download/b.apk', 7e6);
+  expect(withState('files', folder.root)).toMatchObject({
+    scanned: false,
+    fileCount: 1,
+    bytes: 5e6,
+    files: [
+      {
+        path: 'DCIM/Camera/a.jpg',
+        sizeBytes: 5e6,
+        modifiedAt: 1e12,
+        category: 'media',
+        type: 'photo',
+        source: 'Camera',
+      },
+    ],
+  });
+  expect(withState('scan', folder.root)).toMatchObject({
+    growth: [{ path: 'Download', bytes: 7e6 }],
+    suggestions: { installers: { bytes: 7e6, fileCount: 1 } },
+  });
+  expect(withState('files', folder.root, '--depth', '1')).toMatchObject({
+    scanned: true,
+    fileCount: 0,
+  });
+  expect(withState('files', other.root)).toMatchObject({ scanned: true, fileCount: 0 });
+  [state, other].forEach(temporary => temporary.dispose());
+});
+
 test.each([
   ['', /^Usage/],
+  ['scan DIR --state DIR/f', /--state takes a folder/],
+  ['files DIR --type picture', /--type takes one of/],
+  ['files DIR --older-than soon', /--older-than takes a whole number/],
   ['duplicates DIR --keep oldest', /--keep takes one of newest, original/],
   ['empty DIR --protect missing', /--protect takes a folder inside/],
   ['empty DIR --protect ..', /--protect takes a folder inside/],

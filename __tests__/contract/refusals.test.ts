@@ -35,7 +35,9 @@ test('a refused folder is skipped, counted and never offered as empty', async ()
   folder.mkdir('A/B');
   setMode('A/B', 0);
   expect(await phone.scan()).toMatchObject({ status: 'done', fileCount: 1, skippedCount: 1 });
-  expect(phone.details.refusedFolders).toEqual([folder.at('A/B')]);
+  expect(phone.index.refusedFolders.map(id => phone.index.folders.pathOf(id))).toEqual([
+    folder.at('A/B'),
+  ]);
   expect(runAtOnce(findEmptyFolders(phone.index, []))).toEqual([]);
   setMode('A/B', 0o755);
 });
@@ -63,7 +65,7 @@ test.each([
   setMode('', folderMode);
   expect(await phone.shred('f')).toMatchObject({
     status: 'failed',
-    error: 'Cannot write to this file',
+    error: 'CANNOT_WRITE',
     partlyOverwritten: false,
   });
   expect(fs.readFileSync(file, 'utf8')).toBe('precious');

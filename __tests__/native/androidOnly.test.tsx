@@ -1,7 +1,8 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 
-import { queryClient, services } from '@/hooks/appServices';
+import { services } from '@/hooks/appServices';
+import { queryClient } from '@/hooks/queryClient';
 
 // What a browser cannot show: Android's back button, and a screen reader's custom action.
 
@@ -38,11 +39,11 @@ test("Android's back button leads up the heatmap", async () => {
     nativeEvent: { layout: { width: 300, height: 400 } },
   });
   fireEvent.press(screen.getByLabelText('Big, 30 MB'));
-  expect(screen.getByLabelText('a.mp4, 30 MB')).toBeTruthy();
+  expect(await screen.findByLabelText('a.mp4, 30 MB')).toBeTruthy();
 
   const [, onBack] = addListener.mock.calls.at(-1);
   act(() => expect(onBack()).toBe(true));
-  expect(screen.getByLabelText('b.pdf, 20 MB')).toBeTruthy();
+  expect(await screen.findByLabelText('b.pdf, 20 MB')).toBeTruthy();
 });
 
 test('a screen reader can delete a history entry', async () => {

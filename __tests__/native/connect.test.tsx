@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { getInfoAsync } from 'expo-file-system/legacy';
+import { getInfoAsync, writeAsStringAsync } from 'expo-file-system/legacy';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { PermissionsAndroid, Platform } from 'react-native';
 
@@ -14,7 +14,18 @@ jest.mock('expo-document-picker', () => ({
   getDocumentAsync: jest.fn(async () => ({ assets: null })),
 }));
 jest.mock('expo-file-system/legacy', () => ({
+  documentDirectory: 'file:///data/files/',
   getInfoAsync: jest.fn(async () => ({ exists: false })),
+  makeDirectoryAsync: jest.fn(async () => {}),
+  writeAsStringAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-file-system', () => ({
+  /** A disk with room for three bytes. */
+  File: class {
+    write(bytes) {
+      this.size = Math.min(3, bytes.length);
+    }
+  },
 }));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => {}) }));
 jest.mock('expo', () => ({
@@ -69,4 +80,15 @@ test('a double tap is not taken for a missing viewer', async () => {
   expect(await open()).toBe(true);
   startActivityAsync.mockRejectedValueOnce({ code: 'ERR_UNEXPECTED' });
   expect(await open()).toBe(false);
+});
+
+test("the saved index lies in the app's own files, and a write that is cut short fails", async () => {
+  const { privateFiles } = deviceOn(35);
+  await privateFiles.write('a.txt', '/names');
+  expect(writeAsStringAsync).toHaveBeenCalledWith('file:///data/files/scans/a.txt', '/names');
+  await privateFiles.write('a.bin', new Uint8Array(3));
+  await expect(privateFiles.write('a.bin', new Uint8Array(8))).rejects.toMatchObject({
+    code: 'NO_SPACE',
+  });
+  await expect(privateFiles.md5Of('gone')).rejects.toMatchObject({ code: 'NOT_FOUND' });
 });

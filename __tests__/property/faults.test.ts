@@ -27,7 +27,7 @@ function createPhone() {
   });
 }
 
-/** The device, with `onCall` run before each call to the gateway or the store. */
+/** The device, with `onCall` run before each call to the gateway, the store or the private files. */
 function intercepted(target, onCall) {
   const wrap = ([name, member]) => {
     if (typeof member === 'object') return [name, intercepted(member, onCall)];
@@ -47,6 +47,7 @@ async function runEveryJob(phone, confirmed) {
   };
   const steps = [
     () => app.launch().catch(() => app.launch()),
+    () => phone.settled(),
     () => phone.scan(),
     () => confirm(phone.planFor('Download/junk.zip')),
     async () => confirm(planForGroups((await phone.tools.duplicates.find()).groups, 'newest')),
@@ -63,6 +64,7 @@ async function runEveryJob(phone, confirmed) {
           (await phone.tools.cache.find()).flatMap(item => item.files)
         )
       ),
+    () => phone.settled(),
     async () => {
       const target = await phone.choose('Documents/secret.pdf');
       confirmed.add('Documents/secret.pdf');
@@ -74,6 +76,8 @@ async function runEveryJob(phone, confirmed) {
 
 async function runWithFault(kind, faultAt) {
   const phone = createPhone();
+  // So that there is a saved index to load, and to replace.
+  await (await phone.launch()).scan();
   const before = phone.contents();
   const confirmed = new Set();
   let count = 0;
@@ -89,9 +93,14 @@ async function runWithFault(kind, faultAt) {
     }
     if (kind === 'lost access') phone.system.granted = false;
     if (kind === 'an I/O error' && position === faultAt) throw new DeviceError('IO');
-    const needsSpace = ['setItem', 'multiRemove', 'writeAt', 'syncFile', 'renameFile'].includes(
-      name
-    );
+    const needsSpace = [
+      'setItem',
+      'multiRemove',
+      'write',
+      'writeAt',
+      'syncFile',
+      'renameFile',
+    ].includes(name);
     if (kind === 'a full disk' && needsSpace) throw new DeviceError('NO_SPACE');
     return proceed();
   });
@@ -107,7 +116,9 @@ function expectAtRest({ app }) {
   expect(
     jobs.filter(({ status }) => !['done', 'partial', 'cancelled', 'failed'].includes(status))
   ).toEqual([]);
-  const tools = app.volumes.mounted.flatMap(volume => Object.values(app.toolsFor(volume)));
+  const tools = app.volumes.mounted
+    .flatMap(volume => Object.values(app.toolsFor(volume)))
+    .filter(({ task }) => task);
   expect(
     [app.cleaner, app.shredder, ...tools].filter(({ task }) => task.state.getState().progress)
   ).toEqual([]);
@@ -144,8 +155,16 @@ test.each(['an I/O error', 'lost access', 'a full disk', 'process death'])(
       expect({ faultAt, changed, lost }).toEqual({ faultAt, changed: [], lost: [] });
       if (kind !== 'process death') expectAtRest(phone);
 
+      phone.system.granted = true;
       await phone.launch();
       expectAtRest(phone);
+      const listed = phone.index ? phone.find().map(phone.relative) : [];
+      const ghosts = listed.filter(path => !phone.has(path));
+      expect({ faultAt, ghosts, hasBareFigures: !phone.index && phone.snapshot !== null }).toEqual({
+        faultAt,
+        ghosts: [],
+        hasBareFigures: false,
+      });
       expect([...phone.stored.keys()].filter(key => key.startsWith('damaged:'))).toEqual([]);
       expect(phone.notices.filter(notice => /could not be read/.test(notice))).toEqual([]);
     }

@@ -2,77 +2,121 @@ import * as fc from 'fast-check';
 
 import { planForFiles } from '@/services/cleanup/plan';
 import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
-import { withRowToggled } from '@/services/emptyFolders/treeSelection';
-import { isFolder, listFolder } from '@/services/fileIndex/folderListing';
+import { rowsTiedTo } from '@/services/emptyFolders/treeSelection';
+import { isFolder } from '@/services/fileIndex/folderNode';
+import { listFolder } from '@/services/query/listFolder';
+import { partsOf } from '@/services/query/parts';
+import { suggestionTotals } from '@/services/query/suggestionTotals';
 import { runAtOnce } from '@/services/tasks/steps';
 import { CATEGORIES } from '@/types/storage';
 
-import { manyFiles, scanned } from '../support/phone';
+import { manyFiles, MemoryPhone, scanned } from '../support/phone';
 import { scanSettings, SEEDED, sizedFiles, trees } from './trees';
 
-/** All that the app would show, without ids and times. */
-function viewOf({ index, snapshot, details }) {
+const withoutIds = rows => rows.map(({ indexId: _, ...row }) => row);
+
+/** Every figure and list that the app would show. */
+function viewOf(phone) {
+  const { index, snapshot, context } = phone;
   const folders = {};
-  for (const waiting = [0]; waiting.length > 0;) {
-    const { folder, refs, childOf, unnamed } = listFolder(index, waiting.pop());
-    const children = refs.map(childOf).map(({ path, sizeBytes }) => `${path} ${sizeBytes}`);
-    folders[folder.path] = { ...folder, unnamed, children: children.sort() };
-    waiting.push(...refs.filter(ref => isFolder(childOf(ref))).map(ref => -ref));
+  for (const waiting = [phone.root]; waiting.length > 0;) {
+    const { folder, children, unnamed } = runAtOnce(listFolder(index, waiting.pop(), 100, context));
+    folders[folder.path] = { ...folder, unnamed, children: withoutIds(children) };
+    waiting.push(...children.filter(isFolder).map(({ path }) => path));
   }
-  const { totals, fileCount, folderCount, usedBytes } = snapshot;
-  const lists = Object.values(details.lists).map(list => ({
-    ...list,
-    files: list.files.map(({ path }) => path),
-  }));
-  const empty = runAtOnce(findEmptyFolders(index, []));
+  const { totals, fileCount, folderCount, usedBytes, freeBytes, skippedCount, hiddenFolderCount } =
+    snapshot;
   return {
     folders,
-    totals,
-    indexTotals: index.totals(),
-    fileCount,
-    folderCount,
-    usedBytes,
-    lists,
-    parts: details.parts,
-    empty,
+    figures: {
+      totals,
+      fileCount,
+      folderCount,
+      usedBytes,
+      freeBytes,
+      skippedCount,
+      hiddenFolderCount,
+    },
+    lists: CATEGORIES.map(category => withoutIds(phone.find({ category }))),
+    parts: CATEGORIES.map(category => runAtOnce(partsOf(phone.match({ category })))),
+    suggestions: runAtOnce(suggestionTotals(index, context)),
+    empty: runAtOnce(findEmptyFolders(index, [])),
   };
 }
 
-const picks = fc.array(fc.nat(), { maxLength: 5 });
+/** The same storage as another phone, with nothing saved, sees it. */
+async function freshViewOf(phone, settings) {
+  const other = new MemoryPhone();
+  other.tree.put(other.root, phone.tree.find(phone.root));
+  await (await other.launch(settings)).scan();
+  return viewOf(other);
+}
 
-test('after any removals the index equals a fresh scan, and nothing unselected is gone', () =>
+const picks = fc.array(fc.nat(), { maxLength: 5 });
+const picked = (items, numbers) =>
+  items.filter((_, i) => numbers.some(number => number % items.length === i));
+
+/** Each returns the files that it was meant to destroy or damage. */
+const ACTIONS = {
+  scan: async phone => void (await phone.scan()),
+  restart: async phone => void (await phone.launch()),
+  async remove(phone, numbers) {
+    // A wrong hint must not matter.
+    const files = picked(phone.find(), numbers).map((file, i) =>
+      i % 2 ? file : { ...file, indexId: 0 }
+    );
+    expect((await phone.app.cleaner.confirm(planForFiles('dashboard', files))).failures).toEqual(
+      []
+    );
+    return files.map(phone.relative);
+  },
+  async removeFolders(phone, numbers) {
+    const rows = runAtOnce(findEmptyFolders(phone.index, []));
+    const folders = [
+      ...new Set(picked(rows, numbers).flatMap(row => rowsTiedTo(rows, row, true))),
+    ].map(row => row.path);
+    expect(
+      (await phone.app.cleaner.confirm({ tool: 'emptyFolders', files: [], folders })).failures
+    ).toEqual([]);
+  },
+  // Also files that the scan did not see.
+  async shred(phone, numbers) {
+    const paths = picked(Object.keys(phone.contents()), numbers.slice(0, 1));
+    for (const path of paths) expect((await phone.shred(path)).status).toBe('done');
+    return paths;
+  },
+  async cancelShred(phone, numbers) {
+    phone.onCall('syncFile', 1, () => phone.app.shredder.task.cancel());
+    const paths = picked(Object.keys(phone.contents()), numbers.slice(0, 1));
+    for (const path of paths) await phone.shred(path);
+    phone.beforeDiskCall = () => {};
+    return paths;
+  },
+  async removeDuringScan(phone, numbers) {
+    const plan = planForFiles('dashboard', picked(phone.find(), numbers));
+    phone.onCall('nextBatch', 2, () => phone.app.cleaner.confirm(plan));
+    await phone.scan();
+    return plan.files.map(phone.relative);
+  },
+};
+
+test("after any mix of scans, removals, shreds and restarts, every figure equals a fresh scan's", () =>
   fc.assert(
     fc.asyncProperty(
       trees(sizedFiles),
       scanSettings,
-      fc.array(fc.tuple(picks, picks, fc.boolean()), { maxLength: 4 }),
-      async (tree, settings, rounds) => {
+      fc.array(fc.tuple(fc.constantFrom(...Object.keys(ACTIONS)), picks), {
+        maxLength: 8,
+        size: 'max',
+      }),
+      async (tree, settings, actions) => {
         const phone = await scanned(tree, settings);
-        const expected = phone.contents();
-        for (const [filePicks, folderPicks, keepsHints] of rounds) {
-          const listed = CATEGORIES.flatMap(id => phone.details.lists[id].files);
-          const files = listed
-            .filter((_, i) => filePicks.some(pick => pick % listed.length === i))
-            .map(file => (keepsHints ? file : { ...file, indexId: 0 }));
-          await phone.app.cleaner.confirm(planForFiles('dashboard', files));
-          files.forEach(file => delete expected[phone.relative(file)]);
-
-          const rows = runAtOnce(findEmptyFolders(phone.index, []));
-          const ticked = folderPicks.reduce(
-            (set, pick) => (rows.length ? withRowToggled(rows, set, pick % rows.length) : set),
-            new Set()
-          );
-          const { failures } = await phone.app.cleaner.confirm({
-            tool: 'emptyFolders',
-            files: [],
-            folders: [...ticked],
-          });
-          expect(failures).toEqual([]);
+        const untouched = phone.contents();
+        for (const [action, numbers] of [...actions, ['restart']]) {
+          for (const path of (await ACTIONS[action](phone, numbers)) ?? []) delete untouched[path];
+          expect(viewOf(phone)).toEqual(await freshViewOf(phone, settings));
         }
-        const updated = viewOf(phone);
-        await phone.scan();
-        expect(updated).toEqual(viewOf(phone));
-        expect(phone.contents()).toEqual(expected);
+        expect(phone.contents()).toMatchObject(untouched);
       }
     ),
     SEEDED
@@ -107,11 +151,9 @@ test('the 100 largest are those of a plain sort, across many batches', () =>
           i => `d${i % 9}/${i}.jpg`,
           i => (i * stride) % 10_007
         );
-        const { details } = await scanned(files);
+        const phone = await scanned(files);
         const sorted = Object.values(files).sort((a, b) => b - a);
-        expect(details.lists.media.files.map(({ sizeBytes }) => sizeBytes)).toEqual(
-          sorted.slice(0, 100)
-        );
+        expect(phone.find().map(({ sizeBytes }) => sizeBytes)).toEqual(sorted.slice(0, 100));
       }
     ),
     { ...SEEDED, numRuns: 20 }

@@ -62,7 +62,7 @@ test('without access no job reads storage', async () => {
   ]) {
     await expect(start()).rejects.toThrow('Storage access was removed');
   }
-  expect([calls, phone.snapshot]).toEqual([[], undefined]);
+  expect([calls, phone.latest]).toEqual([[], undefined]);
 });
 
 test('access that goes in mid-scan fails the scan and keeps the last good snapshot', async () => {

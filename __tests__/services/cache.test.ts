@@ -73,3 +73,18 @@ test.each([
     totals: { media: { bytes: 4 }, apps: { bytes: 0 } },
   });
 });
+
+test('a file that is removed while the search runs is not listed', async () => {
+  const phone = await scanned({
+    'Android/media/a/cache/x': 2,
+    'Android/media/a/cache/y': 1,
+    'Android/media/b/cache/z': 1,
+  });
+  phone.beforeDiskCall = (method, [, root]) =>
+    method === 'startWalk' && root.endsWith('b/cache') && phone.remove('Android/media/a/cache/x');
+  const items = await phone.tools.cache.find();
+  expect(items.flatMap(({ files }) => files.map(phone.relative))).toEqual([
+    'Android/media/a/cache/y',
+    'Android/media/b/cache/z',
+  ]);
+});

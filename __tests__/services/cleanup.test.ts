@@ -1,5 +1,7 @@
-import { listFolder } from '@/services/fileIndex/folderListing';
-import { needsRefill } from '@/services/scan/details';
+import { folderNodeOf } from '@/services/fileIndex/folderNode';
+import { allFiles } from '@/services/query/firstRows';
+import { matchFiles } from '@/services/query/matchFiles';
+import { runAtOnce } from '@/services/tasks/steps';
 
 import { CARD, manyFiles, MB, scanned } from '../support/phone';
 
@@ -16,7 +18,7 @@ test('category, folder, list, free space and MediaStore update with no rescan', 
     failures: [],
   });
 
-  expect(listFolder(phone.index, 1).folder).toMatchObject({ sizeBytes: MB, itemCount: 1 });
+  expect(folderNodeOf(phone.index, 1)).toMatchObject({ sizeBytes: MB, itemCount: 1 });
   expect(phone.app.volumes.mounted[0].capacity.freeBytes).toBe(freeBefore + 5 * MB);
   expect(phone.android.mediaStoreLog).toEqual([phone.at('DCIM/a.jpg')]);
   await phone.launch();
@@ -33,13 +35,13 @@ test('category, folder, list, free space and MediaStore update with no rescan', 
   });
 });
 
-test('a list fills up to 100 again, or asks for the index after a cold start', async () => {
+test('a list fills up to 100 again, also after a restart', async () => {
   const phone = await scanned(manyFiles(150, i => `${i}.jpg`));
   await phone.remove('149.jpg');
   expect([phone.listed('media').length, phone.listed('media').at(-1)]).toEqual([100, '49.jpg']);
   await phone.launch();
   await phone.remove('148.jpg');
-  expect([phone.snapshot.fileCount, needsRefill(phone.details.lists.media)]).toEqual([148, true]);
+  expect([phone.snapshot.fileCount, phone.listed('media').at(-1)]).toEqual([148, '48.jpg']);
 });
 
 test('of three files, one that refuses is a failure with its reason', async () => {
@@ -133,7 +135,7 @@ test('MediaStore hears of removals in batches', async () => {
   expect(notify.mock.calls.map(([paths]) => paths.length)).toEqual([200, 200, 50]);
 });
 
-describe('stored figures stay true', () => {
+describe('figures stay true', () => {
   let now;
   // Each reading of the clock is later than the one before.
   beforeEach(() => {
@@ -167,6 +169,30 @@ describe('stored figures stay true', () => {
     expect(phone.snapshot.totals.media).toEqual({ bytes: 50, fileCount: 1 });
   });
 
+  test('after a restart, when 150 cache files dated 2040 are cleared', async () => {
+    const future = { sizeBytes: 10, modifiedAt: Date.UTC(2040, 0, 1) };
+    const phone = await scanned({
+      'a.jpg': 7,
+      ...manyFiles(
+        150,
+        i => `Android/media/x/cache/${i}`,
+        () => future
+      ),
+    });
+    await phone.launch();
+    const [{ files }] = await phone.tools.cache.find();
+    await phone.app.cleaner.confirm({ tool: 'cache', files, folders: [] });
+    expect((await phone.launch()).snapshot).toMatchObject({ fileCount: 1, usedBytes: 7 });
+  });
+
+  test('after a restart, when an interrupted shred is finished', async () => {
+    const phone = await scanned({ 'a.jpg': 7, 'secret.pdf': 30 });
+    phone.onCall('writeAt', 1, () => phone.app.shredder.task.cancel());
+    await phone.shred('secret.pdf');
+    await (await phone.launch()).shred('secret.pdf');
+    expect((await phone.launch()).snapshot).toMatchObject({ fileCount: 1, usedBytes: 7 });
+  });
+
   test('when a card is pulled in the middle of a cleanup', async () => {
     const phone = await scanned({});
     phone.insertCard();
@@ -174,10 +200,13 @@ describe('stored figures stay true', () => {
     await phone.app.resume();
     await phone.app.toolsFor(phone.app.volumes.mounted[1]).scanner.scan();
     phone.onCall('inspectFile', 2, () => phone.pullCard());
-    const { files } = phone.details.lists.documents;
+    const { shown } = phone.app.toolsFor(phone.app.volumes.mounted[1]);
+    const listed = () =>
+      runAtOnce(allFiles(runAtOnce(matchFiles(shown.state.getState().index, {}, phone.context))));
+    const files = listed();
     await expect(
       phone.app.cleaner.confirm({ tool: 'dashboard', files, folders: [] })
     ).rejects.toThrow('SD card was removed');
-    expect(phone.details.lists.documents.files).toEqual([files[1]]);
+    expect(listed()).toEqual([files[1]]);
   });
 });

@@ -109,3 +109,16 @@ test('marks cannot change while a cleanup runs', async () => {
   expect(phone.tools.duplicates.setKeepRule('original')).toMatch(/still running/);
   await cleanup;
 });
+
+test('a copy that is removed while the search runs is in no group', async () => {
+  const phone = await searched({ 'a.jpg': copy(2), 'b.jpg': copy(1), 'c.jpg': copy() });
+  const { engine } = phone.device;
+  const hashFiles = async (...args) => {
+    const digests = await engine.hashFiles(...args);
+    await phone.remove('a.jpg');
+    return digests;
+  };
+  await phone.launch(null, { ...phone.device, engine: { ...engine, hashFiles } });
+  await phone.tools.duplicates.find();
+  expect(marksOf(phone)).toEqual([['b.jpg keep', 'c.jpg']]);
+});

@@ -1,11 +1,13 @@
 import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
-import { withRowToggled } from '@/services/emptyFolders/treeSelection';
+import { rowsTiedTo } from '@/services/emptyFolders/treeSelection';
 import { runAtOnce } from '@/services/tasks/steps';
 
 import { launchWith, scanned } from '../support/phone';
 
 const rowsOf = phone => runAtOnce(findEmptyFolders(phone.index, []));
 const treeOf = paths => Object.fromEntries(paths.map(path => [path, 1]));
+const tiedTo = (phone, position, isTicking = true) =>
+  rowsTiedTo(rowsOf(phone), rowsOf(phone)[position], isTicking).map(({ path }) => path);
 const removeTicked = (phone, ticked) =>
   phone.app.cleaner.confirm({ tool: 'emptyFolders', files: [], folders: [...ticked] });
 
@@ -55,24 +57,19 @@ test('an unreadable folder or a link counts as content', async () => {
 
 test('ticking a folder removes what is beneath it, and updates the index', async () => {
   const phone = await scanned(treeOf(['Test/Empty/Inner/', 'Test/Other/']));
-  expect(
-    (await removeTicked(phone, withRowToggled(rowsOf(phone), new Set(), 1))).removedCount
-  ).toBe(2);
+  expect((await removeTicked(phone, tiedTo(phone, 1))).removedCount).toBe(2);
   expect([phone.has('Test/Empty'), phone.snapshot.folderCount]).toEqual([false, 2]);
   expect(rowsOf(phone).map(phone.relative)).toEqual(['Test', 'Test/Other']);
 });
 
 test('unticking a folder unticks those above it', async () => {
   const phone = await scanned(treeOf(['A/B/C/', 'A/D/']));
-  const rows = rowsOf(phone);
-  expect([...withRowToggled(rows, withRowToggled(rows, new Set(), 0), 2)]).toEqual([
-    phone.at('A/D'),
-  ]);
+  expect(tiedTo(phone, 2, false)).toEqual(['A', 'A/B', 'A/B/C'].map(phone.at));
 });
 
 test('a file that appears before Confirm stays, with its folders', async () => {
   const phone = await scanned(treeOf(['A/B/', 'A/C/']));
-  const ticked = withRowToggled(rowsOf(phone), new Set(), 0);
+  const ticked = tiedTo(phone, 0);
   phone.add('A/B/photo.jpg');
   const { failures } = await removeTicked(phone, ticked);
   expect(failures.map(failure => [phone.relative(failure), failure.reason])).toEqual([
@@ -80,4 +77,13 @@ test('a file that appears before Confirm stays, with its folders', async () => {
     ['A', 'changed since scan'],
   ]);
   expect([phone.has('A/B/photo.jpg'), phone.has('A/C')]).toEqual([true, false]);
+});
+
+test('each search looks at storage afresh, and its rows follow a removal', async () => {
+  const phone = await scanned(treeOf(['A/']));
+  phone.add('B/');
+  const { emptyFolders } = phone.tools;
+  expect((await emptyFolders.find()).map(phone.relative)).toEqual(['A', 'B']);
+  await removeTicked(phone, [phone.at('A')]);
+  expect(emptyFolders.state.getState().rows.map(phone.relative)).toEqual(['B']);
 });

@@ -227,7 +227,7 @@ describe('the shredder', () => {
     edit(phone.node('d/f'));
     const before = phone.contents();
     expect(await phone.app.shredder.shred(target, 1, 'SHRED')).toMatchObject({
-      error: REASONS.NOT_THE_CHOSEN_FILE,
+      error: 'NOT_THE_CHOSEN_FILE',
       partlyOverwritten: false,
     });
     expect(phone.contents()).toEqual(before);
@@ -237,7 +237,7 @@ describe('the shredder', () => {
     const phone = await launchWith(FILES);
     phone.node('d').refuses = 'writing';
     expect(await phone.shred('d/f')).toMatchObject({
-      error: REASONS.CANNOT_WRITE,
+      error: 'CANNOT_WRITE',
       partlyOverwritten: false,
     });
     expect(phone.contents()).toEqual({ 'd/f': 'first' });
@@ -250,7 +250,7 @@ describe('the shredder', () => {
       phone.onCall(method, 1, () => phone.add('d/f', 'other'));
       expect(await phone.shred('d/f')).toMatchObject({
         status: 'failed',
-        error: REASONS.REPLACED,
+        error: 'REPLACED',
         partlyOverwritten: false,
       });
       expect(phone.contents()).toEqual({ 'd/f': 'other' });
@@ -260,7 +260,7 @@ describe('the shredder', () => {
   test('leaves an empty new file that replaces an empty one', async () => {
     const phone = await launchWith({ f: 0 });
     phone.onCall('closeFile', 1, () => phone.add('f', 0));
-    expect([(await phone.shred('f')).error, phone.has('f')]).toEqual([REASONS.REPLACED, true]);
+    expect([(await phone.shred('f')).error, phone.has('f')]).toEqual(['REPLACED', true]);
   });
 
   test.each([
@@ -270,7 +270,7 @@ describe('the shredder', () => {
     const phone = await launchWith({ 'd/f': 100 });
     phone.onCall('closeFile', 1, () => edit(phone.node('d/f')));
     expect([(await phone.shred('d/f')).error, namesOf(phone)]).toEqual([
-      REASONS.WRITTEN_MEANWHILE,
+      'WRITTEN_MEANWHILE',
       ['d/f'],
     ]);
   });
@@ -283,7 +283,7 @@ describe('the shredder', () => {
     });
     expect(await phone.shred('d/f')).toMatchObject({
       status: 'failed',
-      error: REASONS.STILL_THERE,
+      error: 'STILL_THERE',
     });
   });
 });

@@ -41,7 +41,7 @@ test('the shredder refuses when the file is chosen, and again when it starts', a
   await protect(phone, 'Keep');
   await expect(phone.choose('Keep/a.pdf')).rejects.toThrow(REASONS.PROTECTED);
   expect(await phone.app.shredder.shred(target, 1, 'SHRED')).toMatchObject({
-    error: REASONS.PROTECTED,
+    error: 'PROTECTED',
     partlyOverwritten: false,
   });
   expect(phone.contents()).toEqual({ 'Keep/a.pdf': 'precious' });

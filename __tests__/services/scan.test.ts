@@ -1,14 +1,13 @@
-import { listRule } from '@/services/categories/listRules';
+import { setImmediate } from 'node:timers/promises';
+
 import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
-import { listFolder } from '@/services/fileIndex/folderListing';
-import { largestFiles } from '@/services/fileIndex/queries';
-import { shownSnapshot } from '@/services/scan/snapshots';
+import { listFolder } from '@/services/query/listFolder';
 import { runAtOnce } from '@/services/tasks/steps';
 import { BatchWriter } from '@/simulator/memoryWalk';
 
-import { CARD, GB, launchWith, LONG_AGO, manyFiles, MB, scanned } from '../support/phone';
+import { CARD, dieAt, GB, launchWith, LONG_AGO, manyFiles, MB, scanned } from '../support/phone';
 
-const shown = phone => shownSnapshot(phone.app.scans.snapshots.items, 'primary');
+const rootListingOf = phone => runAtOnce(listFolder(phone.index, phone.root, 100, phone.context));
 const HUGE_FOLDER = manyFiles(20_000, i => `Messenger/${i}.jpg`);
 
 test('a 5 GB file is counted and listed exactly', async () => {
@@ -22,7 +21,7 @@ test('a 5 GB file is counted and listed exactly', async () => {
     usedBytes: 6 * GB + 8,
     totals: { media: { bytes: 5 * GB + 1, fileCount: 1 } },
   });
-  expect(phone.details.lists.media.files[0].sizeBytes).toBe(5 * GB + 1);
+  expect(phone.find()[0].sizeBytes).toBe(5 * GB + 1);
 });
 
 test.each([
@@ -43,8 +42,8 @@ test('hidden files count but are not named, and hidden folders are left out', as
   const phone = await scanned(files);
   expect(phone.snapshot).toMatchObject({ hiddenFolderCount: 1, totals: { media: { bytes: 7 } } });
   expect(phone.listed('media')).toEqual(['.trashed-1700000000-c.jpg', 'a.jpg']);
-  expect(listFolder(phone.index, 0)).toMatchObject({
-    refs: { length: 2 },
+  expect(rootListingOf(phone)).toMatchObject({
+    children: { length: 2 },
     unnamed: { bytes: 2, fileCount: 1 },
   });
   expect((await scanned(files, { showHidden: true })).listed('media')).toHaveLength(4);
@@ -64,7 +63,7 @@ test('progress moves and Cancel works inside one large folder', async () => {
   expect(snapshot.status).toBe('cancelled');
   expect(snapshot.fileCount).toBeGreaterThan(0);
   expect(snapshot.fileCount).toBeLessThan(5000);
-  expect(shown(phone)).toBe(snapshot);
+  expect((await phone.launch()).snapshot).toEqual(snapshot);
   expect([...phone.android.awakeTags]).toEqual([]);
 });
 
@@ -74,18 +73,15 @@ test('no number of cancelled scans displaces the last complete one', async () =>
   phone.beforeDiskCall = method => method === 'nextBatch' && phone.tools.scanner.task.cancel();
   for (let i = 0; i < 35; i++) await phone.scan();
   await phone.launch();
-  expect([phone.app.scans.snapshots.items.length, shown(phone).id]).toEqual([30, id]);
-  expect(phone.app.scans.details.getState()[id].lists.media.files).toHaveLength(1);
+  expect([phone.app.scans.snapshots.items.length, phone.snapshot.id]).toEqual([30, id]);
+  expect(phone.listed('media')).toHaveLength(1);
 });
 
 test('a scan that died with the process is failed on the next launch', async () => {
   const phone = await launchWith({ a: 1 });
-  await new Promise(died => {
-    phone.onCall('nextBatch', 1, () => new Promise(died));
-    void phone.scan();
-  });
+  await dieAt(phone, 'nextBatch', () => phone.scan());
   await phone.launch();
-  expect([phone.snapshot.status, phone.notices]).toEqual([
+  expect([phone.latest.status, phone.notices]).toEqual([
     'failed',
     [expect.stringMatching(/did not finish/)],
   ]);
@@ -140,20 +136,64 @@ test('a card pulled during its scan says so, and leaves internal storage alone',
 
   phone.onCall('nextBatch', 1, () => phone.pullCard());
   await expect(scanner.scan()).rejects.toThrow('SD card was removed');
-  expect([phone.snapshot.status, phone.notices]).toEqual(['failed', ['SD card was removed.']]);
-  expect([shown(phone), phone.app.volumes.state.getState().selectedId]).toEqual([
+  expect([phone.latest.status, phone.notices]).toEqual(['failed', ['SD card was removed.']]);
+  expect([phone.snapshot, phone.app.volumes.state.getState().selectedId]).toEqual([
     internal,
     'primary',
   ]);
 });
 
-test('a tool reuses the index until the settings change', async () => {
-  const phone = await scanned({ 'd/a': 1 });
-  const { index } = phone;
-  const { scanner } = phone.tools;
-  expect(await scanner.requireIndex()).toBe(index);
-  await phone.app.preferences.update({ scanDepth: 1 });
-  expect((await scanner.requireIndex()).fileCount).toBe(0);
+describe('a scan that several wait for', () => {
+  async function waitingTogether() {
+    const phone = await launchWith({ 'a.jpg': 'same', 'b.jpg': 'same', 'Empty/': 0 });
+    let release;
+    await new Promise(reached => {
+      phone.onCall('nextBatch', 1, () => new Promise(resume => reached((release = resume))));
+      const { scanner, duplicates, emptyFolders } = phone.tools;
+      phone.outcomes = Promise.allSettled([scanner.scan(), duplicates.find(), emptyFolders.find()]);
+    });
+    await setImmediate();
+    const finish = async () => {
+      await setImmediate();
+      release();
+      const outcomes = await phone.outcomes;
+      await phone.settled();
+      return outcomes.map(({ value, reason }) => reason?.message ?? value.status ?? 'found');
+    };
+    return { phone, finish, ...phone.tools };
+  }
+
+  test('goes on when one tool is cancelled', async () => {
+    const { phone, finish, duplicates } = await waitingTogether();
+    duplicates.task.cancel();
+    expect([await finish(), phone.app.scans.snapshots.items.length]).toEqual([
+      ['done', 'Cancelled', 'found'],
+      1,
+    ]);
+  });
+
+  test("goes on for the tools when the dashboard's is cancelled", async () => {
+    const { finish, scanner } = await waitingTogether();
+    scanner.cancel();
+    expect(await finish()).toEqual(['done', 'found', 'found']);
+  });
+
+  test('stops when the last of them is cancelled', async () => {
+    const { finish, scanner, duplicates, emptyFolders } = await waitingTogether();
+    [scanner, duplicates.task, emptyFolders.task].forEach(waiter => waiter.cancel());
+    expect(await finish()).toEqual(['cancelled', 'Cancelled', 'Cancelled']);
+  });
+
+  test('is not joined once it has been cancelled', async () => {
+    const phone = await launchWith({ 'Empty/': 0 });
+    let search;
+    phone.onCall('nextBatch', 1, () => {
+      phone.tools.scanner.cancel();
+      search = phone.tools.emptyFolders.find();
+    });
+    expect((await phone.scan()).status).toBe('cancelled');
+    expect(await search).toHaveLength(1);
+  });
 });
 
 test('suggestions hold what their rules say', async () => {
@@ -170,7 +210,7 @@ test('suggestions hold what their rules say', async () => {
   expect(
     ['installers', 'trash', 'oldDownloads', 'largeVideos'].map(id => [
       phone.listed(id),
-      phone.details.lists[id].bytes,
+      phone.match({ suggestion: id }).bytes,
     ])
   ).toEqual([
     [['Download/old.apk'], 9],
@@ -189,14 +229,18 @@ test('a part filters the whole category, not just its 100 largest', async () => 
     ),
     'Telegram/a.jpg': 1,
   });
-  const rule = listRule('media', phone.snapshot, { facet: 'origin', label: 'Telegram' });
-  expect(runAtOnce(largestFiles(phone.index, rule)).map(phone.relative)).toEqual([
+  expect(phone.find({ category: 'media', source: 'Telegram' }).map(phone.relative)).toEqual([
     'Telegram/a.jpg',
   ]);
 });
 
 test('a folder lists its children by size, however large', async () => {
   const phone = await scanned({ 'd/x': 5, 'd/y': 6, mid: 10, huge: 4e15, 'e/': 0, larger: 5e15 });
-  const { refs, childOf } = listFolder(phone.index, 0);
-  expect(refs.map(childOf).map(phone.relative)).toEqual(['larger', 'huge', 'd', 'mid', 'e']);
+  expect(rootListingOf(phone).children.map(phone.relative)).toEqual([
+    'larger',
+    'huge',
+    'd',
+    'mid',
+    'e',
+  ]);
 });

@@ -1,11 +1,11 @@
 import { DeviceError } from '@/services/device/errors';
 import { CHUNK_BYTES, isConfirmation, progressOf } from '@/services/shred/passPlan';
+import { failureOf } from '@/services/shred/shredHistory';
 
 import { launchWith, scanned } from '../support/phone';
 
 const FILES = { 'Documents/secret.pdf': 3 * CHUNK_BYTES, 'other.pdf': 1 };
 const SECRET = 'Documents/secret.pdf';
-const storedText = phone => [...phone.stored.values()].join();
 const failWith = code => () => Promise.reject(new DeviceError(code));
 
 test('progress follows the formula', () => {
@@ -121,15 +121,15 @@ test('a file put at the path during the passes is not deleted', async () => {
 });
 
 test.each([
-  ['writeAt', 'NO_SPACE', 'The storage is full'],
-  ['syncFile', 'IO', 'The storage reported an error'],
-  ['unlinkFile', 'DENIED', 'Android does not allow it here'],
-])('a failed %s fails the job with its reason', async (method, code, error) => {
+  ['writeAt', 'NO_SPACE'],
+  ['syncFile', 'IO'],
+  ['unlinkFile', 'DENIED'],
+])('a failed %s fails the job with its reason', async (method, code) => {
   const phone = await launchWith(FILES);
   phone.onCall(method, 1, failWith(code));
   expect(await phone.shred(SECRET)).toMatchObject({
     status: 'failed',
-    error,
+    error: code,
     partlyOverwritten: true,
   });
   expect(phone.has(SECRET)).toBe(true);
@@ -146,7 +146,7 @@ test('lost access fails the job with that reason', async () => {
   phone.onCall('writeAt', 1, () => (phone.system.granted = false));
   expect(await phone.shred(SECRET)).toMatchObject({
     status: 'failed',
-    error: 'Storage access was removed',
+    error: 'ACCESS_REMOVED',
   });
 });
 
@@ -167,11 +167,9 @@ test('deleting a history entry takes its name out of every stored record', async
   phone.beforeDiskCall = method => method === 'writeAt' && phone.app.shredder.task.cancel();
   await phone.shred(SECRET);
   const entry = await phone.shred(SECRET);
+  phone.tree.remove(phone.at(SECRET));
   await phone.app.shredHistory.delete([entry]);
-  expect(storedText(phone)).not.toContain('secret');
-  // The index still knows the file, and must not write it back.
-  await phone.remove('other.pdf');
-  expect(storedText(phone)).not.toContain('secret');
+  expect(phone.storedText).not.toContain('secret');
   expect((await phone.launch()).app.shredHistory.jobs.items).toMatchObject([
     { status: 'cancelled', fileName: '' },
   ]);
@@ -185,18 +183,45 @@ test('an entry that cannot be deleted stays, with an error', async () => {
   expect(phone.app.shredHistory.jobs.items).toEqual([entry]);
 });
 
-test('the name goes from stored lists even if the file was scanned elsewhere', async () => {
+test.each([
+  ['where it was scanned', SECRET],
+  ['after it was moved', 'moved/SECRET.pdf'],
+])("a shred %s takes the file's name out of the saved index at once", async (_where, path) => {
+  const phone = await scanned({ ...FILES, 'Other/Secret.pdf.txt': 1 });
+  const savedNames = () =>
+    [...phone.files.values()]
+      .map(bytes => Buffer.from(bytes))
+      .join()
+      .match(/secret\.pdf(\.txt)?/gi);
+  expect(savedNames()).toHaveLength(2);
+  const file = phone.node(SECRET);
+  phone.tree.remove(phone.at(SECRET));
+  phone.tree.put(phone.at(path), file);
+  await phone.shred(path);
+  expect([savedNames(), (await phone.launch()).snapshot.fileCount]).toEqual([
+    ['Secret.pdf.txt'],
+    2,
+  ]);
+});
+
+test('another file of the same name stays in the index', async () => {
+  const phone = await scanned({ 'a/secret.pdf': 1, 'b/secret.pdf': 1 });
+  await phone.app.shredHistory.delete([await phone.shred('a/secret.pdf')]);
+  expect((await phone.launch()).listed('documents')).toEqual(['b/secret.pdf']);
+});
+
+test('after a cancelled shred the file can be deleted from its list', async () => {
   const phone = await scanned(FILES);
-  phone.add('moved/SECRET.pdf');
-  await phone.app.shredHistory.delete([await phone.shred('moved/SECRET.pdf')]);
-  expect(storedText(phone)).not.toMatch(/secret/i);
+  phone.onCall('writeAt', 1, () => phone.app.shredder.task.cancel());
+  await phone.shred(SECRET);
+  expect((await (await phone.launch()).remove(SECRET)).removedCount).toBe(1);
 });
 
 test('a refused first write leaves the file untouched, and says so on the dashboard', async () => {
   const phone = await launchWith(FILES);
   phone.onCall('writeAt', 1, failWith('DENIED'));
   expect(await phone.shred(SECRET)).toMatchObject({
-    error: 'Cannot write to this file',
+    error: 'CANNOT_WRITE',
     partlyOverwritten: false,
   });
   expect(phone.notices).toEqual(['A shred failed. History says why.']);
@@ -215,5 +240,5 @@ test('a job killed after its rename says where the file is', async () => {
     void phone.shred(SECRET);
   });
   const [leftName] = phone.node('Documents').children.keys();
-  expect((await phone.launch()).app.shredHistory.jobs.items[0].error).toContain(leftName);
+  expect(failureOf((await phone.launch()).app.shredHistory.jobs.items[0])).toContain(leftName);
 });

@@ -29,5 +29,6 @@ export const removeSelected = phone => phone.app.cleaner.confirm(planOf(phone));
 export async function searched(files, settings = null) {
   const phone = await launchWith(files, settings);
   await phone.tools.duplicates.find();
+  await phone.settled();
   return phone;
 }

@@ -1,13 +1,19 @@
+import { createHash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
 import { planForFiles } from '@/services/cleanup/plan';
 import { createDevice } from '@/services/device/createDevice';
+import { firstFiles } from '@/services/query/firstRows';
+import { matchFiles } from '@/services/query/matchFiles';
 import { createServices } from '@/services/services';
+import { runAtOnce } from '@/services/tasks/steps';
 import { callDisk, forwardingDisk } from '@/simulator/disk';
 import { createMemoryDisk } from '@/simulator/memoryDisk';
 import { MemoryTree, readContent } from '@/simulator/memoryTree';
+import { privateFilesIn } from '@/simulator/privateFiles';
 import { simulateAndroid } from '@/simulator/simulatedAndroid';
 import { memoryStore, unattendedSystem } from '@/simulator/unattended';
+import { CATEGORIES } from '@/types/storage';
 
 export const MB = 1e6;
 export const GB = 1e9;
@@ -19,6 +25,9 @@ export const LONG_AGO = Date.UTC(2020, 0, 1);
 export class Phone {
   stored = new Map();
   store = memoryStore(this.stored);
+  /** The app's private files, by name. */
+  files = new Map();
+  privateFiles = privateFilesIn(this.files, bytes => createHash('md5').update(bytes).digest('hex'));
   system = unattendedSystem();
   /** Runs before each call to the disk, and may wait, throw or change files. */
   beforeDiskCall = (_method, _args) => undefined;
@@ -33,11 +42,12 @@ export class Phone {
             return callDisk(disk, method, args);
           })()
     );
-    const { system, store } = this;
+    const { system, store, privateFiles } = this;
     this.android = simulateAndroid({
       disk: observed,
       system,
       store,
+      privateFiles,
       apiLevel,
       pause: () => setImmediate(),
     });
@@ -48,6 +58,7 @@ export class Phone {
     this.app = createServices(device);
     await this.app.launch();
     if (settings) await this.app.preferences.update(settings);
+    await this.settled();
     return this;
   }
 
@@ -58,33 +69,65 @@ export class Phone {
     return this.app.toolsFor(this.app.volumes.mounted[0]);
   }
 
+  /** What the dashboard shows. */
   get snapshot() {
+    return this.tools.shown.state.getState().snapshot;
+  }
+
+  /** The latest scan of any volume, however it ended. */
+  get latest() {
     return this.app.scans.snapshots.items[0];
   }
 
-  get details() {
-    return this.app.scans.details.getState()[this.snapshot.id];
-  }
-
   get index() {
-    return this.tools.scanner.state.getState().index;
+    return this.tools.shown.state.getState().index;
   }
 
   get notices() {
     return this.app.notices.state.getState().messages;
   }
 
-  scan() {
-    return this.tools.scanner.scan();
+  get context() {
+    return { now: Date.now(), protectedPaths: this.app.protectedFolders.pathsOn('primary') };
   }
 
+  /** All that the app has stored, in its records and its files. */
+  get storedText() {
+    return [
+      ...this.stored.values(),
+      ...[...this.files.values()].map(bytes => Buffer.from(bytes)),
+    ].join();
+  }
+
+  /** Waits for the loads and saves that go on behind the screens. */
+  settled() {
+    return Promise.all(
+      this.app.volumes.mounted.map(volume => this.app.toolsFor(volume).shown.settled())
+    );
+  }
+
+  scan() {
+    return this.tools.scanner.scan().finally(() => this.settled());
+  }
+
+  match(filter = {}) {
+    return runAtOnce(matchFiles(this.index, filter, this.context));
+  }
+
+  find(filter = {}, sort = 'largest', count = 100) {
+    return runAtOnce(firstFiles(this.match(filter), sort, count));
+  }
+
+  /** The first rows of a category's list, or of a suggestion's. */
   listed(id) {
-    return this.details.lists[id].files.map(this.relative);
+    return this.find(CATEGORIES.includes(id) ? { category: id } : { suggestion: id }).map(
+      this.relative
+    );
   }
 
   /** A plan for these files as the dashboard's lists have them. */
   planFor(...relatives) {
-    const files = Object.values(this.details.lists).flatMap(list => list.files);
+    const files = this.find({}, 'largest', Infinity);
     return planForFiles(
       'dashboard',
       relatives.map(name => files.find(file => this.relative(file) === name))
@@ -183,4 +226,20 @@ export async function scanned(files, settings = null, options = {}) {
 
 export function manyFiles(count, nameOf, sizeOf = i => i + 1) {
   return Object.fromEntries(Array.from({ length: count }, (_, i) => [nameOf(i), sizeOf(i)]));
+}
+
+export const DAY = 86_400_000;
+
+/** Sets the clock, which goes on ticking. Undo it with `jest.restoreAllMocks`. */
+export function travelTo(time) {
+  const start = performance.now();
+  jest.spyOn(Date, 'now').mockImplementation(() => time + Math.floor(performance.now() - start));
+}
+
+/** Resolves when `start` reaches the call, which then never returns, as when the process dies. */
+export function dieAt(phone, method, start) {
+  return new Promise(died => {
+    phone.onCall(method, 1, () => new Promise(died));
+    void start();
+  });
 }

@@ -1,47 +1,43 @@
 import { breakdownOf, emptyTotals } from '@/services/categories/breakdown';
-import { categoryOf, partsOf, classify } from '@/services/categories/fileClass';
+import { categoryOf, classify, labelOf, sourceOf } from '@/services/categories/fileClass';
 
 import { GB } from '../support/phone';
 
-test.each(
-  [
-    ['IMG_1.JPG', 'media', 'Photos', 'Elsewhere'],
-    ['DCIM/Camera/a.CR3', 'media', 'Photos', 'Camera'],
-    ['dcim/100CANON/a.nef', 'media', 'Photos', 'Camera'],
-    ['DCIM/Screenshots/a.png', 'media', 'Photos', 'Screenshots'],
-    ['DCIM/Camera/.trashed-1700000000-a.mp4', 'media', 'Videos', 'Camera'],
-    ['Movies/Telegram/a.mkv', 'media', 'Videos', 'Telegram'],
-    ['Android/media/com.whatsapp/WhatsApp/Media/a.opus', 'media', 'Audio', 'WhatsApp'],
-    ['Recordings/a.awb', 'media', 'Audio', 'Elsewhere'],
-    ['download/x.pdf', 'downloads', 'PDFs'],
-    ['Download/deep/x.apk', 'downloads', 'Installers'],
-    ['Work/Download/x.pdf', 'documents', 'PDFs'],
-    ['Downloads2/x.pdf', 'documents', 'PDFs'],
-    ['a.docx', 'documents', 'Office documents'],
-    ['a.rtf', 'documents', 'Office documents'],
-    ['a.ods', 'documents', 'Spreadsheets'],
-    ['a.pptx', 'documents', 'Presentations'],
-    ['a.epub', 'documents', 'E-books'],
-    ['a.txt', 'documents', 'Text files'],
-    ['Android/media/com.example.notes/a.pdf', 'documents', 'PDFs'],
-    ['a.XAPK', 'apps', 'Installers'],
-    ['Android/data/com.spotify.music/a.mp3', 'apps', 'Spotify'],
-    ['android/OBB/com.acme.android.racer/a.apk', 'apps', 'Acme Racer'],
-    ['Android/media/com.whatsapp/msgstore.crypt14', 'apps', 'WhatsApp'],
-    ['Backup/Android/data/com.x/a.bin', 'other', 'Everything else'],
-    ['Android/a.bin', 'other', 'Everything else'],
-    ['a.tar.gz', 'other', 'Archives'],
-    ['a.7z', 'other', 'Archives'],
-    ['Download', 'other', 'Everything else'],
-    ['jpg', 'other', 'Everything else'],
-    ['.jpg', 'other', 'Everything else'],
-    ['a.constructor', 'other', 'Everything else'],
-  ].map(([path, ...expected]) => [path, expected])
-)('%s is %j', (path, expected) => {
+test.each([
+  ['IMG_1.JPG', 'media', 'Photos', null],
+  ['DCIM/Camera/a.CR3', 'media', 'Photos', 'Camera'],
+  ['dcim/100CANON/a.nef', 'media', 'Photos', 'Camera'],
+  ['DCIM/Screenshots/a.png', 'media', 'Photos', 'Screenshots'],
+  ['DCIM/Camera/.trashed-1700000000-a.mp4', 'media', 'Videos', 'Camera'],
+  ['Movies/Telegram/a.mkv', 'media', 'Videos', 'Telegram'],
+  ['Android/media/com.whatsapp/WhatsApp/Media/a.opus', 'media', 'Audio', 'WhatsApp'],
+  ['Recordings/a.awb', 'media', 'Audio', null],
+  ['download/x.pdf', 'downloads', 'PDFs', null],
+  ['Download/deep/x.apk', 'downloads', 'Installers', null],
+  ['Work/Download/x.pdf', 'documents', 'PDFs', null],
+  ['Downloads2/x.pdf', 'documents', 'PDFs', null],
+  ['a.docx', 'documents', 'Office documents', null],
+  ['a.rtf', 'documents', 'Office documents', null],
+  ['a.ods', 'documents', 'Spreadsheets', null],
+  ['a.pptx', 'documents', 'Presentations', null],
+  ['a.epub', 'documents', 'E-books', null],
+  ['a.txt', 'documents', 'Text files', null],
+  ['Android/media/com.example.notes/a.pdf', 'documents', 'PDFs', 'Example Notes'],
+  ['a.XAPK', 'apps', 'Installers', null],
+  ['Android/data/com.spotify.music/a.mp3', 'apps', 'Audio', 'Spotify'],
+  ['android/OBB/com.acme.android.racer/a.apk', 'apps', 'Installers', 'Acme Racer'],
+  ['Android/media/com.whatsapp/stickers.dat', 'apps', 'Everything else', 'WhatsApp'],
+  ['Backup/Android/data/com.x/a.bin', 'other', 'Everything else', null],
+  ['Android/a.bin', 'other', 'Everything else', null],
+  ['a.tar.gz', 'other', 'Archives', null],
+  ['a.7z', 'other', 'Archives', null],
+  ['Download', 'other', 'Everything else', null],
+  ['jpg', 'other', 'Everything else', null],
+  ['.jpg', 'other', 'Everything else', null],
+  ['a.constructor', 'other', 'Everything else', null],
+])('%s is in %s, among %s, from %s', (path, ...expected) => {
   const fileClass = classify(path.split('/'));
-  expect([categoryOf(fileClass), ...partsOf(fileClass).map(({ label }) => label)]).toEqual(
-    expected
-  );
+  expect([categoryOf(fileClass), labelOf(fileClass.kind), sourceOf(fileClass)]).toEqual(expected);
 });
 
 function breakdown(usedBytes, found) {

@@ -1,4 +1,10 @@
-import { countOf, formatBytes, formatChange, formatPath } from '@/services/format/format';
+import {
+  countOf,
+  formatAge,
+  formatBytes,
+  formatChange,
+  formatPath,
+} from '@/services/format/format';
 
 test.each([
   [0, '0 B'],
@@ -31,4 +37,11 @@ test('a path shows from its volume', () => {
     'SD card/c',
     shown[3],
   ]);
+});
+
+test('a scan that lies ahead of a clock that was set back shows its date', () => {
+  const scan = new Date(2027, 0, 6, 9, 30).getTime();
+  expect(
+    [-5 * 86_400_000, -10_000, 10_000, 7_200_000].map(after => formatAge(scan, scan + after))
+  ).toEqual(['on 6 Jan 2027, 09:30', 'just now', 'just now', '2 hours ago']);
 });

@@ -9,7 +9,6 @@ import { Row } from '@/components/ui/Row';
 import { ScrollingContent } from '@/components/ui/Screen';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { Text } from '@/components/ui/Text';
-import { services } from '@/hooks/appServices';
 import { useAccess } from '@/hooks/useAccess';
 import { REASONS } from '@/services/tasks/errors';
 import { space } from '@/theme/layout';
@@ -17,18 +16,13 @@ import { space } from '@/theme/layout';
 import { AccessHelp, LIMITED_MODE } from './AccessHelp';
 
 export function GateScreen(): ReactElement {
-  const { status, request } = useAccess();
+  const { status, request, continueLimited, usesAllFilesAccess } = useAccess();
   const wasRefused = status !== 'notAsked' && status !== 'removed';
   const footer = (
     <ButtonRow>
       <Button grow title={wasRefused ? 'Try again' : 'Grant access'} onPress={request} />
       {status !== 'notAsked' && (
-        <Button
-          grow
-          kind="soft"
-          title="Continue without access"
-          onPress={() => services.access.continueLimited()}
-        />
+        <Button grow kind="soft" title="Continue without access" onPress={continueLimited} />
       )}
     </ButtonRow>
   );
@@ -68,7 +62,7 @@ export function GateScreen(): ReactElement {
             />
           </RowGroup>
           <Footnote>
-            {services.device.usesAllFilesAccess
+            {usesAllFilesAccess
               ? 'Android will open a settings page. Turn on the switch there, then come back.'
               : 'Android will ask whether to allow access to your files.'}
           </Footnote>

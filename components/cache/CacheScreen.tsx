@@ -1,5 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
+import type { ReactElement } from 'react';
 
 import { ALL_CLEAR_ICON, TOOL_ICONS } from '@/components/icons';
 import { Banner } from '@/components/ui/Banner';
@@ -10,25 +9,22 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressCard } from '@/components/ui/ProgressCard';
 import { ListScreen } from '@/components/ui/Screen';
 import { SelectionBar } from '@/components/ui/SelectionBar';
-import { services } from '@/hooks/appServices';
+import { useAccess } from '@/hooks/useAccess';
+import { useCache } from '@/hooks/useCache';
 import { openReview } from '@/hooks/useReview';
-import { useProgress, useTask } from '@/hooks/useTask';
-import { usePathFormat, useVolume } from '@/hooks/useVolume';
+import { useSelection } from '@/hooks/useSelection';
+import { usePathFormat } from '@/hooks/useVolume';
+import type { CacheItem } from '@/services/cache/cacheFinder';
 import { planForFiles } from '@/services/cleanup/plan';
 import { countOf, formatBytes } from '@/services/format/format';
 import { bytesOf } from '@/services/sums';
 
 export function CacheScreen(): ReactElement {
-  const { cache } = useVolume();
-  const { items } = useStore(cache.state);
-  const { start, cancel, error, isRunning } = useTask(cache.task, () => cache.find());
-  const progress = useProgress(cache.task);
+  const { items, progress, start, cancel, error, isRunning } = useCache();
+  const { usesAllFilesAccess } = useAccess();
   const formatPath = usePathFormat();
-  const [ticked, setTicked] = useState<string[]>([]);
-  const selected = items?.filter(({ path }) => ticked.includes(path)) ?? [];
-
-  // Caches change all the time, and the walk is short.
-  useEffect(() => start(), [start]);
+  const selection = useSelection<CacheItem>();
+  const selected = items?.filter(selection.has) ?? [];
 
   return (
     <ListScreen
@@ -53,21 +49,17 @@ export function CacheScreen(): ReactElement {
       }
       items={items ?? []}
       keyOf={item => item.path}
-      renderRow={({ path, label, sizeBytes }) => (
+      renderRow={item => (
         <CheckRow
-          title={label}
-          lines={[formatPath(path)]}
-          value={formatBytes(sizeBytes)}
-          isTicked={ticked.includes(path)}
-          onPress={() =>
-            setTicked(
-              ticked.includes(path) ? ticked.filter(other => other !== path) : [...ticked, path]
-            )
-          }
+          title={item.label}
+          lines={[formatPath(item.path)]}
+          value={formatBytes(item.sizeBytes)}
+          isTicked={selection.has(item)}
+          onPress={() => selection.toggle(item)}
         />
       )}
       below={
-        services.device.usesAllFilesAccess && (
+        usesAllFilesAccess && (
           <Footnote>
             Since Android 11, only an app itself or Android’s Settings can clear its private cache.
           </Footnote>

@@ -1,24 +1,29 @@
 import { useState, type ReactElement } from 'react';
 
 import { FileListScreen } from '@/components/files/FileListScreen';
+import { LIST_ICONS } from '@/components/icons';
 import { Card } from '@/components/ui/Card';
 import { Figures } from '@/components/ui/Figures';
 import { Text } from '@/components/ui/Text';
-import { useScanResults } from '@/hooks/useScan';
+import { useIndexQuery } from '@/hooks/useIndexQuery';
+import { useBaseline, useShownScan } from '@/hooks/useScan';
 import { breakdownOf } from '@/services/categories/breakdown';
-import { FACETS, isSamePart, type PartName } from '@/services/categories/fileClass';
+import { labelOf } from '@/services/categories/fileClass';
 import { formatBytes, formatChange, formatCount } from '@/services/format/format';
-import { changesBetween, previousComparable } from '@/services/scan/snapshots';
+import type { FileFilter } from '@/services/query/fileFilter';
+import { matchFiles } from '@/services/query/matchFiles';
+import { partsOf } from '@/services/query/parts';
+import { changesBetween } from '@/services/scan/snapshots';
 import type { Category } from '@/types/storage';
 
 import { NotScannedSection } from './NotScannedSection';
 import { PartBars } from './PartBars';
 
 function CategoryFigures({ category }: { category: Category }): ReactElement | null {
-  const { snapshots, snapshot } = useScanResults();
+  const { snapshot } = useShownScan();
+  const previous = useBaseline();
   if (!snapshot) return null;
   const { bytes, fileCount } = snapshot.totals[category];
-  const previous = previousComparable(snapshots, snapshot);
   const figures: [string, string][] =
     category === 'other'
       ? [
@@ -47,26 +52,41 @@ function CategoryFigures({ category }: { category: Category }): ReactElement | n
 }
 
 export function CategoryScreen({ category }: { category: Category }): ReactElement {
-  const { snapshot, details } = useScanResults();
-  const [picked, setPicked] = useState<PartName | null>(null);
-  const parts = details?.parts.filter(part => part.category === category) ?? [];
-  // Once its last file is deleted, a part has no row left to switch its filter off.
-  const filter = picked && parts.some(part => isSamePart(part, picked)) ? picked : null;
+  const { snapshot, index } = useShownScan();
+  const [picked, setPicked] = useState<Pick<FileFilter, 'type' | 'source'>>({});
+  const { data: parts } = useIndexQuery(['parts', category], function* (shown, context) {
+    return yield* partsOf(yield* matchFiles(shown, { category }, context));
+  });
+  const { title, tone } = LIST_ICONS[category];
 
   return (
-    <FileListScreen id={category} part={filter}>
+    <FileListScreen title={title} filter={{ category, ...picked }}>
       <CategoryFigures category={category} />
       {category === 'other' && snapshot && (
-        <NotScannedSection snapshot={snapshot} refusedFolders={details?.refusedFolders ?? []} />
-      )}
-      {FACETS.map(facet => (
-        <PartBars
-          key={facet}
-          parts={parts.filter(part => part.facet === facet)}
-          filter={filter}
-          onFilter={setPicked}
+        <NotScannedSection
+          snapshot={snapshot}
+          refusedFolders={index?.refusedFolders.map(id => index.folders.pathOf(id)) ?? []}
         />
-      ))}
+      )}
+      <PartBars
+        label="What it is made of"
+        tone={tone}
+        bars={(parts?.types ?? []).map(({ value, ...total }) => ({
+          ...total,
+          label: labelOf(value),
+          onPress: () => setPicked({ ...picked, type: picked.type === value ? undefined : value }),
+        }))}
+      />
+      <PartBars
+        label="Where it came from"
+        tone={tone}
+        bars={(parts?.sources ?? []).map(({ value, ...total }) => ({
+          ...total,
+          label: value ?? 'Elsewhere',
+          onPress: () =>
+            setPicked({ ...picked, source: picked.source === value ? undefined : value }),
+        }))}
+      />
     </FileListScreen>
   );
 }

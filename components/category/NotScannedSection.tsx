@@ -1,14 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { whyIncomplete } from '@/components/scan/whyIncomplete';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card, RowGroup, Section } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { services } from '@/hooks/appServices';
 import { useScan } from '@/hooks/useScan';
+import { useSettings } from '@/hooks/useSettings';
+import { useSystemPage } from '@/hooks/useSystemPage';
 import { usePathFormat, useVolume } from '@/hooks/useVolume';
 import { countOf } from '@/services/format/format';
 import type { ScanSnapshot, Settings } from '@/services/records/schemas';
@@ -24,12 +23,13 @@ export function NotScannedSection({ snapshot, refusedFolders }: Props): ReactEle
   const { volume } = useVolume();
   const scan = useScan();
   const formatPath = usePathFormat();
-  const settingsPage = useMutation({ mutationFn: () => services.device.openStorageSettings() });
+  const settingsPage = useSystemPage('storage');
+  const { update } = useSettings();
 
   function rescanWith(change: Partial<Settings>, title: string): ReactElement {
     const rescan = (): void => {
-      void services.preferences.update(change);
-      scan.start('ifNeeded');
+      update(change);
+      scan.start();
     };
     return <Button kind="soft" title={title} disabled={scan.isRunning} onPress={rescan} />;
   }
@@ -37,7 +37,6 @@ export function NotScannedSection({ snapshot, refusedFolders }: Props): ReactEle
   return (
     <>
       <Section label="Not scanned">
-        <Banner message={whyIncomplete(snapshot)} />
         <Card>
           <Text>
             {volume.isPrimary
@@ -48,11 +47,11 @@ export function NotScannedSection({ snapshot, refusedFolders }: Props): ReactEle
             kind="soft"
             icon="open-outline"
             title="Android's storage settings"
-            onPress={() => settingsPage.mutate()}
+            onPress={settingsPage.open}
           />
           <Banner
             message={
-              settingsPage.data === false &&
+              settingsPage.isMissing &&
               "This phone would not open the page. Look for Storage in Android's Settings."
             }
           />

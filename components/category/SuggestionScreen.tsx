@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { FileListScreen } from '@/components/files/FileListScreen';
+import { LIST_ICONS } from '@/components/icons';
 import { Card } from '@/components/ui/Card';
-import { Figures } from '@/components/ui/Figures';
 import { Text } from '@/components/ui/Text';
-import { useScanResults } from '@/hooks/useScan';
-import { formatBytes, formatCount } from '@/services/format/format';
 import type { Suggestion } from '@/types/storage';
 
 const EXPLANATIONS: Record<Suggestion, string> = {
@@ -17,18 +15,9 @@ const EXPLANATIONS: Record<Suggestion, string> = {
 };
 
 export function SuggestionScreen({ suggestion }: { suggestion: Suggestion }): ReactElement {
-  const list = useScanResults().details?.lists[suggestion];
   return (
-    <FileListScreen id={suggestion}>
+    <FileListScreen title={LIST_ICONS[suggestion].title} filter={{ suggestion }}>
       <Card>
-        {list && (
-          <Figures
-            figures={[
-              ['Size', formatBytes(list.bytes)],
-              ['Files', formatCount(list.fileCount)],
-            ]}
-          />
-        )}
         <Text variant="caption">{EXPLANATIONS[suggestion]}</Text>
       </Card>
     </FileListScreen>

@@ -9,7 +9,7 @@ import { useBreakdown, type ShownBreakdown } from '@/hooks/useBreakdown';
 import { usePalette } from '@/hooks/usePalette';
 import { useVolume } from '@/hooks/useVolume';
 import { formatBytes, formatChange } from '@/services/format/format';
-import { NOTABLE_CHANGE_BYTES } from '@/services/scan/growth';
+import { NOTABLE_CHANGE_BYTES } from '@/services/growth/findGrowth';
 import { sumOf } from '@/services/sums';
 import type { Palette } from '@/theme/colors';
 import { CATEGORIES } from '@/types/storage';

@@ -2,16 +2,17 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { LIST_ICONS } from '@/components/icons';
-import { whyIncomplete } from '@/components/scan/whyIncomplete';
+import { IncompleteScanNote } from '@/components/scan/ScanNote';
+import { SCAN_IS_HARMLESS } from '@/components/scan/ScanStatus';
 import { Banner } from '@/components/ui/Banner';
 import { Footnote, RowGroup, Section } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { useBreakdown, type ShownBreakdown } from '@/hooks/useBreakdown';
-import { useScanResults } from '@/hooks/useScan';
-import { countOf, formatBytes, formatChange } from '@/services/format/format';
+import { useBaseline, useScanHistory, useShownScan } from '@/hooks/useScan';
+import { countOf, formatBytes, formatChange, formatDay } from '@/services/format/format';
 import type { ScanSnapshot } from '@/services/records/schemas';
-import { changesBetween, previousComparable } from '@/services/scan/snapshots';
+import { changesBetween, isUsable } from '@/services/scan/snapshots';
 import type { Category } from '@/types/storage';
 
 function describe(category: Category, { totals, unscannedBytes }: ShownBreakdown): string[] {
@@ -42,28 +43,30 @@ function coverageOf({
 
 export function CategoryRows(): ReactElement {
   const breakdown = useBreakdown();
-  const { snapshots, snapshot } = useScanResults();
+  const { snapshot: stored } = useShownScan();
+  const history = useScanHistory();
+  const baseline = useBaseline();
   if (!breakdown) {
+    const wasLost = history.some(isUsable);
     return (
       <EmptyState
         icon={{ icon: 'pie-chart-outline', tone: 'green' }}
-        title="Run a scan to see storage"
-        body="A scan only reads names and sizes. It changes nothing."
+        title={wasLost ? 'This needs a new scan' : 'Run a scan to see storage'}
+        body={wasLost ? `The last one could not be kept. ${SCAN_IS_HARMLESS}` : SCAN_IS_HARMLESS}
       />
     );
   }
-  const stored = breakdown.isLive ? undefined : snapshot;
-  const previous = stored && previousComparable(snapshots, stored);
-  const changes = previous && changesBetween(previous, stored);
-  const latest = snapshots.find(({ volumeId }) => volumeId === stored?.volumeId);
+  const changes = baseline && stored && changesBetween(baseline, stored);
+  const [latest] = history;
 
   return (
     <Section label="Categories">
-      <Banner message={stored && whyIncomplete(stored)} />
+      <IncompleteScanNote />
       <Banner
         message={
           latest?.status === 'cancelled' &&
-          latest !== stored &&
+          stored &&
+          latest.order > stored.order &&
           'The last scan was cancelled, so these figures are from an earlier one.'
         }
       />
@@ -77,7 +80,7 @@ export function CategoryRows(): ReactElement {
               ...describe(category, breakdown),
               changes &&
                 changes[category] !== 0 &&
-                `${formatChange(changes[category])} since the scan before`,
+                `${formatChange(changes[category])} since ${formatDay(baseline.startedAt)}`,
             ]}
             value={formatBytes(bytes)}
             valueNote={`${percent}%`}

@@ -3,22 +3,24 @@ import type { ReactElement } from 'react';
 import { Footnote, RowGroup, Section } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { openFolderList } from '@/hooks/useFolderTrail';
-import { useScanResults } from '@/hooks/useScan';
+import { useGrowth } from '@/hooks/useIndexQuery';
+import { useBaseline, useScanHistory, useShownScan } from '@/hooks/useScan';
 import { usePathFormat } from '@/hooks/useVolume';
 import { nameOf, parentOf } from '@/services/device/paths';
 import { formatChange, formatDateTime } from '@/services/format/format';
-import { previousComparable, usageHistory } from '@/services/scan/snapshots';
+import { isUsable } from '@/services/scan/snapshots';
 
 import { UsageChart } from './UsageChart';
 
 export function ChangesSection(): ReactElement | null {
-  const { snapshots, snapshot, details } = useScanResults();
+  const { snapshot } = useShownScan();
+  const history = useScanHistory().filter(isUsable);
+  const baseline = useBaseline();
+  const found = useGrowth();
   const formatPath = usePathFormat();
-  const history = snapshot ? usageHistory(snapshots, snapshot.volumeId) : [];
   if (!snapshot || history.length < 2) return null;
-  const previous = previousComparable(snapshots, snapshot);
-  const since = previous && `since the scan of ${formatDateTime(previous.startedAt)}`;
-  const growth = details?.growth ?? [];
+  const since = baseline && `since the scan of ${formatDateTime(baseline.startedAt)}`;
+  const growth = found ?? [];
 
   return (
     <Section label="What changed">
@@ -32,19 +34,19 @@ export function ChangesSection(): ReactElement | null {
               title={nameOf(formatPath(path))}
               lines={[parentOf(formatPath(path)) || null]}
               value={formatChange(bytes)}
-              onPress={() => openFolderList(path)}
+              onPress={() => openFolderList(path, 'newest')}
             />
           ))}
         </RowGroup>
       )}
-      {since && details && (
+      {since && found && (
         <Footnote>
           {growth.length > 0
             ? `The folders that grew most ${since}.`
             : `No folder stands out ${since}.`}
         </Footnote>
       )}
-      <UsageChart history={history} />
+      <UsageChart scans={history} />
     </Section>
   );
 }

@@ -3,18 +3,18 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
 import { LargeTitle } from '@/components/ui/ScreenFrame';
-import { services } from '@/hooks/appServices';
 import { useAccess } from '@/hooks/useAccess';
 import { useNow } from '@/hooks/useNow';
-import { useScan, useScanResults } from '@/hooks/useScan';
-import { useVolume } from '@/hooks/useVolume';
+import { useRefreshWhenStale, useScan, useShownScan } from '@/hooks/useScan';
+import { selectVolume, useVolume } from '@/hooks/useVolume';
 import { formatAge } from '@/services/format/format';
 
 export function DashboardHeader(): ReactElement {
   const { isGranted } = useAccess();
   const { volume, mounted } = useVolume();
-  const finishedAt = useScanResults().snapshot?.finishedAt;
+  const finishedAt = useShownScan().snapshot?.finishedAt;
   const scan = useScan();
+  useRefreshWhenStale();
   const now = useNow();
   const lastScan = finishedAt ? `Last scan ${formatAge(finishedAt, now)}` : 'Not scanned yet';
 
@@ -29,7 +29,7 @@ export function DashboardHeader(): ReactElement {
               icon="search"
               title="Scan now"
               disabled={scan.isRunning}
-              onPress={() => scan.start('afresh')}
+              onPress={() => scan.start()}
             />
           )
         }
@@ -39,7 +39,7 @@ export function DashboardHeader(): ReactElement {
           label="Volume"
           options={mounted.map(({ id, label }) => ({ value: id, title: label }))}
           value={volume.id}
-          onChange={id => services.volumes.select(id)}
+          onChange={selectVolume}
         />
       )}
     </>

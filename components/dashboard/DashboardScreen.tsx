@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { LIMITED_MODE } from '@/components/access/AccessHelp';
 import { LockedState } from '@/components/access/RequireAccess';
-import { ScanStatus } from '@/components/scan/ScanStatus';
+import { ScanActivity } from '@/components/scan/ScanStatus';
 import { ScrollingContent } from '@/components/ui/Screen';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useAccess } from '@/hooks/useAccess';
@@ -24,7 +24,7 @@ export function DashboardScreen(): ReactElement {
         <DashboardHeader />
         <NoticeBanners />
         <CapacityCard />
-        <ScanStatus />
+        <ScanActivity />
         {isGranted ? (
           <CategoryRows />
         ) : (

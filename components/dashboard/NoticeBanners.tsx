@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { TOOL_ICONS } from '@/components/icons';
 import { ProtectionProblem } from '@/components/protection/ProtectionProblem';
@@ -8,21 +7,17 @@ import { CleanupProgressCard } from '@/components/review/CleanupProgressCard';
 import { Banner } from '@/components/ui/Banner';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { services } from '@/hooks/appServices';
-import { useProgress } from '@/hooks/useTask';
+import { useNotices } from '@/hooks/useNotices';
+import { useShredProgress } from '@/hooks/useShredder';
 
 /** What happened, or goes on, with no screen of its own open. */
 export function NoticeBanners(): ReactElement {
-  const { messages } = useStore(services.notices.state);
-  const shred = useProgress(services.shredder.task);
+  const { messages, dismiss } = useNotices();
+  const shred = useShredProgress();
   return (
     <>
       {messages.map(message => (
-        <Banner
-          key={message}
-          message={message}
-          onDismiss={() => services.notices.dismiss(message)}
-        />
+        <Banner key={message} message={message} onDismiss={() => dismiss(message)} />
       ))}
       <ProtectionProblem />
       <CleanupProgressCard />

@@ -1,15 +1,16 @@
 import { router } from 'expo-router';
-import { useDeferredValue, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
 import { LIST_ICONS } from '@/components/icons';
 import { RowGroup, Section } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { useScanResults } from '@/hooks/useScan';
+import { useIndexQuery } from '@/hooks/useIndexQuery';
 import { countOf, formatBytes } from '@/services/format/format';
+import { suggestionTotals } from '@/services/query/suggestionTotals';
 import { SUGGESTIONS } from '@/types/storage';
 
 export function SuggestionCards(): ReactElement | null {
-  const lists = useDeferredValue(useScanResults().details?.lists);
+  const lists = useIndexQuery(['suggestions'], suggestionTotals).data;
   const shown = SUGGESTIONS.filter(id => lists && lists[id].fileCount > 0);
   if (!lists || shown.length === 0) return null;
   return (

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/hooks/usePalette';
 import { formatBytes, formatDateTime } from '@/services/format/format';
 import type { ScanSnapshot } from '@/services/records/schemas';
-import { KEPT_SNAPSHOTS } from '@/services/scan/scanArchive';
+import { KEPT_SNAPSHOTS } from '@/services/scan/scanHistory';
 import { space } from '@/theme/layout';
 
 const HEIGHT = 72;
@@ -15,16 +15,18 @@ const MARGIN = 6;
 /** The scale spans at least this much of the volume, so that a small change looks small. */
 const LEAST_SPAN = 0.02;
 
-/** Used space at each scan, oldest first. */
-export function UsageChart({ history }: { history: ScanSnapshot[] }): ReactElement {
+/** Used space at each scan, spaced by time. */
+export function UsageChart({ scans }: { scans: ScanSnapshot[] }): ReactElement {
+  const history = [...scans].sort((a, b) => a.startedAt - b.startedAt);
   const { green } = usePalette().tones;
   const [width, setWidth] = useState(0);
   const ends = [history[0], history[history.length - 1]];
   const used = history.map(({ measuredUsedBytes }) => measuredUsedBytes);
   const middle = (Math.min(...used) + Math.max(...used)) / 2;
   const span = Math.max(Math.max(...used) - Math.min(...used), ends[1].totalBytes * LEAST_SPAN, 1);
+  const duration = Math.max(1, ends[1].startedAt - ends[0].startedAt);
   const points = used.map((bytes, position) => [
-    MARGIN + (position / (used.length - 1)) * (width - 2 * MARGIN),
+    MARGIN + ((history[position].startedAt - ends[0].startedAt) / duration) * (width - 2 * MARGIN),
     HEIGHT / 2 - ((bytes - middle) / span) * (HEIGHT - 2 * MARGIN),
   ]);
 

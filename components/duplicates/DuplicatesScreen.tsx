@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { ALL_CLEAR_ICON, TOOL_ICONS } from '@/components/icons';
+import { IncompleteScanNote } from '@/components/scan/ScanNote';
 import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow, IconButton } from '@/components/ui/Button';
 import { Footnote, Section } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/Choice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListScreen } from '@/components/ui/Screen';
-import { useDuplicates } from '@/hooks/useDuplicates';
-import { useTask } from '@/hooks/useTask';
-import { useVolume } from '@/hooks/useVolume';
+import { useDuplicates, useDuplicateSearch } from '@/hooks/useDuplicates';
 import { KEEP_RULES, reclaimableBytesOf } from '@/services/duplicates/groups';
 import { countOf, formatBytes } from '@/services/format/format';
 import { sumOf } from '@/services/sums';
@@ -21,9 +20,8 @@ import { GroupRow } from './GroupRow';
 const RULE_TITLES = { newest: 'Original and newest', original: 'Only the original' };
 
 export function DuplicatesScreen(): ReactElement {
-  const { duplicates } = useVolume();
   const { result, keepRule, refusal, setKeepRule, setLeftOut } = useDuplicates();
-  const search = useTask(duplicates.task, () => duplicates.find());
+  const search = useDuplicateSearch();
   const groups = result?.groups ?? [];
   const selected = groups.filter(group => !group.isLeftOut);
   const rules = KEEP_RULES.map(rule => ({
@@ -56,6 +54,7 @@ export function DuplicatesScreen(): ReactElement {
     >
       <DuplicateProgressCard />
       <Banner kind="error" message={search.error} />
+      {result && <IncompleteScanNote />}
       {!result && !search.isRunning && (
         <EmptyState
           icon={TOOL_ICONS.duplicates}

@@ -1,83 +1,91 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { ALL_CLEAR_ICON, TOOL_ICONS } from '@/components/icons';
-import { RescanButton, ScanStatus } from '@/components/scan/ScanStatus';
+import { IncompleteScanNote } from '@/components/scan/ScanNote';
+import { SCAN_IS_HARMLESS, ScanProgressCard } from '@/components/scan/ScanStatus';
 import { Banner } from '@/components/ui/Banner';
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { Button, ButtonRow, IconButton } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Card';
 import { CheckRow } from '@/components/ui/CheckRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressCard } from '@/components/ui/ProgressCard';
-import { ListScreen, Screen } from '@/components/ui/Screen';
+import { ListScreen } from '@/components/ui/Screen';
 import { SelectionBar } from '@/components/ui/SelectionBar';
 import { useEmptyFolders } from '@/hooks/useEmptyFolders';
 import { openReview } from '@/hooks/useReview';
-import { useIndex, type CurrentIndex } from '@/hooks/useScan';
+import { useSelection } from '@/hooks/useSelection';
 import { usePathFormat } from '@/hooks/useVolume';
-import { withRowToggled } from '@/services/emptyFolders/treeSelection';
+import type { EmptyFolder } from '@/services/emptyFolders/findEmptyFolders';
+import { rowsTiedTo } from '@/services/emptyFolders/treeSelection';
 import { countOf } from '@/services/format/format';
-import { reasonOf } from '@/services/tasks/errors';
 import { space } from '@/theme/layout';
 
-const { title } = TOOL_ICONS['empty-folders'];
+const TOOL = TOOL_ICONS['empty-folders'];
 const DEEPEST_INDENT = 4;
 
-function Checklist({ current }: { current: CurrentIndex }): ReactElement {
-  const { data: rows = [], error, isPending, isSuccess } = useEmptyFolders(current);
+export function EmptyFoldersScreen(): ReactElement {
+  const { rows: found, phase, isRunning, error, start, cancel } = useEmptyFolders();
   const formatPath = usePathFormat();
-  const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
+  const selection = useSelection<EmptyFolder>();
+  const rows = found ?? [];
+  const folders = rows.filter(selection.has).map(({ path }) => path);
+
+  function search(): void {
+    // New rows start unticked.
+    selection.clear();
+    start();
+  }
 
   return (
     <ListScreen
-      title={title}
-      action={<RescanButton />}
+      title={TOOL.title}
+      action={
+        <IconButton icon="refresh" label="Scan again" disabled={isRunning} onPress={search} />
+      }
       footer={
         rows.length > 0 && (
           <SelectionBar
-            summary={countOf(ticked.size, 'folder')}
+            summary={countOf(folders.length, 'folder')}
             actionTitle="Remove selected"
-            isEmpty={ticked.size === 0}
-            onAction={() =>
-              openReview({
-                tool: 'emptyFolders',
-                files: [],
-                folders: rows.map(row => row.path).filter(path => ticked.has(path)),
-              })
-            }
+            isEmpty={folders.length === 0}
+            onAction={() => openReview({ tool: 'emptyFolders', files: [], folders })}
           />
         )
       }
       items={rows}
       keyOf={row => row.path}
-      renderRow={({ path, depth }, position) => (
+      renderRow={row => (
         <CheckRow
-          title={formatPath(path)}
-          isTicked={ticked.has(path)}
-          onPress={() => setTicked(withRowToggled(rows, ticked, position))}
-          style={{ paddingLeft: space.screen * (1 + Math.min(depth, DEEPEST_INDENT)) }}
+          title={formatPath(row.path)}
+          isTicked={selection.has(row)}
+          onPress={() =>
+            selection.set(rowsTiedTo(rows, row, !selection.has(row)), !selection.has(row))
+          }
+          style={{ paddingLeft: space.screen * (1 + Math.min(row.depth, DEEPEST_INDENT)) }}
         />
       )}
     >
-      <ScanStatus />
-      {isPending && <ProgressCard title="Looking for empty folders" />}
-      <Banner kind="error" message={error && reasonOf(error)} />
-      {isSuccess && rows.length === 0 && (
+      {phase === 'scan' && <ScanProgressCard onCancel={cancel} />}
+      {phase === 'search' && <ProgressCard title="Looking for empty folders" onCancel={cancel} />}
+      <Banner kind="error" message={error} />
+      {found && <IncompleteScanNote />}
+      {!found && !isRunning && (
+        <EmptyState icon={TOOL} title="Find empty folders" body={SCAN_IS_HARMLESS}>
+          <Button title="Scan" onPress={search} />
+        </EmptyState>
+      )}
+      {found?.length === 0 && (
         <EmptyState
           icon={ALL_CLEAR_ICON}
           title="No empty folders"
-          body="Standard folders such as DCIM and Download are never offered."
+          body="None in what was scanned. Standard folders such as DCIM and Download are never offered."
         />
       )}
       {rows.length > 0 && (
         <>
           <ButtonRow>
-            <Button
-              grow
-              kind="soft"
-              title="Select all"
-              onPress={() => setTicked(new Set(rows.map(row => row.path)))}
-            />
-            <Button grow kind="soft" title="Clear" onPress={() => setTicked(new Set())} />
+            <Button grow kind="soft" title="Select all" onPress={selection.selectAll} />
+            <Button grow kind="soft" title="Clear" onPress={selection.clear} />
           </ButtonRow>
           <Footnote>
             {countOf(rows.length, 'empty folder')}. Ticking one also ticks those inside it.
@@ -85,16 +93,5 @@ function Checklist({ current }: { current: CurrentIndex }): ReactElement {
         </>
       )}
     </ListScreen>
-  );
-}
-
-export function EmptyFoldersScreen(): ReactElement {
-  const current = useIndex('todays');
-  // New rows start unticked.
-  if (current) return <Checklist key={current.revision} current={current} />;
-  return (
-    <Screen title={title}>
-      <ScanStatus isEmpty />
-    </Screen>
   );
 }

@@ -8,8 +8,8 @@ import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { BESIDE_TICK, WithTick } from '@/components/ui/WithTick';
-import type { FileSelection } from '@/hooks/useFileSelection';
 import { useProtectorOf } from '@/hooks/useProtection';
+import type { SelectionControls } from '@/hooks/useSelection';
 import { useTextRoom } from '@/hooks/useTextRoom';
 import { usePathFormat } from '@/hooks/useVolume';
 import { originalNameOf, visibilityOf } from '@/services/categories/visibility';
@@ -22,7 +22,7 @@ import { Thumbnail } from './Thumbnail';
 
 interface Props {
   file: FileEntry;
-  selection: FileSelection;
+  selection: SelectionControls<FileEntry>;
   /** In a folder's own list, the folder goes without saying. */
   isInItsFolder?: boolean;
   children?: ReactNode;

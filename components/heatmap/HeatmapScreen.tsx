@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { Breadcrumb } from '@/components/folders/Breadcrumb';
 import { TOOL_ICONS } from '@/components/icons';
@@ -7,13 +7,14 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useFolder } from '@/hooks/useFolder';
 import { openFolderList, useFolderTrail } from '@/hooks/useFolderTrail';
-import { useIndex } from '@/hooks/useScan';
+import { useIndexQuery } from '@/hooks/useIndexQuery';
+import { useScan } from '@/hooks/useScan';
 import { usePathFormat, useVolume } from '@/hooks/useVolume';
-import { isFolder } from '@/services/fileIndex/folderListing';
+import { isFolder } from '@/services/fileIndex/folderNode';
 import { countOf, formatBytes } from '@/services/format/format';
-import type { HeatmapTile } from '@/services/heatmap/heatmapLevel';
+import { MOST_TILES, type HeatmapTile } from '@/services/heatmap/heatmapLevel';
+import { listFolder } from '@/services/query/listFolder';
 
 import { HeatLegend } from './HeatLegend';
 import { titleOf, Treemap } from './Treemap';
@@ -31,12 +32,14 @@ function TileDetails({ tile }: { tile: HeatmapTile }): ReactElement {
 
 export function HeatmapScreen(): ReactElement {
   const trail = useFolderTrail(useVolume().volume.root);
-  const current = useIndex('todays');
-  const folder = useFolder(current, trail.path);
-  const [inspected, setInspected] = useState<{ tile: HeatmapTile; within: typeof folder } | null>(
-    null
+  const { data: listing } = useIndexQuery(['heatmap', trail.path], (index, context) =>
+    listFolder(index, trail.path, MOST_TILES, context)
   );
-  const inspect = (tile: HeatmapTile): void => setInspected({ tile, within: folder });
+  const { start } = useScan();
+  // The saved scan shows at once, and a new one runs behind it.
+  useEffect(() => start(), [start]);
+  const [inspected, setInspected] = useState<{ tile: HeatmapTile; within: string } | null>(null);
+  const inspect = (tile: HeatmapTile): void => setInspected({ tile, within: trail.path });
 
   function open(tile: HeatmapTile): void {
     if (!tile.child) openFolderList(trail.path);
@@ -44,9 +47,9 @@ export function HeatmapScreen(): ReactElement {
     else inspect(tile);
   }
 
-  const footer = folder && (
+  const footer = listing && (
     <>
-      {inspected?.within === folder && <TileDetails tile={inspected.tile} />}
+      {inspected?.within === trail.path && <TileDetails tile={inspected.tile} />}
       <Button
         kind="soft"
         icon="list"
@@ -63,16 +66,16 @@ export function HeatmapScreen(): ReactElement {
       action={<RescanButton />}
       footer={footer}
     >
-      <ScanStatus isEmpty={!current} />
-      {current && <Breadcrumb trail={trail} />}
-      {folder && folder.index.folders.bytes[folder.id] > 0 ? (
+      <ScanStatus />
+      {listing !== undefined && <Breadcrumb trail={trail} />}
+      {listing && listing.folder.sizeBytes > 0 ? (
         <>
-          <Treemap folder={folder} onPress={open} onLongPress={inspect} />
+          <Treemap listing={listing} onPress={open} onLongPress={inspect} />
           <HeatLegend />
           <Text variant="caption">Tap a folder to look inside. Hold anything for its details.</Text>
         </>
       ) : (
-        current && (
+        listing !== undefined && (
           <EmptyState
             icon={TOOL_ICONS.heatmap}
             title="Nothing to draw"

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import type { IndexedFolder } from '@/hooks/useFolder';
 import { usePalette } from '@/hooks/usePalette';
 import { useTextRoom } from '@/hooks/useTextRoom';
 import { originalNameOf } from '@/services/categories/visibility';
 import { nameOf } from '@/services/device/paths';
 import { countOf, formatBytes } from '@/services/format/format';
 import { layOutLevel, type HeatmapTile } from '@/services/heatmap/heatmapLevel';
+import type { FolderListing } from '@/services/query/listFolder';
 import { space } from '@/theme/layout';
 
 const LARGEST_LABEL_SCALE = 1.3;
@@ -19,7 +19,7 @@ const LABEL_LINE_HEIGHT = 18;
 const LABEL_PADDING = 12;
 
 interface Props {
-  folder: IndexedFolder;
+  listing: FolderListing;
   onPress(tile: HeatmapTile): void;
   onLongPress(tile: HeatmapTile): void;
 }
@@ -28,13 +28,13 @@ export function titleOf({ child, mergedCount }: HeatmapTile): string {
   return child ? originalNameOf(nameOf(child.path)) : countOf(mergedCount, 'other item');
 }
 
-export function Treemap({ folder, onPress, onLongPress }: Props): ReactElement {
+export function Treemap({ listing, onPress, onLongPress }: Props): ReactElement {
   const { heat, background } = usePalette();
   const fontScale = Math.min(useTextRoom().fontScale, LARGEST_LABEL_SCALE);
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const tiles = useMemo(
-    () => (width > 0 && height > 0 ? layOutLevel(folder.index, folder.id, width, height) : []),
-    [folder, width, height]
+    () => (width > 0 && height > 0 ? layOutLevel(listing, width, height) : []),
+    [listing, width, height]
   );
 
   return (

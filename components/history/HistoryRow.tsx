@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { usePalette } from '@/hooks/usePalette';
 import { countOf, formatBytes, formatDateTime } from '@/services/format/format';
 import type { ShredJob } from '@/services/records/schemas';
-import { isUnfinished } from '@/services/shred/shredHistory';
+import { failureOf, isUnfinished } from '@/services/shred/shredHistory';
 
 const RUNNING = { title: 'Running', icon: 'hourglass-outline', tone: 'blue' } as const;
 const STATUS_ICONS: Record<ShredJob['status'], TintedIcon & { title: string }> = {
@@ -30,7 +30,7 @@ export function HistoryRow({ job, onDelete }: { job: ShredJob; onDelete(): void 
   const lines = [
     `${status.title} · ${countOf(job.passes, 'pass', 'passes')} · ${formatBytes(job.sizeBytes)}`,
     formatDateTime(job.startedAt),
-    job.error,
+    failureOf(job),
   ];
   const renderUnderside = (): ReactElement => (
     <View style={[styles.underside, { backgroundColor: tones.red.tint }]}>

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { ProgressCard } from '@/components/ui/ProgressCard';
-import { services } from '@/hooks/appServices';
-import { useProgress } from '@/hooks/useTask';
+import { useCleanupProgress } from '@/hooks/useReview';
 import { formatCount } from '@/services/format/format';
 
 export function CleanupProgressCard(): ReactElement | null {
-  const progress = useProgress(services.cleaner.task);
+  const progress = useCleanupProgress();
   if (!progress) return null;
   const { done, total } = progress;
   return (

@@ -4,19 +4,28 @@ import { Banner } from '@/components/ui/Banner';
 import { Button, IconButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressCard } from '@/components/ui/ProgressCard';
-import { useScan } from '@/hooks/useScan';
-import { useProgress } from '@/hooks/useTask';
+import { useScan, useScanProgress, useShownScan } from '@/hooks/useScan';
 import { useVolume } from '@/hooks/useVolume';
 import { countOf } from '@/services/format/format';
 
-export function ScanProgressCard({ onCancel }: { onCancel(): void }): ReactElement | null {
-  const { scanner, volume } = useVolume();
-  const progress = useProgress(scanner.task);
+import { IncompleteScanNote, ScanAgeNote } from './ScanNote';
+
+export const SCAN_IS_HARMLESS = 'A scan only reads names and sizes. It changes nothing.';
+
+export function ScanProgressCard({
+  title = 'Scanning',
+  onCancel,
+}: {
+  title?: string;
+  onCancel?(): void;
+}): ReactElement | null {
+  const { volume } = useVolume();
+  const progress = useScanProgress();
   if (!progress) return null;
   const { fileCount, folderCount, folder } = progress;
   return (
     <ProgressCard
-      title="Scanning"
+      title={title}
       lines={[
         `${countOf(fileCount, 'file')}, ${countOf(folderCount, 'folder')}`,
         folder || volume.label,
@@ -26,21 +35,40 @@ export function ScanProgressCard({ onCancel }: { onCancel(): void }): ReactEleme
   );
 }
 
-/** The scan's progress or failure. With `isEmpty`, also a way to scan when nothing else shows. */
-export function ScanStatus({ isEmpty = false }: { isEmpty?: boolean }): ReactElement {
-  const scan = useScan();
-  const isIdle = !scan.isRunning && scan.latest?.status !== 'pending';
+/** The running scan, or why the last one failed. */
+export function ScanActivity(): ReactElement {
+  const { waiters, cancel, error, reset } = useScan();
+  const tool = waiters.includes('duplicates') ? 'Duplicates' : 'Empty folders';
+  const isForToolAlone = waiters.length > 0 && !waiters.includes('screens');
   return (
     <>
-      <ScanProgressCard onCancel={scan.cancel} />
-      <Banner kind="error" message={scan.error} onDismiss={scan.reset} />
-      {isEmpty && isIdle && (
+      {isForToolAlone ? (
+        <ScanProgressCard title={`Scanning for ${tool}`} />
+      ) : (
+        <ScanProgressCard onCancel={cancel} />
+      )}
+      <Banner kind="error" message={error} onDismiss={reset} />
+    </>
+  );
+}
+
+/** For a screen that shows the saved index: all that its reader should know of it, or its lack. */
+export function ScanStatus(): ReactElement {
+  const { isRunning, start } = useScan();
+  const { index, isLoading } = useShownScan();
+  return (
+    <>
+      <ScanActivity />
+      {isLoading && <ProgressCard title="Opening the last scan" />}
+      {index && <IncompleteScanNote />}
+      {index && <ScanAgeNote />}
+      {!index && !isLoading && !isRunning && (
         <EmptyState
-          icon={{ icon: 'search-outline', tone: 'green' }}
+          icon={{ icon: 'pie-chart-outline', tone: 'green' }}
           title="This needs a scan"
-          body="A scan only reads names and sizes. It changes nothing."
+          body={SCAN_IS_HARMLESS}
         >
-          <Button title="Scan" onPress={() => scan.start('afresh')} />
+          <Button title="Scan" onPress={start} />
         </EmptyState>
       )}
     </>
@@ -49,12 +77,5 @@ export function ScanStatus({ isEmpty = false }: { isEmpty?: boolean }): ReactEle
 
 export function RescanButton(): ReactElement {
   const { isRunning, start } = useScan();
-  return (
-    <IconButton
-      icon="refresh"
-      label="Scan again"
-      disabled={isRunning}
-      onPress={() => start('afresh')}
-    />
-  );
+  return <IconButton icon="refresh" label="Scan again" disabled={isRunning} onPress={start} />;
 }

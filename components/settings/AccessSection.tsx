@@ -1,16 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { manualSteps } from '@/components/access/AccessHelp';
 import { Banner } from '@/components/ui/Banner';
 import { Footnote, RowGroup, Section } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { services } from '@/hooks/appServices';
 import { useAccess } from '@/hooks/useAccess';
+import { useSystemPage } from '@/hooks/useSystemPage';
 
 export function AccessSection(): ReactElement {
-  const { isGranted } = useAccess();
-  const page = useMutation({ mutationFn: () => services.access.openSettings() });
+  const { isGranted, usesAllFilesAccess } = useAccess();
+  const page = useSystemPage('access');
   return (
     <Section label="Privacy">
       <RowGroup>
@@ -23,10 +22,10 @@ export function AccessSection(): ReactElement {
           title="Storage access"
           lines={["Change it in Android's Settings"]}
           value={isGranted ? 'Granted' : 'Not granted'}
-          onPress={() => page.mutate()}
+          onPress={page.open}
         />
       </RowGroup>
-      <Banner message={page.data === false && manualSteps()} />
+      <Banner message={page.isMissing && manualSteps(usesAllFilesAccess)} />
       <Footnote>
         No internet permission, no account and no analytics. Nothing leaves this phone.
       </Footnote>

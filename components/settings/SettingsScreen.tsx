@@ -1,7 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { TOOL_ICONS } from '@/components/icons';
 import { PASS_OPTIONS } from '@/components/shred/passOptions';
@@ -11,9 +9,8 @@ import { Inert } from '@/components/ui/CheckRow';
 import { Choice } from '@/components/ui/Choice';
 import { Row, type RowProps } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { services } from '@/hooks/appServices';
 import { usePalette } from '@/hooks/usePalette';
-import type { Settings } from '@/services/records/schemas';
+import { useSettings } from '@/hooks/useSettings';
 import { space } from '@/theme/layout';
 
 import { AccessSection } from './AccessSection';
@@ -41,20 +38,14 @@ function SettingRow({ children, ...row }: RowProps & { children: ReactNode }): R
 
 export function SettingsScreen(): ReactElement {
   const palette = usePalette();
-  const { scanDepth, showHidden, hashMode, defaultPasses, appearance } = useStore(
-    services.preferences.state
-  );
-  const { mutate: save, data: isSaved } = useMutation({
-    mutationFn: (change: Partial<Settings>) => services.preferences.update(change),
-  });
+  const { update: save, isUnsaved, ...settings } = useSettings();
+  const { scanDepth, showHidden, hashMode, defaultPasses, appearance } = settings;
 
   return (
     <Screen isTab title="Settings" eyebrow="Changes apply to the next run">
       <Banner
         kind="error"
-        message={
-          isSaved === false && 'This could not be saved, so it lasts only until the app closes.'
-        }
+        message={isUnsaved && 'This could not be saved, so it lasts only until the app closes.'}
       />
       <Section label="Scanning">
         <RowGroup>

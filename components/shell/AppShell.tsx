@@ -10,7 +10,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { queryClient } from '@/hooks/appServices';
+import { queryClient } from '@/hooks/queryClient';
 import { useLaunch } from '@/hooks/useLaunch';
 import { usePalette } from '@/hooks/usePalette';
 import { reasonOf } from '@/services/tasks/errors';

@@ -1,11 +1,11 @@
-import { router, Stack } from 'expo-router';
+import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
 import { ReviewSheet } from '@/components/review/ReviewSheet';
-import { services } from '@/hooks/appServices';
 import { useAccess } from '@/hooks/useAccess';
 import { usePalette } from '@/hooks/usePalette';
 import { closeReview } from '@/hooks/useReview';
+import { useLeaveScreensWithVolume } from '@/hooks/useVolume';
 
 const ROUTES_PAST_THE_GATE = [
   '(tabs)',
@@ -28,14 +28,7 @@ export function AppStack(): ReactElement {
     if (!isGranted) closeReview();
   }, [isGranted]);
 
-  // When a card is pulled, its screens must not carry on over another volume.
-  useEffect(
-    () =>
-      services.volumes.state.subscribe((now, before) => {
-        if (now.selectedId !== before.selectedId && router.canDismiss()) router.dismissAll();
-      }),
-    []
-  );
+  useLeaveScreensWithVolume();
 
   return (
     <>

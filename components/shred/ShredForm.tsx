@@ -8,9 +8,9 @@ import { Card, RowGroup, Section } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/Choice';
 import { Row } from '@/components/ui/Row';
 import { Text, textStyleOf } from '@/components/ui/Text';
-import { services } from '@/hooks/appServices';
 import { usePalette } from '@/hooks/usePalette';
 import { useIsLockHeld } from '@/hooks/useReview';
+import { useSettings } from '@/hooks/useSettings';
 import type { ShredOrder } from '@/hooks/useShredder';
 import { usePathFormat } from '@/hooks/useVolume';
 import { nameOf, parentOf } from '@/services/device/paths';
@@ -34,7 +34,7 @@ export function ShredForm({
   const palette = usePalette();
   const formatPath = usePathFormat();
   const isLockHeld = useIsLockHeld();
-  const [passes, setPasses] = useState(services.preferences.state.getState().defaultPasses);
+  const [passes, setPasses] = useState(useSettings().defaultPasses);
   const [typed, setTyped] = useState('');
 
   return (

@@ -9,15 +9,14 @@ import { Footnote } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressCard } from '@/components/ui/ProgressCard';
 import { Screen } from '@/components/ui/Screen';
-import { services } from '@/hooks/appServices';
-import { useShredder } from '@/hooks/useShredder';
-import { useProgress } from '@/hooks/useTask';
+import { useShredder, useShredProgress } from '@/hooks/useShredder';
 import type { ShredJob } from '@/services/records/schemas';
+import { failureOf } from '@/services/shred/shredHistory';
 
 import { ShredForm } from './ShredForm';
 
 function ShredProgressCard({ onCancel }: { onCancel(): void }): ReactElement | null {
-  const job = useProgress(services.shredder.task);
+  const job = useShredProgress();
   if (!job) return null;
   const isOverwriting = job.status === 'queued' || job.status === 'overwriting';
   return (
@@ -36,7 +35,7 @@ function Outcome({ job }: { job: ShredJob }): ReactElement {
   const state = job.partlyOverwritten
     ? 'The file is partly overwritten.'
     : 'The file is untouched.';
-  return <Banner kind="error" message={`${job.error ?? 'Cancelled'}. ${state}`} />;
+  return <Banner kind="error" message={`${failureOf(job) ?? 'Cancelled'}. ${state}`} />;
 }
 
 export function ShredderScreen(): ReactElement {

@@ -2,16 +2,30 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { foldCase, relativeTo } from '@/services/device/paths';
+import { FILE_KINDS } from '@/services/categories/fileKinds';
 import { KEEP_RULES, type KeepRule } from '@/services/duplicates/groups';
+import type { FileFilter } from '@/services/query/fileFilter';
+import { FIRST_ROW_COUNT, SORTS, type Sort } from '@/services/query/firstRows';
 import { MAX_DEPTH, PASS_COUNTS, type PassCount, type Settings } from '@/services/records/schemas';
+import { CATEGORIES, SUGGESTIONS } from '@/types/storage';
 
 import { resolveFolder } from '../host/hostDisk';
 import { callerFolder } from '../lib/command';
+import { oneOf, protectedFolderOf, wholeNumber } from './optionValues';
 
-const READING_OPTIONS = ['depth', 'hidden', 'runs', 'protect'];
+const READING_OPTIONS = ['depth', 'hidden', 'runs', 'state', 'protect'];
+const FILTER_OPTIONS = [
+  'category',
+  'type',
+  'source',
+  'suggestion',
+  'older-than',
+  'larger-than',
+  'search',
+];
 const OPTIONS_BY_COMMAND = {
   scan: READING_OPTIONS,
+  files: [...READING_OPTIONS, ...FILTER_OPTIONS, 'sort', 'limit'],
   duplicates: [...READING_OPTIONS, 'hash', 'keep'],
   empty: READING_OPTIONS,
   cache: READING_OPTIONS,
@@ -29,6 +43,8 @@ export interface ReadingCall extends OnFolder {
   command: ReadingCommand;
   settings: Partial<Settings>;
   keepRule: KeepRule;
+  query: { filter: FileFilter; sort: Sort; limit: number };
+  stateFolder: string | undefined;
   runs: number;
 }
 
@@ -42,60 +58,73 @@ export interface ShredCall extends OnFolder {
 export type Call = ReadingCall | ShredCall;
 
 const USAGE =
-  'Usage: headless scan|duplicates|empty|cache DIR [--depth N] [--hidden] [--runs N] [--protect REL] [--hash partial|full] [--keep newest|original], or headless shred FILE --passes 1|3|7 --confirm SHRED';
+  'Usage: headless scan|files|duplicates|empty|cache DIR [options], or headless shred FILE --passes 1|3|7 --confirm SHRED. docs/testing.md has the options.';
 const MAX_RUNS = 1000;
 
-function wholeNumber(option: string, text: string, max: number): number {
-  if (!/^\d+$/.test(text) || Number(text) < 1 || Number(text) > max) {
-    throw new Error(`--${option} takes a whole number from 1 to ${max}, not "${text}".`);
-  }
-  return Number(text);
+const MAX_LIMIT = 2_000_000;
+const MAX_DAYS = 100_000;
+const DAY_MS = 86_400_000;
+
+const text = { type: 'string' } as const;
+const OPTIONS = {
+  depth: text,
+  hidden: { type: 'boolean' },
+  runs: text,
+  state: text,
+  protect: { type: 'string', multiple: true },
+  hash: text,
+  keep: text,
+  category: text,
+  type: text,
+  source: text,
+  suggestion: text,
+  'older-than': text,
+  'larger-than': text,
+  search: text,
+  sort: text,
+  limit: text,
+  passes: text,
+  confirm: text,
+} as const;
+type Values = ReturnType<typeof parseArgs<{ options: typeof OPTIONS }>>['values'];
+
+function ifGiven<Value>(
+  given: string | undefined,
+  read: (given: string) => Value
+): Value | undefined {
+  return given === undefined ? undefined : read(given);
 }
 
-function oneOf<Value>(option: string, text: string, allowed: readonly Value[]): Value {
-  const value = allowed.find(candidate => String(candidate) === text);
-  if (value === undefined)
-    throw new Error(`--${option} takes one of ${allowed.join(', ')}, not "${text}".`);
-  return value;
+function queryOf(values: Values): ReadingCall['query'] {
+  const filter: FileFilter = {
+    category: ifGiven(values.category, given => oneOf('category', given, CATEGORIES)),
+    type: ifGiven(values.type, given => oneOf('type', given, FILE_KINDS)),
+    source: values.source,
+    suggestion: ifGiven(values.suggestion, given => oneOf('suggestion', given, SUGGESTIONS)),
+    modifiedBefore: ifGiven(
+      values['older-than'],
+      given => Date.now() - wholeNumber('older-than', given, 0, MAX_DAYS) * DAY_MS
+    ),
+    largerThan: ifGiven(values['larger-than'], given =>
+      wholeNumber('larger-than', given, 0, Number.MAX_SAFE_INTEGER)
+    ),
+    search: values.search,
+  };
+  const limit =
+    ifGiven(values.limit, given => wholeNumber('limit', given, 0, MAX_LIMIT)) ?? FIRST_ROW_COUNT;
+  return { filter, sort: oneOf('sort', values.sort ?? 'largest', SORTS), limit };
 }
 
-/** A misspelt folder would protect nothing, so it is refused. Letter case is free, as on a phone. */
-function protectedFolderOf(root: string, named: string): string {
-  const relative = relativeTo(root, path.resolve(root, named));
-  const subfoldersNamed = (folder: string, name: string): string[] =>
-    fs
-      .readdirSync(folder, { withFileTypes: true })
-      .filter(entry => entry.isDirectory() && foldCase(entry.name) === foldCase(name))
-      .map(entry => path.join(folder, entry.name));
-  const [found] = (relative ?? '')
-    .split('/')
-    .filter(Boolean)
-    .reduce<string[]>(
-      (folders, name) => folders.flatMap(folder => subfoldersNamed(folder, name)),
-      [root]
-    );
-  if (named === '' || relative === null || !found) {
-    throw new Error(`--protect takes a folder inside ${root}, not "${named}".`);
+function stateFolderOf(named: string): string {
+  const folder = path.resolve(callerFolder(), named);
+  if (named === '' || fs.statSync(folder, { throwIfNoEntry: false })?.isDirectory() === false) {
+    throw new Error(`--state takes a folder, not "${named}".`);
   }
-  return found;
+  return folder;
 }
 
 export function parseCall(args: string[]): Call {
-  const text = { type: 'string' } as const;
-  const { values, positionals } = parseArgs({
-    args,
-    allowPositionals: true,
-    options: {
-      depth: text,
-      runs: text,
-      hash: text,
-      keep: text,
-      protect: { type: 'string', multiple: true },
-      passes: text,
-      confirm: text,
-      hidden: { type: 'boolean' },
-    },
-  });
+  const { values, positionals } = parseArgs({ args, allowPositionals: true, options: OPTIONS });
   const [name, target] = positionals;
   if (positionals.length !== 2 || !target || !Object.hasOwn(OPTIONS_BY_COMMAND, name))
     throw new Error(USAGE);
@@ -124,7 +153,7 @@ export function parseCall(args: string[]): Call {
     };
   }
   const settings = {
-    scanDepth: values.depth === undefined ? null : wholeNumber('depth', values.depth, MAX_DEPTH),
+    scanDepth: values.depth === undefined ? null : wholeNumber('depth', values.depth, 1, MAX_DEPTH),
     showHidden: values.hidden ?? false,
     hashMode: oneOf('hash', values.hash ?? 'partial', ['partial', 'full'] as const),
   };
@@ -133,6 +162,8 @@ export function parseCall(args: string[]): Call {
     ...onFolder(resolveFolder(target)),
     settings,
     keepRule: oneOf('keep', values.keep ?? 'newest', KEEP_RULES),
-    runs: wholeNumber('runs', values.runs ?? '1', MAX_RUNS),
+    runs: wholeNumber('runs', values.runs ?? '1', 1, MAX_RUNS),
+    query: queryOf(values),
+    stateFolder: ifGiven(values.state, stateFolderOf),
   };
 }

@@ -1,12 +1,21 @@
 import { breakdownOf, perCategory } from '@/services/categories/breakdown';
+import { categoryOf, sourceOf } from '@/services/categories/fileClass';
 import { relativeTo } from '@/services/device/paths';
 import { isKept, reasonsToKeep, reclaimableBytesOf } from '@/services/duplicates/groups';
-import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
+import type { FileIndex } from '@/services/fileIndex/fileIndex';
 import { ENTRY_LIMIT_MESSAGE } from '@/services/fileIndex/walkInto';
+import type { QueryContext } from '@/services/query/fileFilter';
+import { FIRST_ROW_COUNT, firstFiles } from '@/services/query/firstRows';
+import { matchFiles } from '@/services/query/matchFiles';
+import { suggestionTotals } from '@/services/query/suggestionTotals';
+import { isSameScope } from '@/services/settings/preferences';
+import { CancelledError } from '@/services/tasks/errors';
 import { runAtOnce } from '@/services/tasks/steps';
 
 import type { HostApp } from '../host/hostDevice';
-import type { ReadingCommand } from './parseCall';
+import type { ReadingCall } from './parseCall';
+
+// Each runs one command through the shipped services, and shapes its result for printing.
 
 const PRINTED_FIELDS = [
   'status',
@@ -19,51 +28,94 @@ const PRINTED_FIELDS = [
   'freeBytes',
 ] as const;
 
-/** Runs one command through the shipped services and shapes its result for printing. */
-export async function reportOf(command: ReadingCommand, app: HostApp): Promise<object> {
-  const { scanner, duplicates, cache, scans } = app;
-  const relative = (path: string): string => relativeTo(scanner.volume.root, path) ?? path;
+const relative = ({ shown }: HostApp, path: string): string =>
+  relativeTo(shown.volume.root, path) ?? path;
 
-  if (command === 'duplicates') {
-    const { groups, skippedCount } = await duplicates.find();
-    const { keepRule } = duplicates.state.getState();
-    return {
-      groups: groups.map(group => ({
-        sizeBytes: group.sizeBytes,
-        reclaimableBytes: reclaimableBytesOf(group, keepRule),
-        members: group.copies.map(copy => ({
-          path: relative(copy.path),
-          keep: isKept(copy, keepRule),
-          reasons: reasonsToKeep(copy, keepRule),
-        })),
-      })),
-      skippedCount,
-    };
-  }
-  if (command === 'empty') {
-    const index = await scanner.requireIndex(true);
-    const rows = runAtOnce(
-      findEmptyFolders(index, app.protectedFolders.pathsOn(scanner.volume.id))
-    );
-    return { folders: rows.map(({ path }) => ({ path: relative(path) })) };
-  }
-  if (command === 'cache') {
-    const items = await cache.find();
-    return { folders: items.map(({ path, sizeBytes }) => ({ path: relative(path), sizeBytes })) };
-  }
+function shownIndexOf({ shown, protectedFolders }: HostApp): [FileIndex, QueryContext] {
+  const { index } = shown.state.getState();
+  if (!index) throw new CancelledError();
+  return [index, { now: Date.now(), protectedPaths: protectedFolders.pathsOn(shown.volume.id) }];
+}
 
-  const snapshot = await scanner.scan();
-  const lists = scans.details.getState()[snapshot.id]?.lists;
+async function scan(app: HostApp): Promise<object> {
+  const snapshot = await app.scanner.scan();
+  const [index, context] = shownIndexOf(app);
   return {
     ...Object.fromEntries(PRINTED_FIELDS.map(field => [field, snapshot[field]])),
     ...(snapshot.reachedLimit && { message: ENTRY_LIMIT_MESSAGE }),
     unscannedBytes: breakdownOf(snapshot).unscannedBytes,
-    categories: perCategory(category => ({
-      ...snapshot.totals[category],
-      largest: lists?.[category].files.map(({ path, sizeBytes }) => ({
-        path: relative(path),
-        sizeBytes,
-      })),
+    categories: perCategory(category => {
+      const matches = runAtOnce(matchFiles(index, { category }, context));
+      const largest = runAtOnce(firstFiles(matches, 'largest', FIRST_ROW_COUNT));
+      return {
+        ...snapshot.totals[category],
+        largest: largest.map(({ path, sizeBytes }) => ({ path: relative(app, path), sizeBytes })),
+      };
+    }),
+    suggestions: runAtOnce(suggestionTotals(index, context)),
+    growth: ((await app.shown.growth()) ?? []).map(({ path, bytes }) => ({
+      path: relative(app, path),
+      bytes,
     })),
   };
 }
+
+async function files(app: HostApp, { filter, sort, limit }: ReadingCall['query']): Promise<object> {
+  await app.shown.settled();
+  const saved = app.shown.state.getState().index;
+  const scanned = !saved || !isSameScope(saved.scope, app.preferences.scope);
+  if (scanned) await app.scanner.scan();
+  const [index, context] = shownIndexOf(app);
+  const matches = runAtOnce(matchFiles(index, filter, context));
+  return {
+    fileCount: matches.fileCount,
+    bytes: matches.bytes,
+    files: (limit === 0 ? [] : runAtOnce(firstFiles(matches, sort, limit))).map(
+      ({ path, sizeBytes, modifiedAt, indexId = 0 }) => {
+        const fileClass = index.classOf(indexId);
+        return {
+          path: relative(app, path),
+          sizeBytes,
+          modifiedAt,
+          category: categoryOf(fileClass),
+          type: fileClass.kind,
+          source: sourceOf(fileClass),
+        };
+      }
+    ),
+    scanned,
+    ...(!index.isComplete && { message: ENTRY_LIMIT_MESSAGE }),
+  };
+}
+
+async function duplicates(app: HostApp): Promise<object> {
+  const { groups, skippedCount } = await app.duplicates.find();
+  const { keepRule } = app.duplicates.state.getState();
+  return {
+    groups: groups.map(group => ({
+      sizeBytes: group.sizeBytes,
+      reclaimableBytes: reclaimableBytesOf(group, keepRule),
+      members: group.copies.map(copy => ({
+        path: relative(app, copy.path),
+        keep: isKept(copy, keepRule),
+        reasons: reasonsToKeep(copy, keepRule),
+      })),
+    })),
+    skippedCount,
+  };
+}
+
+async function empty(app: HostApp): Promise<object> {
+  return {
+    folders: (await app.emptyFolders.find()).map(({ path }) => ({ path: relative(app, path) })),
+  };
+}
+
+async function cache(app: HostApp): Promise<object> {
+  const items = await app.cache.find();
+  return {
+    folders: items.map(({ path, sizeBytes }) => ({ path: relative(app, path), sizeBytes })),
+  };
+}
+
+export const REPORTS = { scan, files, duplicates, empty, cache };

@@ -1,11 +1,13 @@
 import type { ShredJob } from '@/services/records/schemas';
+import { failureOf } from '@/services/shred/shredHistory';
 import { reasonOf } from '@/services/tasks/errors';
 import { unattendedSystem } from '@/simulator/unattended';
 
 import { startEngineProcess, type EngineProcess } from '../host/engineProcess';
-import { createHostDevice, launchOn, launchOnFolder } from '../host/hostDevice';
+import { createHostDevice, launchOn } from '../host/hostDevice';
+import { stateInFolder } from '../host/hostState';
 import type { Call, ShredCall } from './parseCall';
-import { reportOf } from './reports';
+import { REPORTS } from './reports';
 
 export async function shredFile(call: ShredCall, engine: EngineProcess): Promise<ShredJob> {
   const system = unattendedSystem({ pickFile: async () => call.file });
@@ -22,20 +24,26 @@ async function runWith(engine: EngineProcess, call: Call): Promise<object> {
   if (call.command === 'shred') {
     const job = await shredFile(call, engine);
     if (job.status !== 'done') {
-      console.error(job.error);
+      console.error(failureOf(job));
       process.exitCode = 1;
     }
-    return { ...job, originalPath: job.fileName };
+    return { ...job, error: failureOf(job), originalPath: job.fileName };
   }
   const runsMs: number[] = [];
   let report = {};
   while (runsMs.length < call.runs) {
-    const app = await launchOnFolder(call.root, engine, call.settings);
+    const state = call.stateFolder ? stateInFolder(call.stateFolder, call.root) : undefined;
+    const app = await launchOn(
+      createHostDevice(call.root, engine, undefined, state),
+      call.settings
+    );
     for (const folder of call.protectedFolders) await app.protectedFolders.protect(folder);
     app.duplicates.setKeepRule(call.keepRule);
     const start = performance.now();
-    report = await reportOf(call.command, app);
+    report = await REPORTS[call.command](app, call.query);
     runsMs.push(Math.round((performance.now() - start) * 10) / 10);
+    await app.shown.settled();
+    if (state) app.notices.state.getState().messages.forEach(message => console.error(message));
   }
   return { ...report, runsMs };
 }

@@ -1,24 +1,25 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { createDevice } from '@/services/device/createDevice';
-import type { Device, KeyValueStore } from '@/services/device/gateway';
+import type { Device } from '@/services/device/gateway';
 import type { Settings } from '@/services/records/schemas';
 import { createServices, type Services, type VolumeTools } from '@/services/services';
 import { simulateAndroid, type SystemUi } from '@/simulator/simulatedAndroid';
-import { memoryStore, unattendedSystem } from '@/simulator/unattended';
+import { unattendedSystem } from '@/simulator/unattended';
 
 import type { EngineProcess } from './engineProcess';
 import { createHostDisk } from './hostDisk';
+import { stateInMemory, type AppState } from './hostState';
 
 /** The phone's adapter over a real folder, with access granted. */
 export function createHostDevice(
   root: string,
   engine: EngineProcess,
   system: SystemUi = unattendedSystem(),
-  store: KeyValueStore = memoryStore()
+  state: AppState = stateInMemory()
 ): Device {
   const disk = createHostDisk(root, engine);
-  return createDevice(simulateAndroid({ disk, system, store, pause: () => setImmediate() }));
+  return createDevice(simulateAndroid({ disk, system, ...state, pause: () => setImmediate() }));
 }
 
 /** The launched services, with the tools of the one volume. */

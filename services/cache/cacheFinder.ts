@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { stalePathsOf, type StorageChanges } from '@/services/changes/changeFeed';
 import type { Core } from '@/services/core';
 import { errorCodeOf } from '@/services/device/errors';
 import { comparePaths, relativeTo } from '@/services/device/paths';
@@ -39,32 +40,37 @@ export class CacheFinder {
     private readonly volume: Volume
   ) {
     this.task = new Task(`cache:${volume.id}`, core.device, core.access);
+    core.changes.subscribe(this);
   }
 
   find(): Promise<CacheItem[]> {
-    return this.task.start({ folderCount: 0 }, async context => {
-      this.state.setState({ items: null });
-      const found: Omit<CacheItem, 'sizeBytes'>[] = [];
-      for (const location of await this.locations(context)) {
-        found.push({ ...location, files: await this.clearableFilesIn(location.path, context) });
-        context.report(() => ({ folderCount: found.length }));
-      }
-      await this.core.access.require();
-      await this.core.volumes.require(this.volume);
-      const items = itemsOf(found);
-      this.state.setState({ items });
-      return items;
-    });
+    const { changes, access, volumes } = this.core;
+    return this.task.start({ folderCount: 0 }, context =>
+      changes.during(async missed => {
+        this.state.setState({ items: null });
+        const found: Omit<CacheItem, 'sizeBytes'>[] = [];
+        for (const location of await this.locations(context)) {
+          found.push({ ...location, files: await this.clearableFilesIn(location.path, context) });
+          context.report(() => ({ folderCount: found.length }));
+        }
+        await access.require();
+        await volumes.require(this.volume);
+        this.state.setState({ items: itemsOf(found) });
+        missed.forEach(change => this.apply(change));
+        return this.state.getState().items ?? [];
+      })
+    );
   }
 
-  forget(paths: Set<string>): void {
-    this.state.setState(({ items }) => ({
-      items:
-        items &&
-        itemsOf(
-          items.map(item => ({ ...item, files: item.files.filter(f => !paths.has(f.path)) }))
-        ),
+  apply(changes: StorageChanges): void {
+    const { items } = this.state.getState();
+    if (!items) return;
+    const stale = stalePathsOf(changes);
+    const left = items.map(item => ({
+      ...item,
+      files: item.files.filter(({ path }) => !stale.has(path)),
     }));
+    this.state.setState({ items: itemsOf(left) });
   }
 
   private async locations(context: TaskContext<CacheProgress>): Promise<CacheLocation[]> {

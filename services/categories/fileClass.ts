@@ -11,14 +11,6 @@ export interface FileClass {
   visibility: Visibility;
 }
 
-export const FACETS = ['type', 'origin'] as const;
-
-/** A slice of a category. Each file is in one part of each of its category's facets. */
-export interface PartName {
-  facet: (typeof FACETS)[number];
-  label: string;
-}
-
 const KINDS: Record<FileKind, { label: string; category: Category }> = {
   photo: { label: 'Photos', category: 'media' },
   video: { label: 'Videos', category: 'media' },
@@ -51,20 +43,13 @@ export function categoryOf({ folderInfo, kind }: FileClass): Category {
   return category === 'other' && folderInfo.area === 'appMedia' ? 'apps' : category;
 }
 
-export function partsOf(fileClass: FileClass): PartName[] {
-  const { folderInfo, kind } = fileClass;
-  const category = categoryOf(fileClass);
-  const byType: PartName = { facet: 'type', label: KINDS[kind].label };
-  if (category === 'media')
-    return [byType, { facet: 'origin', label: folderInfo.source ?? 'Elsewhere' }];
-  if (category === 'apps' && !isLooseInstaller(fileClass)) {
-    return [{ facet: 'type', label: folderInfo.app ?? KINDS.unknown.label }];
-  }
-  return [byType];
+/** The camera, screenshots, or the app whose folder the file is in. */
+export function sourceOf({ folderInfo }: FileClass): string | null {
+  return folderInfo.source ?? folderInfo.app;
 }
 
-export function isSamePart(a: PartName, b: PartName): boolean {
-  return a.facet === b.facet && a.label === b.label;
+export function labelOf(kind: FileKind): string {
+  return KINDS[kind].label;
 }
 
 /** One inside an app's own folder may be a part of that app. */

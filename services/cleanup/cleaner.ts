@@ -1,7 +1,9 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { StorageChanges } from '@/services/changes/changeFeed';
 import type { Core } from '@/services/core';
-import { Collection, KEPT_JOBS } from '@/services/records/collection';
+import { Collection } from '@/services/records/collection';
 import { cleanupJobSchema, type CleanupJob } from '@/services/records/schemas';
-import type { JobRemoval } from '@/services/scan/afterRemoval';
 import { AccessRemovedError, reasonOf } from '@/services/tasks/errors';
 import { Task, type TaskContext } from '@/services/tasks/task';
 import { volumeHolding } from '@/services/volumes/volumes';
@@ -27,12 +29,11 @@ const CHECKPOINT_ITEMS = 200;
 export class Cleaner {
   readonly task: Task<CleanupProgress, CleanupSummary>;
   readonly jobs: Collection<CleanupJob>;
+  /** The plan that the task's state is about. */
+  readonly latestPlan = createStore<RemovalPlan | null>(() => null);
   private readonly confirmed = new WeakMap<RemovalPlan, Promise<CleanupSummary>>();
 
-  constructor(
-    private readonly core: Core,
-    private readonly applyRemoval: (removal: JobRemoval) => Promise<void>
-  ) {
+  constructor(private readonly core: Core) {
     this.task = new Task('cleanup', core.device, core.access);
     this.jobs = new Collection(core.records, 'cleanup:', cleanupJobSchema);
   }
@@ -53,13 +54,15 @@ export class Cleaner {
     return (
       this.confirmed.get(plan) ??
       this.core.lock.hold(() => {
+        this.latestPlan.setState(plan, true);
         const summary = this.task.start({ done: 0, total: itemCountOf(plan) }, async context => {
           await this.core.protectedFolders.requireKnown().catch((error: unknown) => {
             // Nothing has gone, so the user may confirm it again once they have seen to the list.
             this.confirmed.delete(plan);
             throw error;
           });
-          return this.carryOut(plan, context);
+          const paths = plan.files.map(({ path }) => path).concat(plan.folders);
+          return this.core.changes.track(paths, changes => this.carryOut(plan, changes, context));
         });
         this.confirmed.set(plan, summary);
         return summary;
@@ -69,6 +72,7 @@ export class Cleaner {
 
   private async carryOut(
     plan: RemovalPlan,
+    changes: StorageChanges,
     context: TaskContext<CleanupProgress>
   ): Promise<CleanupSummary> {
     const { device, access, notices, volumes, guard } = this.core;
@@ -77,7 +81,6 @@ export class Cleaner {
     const total = itemCountOf(plan);
     const started = { id: device.newId(), order: this.jobs.nextOrder(), createdAt: Date.now() };
     const summary: CleanupSummary = { removedCount: 0, freedBytes: 0, failures: [] };
-    const removed: JobRemoval = { files: [], folders: [], startedAt: started.createdAt };
     const unknownToMediaStore: string[] = [];
 
     const checkpoint = async (status: CleanupJob['status']): Promise<void> => {
@@ -118,12 +121,13 @@ export class Cleaner {
     try {
       for (const file of plan.files) {
         if (!(await attempt(file.path, () => removeFile(file)))) continue;
-        removed.files.push(file);
+        changes.removedFiles.push(file);
         summary.freedBytes += file.sizeBytes;
       }
       // A path is longer than its parent's, so this is deepest first.
       for (const folder of [...plan.folders].sort((a, b) => b.length - a.length)) {
-        if (await attempt(folder, () => guard.removeFolder(folder))) removed.folders.push(folder);
+        if (await attempt(folder, () => guard.removeFolder(folder)))
+          changes.removedFolders.push(folder);
       }
       if (summary.failures.length === 0) status = 'done';
       else if (summary.removedCount > 0) status = 'partial';
@@ -134,8 +138,7 @@ export class Cleaner {
     } finally {
       if (summary.removedCount < total && !context.isStopped) await guard.restoreNames();
       await checkpoint(status);
-      await this.jobs.keepNewest(KEPT_JOBS);
-      await this.applyRemoval(removed);
+      await this.jobs.trim();
     }
   }
 }

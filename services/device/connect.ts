@@ -9,6 +9,7 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import { settingsPages, storageBridge } from '@/modules/storage-bridge/src';
 
 import { createDevice } from './createDevice';
+import { expoPrivateFiles } from './expoPrivateFiles';
 import type { Device } from './gateway';
 import { fileUriOf } from './paths';
 
@@ -26,6 +27,7 @@ export function connectDevice(): Device {
     settingsPages,
     fileSystem,
     store: AsyncStorage,
+    privateFiles: expoPrivateFiles,
     startActivity: startActivityAsync,
     getDocumentAsync,
     // getRandomBytes stops at 1,024 bytes and may use Math.random in development.

@@ -19,6 +19,7 @@ export function createDevice(natives: Natives): Device {
   return {
     engine,
     store: natives.store,
+    privateFiles: natives.privateFiles,
     usesAllFilesAccess,
 
     hasAccess: () => (usesAllFilesAccess ? glue.hasAllFilesAccess() : natives.hasReadWrite()),

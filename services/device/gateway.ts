@@ -16,6 +16,20 @@ export interface KeyValueStore {
   multiRemove(keys: string[]): Promise<void>;
 }
 
+/** One folder of the app's own files, which no other app and no backup sees. */
+export interface PrivateFiles {
+  list(): Promise<string[]>;
+  /** Text is stored as UTF-8. */
+  write(name: string, content: string | Uint8Array): Promise<void>;
+  readText(name: string): Promise<string>;
+  /** In a buffer of their own. */
+  readBytes(name: string): Promise<Uint8Array>;
+  /** Computed natively, since on Hermes any checksum would take longer than the load. */
+  md5Of(name: string): Promise<string>;
+  /** Succeeds when the file is not there. */
+  remove(name: string): Promise<void>;
+}
+
 export interface PickedDocument {
   uri: string;
   name: string;
@@ -29,6 +43,7 @@ export type AccessRequest = 'asked' | 'blocked' | 'unavailable';
 export interface Device {
   readonly engine: StorageEngine;
   readonly store: KeyValueStore;
+  readonly privateFiles: PrivateFiles;
   /** Android 11 and later: access is a system setting, and other apps' folders are closed. */
   readonly usesAllFilesAccess: boolean;
 

@@ -1,7 +1,7 @@
 import type { SettingsPages, StartActivity } from '@/modules/storage-bridge/src/settingsPages';
 import type { AndroidGlue, StorageEngine } from '@/modules/storage-bridge/src/types';
 
-import type { KeyValueStore } from './gateway';
+import type { KeyValueStore, PrivateFiles } from './gateway';
 
 /** The part of expo-file-system/legacy that the app uses. */
 export interface LegacyFileSystem {
@@ -28,6 +28,7 @@ export interface Natives {
   settingsPages: SettingsPages;
   fileSystem: LegacyFileSystem;
   store: KeyValueStore;
+  privateFiles: PrivateFiles;
   startActivity: StartActivity;
   /** READ and WRITE_EXTERNAL_STORAGE together, for Android 8 to 10. */
   hasReadWrite(): Promise<boolean>;

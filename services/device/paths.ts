@@ -25,10 +25,15 @@ export function segmentsUnder(root: string, path: string): string[] | null {
   return relative === null ? null : relative.split('/').filter(Boolean);
 }
 
+/** Hermes answers this at once for a string that it holds as ASCII, however long. */
+export function isAscii(text: string): boolean {
+  return !/[\u0080-\uffff]/.test(text);
+}
+
 /** Equal for two spellings that shared storage takes for one name. */
 export function foldCase(text: string): string {
   // On Hermes `normalize` is a call into Java.
-  return (/[^ -~]/.test(text) ? text.normalize() : text).toUpperCase();
+  return (isAscii(text) ? text : text.normalize()).toUpperCase();
 }
 
 /** False for a path with `.`, `..` or an empty name, which may lead anywhere. */

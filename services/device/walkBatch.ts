@@ -19,7 +19,7 @@ export interface BatchColumns {
 const HEADER_LENGTH = 4;
 
 export function readBatch({ fileNames, folderNames, numbers }: WalkBatch): BatchColumns {
-  const all = new Float64Array(numbers.buffer, numbers.byteOffset, numbers.byteLength / 8);
+  const all = numbersIn(numbers);
   let offset = HEADER_LENGTH;
   const take = (length: number): Float64Array => all.subarray(offset, (offset += length));
   return {
@@ -31,4 +31,35 @@ export function readBatch({ fileNames, folderNames, numbers }: WalkBatch): Batch
     folderParents: take(all[2]),
     marks: take(all[3] * 2),
   };
+}
+
+export function writeBatch(columns: BatchColumns): WalkBatch {
+  const { joinedFileNames, folderNames, sizes, modifiedTimes, spans, folderParents, marks } =
+    columns;
+  const header = Float64Array.of(
+    sizes.length,
+    spans.length / 2,
+    folderParents.length,
+    marks.length / 2
+  );
+  const all = joinNumbers([header, sizes, modifiedTimes, spans, folderParents, marks]);
+  return {
+    fileNames: joinedFileNames,
+    folderNames: ['', ...folderNames].join('/'),
+    numbers: new Uint8Array(all.buffer),
+  };
+}
+
+export function joinNumbers(columns: ArrayLike<number>[]): Float64Array {
+  const all = new Float64Array(columns.reduce((length, column) => length + column.length, 0));
+  let offset = 0;
+  for (const column of columns) {
+    all.set(column, offset);
+    offset += column.length;
+  }
+  return all;
+}
+
+export function numbersIn({ buffer, byteOffset, byteLength }: Uint8Array): Float64Array {
+  return new Float64Array(buffer, byteOffset, byteLength / Float64Array.BYTES_PER_ELEMENT);
 }

@@ -1,11 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
+import { stalePathsOf, type StorageChanges } from '@/services/changes/changeFeed';
 import type { Core } from '@/services/core';
 import { comparePaths } from '@/services/device/paths';
 import type { Scanner } from '@/services/scan/scanner';
 import { BUSY } from '@/services/tasks/destructiveLock';
 import { eachInSteps, type Steps } from '@/services/tasks/steps';
-import { Task } from '@/services/tasks/task';
+import { Task, type TaskContext } from '@/services/tasks/task';
 
 import { describeCopies } from './describeCopies';
 import { DuplicateSearch, type DuplicateProgress } from './duplicateSearch';
@@ -42,14 +43,13 @@ export class DuplicateFinder {
   private picker = new OriginalPicker();
   /** Each group that the user changed, as they left it. It outlives the search. */
   private readonly chosen = new Map<string, DuplicateGroup>();
-  /** Files that went while a search ran, and may be in its result. */
-  private removedMeanwhile: Set<string>[] = [];
 
   constructor(
     private readonly core: Core,
     private readonly scanner: Scanner
   ) {
     this.task = new Task(`duplicates:${scanner.volume.id}`, core.device, core.access);
+    core.changes.subscribe(this);
     core.protectedFolders.state.subscribe((now, before) => {
       if (now.folders !== before.folders) this.changeGroups(({ id }) => this.markAgain(id));
     });
@@ -57,32 +57,19 @@ export class DuplicateFinder {
 
   /** Looks at storage afresh. */
   find(): Promise<DuplicateResult> {
-    const { device, access, preferences, volumes, protectedFolders } = this.core;
-    return this.task.start({ phase: 'scan', done: 0, total: 0 }, async context => {
-      this.state.setState({ result: null });
-      this.removedMeanwhile = [];
-      let isScanning = true;
-      context.onStop(() => isScanning && this.scanner.task.cancel());
-      context.throwIfStopped();
-      const index = await this.scanner.requireIndex(true);
-      isScanning = false;
-
-      const search = new DuplicateSearch(device, index, context);
-      const hashed = await search.find(preferences.state.getState().hashMode === 'partial');
-      // Without access, or without the card, every file would merely count as skipped.
-      await access.require();
-      await volumes.require(this.scanner.volume);
-      const found = await context.runSteps(describeCopies(index, hashed, this.isProtected));
-      const { folders } = protectedFolders.state.getState();
-      const groups = await context.runSteps(this.markAll(found));
-      const result = { groups, skippedCount: search.skippedCount };
-      this.state.setState({ result });
-      if (folders !== protectedFolders.state.getState().folders) {
-        this.changeGroups(({ id }) => this.markAgain(id));
-      }
-      this.removedMeanwhile.splice(0).forEach(paths => this.forget(paths));
-      return result;
-    });
+    return this.task.start({ phase: 'scan', done: 0, total: 0 }, context =>
+      this.core.changes.during(async missed => {
+        this.state.setState({ result: null });
+        const { folders } = this.core.protectedFolders.state.getState();
+        const result = await this.search(context);
+        this.state.setState({ result });
+        if (folders !== this.core.protectedFolders.state.getState().folders) {
+          this.changeGroups(({ id }) => this.markAgain(id));
+        }
+        missed.forEach(change => this.apply(change));
+        return this.state.getState().result ?? result;
+      })
+    );
   }
 
   // Each choice returns why it cannot be made, or null when it has been.
@@ -113,11 +100,9 @@ export class DuplicateFinder {
     return null;
   }
 
-  forget(paths: Set<string>): void {
-    if (!this.state.getState().result) {
-      if (this.task.state.getState().progress) this.removedMeanwhile.push(paths);
-      return;
-    }
+  apply(changes: StorageChanges): void {
+    if (!this.state.getState().result) return;
+    const paths = stalePathsOf(changes);
     this.changeGroups(group => {
       if (!group.copies.some(({ path }) => paths.has(path))) return group;
       const copies = this.found.get(group.id)?.copies.filter(({ path }) => !paths.has(path)) ?? [];
@@ -128,6 +113,21 @@ export class DuplicateFinder {
   }
 
   private readonly isProtected = (path: string): boolean => this.core.protectedFolders.covers(path);
+
+  private async search(context: TaskContext<DuplicateProgress>): Promise<DuplicateResult> {
+    const { device, access, preferences, volumes } = this.core;
+    const index = await this.scanner.freshIndex('duplicates', context);
+    const search = new DuplicateSearch(device, index, context);
+    const hashed = await search.find(preferences.state.getState().hashMode === 'partial');
+    // Without access, or without the card, every file would merely count as skipped.
+    await access.require();
+    await volumes.require(this.scanner.volume);
+    const found = await context.runSteps(describeCopies(index, hashed, this.isProtected));
+    return {
+      groups: await context.runSteps(this.markAll(found)),
+      skippedCount: search.skippedCount,
+    };
+  }
 
   /** A running cleanup would remove a copy whatever its mark says by then. */
   private isCleaning(): boolean {

@@ -28,6 +28,11 @@ export class ClassTable {
     this.infoId(ROOT_INFO);
   }
 
+  /** One more than the highest id that a class can have so far. */
+  get idCount(): number {
+    return this.folderInfos.length * CLASSES_PER_FOLDER_INFO;
+  }
+
   infoId(folderInfo: FolderInfo): number {
     const key = `${folderInfo.area}/${folderInfo.app}/${folderInfo.source}/${folderInfo.inRecycleBin}`;
     let id = this.infoIds.get(key);
@@ -55,7 +60,7 @@ export class ClassTable {
 
   /** Adds a page's files to their totals. Returns the largest size in each class. */
   add(classIds: Int32Array, sizes: Float64Array): Map<number, number> {
-    const length = 3 * this.folderInfos.length * CLASSES_PER_FOLDER_INFO;
+    const length = 3 * this.idCount;
     if (this.tally.length < length) this.tally = new Float64Array(2 * length);
     const { tally } = this;
     const seen: number[] = [];
@@ -80,7 +85,7 @@ export class ClassTable {
 
   /** 1 at the id of each class that the rule accepts. */
   maskOf(accepts: (fileClass: FileClass) => boolean): Uint8Array {
-    const mask = new Uint8Array(this.folderInfos.length * CLASSES_PER_FOLDER_INFO);
+    const mask = new Uint8Array(this.idCount);
     for (const { classId, fileClass } of this.totals) mask[classId] = accepts(fileClass) ? 1 : 0;
     return mask;
   }

@@ -1,12 +1,12 @@
 import { emptyTotals, type CategoryTotals } from '@/services/categories/breakdown';
-import { categoryOf } from '@/services/categories/fileClass';
+import { categoryOf, type FileClass } from '@/services/categories/fileClass';
 import { joinPath } from '@/services/device/paths';
 import { FolderMark, type BatchColumns } from '@/services/device/walkBatch';
 import type { FileEntry, ScanScope } from '@/types/storage';
 
 import { ClassTable } from './classTable';
-import { buildPage, nameAt, type FilePage } from './filePage';
-import { FolderTable, NONE, ROOT } from './folderTable';
+import { buildPage, nameAt, REMOVED_SIZE, type FilePage } from './filePage';
+import { FolderTable, NONE, REMOVED_MARK, ROOT } from './folderTable';
 
 /** A file's id is its page times this, plus its slot. No batch comes near this size. */
 const IDS_PER_PAGE = 65_536;
@@ -24,6 +24,7 @@ export class FileIndex {
   tooDeepCount = 0;
   /** The first few folders that refused a listing. */
   readonly refusedFolders: number[] = [];
+  readonly removedFolders: number[] = [];
   /** The folder whose files came last. */
   latestFolder = ROOT;
   /** False when the walk was stopped early, so that a folder may hold more than is known. */
@@ -43,7 +44,7 @@ export class FileIndex {
 
   /** Without the root, and without hidden folders that were left out. */
   get folderCount(): number {
-    return this.folders.length - 1 - this.hiddenFolderCount;
+    return this.folders.length - 1 - this.hiddenFolderCount - this.removedFolders.length;
   }
 
   get entryCount(): number {
@@ -54,7 +55,6 @@ export class FileIndex {
     const { folderNames, folderParents, marks, spans } = batch;
     this.folders.add(folderNames, folderParents);
     for (let i = 0; i < marks.length; i += 2) this.mark(marks[i], marks[i + 1]);
-    if (spans.length === 0) return;
 
     let fileId = this.pages.length * IDS_PER_PAGE;
     this.pages.push(buildPage(batch, fileId, this.folders, this.classes));
@@ -67,7 +67,7 @@ export class FileIndex {
       fileId += spanLengths[span] = spans[i + 1];
     }
     this.fileCount += batch.sizes.length;
-    this.latestFolder = spans[spans.length - 2];
+    this.latestFolder = spans[spans.length - 2] ?? this.latestFolder;
   }
 
   private mark(folder: number, mark: number): void {
@@ -80,6 +80,35 @@ export class FileIndex {
     }
   }
 
+  /** After `rollUp`. A size of `REMOVED_SIZE` takes the file out. */
+  changeFile(fileId: number, sizeBytes: number, modifiedAt: number): void {
+    const found = this.locate(fileId);
+    if (!found) return;
+    const { page, slot } = found;
+    const lostCount = sizeBytes === REMOVED_SIZE ? 1 : 0;
+    const lostBytes = page.sizes[slot] - Math.max(0, sizeBytes);
+    const classId = page.classIds[slot];
+    const total = this.classes.totalOf(classId);
+    total.bytes -= lostBytes;
+    total.fileCount -= lostCount;
+    this.fileCount -= lostCount;
+    this.folders.subtract(page.folders[slot], lostBytes, lostCount, 0);
+    page.sizes[slot] = sizeBytes;
+    page.modifiedTimes[slot] = modifiedAt;
+    page.largestByClass.set(classId, Math.max(sizeBytes, page.largestByClass.get(classId) ?? 0));
+    page.timeRange = undefined;
+    page.isUnsaved = true;
+  }
+
+  /** After `rollUp`, for a folder that holds nothing. */
+  removeFolder(folder: number): void {
+    const { folders } = this;
+    if (folder === ROOT || folders.marks[folder] & REMOVED_MARK) return;
+    folders.marks[folder] |= REMOVED_MARK;
+    folders.subtract(folders.parents[folder], 0, 0, 1);
+    this.removedFolders.push(folder);
+  }
+
   totals(): CategoryTotals {
     const totals = emptyTotals();
     for (const { fileClass, bytes, fileCount } of this.classes.totals) {
@@ -90,11 +119,16 @@ export class FileIndex {
     return totals;
   }
 
-  /** Undefined for an id that is not of this index. */
+  /** Undefined for an id that is not of this index, or whose file was removed. */
   locate(fileId: number): { page: FilePage; slot: number } | undefined {
     const page = this.pages[Math.floor(fileId / IDS_PER_PAGE)];
     const slot = fileId % IDS_PER_PAGE;
-    return page && slot < page.sizes.length ? { page, slot } : undefined;
+    return page?.sizes[slot] >= 0 ? { page, slot } : undefined;
+  }
+
+  classOf(fileId: number): FileClass {
+    const page = this.pages[Math.floor(fileId / IDS_PER_PAGE)];
+    return this.classes.totalOf(page.classIds[fileId % IDS_PER_PAGE]).fileClass;
   }
 
   folderOf(fileId: number): number {

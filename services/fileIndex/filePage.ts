@@ -12,6 +12,10 @@ export const REMOVED_SIZE = -1;
 export interface FilePage {
   /** The id of the file in slot 0. */
   firstId: number;
+  /** What the page was built from. Its sizes and times are the page's own. */
+  batch: BatchColumns;
+  /** A file of it was removed or edited since the index was saved. */
+  isUnsaved: boolean;
   names: string;
   /** Where each name's `/` is in `names`, and then the end. */
   nameStarts: Int32Array;
@@ -21,6 +25,8 @@ export interface FilePage {
   classIds: Int32Array;
   /** The largest size in each class, which lets a search skip the page. */
   largestByClass: Map<number, number>;
+  /** Its oldest and newest times, once a sort by date has asked for them. */
+  timeRange?: number[];
 }
 
 export function nameAt({ names, nameStarts }: FilePage, slot: number): string {
@@ -79,6 +85,8 @@ export function buildPage(
   const largestByClass = classTable.add(classIds, sizes);
   return {
     firstId,
+    batch,
+    isUnsaved: true,
     names: joinedFileNames,
     nameStarts,
     sizes,
@@ -86,5 +94,24 @@ export function buildPage(
     folders,
     classIds,
     largestByClass,
+  };
+}
+
+/** The page as a walk would give it now: nothing of a removed file is left, not even its name. */
+export function currentBatchOf(page: FilePage): BatchColumns {
+  const { batch, sizes, modifiedTimes, folders } = page;
+  if (!sizes.includes(REMOVED_SIZE)) return batch;
+  const slots = Array.from(sizes.keys()).filter(slot => sizes[slot] !== REMOVED_SIZE);
+  const spans: number[] = [];
+  for (const slot of slots) {
+    if (spans[spans.length - 2] !== folders[slot]) spans.push(folders[slot], 0);
+    spans[spans.length - 1]++;
+  }
+  return {
+    ...batch,
+    joinedFileNames: slots.map(slot => `/${nameAt(page, slot)}`).join(''),
+    sizes: new Float64Array(slots.map(slot => sizes[slot])),
+    modifiedTimes: new Float64Array(slots.map(slot => modifiedTimes[slot])),
+    spans: new Float64Array(spans),
   };
 }

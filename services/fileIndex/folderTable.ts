@@ -26,6 +26,7 @@ export class FolderTable {
   readonly bytes = [0];
   readonly fileCounts = [0];
   readonly folderCounts = [0];
+  private lastPath = { folder: NONE, path: '' };
 
   constructor(
     readonly root: string,
@@ -99,13 +100,16 @@ export class FolderTable {
   }
 
   pathOf(folder: number): string {
-    return joinPath(this.root, this.relativePathOf(folder));
+    // Neighbouring files mostly share their folder.
+    if (this.lastPath.folder !== folder) {
+      this.lastPath = { folder, path: joinPath(this.root, this.relativePathOf(folder)) };
+    }
+    return this.lastPath.path;
   }
 
-  /** 1 at each folder that is at or beneath one of the relative paths, in any letter case. */
-  *maskBeneath(relativePaths: string[]): Steps<Uint8Array> {
-    const mask = new Uint8Array(this.length);
-    if (relativePaths.length === 0) return mask;
+  /** The folders at these relative paths, in any letter case. */
+  *findInAnyCase(relativePaths: string[]): Steps<number[]> {
+    const found: number[] = [];
     for (const path of relativePaths) {
       let matches = [ROOT];
       for (const name of foldCase(path).split('/').filter(Boolean)) {
@@ -115,11 +119,19 @@ export class FolderTable {
           if (foldCase(this.names[id]) === name) matches.push(id);
         });
       }
-      for (const id of matches) mask[id] = 1;
+      found.push(...matches);
     }
+    return found;
+  }
+
+  /** 1 at each of these folders, and at all beneath them. */
+  *maskBeneath(tops: number[]): Steps<Uint8Array> {
+    const mask = new Uint8Array(this.length);
+    if (tops.length === 0) return mask;
+    for (const id of tops) mask[id] = 1;
     const { parents } = this;
     yield* inRanges(this.length, 4 * FOLDERS_PER_STEP, (start, end) => {
-      for (let id = start || 1; id < end; id++) mask[id] |= mask[parents[id]];
+      for (let id = start || 1; id < end; id++) if (mask[parents[id]]) mask[id] = 1;
     });
     return mask;
   }

@@ -31,11 +31,18 @@ export function formatDate(time: number): string {
   return dayjs(time).format('D MMM YYYY');
 }
 
+/** The time for a moment of today, and else the date. */
+export function formatDay(time: number): string {
+  return dayjs(time).format(dayjs(time).isSame(Date.now(), 'day') ? 'HH:mm' : 'D MMM');
+}
+
 export function formatDateTime(time: number): string {
   return dayjs(time).format('D MMM YYYY, HH:mm');
 }
 
 export function formatAge(time: number, now: number): string {
+  // A time that lies ahead has no age: the clock has been set back since.
+  if (time - now > 60_000) return `on ${formatDateTime(time)}`;
   return now - time < 60_000 ? 'just now' : dayjs(time).from(now);
 }
 

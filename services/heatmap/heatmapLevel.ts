@@ -1,11 +1,14 @@
-import type { FileIndex } from '@/services/fileIndex/fileIndex';
-import { listFolder, type FolderChild } from '@/services/fileIndex/folderListing';
+import type { FolderChild } from '@/services/fileIndex/folderNode';
+import type { FolderListing } from '@/services/query/listFolder';
+import { bytesOf } from '@/services/sums';
 
 import { squarify, type Rectangle } from './treemap';
 
 /** The lower bound of each size band, smallest band first. */
 export const SIZE_BANDS = [0, 1e7, 1e8, 1e9, 1e10];
 const TAPPABLE_AREA = 48 * 48;
+/** More than fit on a tablet at a size that can be tapped. */
+export const MOST_TILES = 300;
 
 export interface HeatmapTile extends Rectangle {
   /** Null for the one tile that stands for all that is too small to tap. */
@@ -19,21 +22,17 @@ function bandOf(sizeBytes: number): number {
   return SIZE_BANDS.filter(bound => sizeBytes >= bound).length - 1;
 }
 
-export function layOutLevel(
-  index: FileIndex,
-  folder: number,
-  width: number,
-  height: number
-): HeatmapTile[] {
-  const minBytes = Math.max(1, (index.folders.bytes[folder] * TAPPABLE_AREA) / (width * height));
-  const { refs, childOf, small, unnamed } = listFolder(index, folder, minBytes);
+export function layOutLevel(listing: FolderListing, width: number, height: number): HeatmapTile[] {
+  const { folder, children, files, subfolderIds, unnamed } = listing;
+  const minBytes = Math.max(1, (folder.sizeBytes * TAPPABLE_AREA) / (width * height));
+  const tappable = children.filter(({ sizeBytes }) => sizeBytes >= minBytes);
   const merged = {
     child: null,
-    sizeBytes: small.bytes + unnamed.bytes,
-    mergedCount: small.fileCount + unnamed.fileCount,
+    sizeBytes: folder.sizeBytes - bytesOf(tappable),
+    mergedCount: files.fileCount + subfolderIds.length + unnamed.fileCount - tappable.length,
   };
   const items = [
-    ...refs.map(childOf).map(child => ({ child, sizeBytes: child.sizeBytes, mergedCount: 0 })),
+    ...tappable.map(child => ({ child, sizeBytes: child.sizeBytes, mergedCount: 0 })),
     merged,
   ]
     .filter(item => item.sizeBytes > 0)

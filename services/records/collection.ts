@@ -1,13 +1,16 @@
 import type * as z from 'zod/mini';
 import { createStore } from 'zustand/vanilla';
 
-import type { RecordStore } from './recordStore';
+import { byteLengthOf, type RecordStore } from './recordStore';
 
 export const KEPT_JOBS = 1000;
+/** AsyncStorage holds 6 MB in all, and there are two kinds of job. */
+const KEPT_BYTES = 2_000_000;
 
 /** Records of one kind, newest first. Memory leads, so the app works when the store does not. */
 export class Collection<Item extends { id: string; order: number }> {
   readonly state = createStore<{ items: Item[] }>(() => ({ items: [] }));
+  private readonly storedBytes = new WeakMap<Item, number>();
 
   constructor(
     private readonly records: RecordStore,
@@ -41,8 +44,32 @@ export class Collection<Item extends { id: string; order: number }> {
     return isRemoved;
   }
 
-  async keepNewest(count: number): Promise<void> {
-    await this.remove(this.items.slice(count));
+  /** Drops the oldest items beyond `KEPT_JOBS`, or beyond their share of the store. */
+  async trim(): Promise<void> {
+    let room = KEPT_BYTES;
+    const count = this.items.findIndex(
+      (item, position) => position === KEPT_JOBS || (room -= this.storedBytesOf(item)) < 0
+    );
+    if (count > 0) await this.remove(this.items.slice(count));
+  }
+
+  /** Removes the oldest of the spare items until this many bytes are free. Returns how many are. */
+  async giveUp(bytes: number, isSpare: (item: Item) => boolean): Promise<number> {
+    const doomed: Item[] = [];
+    let freed = 0;
+    for (const item of this.items.filter(isSpare).reverse()) {
+      if (freed >= bytes) break;
+      doomed.push(item);
+      freed += this.storedBytesOf(item);
+    }
+    return (await this.remove(doomed)) ? freed : 0;
+  }
+
+  private storedBytesOf(item: Item): number {
+    const bytes =
+      this.storedBytes.get(item) ?? byteLengthOf(this.prefix + item.id + JSON.stringify(item));
+    this.storedBytes.set(item, bytes);
+    return bytes;
   }
 
   /** For launch, when whatever is still marked as running died with the last process. */

@@ -3,19 +3,30 @@ import * as z from 'zod/mini';
 import type { KeyValueStore } from '@/services/device/gateway';
 import type { Notices } from '@/services/notices/notices';
 
-const FORMAT_VERSION = 1;
+import { upgradeFromFormatOne } from './formatOne';
+
+const FORMAT_VERSION = 2;
 const SET_ASIDE = 'damaged:';
 
-const COULD_NOT_SAVE =
+export const COULD_NOT_SAVE =
   'Something could not be saved, most likely because the phone is full. Scanning and cleaning still work.';
 const COULD_NOT_READ = 'Some saved data could not be read. Your files are not affected.';
 const WAS_DAMAGED = 'A damaged record was set aside. Your files are not affected.';
 
+/** SQLite's and a browser's words for it. Neither gives a code. */
+const FULL = /full|quota|NO_SPACE/i;
+
+export function byteLengthOf(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
 const envelopeSchema = z.object({ v: z.int().check(z.positive()), data: z.unknown() });
 
-function envelopeOf(text: string): z.infer<typeof envelopeSchema> | null {
+/** With its data in today's format, unless it is of a later one. */
+function envelopeOf(key: string, text: string): z.infer<typeof envelopeSchema> | null {
   try {
-    return envelopeSchema.parse(JSON.parse(text));
+    const { v, data } = envelopeSchema.parse(JSON.parse(text));
+    return { v, data: v === 1 ? upgradeFromFormatOne(key, data) : data };
   } catch {
     return null;
   }
@@ -26,6 +37,10 @@ function envelopeOf(text: string): z.infer<typeof envelopeSchema> | null {
  * here throws: a full disk is when the app is needed most.
  */
 export class RecordStore {
+  /** Removes records worth this many bytes. Resolves to whether any went. */
+  makeRoom: (bytes: number) => Promise<boolean> = async () => false;
+  private isRoomOfUse = true;
+
   constructor(
     private readonly store: KeyValueStore,
     private readonly notices: Notices
@@ -39,7 +54,7 @@ export class RecordStore {
   async read<Data>(keys: string[], schema: z.ZodMiniType<Data>): Promise<Data[]> {
     const records: Data[] = [];
     for (const [key, text] of await this.readTexts(keys)) {
-      const envelope = envelopeOf(text);
+      const envelope = envelopeOf(key, text);
       // A later release's record is not damaged. It stays for that release.
       if (envelope && envelope.v > FORMAT_VERSION) continue;
       const parsed = envelope && schema.safeParse(envelope.data);
@@ -60,7 +75,7 @@ export class RecordStore {
     try {
       const [[, text]] = await this.store.multiGet([key]);
       if (text === null) return 'absent';
-      const envelope = envelopeOf(text);
+      const envelope = envelopeOf(key, text);
       return envelope && envelope.v <= FORMAT_VERSION ? schema.parse(envelope.data) : 'unreadable';
     } catch {
       return 'unreadable';
@@ -70,7 +85,16 @@ export class RecordStore {
   /** Resolves to whether it was stored. */
   async write(key: string, data: unknown): Promise<boolean> {
     const text = JSON.stringify({ v: FORMAT_VERSION, data });
-    return (await this.attempt(this.store.setItem(key, text), COULD_NOT_SAVE)) !== null;
+    const written = this.store.setItem(key, text).catch(async (error: unknown) => {
+      if (!FULL.test(String(error)) || !this.isRoomOfUse) throw error;
+      if (!(await this.makeRoom(byteLengthOf(key + text)))) throw error;
+      // If room in the store does not help, no more of the user's history is given up for it.
+      this.isRoomOfUse = false;
+      return this.store.setItem(key, text);
+    });
+    const isWritten = (await this.attempt(written, COULD_NOT_SAVE)) !== null;
+    this.isRoomOfUse ||= isWritten;
+    return isWritten;
   }
 
   async remove(keys: string[]): Promise<boolean> {
@@ -85,6 +109,12 @@ export class RecordStore {
     return this.remove(
       texts.filter(([, text]) => written.some(name => text.includes(name))).map(([key]) => key)
     );
+  }
+
+  /** Resolves to whether there were any. */
+  async removeSetAside(): Promise<boolean> {
+    const keys = await this.keysWith(SET_ASIDE);
+    return keys.length > 0 && this.remove(keys);
   }
 
   private async readTexts(keys: string[]): Promise<[key: string, text: string][]> {

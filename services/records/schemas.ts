@@ -1,15 +1,21 @@
 import * as z from 'zod/mini';
 
-import { FACETS } from '@/services/categories/fileClass';
-import { CATEGORIES, LIST_IDS } from '@/types/storage';
+import { REASONS, type ReasonCode } from '@/services/tasks/errors';
+import { CATEGORIES } from '@/types/storage';
 
-// Stored format 1. A released shape changes only with a new version and a migration.
+// Stored format 2. A released shape changes only with a new version and a migration.
 
 const amount = z.number().check(z.nonnegative());
 const time = z.number();
 const total = { bytes: amount, fileCount: amount };
 /** `order` sorts records even when the phone's clock has been set back. */
 const listed = { id: z.string(), order: z.number() };
+
+/** A pair of private files, one of text and one of numbers. */
+const bundle = z.object({ name: z.string(), textMd5: z.string(), numbersMd5: z.string() });
+export type Bundle = z.infer<typeof bundle>;
+
+const reasonCode = z.enum(Object.keys(REASONS) as ReasonCode[]);
 
 export const MAX_DEPTH = 20;
 export const PASS_COUNTS = [1, 3, 7] as const;
@@ -47,7 +53,7 @@ export const snapshotSchema = z.object({
   depthUsed: z.nullable(amount),
   showHidden: z.boolean(),
   totalBytes: amount,
-  /** Removals are taken out of this and of the totals, but never out of `measuredUsedBytes`. */
+  /** The figures are those of the scan's index as last saved. Only `measuredUsedBytes` is fixed. */
   usedBytes: amount,
   measuredUsedBytes: amount,
   freeBytes: amount,
@@ -57,40 +63,22 @@ export const snapshotSchema = z.object({
   hiddenFolderCount: amount,
   tooDeepCount: amount,
   totals: z.record(z.enum(CATEGORIES), z.object(total)),
+  /** Kept while the scan is, or may become, the baseline of What changed. */
+  folderSizes: z.nullable(bundle),
 });
 export type ScanSnapshot = z.infer<typeof snapshotSchema>;
 
-const fileList = z.object({
-  ...total,
-  files: z.array(z.object({ path: z.string(), sizeBytes: amount, modifiedAt: time })),
+/** Names a volume's saved index. Writing it is what makes a save count. */
+export const savedIndexSchema = z.object({
+  volumeId: z.string(),
+  snapshotId: z.string(),
+  lastSeenAt: time,
+  /** Null for a scan of format 1, which had no index. */
+  segments: z.nullable(z.array(bundle)),
+  /** Holds the ids of removed folders. Deleting it withdraws the index, also on a full disk. */
+  seal: bundle,
 });
-const part = z.object({
-  ...total,
-  category: z.enum(CATEGORIES),
-  facet: z.enum(FACETS),
-  label: z.string(),
-});
-const growth = z.object({ path: z.string(), bytes: amount });
-
-/** What the dashboard and its lists show on a cold start. `id` is the snapshot's. */
-export const detailsSchema = z.object({
-  id: z.string(),
-  lists: z.record(z.enum(LIST_IDS), fileList),
-  parts: z.array(part),
-  growth: z.array(growth),
-  refusedFolders: z.array(z.string()),
-});
-export type ScanDetails = z.infer<typeof detailsSchema>;
-export type FileList = z.infer<typeof fileList>;
-export type Part = z.infer<typeof part>;
-export type Growth = z.infer<typeof growth>;
-
-/** A scan's largest folders by relative path. No folder left out was larger than `floor`. */
-export const folderSizesSchema = z.object({
-  floor: amount,
-  folders: z.array(z.tuple([z.string(), amount])),
-});
-export type FolderSizes = z.infer<typeof folderSizesSchema>;
+export type SavedIndexRecord = z.infer<typeof savedIndexSchema>;
 
 export const cleanupJobSchema = z.object({
   ...listed,
@@ -115,7 +103,7 @@ export const shredJobSchema = z.object({
   progress: amount,
   /** The file still exists, and some of it may have been overwritten. */
   partlyOverwritten: z.boolean(),
-  error: z.nullable(z.string()),
+  error: z.nullable(reasonCode),
   startedAt: time,
   finishedAt: z.nullable(time),
 });

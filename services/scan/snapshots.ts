@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 import { breakdownOf, perCategory } from '@/services/categories/breakdown';
 import type { ScanSnapshot } from '@/services/records/schemas';
 import { isSameScope } from '@/services/settings/preferences';
@@ -5,7 +7,7 @@ import { CATEGORIES, type Category, type ScanScope } from '@/types/storage';
 
 // Every list of snapshots here is newest first.
 
-function scopeOf({ depthUsed, showHidden }: ScanSnapshot): ScanScope {
+export function scopeOf({ depthUsed, showHidden }: ScanSnapshot): ScanScope {
   return { depth: depthUsed, showHidden };
 }
 
@@ -14,26 +16,31 @@ export function isUsable(snapshot: ScanSnapshot): boolean {
   return snapshot.status === 'done' || snapshot.reachedLimit;
 }
 
-/** What the dashboard shows. A cancelled scan shows only while there is nothing better. */
-export function shownSnapshot(
-  snapshots: ScanSnapshot[],
-  volumeId: string
-): ScanSnapshot | undefined {
-  const own = snapshots.filter(snapshot => snapshot.volumeId === volumeId);
-  return own.find(isUsable) ?? own.find(({ status }) => status === 'cancelled');
+export function isComparable(a: ScanSnapshot, b: ScanSnapshot): boolean {
+  return (
+    a.status === 'done' &&
+    b.status === 'done' &&
+    a.volumeId === b.volumeId &&
+    isSameScope(scopeOf(a), scopeOf(b))
+  );
 }
 
-export function previousComparable(
+/**
+ * What a scan is compared with: the last comparable scan of an earlier day or, when there is none,
+ * the first of its own day. So scanning again never moves it.
+ */
+export function baselineOf(
   snapshots: ScanSnapshot[],
   current: ScanSnapshot
 ): ScanSnapshot | undefined {
-  if (current.status !== 'done') return undefined;
-  return snapshots.find(
-    other =>
-      other.order < current.order &&
-      other.status === 'done' &&
-      other.volumeId === current.volumeId &&
-      isSameScope(scopeOf(other), scopeOf(current))
+  const earlier = snapshots.filter(
+    other => other.order < current.order && isComparable(other, current)
+  );
+  const measured = earlier.filter(({ folderSizes }) => folderSizes);
+  const candidates = measured.length > 0 ? measured : earlier;
+  return (
+    candidates.find(({ startedAt }) => !dayjs(startedAt).isSame(current.startedAt, 'day')) ??
+    candidates[candidates.length - 1]
   );
 }
 
@@ -46,9 +53,4 @@ export function changesBetween(
     const row = CATEGORIES.indexOf(category);
     return rowsAfter[row].bytes - rowsBefore[row].bytes;
   });
-}
-
-/** The scans that measured used space, oldest first. */
-export function usageHistory(snapshots: ScanSnapshot[], volumeId: string): ScanSnapshot[] {
-  return snapshots.filter(s => s.volumeId === volumeId && isUsable(s)).reverse();
 }

@@ -1,14 +1,18 @@
 import type { Core } from '@/services/core';
 import { Collection } from '@/services/records/collection';
 import { shredJobSchema, type ShredJob } from '@/services/records/schemas';
-import { AppError } from '@/services/tasks/errors';
+import { AppError, REASONS } from '@/services/tasks/errors';
 
-function interruptionOf({ id, status }: ShredJob): Partial<ShredJob> {
-  const error =
-    status === 'deleting'
-      ? `The app was closed after the last pass. The overwritten file may be left, under its own name or as ${id}`
-      : 'The app was closed before it finished';
-  return { status: 'failed', error };
+function interruptionOf({ status }: ShredJob): Partial<ShredJob> {
+  return {
+    status: 'failed',
+    error: status === 'deleting' ? 'APP_CLOSED_WHILE_DELETING' : 'APP_CLOSED',
+  };
+}
+
+export function failureOf({ id, error }: ShredJob): string | null {
+  if (error !== 'APP_CLOSED_WHILE_DELETING') return error && REASONS[error];
+  return `${REASONS[error]}. The overwritten file may be left, under its own name or as ${id}`;
 }
 
 export function isUnfinished({ status }: ShredJob): boolean {
@@ -31,7 +35,7 @@ export class ShredHistory {
 
   /** Deletes the entries, and their names and paths from every other record. A running job stays. */
   async delete(entries: ShredJob[]): Promise<void> {
-    const { scans, records } = this.core;
+    const { changes, records } = this.core;
     const finished = entries.filter(entry => !isUnfinished(entry));
     const ids = new Set(finished.map(({ id }) => id));
     const named = finished.filter(({ fileName }) => fileName !== '');
@@ -41,9 +45,8 @@ export class ShredHistory {
       job => paths.has(job.originalPath.toLowerCase()) && !ids.has(job.id) && !isUnfinished(job)
     );
 
+    await changes.track([], async ({ forgottenNames }) => forgottenNames.push(...names));
     const outcomes = await Promise.all([
-      // By name, because the file may have been scanned somewhere else.
-      scans.forgetNames(names),
       records.removeSetAsideNaming(names),
       ...twins.map(twin => this.jobs.put({ ...twin, fileName: '', originalPath: '' })),
     ]);

@@ -1,12 +1,12 @@
+import type { StorageChanges } from '@/services/changes/changeFeed';
 import { tellMediaStore } from '@/services/cleanup/mediaStore';
 import type { Core } from '@/services/core';
 import { errorCodeOf } from '@/services/device/errors';
 import { nameOf } from '@/services/device/paths';
 import { deleteShredded, type ShredTarget } from '@/services/guard/shreddedFile';
-import { KEPT_JOBS, type Collection } from '@/services/records/collection';
+import type { Collection } from '@/services/records/collection';
 import type { PassCount, ShredJob } from '@/services/records/schemas';
-import type { JobRemoval } from '@/services/scan/afterRemoval';
-import { AppError, CancelledError, reasonCodeOf, reasonOf, REASONS } from '@/services/tasks/errors';
+import { AppError, CancelledError, reasonCodeOf } from '@/services/tasks/errors';
 import { Task, type TaskContext } from '@/services/tasks/task';
 
 import { overwriteOnce } from './overwrite';
@@ -22,8 +22,7 @@ export class Shredder {
 
   constructor(
     private readonly core: Core,
-    private readonly jobs: Collection<ShredJob>,
-    private readonly applyRemoval: (removal: JobRemoval) => Promise<void>
+    private readonly jobs: Collection<ShredJob>
   ) {
     this.task = new Task('shred', core.device, core.access);
   }
@@ -60,13 +59,18 @@ export class Shredder {
       finishedAt: null,
     };
     return this.core.lock.hold(() =>
-      this.task.start(queued, context => this.carryOut(target, queued, context))
+      this.task.start(queued, context =>
+        this.core.changes.track([target.path], changes =>
+          this.carryOut(target, queued, changes, context)
+        )
+      )
     );
   }
 
   private async carryOut(
     target: ShredTarget,
     queued: ShredJob,
+    changes: StorageChanges,
     context: TaskContext<ShredJob>
   ): Promise<ShredJob> {
     const { device } = this.core;
@@ -80,7 +84,7 @@ export class Shredder {
     };
 
     await advance({});
-    await this.jobs.keepNewest(KEPT_JOBS);
+    await this.jobs.trim();
     try {
       const firstBytes = await this.overwrite(target, queued.passes, context, advance, progress => {
         hasWritten = true;
@@ -92,11 +96,27 @@ export class Shredder {
       // The job's id is random, and says where the file is if the process dies here.
       await deleteShredded(device, target, firstBytes, queued.id);
     } catch (error) {
+      if (record.currentPass > 0) await this.noteWhatIsLeft(target, record, changes);
       return advance(await this.endingFor(error, record, hasWritten));
     }
+    changes.removedFiles.push(target);
+    changes.forgottenNames.push(queued.fileName);
     await tellMediaStore(device, [target.path]);
-    await this.applyRemoval({ files: [target], folders: [], startedAt: queued.startedAt });
     return advance({ status: 'done', partlyOverwritten: false, finishedAt: Date.now() });
+  }
+
+  /** A list that still had the file's old time could not delete it. */
+  private async noteWhatIsLeft(
+    target: ShredTarget,
+    { status, fileName }: ShredJob,
+    changes: StorageChanges
+  ): Promise<void> {
+    const now = await this.core.device.engine.inspectFile(target.path).catch(() => null);
+    if (now) changes.editedFiles.push({ ...target, ...now });
+    else if (status === 'deleting') {
+      changes.removedFiles.push(target);
+      changes.forgottenNames.push(fileName);
+    }
   }
 
   private async endingFor(
@@ -113,7 +133,7 @@ export class Shredder {
     if (!isCancelled) this.core.notices.post('A shred failed. History says why.');
     return {
       status: isCancelled ? 'cancelled' : 'failed',
-      error: isCancelled ? null : wasRefused ? REASONS.CANNOT_WRITE : reasonOf(cause),
+      error: isCancelled ? null : wasRefused ? 'CANNOT_WRITE' : reasonCodeOf(cause),
       partlyOverwritten:
         record.partlyOverwritten && !isUntouched && reasonCodeOf(cause) !== 'REPLACED',
       finishedAt: Date.now(),

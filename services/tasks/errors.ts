@@ -28,6 +28,8 @@ export const REASONS = {
   NOT_THE_CHOSEN_FILE: 'The file has changed since you chose it',
   REPLACED: 'Another app saved a new file under this name, so that file stays',
   WRITTEN_MEANWHILE: 'Another app wrote to the file during the shred, so it stays',
+  APP_CLOSED: 'The app was closed before it finished',
+  APP_CLOSED_WHILE_DELETING: 'The app was closed after the last pass',
   STILL_THERE: 'The file is still there after deleting',
 };
 export type ReasonCode = keyof typeof REASONS;

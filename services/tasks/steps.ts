@@ -1,3 +1,5 @@
+import type { Device } from '@/services/device/gateway';
+
 /** Long work that yields every few milliseconds, so that a caller can keep the UI running. */
 export type Steps<Result = void> = Generator<void, Result, void>;
 
@@ -47,4 +49,12 @@ export function* eachInSteps<Item>(
   visit: (item: Item) => void
 ): Steps {
   yield* inRanges(items.length, perStep, (start, end) => items.slice(start, end).forEach(visit));
+}
+
+/** For work that must end whatever happens, because half of it would leave a wrong result. */
+export function runToEnd<Result>(
+  steps: Steps<Result>,
+  device: Pick<Device, 'pause'>
+): Promise<Result> {
+  return runSteps(steps, () => device.pause().catch(() => {}));
 }

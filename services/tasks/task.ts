@@ -21,13 +21,22 @@ export interface TaskContext<Progress> {
   runSteps<Result>(steps: Steps<Result>): Promise<Result>;
 }
 
+export interface TaskState<Progress, Result> {
+  /** Null while nothing runs. */
+  progress: Progress | null;
+  /** How the latest start ended, until the next start or a `reset`. */
+  result: Result | null;
+  error: unknown;
+}
+
+const IDLE = { progress: null, result: null, error: null };
+
 /**
  * Gives every kind of long work the same life: it needs access, keeps the screen awake, reports
  * progress, can be cancelled, and outlives the screen that started it.
  */
 export class Task<Progress, Result> {
-  /** `progress` is null while nothing runs. */
-  readonly state = createStore<{ progress: Progress | null }>(() => ({ progress: null }));
+  readonly state = createStore<TaskState<Progress, Result>>(() => IDLE);
   private active: Promise<Result> | null = null;
   private stopReason: Error | null = null;
   private stopListeners: (() => void)[] = [];
@@ -51,6 +60,16 @@ export class Task<Progress, Result> {
     this.stop(new CancelledError());
   }
 
+  /** Forgets how the latest start ended. */
+  reset(): void {
+    if (!this.active) this.state.setState(IDLE);
+  }
+
+  /** Resolves once no stopped work is still winding down, which a start would join. */
+  async ready(): Promise<void> {
+    while (this.stopReason) await this.active?.catch(() => {});
+  }
+
   private stop(reason: Error): void {
     if (!this.active || this.stopReason) return;
     this.stopReason = reason;
@@ -61,24 +80,25 @@ export class Task<Progress, Result> {
     initial: Progress,
     work: (context: TaskContext<Progress>) => Promise<Result>
   ): Promise<Result> {
-    this.state.setState({ progress: initial });
+    const ending: TaskState<Progress, Result> = { ...IDLE };
+    this.state.setState({ ...IDLE, progress: initial });
     const unsubscribe = this.access.state.subscribe(({ status }) => {
       if (status !== 'granted') this.stop(new AccessRemovedError());
     });
     this.setAwake(true);
     try {
       await this.access.require();
-      return await work(this.createContext());
+      return (ending.result = await work(this.createContext()));
     } catch (error) {
       // Lost access shows up as all sorts of errors.
-      throw await this.access.explain(error);
+      throw (ending.error = await this.access.explain(error));
     } finally {
       unsubscribe();
       this.setAwake(false);
       this.active = null;
       this.stopReason = null;
       this.stopListeners = [];
-      this.state.setState({ progress: null });
+      this.state.setState(ending);
     }
   }
 

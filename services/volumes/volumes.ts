@@ -22,6 +22,7 @@ export function volumeHolding<V extends Volume>(volumes: V[], path: string): V |
 
 export class Volumes {
   readonly state = createStore<VolumesState>(() => ({ mounted: [], selectedId: '' }));
+  private readonly seenRoots = new Set<string>();
 
   constructor(
     private readonly device: Device,
@@ -30,6 +31,11 @@ export class Volumes {
 
   get mounted(): MountedVolume[] {
     return this.state.getState().mounted;
+  }
+
+  /** Also true on a card that has been pulled since. */
+  wasOnAVolume(path: string): boolean {
+    return [...this.seenRoots].some(root => relativeTo(root, path) !== null);
   }
 
   select(selectedId: string): void {
@@ -41,6 +47,7 @@ export class Volumes {
     const measured = await Promise.all((await this.device.listVolumes()).map(v => this.measure(v)));
     const mounted = measured.filter(volume => volume !== null);
     if (mounted.length === 0) throw new AppError('Android reports no storage right now');
+    mounted.forEach(({ root }) => this.seenRoots.add(root));
     const { selectedId } = this.state.getState();
     const selected = mounted.find(({ id }) => id === selectedId);
     const gone = !selected && this.mounted.find(({ id }) => id === selectedId);

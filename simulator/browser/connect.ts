@@ -3,8 +3,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createDevice } from '@/services/device/createDevice';
 import type { Device } from '@/services/device/gateway';
 
+import { privateFilesIn } from '../privateFiles';
 import { simulateAndroid } from '../simulatedAndroid';
 import { createBrowserSystem } from './browserSystem';
+import { cacheBytes } from './cacheBytes';
 import { boundHostDisk } from './hostBinding';
 import { createSampleDisk } from './sampleDisk';
 
@@ -25,6 +27,7 @@ export function connectDevice(): Device {
       disk,
       system: createBrowserSystem(disk),
       store: AsyncStorage,
+      privateFiles: privateFilesIn(cacheBytes),
       pause: nextTask,
       apiLevel: Number(query.get('api')) || undefined,
     })

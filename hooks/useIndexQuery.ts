@@ -1,0 +1,76 @@
+import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { FileIndex } from '@/services/fileIndex/fileIndex';
+import type { Growth } from '@/services/growth/findGrowth';
+import type { QueryContext } from '@/services/query/fileFilter';
+import { CancelledError } from '@/services/tasks/errors';
+import { runSteps, type Steps } from '@/services/tasks/steps';
+
+import { services } from './appServices';
+import { useShownScan } from './useScan';
+import { useVolume } from './useVolume';
+
+export type Derivation<Result> = (index: FileIndex, context: QueryContext) => Steps<Result>;
+
+export interface Derived<Result> {
+  /** Undefined until there is an index, and the first answer. */
+  data: Result | undefined;
+  /** `data` is the answer to an earlier question, and the new one is on its way. */
+  isBehind: boolean;
+}
+
+/** Runs a derivation in steps that leave the UI free. */
+export function derive<Result>(
+  index: FileIndex,
+  volumeId: string,
+  derivation: Derivation<Result>,
+  signal?: AbortSignal
+): Promise<Result> {
+  const context = { now: Date.now(), protectedPaths: services.protectedFolders.pathsOn(volumeId) };
+  return runSteps(derivation(index, context), async () => {
+    await services.device.pause();
+    if (signal?.aborted) throw new CancelledError();
+  });
+}
+
+function useFromIndex<Result>(
+  key: unknown[],
+  load: (index: FileIndex, signal: AbortSignal) => Promise<Result>
+): Derived<Result> {
+  const { id, root } = useVolume().volume;
+  const { index, revision } = useShownScan();
+  const { data, isPlaceholderData } = useQuery({
+    queryKey: [id + root, revision, ...key],
+    queryFn: ({ signal }) => (index ? load(index, signal) : Promise.reject(new CancelledError())),
+    enabled: index !== null,
+    // The rows stay while they are worked out again, but never for another volume.
+    placeholderData: (previous, query) => (query?.queryKey[0] === id + root ? previous : undefined),
+    gcTime: 0,
+    structuralSharing: false,
+    throwOnError: error => !(error instanceof CancelledError),
+  });
+  return { data, isBehind: isPlaceholderData };
+}
+
+/** Something derived from the shown index, and derived again whenever that or `key` changes. */
+export function useIndexQuery<Result>(
+  key: unknown[],
+  derivation: Derivation<Result>
+): Derived<Result> {
+  const { id } = useVolume().volume;
+  const protectedPaths = useStore(
+    services.protectedFolders.state,
+    useShallow(() => services.protectedFolders.pathsOn(id))
+  );
+  return useFromIndex([...key, protectedPaths], (index, signal) =>
+    derive(index, id, derivation, signal)
+  );
+}
+
+/** Null when there is nothing to compare with. */
+export function useGrowth(): Growth[] | null | undefined {
+  const { shown } = useVolume();
+  return useFromIndex(['growth'], () => shown.growth()).data;
+}

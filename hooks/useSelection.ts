@@ -1,0 +1,31 @@
+import { useState } from 'react';
+
+import {
+  EVERYTHING,
+  isSelected,
+  NOTHING,
+  withItems,
+  type Selection,
+} from '@/services/selection/selection';
+
+export interface SelectionControls<Item extends { path: string }> extends Selection<Item> {
+  has(item: { path: string }): boolean;
+  set(items: Item[], isTicked: boolean): void;
+  toggle(item: Item): void;
+  selectAll(): void;
+  clear(): void;
+}
+
+/** Starts empty. A screen reads it against its current rows, so it never outlives them. */
+export function useSelection<Item extends { path: string }>(): SelectionControls<Item> {
+  const [selection, setSelection] = useState<Selection<Item>>(NOTHING);
+  return {
+    ...selection,
+    has: ({ path }) => isSelected(selection, path),
+    set: (items, isTicked) => setSelection(current => withItems(current, items, isTicked)),
+    toggle: item =>
+      setSelection(current => withItems(current, [item], !isSelected(current, item.path))),
+    selectAll: () => setSelection(EVERYTHING),
+    clear: () => setSelection(NOTHING),
+  };
+}

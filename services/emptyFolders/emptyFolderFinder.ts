@@ -1,0 +1,46 @@
+import { createStore } from 'zustand/vanilla';
+
+import { stalePathsOf, type StorageChanges } from '@/services/changes/changeFeed';
+import type { Core } from '@/services/core';
+import type { Scanner } from '@/services/scan/scanner';
+import { Task } from '@/services/tasks/task';
+
+import { findEmptyFolders, type EmptyFolder } from './findEmptyFolders';
+
+export class EmptyFolderFinder {
+  readonly task: Task<'scan' | 'search', EmptyFolder[]>;
+  readonly state = createStore<{ rows: EmptyFolder[] | null }>(() => ({ rows: null }));
+
+  constructor(
+    private readonly core: Core,
+    private readonly scanner: Scanner
+  ) {
+    this.task = new Task(`emptyFolders:${scanner.volume.id}`, core.device, core.access);
+    core.changes.subscribe(this);
+  }
+
+  /** Looks at storage afresh. */
+  find(): Promise<EmptyFolder[]> {
+    const { changes, protectedFolders } = this.core;
+    return this.task.start('scan', context =>
+      changes.during(async missed => {
+        this.state.setState({ rows: null });
+        const index = await this.scanner.freshIndex('emptyFolders', context);
+        context.report(() => 'search', true);
+        const protectedPaths = protectedFolders.pathsOn(this.scanner.volume.id);
+        this.state.setState({
+          rows: await context.runSteps(findEmptyFolders(index, protectedPaths)),
+        });
+        missed.forEach(change => this.apply(change));
+        return this.state.getState().rows ?? [];
+      })
+    );
+  }
+
+  apply(changes: StorageChanges): void {
+    const { rows } = this.state.getState();
+    if (!rows || changes.removedFolders.length === 0) return;
+    const stale = stalePathsOf(changes);
+    this.state.setState({ rows: rows.filter(({ path }) => !stale.has(path)) });
+  }
+}

@@ -1,0 +1,53 @@
+import { nameOf, parentOf } from '@/services/device/paths';
+import { eachInSteps, type Steps } from '@/services/tasks/steps';
+import type { FileEntry } from '@/types/storage';
+
+import type { FileIndex } from './fileIndex';
+import { nameAt, REMOVED_SIZE, type FilePage } from './filePage';
+import { NONE } from './folderTable';
+
+const FILES_PER_STEP = 200;
+
+/** The ids under which the index holds files at these paths. One that it lacks is left out. */
+export function* findByPath(index: FileIndex, files: FileEntry[]): Steps<Map<string, number>> {
+  const findFolder = index.folders.finder();
+  const ids = new Map<string, number>();
+  const wantedByFolder = new Map<number, Map<string, string>>();
+  yield* eachInSteps(files, FILES_PER_STEP, ({ path, indexId = NONE }) => {
+    if (index.locate(indexId) && index.entryOf(indexId).path === path)
+      return ids.set(path, indexId);
+    const folder = findFolder(parentOf(path));
+    if (folder === NONE) return;
+    const wanted = wantedByFolder.get(folder) ?? new Map<string, string>();
+    wantedByFolder.set(folder, wanted.set(nameOf(path), path));
+  });
+
+  for (const [folder, wanted] of wantedByFolder) {
+    const spans: [FilePage, number, number][] = [];
+    index.forEachSpan(folder, (...span) => spans.push(span));
+    yield* eachInSteps(spans, 1, ([page, start, end]) => {
+      for (let slot = start; slot < end; slot++) {
+        const path = wanted.get(nameAt(page, slot));
+        if (path && page.sizes[slot] !== REMOVED_SIZE) ids.set(path, page.firstId + slot);
+      }
+    });
+  }
+  return ids;
+}
+
+/** Every file with one of these names, in any letter case. */
+export function* findByName(index: FileIndex, names: string[]): Steps<FileEntry[]> {
+  const wanted = new Set(names.map(name => name.toLowerCase()));
+  const files: FileEntry[] = [];
+  if (wanted.size === 0) return files;
+  yield* eachInSteps(index.pages, 1, page =>
+    page.names
+      .toLowerCase()
+      .split('/')
+      .forEach((name, position) => {
+        const fileId = page.firstId + position - 1;
+        if (wanted.has(name) && index.locate(fileId)) files.push(index.entryOf(fileId));
+      })
+  );
+  return files;
+}

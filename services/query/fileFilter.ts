@@ -1,0 +1,40 @@
+import { categoryOf, sourceOf, type FileClass } from '@/services/categories/fileClass';
+import type { FileKind } from '@/services/categories/fileKinds';
+import type { Category, Suggestion } from '@/types/storage';
+
+/** Which files a list holds. A file must pass every part that is given. */
+export interface FileFilter {
+  category?: Category;
+  suggestion?: Suggestion;
+  type?: FileKind;
+  /** Null is the files that have none. */
+  source?: string | null;
+  modifiedBefore?: number;
+  modifiedFrom?: number;
+  largerThan?: number;
+  /** Plain text in the name, whatever its case and accents. */
+  search?: string;
+  /** A folder's own files. */
+  inFolder?: string;
+  /** The files at any depth in one of these folders. */
+  beneath?: string[];
+  /** Leaves out protected folders, as every suggestion does. */
+  isRemovable?: boolean;
+}
+
+export interface QueryContext {
+  now: number;
+  /** Relative to the volume's root. */
+  protectedPaths: string[];
+}
+
+export function acceptsClass(
+  { category, type, source }: FileFilter,
+  fileClass: FileClass
+): boolean {
+  return (
+    (category === undefined || categoryOf(fileClass) === category) &&
+    (type === undefined || fileClass.kind === type) &&
+    (source === undefined || sourceOf(fileClass) === source)
+  );
+}

@@ -1,0 +1,159 @@
+import { isListed } from '@/services/categories/visibility';
+import type { FileIndex } from '@/services/fileIndex/fileIndex';
+import { REMOVED_SIZE, sizeBoundOf, type FilePage } from '@/services/fileIndex/filePage';
+import { NONE } from '@/services/fileIndex/folderTable';
+import { eachInSteps, inRanges, type Steps } from '@/services/tasks/steps';
+import type { Total } from '@/types/storage';
+
+import { acceptsClass, type FileFilter, type QueryContext } from './fileFilter';
+import { foldedNamesOf, foldForSearch } from './foldedNames';
+import { cutOffOf, SUGGESTION_RULES } from './suggestions';
+
+/** The matching files of one page. */
+export interface PageMatches {
+  page: FilePage;
+  /** In rising order. */
+  slots: Uint16Array;
+  bytes: number;
+  /** No match is larger, which lets a sort pass the page over. */
+  sizeBound: number;
+}
+
+export interface Matches extends Total {
+  index: FileIndex;
+  pages: PageMatches[];
+}
+
+/** A filter in the form that the loop over files takes. */
+interface Predicate {
+  classMask: Uint8Array;
+  /** Null lets every folder through. */
+  folderMask: Uint8Array | null;
+  largerThan: number;
+  modifiedFrom: number;
+  modifiedBefore: number;
+  /** Folded. Empty lets every name through. */
+  search: string;
+}
+
+const FOLDERS_PER_STEP = 20_000;
+
+function* folderMaskOf(
+  index: FileIndex,
+  filter: FileFilter,
+  { protectedPaths }: QueryContext
+): Steps<Uint8Array | null> {
+  const { folders } = index;
+  let mask: Uint8Array | null = null;
+  if (filter.inFolder !== undefined) {
+    mask = new Uint8Array(folders.length);
+    const id = folders.finder()(filter.inFolder);
+    if (id !== NONE) mask[id] = 1;
+  } else if (filter.beneath) {
+    mask = yield* folders.maskBeneath(
+      filter.beneath.map(folders.finder()).filter(id => id !== NONE)
+    );
+  }
+  if (protectedPaths.length === 0 || !(filter.isRemovable || filter.suggestion)) return mask;
+  const isProtected = yield* folders.maskBeneath(yield* folders.findInAnyCase(protectedPaths));
+  const allowed = mask ?? new Uint8Array(folders.length).fill(1);
+  yield* inRanges(folders.length, FOLDERS_PER_STEP, (start, end) => {
+    for (let id = start; id < end; id++) if (isProtected[id]) allowed[id] = 0;
+  });
+  return allowed;
+}
+
+function* predicateOf(
+  index: FileIndex,
+  filter: FileFilter,
+  context: QueryContext
+): Steps<Predicate> {
+  const rule = filter.suggestion && SUGGESTION_RULES[filter.suggestion];
+  return {
+    classMask: index.classes.maskOf(
+      fileClass =>
+        isListed(fileClass.visibility, index.scope.showHidden) &&
+        acceptsClass(filter, fileClass) &&
+        (!rule || rule.accepts(fileClass))
+    ),
+    folderMask: yield* folderMaskOf(index, filter, context),
+    largerThan: Math.max(
+      REMOVED_SIZE,
+      filter.largerThan ?? REMOVED_SIZE,
+      rule?.largerThan ?? REMOVED_SIZE
+    ),
+    search: foldForSearch(filter.search?.trim() ?? ''),
+    modifiedFrom: filter.modifiedFrom ?? -Infinity,
+    modifiedBefore: Math.min(
+      filter.modifiedBefore ?? Infinity,
+      rule ? cutOffOf(rule, context.now) : Infinity
+    ),
+  };
+}
+
+/** The one test of whether a file is in a list. `ranges` are pairs of a first slot and an end. */
+function matchPage(page: FilePage, ranges: number[], predicate: Predicate): PageMatches {
+  const { sizes, classIds, modifiedTimes } = page;
+  const { classMask, largerThan, modifiedFrom, modifiedBefore, search } = predicate;
+  const { text, starts } = search ? foldedNamesOf(page) : { text: '', starts: page.nameStarts };
+  // One search of the joined names finds the next hit, so the names before it cost little.
+  let hit = text.indexOf(search);
+  // On Hermes each read of a typed array counts, and these spare three of them.
+  const isDated = modifiedFrom > -Infinity || modifiedBefore < Infinity;
+  const isEveryClassIn = [...page.largestByClass.keys()].every(classId => classMask[classId]);
+  const slots = new Uint16Array(sizes.length);
+  let count = 0;
+  let bytes = 0;
+  for (let range = 0; range < ranges.length && hit >= 0; range += 2) {
+    for (let slot = ranges[range], end = ranges[range + 1]; slot < end; slot++) {
+      if (!isEveryClassIn && !classMask[classIds[slot]]) continue;
+      const size = sizes[slot];
+      if (size <= largerThan) continue;
+      if (isDated) {
+        const time = modifiedTimes[slot];
+        if (time >= modifiedBefore || time < modifiedFrom) continue;
+      }
+      if (search) {
+        const start = starts[slot];
+        if (hit < start && (hit = text.indexOf(search, start)) < 0) break;
+        if (hit >= starts[slot + 1]) continue;
+      }
+      slots[count++] = slot;
+      bytes += size;
+    }
+  }
+  return { page, slots: slots.slice(0, count), bytes, sizeBound: sizeBoundOf(page, classMask) };
+}
+
+function rangesInFolders({ batch, sizes }: FilePage, folderMask: Uint8Array | null): number[] {
+  if (!folderMask) return [0, sizes.length];
+  const { spans } = batch;
+  const ranges: number[] = [];
+  for (let span = 0, start = 0; span < spans.length; start += spans[span + 1], span += 2) {
+    if (folderMask[spans[span]]) ranges.push(start, start + spans[span + 1]);
+  }
+  return ranges;
+}
+
+/** The one query: every list, total and suggestion is some use of what this returns. */
+export function* matchFiles(
+  index: FileIndex,
+  filter: FileFilter,
+  context: QueryContext
+): Steps<Matches> {
+  const predicate = yield* predicateOf(index, filter, context);
+  const matches: Matches = { index, pages: [], bytes: 0, fileCount: 0 };
+  // No name holds a slash, and one would match across two names.
+  if (predicate.search.includes('/')) return matches;
+  yield* eachInSteps(index.pages, 1, page => {
+    if (sizeBoundOf(page, predicate.classMask) <= predicate.largerThan) return;
+    const ranges = rangesInFolders(page, predicate.folderMask);
+    if (ranges.length === 0) return;
+    const found = matchPage(page, ranges, predicate);
+    if (found.slots.length === 0) return;
+    matches.pages.push(found);
+    matches.bytes += found.bytes;
+    matches.fileCount += found.slots.length;
+  });
+  return matches;
+}

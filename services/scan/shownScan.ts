@@ -1,0 +1,248 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { ChangeListener, StorageChanges } from '@/services/changes/changeFeed';
+import type { Core } from '@/services/core';
+import { errorCodeOf } from '@/services/device/errors';
+import { relativeTo } from '@/services/device/paths';
+import { applyChanges } from '@/services/fileIndex/applyChanges';
+import { FileIndex } from '@/services/fileIndex/fileIndex';
+import { findByName } from '@/services/fileIndex/findFiles';
+import { findGrowth, type Growth } from '@/services/growth/findGrowth';
+import { measureFolders } from '@/services/growth/folderSizes';
+import { COULD_NOT_SAVE } from '@/services/records/recordStore';
+import type { ScanSnapshot } from '@/services/records/schemas';
+import { inParallel } from '@/services/tasks/inParallel';
+import { SerialQueue } from '@/services/tasks/serialQueue';
+import { runToEnd } from '@/services/tasks/steps';
+import { volumeHolding } from '@/services/volumes/volumes';
+import type { FileEntry, Volume } from '@/types/storage';
+
+import { baselineOf, isUsable, scopeOf } from './snapshots';
+import { summaryOf } from './summary';
+
+export interface ShownState {
+  /** The index's summary. It shows while the index loads, and for a scan of format 1. */
+  snapshot: ScanSnapshot | null;
+  index: FileIndex | null;
+  isLoading: boolean;
+  /** Goes up whenever the index is replaced or changed. */
+  revision: number;
+}
+
+const LOOKS_AT_ONCE = 8;
+const SEEN_EVERY_MS = 3_600_000;
+
+/** The one index of a volume, from which all its figures come. It keeps it true, and saved. */
+export class ShownScan implements ChangeListener {
+  readonly state = createStore<ShownState>(() => ({
+    snapshot: null,
+    index: null,
+    isLoading: false,
+    revision: 0,
+  }));
+  /** Loads, changes and saves read and write the same things, so they must not overlap. */
+  private readonly queue = new SerialQueue();
+  /** While any is under way here, the index may hold files that are gone, and must not be saved. */
+  private readonly jobsUnderWay = new Set<StorageChanges>();
+  /** The scan measured used space while a job was freeing some of it. */
+  private mustMeasureAgain = false;
+
+  constructor(
+    private readonly core: Core,
+    readonly volume: Volume
+  ) {
+    core.changes.subscribe(this);
+    const snapshot = core.scans.find(core.indexStore.recordOf(volume.id)?.snapshotId);
+    if (!snapshot) return;
+    this.state.setState({ snapshot, isLoading: true });
+    void this.queue.add(() => this.load(snapshot));
+  }
+
+  /** Resolves once the index is loaded, and all that there is to save has been. */
+  settled(): Promise<void> {
+    return this.queue.drained();
+  }
+
+  /** Notes that the volume is here, so that its saved index is not dropped. */
+  markSeen(): Promise<void> {
+    const { indexStore } = this.core;
+    const lastSeenAt = indexStore.recordOf(this.volume.id)?.lastSeenAt ?? Date.now();
+    if (Math.abs(Date.now() - lastSeenAt) < SEEN_EVERY_MS) return Promise.resolve();
+    return this.queue.add(() => indexStore.markSeen(this.volume.id));
+  }
+
+  /**
+   * Shows a new scan, and saves it afterwards. A cancelled one shows only while there is nothing
+   * better. `missed` are the changes that the app made while it ran.
+   */
+  offer(index: FileIndex, finished: ScanSnapshot, missed: StorageChanges[]): Promise<ScanSnapshot> {
+    const { device, scans } = this.core;
+    return this.queue.add(async () => {
+      const before = this.state.getState();
+      if (!isUsable(finished) && before.snapshot && isUsable(before.snapshot)) {
+        await scans.putSummary(finished);
+        return finished;
+      }
+      await runToEnd(index.folders.rollUp(), device);
+      for (const changes of missed)
+        await runToEnd(applyChanges(index, this.ownPartOf(changes)), device);
+      const snapshot = summaryOf(
+        index,
+        finished,
+        missed.length > 0 ? this.usedBytesNow() : undefined
+      );
+      this.mustMeasureAgain = this.jobsUnderWay.size > 0;
+      this.show(snapshot, index);
+      void this.queue.add(async () => {
+        await this.save();
+        await this.keepFolderSizes(before);
+        await this.keepFolderSizes({ snapshot, index });
+      });
+      return snapshot;
+    });
+  }
+
+  /** After each scan, however it ended. */
+  prune(): void {
+    const { scans, indexStore } = this.core;
+    const { id } = this.volume;
+    void this.queue.add(() => scans.prune(id, indexStore.recordOf(id)?.snapshotId));
+  }
+
+  /** The folders that grew since the baseline. Null when there is nothing to compare with. */
+  async growth(): Promise<Growth[] | null> {
+    const { device, scans } = this.core;
+    if (!scans.snapshotsOf(this.volume.id).some(isUsable)) return null;
+    await this.settled();
+    const { snapshot, index } = this.state.getState();
+    const baseline = snapshot && baselineOf(scans.snapshots.items, snapshot);
+    const before = index && baseline && (await scans.folderSizesOf(baseline));
+    if (!before) return null;
+    const after = await runToEnd(measureFolders(index), device);
+    return runToEnd(findGrowth(index.root, before, after), device);
+  }
+
+  async prepare(paths: string[], changes: StorageChanges): Promise<void> {
+    if (!paths.some(path => this.holds(path))) return;
+    await this.queue.add(() => {
+      this.jobsUnderWay.add(changes);
+      return this.core.indexStore.withdraw(this.volume.id);
+    });
+  }
+
+  apply(allChanges: StorageChanges): Promise<void> {
+    const { device, indexStore } = this.core;
+    return this.queue.add(async () => {
+      const { snapshot, index } = this.state.getState();
+      const changes = this.ownPartOf(allChanges);
+      if (index)
+        changes.removedFiles = changes.removedFiles.concat(
+          await this.goneFilesNamed(index, allChanges)
+        );
+      const hasChanged =
+        changes.removedFiles.length + changes.editedFiles.length + changes.removedFolders.length >
+        0;
+      const wasWithdrawn = this.jobsUnderWay.delete(allChanges);
+      if (!snapshot || !(hasChanged || wasWithdrawn)) return;
+      await indexStore.withdraw(this.volume.id);
+      if (index) {
+        const freedBytes = await runToEnd(applyChanges(index, changes), device);
+        const usedBytes = this.mustMeasureAgain
+          ? this.usedBytesNow()
+          : Math.max(0, snapshot.usedBytes - freedBytes);
+        this.mustMeasureAgain &&= this.jobsUnderWay.size > 0;
+        this.show(summaryOf(index, snapshot, usedBytes), index);
+      } else if (hasChanged) {
+        // Figures with no index behind them cannot follow a change.
+        this.state.setState({ snapshot: null });
+      }
+      await this.save();
+    });
+  }
+
+  private async load(snapshot: ScanSnapshot): Promise<void> {
+    const { indexStore } = this.core;
+    const record = indexStore.recordOf(this.volume.id);
+    try {
+      if (!record?.segments) return;
+      const index = new FileIndex(this.volume.root, scopeOf(snapshot));
+      await indexStore.load(record, index);
+      index.isComplete = snapshot.status === 'done';
+      this.show(summaryOf(index, snapshot), index);
+    } catch {
+      this.state.setState({ snapshot: null });
+      await indexStore.drop(this.volume.id);
+    } finally {
+      this.state.setState({ isLoading: false });
+    }
+  }
+
+  private show(snapshot: ScanSnapshot, index: FileIndex): void {
+    this.core.scans.markShown(snapshot);
+    this.state.setState(({ revision }) => ({ snapshot, index, revision: revision + 1 }));
+  }
+
+  private async save(): Promise<void> {
+    const { scans, indexStore, notices } = this.core;
+    const { id } = this.volume;
+    const { snapshot, index } = this.state.getState();
+    const hasSummary = snapshot !== null && (await scans.putSummary(snapshot));
+    if (this.jobsUnderWay.size > 0) return;
+    if (hasSummary && (await indexStore.save(id, snapshot.id, index))) return;
+    // Segments that a withdrawal left behind may name removed files.
+    if (!indexStore.recordOf(id)) await indexStore.drop(id);
+    if (snapshot) notices.post(COULD_NOT_SAVE);
+  }
+
+  /** A scan's sizes are kept when it ends, and again when it is replaced, with its removals. */
+  private async keepFolderSizes({
+    snapshot,
+    index,
+  }: Pick<ShownState, 'snapshot' | 'index'>): Promise<void> {
+    const { device, scans } = this.core;
+    if (!index || snapshot?.status !== 'done') return;
+    await scans.keepFolderSizes(snapshot, await runToEnd(measureFolders(index), device));
+  }
+
+  /** By name, because a shredded file may have been scanned somewhere else. */
+  private async goneFilesNamed(
+    index: FileIndex,
+    { forgottenNames }: StorageChanges
+  ): Promise<FileEntry[]> {
+    const { device, access, volumes } = this.core;
+    const named = await runToEnd(findByName(index, forgottenNames), device);
+    const gone: FileEntry[] = [];
+    await inParallel(named, LOOKS_AT_ONCE, async file => {
+      const error = await device.engine.inspectFile(file.path).then(() => null, errorCodeOf);
+      if (error === 'NOT_FOUND') gone.push(file);
+    });
+    // Without access, or without the card, every file looks gone.
+    const canTell =
+      gone.length > 0 &&
+      volumeHolding(volumes.mounted, index.root) &&
+      (await access.recheck().catch(() => false));
+    return canTell ? gone : [];
+  }
+
+  /** The app's private cache lies on no volume, and takes its space from the primary one. */
+  private holds(path: string): boolean {
+    if (relativeTo(this.volume.root, path) !== null) return true;
+    return this.volume.isPrimary && !this.core.volumes.wasOnAVolume(path);
+  }
+
+  private ownPartOf({
+    removedFiles,
+    editedFiles,
+    removedFolders,
+  }: StorageChanges): Omit<StorageChanges, 'forgottenNames'> {
+    return {
+      removedFiles: removedFiles.filter(({ path }) => this.holds(path)),
+      editedFiles: editedFiles.filter(({ path }) => this.holds(path)),
+      removedFolders: removedFolders.filter(path => this.holds(path)),
+    };
+  }
+
+  private usedBytesNow(): number | undefined {
+    return this.core.volumes.mounted.find(({ id }) => id === this.volume.id)?.capacity.usedBytes;
+  }
+}
