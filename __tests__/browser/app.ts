@@ -32,7 +32,7 @@ class App {
     }
     const items = Object.entries(records).map(([key, data]) => [
       key,
-      JSON.stringify({ v: 1, data }),
+      JSON.stringify({ v: 2, data }),
     ]);
     if (granted) items.push(['simulator:access', 'granted']);
     await this.page.addInitScript(seeds => {
@@ -92,12 +92,12 @@ class App {
   }
 
   async scan() {
-    const scanCount = async () =>
-      (await this.records('snapshot:')).filter(s => s.status === 'done').length;
+    const savedIds = async () =>
+      (await this.records('index:')).map(({ snapshotId }) => snapshotId).sort();
     await expect(this.control('Scan now')).toBeEnabled();
-    const before = await scanCount();
+    const before = await savedIds();
     await this.tap('Scan now');
-    await expect.poll(scanCount).toBe(before + 1);
+    await expect.poll(savedIds).not.toEqual(before);
     await expect(this.control('Scan now')).toBeEnabled();
   }
 
