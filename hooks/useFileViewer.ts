@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { kindOf, mimeTypeOf } from '@/services/categories/fileKinds';
+import { kindOf, mimeTypeOf, PICTURE_KINDS } from '@/services/categories/fileKinds';
 import { nameOf } from '@/services/device/paths';
 import type { FileEntry } from '@/types/storage';
 
@@ -10,7 +10,7 @@ export function useThumbnail({ path, modifiedAt }: FileEntry): string | null {
   const { data } = useQuery({
     queryKey: ['thumbnail', path, modifiedAt],
     queryFn: () => services.device.thumbnailUri(path),
-    enabled: ['photo', 'video'].includes(kindOf(nameOf(path))),
+    enabled: PICTURE_KINDS.includes(kindOf(nameOf(path))),
     gcTime: 0,
   });
   return data ?? null;

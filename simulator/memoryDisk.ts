@@ -91,9 +91,9 @@ export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async ()
   }
 
   return {
-    async startWalk(id, root, maxDepth, includeHidden) {
+    async startWalk(id, root, maxDepth, hiddenWords) {
       const folder = allowing('reading', nodeAt(root, 'folder'));
-      walks.set(id, walkMemory(folder, maxDepth, includeHidden));
+      walks.set(id, walkMemory(folder, maxDepth, hiddenWords));
     },
 
     async nextBatch(id) {

@@ -52,28 +52,35 @@ export class BatchWriter {
 export function* walkMemory(
   root: MemoryFolder,
   maxDepth: number,
-  includeHidden: boolean
+  hiddenWords: string[]
 ): Generator<WalkBatch, null> {
-  const waiting = [{ folder: root, id: 0, depth: 0 }];
+  const waiting = [{ folder: root, id: 0, depth: 0, words: hiddenWords }];
   let folderCount = 0;
   let batch = new BatchWriter();
 
-  function markOf(name: string, folder: MemoryFolder, depth: number): number {
-    if (!includeHidden && name.startsWith('.')) return FolderMark.hidden;
+  function markOf(name: string, folder: MemoryFolder, depth: number, words: string[]): number {
+    if (name.startsWith('.') && !words.some(word => name.toLowerCase().includes(word)))
+      return FolderMark.hidden;
     if (depth === maxDepth) return FolderMark.tooDeep;
     return folder.refuses === 'reading' ? FolderMark.refused : 0;
   }
 
-  for (const { folder, id, depth } of waiting) {
+  for (const { folder, id, depth, words } of waiting) {
     for (const [name, node] of folder.children) {
       if (node.kind === 'file') batch.addFile(id, name, node);
       else if (node.kind === 'link') batch.addMark(id, FolderMark.holdsSpecial);
       else {
         batch.addFolder(id, name);
         folderCount++;
-        const mark = markOf(name, node, depth + 1);
+        const mark = markOf(name, node, depth + 1, words);
         if (mark) batch.addMark(folderCount, mark);
-        else waiting.push({ folder: node, id: folderCount, depth: depth + 1 });
+        else
+          waiting.push({
+            folder: node,
+            id: folderCount,
+            depth: depth + 1,
+            words: name.startsWith('.') ? [''] : words,
+          });
       }
       if (batch.weight >= BATCH_WEIGHT) {
         yield batch.build();

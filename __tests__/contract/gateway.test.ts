@@ -44,7 +44,7 @@ function host() {
 }
 
 /** Reads a walk's batches by the documented layout. */
-async function walk({ device, root }, maxDepth = 0, hidden = true) {
+async function walk({ device, root }, maxDepth = 0, hidden = ['']) {
   const id = device.newId();
   const folders = [''];
   const found = { files: {}, marks: {}, batchSizes: [] };
@@ -94,10 +94,16 @@ describe.each([
     ['top', '.dotfile', '.h/x', 'a/one', 'a/b/two'].forEach(path => world.write(path, 'x'));
     world.symlink('top', 'a/link');
     world.symlink('a', 'loop');
-    const { files, marks } = await walk(world.phone, 2, false);
+    const { files, marks } = await walk(world.phone, 2, []);
     expect(Object.keys(files).sort()).toEqual(['.dotfile', 'a/one', 'top']);
     const { hidden, tooDeep, holdsSpecial } = FolderMark;
     expect(marks).toEqual({ '': holdsSpecial, '.h/': hidden, 'a/': holdsSpecial, 'a/b/': tooDeep });
+  });
+
+  test('a walk enters the hidden folders that it is asked to, with all beneath them', async () => {
+    ['.MyTrash/.deep/a', '.other/.trash/b', 'x/.trash/c'].forEach(path => world.write(path, 'x'));
+    const { files } = await walk(world.phone, 0, ['trash']);
+    expect(Object.keys(files).sort()).toEqual(['.MyTrash/.deep/a', 'x/.trash/c']);
   });
 
   test('batches stay small in a wide tree, and nothing is lost', async () => {
@@ -109,10 +115,10 @@ describe.each([
 
   test('a cancelled walk ends, and a missing root is an error', async () => {
     world.write('a', 'x');
-    await engine.startWalk('cancelled', world.phone.root, 0, true);
+    await engine.startWalk('cancelled', world.phone.root, 0, ['']);
     engine.cancel('cancelled');
     expect(await engine.nextBatch('cancelled')).toBeNull();
-    await failsWith(engine.startWalk('missing', at('nowhere'), 0, true), 'NOT_FOUND');
+    await failsWith(engine.startWalk('missing', at('nowhere'), 0, ['']), 'NOT_FOUND');
   });
 
   test.each(['a#1.jpg', 'a%20b?.txt', 'Film [1080p].mkv', 'עברית 🐊', ' -rf $(x) "\n'])(
@@ -191,8 +197,8 @@ describe.each([
     world.write('real/f', 'x');
     world.mkdir('real/empty');
     world.symlink('real', 'door');
-    await failsWith(engine.startWalk('door', at('door'), 0, true), 'WRONG_KIND');
-    await failsWith(engine.startWalk('beyond', at('door/empty'), 0, true), 'LINKED');
+    await failsWith(engine.startWalk('door', at('door'), 0, ['']), 'WRONG_KIND');
+    await failsWith(engine.startWalk('beyond', at('door/empty'), 0, ['']), 'LINKED');
     await failsWith(engine.inspectFile(at('door/f')), 'LINKED');
     await failsWith(engine.unlinkFile(at('door/f')), 'LINKED');
     await failsWith(engine.removeEmptyFolder(at('door/empty')), 'LINKED');

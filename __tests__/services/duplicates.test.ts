@@ -69,7 +69,7 @@ test.each([
   'DCIM/.pending-1700000000-a.jpg',
   'Android/.Trash/a.jpg',
   '$RECYCLE.BIN/a.jpg',
-  'Pictures/Trash/a.jpg',
+  'Android/media/com.x/Trash/a.jpg',
 ])('%s takes no part', async path =>
   expect(
     marksOf(await searched({ 'DCIM/a.jpg': copy(), [path]: copy(9) }, { showHidden: true }))

@@ -244,3 +244,30 @@ test('a folder lists its children by size, however large', async () => {
     'e',
   ]);
 });
+
+test('with default settings, recycle bins are counted and listed, and a folder called Trash is not one', async () => {
+  const inBins = [
+    '.FilesByGoogleTrash/a.jpg',
+    'Android/.Trash/com.sec.android.gallery3d/.!%#@$/a.jpg',
+    'MIUI/Gallery/cloud/.trashBin/a.jpg',
+    '.Recycle/a.pdf',
+    '$RECYCLE.BIN/S-1/a.doc',
+    'RECYCLER/a.doc',
+    'Android/media/com.x/files/Recycle Bin/a.jpg',
+  ];
+  const ordinary = [
+    'Music/Alice/Trash/01.mp3',
+    'Documents/Recycler/contract.pdf',
+    'Trash/a.jpg',
+    'Backup/$RECYCLE.BIN/a.doc',
+    'Android/media/com.x.trash/a.jpg',
+    'Android/media/com.x/Trash Metal/01.mp3',
+  ];
+  const phone = await scanned({
+    ...Object.fromEntries([...inBins, ...ordinary].map(path => [path, 1])),
+    '.Trash/': 0,
+  });
+  expect(phone.listed('trash')).toEqual(inBins.sort());
+  expect(phone.snapshot).toMatchObject({ fileCount: 13, hiddenFolderCount: 0 });
+  expect(runAtOnce(findEmptyFolders(phone.index, []))).toEqual([]);
+});

@@ -1,5 +1,7 @@
 import { breakdownOf, emptyTotals } from '@/services/categories/breakdown';
 import { categoryOf, classify, labelOf, sourceOf } from '@/services/categories/fileClass';
+import { kindOf, mimeTypeOf } from '@/services/categories/fileKinds';
+import { KINDS } from '@/services/categories/kindTable';
 
 import { GB } from '../support/phone';
 
@@ -27,6 +29,16 @@ test.each([
   ['Android/data/com.spotify.music/a.mp3', 'apps', 'Audio', 'Spotify'],
   ['android/OBB/com.acme.android.racer/a.apk', 'apps', 'Installers', 'Acme Racer'],
   ['Android/media/com.whatsapp/stickers.dat', 'apps', 'Everything else', 'WhatsApp'],
+  ['WhatsApp Business/Databases/x.crypt12', 'apps', 'Backups', 'WhatsApp Business'],
+  ['Signal/Backups/x.backup', 'apps', 'Backups', 'Signal'],
+  ['tencent/MicroMsg/0a1b/image2/th_5f', 'apps', 'Everything else', 'WeChat'],
+  ['Tencent/MicroMsg/WeiXin/a.jpg', 'media', 'Photos', 'WeChat'],
+  ['tencent/QQfile_recv/a.pdf', 'documents', 'PDFs', 'QQ'],
+  ['tencent/other/a.dat', 'other', 'Everything else', null],
+  ['Android/media/org.thunderdog.challegram/a.mp4', 'media', 'Videos', 'Telegram'],
+  ['Download/Telegram/a.zip', 'downloads', 'Archives', 'Telegram'],
+  ['Music/Band/Signal/01.mp3', 'media', 'Audio', null],
+  ['Work/Line/a.dat', 'other', 'Everything else', null],
   ['Backup/Android/data/com.x/a.bin', 'other', 'Everything else', null],
   ['Android/a.bin', 'other', 'Everything else', null],
   ['a.tar.gz', 'other', 'Archives', null],
@@ -39,6 +51,37 @@ test.each([
   const fileClass = classify(path.split('/'));
   expect([categoryOf(fileClass), labelOf(fileClass.kind), sourceOf(fileClass)]).toEqual(expected);
 });
+
+test.each([
+  ['photo', 'hif nrw pef srw insp jxl dng HEIC 3fr gpr'],
+  ['video', 'insv lrv divx mp4 MTS vob 360 3gpp'],
+  ['audio', '3ga m4r aax dsf opus amr m4b silk'],
+  ['writing', 'sdocx hwp xps wps pages'],
+  ['text', 'mhtml srt vcf eml md'],
+  ['ebook', 'djvu cbz azw3 fb2'],
+  ['drawing', 'dwg dxf stl'],
+  ['backup', 'crypt14 crypt15 backup bak ab'],
+  ['map', 'obf mwm mbtiles'],
+  ['rom', '3ds gba nsp chd'],
+  ['diskImage', 'iso img vhd'],
+  ['unfinished', 'crdownload part mp4.PART'],
+])('%s is what these are: %s', (kind, extensions) =>
+  expect(extensions.split(' ').filter(extension => kindOf(`a.${extension}`) !== kind)).toEqual([])
+);
+
+test('no extension stands twice in the table', () => {
+  const all = Object.values(KINDS).flatMap(({ extensions }) => extensions.match(/\S+/g) ?? []);
+  expect(all.filter((extension, position) => all.indexOf(extension) !== position)).toEqual([]);
+});
+
+test("a viewer is asked for the file's own family", () =>
+  expect(['a.JPG', 'a.insv', 'a.nrw', 'a.pdf', 'pdf'].map(mimeTypeOf)).toEqual([
+    'image/jpeg',
+    'video/*',
+    'image/*',
+    'application/pdf',
+    'application/octet-stream',
+  ]));
 
 function breakdown(usedBytes, found) {
   const totals = emptyTotals();

@@ -18,17 +18,19 @@ import kotlin.system.exitProcess
 private val engine = Engine()
 private val replies = DataOutputStream(FileOutputStream(FileDescriptor.out).buffered())
 
+private fun texts(value: Any?): List<String> = (value as List<*>).map { it as String }
+
 private fun dispatch(method: String, args: List<*>): Any? {
   val first = args[0] as String
   return when (method) {
     "startWalk" ->
-      engine.startWalk(first, args[1] as String, (args[2] as Double).toInt(), args[3] as Boolean)
+      engine.startWalk(first, args[1] as String, (args[2] as Double).toInt(), texts(args[3]))
 
     "nextBatch" -> engine.nextBatch(first)
 
     "cancel" -> engine.cancel(first)
 
-    "hashFiles" -> engine.hashFiles(first, (args[1] as List<*>).map { it as String })
+    "hashFiles" -> engine.hashFiles(first, texts(args[1]))
 
     "inspectFile" -> engine.inspectFile(first)
 

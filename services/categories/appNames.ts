@@ -1,14 +1,8 @@
+import { MESSENGERS_BY_PACKAGE } from './messengers';
+
 const KNOWN_APPS = new Map([
-  ['com.whatsapp', 'WhatsApp'],
-  ['com.whatsapp.w4b', 'WhatsApp Business'],
-  ['org.telegram.messenger', 'Telegram'],
-  ['org.telegram.messenger.web', 'Telegram'],
-  ['org.thoughtcrime.securesms', 'Signal'],
-  ['com.facebook.orca', 'Messenger'],
+  ...MESSENGERS_BY_PACKAGE,
   ['com.facebook.katana', 'Facebook'],
-  ['com.viber.voip', 'Viber'],
-  ['com.tencent.mm', 'WeChat'],
-  ['jp.naver.line.android', 'LINE'],
   ['com.zhiliaoapp.musically', 'TikTok'],
   ['com.google.android.youtube', 'YouTube'],
   ['com.spotify.music', 'Spotify'],

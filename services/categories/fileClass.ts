@@ -1,7 +1,8 @@
 import type { Category } from '@/types/storage';
 
 import { kindOf, type FileKind } from './fileKinds';
-import { folderInfoOf, type FolderInfo } from './folderInfo';
+import { folderInfoOf, isCameraFolder, type FolderInfo } from './folderInfo';
+import { KINDS } from './kindTable';
 import { visibilityOf, type Visibility } from './visibility';
 
 /** All that the rules need to know of a file, apart from its size and time. */
@@ -10,21 +11,6 @@ export interface FileClass {
   kind: FileKind;
   visibility: Visibility;
 }
-
-const KINDS: Record<FileKind, { label: string; category: Category }> = {
-  photo: { label: 'Photos', category: 'media' },
-  video: { label: 'Videos', category: 'media' },
-  audio: { label: 'Audio', category: 'media' },
-  pdf: { label: 'PDFs', category: 'documents' },
-  writing: { label: 'Office documents', category: 'documents' },
-  spreadsheet: { label: 'Spreadsheets', category: 'documents' },
-  presentation: { label: 'Presentations', category: 'documents' },
-  ebook: { label: 'E-books', category: 'documents' },
-  text: { label: 'Text files', category: 'documents' },
-  installer: { label: 'Installers', category: 'apps' },
-  archive: { label: 'Archives', category: 'other' },
-  unknown: { label: 'Everything else', category: 'other' },
-};
 
 /** For a file given as the names on the way from its volume's root. */
 export function classify(segments: string[]): FileClass {
@@ -40,7 +26,8 @@ export function categoryOf({ folderInfo, kind }: FileClass): Category {
   if (folderInfo.area === 'download') return 'downloads';
   if (folderInfo.area === 'appPrivate') return 'apps';
   const { category } = KINDS[kind];
-  return category === 'other' && folderInfo.area === 'appMedia' ? 'apps' : category;
+  const isOfAnApp = folderInfo.area === 'appMedia' || folderInfo.area === 'messenger';
+  return category === 'other' && isOfAnApp ? 'apps' : category;
 }
 
 /** The camera, screenshots, or the app whose folder the file is in. */
@@ -59,4 +46,13 @@ export function isLooseInstaller({ folderInfo, kind }: FileClass): boolean {
 
 export function isInTrash({ folderInfo, visibility }: FileClass): boolean {
   return visibility === 'trashed' || folderInfo.inRecycleBin;
+}
+
+export function isMedia({ kind }: FileClass): boolean {
+  return KINDS[kind].category === 'media';
+}
+
+/** A picture in the trash has left the camera's roll, wherever it still lies. */
+export function isFromCamera(fileClass: FileClass): boolean {
+  return isCameraFolder(fileClass.folderInfo) && !isInTrash(fileClass);
 }

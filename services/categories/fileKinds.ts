@@ -1,63 +1,23 @@
-import { Mime } from 'mime/lite';
-import otherTypes from 'mime/types/other.js';
-import standardTypes from 'mime/types/standard.js';
+import mime from 'mime';
 
-export const FILE_KINDS = [
-  'unknown',
-  'photo',
-  'video',
-  'audio',
-  'pdf',
-  'writing',
-  'spreadsheet',
-  'presentation',
-  'ebook',
-  'text',
-  'installer',
-  'archive',
-] as const;
-export type FileKind = (typeof FILE_KINDS)[number];
+import { KINDS } from './kindTable';
 
-/** Common on phones, and unknown to `mime` or wrong there. */
-const PHONE_TYPES = {
-  'image/x-dcraw': ['cr2', 'cr3', 'nef', 'arw', 'raf', 'orf', 'rw2'],
-  'audio/amr-wb': ['awb'],
-  'audio/x-ape': ['ape'],
-  'video/x-realmedia': ['rm', 'rmvb'],
-  'application/x-android-bundle': ['apks', 'xapk', 'apkm'],
-  'application/x-ebook': ['azw3', 'fb2'],
-  'application/x-compressed': ['tgz', 'zst'],
-  'application/x-iso9660-image': ['iso'],
-};
+export type FileKind = keyof typeof KINDS;
+/** `unknown` comes first, so its code is 0. */
+export const FILE_KINDS = Object.keys(KINDS) as FileKind[];
 
-const KIND_PATTERNS: [FileKind, RegExp][] = [
-  ['installer', /android\.package-archive|android-bundle/],
-  ['photo', /^image\//],
-  ['video', /^video\//],
-  ['audio', /^audio\//],
-  ['pdf', /\/pdf$/],
-  ['spreadsheet', /spreadsheet|ms-excel|apple\.numbers|sun\.xml\.calc|\/csv$/],
-  ['presentation', /[./]presentation|powerpoint|apple\.keynote|sun\.xml\.impress/],
-  ['writing', /msword|ms-word|wordprocessing|opendocument|apple\.pages|onenote|xml\.writer|\/rtf$/],
-  ['ebook', /epub|ebook|x-cbr/],
-  ['text', /^text\//],
-  ['archive', /[/-](g?zip|bzip2?|tar|xz|compressed)$|vnd\.rar|iso9660/],
-];
+export const PICTURE_KINDS: FileKind[] = ['photo', 'video'];
 
-const mime = new Mime(standardTypes, otherTypes).define(PHONE_TYPES, true);
-
-export function mimeTypeOf(name: string): string {
-  return (name.lastIndexOf('.') > 0 && mime.getType(name)) || 'application/octet-stream';
-}
-
+/** Each key starts with its dot. It also learns other spellings, and unknown extensions. */
+const codesByExtension = new Map<string, number>(
+  FILE_KINDS.flatMap((kind, code) =>
+    (KINDS[kind].extensions.match(/\S+/g) ?? []).map(extension => [`.${extension}`, code] as const)
+  )
+);
 const REMEMBERED_EXTENSIONS = 10_000;
-/** Each key starts with its dot. */
-const codesByExtension = new Map<string, number>();
 
 function learnExtension(extension: string): number {
-  const type = mime.getType(extension.slice(1));
-  const kind = type && KIND_PATTERNS.find(([, pattern]) => pattern.test(type))?.[0];
-  const code = kind ? FILE_KINDS.indexOf(kind) : 0;
+  const code = codesByExtension.get(extension.toLowerCase()) ?? 0;
   if (codesByExtension.size < REMEMBERED_EXTENSIONS) codesByExtension.set(extension, code);
   return code;
 }
@@ -75,4 +35,18 @@ export function kindCodeOf(name: string): number {
 
 export function kindOf(name: string): FileKind {
   return FILE_KINDS[kindCodeOf(name)];
+}
+
+const MIME_FAMILIES: Partial<Record<FileKind, string>> = {
+  photo: 'image/',
+  video: 'video/',
+  audio: 'audio/',
+};
+
+/** For a viewer. The web's table is wrong about many media files, and their family is enough. */
+export function mimeTypeOf(name: string): string {
+  const known = name.lastIndexOf('.') > 0 ? mime.getType(name) : null;
+  const family = MIME_FAMILIES[kindOf(name)];
+  if (family && !known?.startsWith(family)) return `${family}*`;
+  return known ?? 'application/octet-stream';
 }

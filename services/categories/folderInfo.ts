@@ -1,9 +1,17 @@
 import { appNameOf } from './appNames';
+import { MESSENGER_NAMES, MESSENGERS_BY_FOLDER, MESSENGERS_BY_PACKAGE } from './messengers';
 
 export type Area =
   | 'root'
   | 'download'
+  /** `DCIM` itself. */
   | 'dcim'
+  /** `Pictures`, `Movies` and the like themselves, in which apps make folders of their own. */
+  | 'shared'
+  /** `tencent` itself, which holds a folder for each of that maker's apps. */
+  | 'vendor'
+  /** A messenger's folder from before Android 11, and all beneath it. */
+  | 'messenger'
   /** `Android` itself. */
   | 'android'
   /** `Android/data`, `Android/obb` and all beneath them. */
@@ -15,79 +23,83 @@ export type Area =
 /** What a folder's position says about the files in it. */
 export interface FolderInfo {
   area: Area;
+  /** The app whose folder under `Android` this is in. */
   app: string | null;
-  /** Where media here came from: the camera, screenshots or a messenger. */
+  /** Where files here came from: the camera, screenshots or a messenger. */
   source: string | null;
   inRecycleBin: boolean;
 }
 
 export const ROOT_INFO: FolderInfo = { area: 'root', app: null, source: null, inRecycleBin: false };
 
-const MESSENGERS = [
-  'WhatsApp',
-  'WhatsApp Business',
-  'Telegram',
-  'Signal',
-  'Messenger',
-  'Viber',
-  'WeChat',
-  'LINE',
-  'Snapchat',
-  'Threema',
-  'Discord',
-];
-const SOURCES = new Map([
-  ...MESSENGERS.map(name => [name.toLowerCase(), name] as const),
-  ['weixin', 'WeChat'],
-  ['screenshots', 'Screenshots'],
-]);
-const CAMERA_FOLDER = /^((open)?camera|\d{3}\w{5})$/;
-const HIDDEN_BIN = /trash|recycle/;
-const VISIBLE_BINS = [
-  'trash',
-  'recycler',
-  '$recycle.bin',
-  'recycle bin',
-  'recycle_bin',
-  'recyclebin',
-];
-/** Names that change a folder's place wherever they stand, hidden ones aside. */
-const TELLING_NAMES = new Set([...SOURCES.keys(), ...VISIBLE_BINS]);
+export const CAMERA = 'Camera';
+export const SCREENSHOTS = 'Screenshots';
+/** A hidden folder with one of these in its name is a recycle bin, and a scan always enters it. */
+export const BIN_WORDS = ['trash', 'recycle'] as const;
 
-function isRecycleBin(name: string): boolean {
-  return name[0] === '.' ? HIDDEN_BIN.test(name) : VISIBLE_BINS.includes(name);
+const TOP_AREAS = new Map<string, Area>([
+  ['download', 'download'],
+  ['dcim', 'dcim'],
+  ['android', 'android'],
+  ['tencent', 'vendor'],
+  ...['pictures', 'movies', 'music', 'documents', 'recordings'].map(
+    name => [name, 'shared'] as const
+  ),
+]);
+const SCREENSHOT_FOLDERS = new Set(['screenshots', 'screenshot', 'screencapture', '截屏', '截图']);
+const CAMERA_FOLDER = /^((open)?camera\d*|\d{3}\w{5})$/;
+/** What Windows leaves on a card. */
+const ROOT_BINS = ['$recycle.bin', 'recycler'];
+const APP_BIN = /(trash|recycler?)(e?d|es|[ ._-]?(bin|can|box))?$/;
+
+const saysBin = (name: string): boolean =>
+  name.includes(BIN_WORDS[0]) || name.includes(BIN_WORDS[1]);
+
+/** An ordinary folder that is called Trash is not one. */
+function isRecycleBin(parent: FolderInfo, name: string): boolean {
+  if (name[0] === '.') return saysBin(name);
+  if (parent.area === 'root') return ROOT_BINS.includes(name);
+  return parent.app !== null && APP_BIN.test(name);
 }
 
-function areaIn(parent: Area, name: string): Area {
-  if (parent === 'root') {
-    return name === 'download' || name === 'dcim' || name === 'android' ? name : 'plain';
+function areaIn({ area }: FolderInfo, name: string): Area {
+  if (area === 'root' || area === 'vendor') {
+    if (MESSENGERS_BY_FOLDER.has(name)) return 'messenger';
+    return (area === 'root' && TOP_AREAS.get(name)) || 'plain';
   }
-  if (parent === 'android') {
+  if (area === 'android') {
     if (name === 'data' || name === 'obb') return 'appPrivate';
     return name === 'media' ? 'appMedia' : 'androidOther';
   }
-  return parent === 'dcim' ? 'plain' : parent;
+  return area === 'dcim' || area === 'shared' ? 'plain' : area;
 }
 
-/** The place of a subfolder. For most it is the parent's own object, which the scan relies on. */
+function sourceIn(parent: FolderInfo, name: string): string | undefined {
+  if (SCREENSHOT_FOLDERS.has(name)) return SCREENSHOTS;
+  if (parent.area === 'dcim' && CAMERA_FOLDER.test(name)) return CAMERA;
+  if (isUnderAndroid(parent)) return parent.app ? undefined : MESSENGERS_BY_PACKAGE.get(name);
+  // Deeper down, Signal or Line is more likely an album or a project.
+  return parent.area === 'plain' ? undefined : MESSENGERS_BY_FOLDER.get(name);
+}
+
+/** The info of a subfolder. For most it is the parent's own object, which the scan relies on. */
 export function enterFolder(parent: FolderInfo, folderName: string): FolderInfo {
   const name = folderName.toLowerCase();
-  const isSettled = parent.app !== null || parent.area === 'plain' || parent.area === 'download';
-  if (isSettled && name[0] !== '.' && !TELLING_NAMES.has(name)) return parent;
+  // The quick way out, for the many folders whose name cannot matter.
+  const isOrdinary = name[0] !== '.' && !SCREENSHOT_FOLDERS.has(name);
+  if (isOrdinary && (parent.app ? !saysBin(name) : parent.area === 'plain')) return parent;
 
   const isAppFolder = !parent.app && (parent.area === 'appPrivate' || parent.area === 'appMedia');
+  const area = areaIn(parent, name);
   const app = isAppFolder ? appNameOf(folderName) : parent.app;
-  const source =
-    parent.source ??
-    (parent.area === 'dcim' && CAMERA_FOLDER.test(name) ? 'Camera' : null) ??
-    SOURCES.get(isAppFolder && app ? app.toLowerCase() : name) ??
-    null;
-  return {
-    area: areaIn(parent.area, name),
-    app,
-    source,
-    inRecycleBin: parent.inRecycleBin || isRecycleBin(name),
-  };
+  const source = parent.source ?? sourceIn(parent, name) ?? null;
+  const inRecycleBin = parent.inRecycleBin || isRecycleBin(parent, name);
+  const isSame =
+    area === parent.area &&
+    app === parent.app &&
+    source === parent.source &&
+    inRecycleBin === parent.inRecycleBin;
+  return isSame ? parent : { area, app, source, inRecycleBin };
 }
 
 export function folderInfoOf(folderNames: string[]): FolderInfo {
@@ -97,6 +109,12 @@ export function folderInfoOf(folderNames: string[]): FolderInfo {
 export function isUnderAndroid({ area }: FolderInfo): boolean {
   return area.startsWith('android') || area === 'appPrivate' || area === 'appMedia';
 }
+
+/** Some cameras save straight into `DCIM`. */
+export function isCameraFolder({ area, source }: FolderInfo): boolean {
+  return source === CAMERA || area === 'dcim';
+}
+
 export function isFromMessenger({ source }: FolderInfo): boolean {
-  return source !== null && MESSENGERS.includes(source);
+  return source !== null && MESSENGER_NAMES.has(source);
 }

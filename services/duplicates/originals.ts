@@ -1,4 +1,9 @@
-import { isFromMessenger, isUnderAndroid, type FolderInfo } from '@/services/categories/folderInfo';
+import {
+  isCameraFolder,
+  isFromMessenger,
+  isUnderAndroid,
+  type FolderInfo,
+} from '@/services/categories/folderInfo';
 import { comparePaths, nameOf, parentOf } from '@/services/device/paths';
 import { stemOf } from '@/services/fileIndex/folderSurvey';
 import type { FileEntry } from '@/types/storage';
@@ -25,7 +30,7 @@ const COPY_NAME = /^copy (\(\d+\) )?of | ?\(\d+\)$|[ _-]\(?copy( \d+)?\)?$/i;
 export function standingOf(relativePath: string, folderInfo: FolderInfo): number {
   if (FLEETING_NAME.test(relativePath)) return Standing.fleeting;
   if (isUnderAndroid(folderInfo)) return Standing.underAndroid;
-  if (folderInfo.source === 'Camera' || folderInfo.area === 'dcim') return Standing.camera;
+  if (isCameraFolder(folderInfo)) return Standing.camera;
   const isReceived =
     folderInfo.area === 'download' ||
     isFromMessenger(folderInfo) ||

@@ -21,8 +21,10 @@ const ROWS_PER_STEP = 200;
 const isGarbled = (name: string): boolean => name.startsWith(GARBLED_NAME_MARK);
 
 function isExpected({ folders, classes }: FileIndex, id: number): boolean {
+  const info = classes.folderInfos[folders.infoIds[id]];
   return (
-    isUnderAndroid(classes.folderInfos[folders.infoIds[id]]) ||
+    isUnderAndroid(info) ||
+    info.inRecycleBin ||
     isGarbled(folders.names[id]) ||
     isStandardFolder(folders.relativePathOf(id))
   );

@@ -1,3 +1,4 @@
+import { isMedia } from '@/services/categories/fileClass';
 import { isStandardFolder, SYNC_MARKERS } from '@/services/guard/standardFolders';
 import { eachInSteps, type Steps } from '@/services/tasks/steps';
 
@@ -37,7 +38,6 @@ const PAGE_FOLDER = /^(.+)[_.-][^_.-]+$/;
 
 const FOLDERS_PER_STEP = 2000;
 const NAMES_PER_STEP = 500;
-const MEDIA_KINDS = ['photo', 'video', 'audio'];
 
 export function stemOf(name: string): string {
   const dot = name.lastIndexOf('.');
@@ -120,7 +120,7 @@ export function* surveyFolders(
   yield* eachInSteps(folderIds, FOLDERS_PER_STEP, folder => {
     for (let id = folder; id !== NONE && !isWanted[id]; id = parents[id]) isWanted[id] = 1;
   });
-  const isTelling = index.classes.maskOf(({ kind }) => !MEDIA_KINDS.includes(kind));
+  const isTelling = index.classes.maskOf(fileClass => !isMedia(fileClass));
   const survey = new Map<number, SurveyedFolder>();
   // A parent's id is below its children's.
   for (let id = isWanted.indexOf(1); id >= 0; id = isWanted.indexOf(1, id + 1)) {

@@ -1,3 +1,4 @@
+import { BIN_WORDS } from '@/services/categories/folderInfo';
 import type { Device } from '@/services/device/gateway';
 import { readBatch } from '@/services/device/walkBatch';
 import type { TaskContext } from '@/services/tasks/task';
@@ -19,7 +20,12 @@ export async function walkInto(
 ): Promise<WalkEnd> {
   const { engine } = device;
   const id = device.newId();
-  await engine.startWalk(id, index.root, index.scope.depth ?? 0, index.scope.showHidden);
+  await engine.startWalk(
+    id,
+    index.root,
+    index.scope.depth ?? 0,
+    index.scope.showHidden ? [''] : [...BIN_WORDS]
+  );
   let isOpen = true;
   const close = (): void => {
     if (isOpen) engine.cancel(id);

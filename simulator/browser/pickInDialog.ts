@@ -11,7 +11,7 @@ const SHOWN_PER_FOLDER = 300;
 async function choicesIn(disk: Disk, folder: string): Promise<Choice<Pick>[]> {
   const id = crypto.randomUUID();
   const labels: string[] = [];
-  await disk.startWalk(id, folder, 1, true).catch(() => {});
+  await disk.startWalk(id, folder, 1, ['']).catch(() => {});
   for (let batch = await disk.nextBatch(id); batch; batch = await disk.nextBatch(id)) {
     const { folderNames, joinedFileNames } = readBatch(batch);
     labels.push(...folderNames.map(name => `${name}/`), ...joinedFileNames.split('/').slice(1));
