@@ -7,6 +7,7 @@ const globals = require('globals');
 const LAYERS = ['app', 'components', 'hooks', 'services', 'modules'];
 const NATIVE_ENDS = [
   '@react-native-async-storage/*',
+  '@react-native-community/*',
   'expo-crypto',
   'expo-document-picker',
   'expo-file-system',

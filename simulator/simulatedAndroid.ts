@@ -17,6 +17,7 @@ export interface SystemUi {
   promptForReadWrite(): Promise<PermissionAnswer>;
   /** The chosen file's path, or null. */
   pickFile(): Promise<string | null>;
+  pickDate(): Promise<number | null>;
 }
 
 export interface SimulatorParts {
@@ -79,6 +80,7 @@ export function simulateAndroid(parts: SimulatorParts): SimulatedAndroid {
     fileSystem: simulateLegacyFileSystem(disk),
     settingsPages: createSettingsPages(startActivity, 'app.storagecleaner'),
     thumbnailUri: disk.thumbnailUri,
+    pickDate: () => system.pickDate(),
     hasReadWrite: async () => system.granted,
     requestReadWrite: () => system.promptForReadWrite(),
 

@@ -9,6 +9,7 @@ export function unattendedSystem(overrides: Partial<SystemUi> = {}): SystemUi {
     startActivity: async () => {},
     promptForReadWrite: async () => 'denied',
     pickFile: async () => null,
+    pickDate: async () => null,
     ...overrides,
   };
 }

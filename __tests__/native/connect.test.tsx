@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { getDocumentAsync } from 'expo-document-picker';
 import { getInfoAsync, writeAsStringAsync } from 'expo-file-system/legacy';
 import { startActivityAsync } from 'expo-intent-launcher';
@@ -8,6 +9,9 @@ import { connectDevice } from '@/services/device/connect';
 // The phone's own wiring, with Expo's libraries and the native module mocked.
 
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-crypto', () => ({}));
 jest.mock('expo-constants', () => ({ expoConfig: jest.requireActual('@/app.json').expo }));
 jest.mock('expo-document-picker', () => ({
@@ -91,4 +95,11 @@ test("the saved index lies in the app's own files, and a write that is cut short
     code: 'NO_SPACE',
   });
   await expect(privateFiles.md5Of('gone')).rejects.toMatchObject({ code: 'NOT_FOUND' });
+});
+
+test('the calendar gives the chosen day, or nothing', async () => {
+  DateTimePickerAndroid.open
+    .mockImplementationOnce(({ onValueChange }) => onValueChange({}, new Date(1e12)))
+    .mockImplementationOnce(({ onDismiss }) => onDismiss());
+  expect([await deviceOn(35).pickDate(), await deviceOn(35).pickDate()]).toEqual([1e12, null]);
 });

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { getRandomValues } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as fileSystem from 'expo-file-system/legacy';
@@ -34,6 +35,16 @@ export function connectDevice(): Device {
     getRandomValues,
     thumbnailUri: async path => fileUriOf(path),
     setAwake: (tag, awake) => (awake ? activateKeepAwakeAsync(tag) : deactivateKeepAwake(tag)),
+
+    pickDate: () =>
+      new Promise((resolve, reject) =>
+        DateTimePickerAndroid.open({
+          value: new Date(),
+          onValueChange: (_event, date) => resolve(date.getTime()),
+          onDismiss: () => resolve(null),
+          onError: reject,
+        })
+      ),
 
     async hasReadWrite() {
       const held = await Promise.all(READ_WRITE.map(name => PermissionsAndroid.check(name)));

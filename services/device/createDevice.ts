@@ -77,6 +77,8 @@ export function createDevice(natives: Natives): Device {
 
     thumbnailUri: path => natives.thumbnailUri(path),
 
+    pickDate: () => natives.pickDate(),
+
     async pickDocument() {
       // With the default, the app would shred a copy and leave the original.
       const { assets } = await natives.getDocumentAsync({ copyToCacheDirectory: false });

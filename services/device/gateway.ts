@@ -67,6 +67,8 @@ export interface Device {
   openInViewer(path: string, mimeType: string): Promise<boolean>;
   thumbnailUri(path: string): Promise<string | null>;
 
+  /** Some moment of the chosen day. Null when the user closes the calendar. */
+  pickDate(): Promise<number | null>;
   pickDocument(): Promise<PickedDocument | null>;
   pathOfMediaId(mediaId: string): Promise<string | null>;
   pathOfDescriptor(uri: string): Promise<string | null>;

@@ -34,6 +34,7 @@ export interface Natives {
   hasReadWrite(): Promise<boolean>;
   requestReadWrite(): Promise<PermissionAnswer>;
   getDocumentAsync(options: { copyToCacheDirectory: boolean }): Promise<PickerResult>;
+  pickDate(): Promise<number | null>;
   thumbnailUri(path: string): Promise<string | null>;
   getRandomValues(bytes: Uint8Array): void;
   setAwake(tag: string, awake: boolean): Promise<void>;

@@ -51,5 +51,19 @@ export function createBrowserSystem(disk: Disk): SystemUi {
     },
 
     pickFile: () => pickInDialog(disk),
+
+    async pickDate() {
+      const field = Object.assign(document.createElement('input'), {
+        type: 'date',
+        ariaLabel: 'Date',
+      });
+      field.style.cssText = 'box-sizing:border-box;width:100%;min-height:48px;font:inherit';
+      const choices = [
+        { label: 'OK', value: true },
+        { label: 'Close', value: false },
+      ];
+      const isChosen = await askInDialog('Choose a date', choices, field);
+      return isChosen && field.value ? new Date(`${field.value}T12:00`).getTime() : null;
+    },
   };
 }

@@ -4,7 +4,11 @@ export interface Choice<Value> {
 }
 
 /** Shows a plain browser dialog where a phone would show a screen of Android's own. */
-export function askInDialog<Value>(title: string, choices: Choice<Value>[]): Promise<Value> {
+export function askInDialog<Value>(
+  title: string,
+  choices: Choice<Value>[],
+  field?: HTMLElement
+): Promise<Value> {
   const dialog = document.createElement('dialog');
   dialog.setAttribute('aria-label', title);
   dialog.style.cssText =
@@ -12,6 +16,7 @@ export function askInDialog<Value>(title: string, choices: Choice<Value>[]): Pro
     'font:16px system-ui,sans-serif;color-scheme:light dark;overflow-wrap:anywhere';
   dialog.appendChild(document.createElement('small')).textContent = 'Simulated Android screen';
   dialog.appendChild(document.createElement('h3')).textContent = title;
+  if (field) dialog.appendChild(field);
 
   return new Promise(resolve => {
     const close = (value: Value): void => {
