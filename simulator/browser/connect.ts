@@ -7,6 +7,7 @@ import { privateFilesIn } from '../privateFiles';
 import { simulateAndroid } from '../simulatedAndroid';
 import { createBrowserSystem } from './browserSystem';
 import { cacheBytes } from './cacheBytes';
+import { keepCoveredScreensLaidOut } from './coveredScreens';
 import { boundHostDisk } from './hostBinding';
 import { createSampleDisk } from './sampleDisk';
 
@@ -20,6 +21,7 @@ function nextTask(): Promise<void> {
 
 /** A simulated Android. `?api=29` picks its version, and `?filling` lets the sample phone grow. */
 export function connectDevice(): Device {
+  keepCoveredScreensLaidOut();
   const query = new URLSearchParams(location.search);
   const disk = boundHostDisk() ?? createSampleDisk(nextTask, query.has('filling'));
   return createDevice(
