@@ -10,11 +10,15 @@ export const LIST_ICONS: Record<Category | Suggestion, Titled> = {
   documents: { title: 'Documents', icon: 'document-text-outline', tone: 'blue' },
   downloads: { title: 'Downloads', icon: 'download-outline', tone: 'amber' },
   apps: { title: 'Apps', icon: 'apps-outline', tone: 'purple' },
-  other: { title: 'Other', icon: 'cube-outline', tone: 'grey' },
+  other: { title: 'Other', icon: 'cube-outline', tone: 'teal' },
   installers: { title: 'Installers', icon: 'logo-android', tone: 'purple' },
   trash: { title: 'Files in the trash', icon: 'trash-outline', tone: 'grey' },
   oldDownloads: { title: 'Old downloads', icon: 'time-outline', tone: 'amber' },
   largeVideos: { title: 'Videos over 500 MB', icon: 'videocam-outline', tone: 'green' },
+  oldChatMedia: { title: 'Old chat media', icon: 'chatbubbles-outline', tone: 'green' },
+  oldScreenshots: { title: 'Old screenshots', icon: 'phone-portrait-outline', tone: 'blue' },
+  oldChatBackups: { title: 'Older chat backups', icon: 'save-outline', tone: 'purple' },
+  unfinishedDownloads: { title: 'Unfinished downloads', icon: 'hourglass-outline', tone: 'amber' },
 };
 
 export const TOOL_ICONS = {

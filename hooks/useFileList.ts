@@ -1,22 +1,78 @@
-import type { FolderChild } from '@/services/fileIndex/folderNode';
+import { useMemo, useState } from 'react';
+
+import { folderNodeOf, type FolderNode } from '@/services/fileIndex/folderNode';
+import { NONE } from '@/services/fileIndex/folderTable';
 import type { FileFilter } from '@/services/query/fileFilter';
-import { firstFiles, type Sort } from '@/services/query/firstRows';
-import { listFolder } from '@/services/query/listFolder';
+import { fileListOf, type FileList, type ListQuery } from '@/services/query/fileList';
+import { FIRST_ROW_COUNT } from '@/services/query/firstRows';
+import { foldAllNames } from '@/services/query/foldedNames';
 import { matchFiles } from '@/services/query/matchFiles';
+import { partsOf, type Parts } from '@/services/query/parts';
+import type { Range } from '@/services/query/ranges';
+import { suggestionTotals, type SuggestionTotals } from '@/services/query/suggestionTotals';
 import type { Total } from '@/types/storage';
 
-import { useIndexQuery } from './useIndexQuery';
+import { identityKeyOf, useIndexQuery, type Derived } from './useIndexQuery';
+import { useShownScan } from './useScan';
 
+/** Opens on its first rows, and has twice as many after each `showMore`. */
 export function useFileList(
-  filter: FileFilter,
-  sort: Sort,
-  count: number
-): (Total & { rows: FolderChild[] }) | undefined {
-  return useIndexQuery(['files', filter, sort, count], function* (index, context) {
-    const matches = yield* matchFiles(index, filter, context);
-    const listing = filter.inFolder
-      ? yield* listFolder(index, filter.inFolder, count, context)
-      : null;
-    return { ...matches, rows: listing?.children ?? (yield* firstFiles(matches, sort, count)) };
+  query: Omit<ListQuery, 'rowCount'>
+): Derived<FileList> & { showMore(): void } {
+  const key = JSON.stringify(query);
+  const [grown, setGrown] = useState({ key, rowCount: FIRST_ROW_COUNT });
+  const rowCount = grown.key === key ? grown.rowCount : FIRST_ROW_COUNT;
+  const list = useIndexQuery(['list', key, rowCount], (index, context) =>
+    fileListOf(index, { ...query, rowCount }, context)
+  );
+  const canGrow = list.data?.hasMore && !list.isBehind;
+  return { ...list, showMore: () => canGrow && setGrown({ key, rowCount: 2 * rowCount }) };
+}
+
+/** Worked out after the list, so that its rows come first. */
+export function useParts(list: FileList | undefined): Parts | undefined {
+  return useIndexQuery(['parts', identityKeyOf(list)], list ? () => partsOf(list.matches) : null)
+    .data;
+}
+
+/** What the list would hold with each of these ranges. */
+export function useRangeTotals(filter: FileFilter, ranges: Range[]): (Range & Total)[] | undefined {
+  return useIndexQuery(['ranges', filter, ranges], function* (index, context) {
+    const totals: (Range & Total)[] = [];
+    for (const range of ranges) {
+      const { bytes, fileCount } = yield* matchFiles(
+        index,
+        { ...filter, ...range.filter },
+        context
+      );
+      totals.push({ ...range, bytes, fileCount });
+    }
+    return totals;
   }).data;
+}
+
+/** Gets the names ready while the user reaches for the first letter. */
+export function useSearchWarmUp(isWanted: boolean): void {
+  useIndexQuery(
+    ['foldedNames'],
+    isWanted
+      ? function* ({ pages }) {
+          yield* foldAllNames(pages);
+          return true;
+        }
+      : null
+  );
+}
+
+export function useSuggestionTotals(): SuggestionTotals | undefined {
+  return useIndexQuery(['suggestions'], suggestionTotals).data;
+}
+
+/** Null for a folder that the shown index does not hold. */
+export function useFolderNode(path: string): FolderNode | null {
+  const shown = useShownScan();
+  return useMemo(() => {
+    const id = shown.index?.folders.finder()(path) ?? NONE;
+    return shown.index && id !== NONE ? folderNodeOf(shown.index, id) : null;
+  }, [shown, path]);
 }

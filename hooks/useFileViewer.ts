@@ -1,4 +1,5 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 
 import { kindOf, mimeTypeOf, PICTURE_KINDS } from '@/services/categories/fileKinds';
 import { nameOf } from '@/services/device/paths';
@@ -6,24 +7,35 @@ import type { FileEntry } from '@/types/storage';
 
 import { services } from './appServices';
 
-export function useThumbnail({ path, modifiedAt }: FileEntry): string | null {
-  const { data } = useQuery({
-    queryKey: ['thumbnail', path, modifiedAt],
-    queryFn: () => services.device.thumbnailUri(path),
-    enabled: PICTURE_KINDS.includes(kindOf(nameOf(path))),
-    gcTime: 0,
-  });
-  return data ?? null;
+/** Plain state, so that a screenful of answers is drawn at once. Each query would draw by itself. */
+export function useThumbnail({ path }: FileEntry): string | null {
+  const [found, setFound] = useState<{ path: string; uri: string | null }>();
+  useEffect(() => {
+    if (!PICTURE_KINDS.includes(kindOf(nameOf(path)))) return;
+    let isWanted = true;
+    // Without a picture the type's icon shows.
+    services.device.thumbnailUri(path).then(
+      uri => isWanted && setFound({ path, uri }),
+      () => {}
+    );
+    return () => void (isWanted = false);
+  }, [path]);
+  return found?.path === path ? found.uri : null;
 }
 
-export function useFileViewer(path: string): { open(): void; problem: string | null } {
+export interface FileViewer {
+  open(path: string): void;
+  /** By path, because a row may be drawn again for another file. */
+  problemWith(path: string): string | null;
+}
+
+export function useFileViewer(): FileViewer {
   const { mutate, data, variables } = useMutation({
-    mutationFn: (opened: string) =>
-      services.device.openInViewer(opened, mimeTypeOf(nameOf(opened))),
+    mutationFn: (path: string) => services.device.openInViewer(path, mimeTypeOf(nameOf(path))),
   });
-  const hasFailed = data === false && variables === path;
   return {
-    open: () => mutate(path),
-    problem: hasFailed ? 'No app on this phone can open this file.' : null,
+    open: mutate,
+    problemWith: path =>
+      data === false && variables === path ? 'No app on this phone can open this file.' : null,
   };
 }

@@ -21,6 +21,15 @@ export interface Derived<Result> {
   isBehind: boolean;
 }
 
+const identityKeys = new WeakMap<object, number>();
+let keyCount = 0;
+
+/** Stands for a large object in a query's key, which is compared as JSON. */
+export function identityKeyOf(value: object | undefined): number | undefined {
+  if (value && !identityKeys.has(value)) identityKeys.set(value, keyCount++);
+  return value && identityKeys.get(value);
+}
+
 /** Runs a derivation in steps that leave the UI free. */
 export function derive<Result>(
   index: FileIndex,
@@ -37,14 +46,15 @@ export function derive<Result>(
 
 function useFromIndex<Result>(
   key: unknown[],
-  load: (index: FileIndex, signal: AbortSignal) => Promise<Result>
+  load: ((index: FileIndex, signal: AbortSignal) => Promise<Result>) | null
 ): Derived<Result> {
   const { id, root } = useVolume().volume;
   const { index, revision } = useShownScan();
   const { data, isPlaceholderData } = useQuery({
     queryKey: [id + root, revision, ...key],
-    queryFn: ({ signal }) => (index ? load(index, signal) : Promise.reject(new CancelledError())),
-    enabled: index !== null,
+    queryFn: ({ signal }) =>
+      index && load ? load(index, signal) : Promise.reject(new CancelledError()),
+    enabled: index !== null && load !== null,
     // The rows stay while they are worked out again, but never for another volume.
     placeholderData: (previous, query) => (query?.queryKey[0] === id + root ? previous : undefined),
     gcTime: 0,
@@ -54,18 +64,19 @@ function useFromIndex<Result>(
   return { data, isBehind: isPlaceholderData };
 }
 
-/** Something derived from the shown index, and derived again whenever that or `key` changes. */
+/** Something derived from the shown index, and derived again whenever that or `key` changes. Null waits. */
 export function useIndexQuery<Result>(
   key: unknown[],
-  derivation: Derivation<Result>
+  derivation: Derivation<Result> | null
 ): Derived<Result> {
   const { id } = useVolume().volume;
   const protectedPaths = useStore(
     services.protectedFolders.state,
     useShallow(() => services.protectedFolders.pathsOn(id))
   );
-  return useFromIndex([...key, protectedPaths], (index, signal) =>
-    derive(index, id, derivation, signal)
+  return useFromIndex(
+    [...key, protectedPaths],
+    derivation && ((index, signal) => derive(index, id, derivation, signal))
   );
 }
 

@@ -1,6 +1,14 @@
-export const corners = { icon: 10, card: 16, sheet: 20, pill: 999 } as const;
+export const corners = { icon: 10, field: 12, card: 16, sheet: 20, pill: 999 } as const;
 
-export const space = { tight: 4, small: 8, medium: 12, screen: 16, section: 20 } as const;
+export const space = {
+  hair: 2,
+  tight: 4,
+  snug: 6,
+  small: 8,
+  medium: 12,
+  screen: 16,
+  section: 20,
+} as const;
 
 /** The least height and width of anything that can be tapped. */
 export const TOUCH_TARGET = 48;

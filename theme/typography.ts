@@ -6,7 +6,8 @@ export const typography = {
   strong: { fontSize: 15, lineHeight: 21, fontWeight: '600' },
   body: { fontSize: 15, lineHeight: 21 },
   caption: { fontSize: 13, lineHeight: 18 },
-  tag: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  chip: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
+  badge: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
   section: {
     fontSize: 12,
     lineHeight: 16,

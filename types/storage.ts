@@ -1,7 +1,16 @@
 export const CATEGORIES = ['media', 'documents', 'downloads', 'apps', 'other'] as const;
 export type Category = (typeof CATEGORIES)[number];
 
-export const SUGGESTIONS = ['installers', 'trash', 'oldDownloads', 'largeVideos'] as const;
+export const SUGGESTIONS = [
+  'installers',
+  'trash',
+  'oldDownloads',
+  'largeVideos',
+  'oldChatMedia',
+  'oldScreenshots',
+  'oldChatBackups',
+  'unfinishedDownloads',
+] as const;
 export type Suggestion = (typeof SUGGESTIONS)[number];
 
 export interface Volume {

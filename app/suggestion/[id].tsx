@@ -2,8 +2,8 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { RequireAccess } from '@/components/access/RequireAccess';
-import { SuggestionScreen } from '@/components/category/SuggestionScreen';
 import { LIST_ICONS } from '@/components/icons';
+import { SuggestionScreen } from '@/components/suggestions/SuggestionScreen';
 import { SUGGESTIONS } from '@/types/storage';
 
 export default function SuggestionRoute(): ReactElement {

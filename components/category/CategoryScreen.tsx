@@ -1,23 +1,18 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { FileListScreen } from '@/components/files/FileListScreen';
 import { LIST_ICONS } from '@/components/icons';
-import { Card } from '@/components/ui/Card';
+import { Card, RowGroup } from '@/components/ui/Card';
 import { Figures } from '@/components/ui/Figures';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useIndexQuery } from '@/hooks/useIndexQuery';
 import { useBaseline, useShownScan } from '@/hooks/useScan';
 import { breakdownOf } from '@/services/categories/breakdown';
-import { labelOf } from '@/services/categories/fileClass';
 import { formatBytes, formatChange, formatCount } from '@/services/format/format';
-import type { FileFilter } from '@/services/query/fileFilter';
-import { matchFiles } from '@/services/query/matchFiles';
-import { partsOf } from '@/services/query/parts';
 import { changesBetween } from '@/services/scan/snapshots';
 import type { Category } from '@/types/storage';
 
 import { NotScannedSection } from './NotScannedSection';
-import { PartBars } from './PartBars';
 
 function CategoryFigures({ category }: { category: Category }): ReactElement | null {
   const { snapshot } = useShownScan();
@@ -32,7 +27,7 @@ function CategoryFigures({ category }: { category: Category }): ReactElement | n
         ]
       : [
           ['Size', formatBytes(bytes)],
-          ['Files', formatCount(fileCount)],
+          [fileCount === 1 ? 'File' : 'Files', formatCount(fileCount)],
         ];
   if (previous) {
     const change = changesBetween(previous, snapshot)[category];
@@ -53,40 +48,38 @@ function CategoryFigures({ category }: { category: Category }): ReactElement | n
 
 export function CategoryScreen({ category }: { category: Category }): ReactElement {
   const { snapshot, index } = useShownScan();
-  const [picked, setPicked] = useState<Pick<FileFilter, 'type' | 'source'>>({});
-  const { data: parts } = useIndexQuery(['parts', category], function* (shown, context) {
-    return yield* partsOf(yield* matchFiles(shown, { category }, context));
-  });
   const { title, tone } = LIST_ICONS[category];
+  const ofOther = category === 'other' && snapshot;
+  const refusedFolders = index?.refusedFolders.map(id => index.folders.pathOf(id)) ?? [];
 
   return (
-    <FileListScreen title={title} filter={{ category, ...picked }}>
-      <CategoryFigures category={category} />
-      {category === 'other' && snapshot && (
-        <NotScannedSection
-          snapshot={snapshot}
-          refusedFolders={index?.refusedFolders.map(id => index.folders.pathOf(id)) ?? []}
-        />
-      )}
-      <PartBars
-        label="What it is made of"
-        tone={tone}
-        bars={(parts?.types ?? []).map(({ value, ...total }) => ({
-          ...total,
-          label: labelOf(value),
-          onPress: () => setPicked({ ...picked, type: picked.type === value ? undefined : value }),
-        }))}
-      />
-      <PartBars
-        label="Where it came from"
-        tone={tone}
-        bars={(parts?.sources ?? []).map(({ value, ...total }) => ({
-          ...total,
-          label: value ?? 'Elsewhere',
-          onPress: () =>
-            setPicked({ ...picked, source: picked.source === value ? undefined : value }),
-        }))}
-      />
-    </FileListScreen>
+    <FileListScreen
+      title={title}
+      tone={tone}
+      filter={{ category }}
+      whenEmpty={{
+        title: 'No files here',
+        body: snapshot?.showHidden
+          ? 'This category is empty.'
+          : 'Hidden files are listed only with Show hidden files on.',
+      }}
+      renderIntro={showBreakdown =>
+        ofOther && (
+          <RowGroup>
+            <Row
+              title="Not scanned"
+              value={formatBytes(breakdownOf(ofOther).unscannedBytes)}
+              onPress={showBreakdown}
+            />
+          </RowGroup>
+        )
+      }
+      details={
+        <>
+          <CategoryFigures category={category} />
+          {ofOther && <NotScannedSection snapshot={ofOther} refusedFolders={refusedFolders} />}
+        </>
+      }
+    />
   );
 }

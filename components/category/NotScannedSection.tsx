@@ -42,6 +42,8 @@ export function NotScannedSection({ snapshot, refusedFolders }: Props): ReactEle
             {volume.isPrimary
               ? "This is your installed apps, their private data and Android's own files. No scan can see inside them, and they are not for cleaning here."
               : "This is the data that apps keep to themselves here, and the file system's own records. No scan can see inside them."}
+            {hiddenFolderCount + tooDeepCount > 0 &&
+              ' It also holds the folders below, which this scan left out.'}
           </Text>
           <Button
             kind="soft"

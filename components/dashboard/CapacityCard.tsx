@@ -1,64 +1,104 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { LIST_ICONS } from '@/components/icons';
-import { Bar, type Segment } from '@/components/ui/Bar';
+import { Bar } from '@/components/ui/Bar';
 import { Card } from '@/components/ui/Card';
 import { Figures } from '@/components/ui/Figures';
+import { Icon } from '@/components/ui/Icon';
+import { Legend } from '@/components/ui/Legend';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useBreakdown, type ShownBreakdown } from '@/hooks/useBreakdown';
 import { usePalette } from '@/hooks/usePalette';
 import { useVolume } from '@/hooks/useVolume';
+import { isLowOnSpace } from '@/services/categories/breakdown';
 import { formatBytes, formatChange } from '@/services/format/format';
 import { NOTABLE_CHANGE_BYTES } from '@/services/growth/findGrowth';
 import { sumOf } from '@/services/sums';
 import type { Palette } from '@/theme/colors';
+import { space } from '@/theme/layout';
 import { CATEGORIES } from '@/types/storage';
 
-/** The segments always add up to the used share, even when a scan found more than is used. */
-function segmentsOf(
+import { AboutTheFigures } from './AboutTheFigures';
+
+interface BarPart {
+  label: string;
+  bytes: number;
+  color: string;
+}
+
+function usedPartsOf(
   breakdown: ShownBreakdown | null,
-  usedShare: number,
+  usedBytes: number,
   palette: Palette
-): Segment[] {
-  const wholeBytes = breakdown ? sumOf(breakdown.rows, row => row.bytes) : 0;
-  if (!breakdown || wholeBytes === 0) return [{ share: usedShare, color: palette.unscanned }];
-  const shareOf = (bytes: number): number => (bytes / wholeBytes) * usedShare;
+): BarPart[] {
+  if (!breakdown) return [{ label: 'Used', bytes: usedBytes, color: palette.unscanned }];
   return [
     ...CATEGORIES.map(category => ({
-      share: shareOf(breakdown.totals[category].bytes),
+      label: category === 'other' ? 'Other files' : LIST_ICONS[category].title,
+      bytes: breakdown.totals[category].bytes,
       color: palette.tones[LIST_ICONS[category].tone].solid,
     })),
-    { share: shareOf(breakdown.unscannedBytes), color: palette.unscanned },
-  ];
+    { label: 'Not scanned', bytes: breakdown.unscannedBytes, color: palette.unscanned },
+  ].filter(({ bytes }) => bytes > 0);
 }
 
 export function CapacityCard(): ReactElement {
   const palette = usePalette();
-  const { volume } = useVolume();
+  const { capacity } = useVolume().volume;
   const breakdown = useBreakdown();
-  const { usedBytes, freeBytes, totalBytes } = volume.capacity;
+  const [isExplained, setIsExplained] = useState(false);
+  const { usedBytes, freeBytes, totalBytes } = capacity;
   const sinceScan = breakdown ? usedBytes - breakdown.usedBytes : 0;
+  const parts = usedPartsOf(breakdown, usedBytes, palette);
+  // The parts always fill the used share, even when a scan found more than is used.
+  const sharePerByte = usedBytes / totalBytes / sumOf(parts, part => part.bytes);
+  const legend = [...parts, { label: 'Free', bytes: freeBytes, color: palette.track }];
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Figures
         figures={[
           ['Used', formatBytes(usedBytes)],
-          ['Free', formatBytes(freeBytes)],
+          isLowOnSpace(capacity)
+            ? ['Free, low', formatBytes(freeBytes), 'amber']
+            : ['Free', formatBytes(freeBytes)],
           ['Total', formatBytes(totalBytes)],
         ]}
       />
-      <Bar height={16} segments={segmentsOf(breakdown, usedBytes / totalBytes, palette)} />
+      <Tappable
+        label="About these figures"
+        aria-expanded={isExplained}
+        onPress={() => setIsExplained(!isExplained)}
+        style={styles.bar}
+      >
+        <Bar
+          height={16}
+          segments={parts.map(({ bytes, color }) => ({ share: bytes * sharePerByte, color }))}
+        />
+        <View style={styles.key}>
+          <Legend
+            entries={legend.map(({ label, bytes, color }) => ({
+              color,
+              label: isExplained ? `${label} ${formatBytes(bytes)}` : label,
+            }))}
+          />
+          <Icon name={isExplained ? 'chevron-up' : 'information-circle-outline'} size={18} />
+        </View>
+      </Tappable>
       {Math.abs(sinceScan) >= NOTABLE_CHANGE_BYTES && (
         <Text variant="caption" color={palette.text}>
           {formatChange(sinceScan)} used since this scan
         </Text>
       )}
-      <Text variant="caption">
-        {volume.isPrimary
-          ? 'The total is below the size on the box because Android keeps a part for itself.'
-          : 'The total is below the size on the box because formatting takes a part.'}
-      </Text>
+      {isExplained && <AboutTheFigures />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: space.small, paddingVertical: space.medium },
+  bar: { gap: space.small },
+  key: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between' },
+});

@@ -1,6 +1,7 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/Button';
+import { Button, ButtonRow, IconButton } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
 import { LargeTitle } from '@/components/ui/ScreenFrame';
 import { useAccess } from '@/hooks/useAccess';
@@ -12,7 +13,8 @@ import { formatAge } from '@/services/format/format';
 export function DashboardHeader(): ReactElement {
   const { isGranted } = useAccess();
   const { volume, mounted } = useVolume();
-  const finishedAt = useShownScan().snapshot?.finishedAt;
+  const { snapshot, index } = useShownScan();
+  const finishedAt = snapshot?.finishedAt;
   const scan = useScan();
   useRefreshWhenStale();
   const now = useNow();
@@ -25,12 +27,21 @@ export function DashboardHeader(): ReactElement {
         eyebrow={isGranted ? lastScan : 'No storage access'}
         action={
           isGranted && (
-            <Button
-              icon="search"
-              title="Scan now"
-              disabled={scan.isRunning}
-              onPress={() => scan.start()}
-            />
+            <ButtonRow>
+              {index && (
+                <IconButton
+                  icon="search"
+                  label="Search all files"
+                  onPress={() => router.push('/files')}
+                />
+              )}
+              <Button
+                icon="refresh"
+                title="Scan now"
+                disabled={scan.isRunning}
+                onPress={scan.start}
+              />
+            </ButtonRow>
           )
         }
       />

@@ -12,8 +12,8 @@ import { CategoryRows } from './CategoryRows';
 import { ChangesSection } from './ChangesSection';
 import { DashboardHeader } from './DashboardHeader';
 import { NoticeBanners } from './NoticeBanners';
-import { SuggestionCards } from './SuggestionCards';
 import { ToolTiles } from './ToolTiles';
+import { WorthALookRow } from './WorthALookRow';
 
 /** Each part subscribes for itself, so that a scan draws only what it changes. */
 export function DashboardScreen(): ReactElement {
@@ -25,13 +25,13 @@ export function DashboardScreen(): ReactElement {
         <NoticeBanners />
         <CapacityCard />
         <ScanActivity />
+        {isGranted && <WorthALookRow />}
         {isGranted ? (
           <CategoryRows />
         ) : (
           <LockedState title="Storage access is off" body={LIMITED_MODE} />
         )}
         <ToolTiles />
-        {isGranted && <SuggestionCards />}
         {isGranted && <ChangesSection />}
       </ScrollingContent>
     </ScreenFrame>

@@ -31,7 +31,7 @@ export function ToolTiles(): ReactElement {
               {title}
             </Text>
             {!isGranted && (
-              <Text variant="tag" color={tones.green.ink} align="center">
+              <Text variant="badge" color={tones.green.ink} align="center">
                 Grant access
               </Text>
             )}

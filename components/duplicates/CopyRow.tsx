@@ -27,13 +27,13 @@ interface Props {
 }
 
 export function CopyRow({ copy, rule, refusal, onToggle }: Props): ReactElement {
-  const viewer = useFileViewer(copy.path);
+  const viewer = useFileViewer();
   const path = usePathFormat()(copy.path);
   const keeps = isKept(copy, rule);
   return (
     <View>
       <Row
-        leading={<Thumbnail file={copy} />}
+        picture={<Thumbnail file={copy} />}
         title={path}
         lines={[formatDateTime(copy.modifiedAt), listOf(wordsForKeeping(copy, rule)) || null]}
       />
@@ -47,9 +47,9 @@ export function CopyRow({ copy, rule, refusal, onToggle }: Props): ReactElement 
               onChange={mark => mark !== keeps && onToggle()}
             />
           </View>
-          <Button kind="soft" title="Open" onPress={viewer.open} />
+          <Button kind="soft" title="Open" onPress={() => viewer.open(copy.path)} />
         </ButtonRow>
-        <Banner message={refusal || viewer.problem} />
+        <Banner message={refusal || viewer.problemWith(copy.path)} />
       </View>
     </View>
   );

@@ -7,7 +7,6 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { BESIDE_TICK, WithTick } from '@/components/ui/WithTick';
 import { usePalette } from '@/hooks/usePalette';
-import { useTextRoom } from '@/hooks/useTextRoom';
 import { usePathFormat } from '@/hooks/useVolume';
 import { nameOf, parentOf } from '@/services/device/paths';
 import {
@@ -32,7 +31,6 @@ interface Props {
 
 export function GroupRow({ group, rule, onLeaveOut }: Props): ReactElement {
   const { tones } = usePalette();
-  const { isCramped } = useTextRoom();
   const formatPath = usePathFormat();
   const { id, copies, sizeBytes, isLeftOut } = group;
   const spare = spareCopiesOf(group, rule);
@@ -67,7 +65,7 @@ export function GroupRow({ group, rule, onLeaveOut }: Props): ReactElement {
     >
       <Row
         clamp
-        leading={!isCramped && <Thumbnail file={kept} />}
+        picture={<Thumbnail file={kept} />}
         title={name}
         lines={lines}
         control={{ label: [name, ...lines, ...fates].filter(Boolean).join(', ') }}

@@ -22,13 +22,13 @@ export function FileActions({
   isInItsFolder: boolean;
   canDelete: boolean;
 }): ReactElement {
-  const viewer = useFileViewer(file.path);
+  const viewer = useFileViewer();
   const formatPath = usePathFormat();
   return (
     <View style={styles.actions}>
       <Text variant="caption">{formatPath(file.path)}</Text>
       <ButtonRow>
-        <Button grow kind="soft" title="Open" onPress={viewer.open} />
+        <Button grow kind="soft" title="Open" onPress={() => viewer.open(file.path)} />
         {!isInItsFolder && (
           <Button
             grow
@@ -46,7 +46,7 @@ export function FileActions({
           />
         )}
       </ButtonRow>
-      <Banner message={viewer.problem} />
+      <Banner message={viewer.problemWith(file.path)} />
     </View>
   );
 }

@@ -1,100 +1,166 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
-import { ALL_CLEAR_ICON, FOLDER_ICON } from '@/components/icons';
+import { ALL_CLEAR_ICON } from '@/components/icons';
 import { RescanButton, ScanStatus } from '@/components/scan/ScanStatus';
-import { Button } from '@/components/ui/Button';
+import { Bar } from '@/components/ui/Bar';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Row } from '@/components/ui/Row';
 import { ListScreen } from '@/components/ui/Screen';
-import { SelectionBar } from '@/components/ui/SelectionBar';
-import { useFileList } from '@/hooks/useFileList';
-import { openFolderList } from '@/hooks/useFolderTrail';
-import { useProtectorOf } from '@/hooks/useProtection';
-import { openReview } from '@/hooks/useReview';
-import { useSelection } from '@/hooks/useSelection';
-import { planForFiles } from '@/services/cleanup/plan';
-import { nameOf } from '@/services/device/paths';
+import { useFileList, useParts } from '@/hooks/useFileList';
+import { useFileSelection } from '@/hooks/useFileSelection';
+import type { FolderTrail } from '@/hooks/useFolderTrail';
+import { useListView } from '@/hooks/useListView';
+import { usePalette } from '@/hooks/usePalette';
 import { isFolder } from '@/services/fileIndex/folderNode';
 import { countOf, formatBytes } from '@/services/format/format';
 import type { FileFilter } from '@/services/query/fileFilter';
-import { FIRST_ROW_COUNT, type Sort } from '@/services/query/firstRows';
-import { bytesOf } from '@/services/sums';
-import type { FileEntry } from '@/types/storage';
+import type { Sort } from '@/services/query/firstRows';
+import type { Tone } from '@/theme/colors';
 
+import { ActiveFilters } from './ActiveFilters';
+import { Breakdown } from './Breakdown';
 import { FileRow } from './FileRow';
+import { FolderRow } from './FolderRow';
+import { ListHeader } from './ListHeader';
+import { listItemsOf, type ListItem } from './listItems';
+import { MonthHeader } from './MonthHeader';
+import { SelectionFooter } from './SelectionControls';
+import { TileRow, useTileLayout } from './TileRow';
 
 interface Props {
   title: string;
+  /** What the list holds before the user narrows it. */
   filter: FileFilter;
+  /** That filter in words, where the title does not say it all. */
+  rules?: string[];
+  tone?: Tone;
   sort?: Sort;
+  /** Opens with the keyboard up. */
+  isSearching?: boolean;
+  /** For a folder. By size and with no filter, its list shows its subfolders. */
+  trail?: FolderTrail;
+  /** In the top bar, in place of the button for the breakdown. */
   action?: ReactNode;
-  children?: ReactNode;
+  /** Over the search field. */
+  renderIntro?(showBreakdown: () => void): ReactNode;
+  /** Over the breakdown. */
+  details?: ReactNode;
+  whenEmpty: { title: string; body: string };
 }
 
-export function FileListScreen({
-  title,
-  filter,
-  sort = 'largest',
-  action,
-  children,
-}: Props): ReactElement {
-  const [count, setCount] = useState(FIRST_ROW_COUNT);
-  const list = useFileList(filter, sort, count);
-  const selection = useSelection<FileEntry>();
-  const protectorOf = useProtectorOf();
-  const rows = list?.rows ?? [];
-  const files = rows.flatMap(row =>
-    isFolder(row) || !selection.has(row) || protectorOf(row.path) ? [] : row
+/** The one list of files: for a category, a suggestion, a search and a folder. */
+export function FileListScreen(props: Props): ReactElement {
+  const { title, rules = [], tone = 'green', trail, whenEmpty } = props;
+  const { solid } = usePalette().tones[tone];
+  const view = useListView(props.filter, props.sort);
+  const { filter, sort, isGrid, isNarrowed } = view;
+  const browsing = sort === 'largest' && !isGrid && !isNarrowed ? trail?.path : undefined;
+  const { data: list, isBehind, showMore } = useFileList({ filter, sort, browsing });
+  const parts = useParts(list);
+  const scope = JSON.stringify([filter, browsing]);
+  const selection = useFileSelection(list, scope);
+  const [showsBreakdown, setShowsBreakdown] = useState(false);
+  const tiles = useTileLayout();
+  const columns = isGrid ? tiles.columns : 1;
+  // The rows' own sort, which for a moment is not the chosen one.
+  const isByMonth = list !== undefined && list.sort !== 'largest';
+  const items = useMemo(
+    () => listItemsOf(list?.rows ?? [], columns, isByMonth),
+    [list, columns, isByMonth]
   );
 
+  function renderItem(item: ListItem): ReactElement {
+    if (item.type === 'tiles') return <TileRow files={item.files} selection={selection} />;
+    if (item.type === 'month')
+      return <MonthHeader period={item.period} selection={selection} isOverTiles={isGrid} />;
+    const { row } = item;
+    const bar = list?.browsed && (
+      <Bar segments={[{ share: row.sizeBytes / list.rows[0].sizeBytes, color: solid }]} />
+    );
+    return isFolder(row) ? (
+      <FolderRow folder={row} selection={selection} onOpen={() => trail?.open(row.path)}>
+        {bar}
+      </FolderRow>
+    ) : (
+      <FileRow file={row} selection={selection} isInItsFolder={Boolean(list?.browsed)}>
+        {bar}
+      </FileRow>
+    );
+  }
+
+  const unnamed = list?.browsed?.unnamed;
+  const isEmpty = list?.rows.length === 0;
   return (
     <ListScreen
       title={title}
+      onBack={trail?.back}
       action={
         <>
-          {action}
+          {props.action ?? (
+            <IconButton
+              icon={showsBreakdown ? 'pie-chart' : 'pie-chart-outline'}
+              label={showsBreakdown ? 'Hide the breakdown' : 'Show the breakdown'}
+              onPress={() => setShowsBreakdown(!showsBreakdown)}
+            />
+          )}
           <RescanButton />
         </>
       }
+      pinned={<ActiveFilters view={view} rules={rules} />}
       footer={
-        files.length > 0 && (
-          <SelectionBar
-            summary={`${countOf(files.length, 'file')}, ${formatBytes(bytesOf(files))}`}
-            actionTitle="Delete selected"
-            isEmpty={false}
-            onAction={() => openReview(planForFiles('dashboard', files))}
-            onClear={selection.clear}
-          />
+        (selection.selected || selection.clearedBy) && (
+          <SelectionFooter selection={selection} isBehind={isBehind} />
         )
       }
-      items={rows}
-      keyOf={row => row.path}
-      renderRow={row =>
-        isFolder(row) ? (
-          <Row
-            icon={FOLDER_ICON}
-            title={nameOf(row.path)}
-            value={formatBytes(row.sizeBytes)}
-            onPress={() => openFolderList(row.path)}
-          />
-        ) : (
-          <FileRow file={row} selection={selection} />
-        )
-      }
+      listKey={`${scope}${sort}${showsBreakdown}`}
+      isBare={isGrid}
+      items={items}
+      keyOf={item => item.key}
+      typeOf={item => item.type}
+      renderRow={renderItem}
+      onEndReached={showMore}
       below={
-        rows.length === count && (
-          <Button kind="soft" title="Show more" onPress={() => setCount(2 * count)} />
+        unnamed &&
+        unnamed.fileCount > 0 && (
+          <Footnote>
+            Also here: {countOf(unnamed.fileCount, 'hidden file')}, {formatBytes(unnamed.bytes)}.
+          </Footnote>
         )
       }
     >
       <ScanStatus />
-      {children}
-      {list && (
-        <Footnote>{`${countOf(list.fileCount, 'file')}, ${formatBytes(list.bytes)}`}</Footnote>
+      {showsBreakdown && props.details}
+      {showsBreakdown && (
+        <Breakdown
+          filter={{ ...filter, modifiedBefore: undefined, modifiedFrom: undefined }}
+          parts={parts}
+          tone={tone}
+          onPick={choices => {
+            setShowsBreakdown(false);
+            view.change(choices);
+          }}
+        />
       )}
-      {list?.rows.length === 0 && (
-        <EmptyState icon={ALL_CLEAR_ICON} title="No files here" body="Nothing is left to list." />
+      {!showsBreakdown && props.renderIntro?.(() => setShowsBreakdown(true))}
+      {list && (!isEmpty || isNarrowed || isBehind) && (
+        <ListHeader
+          view={view}
+          list={list}
+          parts={parts}
+          isSearching={props.isSearching}
+          onSelectAll={selection.selectAll}
+        />
+      )}
+      {isEmpty && !isNarrowed && !isBehind && <EmptyState icon={ALL_CLEAR_ICON} {...whenEmpty} />}
+      {isEmpty && isNarrowed && (
+        <EmptyState
+          icon={{ icon: 'funnel-outline', tone: 'grey' }}
+          title="No files match"
+          body="Nothing here passes all of these filters."
+        >
+          <Button kind="soft" title="Clear filters" onPress={view.clearFilters} />
+        </EmptyState>
       )}
     </ListScreen>
   );

@@ -8,9 +8,8 @@ import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { BESIDE_TICK, WithTick } from '@/components/ui/WithTick';
+import type { FileSelection } from '@/hooks/useFileSelection';
 import { useProtectorOf } from '@/hooks/useProtection';
-import type { SelectionControls } from '@/hooks/useSelection';
-import { useTextRoom } from '@/hooks/useTextRoom';
 import { usePathFormat } from '@/hooks/useVolume';
 import { originalNameOf, visibilityOf } from '@/services/categories/visibility';
 import { nameOf, parentOf } from '@/services/device/paths';
@@ -22,7 +21,7 @@ import { Thumbnail } from './Thumbnail';
 
 interface Props {
   file: FileEntry;
-  selection: SelectionControls<FileEntry>;
+  selection: FileSelection;
   /** In a folder's own list, the folder goes without saying. */
   isInItsFolder?: boolean;
   children?: ReactNode;
@@ -31,7 +30,6 @@ interface Props {
 /** A tick box, and a row that unfolds the file's actions. */
 export function FileRow({ file, selection, isInItsFolder = false, children }: Props): ReactElement {
   const [isOpen, setIsOpen] = useRecyclingState(false, [file.path]);
-  const { isCramped } = useTextRoom();
   const formatPath = usePathFormat();
   const name = originalNameOf(nameOf(file.path));
   const isTrashed = visibilityOf(nameOf(file.path)) === 'trashed';
@@ -52,7 +50,7 @@ export function FileRow({ file, selection, isInItsFolder = false, children }: Pr
             `${formatBytes(file.sizeBytes)} · ${formatDate(file.modifiedAt)}`,
             !isInItsFolder && formatPath(parentOf(file.path)),
           ]}
-          leading={!isCramped && <Thumbnail file={file} />}
+          picture={<Thumbnail file={file} />}
           trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} />}
           onPress={() => setIsOpen(!isOpen)}
           control={{

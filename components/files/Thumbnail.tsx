@@ -2,26 +2,45 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { KIND_ICONS } from '@/components/icons';
-import { IconSquare } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { useThumbnail } from '@/hooks/useFileViewer';
+import { usePalette } from '@/hooks/usePalette';
 import { kindOf } from '@/services/categories/fileKinds';
 import { nameOf } from '@/services/device/paths';
 import { corners } from '@/theme/layout';
 import type { FileEntry } from '@/types/storage';
 
-const SIZE = 44;
+export const ROW_PICTURE_SIZE = 44;
 
 /** The type's icon, which shows through until, or unless, a picture loads over it. */
-export function Thumbnail({ file }: { file: FileEntry }): ReactElement {
+export function Thumbnail({
+  file,
+  size = ROW_PICTURE_SIZE,
+}: {
+  file: FileEntry;
+  size?: number;
+}): ReactElement {
   const uri = useThumbnail(file);
+  const { tones } = usePalette();
+  const { icon, tone } = KIND_ICONS[kindOf(nameOf(file.path))];
   return (
-    <View aria-hidden>
-      <IconSquare {...KIND_ICONS[kindOf(nameOf(file.path))]} size={SIZE} />
-      {uri && <Image key={uri} source={{ uri }} resizeMethod="resize" style={styles.picture} />}
+    <View
+      aria-hidden
+      style={[styles.frame, { width: size, height: size, backgroundColor: tones[tone].tint }]}
+    >
+      <Icon name={icon} color={tones[tone].ink} size={ROW_PICTURE_SIZE / 2} />
+      {uri && (
+        <Image key={uri} source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  picture: { position: 'absolute', width: SIZE, height: SIZE, borderRadius: corners.icon },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corners.icon,
+    overflow: 'hidden',
+  },
 });

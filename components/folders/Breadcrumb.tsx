@@ -19,6 +19,7 @@ export function Breadcrumb({ trail }: { trail: FolderTrail }): ReactElement {
   return (
     <ScrollView
       horizontal
+      testID="sideways"
       ref={scroller}
       showsHorizontalScrollIndicator={false}
       onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}

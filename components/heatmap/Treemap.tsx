@@ -70,7 +70,7 @@ export function Treemap({ listing, onPress, onLongPress }: Props): ReactElement 
             {lineCount >= 1 && (
               <View style={styles.label}>
                 <Text
-                  variant="tag"
+                  variant="badge"
                   color={ink}
                   numberOfLines={1}
                   maxFontSizeMultiplier={LARGEST_LABEL_SCALE}

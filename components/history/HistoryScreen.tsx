@@ -21,7 +21,7 @@ export function HistoryScreen(): ReactElement {
       eyebrow="Shred jobs"
       action={
         items.length > 0 && (
-          <Button kind="soft" title="Clear history" onPress={() => remove(items)} />
+          <Button kind="softDanger" title="Clear history" onPress={() => remove(items)} />
         )
       }
       items={items}

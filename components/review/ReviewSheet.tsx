@@ -37,10 +37,11 @@ function summaryContent(
   summary: CleanupSummary,
   formatPath: (path: string) => string
 ): SheetContent {
-  const { removedCount, freedBytes, failures } = summary;
+  const { removedCount, freedBytes, failures, hasLeftovers } = summary;
   const outcome = removedCount === 0 ? 'Nothing was removed' : 'Some were not removed';
   return {
-    title: failures.length === 0 ? 'All removed' : outcome,
+    title:
+      failures.length === 0 ? (hasLeftovers ? 'Removed what was listed' : 'All removed') : outcome,
     header: (
       <>
         <Figures
@@ -49,6 +50,12 @@ function summaryContent(
             ['Freed', formatBytes(freedBytes)],
             ['Failed', formatCount(failures.length)],
           ]}
+        />
+        <Banner
+          message={
+            hasLeftovers &&
+            'A folder stayed, because it holds hidden, protected or new items that were not in the list.'
+          }
         />
         {failures.length === 0 ? (
           <Banner kind="success" message="Your storage figures are up to date." />
@@ -75,9 +82,10 @@ function PlanSheet({ plan }: { plan: RemovalPlan }): ReactElement {
       ...plan.files
         .slice(0, shownCount)
         .map(({ path, sizeBytes }) => ({ text: formatPath(path), note: formatBytes(sizeBytes) })),
-      ...plan.folders
-        .slice(0, shownCount)
-        .map(path => ({ text: formatPath(path), note: 'Empty folder' })),
+      ...plan.folders.slice(0, shownCount).map(path => ({
+        text: formatPath(path),
+        note: plan.wholeFolders ? 'Folder, once it is empty' : 'Empty folder',
+      })),
     ],
     [plan, shownCount, formatPath]
   );

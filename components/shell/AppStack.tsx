@@ -10,7 +10,9 @@ import { useLeaveScreensWithVolume } from '@/hooks/useVolume';
 const ROUTES_PAST_THE_GATE = [
   '(tabs)',
   'category/[id]',
+  'suggestion/index',
   'suggestion/[id]',
+  'files',
   'folder',
   'duplicates/index',
   'duplicates/[id]',

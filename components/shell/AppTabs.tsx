@@ -46,7 +46,7 @@ export function AppTabs(): ReactElement {
               <Icon name={focused ? icon : `${icon}-outline`} color={inkOf(focused)} size={24} />
             ),
             tabBarLabel: ({ focused }) => (
-              <Text variant="tag" color={inkOf(focused)} maxFontSizeMultiplier={1.4}>
+              <Text variant="badge" color={inkOf(focused)} maxFontSizeMultiplier={1.4}>
                 {title}
               </Text>
             ),

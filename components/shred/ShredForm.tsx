@@ -41,7 +41,7 @@ export function ShredForm({
     <>
       <RowGroup>
         <Row
-          leading={<Thumbnail file={target} />}
+          picture={<Thumbnail file={target} />}
           title={nameOf(target.path)}
           lines={[formatBytes(target.sizeBytes), `In ${formatPath(parentOf(target.path))}`]}
         />

@@ -11,7 +11,7 @@ export function Badge({ title, tone }: { title: string; tone: Tone }): ReactElem
   const { tint, ink } = usePalette().tones[tone];
   return (
     <View style={[styles.tag, { backgroundColor: tint }]}>
-      <Text variant="tag" color={ink}>
+      <Text variant="badge" color={ink}>
         {title}
       </Text>
     </View>

@@ -30,7 +30,7 @@ export function Bar({
           style={[
             styles.segment,
             { width: `${Math.min(1, share) * 100}%`, backgroundColor: color },
-            shown.length > 1 && { borderRightWidth: 1.5, borderColor: card },
+            shown.length > 1 && { borderRightWidth: 2, borderColor: card },
           ]}
         />
       ))}
@@ -40,5 +40,5 @@ export function Bar({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', overflow: 'hidden' },
-  segment: { minWidth: 3, flexShrink: 1 },
+  segment: { minWidth: 7, flexShrink: 1 },
 });

@@ -11,8 +11,10 @@ import { Text } from './Text';
 interface Props {
   title: string;
   onPress(): void;
-  kind?: 'primary' | 'soft' | 'danger' | 'softDanger';
+  kind?: 'primary' | 'soft' | 'outlined' | 'danger' | 'softDanger';
   icon?: IconName;
+  /** For a screen reader, where the title alone says too little. */
+  label?: string;
   disabled?: boolean;
   /** Shares a `ButtonRow`'s width. */
   grow?: boolean;
@@ -23,6 +25,7 @@ export function Button({
   onPress,
   kind = 'primary',
   icon,
+  label = title,
   disabled,
   grow,
 }: Props): ReactElement {
@@ -30,15 +33,21 @@ export function Button({
   const { tint, ink } = {
     primary: { tint: palette.accent, ink: palette.onAccent },
     soft: palette.tones.green,
+    outlined: { tint: 'transparent', ink: palette.tones.green.ink },
     danger: { tint: palette.danger, ink: palette.onDanger },
     softDanger: palette.tones.red,
   }[kind];
   return (
     <Tappable
-      label={title}
+      label={label}
       onPress={() => onPress()}
       disabled={disabled}
-      style={[styles.pill, { backgroundColor: tint }, grow && styles.grow]}
+      style={[
+        styles.pill,
+        { backgroundColor: tint },
+        kind === 'outlined' && { borderWidth: 1.5, borderColor: palette.tones.green.solid },
+        grow && styles.grow,
+      ]}
     >
       {icon && <Icon name={icon} color={ink} size={18} />}
       <Text variant="strong" color={ink} align="center">

@@ -3,17 +3,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
 import { useTextRoom } from '@/hooks/useTextRoom';
+import type { Tone } from '@/theme/colors';
 import { space } from '@/theme/layout';
 
 import { Text } from './Text';
 
 /** A strip of big figures. */
-export function Figures({ figures }: { figures: [label: string, value: string][] }): ReactElement {
-  const { border } = usePalette();
+export function Figures({
+  figures,
+}: {
+  figures: [label: string, value: string, tone?: Tone][];
+}): ReactElement {
+  const { border, tones } = usePalette();
   const { isCramped } = useTextRoom();
   return (
     <View style={!isCramped && styles.strip}>
-      {figures.map(([label, value], position) => (
+      {figures.map(([label, value, tone], position) => (
         <View
           key={label}
           accessible
@@ -25,8 +30,12 @@ export function Figures({ figures }: { figures: [label: string, value: string][]
               : [styles.cell, position > 0 && { borderLeftWidth: 1, borderColor: border }]
           }
         >
-          <Text variant="heading">{value}</Text>
-          <Text variant="caption">{label}</Text>
+          <Text variant="heading" color={tone && tones[tone].ink}>
+            {value}
+          </Text>
+          <Text variant="caption" color={tone && tones[tone].ink}>
+            {label}
+          </Text>
         </View>
       ))}
     </View>

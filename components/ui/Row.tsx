@@ -15,6 +15,8 @@ export interface RowProps {
   icon?: TintedIcon;
   /** In place of the icon square. */
   leading?: ReactNode;
+  /** Stands first. With large text on a narrow screen it moves over the title. */
+  picture?: ReactNode;
   /** A figure at the end, with a quiet line under it. */
   value?: string;
   valueNote?: string;
@@ -30,6 +32,7 @@ export interface RowProps {
 
 export function Row(props: RowProps): ReactElement {
   const { title, icon, leading, value, valueNote, trailing, clamp, children, onPress } = props;
+  const { picture } = props;
   const { isCramped } = useTextRoom();
   const lines = (props.lines ?? []).filter(line => typeof line === 'string');
   const figure = value !== undefined && (
@@ -41,7 +44,9 @@ export function Row(props: RowProps): ReactElement {
   const content = (
     <>
       {leading ?? (icon && !isCramped && <IconSquare {...icon} />)}
+      {!isCramped && picture}
       <View style={styles.middle}>
+        {isCramped && picture}
         <View style={!isCramped && styles.beside}>
           <View style={!isCramped && styles.words}>
             <Text variant="strong" numberOfLines={clamp ? 2 : undefined}>
@@ -88,7 +93,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.screen,
     paddingVertical: space.medium,
   },
-  middle: { flex: 1, gap: 6 },
+  middle: { flex: 1, gap: space.snug },
   beside: { flexDirection: 'row', alignItems: 'center', gap: space.small },
   words: { flex: 1 },
   figure: { alignItems: 'flex-end' },

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
 import { corners, space } from '@/theme/layout';
@@ -34,6 +34,16 @@ export function Screen({ children, ...frame }: FrameProps & { children: ReactNod
   );
 }
 
+/** A row's size can be reported after the row has gone, and FlashList throws if it hears of that. */
+function Cell({ onLayout, index: _index, ...props }: ViewProps & { index: number }): ReactElement {
+  const isMounted = useRef(true);
+  useLayoutEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
+  return <View {...props} onLayout={event => isMounted.current && onLayout?.(event)} />;
+}
+
 interface ListProps<Item> extends FrameProps {
   items: readonly Item[];
   keyOf(item: Item): string;
@@ -41,19 +51,41 @@ interface ListProps<Item> extends FrameProps {
   /** Over the rows. */
   children?: ReactNode;
   below?: ReactNode;
-  /** Another key starts a new list, scrolled to the top. */
+  /** Another key scrolls back to the top. */
   listKey?: string;
+  /** The rows stand on the screen's ground, and not in a card. */
+  isBare?: boolean;
+  /** Rows of one type are drawn in each other's place. */
+  typeOf?(item: Item): string;
+  onEndReached?(): void;
 }
 
 /** A screen whose rows form one card, and are drawn only while they are in view. */
 export function ListScreen<Item>(props: ListProps<Item>): ReactElement {
-  const { items, keyOf, renderRow, children, below, listKey, ...frame } = props;
+  const {
+    items,
+    keyOf,
+    renderRow,
+    children,
+    below,
+    listKey,
+    isBare,
+    typeOf,
+    onEndReached,
+    ...frame
+  } = props;
   const { card } = usePalette();
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
   return (
     <ScreenFrame {...frame}>
       <FlashList
         {...KEYBOARD_SCROLLABLE}
-        key={listKey}
+        ref={list}
+        CellRendererComponent={Cell}
+        keyboardShouldPersistTaps="handled"
+        getItemType={typeOf}
+        onEndReached={onEndReached}
         data={items}
         keyExtractor={keyOf}
         contentContainerStyle={styles.content}
@@ -65,19 +97,23 @@ export function ListScreen<Item>(props: ListProps<Item>): ReactElement {
           </View>
         }
         ListFooterComponent={<View style={[styles.stack, styles.below]}>{below}</View>}
-        renderItem={({ item, index }) => (
-          <View
-            style={[
-              styles.cell,
-              { backgroundColor: card },
-              index === 0 && styles.first,
-              index === items.length - 1 && styles.last,
-            ]}
-          >
-            {index > 0 && <Divider />}
-            {renderRow(item, index)}
-          </View>
-        )}
+        renderItem={({ item, index }) =>
+          isBare ? (
+            renderRow(item, index)
+          ) : (
+            <View
+              style={[
+                styles.cell,
+                { backgroundColor: card },
+                index === 0 && styles.first,
+                index === items.length - 1 && styles.last,
+              ]}
+            >
+              {index > 0 && <Divider />}
+              {renderRow(item, index)}
+            </View>
+          )
+        }
       />
     </ScreenFrame>
   );

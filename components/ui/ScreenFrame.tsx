@@ -16,6 +16,8 @@ export interface FrameProps {
   /** The quiet line over a tab's title. */
   eyebrow?: string;
   action?: ReactNode;
+  /** Stays under the top bar. */
+  pinned?: ReactNode;
   /** Stays at the bottom. */
   footer?: ReactNode;
   onBack?(): void;
@@ -42,7 +44,7 @@ export function LargeTitle({ title, eyebrow, action }: FrameProps): ReactElement
 
 /** Keeps a screen clear of the system's bars and the keyboard, and narrow enough to read. */
 export function ScreenFrame(props: FrameProps & { children: ReactNode }): ReactElement {
-  const { title, isTab, action, footer, onBack = leave, children } = props;
+  const { title, isTab, action, pinned, footer, onBack = leave, children } = props;
   const palette = usePalette();
   const { top, left, right, bottom } = useSafeAreaInsets();
   return (
@@ -66,6 +68,7 @@ export function ScreenFrame(props: FrameProps & { children: ReactNode }): ReactE
             {action}
           </View>
         )}
+        {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
         <View style={styles.fill}>{children}</View>
         {footer ? (
           <View
@@ -92,6 +95,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.tight, padding: space.tight },
+  pinned: { paddingHorizontal: space.screen },
   large: { paddingTop: space.small },
   largeRow: {
     flexDirection: 'row',

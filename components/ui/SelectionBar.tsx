@@ -31,7 +31,7 @@ export function SelectionBar({
           {summary}
         </Text>
       </View>
-      <Button grow title={actionTitle} disabled={isEmpty} onPress={onAction} />
+      <Button grow kind="danger" title={actionTitle} disabled={isEmpty} onPress={onAction} />
     </View>
   );
 }

@@ -52,7 +52,7 @@ async function scan(app: HostApp): Promise<object> {
         largest: largest.map(({ path, sizeBytes }) => ({ path: relative(app, path), sizeBytes })),
       };
     }),
-    suggestions: runAtOnce(suggestionTotals(index, context)),
+    suggestions: runAtOnce(suggestionTotals(index, context)).each,
     growth: ((await app.shown.growth()) ?? []).map(({ path, bytes }) => ({
       path: relative(app, path),
       bytes,

@@ -1,5 +1,5 @@
 import { sumOf } from '@/services/sums';
-import { CATEGORIES, type Category, type Total } from '@/types/storage';
+import { CATEGORIES, type Capacity, type Category, type Total } from '@/types/storage';
 
 export type CategoryTotals = Record<Category, Total>;
 
@@ -50,4 +50,9 @@ export function breakdownOf(scan: { totals: CategoryTotals; usedBytes: number })
     percent: percents[i],
   }));
   return { rows, unscannedBytes };
+}
+
+/** Under 10% or 2 GB, whichever is less. */
+export function isLowOnSpace({ freeBytes, totalBytes }: Capacity): boolean {
+  return freeBytes < Math.min(totalBytes / 10, 2e9);
 }

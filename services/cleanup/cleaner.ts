@@ -4,7 +4,7 @@ import type { StorageChanges } from '@/services/changes/changeFeed';
 import type { Core } from '@/services/core';
 import { Collection } from '@/services/records/collection';
 import { cleanupJobSchema, type CleanupJob } from '@/services/records/schemas';
-import { AccessRemovedError, reasonOf } from '@/services/tasks/errors';
+import { AccessRemovedError, reasonCodeOf, reasonOf } from '@/services/tasks/errors';
 import { Task, type TaskContext } from '@/services/tasks/task';
 import { volumeHolding } from '@/services/volumes/volumes';
 
@@ -20,6 +20,8 @@ export interface CleanupSummary {
   removedCount: number;
   freedBytes: number;
   failures: { path: string; reason: string }[];
+  /** A folder that was ticked whole still holds something that the Review sheet did not show. */
+  hasLeftovers?: boolean;
 }
 
 /** MediaStore and the stored job hear of removals this often, in case the process dies. */
@@ -81,6 +83,7 @@ export class Cleaner {
     const total = itemCountOf(plan);
     const started = { id: device.newId(), order: this.jobs.nextOrder(), createdAt: Date.now() };
     const summary: CleanupSummary = { removedCount: 0, freedBytes: 0, failures: [] };
+    if (plan.wholeFolders?.leavesUnseen) summary.hasLeftovers = true;
     const unknownToMediaStore: string[] = [];
 
     const checkpoint = async (status: CleanupJob['status']): Promise<void> => {
@@ -96,7 +99,11 @@ export class Cleaner {
       });
     };
 
-    const attempt = async (path: string, remove: () => Promise<void>): Promise<boolean> => {
+    const attempt = async (
+      path: string,
+      remove: () => Promise<void>,
+      isFolder = false
+    ): Promise<boolean> => {
       context.throwIfStopped();
       if (unknownToMediaStore.length >= CHECKPOINT_ITEMS) await checkpoint('running');
       context.report(() => ({ done: summary.removedCount + summary.failures.length, total }));
@@ -108,7 +115,9 @@ export class Cleaner {
         // On a pulled card every file would merely look changed.
         const card = volumeHolding(cards, path);
         if (card) await volumes.require(card);
-        summary.failures.push({ path, reason: reasonOf(cause) });
+        if (plan.wholeFolders && isFolder && reasonCodeOf(cause) === 'CHANGED')
+          summary.hasLeftovers = true;
+        else summary.failures.push({ path, reason: reasonOf(cause) });
         return false;
       }
       summary.removedCount++;
@@ -126,7 +135,7 @@ export class Cleaner {
       }
       // A path is longer than its parent's, so this is deepest first.
       for (const folder of [...plan.folders].sort((a, b) => b.length - a.length)) {
-        if (await attempt(folder, () => guard.removeFolder(folder)))
+        if (await attempt(folder, () => guard.removeFolder(folder), true))
           changes.removedFolders.push(folder);
       }
       if (summary.failures.length === 0) status = 'done';

@@ -11,6 +11,11 @@ export interface RemovalPlan {
   tool: CleanupJob['tool'];
   files: PlannedFile[];
   folders: string[];
+  /**
+   * Set when the user ticked folders with files in them. One of `folders` that is not empty by its
+   * turn is then no failure. `leavesUnseen`: they also hold what no list shows, or may remove.
+   */
+  wholeFolders?: { leavesUnseen: boolean };
 }
 
 export function planForFiles(tool: RemovalPlan['tool'], files: PlannedFile[]): RemovalPlan {

@@ -4,7 +4,7 @@ import prettyBytes from 'pretty-bytes';
 
 import { joinPath, relativeTo } from '@/services/device/paths';
 import { volumeHolding } from '@/services/volumes/volumes';
-import type { Volume } from '@/types/storage';
+import type { Total, Volume } from '@/types/storage';
 
 dayjs.extend(relativeTime);
 
@@ -25,6 +25,14 @@ export function formatCount(count: number): string {
 
 export function countOf(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatCount(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function formatTotal({ fileCount, bytes }: Total): string {
+  return `${countOf(fileCount, 'file')}, ${formatBytes(bytes)}`;
+}
+
+export function formatMonth(time: number): string {
+  return dayjs(time).format('MMMM YYYY');
 }
 
 export function formatDate(time: number): string {

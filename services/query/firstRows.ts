@@ -4,7 +4,7 @@ import { TopItems } from '@/services/fileIndex/topItems';
 import { eachInSteps, type Steps } from '@/services/tasks/steps';
 import type { FileEntry } from '@/types/storage';
 
-import type { Matches, PageMatches } from './matchFiles';
+import type { Matches, PageMatches } from './matches';
 
 export const SORTS = ['largest', 'newest', 'oldest'] as const;
 export type Sort = (typeof SORTS)[number];
@@ -83,13 +83,4 @@ export function* largestChildren(
   return children
     .sort((a, b) => b.sizeBytes - a.sizeBytes || comparePaths(a.path, b.path))
     .slice(0, count);
-}
-
-/** Every match, in no order. */
-export function* allFiles({ index, pages }: Matches): Steps<FileEntry[]> {
-  const files: FileEntry[] = [];
-  yield* eachInSteps(pages, 1, ({ page, slots }) =>
-    slots.forEach(slot => files.push(index.entryOf(page.firstId + slot)))
-  );
-  return files;
 }

@@ -1,5 +1,6 @@
 import { isAscii } from '@/services/device/paths';
 import type { FilePage } from '@/services/fileIndex/filePage';
+import { eachInSteps, type Steps } from '@/services/tasks/steps';
 
 /** Latin, Greek and Cyrillic accents, and the vowel points of Hebrew and Arabic. */
 const ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u064b-\u065f\u0670]/g;
@@ -48,4 +49,9 @@ export function foldedNamesOf(page: FilePage): FoldedNames {
   const folded = foldedPages.get(page) ?? foldNames(page);
   foldedPages.set(page, folded);
   return folded;
+}
+
+/** Does ahead of time what the first search would have to. */
+export function foldAllNames(pages: FilePage[]): Steps {
+  return eachInSteps(pages, 1, foldedNamesOf);
 }

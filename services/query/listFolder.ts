@@ -7,7 +7,8 @@ import type { Total } from '@/types/storage';
 
 import type { QueryContext } from './fileFilter';
 import { largestChildren } from './firstRows';
-import { matchFiles, type Matches } from './matchFiles';
+import type { Matches } from './matches';
+import { matchFiles } from './matchFiles';
 
 export interface FolderListing {
   folder: FolderNode;
@@ -22,17 +23,19 @@ export interface FolderListing {
 
 const FOLDERS_PER_STEP = 10_000;
 
-/** Null for a folder that the index does not hold. */
+/** Null for a folder that the index does not hold. `beneath` are all its files, if they are known. */
 export function* listFolder(
   index: FileIndex,
   path: string,
   count: number,
-  context: QueryContext
+  context: QueryContext,
+  beneath?: Matches
 ): Steps<FolderListing | null> {
   const { folders } = index;
   const id = folders.finder()(path);
   if (id === NONE) return null;
-  const files = yield* matchFiles(index, { inFolder: path }, context);
+  const isFlat = folders.firstChildren[id] === NONE;
+  const files = (isFlat && beneath) || (yield* matchFiles(index, { inFolder: path }, context));
   const unnamed = {
     bytes: folders.bytes[id] - files.bytes,
     fileCount: folders.fileCounts[id] - files.fileCount,

@@ -3,26 +3,11 @@ import type { FileIndex } from '@/services/fileIndex/fileIndex';
 import { REMOVED_SIZE, sizeBoundOf, type FilePage } from '@/services/fileIndex/filePage';
 import { NONE } from '@/services/fileIndex/folderTable';
 import { eachInSteps, inRanges, type Steps } from '@/services/tasks/steps';
-import type { Total } from '@/types/storage';
 
 import { acceptsClass, type FileFilter, type QueryContext } from './fileFilter';
 import { foldedNamesOf, foldForSearch } from './foldedNames';
+import { allFiles, matchesOf, narrow, type Matches, type PageMatches } from './matches';
 import { cutOffOf, SUGGESTION_RULES } from './suggestions';
-
-/** The matching files of one page. */
-export interface PageMatches {
-  page: FilePage;
-  /** In rising order. */
-  slots: Uint16Array;
-  bytes: number;
-  /** No match is larger, which lets a sort pass the page over. */
-  sizeBound: number;
-}
-
-export interface Matches extends Total {
-  index: FileIndex;
-  pages: PageMatches[];
-}
 
 /** A filter in the form that the loop over files takes. */
 interface Predicate {
@@ -135,25 +120,35 @@ function rangesInFolders({ batch, sizes }: FilePage, folderMask: Uint8Array | nu
   return ranges;
 }
 
+function* matchPages(index: FileIndex, predicate: Predicate): Steps<Matches> {
+  const found: PageMatches[] = [];
+  // No name holds a slash, and one would match across two names.
+  const pages = predicate.search.includes('/') ? [] : index.pages;
+  yield* eachInSteps(pages, 1, page => {
+    if (sizeBoundOf(page, predicate.classMask) <= predicate.largerThan) return;
+    const ranges = rangesInFolders(page, predicate.folderMask);
+    if (ranges.length > 0) found.push(matchPage(page, ranges, predicate));
+  });
+  return matchesOf(index, found);
+}
+
 /** The one query: every list, total and suggestion is some use of what this returns. */
 export function* matchFiles(
   index: FileIndex,
   filter: FileFilter,
   context: QueryContext
 ): Steps<Matches> {
-  const predicate = yield* predicateOf(index, filter, context);
-  const matches: Matches = { index, pages: [], bytes: 0, fileCount: 0 };
-  // No name holds a slash, and one would match across two names.
-  if (predicate.search.includes('/')) return matches;
-  yield* eachInSteps(index.pages, 1, page => {
-    if (sizeBoundOf(page, predicate.classMask) <= predicate.largerThan) return;
-    const ranges = rangesInFolders(page, predicate.folderMask);
-    if (ranges.length === 0) return;
-    const found = matchPage(page, ranges, predicate);
-    if (found.slots.length === 0) return;
-    matches.pages.push(found);
-    matches.bytes += found.bytes;
-    matches.fileCount += found.slots.length;
-  });
-  return matches;
+  const matches = yield* matchPages(index, yield* predicateOf(index, filter, context));
+  const { suggestion } = filter;
+  const pick = suggestion && SUGGESTION_RULES[suggestion].pick;
+  if (!pick) return matches;
+  // It sees every candidate, so that no other filter can change which is the newest.
+  const candidates = yield* matchPages(index, yield* predicateOf(index, { suggestion }, context));
+  const picked = new Set(pick(yield* allFiles(candidates)).map(({ indexId }) => indexId));
+  return yield* narrow(
+    matches,
+    ({ firstId }) =>
+      slot =>
+        picked.has(firstId + slot)
+  );
 }

@@ -3,7 +3,7 @@ import type { FileKind } from '@/services/categories/fileKinds';
 import { eachInSteps, type Steps } from '@/services/tasks/steps';
 import type { Total } from '@/types/storage';
 
-import type { Matches } from './matchFiles';
+import type { Matches } from './matches';
 
 /** The matches that share one value. */
 export interface Part<Value> extends Total {

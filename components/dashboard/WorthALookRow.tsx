@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { useSuggestionTotals } from '@/hooks/useFileList';
+import { useTextRoom } from '@/hooks/useTextRoom';
+import { countOf, formatBytes } from '@/services/format/format';
+import { space } from '@/theme/layout';
+
+export function WorthALookRow(): ReactElement | null {
+  const totals = useSuggestionTotals();
+  const { isCramped } = useTextRoom();
+  if (!totals || Object.values(totals.each).every(({ fileCount }) => fileCount === 0)) return null;
+  const { bytes, fileCount } = totals.overall;
+  const pill = (
+    <Button
+      kind="outlined"
+      title="Look"
+      label="Look at the suggestions"
+      onPress={() => router.push('/suggestion')}
+    />
+  );
+  return (
+    <RowGroup>
+      <Row
+        icon={{ icon: 'bulb-outline', tone: 'amber' }}
+        title={fileCount > 0 ? `${formatBytes(bytes)} worth a look` : 'Worth a look'}
+        lines={[fileCount > 0 ? countOf(fileCount, 'file') : "Only the camera's large videos"]}
+        trailing={!isCramped && pill}
+        style={styles.row}
+      >
+        {isCramped && pill}
+      </Row>
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: space.small } });

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { Chip, ChipRow, ChipWrap } from '@/components/ui/Chip';
+import type { ListChoices, ListView } from '@/hooks/useListView';
+import { useTextRoom } from '@/hooks/useTextRoom';
+import { labelOf } from '@/services/categories/fileClass';
+
+export const sourceLabelOf = (source: string | null): string => source ?? 'Elsewhere';
+
+/** `rules` are the list's own filters, which cannot be taken off. */
+export function ActiveFilters({
+  view,
+  rules,
+}: {
+  view: ListView;
+  rules: string[];
+}): ReactElement | null {
+  const { isCramped } = useTextRoom();
+  const { type, source, age, size } = view;
+  const chips: [title: string | false | undefined, without: Partial<ListChoices>][] = [
+    [type && labelOf(type), { type: undefined }],
+    [source !== undefined && sourceLabelOf(source), { source: undefined }],
+    [age?.label, { age: undefined }],
+    [size?.label, { size: undefined }],
+  ];
+  if (rules.length === 0 && !chips.some(([title]) => title)) return null;
+  // With large text, lines of chips would leave no room for the files.
+  const Frame = isCramped ? ChipRow : ChipWrap;
+  return (
+    <Frame>
+      {rules.map(rule => (
+        <Chip key={rule} title={rule} />
+      ))}
+      {chips.map(([title, without], position) =>
+        title ? (
+          <Chip
+            key={position}
+            isActive
+            title={title}
+            icon="close"
+            label={`Remove the filter ${title}`}
+            onPress={() => view.change(without)}
+          />
+        ) : null
+      )}
+    </Frame>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { FOLDER_ICON, PROTECTED_ICON } from '@/components/icons';
+import { ProtectedBadge } from '@/components/protection/ProtectedBadge';
+import { Icon, IconSquare } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { BESIDE_TICK, WithTick } from '@/components/ui/WithTick';
+import type { FileSelection } from '@/hooks/useFileSelection';
+import { useProtectorOf } from '@/hooks/useProtection';
+import { nameOf } from '@/services/device/paths';
+import type { FolderNode } from '@/services/fileIndex/folderNode';
+import { countOf, formatBytes } from '@/services/format/format';
+
+import { ROW_PICTURE_SIZE } from './Thumbnail';
+
+export const WHY_UNREAD = {
+  refused: 'Closed by Android, so not scanned',
+  tooDeep: 'Past the scan depth',
+};
+
+interface Props {
+  folder: FolderNode;
+  selection: FileSelection;
+  onOpen(): void;
+  children?: ReactNode;
+}
+
+export function FolderRow({ folder, selection, onOpen, children }: Props): ReactElement {
+  const { path, unread, sizeBytes, itemCount } = folder;
+  const isProtected = useProtectorOf()(path) !== undefined;
+  return (
+    <WithTick
+      label={`Select the folder ${nameOf(path)}`}
+      isTicked={selection.has(folder)}
+      onToggle={() => selection.toggle(folder)}
+      instead={
+        (isProtected || unread) && (
+          <Icon name={isProtected ? PROTECTED_ICON.icon : 'remove-outline'} />
+        )
+      }
+    >
+      <Row
+        clamp
+        picture={<IconSquare {...FOLDER_ICON} size={ROW_PICTURE_SIZE} />}
+        title={nameOf(path)}
+        lines={[
+          unread ? WHY_UNREAD[unread] : `${formatBytes(sizeBytes)} · ${countOf(itemCount, 'item')}`,
+        ]}
+        control={{ accessibilityHint: isProtected ? 'Protected' : undefined }}
+        onPress={onOpen}
+        style={BESIDE_TICK}
+      >
+        {isProtected && <ProtectedBadge />}
+        {children}
+      </Row>
+    </WithTick>
+  );
+}

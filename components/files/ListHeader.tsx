@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/Button';
+import { SearchField } from '@/components/ui/SearchField';
+import { useSearchWarmUp } from '@/hooks/useFileList';
+import type { ListView } from '@/hooks/useListView';
+import { PICTURE_KINDS } from '@/services/categories/fileKinds';
+import type { FileList } from '@/services/query/fileList';
+import type { Parts } from '@/services/query/parts';
+import { space } from '@/theme/layout';
+
+import { FilterChips } from './FilterChips';
+import { ListTotal } from './SelectionControls';
+
+interface Props {
+  view: ListView;
+  list: FileList;
+  parts: Parts | undefined;
+  isSearching?: boolean;
+  onSelectAll(): void;
+}
+
+/** Search, chips and the count, in as little height as leaves the files on the first screen. */
+export function ListHeader({ view, list, parts, isSearching, onSelectAll }: Props): ReactElement {
+  const [hasHadFocus, setHasHadFocus] = useState(false);
+  useSearchWarmUp(hasHadFocus);
+  const { isGrid, search, change } = view;
+  const hasPictures = parts?.types.some(({ value }) => PICTURE_KINDS.includes(value));
+  return (
+    <View style={styles.header}>
+      <View style={styles.search}>
+        <SearchField
+          value={search}
+          autoFocus={isSearching && !hasHadFocus}
+          onChange={text => change({ search: text })}
+          onFocus={() => setHasHadFocus(true)}
+        />
+        {(hasPictures || isGrid) && (
+          <IconButton
+            icon={isGrid ? 'list-outline' : 'grid-outline'}
+            label={isGrid ? 'Show as a list' : 'Show as a grid'}
+            onPress={() => change({ isGrid: !isGrid })}
+          />
+        )}
+      </View>
+      <FilterChips view={view} parts={parts} />
+      <ListTotal list={list} onSelectAll={onSelectAll} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.hair },
+  search: { flexDirection: 'row', alignItems: 'center' },
+});

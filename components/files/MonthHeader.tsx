@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { CheckRow } from '@/components/ui/CheckRow';
+import { usePeriod, type FileSelection, type Period } from '@/hooks/useFileSelection';
+import { formatMonth, formatTotal } from '@/services/format/format';
+import { space } from '@/theme/layout';
+
+interface Props {
+  period: Period;
+  selection: FileSelection;
+  isOverTiles: boolean;
+}
+
+/** Its tick takes the whole month, drawn or not. */
+export function MonthHeader({ period, selection, isOverTiles }: Props): ReactElement {
+  const month = usePeriod(selection, period);
+  const title = formatMonth(period.from);
+  const total = month && (month.fileCount > 0 ? formatTotal(month) : 'All protected');
+  return (
+    <CheckRow
+      title={title}
+      lines={[total ?? ' ']}
+      isTicked={month?.isTicked ?? false}
+      control={{ label: `Select all of ${title}` }}
+      onPress={() => selection.setPeriod(period, !month?.isTicked)}
+      style={{
+        paddingVertical: space.small,
+        paddingLeft: isOverTiles ? space.small : space.screen - 1,
+      }}
+    />
+  );
+}

@@ -1,0 +1,121 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PROTECTED_ICON } from '@/components/icons';
+import { Banner } from '@/components/ui/Banner';
+import { TickBox } from '@/components/ui/CheckRow';
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import type { FileSelection } from '@/hooks/useFileSelection';
+import { useFileViewer } from '@/hooks/useFileViewer';
+import { usePalette } from '@/hooks/usePalette';
+import { useProtectorOf } from '@/hooks/useProtection';
+import { kindOf } from '@/services/categories/fileKinds';
+import { originalNameOf } from '@/services/categories/visibility';
+import { nameOf } from '@/services/device/paths';
+import { formatBytes } from '@/services/format/format';
+import { corners, MAX_CONTENT_WIDTH, space } from '@/theme/layout';
+import type { FileEntry } from '@/types/storage';
+
+import { Thumbnail } from './Thumbnail';
+
+const LEAST_TILE_SIZE = 92;
+const GAP = space.tight;
+const LARGEST_LABEL_SCALE = 1.3;
+
+export function useTileLayout(): { columns: number; size: number } {
+  const { left, right } = useSafeAreaInsets();
+  const width =
+    Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - left - right - 2 * space.screen;
+  const columns = Math.max(2, Math.floor((width + GAP) / (LEAST_TILE_SIZE + GAP)));
+  return { columns, size: (width + GAP) / columns - GAP };
+}
+
+interface TileProps {
+  file: FileEntry;
+  selection: FileSelection;
+  size: number;
+  onOpen(): void;
+}
+
+/** A tap ticks it, and its corner opens it. */
+function Tile({ file, selection, size, onOpen }: TileProps): ReactElement {
+  const { card, text, ticked } = usePalette();
+  const isProtected = useProtectorOf()(file.path) !== undefined;
+  const isTicked = !isProtected && selection.has(file);
+  const name = originalNameOf(nameOf(file.path));
+  const kind = kindOf(name);
+  const plate = [styles.plate, { backgroundColor: card }];
+  return (
+    <View>
+      <Tappable
+        {...(!isProtected && { role: 'checkbox', 'aria-checked': isTicked })}
+        label={isProtected ? `${name}, protected` : `Select ${name}`}
+        onPress={isProtected ? onOpen : () => selection.toggle(file)}
+      >
+        <Thumbnail file={file} size={size} />
+        {isTicked && <View style={[styles.frame, { borderColor: ticked }]} />}
+        <View style={[plate, styles.mark]}>
+          {isProtected ? <Icon name={PROTECTED_ICON.icon} /> : <TickBox isTicked={isTicked} />}
+        </View>
+        <View style={[plate, styles.caption]}>
+          {kind === 'video' && <Icon name="play" color={text} size={10} />}
+          <Text variant="badge" numberOfLines={1} maxFontSizeMultiplier={LARGEST_LABEL_SCALE}>
+            {kind === 'photo' || kind === 'video' ? formatBytes(file.sizeBytes) : name}
+          </Text>
+        </View>
+      </Tappable>
+      <Tappable label={`Open ${name}`} onPress={onOpen} style={styles.corner}>
+        <View style={[styles.round, { backgroundColor: card }]}>
+          <Icon name="expand-outline" color={text} size={14} />
+        </View>
+      </Tappable>
+    </View>
+  );
+}
+
+export function TileRow({
+  files,
+  selection,
+}: {
+  files: FileEntry[];
+  selection: FileSelection;
+}): ReactElement {
+  const { size } = useTileLayout();
+  const viewer = useFileViewer();
+  return (
+    <>
+      <View style={styles.row}>
+        {files.map((file, column) => (
+          <Tile
+            key={column}
+            file={file}
+            selection={selection}
+            size={size}
+            onOpen={() => viewer.open(file.path)}
+          />
+        ))}
+      </View>
+      <Banner message={files.map(({ path }) => viewer.problemWith(path)).find(Boolean)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: GAP, paddingBottom: GAP },
+  frame: { position: 'absolute', inset: 0, borderWidth: 3, borderRadius: corners.icon },
+  plate: { position: 'absolute', left: space.snug, borderRadius: space.tight },
+  mark: { top: space.snug },
+  caption: {
+    bottom: space.snug,
+    maxWidth: '86%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.hair,
+    paddingHorizontal: space.tight,
+  },
+  corner: { position: 'absolute', top: 0, right: 0, alignItems: 'flex-end', padding: space.snug },
+  round: { padding: space.tight, borderRadius: corners.pill },
+});

@@ -1,0 +1,37 @@
+import dayjs from 'dayjs';
+
+import type { Period } from '@/hooks/useFileSelection';
+import { isFolder, type FolderChild } from '@/services/fileIndex/folderNode';
+import type { FileEntry } from '@/types/storage';
+
+export type ListItem =
+  | { type: 'row'; key: string; row: FolderChild }
+  | { type: 'tiles'; key: string; files: FileEntry[] }
+  | { type: 'month'; key: string; period: Period };
+
+function monthOf(time: number): Period {
+  const start = dayjs(time).startOf('month');
+  return { from: start.valueOf(), before: start.add(1, 'month').valueOf() };
+}
+
+/** With more than one column, files go side by side. By month, each month starts under its name. */
+export function listItemsOf(rows: FolderChild[], columns: number, isByMonth: boolean): ListItem[] {
+  const items: ListItem[] = [];
+  let period: Period | undefined;
+  for (const row of rows) {
+    const key = row.path;
+    if (
+      isByMonth &&
+      !isFolder(row) &&
+      !(period && row.modifiedAt >= period.from && row.modifiedAt < period.before)
+    ) {
+      period = monthOf(row.modifiedAt);
+      items.push({ type: 'month', key: `month of ${key}`, period });
+    }
+    const last = items[items.length - 1];
+    if (columns === 1 || isFolder(row)) items.push({ type: 'row', key, row });
+    else if (last?.type === 'tiles' && last.files.length < columns) last.files.push(row);
+    else items.push({ type: 'tiles', key, files: [row] });
+  }
+  return items;
+}

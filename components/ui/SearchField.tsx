@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { usePalette } from '@/hooks/usePalette';
+import { corners, space, TOUCH_TARGET } from '@/theme/layout';
+
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { textStyleOf } from './Text';
+
+interface Props {
+  value: string;
+  autoFocus?: boolean;
+  onChange(text: string): void;
+  onFocus(): void;
+}
+
+const LABEL = 'Search by name';
+
+export function SearchField({ value, autoFocus, onChange, onFocus }: Props): ReactElement {
+  const { card, border, text, muted, tones } = usePalette();
+  const [hasFocus, setHasFocus] = useState(false);
+  return (
+    <View
+      style={[
+        styles.field,
+        { backgroundColor: card, borderColor: hasFocus ? tones.green.solid : border },
+      ]}
+    >
+      <Icon name="search" size={18} />
+      <TextInput
+        aria-label={LABEL}
+        placeholder={LABEL}
+        placeholderTextColor={muted}
+        value={value}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxFontSizeMultiplier={1.5}
+        onChangeText={onChange}
+        onFocus={() => {
+          setHasFocus(true);
+          onFocus();
+        }}
+        onBlur={() => setHasFocus(false)}
+        style={[textStyleOf('body', 1.5), styles.input, { color: text }]}
+      />
+      {value !== '' && (
+        <IconButton icon="close" label="Clear search" onPress={() => onChange('')} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.small,
+    paddingLeft: space.medium,
+    borderWidth: 1,
+    borderRadius: corners.field,
+  },
+  input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, outlineStyle: 'solid', outlineWidth: 0 },
+});
