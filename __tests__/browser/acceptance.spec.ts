@@ -144,6 +144,7 @@ test('10. Scan depth', async ({ app, folder }) => {
   folder.write('Nested/inner.pdf');
   await app.open({ folder, records: { settings: { scanDepth: 1 } } });
   await app.scan();
+  await app.tap('About these figures');
   await app.sees(/^Scanned 1 file /, /^This scan stopped at depth 1/);
   expect(await app.records('snapshot:')).toMatchObject([{ depthUsed: 1, fileCount: 1 }]);
 });

@@ -81,13 +81,13 @@ class App {
   /** Scrolls a list that draws only the rows in view until this one is there. */
   async scrollTo(locator) {
     await expect(async () => {
-      if (await locator.count()) return;
+      // A row can be drawn again elsewhere while it is being scrolled to.
+      if (await locator.count()) return locator.first().scrollIntoViewIfNeeded({ timeout: 2000 });
       const { width, height } = this.page.viewportSize();
       await this.page.mouse.move(width / 2, height / 2);
       await this.page.mouse.wheel(0, 400);
       throw new Error(`Not drawn: ${locator}`);
     }).toPass({ intervals: [100], timeout: 30_000 });
-    await locator.first().scrollIntoViewIfNeeded();
     return locator.first();
   }
 

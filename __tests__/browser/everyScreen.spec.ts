@@ -18,8 +18,8 @@ function findLayoutFaults() {
   }
   for (const text of document.querySelectorAll('[dir=auto]')) {
     const { left, right, width } = text.getBoundingClientRect();
-    const isCrumb = text.closest('[aria-label^="Go to"]');
-    if (isHidden(text) || isCrumb || width === 0) continue;
+    const scrollsSideways = text.closest('[data-testid=sideways]');
+    if (isHidden(text) || scrollsSideways || width === 0) continue;
     if (left < 0 || right > innerWidth + 0.5) faults.push(`off screen: ${text.textContent}`);
   }
   return faults;

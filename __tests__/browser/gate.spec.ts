@@ -39,7 +39,7 @@ test('access removed in mid-scan returns to the gate, and the last scan stays', 
   await app.sees('Storage access was removed');
   await app.tap('Grant access');
   await app.tap('Allow');
-  await app.sees(/^Scanned 1 file /);
+  await expect(app.control(/^Documents, 5 B/)).toBeVisible();
 });
 
 test('access removed while the app was dead is reported at launch', async ({ app, page }) => {
@@ -61,7 +61,9 @@ test('no deep link reads storage without access', async ({ app, page, folder }) 
     'shredder',
     'duplicates/x',
     'category/media',
+    'suggestion',
     'suggestion/trash',
+    'files',
     'folder?at=~2F',
     'nowhere',
   ];

@@ -18,7 +18,7 @@ test('odd names show as they are, and only the chosen files go', async ({ app, f
   await app.sees('A viewer opens a#1.jpg');
   await app.tap('Back to the app');
   await app.tap('Open folder');
-  await app.sees('100%25 #~', '8 MB in 6 items');
+  await app.sees('100%25 #~', '6 files, 8 MB');
 
   for (const name of chosen) await app.tap(`Select ${name}`, 'checkbox');
   await app.sees('4 files, 8 MB');
@@ -27,10 +27,10 @@ test('odd names show as they are, and only the chosen files go', async ({ app, f
   await app.confirm({ Removed: '4', Freed: '8 MB' });
   expect(fs.readdirSync(folder.at('Download/100%25 #~')).sort()).toEqual(['a', 'a b']);
   await app.tap('Done');
-  await app.sees('2 B in 2 items');
+  await app.sees('2 files, 2 B');
   await expect(app.control('Delete selected')).toHaveCount(0);
   await app.tap('Back');
-  await app.seesFigures({ Size: '2 B', Files: '2' });
+  await app.sees('Downloads', '2 files, 2 B');
   expect(await app.records('snapshot:')).toHaveLength(1);
 });
 

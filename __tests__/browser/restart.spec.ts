@@ -22,7 +22,7 @@ test('after a restart every list, filter and folder opens with no scan, and says
   await page.reload();
   await app.sees('Last scan 3 hours ago');
   await app.tap(/^Media, 5 MB/);
-  await app.tap(/^Show only Photos/);
+  await app.tap(/^Photos, 2 MB/);
   await expect(app.control(/^Select \w+\./, 'checkbox')).toHaveAccessibleName('Select a.jpg');
   await app.tap(/^a\.jpg/);
   await app.tap('Open folder');
@@ -104,7 +104,9 @@ test('a scan that is limited in depth says so on every screen that shows it', as
   for (const route of [
     '',
     'category/media',
+    'suggestion',
     'suggestion/trash',
+    'files',
     'folder',
     'heatmap',
     'empty-folders',

@@ -23,7 +23,8 @@ for (const route of ['heatmap', 'empty-folders', 'cache']) {
     await app.page.goto(`${app.origin}/${route}`);
     await app.tap('Cancel');
     release();
-    await app.tap('Scan');
+    await app.tap('Scan again');
+    await expect(app.text(/^This scan was cancelled/)).toHaveCount(0);
     await app.sees(/^(Nothing to draw|No empty folders|No reachable cache)$/);
   });
 }
@@ -47,7 +48,7 @@ test('the heatmap tells of a held tile, goes back up, and opens the list', async
   await app.control('Inner, 30 MB').click({ delay: 1200 });
   await app.sees(/^Big\/Inner\s+30 MB, 1 item$/);
   await app.tap('Open in list');
-  await app.sees('50 MB in 3 items');
+  await app.sees('2 files, 50 MB');
   await app.tap('Back');
   await app.tap('Back');
   await expect(app.control('Big, 50 MB')).toBeVisible();

@@ -33,16 +33,35 @@ export async function tour(app, query, look) {
   }, INTERNAL);
   await app.scan();
   await lookAt('dashboard', 'Storage');
-  await lookAt('dashboard-tools', 'Videos over 500 MB');
+  await app.tap('About these figures');
+  await lookAt('dashboard-about', /^Scanned [\d,]+ files/);
   await lookAt('dashboard-changes', /scans of a volume are kept/);
 
+  await app.tap('Search all files');
+  await app.control('Search by name', 'textbox').fill('resume');
+  await lookAt('search', 'Résumé.pdf');
+  await app.tap('Back');
+
   await app.tap(/^Media,/);
-  await lookAt('category', 'What it is made of');
+  await lookAt('category', /^Select all/);
+  await app.tap('Show the breakdown');
+  await lookAt('category-breakdown', 'How old it is');
+  await app.tap(/^Show only Videos/);
+  await app.tap('Age');
+  await lookAt('category-ages', 'Before a date');
+  await app.tap(/^Older than a year, /);
+  for (const name of ['Show as a grid', /^Sort/, 'Newest']) await app.tap(name);
+  await tapFar(/^Select all of /, 'checkbox');
+  await app.scrollTo(app.control(/^Select VID/, 'checkbox'));
+  await look('grid');
+  await app.tap('Back');
+
+  await app.tap(/^Media,/);
   await tapFar(/^Select Concert/, 'checkbox');
   await tapFar(/^VID_wedding/);
   await lookAt('category-files', 'Open folder');
   await app.tap('Open folder');
-  await lookAt('folder', /^[\d.]+ GB in/);
+  await lookAt('folder', /^4,\d+ files/);
   await app.tap('Protect this folder');
   await lookAt('folder-protected', /^This folder is protected/);
   await app.tap('Back');
@@ -55,10 +74,14 @@ export async function tour(app, query, look) {
   await app.tap('Back');
 
   await app.tap(/^Other,/);
-  await lookAt('other', 'Other files');
+  await app.tap(/^Not scanned,/);
+  await lookAt('other', 'Left out of this scan');
   await app.tap('Back');
+  await app.tap('Look at the suggestions');
+  await lookAt('suggestions', 'Old chat media');
   await app.tap(/^Old downloads/);
-  await lookAt('suggestion', 'Largest files');
+  await lookAt('suggestion', /^Select all/);
+  await app.tap('Back');
   await app.tap('Back');
 
   await app.tap('Duplicates');

@@ -1,5 +1,5 @@
 import { folderNodeOf } from '@/services/fileIndex/folderNode';
-import { allFiles } from '@/services/query/firstRows';
+import { allFiles } from '@/services/query/matches';
 import { matchFiles } from '@/services/query/matchFiles';
 import { runAtOnce } from '@/services/tasks/steps';
 

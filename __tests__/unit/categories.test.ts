@@ -1,4 +1,4 @@
-import { breakdownOf, emptyTotals } from '@/services/categories/breakdown';
+import { breakdownOf, emptyTotals, isLowOnSpace } from '@/services/categories/breakdown';
 import { categoryOf, classify, labelOf, sourceOf } from '@/services/categories/fileClass';
 import { kindOf, mimeTypeOf } from '@/services/categories/fileKinds';
 import { KINDS } from '@/services/categories/kindTable';
@@ -115,3 +115,12 @@ test('percentages add up to 100, or are all 0', () => {
   ]);
   expect(breakdown(0, {}).percents).toEqual([0, 0, 0, 0, 0]);
 });
+
+test.each([
+  [128 * GB, 2 * GB, false],
+  [128 * GB, 1.9 * GB, true],
+  [8 * GB, 0.9 * GB, false],
+  [8 * GB, 0.7 * GB, true],
+])('of %d bytes, %d free is low: %s', (totalBytes, freeBytes, isLow) =>
+  expect(isLowOnSpace({ totalBytes, freeBytes })).toBe(isLow)
+);

@@ -1,0 +1,178 @@
+import * as fc from 'fast-check';
+
+import { fileListOf } from '@/services/query/fileList';
+import { partsOf } from '@/services/query/parts';
+import { planOf, selectedOf } from '@/services/selection/selectedFiles';
+import { NOTHING, EVERYTHING, withItems } from '@/services/selection/selection';
+import { runAtOnce } from '@/services/tasks/steps';
+import { seededRandom } from '@/simulator/seededRandom';
+
+import { DAY, launchWith } from '../support/phone';
+import { SEEDED } from './trees';
+
+// The plain model: each folder and extension says for itself what it is.
+const FOLDERS = {
+  'DCIM/Camera': { source: 'Camera' },
+  'Pictures/Screenshots': { source: 'Screenshots' },
+  'Android/media/com.whatsapp/Média': { source: 'WhatsApp', isOfApp: true },
+  Download: { source: null, isDownload: true },
+  'Download/deep': { source: null, isDownload: true },
+  'Keep/deep': { source: null },
+  Trips: { source: null },
+};
+const EXTENSIONS = {
+  jpg: ['photo', 'media'],
+  MP4: ['video', 'media'],
+  pdf: ['pdf', 'documents'],
+  apk: ['installer', 'apps'],
+  part: ['unfinished', 'other'],
+};
+const STEMS = {
+  IMG: 'img',
+  Résumé: 'resume',
+  'Re\u0301sume\u0301': 'resume',
+  'STRAẞE (1)': 'strasse (1)',
+  'İzmir.*': 'izmir.*',
+  '旅行🐊': '旅行🐊',
+};
+const SEARCHES = {
+  '': '',
+  img: 'img',
+  RÉSU: 'resu',
+  'sume ': 'sume',
+  'straße (': 'strasse (',
+  '.*': '.*',
+  '🐊': '🐊',
+  '1.': '1.',
+  'g/': 'g/',
+  iz: 'iz',
+  none: 'none',
+};
+const NOW = Date.UTC(2027, 0, 6, 12);
+const olderThan = (file, days) => file.modifiedAt < NOW - days * DAY;
+const SUGGESTIONS = {
+  installers: file => file.type === 'installer',
+  oldDownloads: file => file.category === 'downloads' && olderThan(file, 184),
+  oldChatMedia: file =>
+    file.source === 'WhatsApp' && file.category === 'media' && olderThan(file, 365),
+  oldScreenshots: file =>
+    file.source === 'Screenshots' && file.type === 'photo' && olderThan(file, 92),
+  unfinishedDownloads: file => file.type === 'unfinished' && olderThan(file, 7),
+};
+const KEYS = {
+  largest: file => file.sizeBytes,
+  newest: file => file.modifiedAt,
+  oldest: file => -file.modifiedAt,
+};
+
+function modelOf(seed, count) {
+  const random = seededRandom(seed);
+  const pick = table => Object.keys(table)[Math.floor(random() * Object.keys(table).length)];
+  return Array.from({ length: count }, (_, i) => {
+    const [folder, stem, extension] = [FOLDERS, STEMS, EXTENSIONS].map(pick);
+    const { source, isDownload, isOfApp } = FOLDERS[folder];
+    const [type, byType] = EXTENSIONS[extension];
+    const isHidden = random() < 0.05;
+    return {
+      path: `${folder}/${isHidden ? '.' : ''}${stem}${i}.${extension}`,
+      plainName: `${STEMS[stem]}${i}.${extension.toLowerCase()}`,
+      category: isDownload ? 'downloads' : isOfApp && byType === 'other' ? 'apps' : byType,
+      isProtected: folder.startsWith('Keep'),
+      sizeBytes: Math.floor(random() * 1000),
+      // Half a day off any cut-off, so that summer time cannot matter.
+      modifiedAt: NOW - (Math.floor(random() * 800) + 0.5) * DAY,
+      isHidden,
+      type,
+      source,
+    };
+  });
+}
+
+const optional = arbitrary =>
+  fc.oneof({ arbitrary: fc.constant(undefined), weight: 3 }, { arbitrary, weight: 1 });
+const oneOf = values => optional(fc.constantFrom(...values));
+const filters = fc.record({
+  category: oneOf(['media', 'documents', 'downloads', 'apps', 'other']),
+  suggestion: oneOf(Object.keys(SUGGESTIONS)),
+  type: oneOf(['photo', 'video', 'pdf']),
+  source: oneOf(['Camera', 'WhatsApp', null]),
+  modifiedBefore: optional(fc.nat(800).map(days => NOW - (days + 0.5) * DAY)),
+  modifiedFrom: optional(fc.nat(800).map(days => NOW - (days + 0.5) * DAY)),
+  largerThan: optional(fc.nat(1000)),
+  search: fc.option(fc.constantFrom(...Object.keys(SEARCHES)), { nil: undefined, freq: 2 }),
+  folder: oneOf(['Download', 'Keep', 'Android']),
+});
+
+function passes(file, filter) {
+  const isAs = key => filter[key] === undefined || filter[key] === file[key];
+  return (
+    !file.isHidden &&
+    ['category', 'type', 'source'].every(isAs) &&
+    (!filter.suggestion || (SUGGESTIONS[filter.suggestion](file) && !file.isProtected)) &&
+    file.modifiedAt < (filter.modifiedBefore ?? Infinity) &&
+    file.modifiedAt >= (filter.modifiedFrom ?? -Infinity) &&
+    file.sizeBytes > (filter.largerThan ?? -1) &&
+    file.plainName.includes(SEARCHES[filter.search ?? '']) &&
+    (!filter.folder || file.path.startsWith(`${filter.folder}/`))
+  );
+}
+
+const totalOf = files => ({
+  fileCount: files.length,
+  bytes: files.reduce((sum, file) => sum + file.sizeBytes, 0),
+});
+
+test.each([30, 5000])(
+  'every query over %d files gives what a plain filter and sort do',
+  async count => {
+    const model = modelOf(count, count);
+    const phone = await launchWith(Object.fromEntries(model.map(file => [file.path, file])));
+    await phone.app.protectedFolders.protect(phone.at('keep'));
+    await phone.scan();
+    await phone.launch();
+    const context = { ...phone.context, now: NOW };
+
+    fc.assert(
+      fc.property(
+        filters,
+        fc.constantFrom(...Object.keys(KEYS)),
+        fc.constantFrom(1, 100, 6000),
+        fc.boolean(),
+        (chosen, sort, rowCount, isAll) => {
+          const filter = { ...chosen, beneath: chosen.folder && [phone.at(chosen.folder)] };
+          const list = runAtOnce(fileListOf(phone.index, { filter, sort, rowCount }, context));
+          const expected = model
+            .filter(file => passes(file, chosen))
+            .sort((a, b) => KEYS[sort](b) - KEYS[sort](a));
+          const paths = new Set(expected.map(({ path }) => path));
+          const { fileCount, bytes } = list.matches;
+          expect({ fileCount, bytes }).toEqual(totalOf(expected));
+          expect(list.rows.map(KEYS[sort])).toEqual(expected.slice(0, rowCount).map(KEYS[sort]));
+          expect(new Set(list.rows.map(phone.relative).filter(path => paths.has(path))).size).toBe(
+            list.rows.length
+          );
+          expect(list.hasMore).toBe(expected.length > rowCount);
+
+          const { types, sources } = runAtOnce(partsOf(list.matches));
+          for (const { value, ...total } of types)
+            expect(total).toEqual(totalOf(expected.filter(file => file.type === value)));
+          for (const { value, ...total } of sources)
+            expect(total).toEqual(totalOf(expected.filter(file => file.source === value)));
+
+          // A tap on every third row, with or without Select all before it.
+          const tapped = list.rows.filter((_, position) => position % 3 === 0);
+          const tappedPaths = new Set(tapped.map(phone.relative));
+          const selection = withItems(isAll ? EVERYTHING : NOTHING, tapped, !isAll);
+          const plan = runAtOnce(planOf(runAtOnce(selectedOf(list, selection, context)), context));
+          const wanted = expected.filter(
+            file => !file.isProtected && isAll !== tappedPaths.has(file.path)
+          );
+          expect(plan.files.map(phone.relative).sort()).toEqual(
+            wanted.map(({ path }) => path).sort()
+          );
+        }
+      ),
+      { ...SEEDED, numRuns: 250 }
+    );
+  }
+);
