@@ -57,11 +57,11 @@ export const lightPalette: Palette = {
     red: { tint: '#FBE7E5', ink: '#A82D27', solid: '#B3322B' },
   },
   heat: [
-    { fill: '#E4ECD0', ink: '#1A1B18' },
-    { fill: '#B9CB8B', ink: '#1A1B18' },
-    { fill: '#EBC565', ink: '#1A1B18' },
-    { fill: '#E2914E', ink: '#1A1B18' },
-    { fill: '#A8452F', ink: '#FFFFFF' },
+    { fill: '#EDF2DF', ink: '#1A1B18' },
+    { fill: '#CFDCAB', ink: '#1A1B18' },
+    { fill: '#A3C48F', ink: '#1A1B18' },
+    { fill: '#69A592', ink: '#1A1B18' },
+    { fill: '#2F6F73', ink: '#FFFFFF' },
   ],
 };
 
@@ -90,10 +90,10 @@ export const darkPalette: Palette = {
     red: { tint: '#472927', ink: '#F5AFAA', solid: '#F2A09A' },
   },
   heat: [
-    { fill: '#3B432C', ink: '#F3F4F0' },
-    { fill: '#5B6E30', ink: '#FFFFFF' },
-    { fill: '#C9A54B', ink: '#1A1B18' },
-    { fill: '#DB8A49', ink: '#1A1B18' },
-    { fill: '#AD4A33', ink: '#FFFFFF' },
+    { fill: '#333929', ink: '#F3F4F0' },
+    { fill: '#4B5A30', ink: '#FFFFFF' },
+    { fill: '#4A7754', ink: '#FFFFFF' },
+    { fill: '#63A392', ink: '#1A1B18' },
+    { fill: '#9CCFCB', ink: '#1A1B18' },
   ],
 };

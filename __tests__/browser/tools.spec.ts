@@ -46,7 +46,7 @@ test('the heatmap tells of a held tile, goes back up, and opens the list', async
   await app.open({ folder, path: '/heatmap' });
   await app.tap('Big, 50 MB');
   await app.control('Inner, 30 MB').click({ delay: 1200 });
-  await app.sees(/^Big\/Inner\s+30 MB, 1 item$/);
+  await app.sees('Big/Inner', '30 MB, 1 item');
   await app.tap('Open in list');
   await app.sees('2 files, 50 MB');
   await app.tap('Back');
@@ -67,4 +67,34 @@ test('a folder of 50,000 entries draws only the rows in view', async ({ app, pag
   await app.sees('50000.bin');
   await app.scrollTo(app.text('49950.bin'));
   expect(await page.getByRole('checkbox').count()).toBeLessThan(60);
+});
+
+test.describe(() => {
+  test.use({ viewport: { width: 360, height: 740 } });
+
+  test('the map stays still when a tile is held, and a tile with room has a label', async ({
+    app,
+    page,
+  }) => {
+    await app.open({ path: '/heatmap' });
+    await app.sees('Tap a folder to look inside.');
+    const tiles = () =>
+      page
+        .getByTestId('treemap')
+        .getByRole('button')
+        .evaluateAll(all =>
+          all.map(tile => ({ ...tile.getBoundingClientRect().toJSON(), text: tile.textContent }))
+        );
+    await expect(app.control(/^DCIM, /)).toBeVisible();
+    const before = await tiles();
+    await app.control(/^Android, /).click({ delay: 1200 });
+    await app.sees(/^[\d.]+ GB, [\d,]+ items$/);
+    expect(await tiles()).toEqual(before);
+    expect(
+      before.filter(
+        ({ width, height, text }) =>
+          Math.min(width, height) > 22 && Math.max(width, height) > 42 && !text
+      )
+    ).toEqual([]);
+  });
 });

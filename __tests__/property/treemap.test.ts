@@ -1,7 +1,9 @@
 import * as fc from 'fast-check';
 
-import { layOutLevel } from '@/services/heatmap/heatmapLevel';
+import { layOutLevel, MOST_TILES } from '@/services/heatmap/heatmapLevel';
 import { squarify } from '@/services/heatmap/treemap';
+import { listFolder } from '@/services/query/listFolder';
+import { runAtOnce } from '@/services/tasks/steps';
 
 import { manyFiles, MB, scanned } from '../support/phone';
 import { SEEDED } from './trees';
@@ -49,7 +51,15 @@ test('in a 50,000-entry folder, what is too small to tap is one tile', async () 
     ),
     'Big/a.mp4': 200 * MB,
   });
-  expect(layOutLevel(index, 0, 360, 500)).toMatchObject([
+  expect(
+    layOutLevel(
+      runAtOnce(
+        listFolder(index, index.folders.pathOf(0), MOST_TILES, { now: 0, protectedPaths: [] })
+      ),
+      360,
+      500
+    )
+  ).toMatchObject([
     { sizeBytes: 200 * MB, band: 2, child: { itemCount: 1 } },
     { sizeBytes: 50 * MB, band: 1, child: null, mergedCount: 50_000 },
   ]);

@@ -6,29 +6,17 @@ import { RescanButton, ScanStatus } from '@/components/scan/ScanStatus';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { openFolderList, useFolderTrail } from '@/hooks/useFolderTrail';
 import { useIndexQuery } from '@/hooks/useIndexQuery';
 import { useScan } from '@/hooks/useScan';
-import { usePathFormat, useVolume } from '@/hooks/useVolume';
+import { useVolume } from '@/hooks/useVolume';
 import { isFolder } from '@/services/fileIndex/folderNode';
-import { countOf, formatBytes } from '@/services/format/format';
 import { MOST_TILES, type HeatmapTile } from '@/services/heatmap/heatmapLevel';
 import { listFolder } from '@/services/query/listFolder';
 
 import { HeatLegend } from './HeatLegend';
-import { titleOf, Treemap } from './Treemap';
-
-function TileDetails({ tile }: { tile: HeatmapTile }): ReactElement {
-  const formatPath = usePathFormat();
-  const { child, sizeBytes, mergedCount } = tile;
-  const itemCount = !child ? mergedCount : isFolder(child) ? child.itemCount : 1;
-  return (
-    <Text aria-live="polite">
-      {`${child ? formatPath(child.path) : titleOf(tile)}\n${formatBytes(sizeBytes)}, ${countOf(itemCount, 'item')}`}
-    </Text>
-  );
-}
+import { MapCaption } from './MapCaption';
+import { Treemap } from './Treemap';
 
 export function HeatmapScreen(): ReactElement {
   const trail = useFolderTrail(useVolume().volume.root);
@@ -38,8 +26,10 @@ export function HeatmapScreen(): ReactElement {
   const { start } = useScan();
   // The saved scan shows at once, and a new one runs behind it.
   useEffect(() => start(), [start]);
-  const [inspected, setInspected] = useState<{ tile: HeatmapTile; within: string } | null>(null);
-  const inspect = (tile: HeatmapTile): void => setInspected({ tile, within: trail.path });
+  const [inspected, setInspected] = useState<{ tile: HeatmapTile; within: typeof listing } | null>(
+    null
+  );
+  const inspect = (tile: HeatmapTile): void => setInspected({ tile, within: listing });
 
   function open(tile: HeatmapTile): void {
     if (!tile.child) openFolderList(trail.path);
@@ -49,7 +39,7 @@ export function HeatmapScreen(): ReactElement {
 
   const footer = listing && (
     <>
-      {inspected?.within === trail.path && <TileDetails tile={inspected.tile} />}
+      <MapCaption tile={inspected?.within === listing ? inspected.tile : undefined} />
       <Button
         kind="soft"
         icon="list"
@@ -66,13 +56,12 @@ export function HeatmapScreen(): ReactElement {
       action={<RescanButton />}
       footer={footer}
     >
-      <ScanStatus />
+      <ScanStatus hidesProgress={Boolean(listing)} />
       {listing !== undefined && <Breadcrumb trail={trail} />}
       {listing && listing.folder.sizeBytes > 0 ? (
         <>
           <Treemap listing={listing} onPress={open} onLongPress={inspect} />
           <HeatLegend />
-          <Text variant="caption">Tap a folder to look inside. Hold anything for its details.</Text>
         </>
       ) : (
         listing !== undefined && (

@@ -13,10 +13,11 @@ import type { FolderListing } from '@/services/query/listFolder';
 import { space } from '@/theme/layout';
 
 const LARGEST_LABEL_SCALE = 1.3;
-const LABEL_WIDTH = 50;
-const SIZE_WIDTH = 62;
-const LABEL_LINE_HEIGHT = 18;
-const LABEL_PADDING = 12;
+const BORDER = 1.5;
+/** Three letters and an ellipsis. */
+const LEAST_LABEL_LENGTH = 36;
+const SIZE_LENGTH = 58;
+const LINE_HEIGHT = 17;
 
 interface Props {
   listing: FolderListing;
@@ -28,9 +29,43 @@ export function titleOf({ child, mergedCount }: HeatmapTile): string {
   return child ? originalNameOf(nameOf(child.path)) : countOf(mergedCount, 'other item');
 }
 
+/** In a tall, narrow tile it runs upwards. */
+function TileLabel({ tile, ink }: { tile: HeatmapTile; ink: string }): ReactElement | null {
+  const scale = Math.min(useTextRoom().fontScale, LARGEST_LABEL_SCALE);
+  const [width, height] = [tile.width - 2 * BORDER, tile.height - 2 * BORDER];
+  const isTurned = width < SIZE_LENGTH * scale && height > 1.5 * width;
+  const [length, thickness] = isTurned ? [height, width] : [width, height];
+  const lineCount = Math.floor(thickness / (LINE_HEIGHT * scale));
+  if (lineCount < 1 || length < LEAST_LABEL_LENGTH * scale) return null;
+  const turned = {
+    left: (width - length) / 2,
+    top: (height - thickness) / 2,
+    transform: [{ rotate: '-90deg' }],
+  };
+  const text = { color: ink, numberOfLines: 1, maxFontSizeMultiplier: LARGEST_LABEL_SCALE };
+  return (
+    <View
+      style={[
+        styles.label,
+        { width: length, height: thickness },
+        lineCount > 2 ? styles.roomy : styles.snug,
+        isTurned && turned,
+      ]}
+    >
+      <Text variant="badge" {...text}>
+        {titleOf(tile)}
+      </Text>
+      {lineCount >= 2 && length >= SIZE_LENGTH * scale && (
+        <Text variant="caption" {...text}>
+          {formatBytes(tile.sizeBytes)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 export function Treemap({ listing, onPress, onLongPress }: Props): ReactElement {
   const { heat, background } = usePalette();
-  const fontScale = Math.min(useTextRoom().fontScale, LARGEST_LABEL_SCALE);
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const tiles = useMemo(
     () => (width > 0 && height > 0 ? layOutLevel(listing, width, height) : []),
@@ -43,55 +78,27 @@ export function Treemap({ listing, onPress, onLongPress }: Props): ReactElement 
       style={styles.map}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
-      {tiles.map(tile => {
-        const { fill, ink } = heat[tile.band];
-        const lineCount =
-          tile.width < LABEL_WIDTH * fontScale
-            ? 0
-            : (tile.height - LABEL_PADDING) / (LABEL_LINE_HEIGHT * fontScale);
-        return (
-          <Tappable
-            key={tile.child?.path ?? ''}
-            label={`${titleOf(tile)}, ${formatBytes(tile.sizeBytes)}`}
-            onPress={() => onPress(tile)}
-            onLongPress={() => onLongPress(tile)}
-            style={[
-              styles.tile,
-              {
-                left: tile.x,
-                top: tile.y,
-                width: tile.width,
-                height: tile.height,
-                backgroundColor: fill,
-                borderColor: background,
-              },
-            ]}
-          >
-            {lineCount >= 1 && (
-              <View style={styles.label}>
-                <Text
-                  variant="badge"
-                  color={ink}
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
-                >
-                  {titleOf(tile)}
-                </Text>
-                {lineCount >= 2 && tile.width >= SIZE_WIDTH * fontScale && (
-                  <Text
-                    variant="caption"
-                    color={ink}
-                    numberOfLines={1}
-                    maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
-                  >
-                    {formatBytes(tile.sizeBytes)}
-                  </Text>
-                )}
-              </View>
-            )}
-          </Tappable>
-        );
-      })}
+      {tiles.map(tile => (
+        <Tappable
+          key={tile.child?.path ?? ''}
+          label={`${titleOf(tile)}, ${formatBytes(tile.sizeBytes)}`}
+          onPress={() => onPress(tile)}
+          onLongPress={() => onLongPress(tile)}
+          style={[
+            styles.tile,
+            {
+              left: tile.x,
+              top: tile.y,
+              width: tile.width,
+              height: tile.height,
+              backgroundColor: heat[tile.band].fill,
+              borderColor: background,
+            },
+          ]}
+        >
+          <TileLabel tile={tile} ink={heat[tile.band].ink} />
+        </Tappable>
+      ))}
     </View>
   );
 }
@@ -103,9 +110,11 @@ const styles = StyleSheet.create({
     position: 'absolute',
     minWidth: 0,
     minHeight: 0,
-    borderWidth: 1.5,
-    borderRadius: 8,
+    borderWidth: BORDER,
+    borderRadius: space.small,
     overflow: 'hidden',
   },
-  label: { padding: space.tight + 1 },
+  label: { position: 'absolute', paddingHorizontal: space.tight },
+  roomy: { paddingTop: space.tight },
+  snug: { justifyContent: 'center' },
 });

@@ -35,17 +35,22 @@ export function ScanProgressCard({
   );
 }
 
+interface ActivityProps {
+  /** For a screen that shows the progress in a place of its own. */
+  hidesProgress?: boolean;
+}
+
 /** The running scan, or why the last one failed. */
-export function ScanActivity(): ReactElement {
+export function ScanActivity({ hidesProgress }: ActivityProps): ReactElement {
   const { waiters, cancel, error, reset } = useScan();
   const tool = waiters.includes('duplicates') ? 'Duplicates' : 'Empty folders';
   const isForToolAlone = waiters.length > 0 && !waiters.includes('screens');
   return (
     <>
-      {isForToolAlone ? (
-        <ScanProgressCard title={`Scanning for ${tool}`} />
-      ) : (
-        <ScanProgressCard onCancel={cancel} />
+      {!hidesProgress && (
+        <ScanProgressCard
+          {...(isForToolAlone ? { title: `Scanning for ${tool}` } : { onCancel: cancel })}
+        />
       )}
       <Banner kind="error" message={error} onDismiss={reset} />
     </>
@@ -53,12 +58,12 @@ export function ScanActivity(): ReactElement {
 }
 
 /** For a screen that shows the saved index: all that its reader should know of it, or its lack. */
-export function ScanStatus(): ReactElement {
+export function ScanStatus(props: ActivityProps): ReactElement {
   const { isRunning, start } = useScan();
   const { index, isLoading } = useShownScan();
   return (
     <>
-      <ScanActivity />
+      <ScanActivity {...props} />
       {isLoading && <ProgressCard title="Opening the last scan" />}
       {index && <IncompleteScanNote />}
       {index && <ScanAgeNote />}
