@@ -73,3 +73,16 @@ test('no deep link reads storage without access', async ({ app, page, folder }) 
   }
   expect([...diskCalls].sort()).toEqual(['getStats', 'listVolumes']);
 });
+
+test('after a restart without access, the limited dashboard is one tap away', async ({
+  app,
+  page,
+}) => {
+  await app.open({ granted: false });
+  await app.tap('Grant access');
+  await app.tap("Don't allow");
+  await app.tap('Continue without access');
+  await page.reload();
+  await app.tap('Continue without access');
+  await app.sees('Storage access is off');
+});

@@ -21,9 +21,7 @@ export function GateScreen(): ReactElement {
   const footer = (
     <ButtonRow>
       <Button grow title={wasRefused ? 'Try again' : 'Grant access'} onPress={request} />
-      {status !== 'notAsked' && (
-        <Button grow kind="soft" title="Continue without access" onPress={continueLimited} />
-      )}
+      <Button grow kind="soft" title="Continue without access" onPress={continueLimited} />
     </ButtonRow>
   );
 
