@@ -43,7 +43,7 @@ const SYNTAX_RULES = [
   },
 ];
 const ONE_GUARD = {
-  selector: 'Identifier[name=/^(unlinkFile|removeEmptyFolder|renameFile|openForOverwrite)$/]',
+  selector: 'Identifier[name=/^(unlinkFiles|removeEmptyFolder|renameFile|openForOverwrite)$/]',
   message: 'Only services/guard/ removes, renames or opens a file for writing.',
 };
 

@@ -1,64 +1,79 @@
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { create, useStore } from 'zustand';
 
-import type { CleanupProgress, CleanupSummary } from '@/services/cleanup/cleaner';
+import type { CleanupProgress, CleanupSummary } from '@/services/cleanup/cleanup';
+import { overviewOf, type Overview } from '@/services/cleanup/overview';
 import type { RemovalPlan } from '@/services/cleanup/plan';
-import { countOf, formatBytes, formatCount } from '@/services/format/format';
+import { runToEnd } from '@/services/tasks/steps';
 
 import { services } from './appServices';
-import { useProgress, useTask } from './useTask';
+import { identityKeyOf } from './useIndexQuery';
+import { useProgress, useTask, type TaskControls } from './useTask';
 
-const useSheet = create<{ plan: RemovalPlan | null }>(() => ({ plan: null }));
+/** The one sheet shows a plan to review, or the latest cleanup: its progress, then its result. */
+export type SheetSubject = RemovalPlan | 'cleanup' | null;
+
+const useSheet = create<{ subject: SheetSubject }>(() => ({ subject: null }));
 
 /** Opens the Review sheet, the only way to a removal. */
 export function openReview(plan: RemovalPlan): void {
-  useSheet.setState({ plan });
+  services.cleaner.task.reset();
+  useSheet.setState({ subject: plan });
 }
 
-export function closeReview(): void {
-  useSheet.setState({ plan: null });
+export function showCleanup(): void {
+  useSheet.setState({ subject: 'cleanup' });
 }
 
-export function useReviewedPlan(): RemovalPlan | null {
-  return useSheet(({ plan }) => plan);
+export function closeSheet(): void {
+  useSheet.setState({ subject: null });
+}
+
+export function useSheetSubject(): SheetSubject {
+  // A result always takes the sheet, also from a review whose files that cleanup may have removed.
+  useEffect(
+    () =>
+      services.cleaner.task.state.subscribe(
+        ({ result }, before) => result && result !== before.result && showCleanup()
+      ),
+    []
+  );
+  return useSheet(({ subject }) => subject);
 }
 
 export function useIsLockHeld(): boolean {
   return useStore(services.lock.state, ({ isHeld }) => isHeld);
 }
 
-/** The job goes on if its sheet closes. Its summary then comes back, or becomes a notice. */
-async function confirmAndReport(plan: RemovalPlan): Promise<CleanupSummary> {
-  const summary = await services.cleaner.confirm(plan);
-  const shown = useSheet.getState().plan;
-  if (!shown) openReview(plan);
-  else if (shown !== plan) {
-    const { removedCount, freedBytes, failures } = summary;
-    services.notices.post(
-      `A cleanup removed ${countOf(removedCount, 'item')} and freed ${formatBytes(freedBytes)}. Not removed: ${formatCount(failures.length)}.`
-    );
-  }
-  return summary;
-}
-
-export interface Cleanup {
-  isRunning: boolean;
-  summary: CleanupSummary | null;
-  error: string | null;
-  confirm(): void;
-}
-
-export function useCleanup(plan: RemovalPlan): Cleanup {
-  const { cleaner } = services;
-  const { isRunning, result, error, start } = useTask(cleaner.task, confirmAndReport);
-  const isOwn = useStore(cleaner.latestPlan) === plan;
-  return {
-    isRunning: isOwn && isRunning,
-    summary: isOwn ? result : null,
-    error: isOwn ? error : null,
-    confirm: () => start(plan),
-  };
+export function useCleanup(): TaskControls<RemovalPlan, CleanupSummary> {
+  return useTask(services.cleaner.task, (plan: RemovalPlan) => {
+    const reviewed = useSheet.getState().subject;
+    showCleanup();
+    // Nothing was tried, so the review comes back, with the reason.
+    return services.cleaner
+      .confirm(plan)
+      .catch(() => useSheet.getState().subject && useSheet.setState({ subject: reviewed }));
+  });
 }
 
 export function useCleanupProgress(): CleanupProgress | null {
   return useProgress(services.cleaner.task);
+}
+
+/** Worked out in steps, so that the sheet opens at once. `isBehind` while it is of an earlier plan. */
+export function useOverview(plan: RemovalPlan | null): {
+  overview: Overview | undefined;
+  isBehind: boolean;
+} {
+  const { data, isPlaceholderData, isPending } = useQuery({
+    queryKey: ['overview', identityKeyOf(plan ?? undefined)],
+    queryFn: plan
+      ? () => runToEnd(overviewOf(plan, services.volumes.mounted), services.device)
+      : skipToken,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    structuralSharing: false,
+  });
+  return { overview: data, isBehind: isPlaceholderData || isPending };
 }

@@ -16,9 +16,11 @@ export interface SelectionControls<Item extends { path: string }> extends Select
   clear(): void;
 }
 
-/** Starts empty. A screen reads it against its current rows, so it never outlives them. */
-export function useSelection<Item extends { path: string }>(): SelectionControls<Item> {
-  const [selection, setSelection] = useState<Selection<Item>>(NOTHING);
+/** A screen reads it against its current rows, so it never outlives them. */
+export function useSelection<Item extends { path: string }>(
+  first: Selection<Item> = NOTHING
+): SelectionControls<Item> {
+  const [selection, setSelection] = useState(first);
   return {
     ...selection,
     has: ({ path }) => isSelected(selection, path),

@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
+import { COULD_NOT_SAVE } from '@/services/records/recordStore';
 import type { Settings } from '@/services/records/schemas';
 
 import { services } from './appServices';
@@ -8,17 +8,14 @@ import { services } from './appServices';
 export interface SettingsControls extends Settings {
   /** Applies at once. */
   update(change: Partial<Settings>): void;
-  /** The last change will not survive a restart. */
-  isUnsaved: boolean;
+}
+
+async function update(change: Partial<Settings>): Promise<void> {
+  if (await services.preferences.update(change)) return;
+  services.notices.dismiss(COULD_NOT_SAVE);
+  services.notices.post('That setting could not be saved, so it lasts only until the app closes.');
 }
 
 export function useSettings(): SettingsControls {
-  const { mutate, data: isSaved } = useMutation({
-    mutationFn: (saving: Promise<boolean>) => saving,
-  });
-  return {
-    ...useStore(services.preferences.state),
-    update: change => mutate(services.preferences.update(change)),
-    isUnsaved: isSaved === false,
-  };
+  return { ...useStore(services.preferences.state), update };
 }

@@ -1,18 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useState } from 'react';
 
 import type { ShredTarget } from '@/services/guard/shreddedFile';
-import type { PassCount, ShredJob } from '@/services/records/schemas';
+import type { ShredJob } from '@/services/records/schemas';
+import type { ShredOrder } from '@/services/shred/shredder';
 import { reasonOf } from '@/services/tasks/errors';
 
 import { services } from './appServices';
 import { useProgress, useTask } from './useTask';
-
-export interface ShredOrder {
-  target: ShredTarget;
-  passes: PassCount;
-  typed: string;
-}
 
 export interface ShredderControls {
   target: ShredTarget | null;
@@ -21,6 +17,8 @@ export interface ShredderControls {
   error: string | null;
   choose(): void;
   start(order: ShredOrder): void;
+  /** After a refusal to start while History cannot be saved. */
+  startUnrecorded(): void;
   cancel(): void;
 }
 
@@ -30,9 +28,8 @@ export function useShredder(): ShredderControls {
     // Closing the picker keeps the file that was chosen before.
     mutationFn: async (before: ShredTarget | null) => (await shredder.choose()) ?? before,
   });
-  const task = useTask(shredder.task, ({ target, passes, typed }: ShredOrder) =>
-    shredder.shred(target, passes, typed)
-  );
+  const task = useTask(shredder.task, (order: ShredOrder) => shredder.shred(order));
+  const [lastOrder, setLastOrder] = useState<ShredOrder>();
   const target = (picking.isPending ? picking.variables : picking.data) ?? null;
 
   // A finished job's name belongs in History, where it can be deleted, and not on the next visit.
@@ -47,7 +44,9 @@ export function useShredder(): ShredderControls {
       task.reset();
       if (!picking.isPending) picking.mutate(target);
     },
+    startUnrecorded: () => lastOrder && task.start({ ...lastOrder, evenIfUnrecorded: true }),
     start: order => {
+      setLastOrder(order);
       picking.reset();
       task.start(order);
     },
@@ -57,4 +56,25 @@ export function useShredder(): ShredderControls {
 
 export function useShredProgress(): ShredJob | null {
   return useProgress(services.shredder.task);
+}
+
+const ENDINGS: Partial<Record<ShredJob['status'], string>> = {
+  done: 'The shred is done.',
+  cancelled: 'The shred was cancelled. History says what became of the file.',
+  failed: 'A shred failed. History says why.',
+};
+
+/** Says how a shred ended, wherever the user has gone meanwhile. */
+export function useShredNotice(): void {
+  const isOnItsScreen = usePathname() === '/shredder';
+  useEffect(
+    () =>
+      services.shredder.task.state.subscribe(({ result }) => {
+        const ending = result && ENDINGS[result.status];
+        if (!ending || isOnItsScreen) return;
+        services.notices.post(ending);
+        services.shredder.task.reset();
+      }),
+    [isOnItsScreen]
+  );
 }

@@ -36,7 +36,7 @@ export function createServices(device: Device): Services {
   const core = createCore(device);
   const toolsByVolume = new Map<string, VolumeTools>();
   const cleaner = new Cleaner(core);
-  const shredHistory = new ShredHistory(core);
+  const shredHistory = new ShredHistory(core, cleaner);
   core.records.makeRoom = bytes => makeRoom(bytes, core, cleaner.jobs, shredHistory.jobs);
   core.changes.subscribe({ apply: () => core.protectedFolders.saveIfUnsaved() });
 

@@ -20,7 +20,7 @@ const PATH_ARGUMENTS: Record<keyof Disk, number[]> = {
   hashFiles: [1],
   inspectFile: [0],
   isWritable: [0],
-  unlinkFile: [0],
+  unlinkFiles: [1],
   removeEmptyFolder: [0],
   renameFile: [0, 1],
   openForOverwrite: [1],

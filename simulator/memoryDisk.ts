@@ -11,6 +11,7 @@ import {
 } from '@/modules/storage-bridge/src/types';
 import { DeviceError, errorCodeOf } from '@/services/device/errors';
 import { parentOf } from '@/services/device/paths';
+import { numbersIn } from '@/services/device/walkBatch';
 
 import type { Disk } from './disk';
 import { readContent, type MemoryFile, type MemoryNode, type MemoryTree } from './memoryTree';
@@ -116,9 +117,20 @@ export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async ()
       return node !== undefined && node.kind !== 'link' && node.refuses !== 'writing';
     },
 
-    async unlinkFile(path) {
-      nodeAt(path, 'file');
-      detach(path);
+    async unlinkFiles(id, paths, expected) {
+      const numbers = numbersIn(expected);
+      return paths.map((path, position) => {
+        try {
+          if (cancelled.has(id)) return 'CANCELLED';
+          const { sizeBytes, modifiedAt } = nodeAt(path, 'file');
+          if (sizeBytes !== numbers[2 * position] || modifiedAt !== numbers[2 * position + 1])
+            return 'CHANGED';
+          detach(path);
+          return '';
+        } catch (error) {
+          return errorCodeOf(error);
+        }
+      });
     },
 
     async removeEmptyFolder(path) {

@@ -6,6 +6,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { READABLE_BYTES } from '@/services/device/gateway';
 import { FolderMark, readBatch } from '@/services/device/walkBatch';
 import { hashInSteps } from '@/services/duplicates/partialHash';
+import { unlinkIfUnchanged, unlinkOne } from '@/services/guard/recheck';
 import { runAtOnce } from '@/services/tasks/steps';
 
 import { LONG_AGO, MemoryPhone } from '../support/phone';
@@ -75,6 +76,12 @@ describe.each([
 ])('%s', (_name, createWorld) => {
   const world = createWorld();
   let device, engine, at;
+  const fileAt = (name, sizeBytes = 1, modifiedAt = LONG_AGO) => ({
+    path: at(name),
+    sizeBytes,
+    modifiedAt,
+  });
+  const unlink = (...file) => unlinkOne(device, 'unlink', fileAt(...file));
   beforeEach(() => {
     ({ device, at } = world.phone);
     ({ engine } = device);
@@ -131,7 +138,7 @@ describe.each([
         modifiedAt: LONG_AGO,
       });
       expect(textOf(await device.readRange(at(name), 2, 3))).toBe('234');
-      await engine.unlinkFile(at(name));
+      await unlink(name, 10);
       expect([await device.exists(at(name)), await device.exists(at('a'))]).toEqual([false, true]);
       expect(Object.keys((await walk(world.phone)).files).sort()).toEqual(['a', 'a b']);
     }
@@ -181,9 +188,9 @@ describe.each([
     world.write('full/f', 'x');
     world.mkdir('empty');
     world.symlink('full/f', 'link');
-    await failsWith(engine.unlinkFile(at('empty')), 'WRONG_KIND');
-    await failsWith(engine.unlinkFile(at('link')), 'WRONG_KIND');
-    await failsWith(engine.unlinkFile(at('gone')), 'NOT_FOUND');
+    await failsWith(unlink('empty'), 'WRONG_KIND');
+    await failsWith(unlink('link'), 'WRONG_KIND');
+    await failsWith(unlink('gone'), 'NOT_FOUND');
     await failsWith(engine.removeEmptyFolder(at('full')), 'NOT_EMPTY');
     await failsWith(engine.removeEmptyFolder(at('full/f')), 'WRONG_KIND');
     await engine.removeEmptyFolder(at('empty'));
@@ -193,6 +200,31 @@ describe.each([
     });
   });
 
+  test('a batch unlinks only what is as expected, and nothing once it is cancelled', async () => {
+    ['a/same', 'a/larger', 'b/later', 'a/last'].forEach(name => world.write(name, 'x'));
+    const files = [
+      fileAt('a/same'),
+      fileAt('a/larger', 2),
+      fileAt('b/later', 1, LONG_AGO + 1),
+      fileAt('gone/f'),
+      fileAt('a/larger/f'),
+      fileAt('a/last'),
+    ];
+    engine.cancel('stopped');
+    expect(new Set(await unlinkIfUnchanged(device, 'stopped', files))).toEqual(
+      new Set(['CANCELLED'])
+    );
+    expect(await unlinkIfUnchanged(device, 'batch', files)).toEqual([
+      '',
+      'CHANGED',
+      'CHANGED',
+      'NOT_FOUND',
+      'NOT_FOUND',
+      '',
+    ]);
+    expect(Object.keys((await walk(world.phone)).files).sort()).toEqual(['a/larger', 'b/later']);
+  });
+
   test('no call goes through a link to a folder', async () => {
     world.write('real/f', 'x');
     world.mkdir('real/empty');
@@ -200,7 +232,7 @@ describe.each([
     await failsWith(engine.startWalk('door', at('door'), 0, ['']), 'WRONG_KIND');
     await failsWith(engine.startWalk('beyond', at('door/empty'), 0, ['']), 'LINKED');
     await failsWith(engine.inspectFile(at('door/f')), 'LINKED');
-    await failsWith(engine.unlinkFile(at('door/f')), 'LINKED');
+    await failsWith(unlink('door/f'), 'LINKED');
     await failsWith(engine.removeEmptyFolder(at('door/empty')), 'LINKED');
     await failsWith(engine.renameFile(at('door/f'), at('g')), 'LINKED');
     await failsWith(engine.openForOverwrite('x', at('door/f')), 'LINKED');

@@ -41,7 +41,7 @@ test('a name that is not UTF-8 is counted, and no other file is removed in its p
   expect((await phone.scan()).totals.media.fileCount).toBe(2);
 
   const summary = await phone.remove(phone.listed('media').find(name => name.endsWith('a%FF.jpg')));
-  expect(summary.failures[0].reason).toMatch(/not valid text/);
+  expect(summary.failures[0].reason).toBe('GARBLED_NAME');
   expect([fs.existsSync(garbled), folder.has('a\uFFFD.jpg')]).toEqual([true, true]);
 
   expect((await phone.remove('a\uFFFD.jpg')).removedCount).toBe(1);
@@ -63,7 +63,22 @@ test('an edit of the same size within the same second is a change', async () => 
   await phone.scan();
   folder.write('a.pdf', 'other');
   folder.setModified('a.pdf', 1e12 + 600);
-  expect((await phone.remove('a.pdf')).failures[0].reason).toBe('changed since scan');
+  expect((await phone.remove('a.pdf')).failures[0].reason).toBe('CHANGED');
+});
+
+test('Stop in the middle of reading a 50 GB duplicate ends the cleanup, and the file stays', async () => {
+  const { folder, phone } = real;
+  const [spare, kept] = await Promise.all(
+    ['spare.mkv', 'kept.mkv']
+      .map(name => folder.write(name, 50e9))
+      .map(async path => ({ path, ...(await phone.device.engine.inspectFile(path)) }))
+  );
+  phone.onCall('hashFiles', 1, () => void setTimeout(() => phone.app.cleaner.task.cancel(), 50));
+  const files = [{ ...spare, twinOf: { sha256: 'never reached', keptCopies: [kept] } }];
+  expect(await phone.app.cleaner.confirm({ tool: 'duplicates', files, folders: [] })).toMatchObject(
+    { stoppedBy: 'CANCELLED', failures: [] }
+  );
+  expect(folder.has('spare.mkv')).toBe(true);
 });
 
 test('shredding overwrites a second hard link too, at the same length', async () => {
@@ -132,7 +147,11 @@ test('the host reaches nothing outside its folder', async () => {
   fs.symlinkSync(outside.root, folder.at('door'));
   const { engine } = phone.device;
   for (const path of [file, folder.at('door/keep'), `${folder.root}/../..${file}`, 'keep']) {
-    await expect(engine.unlinkFile(path)).rejects.toMatchObject({ code: 'DENIED' });
+    for (const paths of [[path], [folder.at('in'), path]]) {
+      await expect(engine.unlinkFiles('x', paths, new Uint8Array(32))).rejects.toMatchObject({
+        code: 'DENIED',
+      });
+    }
   }
   await expect(engine.renameFile(folder.write('in'), folder.at('door/new'))).rejects.toMatchObject({
     code: 'DENIED',

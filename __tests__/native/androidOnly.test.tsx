@@ -49,7 +49,9 @@ test("Android's back button leads up the heatmap", async () => {
 test('a screen reader can delete a history entry', async () => {
   openAt('/history');
   await screen.findByText('No shred jobs yet', {}, PATIENT);
-  await act(async () => services.shredder.shred(await services.shredder.choose(), 1, 'SHRED'));
+  await act(async () =>
+    services.shredder.shred({ target: await services.shredder.choose(), passes: 1, typed: 'SHRED' })
+  );
   const entry = screen.getByLabelText(/^secret\.txt, Done/);
   expect(entry.props.accessibilityActions).toEqual([{ name: 'delete', label: 'Delete entry' }]);
   await act(async () =>

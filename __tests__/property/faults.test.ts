@@ -68,7 +68,7 @@ async function runEveryJob(phone, confirmed) {
     async () => {
       const target = await phone.choose('Documents/secret.pdf');
       confirmed.add('Documents/secret.pdf');
-      await app.shredder.shred(target, 3, 'SHRED');
+      await app.shredder.shred({ target, passes: 3, typed: 'SHRED', evenIfUnrecorded: true });
     },
   ];
   for (const step of steps) await (async () => step())().catch(() => {});

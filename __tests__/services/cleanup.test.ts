@@ -1,3 +1,5 @@
+import { overviewOf } from '@/services/cleanup/overview';
+import { planWithout } from '@/services/cleanup/plan';
 import { folderNodeOf } from '@/services/fileIndex/folderNode';
 import { allFiles } from '@/services/query/matches';
 import { matchFiles } from '@/services/query/matchFiles';
@@ -12,7 +14,7 @@ test('category, folder, list, free space and MediaStore update with no rescan', 
   const phone = await scanned({ 'DCIM/a.jpg': 5 * MB, 'DCIM/b.jpg': MB });
   const freeBefore = phone.snapshot.freeBytes;
   phone.onCall('startWalk', 1, () => Promise.reject(new Error('No rescan is expected')));
-  expect(await phone.remove('DCIM/a.jpg')).toEqual({
+  expect(await phone.remove('DCIM/a.jpg')).toMatchObject({
     removedCount: 1,
     freedBytes: 5 * MB,
     failures: [],
@@ -47,10 +49,10 @@ test('a list fills up to 100 again, also after a restart', async () => {
 test('of three files, one that refuses is a failure with its reason', async () => {
   const phone = await scanned(THREE);
   phone.node('locked').refuses = 'writing';
-  expect(await phone.remove(...Object.keys(THREE))).toEqual({
+  expect(await phone.remove(...Object.keys(THREE))).toMatchObject({
     removedCount: 2,
     freedBytes: 5,
-    failures: [{ path: phone.at('locked/b.pdf'), reason: 'Android does not allow it here' }],
+    failures: [{ path: phone.at('locked/b.pdf'), reason: 'DENIED' }],
   });
   expect([jobOf(phone).status, jobOf(phone).failedCount, phone.listed('documents')]).toEqual([
     'partial',
@@ -69,7 +71,7 @@ test.each([
   edit(phone);
   const { failures, freedBytes } = await phone.remove('a.pdf');
   expect([failures[0].reason, freedBytes, phone.has('a.pdf'), jobOf(phone).status]).toEqual([
-    'changed since scan',
+    'CHANGED',
     0,
     true,
     'failed',
@@ -98,7 +100,7 @@ test('a double tap runs once, and a second job is refused while one runs', async
     cleaner.confirm(plan),
     cleaner.confirm(plan),
     phone.remove('c.pdf'),
-    shredder.shred(target, 1, 'SHRED'),
+    shredder.shred({ target, passes: 1, typed: 'SHRED' }),
   ]);
   const busy = expect.stringMatching(/^Another removal/);
   expect(outcomes.map(({ value, reason }) => value?.removedCount ?? reason.message)).toEqual([
@@ -111,12 +113,105 @@ test('a double tap runs once, and a second job is refused while one runs', async
   expect((await phone.remove('c.pdf')).removedCount).toBe(1);
 });
 
-test('losing access stops the job, and what went is accounted for', async () => {
+/** Calls `act` just after the first call that unlinks, before its answer arrives. */
+async function afterFirstUnlink(phone, act) {
+  const { engine } = phone.device;
+  let isFirst = true;
+  const unlinkFiles = async (id, paths, expected) => {
+    if (!isFirst) return engine.unlinkFiles(id, paths, expected);
+    isFirst = false;
+    const first = await engine.unlinkFiles(id, paths.slice(0, 1), expected);
+    await act();
+    const rest = await engine
+      .unlinkFiles(id, paths.slice(1), expected.slice(16))
+      .catch(({ code }) => paths.slice(1).map(() => code));
+    return [...first, ...rest];
+  };
+  await phone.launch(null, { ...phone.device, engine: { ...engine, unlinkFiles } });
+}
+
+test.each([
+  ['ACCESS_REMOVED', phone => (phone.system.granted = false)],
+  ['CANCELLED', phone => phone.app.cleaner.task.cancel()],
+])('after %s no further file goes, and what went is accounted for', async (stoppedBy, stop) => {
   const phone = await scanned(THREE);
-  phone.onCall('unlinkFile', 1, () => (phone.system.granted = false));
-  await expect(phone.remove(...Object.keys(THREE))).rejects.toThrow('Storage access was removed');
-  expect(jobOf(phone)).toMatchObject({ status: 'failed', freedBytes: 1 });
-  expect(phone.listed('documents')).toEqual(['c.pdf', 'locked/b.pdf']);
+  await afterFirstUnlink(phone, () => stop(phone));
+  const result = { stoppedBy, removedCount: 1, freedBytes: 1, failures: [] };
+  expect(await phone.remove(...Object.keys(THREE))).toMatchObject({ ...result, alreadyGone: [] });
+  expect(jobOf(await phone.launch())).toMatchObject({ ...result, status: 'partial' });
+  expect([phone.listed('documents'), Object.keys(phone.contents())]).toEqual([
+    ['c.pdf', 'locked/b.pdf'],
+    ['locked/b.pdf', 'c.pdf'],
+  ]);
+});
+
+test('a file that was deleted or changed elsewhere is reported so, and its row follows', async () => {
+  const phone = await scanned({ 'gone.pdf': 1, 'edited.pdf': 2 });
+  phone.tree.remove(phone.at('gone.pdf'));
+  phone.add('edited.pdf', 9);
+  expect(await phone.remove('gone.pdf', 'edited.pdf')).toMatchObject({
+    freedBytes: 0,
+    alreadyGone: [phone.at('gone.pdf')],
+    failures: [{ path: phone.at('edited.pdf'), reason: 'CHANGED' }],
+  });
+  expect(phone.find()).toMatchObject([{ path: phone.at('edited.pdf'), sizeBytes: 9 }]);
+  expect((await phone.remove('edited.pdf')).freedBytes).toBe(9);
+});
+
+test('History keeps the main folders and the first failures of a cleanup', async () => {
+  const files = {
+    ...manyFiles(8, i => `locked/${i}.pdf`),
+    ...manyFiles(10, i => `d${i % 5}/${i}.pdf`),
+  };
+  const phone = await scanned(files);
+  phone.node('locked').refuses = 'writing';
+  await phone.remove(...Object.keys(files));
+  const job = jobOf(await phone.launch());
+  expect(job).toMatchObject({
+    itemCount: 18,
+    removedCount: 10,
+    failedCount: 8,
+    failures: { length: 5 },
+    folders: { length: 3 },
+  });
+  expect([job.folders[0], job.failures[0]]).toEqual([
+    { path: phone.at('d4'), fileCount: 2, bytes: 15 },
+    { path: phone.at('locked/0.pdf'), reason: 'DENIED' },
+  ]);
+
+  // A shredded file's name leaves them with its own entry.
+  phone.node('locked').refuses = undefined;
+  await phone.app.shredHistory.deleteEntries([await phone.shred('locked/0.pdf')]);
+  expect(phone.storedText).not.toContain('/0.pdf');
+  await phone.app.cleaner.deleteEntries([job]);
+  expect((await phone.launch()).app.cleaner.jobs.items).toEqual([]);
+});
+
+test.each([
+  ['dashboard', 21, 21],
+  ['dashboard', 20, null],
+  ['duplicates', 21, null],
+])("under %s, %d of the camera's files need a tick for %s", async (tool, count, cameraCount) => {
+  const phone = await scanned({
+    ...manyFiles(count, i => `DCIM/Camera/${i}.jpg`),
+    'DCIM/Camera/.trashed-1-a.jpg': 1,
+    'DCIM/Screenshots/a.png': 1,
+  });
+  const overview = runAtOnce(
+    overviewOf({ tool, files: phone.find(), folders: [] }, phone.app.volumes.mounted)
+  );
+  expect([overview.cameraCount, overview.folders.map(({ fileCount }) => fileCount)]).toEqual([
+    cameraCount,
+    [count + 1, 1],
+  ]);
+});
+
+test('leaving an item out also leaves the folders above it', () => {
+  const plan = { files: [{ path: '/a/b/f' }, { path: '/a/c/g' }], folders: ['/a', '/a/b', '/a/c'] };
+  expect(planWithout(plan, new Map([['/a/b/f', true]]))).toEqual({
+    files: [{ path: '/a/c/g' }],
+    folders: ['/a/c'],
+  });
 });
 
 test('a file removed while a scan runs is not in that scan’s results', async () => {
@@ -146,7 +241,7 @@ describe('figures stay true', () => {
 
   test('when a scan ends in the middle of a cleanup', async () => {
     const phone = await scanned(THREE);
-    phone.onCall('unlinkFile', 2, () => phone.scan());
+    await afterFirstUnlink(phone, () => phone.scan());
     await phone.remove('c.pdf', 'a.pdf');
     expect(phone.snapshot).toMatchObject({ usedBytes: 2, totals: { documents: { bytes: 2 } } });
   });
@@ -199,14 +294,23 @@ describe('figures stay true', () => {
     ['a.pdf', 'b.pdf'].forEach(name => phone.tree.addFile(`${CARD}/${name}`));
     await phone.app.resume();
     await phone.app.toolsFor(phone.app.volumes.mounted[1]).scanner.scan();
-    phone.onCall('inspectFile', 2, () => phone.pullCard());
+    await phone.settled();
+    await afterFirstUnlink(phone, () => phone.pullCard());
     const { shown } = phone.app.toolsFor(phone.app.volumes.mounted[1]);
     const listed = () =>
       runAtOnce(allFiles(runAtOnce(matchFiles(shown.state.getState().index, {}, phone.context))));
     const files = listed();
-    await expect(
-      phone.app.cleaner.confirm({ tool: 'dashboard', files, folders: [] })
-    ).rejects.toThrow('SD card was removed');
+    expect(
+      await phone.app.cleaner.confirm({ tool: 'dashboard', files, folders: [] })
+    ).toMatchObject({
+      removedCount: 1,
+      stoppedBy: 'VOLUME_REMOVED',
+      alreadyGone: [],
+    });
     expect(listed()).toEqual([files[1]]);
+    expect(phone.notices).toEqual(['SD card was removed.']);
+    phone.insertCard();
+    await phone.app.resume();
+    expect(phone.notices).toEqual([]);
   });
 });

@@ -1,6 +1,13 @@
 import { reclaimableBytesOf } from '@/services/duplicates/groups';
 
-import { copy as copyOf, groupsOf, marksOf, removeSelected, searched } from '../support/duplicates';
+import {
+  copy as copyOf,
+  groupsOf,
+  marksOf,
+  planOf,
+  removeSelected,
+  searched,
+} from '../support/duplicates';
 import { launchWith, MB } from '../support/phone';
 
 const copy = (seconds = 0, sizeBytes = 200_000) => copyOf(seconds, 'same', sizeBytes);
@@ -121,4 +128,19 @@ test('a copy that is removed while the search runs is in no group', async () => 
   await phone.launch(null, { ...phone.device, engine: { ...engine, hashFiles } });
   await phone.tools.duplicates.find();
   expect(marksOf(phone)).toEqual([['b.jpg keep', 'c.jpg']]);
+});
+
+test.each([
+  ['a spare copy is edited', phone => phone.add('c.jpg', copy(9, 5)), [['a.jpg keep', 'b.jpg']]],
+  [
+    'the kept copy is deleted',
+    phone => phone.tree.remove(phone.at('a.jpg')),
+    [['b.jpg keep', 'c.jpg']],
+  ],
+])('when %s elsewhere, the group follows what the cleanup found', async (_how, change, marks) => {
+  const phone = await searched({ 'a.jpg': copy(2), 'b.jpg': copy(1), 'c.jpg': copy() });
+  const plan = planOf(phone);
+  change(phone);
+  await phone.app.cleaner.confirm({ ...plan, files: plan.files.slice(1) });
+  expect(marksOf(phone)).toEqual(marks);
 });

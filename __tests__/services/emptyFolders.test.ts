@@ -73,8 +73,8 @@ test('a file that appears before Confirm stays, with its folders', async () => {
   phone.add('A/B/photo.jpg');
   const { failures } = await removeTicked(phone, ticked);
   expect(failures.map(failure => [phone.relative(failure), failure.reason])).toEqual([
-    ['A/B', 'changed since scan'],
-    ['A', 'changed since scan'],
+    ['A/B', 'CHANGED'],
+    ['A', 'CHANGED'],
   ]);
   expect([phone.has('A/B/photo.jpg'), phone.has('A/C')]).toEqual([true, false]);
 });

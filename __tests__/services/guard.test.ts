@@ -1,9 +1,8 @@
 import { planForFiles } from '@/services/cleanup/plan';
 import { DeviceError } from '@/services/device/errors';
-import { REASONS } from '@/services/tasks/errors';
 
 import { copy, groupsOf, planOf, removeSelected, searched } from '../support/duplicates';
-import { launchWith, LONG_AGO } from '../support/phone';
+import { launchWith, LONG_AGO, withInodesByPath } from '../support/phone';
 
 const PAIR = { 'kept.jpg': copy(1), 'spare.jpg': copy() };
 const reasonsOf = ({ failures }) => failures.map(({ reason }) => reason);
@@ -25,7 +24,7 @@ test.each([
 ])('the empty standard folder "%s" stays, whatever the plan says', async name => {
   const phone = await launchWith(name ? { [`${name}/`]: 0 } : {});
   const path = name ? phone.at(name) : phone.root;
-  expect(reasonsOf(await removeFolders(phone, [path]))).toEqual([REASONS.STANDARD_FOLDER]);
+  expect(reasonsOf(await removeFolders(phone, [path]))).toEqual(['STANDARD_FOLDER']);
   expect(phone.has(name)).toBe(true);
 });
 
@@ -33,9 +32,7 @@ test('a path that is not plain, or not in storage, is refused', async () => {
   const phone = await launchWith({ 'DCIM/': 0, 'a/': 0 });
   phone.tree.addFolder('/data/other');
   const paths = [...['DCIM/', 'a/../DCIM', './DCIM', '/DCIM'].map(phone.at), '/data/other'];
-  expect(reasonsOf(await removeFolders(phone, paths))).toEqual(
-    paths.map(() => REASONS.OUTSIDE_STORAGE)
-  );
+  expect(reasonsOf(await removeFolders(phone, paths))).toEqual(paths.map(() => 'OUTSIDE_STORAGE'));
 });
 
 test("this app's own cache, which lies on no volume, can be cleared", async () => {
@@ -57,7 +54,7 @@ describe('a duplicate stays', () => {
     const phone = await searched(PAIR);
     change(phone);
     expect([reasonsOf(await removeSelected(phone)), phone.has('spare.jpg')]).toEqual([
-      [REASONS.KEPT_COPY_CHANGED],
+      ['KEPT_COPY_CHANGED'],
       true,
     ]);
   });
@@ -68,10 +65,7 @@ describe('a duplicate stays', () => {
       const phone = await searched(PAIR);
       gone(phone);
       const summary = await phone.app.cleaner.confirm({ ...planOf(phone), tool });
-      expect([reasonsOf(summary), phone.has('spare.jpg')]).toEqual([
-        [REASONS.KEPT_COPY_CHANGED],
-        true,
-      ]);
+      expect([reasonsOf(summary), phone.has('spare.jpg')]).toEqual([['KEPT_COPY_CHANGED'], true]);
     }
   );
 
@@ -92,7 +86,7 @@ describe('a duplicate stays', () => {
     const phone = await searched(PAIR);
     phone.add('spare.jpg', copy(0, 'else'));
     expect([reasonsOf(await removeSelected(phone)), phone.has('spare.jpg')]).toEqual([
-      [REASONS.CHANGED],
+      ['CHANGED'],
       true,
     ]);
   });
@@ -101,14 +95,14 @@ describe('a duplicate stays', () => {
     const phone = await searched(PAIR);
     phone.add('spare.jpg', copy(0, 'else'));
     phone.add('kept.jpg', copy(1, 'else'));
-    expect(reasonsOf(await removeSelected(phone))).toEqual([REASONS.CHANGED]);
+    expect(reasonsOf(await removeSelected(phone))).toEqual(['CHANGED']);
   });
 
   test('when it is edited while its kept copy is being read', async () => {
     const phone = await searched(PAIR);
     phone.onCall('hashFiles', 2, () => phone.add('spare.jpg', copy(5, 'edit')));
     expect([reasonsOf(await removeSelected(phone)), phone.has('spare.jpg')]).toEqual([
-      [REASONS.CHANGED],
+      ['CHANGED'],
       true,
     ]);
   });
@@ -117,16 +111,31 @@ describe('a duplicate stays', () => {
     const phone = await searched(PAIR);
     phone.onCall('inspectFile', 2, () => gone(phone));
     expect([reasonsOf(await removeSelected(phone)), phone.has('spare.jpg')]).toEqual([
-      [REASONS.KEPT_COPY_CHANGED],
+      ['KEPT_COPY_CHANGED'],
       true,
     ]);
+  });
+
+  test('when the kept copy goes between two of its twins, though it is read only once', async () => {
+    const phone = await searched({ ...PAIR, 'third.jpg': copy(), 'fourth.jpg': copy() });
+    let unlinks = 0;
+    const reads = [];
+    phone.beforeDiskCall = (method, [, paths]) => {
+      if (method === 'hashFiles') reads.push(...paths);
+      if (method === 'unlinkFiles' && ++unlinks === 2) gone(phone);
+    };
+    expect([reasonsOf(await removeSelected(phone)), namesOf(phone).length]).toEqual([
+      ['KEPT_COPY_CHANGED'],
+      1,
+    ]);
+    expect(reads.filter(path => path.endsWith('kept.jpg'))).toHaveLength(1);
   });
 
   test('when its folder is protected while the copies are being read', async () => {
     const phone = await searched(PAIR);
     phone.onCall('hashFiles', 2, () => phone.app.protectedFolders.protect(phone.root));
     expect([reasonsOf(await removeSelected(phone)), phone.has('spare.jpg')]).toEqual([
-      [REASONS.PROTECTED],
+      ['PROTECTED'],
       true,
     ]);
   });
@@ -135,7 +144,7 @@ describe('a duplicate stays', () => {
     const phone = await searched({ 'a.jpg': copy(), 'b.jpg': copy() });
     phone.tree.put(phone.at('a.jpg'), phone.node('b.jpg'));
     expect([reasonsOf(await removeSelected(phone)), namesOf(phone)]).toEqual([
-      [REASONS.KEPT_COPY_IS_SAME_FILE],
+      ['KEPT_COPY_IS_SAME_FILE'],
       ['a.jpg', 'b.jpg'],
     ]);
   });
@@ -158,17 +167,14 @@ describe('on a mount that shows a folder twice, with other inode numbers', () =>
   async function withAlias() {
     const phone = await launchWith({ 'DCIM/only.jpg': copy() });
     phone.tree.put(phone.at('View'), phone.node('DCIM'));
-    const { engine } = phone.device;
-    const hashFiles = async (id, paths) =>
-      (await engine.hashFiles(id, paths)).map((digest, i) => ({ ...digest, inode: paths[i] }));
-    await phone.launch(null, { ...phone.device, engine: { ...engine, hashFiles } });
+    await phone.launch(null, withInodesByPath(phone.device));
     await phone.tools.duplicates.find();
     return phone;
   }
 
   test('the only file stays, under its own name', async () => {
     const phone = await withAlias();
-    expect(reasonsOf(await removeSelected(phone))).toEqual([REASONS.KEPT_COPY_IS_SAME_FILE]);
+    expect(reasonsOf(await removeSelected(phone))).toEqual(['KEPT_COPY_IS_SAME_FILE']);
     expect(namesOf(phone)).toEqual(['DCIM/only.jpg', 'View/only.jpg']);
     expect([...phone.stored.values()].join()).not.toContain('aside');
   });
@@ -187,9 +193,9 @@ describe('on a mount that shows a folder twice, with other inode numbers', () =>
 
   test('a look that fails proves nothing', async () => {
     const phone = await withAlias();
-    phone.onCall('inspectFile', 4, () => Promise.reject(new DeviceError('IO')));
+    phone.onCall('inspectFile', 3, () => Promise.reject(new DeviceError('IO')));
     expect([reasonsOf(await removeSelected(phone)), phone.has('DCIM/only.jpg')]).toEqual([
-      [REASONS.IO],
+      ['IO'],
       true,
     ]);
   });
@@ -226,7 +232,7 @@ describe('the shredder', () => {
     const target = await phone.choose('d/f');
     edit(phone.node('d/f'));
     const before = phone.contents();
-    expect(await phone.app.shredder.shred(target, 1, 'SHRED')).toMatchObject({
+    expect(await phone.app.shredder.shred({ target, passes: 1, typed: 'SHRED' })).toMatchObject({
       error: 'NOT_THE_CHOSEN_FILE',
       partlyOverwritten: false,
     });
@@ -279,7 +285,7 @@ describe('the shredder', () => {
     const phone = await launchWith(FILES);
     await phone.launch(null, {
       ...phone.device,
-      engine: { ...phone.device.engine, unlinkFile: async () => {} },
+      engine: { ...phone.device.engine, unlinkFiles: async () => [''] },
     });
     expect(await phone.shred('d/f')).toMatchObject({
       status: 'failed',

@@ -29,8 +29,8 @@ test('nothing in it goes, in any letter case and after a restart, and its bytes 
   const folders = [phone.at('Éte\u0301/empty')];
   const summary = await phone.app.cleaner.confirm({ tool: 'emptyFolders', files: [], folders });
   expect([...failures, ...summary.failures].map(({ reason }) => reason)).toEqual([
-    REASONS.PROTECTED,
-    REASONS.PROTECTED,
+    'PROTECTED',
+    'PROTECTED',
   ]);
   expect(Object.keys(phone.contents())).toEqual(['Éte\u0301/deep/a.jpg']);
 });
@@ -40,7 +40,7 @@ test('the shredder refuses when the file is chosen, and again when it starts', a
   const target = await phone.choose('Keep/a.pdf');
   await protect(phone, 'Keep');
   await expect(phone.choose('Keep/a.pdf')).rejects.toThrow(REASONS.PROTECTED);
-  expect(await phone.app.shredder.shred(target, 1, 'SHRED')).toMatchObject({
+  expect(await phone.app.shredder.shred({ target, passes: 1, typed: 'SHRED' })).toMatchObject({
     error: 'PROTECTED',
     partlyOverwritten: false,
   });
@@ -91,7 +91,7 @@ test('it holds for a card that comes back elsewhere, and only for that card', as
   await phone.app.resume();
   expect(await removePaths(phone, '/mnt/card/DCIM/a.jpg', phone.at('DCIM/a.jpg'))).toMatchObject({
     removedCount: 1,
-    failures: [{ path: '/mnt/card/DCIM/a.jpg', reason: REASONS.PROTECTED }],
+    failures: [{ path: '/mnt/card/DCIM/a.jpg', reason: 'PROTECTED' }],
   });
 });
 
@@ -140,7 +140,5 @@ test('a list that could not be read at launch is read again before a removal', a
   phone.store.multiGet = () => Promise.reject(new Error('busy'));
   await phone.launch();
   phone.store.multiGet = multiGet;
-  expect((await removePaths(phone, phone.at('Keep/a.jpg'))).failures[0].reason).toBe(
-    REASONS.PROTECTED
-  );
+  expect((await removePaths(phone, phone.at('Keep/a.jpg'))).failures[0].reason).toBe('PROTECTED');
 });

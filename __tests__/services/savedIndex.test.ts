@@ -98,7 +98,7 @@ describe('a removed file never comes back', () => {
     const phone = await scanned(FILES);
     await new Promise(died => {
       phone.beforeDiskCall = async method => {
-        if (method === 'unlinkFile') await phone.scan();
+        if (method === 'unlinkFiles') await phone.scan();
         if (method === 'getStats' && !phone.has('DCIM/a.jpg')) await new Promise(died);
       };
       void phone.remove('DCIM/a.jpg');
@@ -116,7 +116,7 @@ describe('a removed file never comes back', () => {
   ])('when %s', async (_how, fill) => {
     const phone = await scanned(FILES);
     fill(phone);
-    expect((await phone.shred('DCIM/a.jpg')).status).toBe('done');
+    expect((await phone.shred('DCIM/a.jpg', 1, { evenIfUnrecorded: true })).status).toBe('done');
     expect([phone.listed('media'), indexFilesOf(phone)]).toEqual([['DCIM/b.jpg'], []]);
     needsAScan(await phone.launch());
   });

@@ -29,10 +29,11 @@ test('a whole folder goes file by file, and then its folders', async () => {
     'Trip/empty/': 0,
     'Trip 2/c.jpg': 4,
   });
-  expect(await remove(phone, ticking(phone, 'Trip'))).toEqual({
+  expect(await remove(phone, ticking(phone, 'Trip'))).toMatchObject({
     removedCount: 5,
     freedBytes: 3,
     failures: [],
+    hasLeftovers: false,
   });
   expect([...phone.node('').children.keys()]).toEqual(['Trip 2']);
 });
@@ -51,7 +52,7 @@ test.each([
   const phone = await scanned({ 'Trip/day/a.jpg': 1, 'Trip/other/b.jpg': 2 });
   await add(phone);
   if (isScanned) await phone.scan();
-  expect(await remove(phone, ticking(phone, 'Trip'))).toEqual({
+  expect(await remove(phone, ticking(phone, 'Trip'))).toMatchObject({
     removedCount: 3,
     freedBytes: 3,
     failures: [],
@@ -63,7 +64,7 @@ test.each([
 test('Select all less one folder takes the rest, and a standard folder is only emptied', async () => {
   const phone = await scanned({ 'Download/sub/a.pdf': 1, 'Stay/b.jpg': 2, 'top.pdf': 4 });
   const summary = await remove(phone, withItems(EVERYTHING, rowsNamed(phone, ['Stay']), false));
-  expect(summary).toEqual({ removedCount: 3, freedBytes: 5, failures: [] });
+  expect(summary).toMatchObject({ removedCount: 3, freedBytes: 5, failures: [] });
   expect([Object.keys(phone.contents()), phone.has('Download')]).toEqual([['Stay/b.jpg'], true]);
 });
 

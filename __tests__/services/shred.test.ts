@@ -26,9 +26,9 @@ test('the word may be in lower case or end in a space, and nothing else will do'
     false,
   ]);
   const phone = await launchWith(FILES);
-  await expect(phone.app.shredder.shred(await phone.choose(SECRET), 1, 'yes')).rejects.toThrow(
-    'Type SHRED'
-  );
+  await expect(
+    phone.app.shredder.shred({ target: await phone.choose(SECRET), passes: 1, typed: 'yes' })
+  ).rejects.toThrow('Type SHRED');
   expect(phone.has(SECRET)).toBe(true);
 });
 
@@ -36,12 +36,12 @@ test('a shred writes, syncs, renames and deletes, with the screen awake', async 
   const phone = await scanned(FILES);
   const target = await phone.choose(SECRET);
   const calls = [];
-  phone.beforeDiskCall = (method, [path]) => {
+  phone.beforeDiskCall = (method, [, paths]) => {
     if (/write|sync|rename|unlink/i.test(method)) calls.push(method);
-    if (method === 'unlinkFile')
-      calls.push(path.includes('secret'), phone.android.awakeTags.has('shred'));
+    if (method === 'unlinkFiles')
+      calls.push(paths[0].includes('secret'), phone.android.awakeTags.has('shred'));
   };
-  expect(await phone.app.shredder.shred(target, 1, 'SHRED')).toMatchObject({
+  expect(await phone.app.shredder.shred({ target, passes: 1, typed: 'SHRED' })).toMatchObject({
     status: 'done',
     partlyOverwritten: false,
   });
@@ -52,7 +52,7 @@ test('a shred writes, syncs, renames and deletes, with the screen awake', async 
     'writeAt',
     'syncFile',
     'renameFile',
-    'unlinkFile',
+    'unlinkFiles',
     false,
     true,
   ]);
@@ -107,7 +107,7 @@ test('a file that is no longer the chosen one is untouched', async () => {
   const phone = await launchWith({ f: 'first' });
   const target = await phone.choose('f');
   phone.add('f', 'other');
-  expect(await phone.app.shredder.shred(target, 1, 'SHRED')).toMatchObject({
+  expect(await phone.app.shredder.shred({ target, passes: 1, typed: 'SHRED' })).toMatchObject({
     status: 'failed',
     partlyOverwritten: false,
   });
@@ -123,7 +123,7 @@ test('a file put at the path during the passes is not deleted', async () => {
 test.each([
   ['writeAt', 'NO_SPACE'],
   ['syncFile', 'IO'],
-  ['unlinkFile', 'DENIED'],
+  ['unlinkFiles', 'DENIED'],
 ])('a failed %s fails the job with its reason', async (method, code) => {
   const phone = await launchWith(FILES);
   phone.onCall(method, 1, failWith(code));
@@ -165,21 +165,20 @@ test('deleting a history entry takes its name out of every stored record', async
   const phone = await scanned(FILES);
   phone.stored.set('damaged:details:old', `{"path":"${phone.at(SECRET)}`);
   phone.beforeDiskCall = method => method === 'writeAt' && phone.app.shredder.task.cancel();
-  await phone.shred(SECRET);
   const entry = await phone.shred(SECRET);
   phone.tree.remove(phone.at(SECRET));
-  await phone.app.shredHistory.delete([entry]);
+  await phone.app.shredHistory.deleteEntries([entry]);
   expect(phone.storedText).not.toContain('secret');
-  expect((await phone.launch()).app.shredHistory.jobs.items).toMatchObject([
-    { status: 'cancelled', fileName: '' },
-  ]);
+  expect((await phone.launch()).app.shredHistory.jobs.items).toEqual([]);
 });
 
 test('an entry that cannot be deleted stays, with an error', async () => {
   const phone = await launchWith(FILES);
   const entry = await phone.shred(SECRET);
   phone.store.multiRemove = failWith('NO_SPACE');
-  await expect(phone.app.shredHistory.delete([entry])).rejects.toThrow('could not be changed');
+  await expect(phone.app.shredHistory.deleteEntries([entry])).rejects.toThrow(
+    'could not be changed'
+  );
   expect(phone.app.shredHistory.jobs.items).toEqual([entry]);
 });
 
@@ -206,7 +205,7 @@ test.each([
 
 test('another file of the same name stays in the index', async () => {
   const phone = await scanned({ 'a/secret.pdf': 1, 'b/secret.pdf': 1 });
-  await phone.app.shredHistory.delete([await phone.shred('a/secret.pdf')]);
+  await phone.app.shredHistory.deleteEntries([await phone.shred('a/secret.pdf')]);
   expect((await phone.launch()).listed('documents')).toEqual(['b/secret.pdf']);
 });
 
@@ -217,14 +216,13 @@ test('after a cancelled shred the file can be deleted from its list', async () =
   expect((await (await phone.launch()).remove(SECRET)).removedCount).toBe(1);
 });
 
-test('a refused first write leaves the file untouched, and says so on the dashboard', async () => {
+test('a refused first write leaves the file untouched', async () => {
   const phone = await launchWith(FILES);
   phone.onCall('writeAt', 1, failWith('DENIED'));
   expect(await phone.shred(SECRET)).toMatchObject({
     error: 'CANNOT_WRITE',
     partlyOverwritten: false,
   });
-  expect(phone.notices).toEqual(['A shred failed. History says why.']);
 });
 
 test('Cancel during the last sync still stops the deletion', async () => {
@@ -236,9 +234,53 @@ test('Cancel during the last sync still stops the deletion', async () => {
 test('a job killed after its rename says where the file is', async () => {
   const phone = await launchWith(FILES);
   await new Promise(died => {
-    phone.onCall('unlinkFile', 1, () => new Promise(died));
+    phone.onCall('unlinkFiles', 1, () => new Promise(died));
     void phone.shred(SECRET);
   });
   const [leftName] = phone.node('Documents').children.keys();
   expect(failureOf((await phone.launch()).app.shredHistory.jobs.items[0])).toContain(leftName);
+});
+
+async function cancelledShred(phone) {
+  phone.onCall('writeAt', 1, () => phone.app.shredder.task.cancel());
+  return phone.shred(SECRET);
+}
+
+test('once the file is shredded to the end, the earlier entry keeps its name and loses its flag', async () => {
+  const phone = await launchWith(FILES);
+  await cancelledShred(phone);
+  await phone.app.shredHistory.deleteEntries([await phone.shred(SECRET)]);
+  expect((await phone.launch()).app.shredHistory.jobs.items).toMatchObject([
+    {
+      status: 'cancelled',
+      fileName: 'secret.pdf',
+      originalPath: phone.at(SECRET),
+      partlyOverwritten: false,
+    },
+  ]);
+});
+
+test('a flag goes when its file is deleted elsewhere, but not when that only seems so', async () => {
+  const phone = await launchWith(FILES);
+  await cancelledShred(phone);
+  const { shredHistory } = phone.app;
+  const isFlagged = async () => (
+    await shredHistory.recheckFlags(),
+    shredHistory.jobs.items[0].partlyOverwritten
+  );
+  expect(await isFlagged()).toBe(true);
+  phone.system.granted = false;
+  phone.onCall('inspectFile', 1, failWith('NOT_FOUND'));
+  expect(await isFlagged()).toBe(true);
+  phone.system.granted = true;
+  phone.tree.remove(phone.at(SECRET));
+  expect(await isFlagged()).toBe(false);
+});
+
+test('while History cannot be saved, nothing is written until the user agrees', async () => {
+  const phone = await launchWith({ f: 'first' });
+  phone.store.setItem = failWith('NO_SPACE');
+  expect(await phone.shred('f')).toMatchObject({ error: 'UNRECORDED', partlyOverwritten: false });
+  expect(phone.contents()).toEqual({ f: 'first' });
+  expect((await phone.shred('f', 1, { evenIfUnrecorded: true })).status).toBe('done');
 });

@@ -44,6 +44,7 @@ describe('format 1', () => {
         null,
       ]);
     }
+    expect(phone.app.cleaner.jobs.items[0].removedCount).toBe(1);
     expect([...phone.stored.keys()].filter(key => /^(details|folders):/.test(key))).toEqual([]);
   });
 

@@ -143,8 +143,13 @@ export class Phone {
     return this.app.shredder.choose();
   }
 
-  async shred(relative, passes = 1) {
-    return this.app.shredder.shred(await this.choose(relative), passes, 'SHRED');
+  async shred(relative, passes = 1, options = {}) {
+    return this.app.shredder.shred({
+      target: await this.choose(relative),
+      passes,
+      typed: 'SHRED',
+      ...options,
+    });
   }
 
   /** Calls `act` just before the nth call of a disk method. */
@@ -242,4 +247,16 @@ export function dieAt(phone, method, start) {
     phone.onCall(method, 1, () => new Promise(died));
     void start();
   });
+}
+
+/** The device as it is on a mount that numbers its inodes by path. */
+export function withInodesByPath(device) {
+  const { hashFiles, inspectFile } = device.engine;
+  const engine = {
+    ...device.engine,
+    hashFiles: async (id, paths) =>
+      (await hashFiles(id, paths)).map((digest, i) => ({ ...digest, inode: paths[i] })),
+    inspectFile: async path => ({ ...(await inspectFile(path)), inode: path }),
+  };
+  return { ...device, engine };
 }

@@ -4,6 +4,7 @@ import {
   formatBytes,
   formatChange,
   formatPath,
+  quoteName,
 } from '@/services/format/format';
 
 test.each([
@@ -44,4 +45,10 @@ test('a scan that lies ahead of a clock that was set back shows its date', () =>
   expect(
     [-5 * 86_400_000, -10_000, 10_000, 7_200_000].map(after => formatAge(scan, scan + after))
   ).toEqual(['on 6 Jan 2027, 09:30', 'just now', 'just now', '2 hours ago']);
+});
+
+test('a name within a sentence is cut in the middle, and cannot turn the sentence round', () => {
+  expect(quoteName('a.pdf')).toBe('a.pdf');
+  expect(quoteName(`${'a'.repeat(200)}.pdf`)).toBe(`${'a'.repeat(30)}…${'a'.repeat(26)}.pdf`);
+  expect(quoteName('عقد.pdf')).toBe('\u200E\u2068عقد.pdf\u2069');
 });

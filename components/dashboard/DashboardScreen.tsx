@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { LIMITED_MODE } from '@/components/access/AccessHelp';
 import { LockedState } from '@/components/access/RequireAccess';
+import { ProtectionProblem } from '@/components/protection/ProtectionProblem';
 import { ScanActivity } from '@/components/scan/ScanStatus';
 import { ScrollingContent } from '@/components/ui/Screen';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
@@ -11,7 +12,6 @@ import { CapacityCard } from './CapacityCard';
 import { CategoryRows } from './CategoryRows';
 import { ChangesSection } from './ChangesSection';
 import { DashboardHeader } from './DashboardHeader';
-import { NoticeBanners } from './NoticeBanners';
 import { ToolTiles } from './ToolTiles';
 import { WorthALookRow } from './WorthALookRow';
 
@@ -22,7 +22,7 @@ export function DashboardScreen(): ReactElement {
     <ScreenFrame isTab title="Storage">
       <ScrollingContent>
         <DashboardHeader />
-        <NoticeBanners />
+        <ProtectionProblem />
         <CapacityCard />
         <ScanActivity />
         {isGranted && <WorthALookRow />}

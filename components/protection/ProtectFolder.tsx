@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/Button';
 import { useProtection, useProtectorOf } from '@/hooks/useProtection';
 import { useVolume } from '@/hooks/useVolume';
 import { foldCase, joinPath } from '@/services/device/paths';
+import { quoteName } from '@/services/format/format';
 
 import { ProtectionProblem } from './ProtectionProblem';
 
@@ -26,7 +27,7 @@ export function ProtectionNote({ path }: { path: string }): ReactElement {
   const { root, label } = useVolume().volume;
   const protector = useProtectorOf()(path);
   const isItself = protector && foldCase(joinPath(root, protector.path)) === foldCase(path);
-  const subject = isItself ? 'This folder' : protector?.path || label;
+  const subject = isItself ? 'This folder' : quoteName(protector?.path || label);
   return (
     <>
       <Banner

@@ -1,10 +1,11 @@
 import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ButtonRow } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Card';
 import { KEYBOARD_SCROLLABLE } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useHasSettled } from '@/hooks/useHasSettled';
@@ -12,50 +13,51 @@ import { usePalette } from '@/hooks/usePalette';
 import { useTextRoom } from '@/hooks/useTextRoom';
 import { corners, MAX_CONTENT_WIDTH, space } from '@/theme/layout';
 
-export interface SheetLine {
-  text: string;
-  note?: string;
-}
-
-export interface SheetContent {
-  title: string;
-  header: ReactNode;
-  lines: SheetLine[];
-  below?: ReactNode;
-  /** They stay in view while the rest scrolls. */
-  buttons: ReactNode;
-}
-
 // The sheet is as tall as this estimate, up to nearly the whole screen, and scrolls beyond it.
-const HEIGHT_WITHOUT_LINES = 320;
-const LINE_HEIGHT = 56;
+const HEIGHT_WITHOUT_ROWS = 360;
+const ROW_HEIGHT = 76;
+
+interface SheetProps {
+  label: string;
+  rowCount: number;
+  /** False where a stray tap beside the sheet would throw away something unread. */
+  closesOnOutsideTap: boolean;
+  onClose(): void;
+  children: ReactNode;
+}
 
 /** The modal around the sheet keeps screen readers inside it and takes Android's back button. */
-export function Sheet(props: SheetContent & { onClose(): void }): ReactElement {
-  const { title, header, lines, below, buttons, onClose } = props;
+export function Sheet({
+  label,
+  rowCount,
+  closesOnOutsideTap,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
   const palette = usePalette();
   const window = useWindowDimensions();
   const { fontScale } = useTextRoom();
   const insets = useSafeAreaInsets();
-  const pointerEvents = useHasSettled(title) ? 'auto' : 'none';
-  const wanted = (HEIGHT_WITHOUT_LINES + lines.length * LINE_HEIGHT) * fontScale + insets.bottom;
+  // The height is settled when it opens. A snap point that moves in mid-animation strands the sheet.
+  const [firstRowCount] = useState(rowCount);
+  const wanted = (HEIGHT_WITHOUT_ROWS + firstRowCount * ROW_HEIGHT) * fontScale + insets.bottom;
   const sideMargin = Math.max((window.width - MAX_CONTENT_WIDTH) / 2, insets.left, insets.right);
+  const scrim = [StyleSheet.absoluteFill, { backgroundColor: palette.scrim }];
 
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
+      aria-label={label}
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.fill}>
-        <Pressable
-          role="button"
-          aria-label="Close"
-          onPress={onClose}
-          style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
-        />
+        {closesOnOutsideTap ? (
+          <Pressable role="button" aria-label="Close" onPress={onClose} style={scrim} />
+        ) : (
+          <View style={scrim} />
+        )}
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
@@ -69,35 +71,63 @@ export function Sheet(props: SheetContent & { onClose(): void }): ReactElement {
           style={[styles.sheet, { backgroundColor: palette.card, marginHorizontal: sideMargin }]}
         >
           <View style={[styles.handle, { backgroundColor: palette.unscanned }]} />
-          <BottomSheetFlatList
-            {...KEYBOARD_SCROLLABLE}
-            data={lines}
-            initialNumToRender={20}
-            contentContainerStyle={styles.content}
-            ListHeaderComponent={
-              <View style={styles.header}>
-                <Text variant="heading" role="heading" aria-live="polite">
-                  {title}
-                </Text>
-                {header}
-              </View>
-            }
-            ListFooterComponent={<View>{below}</View>}
-            renderItem={({ item }: { item: SheetLine }) => (
-              <View style={[styles.line, { borderColor: palette.border }]}>
-                <Text>{item.text}</Text>
-                {item.note !== undefined && <Text variant="caption">{item.note}</Text>}
-              </View>
-            )}
-          />
-          <View
-            style={[styles.buttons, { paddingBottom: space.medium + insets.bottom, pointerEvents }]}
-          >
-            <ButtonRow>{buttons}</ButtonRow>
-          </View>
+          {children}
         </BottomSheet>
       </GestureHandlerRootView>
     </Modal>
+  );
+}
+
+interface PageProps<Item> {
+  title: string;
+  /** Over the rows. */
+  children: ReactNode;
+  items: Item[];
+  renderRow(item: Item): ReactElement;
+  below?: ReactNode;
+  /** These stay in view while the rest scrolls. */
+  overButtons?: ReactNode;
+  buttons: ReactNode;
+}
+
+export function SheetPage<Item>({
+  title,
+  children,
+  items,
+  renderRow,
+  below,
+  overButtons,
+  buttons,
+}: PageProps<Item>): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const pointerEvents = useHasSettled(title) ? 'auto' : 'none';
+  return (
+    <>
+      <BottomSheetFlatList
+        {...KEYBOARD_SCROLLABLE}
+        data={items}
+        initialNumToRender={12}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <Text variant="heading" role="heading" aria-live="polite">
+              {title}
+            </Text>
+            {children}
+          </View>
+        }
+        ListFooterComponent={<View style={styles.below}>{below}</View>}
+        renderItem={({ item }: { item: Item }) => (
+          <>
+            <Divider />
+            {renderRow(item)}
+          </>
+        )}
+      />
+      <View style={[styles.buttons, { paddingBottom: space.medium + bottom, pointerEvents }]}>
+        {overButtons}
+        <ButtonRow>{buttons}</ButtonRow>
+      </View>
+    </>
   );
 }
 
@@ -111,8 +141,7 @@ const styles = StyleSheet.create({
     borderRadius: 2,
     marginVertical: space.medium,
   },
-  content: { paddingHorizontal: space.screen },
-  header: { gap: space.medium, paddingBottom: space.medium },
-  line: { paddingVertical: space.small, borderTopWidth: StyleSheet.hairlineWidth },
-  buttons: { paddingHorizontal: space.screen, paddingTop: space.medium },
+  header: { gap: space.medium, paddingHorizontal: space.screen, paddingBottom: space.medium },
+  below: { paddingHorizontal: space.screen },
+  buttons: { gap: space.small, paddingHorizontal: space.screen, paddingTop: space.medium },
 });

@@ -3,7 +3,6 @@ import { StyleSheet, Switch, View } from 'react-native';
 
 import { TOOL_ICONS } from '@/components/icons';
 import { PASS_OPTIONS } from '@/components/shred/passOptions';
-import { Banner } from '@/components/ui/Banner';
 import { RowGroup, Section } from '@/components/ui/Card';
 import { Inert } from '@/components/ui/CheckRow';
 import { Choice } from '@/components/ui/Choice';
@@ -38,15 +37,11 @@ function SettingRow({ children, ...row }: RowProps & { children: ReactNode }): R
 
 export function SettingsScreen(): ReactElement {
   const palette = usePalette();
-  const { update: save, isUnsaved, ...settings } = useSettings();
+  const { update: save, ...settings } = useSettings();
   const { scanDepth, showHidden, hashMode, defaultPasses, appearance } = settings;
 
   return (
     <Screen isTab title="Settings" eyebrow="Changes apply to the next run">
-      <Banner
-        kind="error"
-        message={isUnsaved && 'This could not be saved, so it lasts only until the app closes.'}
-      />
       <Section label="Scanning">
         <RowGroup>
           <SettingRow

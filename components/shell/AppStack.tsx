@@ -4,7 +4,8 @@ import { useEffect, type ReactElement } from 'react';
 import { ReviewSheet } from '@/components/review/ReviewSheet';
 import { useAccess } from '@/hooks/useAccess';
 import { usePalette } from '@/hooks/usePalette';
-import { closeReview } from '@/hooks/useReview';
+import { closeSheet } from '@/hooks/useReview';
+import { useShredNotice } from '@/hooks/useShredder';
 import { useLeaveScreensWithVolume } from '@/hooks/useVolume';
 
 const ROUTES_PAST_THE_GATE = [
@@ -27,10 +28,11 @@ export function AppStack(): ReactElement {
   const { isGranted, isPastGate } = useAccess();
 
   useEffect(() => {
-    if (!isGranted) closeReview();
+    if (!isGranted) closeSheet();
   }, [isGranted]);
 
   useLeaveScreensWithVolume();
+  useShredNotice();
 
   return (
     <>

@@ -11,12 +11,12 @@ import { Text, textStyleOf } from '@/components/ui/Text';
 import { usePalette } from '@/hooks/usePalette';
 import { useIsLockHeld } from '@/hooks/useReview';
 import { useSettings } from '@/hooks/useSettings';
-import type { ShredOrder } from '@/hooks/useShredder';
 import { usePathFormat } from '@/hooks/useVolume';
 import { nameOf, parentOf } from '@/services/device/paths';
-import { formatBytes } from '@/services/format/format';
+import { formatBytes, quoteName } from '@/services/format/format';
 import type { ShredTarget } from '@/services/guard/shreddedFile';
 import { CONFIRMATION_WORD, isConfirmation } from '@/services/shred/passPlan';
+import type { ShredOrder } from '@/services/shred/shredder';
 import { BUSY } from '@/services/tasks/destructiveLock';
 import { corners, space, TOUCH_TARGET } from '@/theme/layout';
 
@@ -43,7 +43,10 @@ export function ShredForm({
         <Row
           picture={<Thumbnail file={target} />}
           title={nameOf(target.path)}
-          lines={[formatBytes(target.sizeBytes), `In ${formatPath(parentOf(target.path))}`]}
+          lines={[
+            formatBytes(target.sizeBytes),
+            `In ${quoteName(formatPath(parentOf(target.path)))}`,
+          ]}
         />
       </RowGroup>
       <Section label="Passes">

@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressCard } from '@/components/ui/ProgressCard';
 import { Screen } from '@/components/ui/Screen';
 import { useShredder, useShredProgress } from '@/hooks/useShredder';
+import { quoteName } from '@/services/format/format';
 import type { ShredJob } from '@/services/records/schemas';
 import { failureOf } from '@/services/shred/shredHistory';
 
@@ -31,20 +32,28 @@ function ShredProgressCard({ onCancel }: { onCancel(): void }): ReactElement | n
 
 function Outcome({ job }: { job: ShredJob }): ReactElement {
   if (job.status === 'done')
-    return <Banner kind="success" message={`${job.fileName} was overwritten and deleted.`} />;
+    return (
+      <Banner kind="success" message={`${quoteName(job.fileName)} was overwritten and deleted.`} />
+    );
+  // The file that is there now is not the one that was written to.
+  if (job.error === 'REPLACED') return <Banner kind="error" message={`${failureOf(job)}.`} />;
   const state = job.partlyOverwritten
     ? 'The file is partly overwritten.'
-    : 'The file is untouched.';
+    : 'This attempt wrote nothing to it.';
   return <Banner kind="error" message={`${failureOf(job) ?? 'Cancelled'}. ${state}`} />;
 }
 
 export function ShredderScreen(): ReactElement {
-  const { target, isRunning, finished, error, choose, start, cancel } = useShredder();
+  const { target, isRunning, finished, error, choose, start, startUnrecorded, cancel } =
+    useShredder();
   return (
     <Screen title={TOOL_ICONS.shredder.title}>
       <ProtectionProblem />
       <ShredProgressCard onCancel={cancel} />
       {finished && <Outcome job={finished} />}
+      {finished?.error === 'UNRECORDED' && (
+        <Button kind="danger" title="Shred anyway" onPress={startUnrecorded} />
+      )}
       <Banner kind="error" message={error} />
       {/* Each file is confirmed afresh. */}
       {target && <ShredForm key={target.path} target={target} onStart={start} />}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/usePalette';
 import { corners, MAX_CONTENT_WIDTH, space } from '@/theme/layout';
 
+import { ActivityStrip } from './ActivityStrip';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
@@ -70,6 +71,7 @@ export function ScreenFrame(props: FrameProps & { children: ReactNode }): ReactE
         )}
         {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
         <View style={styles.fill}>{children}</View>
+        <ActivityStrip />
         {footer ? (
           <View
             style={[

@@ -37,6 +37,7 @@ export function Text({
           color: color ?? (isQuiet ? palette.muted : palette.text),
           textAlign: align,
           flexShrink: 1,
+          minWidth: 0,
         },
         style,
       ]}

@@ -17,7 +17,7 @@ export async function shredFile(call: ShredCall, engine: EngineProcess): Promise
   for (const folder of call.protectedFolders) await protectedFolders.protect(folder);
   const target = await shredder.choose();
   if (!target) throw new Error('No file was chosen.');
-  return shredder.shred(target, call.passes, call.confirm);
+  return shredder.shred({ target, passes: call.passes, typed: call.confirm });
 }
 
 async function runWith(engine: EngineProcess, call: Call): Promise<object> {

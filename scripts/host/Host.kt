@@ -36,7 +36,7 @@ private fun dispatch(method: String, args: List<*>): Any? {
 
     "isWritable" -> engine.isWritable(first)
 
-    "unlinkFile" -> engine.unlinkFile(first)
+    "unlinkFiles" -> engine.unlinkFiles(first, texts(args[1]), args[2] as ByteArray)
 
     "removeEmptyFolder" -> engine.removeEmptyFolder(first)
 

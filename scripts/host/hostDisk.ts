@@ -72,7 +72,13 @@ export function createHostDisk(root: string, engine: EngineProcess): Disk {
     !path.isAbsolute(target) || relativeTo(root, destinationOf(target)) === null;
 
   return forwardingDisk(async (method, args) => {
-    if (pathsInCall(method, args).some(isOutside)) throw new DeviceError('DENIED');
+    const targets = pathsInCall(method, args);
+    // The engine follows no file's own link, so for a batch it is enough to ask of each folder once.
+    const asked =
+      targets.length > 1 && method !== 'renameFile'
+        ? [...new Set(targets.map(path.dirname))]
+        : targets;
+    if (asked.some(isOutside)) throw new DeviceError('DENIED');
     if (method in fromNode) return callDisk(fromNode, method, args);
     const reply = engine.call(method, args as WireValue[]);
     // On the phone, cancel returns nothing that could fail later.

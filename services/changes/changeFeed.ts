@@ -4,11 +4,15 @@ import type { FileEntry } from '@/types/storage';
 export interface StorageChanges {
   removedFiles: FileEntry[];
   removedFolders: string[];
+  /** Folders that were taken for empty, and are not. */
+  filledFolders: string[];
   /** Files that are still there, with their size and time now. */
   editedFiles: FileEntry[];
   /** Names that nothing saved may hold any longer, except for a file that still exists. */
   forgottenNames: string[];
 }
+
+export type IndexChanges = Pick<StorageChanges, 'removedFiles' | 'removedFolders' | 'editedFiles'>;
 
 export interface ChangeListener {
   /** Awaited before a job touches any of these paths. `apply` then gets the same `changes`. */
@@ -32,7 +36,13 @@ export class ChangeFeed {
     paths: string[],
     job: (changes: StorageChanges) => Promise<Result>
   ): Promise<Result> {
-    const changes = { removedFiles: [], removedFolders: [], editedFiles: [], forgottenNames: [] };
+    const changes = {
+      removedFiles: [],
+      removedFolders: [],
+      filledFolders: [],
+      editedFiles: [],
+      forgottenNames: [],
+    };
     await Promise.all([...this.listeners].map(listener => listener.prepare?.(paths, changes)));
     try {
       return await job(changes);
@@ -61,11 +71,12 @@ export function stalePathsOf({
   removedFiles,
   editedFiles,
   removedFolders,
+  filledFolders,
 }: StorageChanges): Set<string> {
   return new Set(
     removedFiles
       .concat(editedFiles)
       .map(({ path }) => path)
-      .concat(removedFolders)
+      .concat(removedFolders, filledFolders)
   );
 }

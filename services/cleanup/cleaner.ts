@@ -1,38 +1,32 @@
-import { createStore } from 'zustand/vanilla';
-
 import type { StorageChanges } from '@/services/changes/changeFeed';
 import type { Core } from '@/services/core';
+import { nameOf } from '@/services/device/paths';
 import { Collection } from '@/services/records/collection';
 import { cleanupJobSchema, type CleanupJob } from '@/services/records/schemas';
-import { AccessRemovedError, reasonCodeOf, reasonOf } from '@/services/tasks/errors';
+import { AppError, HISTORY_UNCHANGED } from '@/services/tasks/errors';
 import { Task, type TaskContext } from '@/services/tasks/task';
-import { volumeHolding } from '@/services/volumes/volumes';
 
-import { tellMediaStore } from './mediaStore';
+import { Cleanup, type CleanupProgress, type CleanupSummary } from './cleanup';
 import { itemCountOf, type RemovalPlan } from './plan';
 
-export interface CleanupProgress {
-  done: number;
-  total: number;
+/** The stored job hears of progress this often, in case the process dies. */
+const CHECKPOINT_MS = 1000;
+const RECORDED_FOLDERS = 3;
+const RECORDED_FAILURES = 5;
+
+export function isRunning({ status }: CleanupJob): boolean {
+  return status === 'confirmed' || status === 'running';
 }
 
-export interface CleanupSummary {
-  removedCount: number;
-  freedBytes: number;
-  failures: { path: string; reason: string }[];
-  /** A folder that was ticked whole still holds something that the Review sheet did not show. */
-  hasLeftovers?: boolean;
+function statusOf({ failures, stoppedBy, removedCount }: CleanupSummary): CleanupJob['status'] {
+  if (failures.length === 0 && !stoppedBy) return 'done';
+  return removedCount > 0 ? 'partial' : 'failed';
 }
 
-/** MediaStore and the stored job hear of removals this often, in case the process dies. */
-const CHECKPOINT_ITEMS = 200;
-
-/** The one path by which the app removes files and folders. */
+/** Runs one cleanup at a time, and keeps the history of them. */
 export class Cleaner {
   readonly task: Task<CleanupProgress, CleanupSummary>;
   readonly jobs: Collection<CleanupJob>;
-  /** The plan that the task's state is about. */
-  readonly latestPlan = createStore<RemovalPlan | null>(() => null);
   private readonly confirmed = new WeakMap<RemovalPlan, Promise<CleanupSummary>>();
 
   constructor(private readonly core: Core) {
@@ -42,34 +36,51 @@ export class Cleaner {
 
   async load(): Promise<void> {
     await this.jobs.load();
-    const isUnfinished = ({ status }: CleanupJob): boolean =>
-      status === 'confirmed' || status === 'running';
-    if (await this.jobs.failUnfinished(isUnfinished, () => ({ status: 'failed' }))) {
+    if (
+      await this.jobs.failUnfinished(isRunning, () => ({
+        status: 'failed',
+        stoppedBy: 'APP_CLOSED',
+      }))
+    ) {
       this.core.notices.post(
         'A cleanup stopped when the app was closed. Scan again to see what is left.'
       );
     }
   }
 
-  /** A plan runs once, however often it is confirmed. */
+  /** A plan runs once, however often it is confirmed. It rejects only if nothing was tried. */
   confirm(plan: RemovalPlan): Promise<CleanupSummary> {
-    return (
+    const { lock, protectedFolders, changes } = this.core;
+    const summary =
       this.confirmed.get(plan) ??
-      this.core.lock.hold(() => {
-        this.latestPlan.setState(plan, true);
-        const summary = this.task.start({ done: 0, total: itemCountOf(plan) }, async context => {
-          await this.core.protectedFolders.requireKnown().catch((error: unknown) => {
-            // Nothing has gone, so the user may confirm it again once they have seen to the list.
-            this.confirmed.delete(plan);
-            throw error;
-          });
+      lock.hold(() =>
+        this.task.start({ done: 0, total: itemCountOf(plan) }, async context => {
+          await protectedFolders.requireKnown();
           const paths = plan.files.map(({ path }) => path).concat(plan.folders);
-          return this.core.changes.track(paths, changes => this.carryOut(plan, changes, context));
-        });
-        this.confirmed.set(plan, summary);
-        return summary;
-      })
-    );
+          return changes.track(paths, noted => this.carryOut(plan, noted, context));
+        })
+      );
+    this.confirmed.set(plan, summary);
+    summary.catch(() => this.confirmed.delete(plan));
+    return summary;
+  }
+
+  /** A running job stays. */
+  async deleteEntries(entries: CleanupJob[]): Promise<void> {
+    if (!(await this.jobs.remove(entries.filter(entry => !isRunning(entry)))))
+      throw new AppError(HISTORY_UNCHANGED);
+  }
+
+  /** Takes files with these names out of the recorded failures. Resolves to whether that was stored. */
+  async forgetNames(names: string[]): Promise<boolean> {
+    const forgotten = new Set(names.map(name => name.toLowerCase()));
+    const saves = this.jobs.items.flatMap(job => {
+      const failures = job.failures.filter(
+        ({ path }) => !forgotten.has(nameOf(path).toLowerCase())
+      );
+      return failures.length < job.failures.length ? this.jobs.put({ ...job, failures }) : [];
+    });
+    return (await Promise.all(saves)).every(Boolean);
   }
 
   private async carryOut(
@@ -77,77 +88,39 @@ export class Cleaner {
     changes: StorageChanges,
     context: TaskContext<CleanupProgress>
   ): Promise<CleanupSummary> {
-    const { device, access, notices, volumes, guard } = this.core;
-    const removeFile = guard.fileRemoverFor(plan);
-    const cards = volumes.mounted.filter(volume => !volume.isPrimary);
-    const total = itemCountOf(plan);
+    const { device, guard } = this.core;
+    const cleanup = new Cleanup(this.core, plan, changes, context);
+    const { summary } = cleanup;
     const started = { id: device.newId(), order: this.jobs.nextOrder(), createdAt: Date.now() };
-    const summary: CleanupSummary = { removedCount: 0, freedBytes: 0, failures: [] };
-    if (plan.wholeFolders?.leavesUnseen) summary.hasLeftovers = true;
-    const unknownToMediaStore: string[] = [];
-
-    const checkpoint = async (status: CleanupJob['status']): Promise<void> => {
-      await tellMediaStore(device, unknownToMediaStore.splice(0));
-      const { freedBytes, failures } = summary;
+    let recordedAt = 0;
+    const record = async (status: CleanupJob['status']): Promise<void> => {
+      recordedAt = Date.now();
+      const { itemCount, removedCount, freedBytes, failures, stoppedBy } = summary;
       await this.jobs.put({
         ...started,
         tool: plan.tool,
-        itemCount: total,
-        freedBytes,
-        failedCount: failures.length,
         status,
+        itemCount,
+        removedCount,
+        freedBytes,
+        stoppedBy,
+        failedCount: failures.length,
+        failures: failures.slice(0, RECORDED_FAILURES),
+        folders: cleanup.removedByFolder
+          .largestFirst()
+          .slice(0, RECORDED_FOLDERS)
+          .map(total => ({ ...total })),
       });
     };
 
-    const attempt = async (
-      path: string,
-      remove: () => Promise<void>,
-      isFolder = false
-    ): Promise<boolean> => {
-      context.throwIfStopped();
-      if (unknownToMediaStore.length >= CHECKPOINT_ITEMS) await checkpoint('running');
-      context.report(() => ({ done: summary.removedCount + summary.failures.length, total }));
-      try {
-        await remove();
-      } catch (error) {
-        const cause = await access.explain(error);
-        if (cause instanceof AccessRemovedError) throw cause;
-        // On a pulled card every file would merely look changed.
-        const card = volumeHolding(cards, path);
-        if (card) await volumes.require(card);
-        if (plan.wholeFolders && isFolder && reasonCodeOf(cause) === 'CHANGED')
-          summary.hasLeftovers = true;
-        else summary.failures.push({ path, reason: reasonOf(cause) });
-        return false;
-      }
-      summary.removedCount++;
-      unknownToMediaStore.push(path);
-      return true;
-    };
-
-    let status: CleanupJob['status'] = 'failed';
-    await checkpoint('running');
-    try {
-      for (const file of plan.files) {
-        if (!(await attempt(file.path, () => removeFile(file)))) continue;
-        changes.removedFiles.push(file);
-        summary.freedBytes += file.sizeBytes;
-      }
-      // A path is longer than its parent's, so this is deepest first.
-      for (const folder of [...plan.folders].sort((a, b) => b.length - a.length)) {
-        if (await attempt(folder, () => guard.removeFolder(folder), true))
-          changes.removedFolders.push(folder);
-      }
-      if (summary.failures.length === 0) status = 'done';
-      else if (summary.removedCount > 0) status = 'partial';
-      return summary;
-    } catch (error) {
-      notices.post(`A cleanup stopped after removing ${summary.removedCount} of ${total}.`);
-      throw error;
-    } finally {
-      if (summary.removedCount < total && !context.isStopped) await guard.restoreNames();
-      await checkpoint(status);
-      await this.jobs.trim();
-    }
+    await record('running');
+    await cleanup.run(async () => {
+      if (Math.abs(Date.now() - recordedAt) >= CHECKPOINT_MS) await record('running');
+    });
+    if (summary.removedCount < summary.itemCount && summary.stoppedBy !== 'ACCESS_REMOVED')
+      await guard.restoreNames();
+    await record(statusOf(summary));
+    await this.jobs.trim();
+    return summary;
   }
 }

@@ -1,3 +1,4 @@
+import { parentOf } from '@/services/device/paths';
 import type { CleanupJob } from '@/services/records/schemas';
 import type { FileEntry } from '@/types/storage';
 
@@ -24,4 +25,22 @@ export function planForFiles(tool: RemovalPlan['tool'], files: PlannedFile[]): R
 
 export function itemCountOf({ files, folders }: Omit<RemovalPlan, 'tool'>): number {
   return files.length + folders.length;
+}
+
+export function needsKeptCopy({ tool }: RemovalPlan, file: PlannedFile): boolean {
+  return file.twinOf !== undefined || tool === 'duplicates';
+}
+
+/** Also without the folders above what is left out, which could not become empty. */
+export function planWithout(plan: RemovalPlan, leftOut: ReadonlyMap<string, unknown>): RemovalPlan {
+  if (leftOut.size === 0) return plan;
+  const staying = new Set<string>();
+  for (const path of leftOut.keys()) {
+    for (let above = path; !staying.has(above); above = parentOf(above)) staying.add(above);
+  }
+  return {
+    ...plan,
+    files: plan.files.filter(({ path }) => !leftOut.has(path)),
+    folders: plan.folders.filter(path => !staying.has(path)),
+  };
 }

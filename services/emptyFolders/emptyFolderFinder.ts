@@ -39,7 +39,7 @@ export class EmptyFolderFinder {
 
   apply(changes: StorageChanges): void {
     const { rows } = this.state.getState();
-    if (!rows || changes.removedFolders.length === 0) return;
+    if (!rows || changes.removedFolders.length + changes.filledFolders.length === 0) return;
     const stale = stalePathsOf(changes);
     this.state.setState({ rows: rows.filter(({ path }) => !stale.has(path)) });
   }

@@ -1,4 +1,4 @@
-import type { StorageChanges } from '@/services/changes/changeFeed';
+import type { IndexChanges } from '@/services/changes/changeFeed';
 import { parentOf, relativeTo } from '@/services/device/paths';
 import { FolderMark } from '@/services/device/walkBatch';
 import { eachInSteps, type Steps } from '@/services/tasks/steps';
@@ -12,10 +12,7 @@ const CHANGES_PER_STEP = 100;
 const NOT_ENTERED = FolderMark.hidden | FolderMark.tooDeep | FolderMark.refused;
 
 /** Brings the index up to date. Returns by how much the used space of its scan has fallen. */
-export function* applyChanges(
-  index: FileIndex,
-  changes: Omit<StorageChanges, 'forgottenNames'>
-): Steps<number> {
+export function* applyChanges(index: FileIndex, changes: IndexChanges): Steps<number> {
   const { removedFiles, editedFiles, removedFolders } = changes;
   const { folders, root } = index;
   const findFolder = folders.finder();

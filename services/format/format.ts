@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import prettyBytes from 'pretty-bytes';
 
-import { joinPath, relativeTo } from '@/services/device/paths';
+import { isAscii, joinPath, relativeTo } from '@/services/device/paths';
 import { volumeHolding } from '@/services/volumes/volumes';
 import type { Total, Volume } from '@/types/storage';
 
@@ -52,6 +52,19 @@ export function formatAge(time: number, now: number): string {
   // A time that lies ahead has no age: the clock has been set back since.
   if (time - now > 60_000) return `on ${formatDateTime(time)}`;
   return now - time < 60_000 ? 'just now' : dayjs(time).from(now);
+}
+
+const LONGEST_QUOTED_NAME = 60;
+
+/** For a name within a sentence: not too long, and unable to turn the words around it right to left. */
+export function quoteName(name: string): string {
+  const letters = Array.from(name);
+  const half = LONGEST_QUOTED_NAME / 2;
+  const short =
+    letters.length > LONGEST_QUOTED_NAME
+      ? `${letters.slice(0, half).join('')}…${letters.slice(-half).join('')}`
+      : name;
+  return isAscii(name) ? short : `\u200E\u2068${short}\u2069`;
 }
 
 /** A path as its owner knows it: from the volume's root, after the name of a card or drive. */

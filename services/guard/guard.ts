@@ -1,17 +1,20 @@
-import type { PlannedFile, RemovalPlan } from '@/services/cleanup/plan';
+import { needsKeptCopy, type PlannedFile, type RemovalPlan } from '@/services/cleanup/plan';
 import { errorCodeOf } from '@/services/device/errors';
 import type { Device } from '@/services/device/gateway';
 import { isPlainPath, parentOf, relativeTo } from '@/services/device/paths';
 import type { RecordStore } from '@/services/records/recordStore';
-import { Refusal } from '@/services/tasks/errors';
+import { reasonCodeOf, Refusal, type ReasonCode } from '@/services/tasks/errors';
 import { volumeHolding, type Volumes } from '@/services/volumes/volumes';
 
-import { findKeptCopy, mayBeAlias, requireOutlives, requireStillKept } from './keptCopy';
+import { KeptCopies, mayBeAlias, requireOutlives, requireStillKept } from './keptCopy';
 import { MovedAside } from './movedAside';
 import type { ProtectedFolders } from './protectedFolders';
-import { asChange, isUnchanged, requireUnchanged } from './recheck';
+import { isUnchanged, unlinkIfUnchanged, unlinkOne } from './recheck';
 import type { ShredTarget } from './shreddedFile';
 import { isStandardFolder } from './standardFolders';
+
+/** Why an item stays, or '' when it went. */
+export type Outcome = ReasonCode | '';
 
 /**
  * Decides what may go, at the moment it goes and whoever offered it. Only this folder may call the
@@ -36,25 +39,36 @@ export class Guard {
 
   /** Throws for a path at which nothing may be removed or overwritten. */
   async requireAllowed(path: string): Promise<void> {
-    await this.protectedFolders.requireKnown();
-    if (!isPlainPath(path) || !(await this.isLookedAfter(path))) {
-      throw new Refusal('OUTSIDE_STORAGE');
-    }
-    if (this.protectedFolders.covers(path)) throw new Refusal('PROTECTED');
+    const [refusal] = await this.refusalsFor([path]);
+    if (refusal) throw new Refusal(refusal);
   }
 
-  /** Returns the function that removes one of the plan's files, or throws why it stays. */
-  fileRemoverFor(plan: RemovalPlan): (file: PlannedFile) => Promise<void> {
-    const { device } = this;
-    let plannedPaths: Set<string> | undefined;
-    return async file => {
-      await this.requireAllowed(file.path);
-      await requireUnchanged(device, file);
-      if (!file.twinOf && plan.tool !== 'duplicates') {
-        return device.engine.unlinkFile(file.path).catch(asChange);
+  /**
+   * Returns the function that removes some of the plan's files, and says what became of each.
+   * Once `id` is cancelled in the engine, no further file goes.
+   */
+  fileRemoverFor(plan: RemovalPlan, id: string): (files: PlannedFile[]) => Promise<Outcome[]> {
+    const keptCopies = new KeptCopies(this.device, plan, id);
+    return async files => {
+      const outcomes = await this.refusalsFor(files.map(({ path }) => path));
+      const allowed = [...files.keys()].filter(position => !outcomes[position]);
+      const plain = allowed.filter(position => !needsKeptCopy(plan, files[position]));
+      const unlinked =
+        plain.length > 0
+          ? await unlinkIfUnchanged(
+              this.device,
+              id,
+              plain.map(position => files[position])
+            )
+          : [];
+      plain.forEach((position, i) => (outcomes[position] = unlinked[i]));
+      for (const position of allowed.filter(other => needsKeptCopy(plan, files[other]))) {
+        outcomes[position] = await this.removeDuplicate(files[position], keptCopies, id).then(
+          () => '',
+          reasonCodeOf
+        );
       }
-      plannedPaths ??= new Set(plan.files.map(({ path }) => path));
-      return this.removeDuplicate(file, plannedPaths).catch(asChange);
+      return outcomes;
     };
   }
 
@@ -65,7 +79,7 @@ export class Guard {
     if (isStandardFolder((volume && relativeTo(volume.root, path)) ?? '')) {
       throw new Refusal('STANDARD_FOLDER');
     }
-    await this.device.engine.removeEmptyFolder(path).catch(asChange);
+    await this.device.engine.removeEmptyFolder(path);
   }
 
   /** Opens the chosen file under `handle`, unless it could not be shredded to the end. */
@@ -83,19 +97,36 @@ export class Guard {
     }
   }
 
-  private async removeDuplicate(file: PlannedFile, plannedPaths: Set<string>): Promise<void> {
+  private async removeDuplicate(
+    file: PlannedFile,
+    keptCopies: KeptCopies,
+    id: string
+  ): Promise<void> {
     const { device } = this;
-    const kept = await findKeptCopy(device, file, plannedPaths);
-    // Reading both copies took time.
+    // Spares reading a file that has plainly changed.
+    if (!isUnchanged(file, await device.engine.inspectFile(file.path)))
+      throw new Refusal('CHANGED');
+    const kept = await keptCopies.proveFor(file);
+    // Reading took time.
     await this.requireAllowed(file.path);
     await requireStillKept(device, kept);
-    await requireUnchanged(device, file);
-    if (!mayBeAlias(file, kept)) return device.engine.unlinkFile(file.path);
-    return this.movedAside.unlinkIf(file.path, aside => requireOutlives(device, kept, aside));
+    if (!mayBeAlias(file, kept)) return unlinkOne(device, id, file);
+    return this.movedAside.removeAside(file.path, async aside => {
+      await requireOutlives(device, kept, aside);
+      await unlinkOne(device, id, { ...file, path: aside });
+    });
   }
 
-  private async isLookedAfter(path: string): Promise<boolean> {
-    if (volumeHolding(this.volumes.mounted, path)) return true;
-    return (await this.device.listCacheDirs()).some(folder => relativeTo(folder, path));
+  private async refusalsFor(paths: string[]): Promise<Outcome[]> {
+    const { device, volumes, protectedFolders } = this;
+    await protectedFolders.requireKnown();
+    const isOnAVolume = paths.map(path => volumeHolding(volumes.mounted, path) !== undefined);
+    const ownCaches = isOnAVolume.includes(false) ? await device.listCacheDirs() : [];
+    return paths.map((path, position) => {
+      const isLookedAfter =
+        isOnAVolume[position] || ownCaches.some(folder => relativeTo(folder, path));
+      if (!isLookedAfter || !isPlainPath(path)) return 'OUTSIDE_STORAGE';
+      return protectedFolders.covers(path) ? 'PROTECTED' : '';
+    });
   }
 }

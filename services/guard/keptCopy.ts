@@ -1,43 +1,64 @@
-import type { PlannedFile } from '@/services/cleanup/plan';
+import type { PlannedFile, RemovalPlan } from '@/services/cleanup/plan';
 import { DeviceError, errorCodeOf } from '@/services/device/errors';
-import type { Device, HashOutcome } from '@/services/device/gateway';
+import type { Device, FileDigest, HashOutcome } from '@/services/device/gateway';
 import { foldCase, joinPath, nameOf, parentOf } from '@/services/device/paths';
-import { Refusal } from '@/services/tasks/errors';
+import { CancelledError, Refusal } from '@/services/tasks/errors';
 import type { FileEntry } from '@/types/storage';
 
-import { digestIfUnchanged, identityOf, requireUnchanged } from './recheck';
+import { digestIfUnchanged, identityOf } from './recheck';
+
+export interface ProvedCopy extends FileEntry, FileDigest {}
 
 /**
- * A kept copy that has the file's bytes now, and that the same plan does not remove. Both are read
- * again, because an edit can keep a file's size and time, and the copy about to go would then be
- * the last of its content.
+ * Proves kept copies for one plan. A duplicate and a kept copy are both read again, because an edit
+ * can keep a file's size and time, and the copy about to go would then be the last of its content.
  */
-export async function findKeptCopy(
-  device: Device,
-  file: PlannedFile,
-  plannedPaths: ReadonlySet<string>
-): Promise<FileEntry> {
-  const hash = async ({ path }: FileEntry): Promise<HashOutcome> =>
-    (await device.engine.hashFiles(device.newId(), [path]))[0];
+export class KeptCopies {
+  private plannedPaths: Set<string> | undefined;
+  /** A group's twins follow one another, so its kept copies are read once for all of them. */
+  private group = { sha256: '', digests: new Map<string, HashOutcome>() };
 
-  if (!file.twinOf) throw new Refusal('KEPT_COPY_CHANGED');
-  const own = await hash(file);
-  if ('error' in own) throw new DeviceError(own.error);
-  if (own.sha256 !== file.twinOf.sha256) throw new Refusal('CHANGED');
-  let isSameFile = false;
-  for (const copy of file.twinOf.keptCopies) {
-    const kept = !plannedPaths.has(copy.path) && digestIfUnchanged(copy, await hash(copy));
-    if (!kept || kept.sha256 !== own.sha256) continue;
-    if (identityOf(kept) !== identityOf(own)) return copy;
-    isSameFile = true;
+  /** `id` cancels the reading. */
+  constructor(
+    private readonly device: Device,
+    private readonly plan: RemovalPlan,
+    private readonly id: string
+  ) {}
+
+  /** A kept copy with the file's bytes, which the plan does not go on to remove. */
+  async proveFor(file: PlannedFile): Promise<ProvedCopy> {
+    if (!file.twinOf) throw new Refusal('KEPT_COPY_CHANGED');
+    const { sha256, keptCopies } = file.twinOf;
+    const own = await this.hash(file);
+    if ('error' in own) throw new DeviceError(own.error);
+    if (own.sha256 !== sha256) throw new Refusal('CHANGED');
+
+    this.plannedPaths ??= new Set(this.plan.files.map(({ path }) => path));
+    if (this.group.sha256 !== sha256) this.group = { sha256, digests: new Map() };
+    let isSameFile = false;
+    for (const copy of keptCopies) {
+      if (this.plannedPaths.has(copy.path)) continue;
+      const outcome = this.group.digests.get(copy.path) ?? (await this.hash(copy));
+      this.group.digests.set(copy.path, outcome);
+      const kept = digestIfUnchanged(copy, outcome);
+      if (kept?.sha256 !== sha256) continue;
+      if (identityOf(kept) !== identityOf(own)) return { ...kept, path: copy.path };
+      isSameFile = true;
+    }
+    throw new Refusal(isSameFile ? 'KEPT_COPY_IS_SAME_FILE' : 'KEPT_COPY_CHANGED');
   }
-  throw new Refusal(isSameFile ? 'KEPT_COPY_IS_SAME_FILE' : 'KEPT_COPY_CHANGED');
+
+  private async hash({ path }: FileEntry): Promise<HashOutcome> {
+    const [outcome] = await this.device.engine.hashFiles(this.id, [path]);
+    if ('error' in outcome && outcome.error === 'CANCELLED') throw new CancelledError();
+    return outcome;
+  }
 }
 
-export async function requireStillKept(device: Device, kept: FileEntry): Promise<void> {
-  await requireUnchanged(device, kept).catch(() => {
-    throw new Refusal('KEPT_COPY_CHANGED');
-  });
+/** Throws unless the path still leads to the very file that was read. */
+export async function requireStillKept({ engine }: Device, kept: ProvedCopy): Promise<void> {
+  const now = await engine.inspectFile(kept.path).catch(() => null);
+  if (!now || identityOf(now) !== identityOf(kept)) throw new Refusal('KEPT_COPY_CHANGED');
 }
 
 /** Some mounts number their inodes afresh, so two paths that look this alike may be one file. */
@@ -54,7 +75,7 @@ export function mayBeAlias(file: FileEntry, kept: FileEntry): boolean {
  */
 export async function requireOutlives(
   device: Device,
-  kept: FileEntry,
+  kept: ProvedCopy,
   aside: string
 ): Promise<void> {
   const besideKept = joinPath(parentOf(kept.path), nameOf(aside));

@@ -15,16 +15,15 @@ function asideOf(path: string, id: string): string {
   return joinPath(parentOf(path), `${start} ${id}${extension ?? ''}`);
 }
 
-/** Unlinks a renamed file if the check passes. Otherwise the file gets its name back. */
-export async function unlinkRenamed(
+/** Runs the removal of a renamed file. If that throws, the file gets its name back. */
+export async function whileRenamed(
   { engine }: Device,
   path: string,
   renamed: string,
-  check: () => Promise<void>
+  remove: () => Promise<void>
 ): Promise<void> {
   try {
-    await check();
-    await engine.unlinkFile(renamed);
+    await remove();
   } catch (error) {
     if (renamed !== path) await engine.renameFile(renamed, path).catch(() => {});
     throw error;
@@ -38,12 +37,12 @@ export class MovedAside {
     private readonly records: RecordStore
   ) {}
 
-  async unlinkIf(path: string, check: (aside: string) => Promise<void>): Promise<void> {
+  async removeAside(path: string, remove: (aside: string) => Promise<void>): Promise<void> {
     const id = this.device.newId();
     const aside = asideOf(path, id);
     await this.records.write(PREFIX + id, { id, path, aside });
     await this.device.engine.renameFile(path, aside);
-    await unlinkRenamed(this.device, path, aside, () => check(aside));
+    await whileRenamed(this.device, path, aside, () => remove(aside));
     await this.records.remove([PREFIX + id]);
   }
 

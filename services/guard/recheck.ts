@@ -1,6 +1,11 @@
-import { errorCodeOf } from '@/services/device/errors';
-import type { Device, FileDigest, FileFacts, HashOutcome } from '@/services/device/gateway';
-import { Refusal } from '@/services/tasks/errors';
+import { DeviceError } from '@/services/device/errors';
+import type {
+  Device,
+  EngineErrorCode,
+  FileDigest,
+  FileFacts,
+  HashOutcome,
+} from '@/services/device/gateway';
 import type { FileEntry } from '@/types/storage';
 
 export function isUnchanged(file: FileEntry, now: FileFacts): boolean {
@@ -16,12 +21,25 @@ export function identityOf({ inode, sizeBytes, modifiedAt }: FileFacts): string 
   return `${inode}/${sizeBytes}/${modifiedAt}`;
 }
 
-export function asChange(error: unknown): never {
-  const isChange = ['NOT_FOUND', 'NOT_EMPTY', 'WRONG_KIND'].includes(errorCodeOf(error));
-  throw isChange ? new Refusal('CHANGED') : error;
+/** For each file, '' if it went, or else why not. The engine looks at it once more just before. */
+export function unlinkIfUnchanged(
+  { engine }: Device,
+  id: string,
+  files: FileEntry[]
+): Promise<(EngineErrorCode | '')[]> {
+  const expected = new Float64Array(2 * files.length);
+  files.forEach(({ sizeBytes, modifiedAt }, position) => {
+    expected[2 * position] = sizeBytes;
+    expected[2 * position + 1] = modifiedAt;
+  });
+  return engine.unlinkFiles(
+    id,
+    files.map(({ path }) => path),
+    new Uint8Array(expected.buffer)
+  );
 }
 
-export async function requireUnchanged(device: Device, file: FileEntry): Promise<void> {
-  const now = await device.engine.inspectFile(file.path).catch(asChange);
-  if (!isUnchanged(file, now)) throw new Refusal('CHANGED');
+export async function unlinkOne(device: Device, id: string, file: FileEntry): Promise<void> {
+  const [failure] = await unlinkIfUnchanged(device, id, [file]);
+  if (failure) throw new DeviceError(failure);
 }

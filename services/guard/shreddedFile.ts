@@ -3,7 +3,8 @@ import { joinPath, parentOf } from '@/services/device/paths';
 import { Refusal } from '@/services/tasks/errors';
 import type { FileEntry } from '@/types/storage';
 
-import { unlinkRenamed } from './movedAside';
+import { whileRenamed } from './movedAside';
+import { unlinkOne } from './recheck';
 
 export interface ShredTarget extends FileEntry {
   /** Tells this file from another that is later put at its path. */
@@ -16,13 +17,14 @@ async function requireAsOverwritten(
   path: string,
   { sizeBytes, inode }: ShredTarget,
   firstBytes: Uint8Array
-): Promise<void> {
+): Promise<FileEntry> {
   const now = await device.engine.inspectFile(path);
   const isAsLeft =
     now.sizeBytes === sizeBytes &&
     (sizeBytes === 0 ||
       (await device.readRange(path, 0, firstBytes.length)).join() === firstBytes.join());
   if (!isAsLeft) throw new Refusal(now.inode === inode ? 'WRITTEN_MEANWHILE' : 'REPLACED');
+  return { ...now, path };
 }
 
 /** Renames the overwritten file to a random name, deletes it, and confirms that it is gone. */
@@ -42,8 +44,8 @@ export async function deleteShredded(
     () => path
   );
   // Checked under the random name, where no other app will save anything.
-  await unlinkRenamed(device, path, current, () =>
-    requireAsOverwritten(device, current, target, firstBytes)
+  await whileRenamed(device, path, current, async () =>
+    unlinkOne(device, randomName, await requireAsOverwritten(device, current, target, firstBytes))
   );
   if (await device.exists(current)) throw new Refusal('STILL_THERE');
 }

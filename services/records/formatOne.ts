@@ -21,10 +21,22 @@ const SHRED_ERRORS: [string, ReasonCode][] = [
   ['The app was closed after the last pass', 'APP_CLOSED_WHILE_DELETING'],
 ];
 
+/** One that tried every item. */
+const endedCleanupSchema = z.object({
+  status: z.enum(['done', 'partial']),
+  itemCount: z.number(),
+  failedCount: z.number(),
+});
+
 /** Done on each read, so that it needs no room in the store. */
 export function upgradeFromFormatOne(key: string, data: unknown): unknown {
   if (!(data instanceof Object)) return data;
   if (key.startsWith('snapshot:')) return { ...data, folderSizes: null };
+  if (key.startsWith('cleanup:')) {
+    const counts = endedCleanupSchema.safeParse(data).data;
+    const removedCount = counts ? counts.itemCount - counts.failedCount : null;
+    return { ...data, removedCount, stoppedBy: null, folders: [], failures: [] };
+  }
   if (key.startsWith('shred:') && 'error' in data && typeof data.error === 'string') {
     const sentence = data.error;
     return {

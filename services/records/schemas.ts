@@ -80,6 +80,11 @@ export const savedIndexSchema = z.object({
 });
 export type SavedIndexRecord = z.infer<typeof savedIndexSchema>;
 
+const failure = z.object({ path: z.string(), reason: reasonCode });
+export type Failure = z.infer<typeof failure>;
+const folderTotal = z.object({ path: z.string(), ...total });
+export type FolderTotal = z.infer<typeof folderTotal>;
+
 export const cleanupJobSchema = z.object({
   ...listed,
   tool: z.enum(['dashboard', 'duplicates', 'emptyFolders', 'cache']),
@@ -87,13 +92,19 @@ export const cleanupJobSchema = z.object({
   itemCount: amount,
   freedBytes: amount,
   failedCount: amount,
+  /** Null where format 1 cannot tell. */
+  removedCount: z.nullable(amount),
+  stoppedBy: z.nullable(reasonCode),
+  /** The few that lost the most, and the first few failures. */
+  folders: z.array(folderTotal),
+  failures: z.array(failure),
   status: z.enum(['confirmed', 'running', 'done', 'partial', 'failed']),
 });
 export type CleanupJob = z.infer<typeof cleanupJobSchema>;
 
 export const shredJobSchema = z.object({
   ...listed,
-  /** Both are empty once another history entry for the same file has been deleted. */
+  /** In an entry of format 1, both may be empty. */
   fileName: z.string(),
   originalPath: z.string(),
   sizeBytes: amount,

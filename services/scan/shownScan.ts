@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { ChangeListener, StorageChanges } from '@/services/changes/changeFeed';
+import type { ChangeListener, IndexChanges, StorageChanges } from '@/services/changes/changeFeed';
 import type { Core } from '@/services/core';
 import { errorCodeOf } from '@/services/device/errors';
 import { relativeTo } from '@/services/device/paths';
@@ -230,11 +230,7 @@ export class ShownScan implements ChangeListener {
     return this.volume.isPrimary && !this.core.volumes.wasOnAVolume(path);
   }
 
-  private ownPartOf({
-    removedFiles,
-    editedFiles,
-    removedFolders,
-  }: StorageChanges): Omit<StorageChanges, 'forgottenNames'> {
+  private ownPartOf({ removedFiles, editedFiles, removedFolders }: StorageChanges): IndexChanges {
     return {
       removedFiles: removedFiles.filter(({ path }) => this.holds(path)),
       editedFiles: editedFiles.filter(({ path }) => this.holds(path)),

@@ -1,7 +1,10 @@
+import type { Cleaner } from '@/services/cleanup/cleaner';
 import type { Core } from '@/services/core';
+import { errorCodeOf } from '@/services/device/errors';
 import { Collection } from '@/services/records/collection';
 import { shredJobSchema, type ShredJob } from '@/services/records/schemas';
-import { AppError, REASONS } from '@/services/tasks/errors';
+import { AppError, HISTORY_UNCHANGED, REASONS } from '@/services/tasks/errors';
+import { volumeHolding } from '@/services/volumes/volumes';
 
 function interruptionOf({ status }: ShredJob): Partial<ShredJob> {
   return {
@@ -19,11 +22,22 @@ export function isUnfinished({ status }: ShredJob): boolean {
   return status === 'queued' || status === 'overwriting' || status === 'deleting';
 }
 
+export function flagsDamage(job: ShredJob): boolean {
+  return job.partlyOverwritten && !isUnfinished(job);
+}
+
 export class ShredHistory {
   readonly jobs: Collection<ShredJob>;
 
-  constructor(private readonly core: Core) {
+  constructor(
+    private readonly core: Core,
+    private readonly cleaner: Cleaner
+  ) {
     this.jobs = new Collection(core.records, 'shred:', shredJobSchema);
+    core.changes.subscribe({
+      apply: ({ removedFiles }) =>
+        this.unflag(job => removedFiles.some(({ path }) => path === job.originalPath)),
+    });
   }
 
   async load(): Promise<void> {
@@ -33,26 +47,41 @@ export class ShredHistory {
     }
   }
 
-  /** Deletes the entries, and their names and paths from every other record. A running job stays. */
-  async delete(entries: ShredJob[]): Promise<void> {
+  /** Takes the flag off each entry whose damaged file has since been deleted elsewhere. */
+  async recheckFlags(): Promise<void> {
+    const { device, access, volumes } = this.core;
+    const gone = new Set<ShredJob>();
+    for (const job of this.jobs.items.filter(flagsDamage)) {
+      const error = await device.engine.inspectFile(job.originalPath).then(() => null, errorCodeOf);
+      // Such a file may be left under the job's id.
+      if (error === 'NOT_FOUND' && job.error !== 'APP_CLOSED_WHILE_DELETING') gone.add(job);
+    }
+    // Without access, or without the card, every file looks gone.
+    if (gone.size === 0 || !(await access.recheck())) return;
+    await volumes.refresh();
+    await this.unflag(
+      job => gone.has(job) && volumeHolding(volumes.mounted, job.originalPath) !== undefined
+    );
+  }
+
+  /** Deletes the entries, and their files' names from all records but other entries. A running job stays. */
+  async deleteEntries(entries: ShredJob[]): Promise<void> {
     const { changes, records } = this.core;
     const finished = entries.filter(entry => !isUnfinished(entry));
-    const ids = new Set(finished.map(({ id }) => id));
-    const named = finished.filter(({ fileName }) => fileName !== '');
-    const names = named.map(({ fileName }) => fileName);
-    const paths = new Set(named.map(({ originalPath }) => originalPath.toLowerCase()));
-    const twins = this.jobs.items.filter(
-      job => paths.has(job.originalPath.toLowerCase()) && !ids.has(job.id) && !isUnfinished(job)
-    );
-
+    const names = finished.map(({ fileName }) => fileName).filter(Boolean);
     await changes.track([], async ({ forgottenNames }) => forgottenNames.push(...names));
     const outcomes = await Promise.all([
       records.removeSetAsideNaming(names),
-      ...twins.map(twin => this.jobs.put({ ...twin, fileName: '', originalPath: '' })),
+      this.cleaner.forgetNames(names),
     ]);
     // The entry goes last: while it shows, the user can try again.
-    if (!outcomes.every(Boolean) || !(await this.jobs.remove(finished))) {
-      throw new AppError('The history could not be changed. Free some space and try again.');
+    if (!outcomes.every(Boolean) || !(await this.jobs.remove(finished)))
+      throw new AppError(HISTORY_UNCHANGED);
+  }
+
+  private async unflag(isGone: (job: ShredJob) => boolean): Promise<void> {
+    for (const job of this.jobs.items.filter(flagsDamage).filter(isGone)) {
+      await this.jobs.put({ ...job, partlyOverwritten: false });
     }
   }
 }

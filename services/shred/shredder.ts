@@ -6,12 +6,20 @@ import { nameOf } from '@/services/device/paths';
 import { deleteShredded, type ShredTarget } from '@/services/guard/shreddedFile';
 import type { Collection } from '@/services/records/collection';
 import type { PassCount, ShredJob } from '@/services/records/schemas';
-import { AppError, CancelledError, reasonCodeOf } from '@/services/tasks/errors';
+import { AppError, CancelledError, reasonCodeOf, Refusal } from '@/services/tasks/errors';
 import { Task, type TaskContext } from '@/services/tasks/task';
 
 import { overwriteOnce } from './overwrite';
 import { CONFIRMATION_WORD, isConfirmation, PASS_PATTERNS, progressOf } from './passPlan';
 import { resolveTarget } from './shredTarget';
+
+export interface ShredOrder {
+  target: ShredTarget;
+  passes: PassCount;
+  typed: string;
+  /** The user has been told that History cannot be saved. */
+  evenIfUnrecorded?: boolean;
+}
 
 /** Changes the job's record, stores it and shows it. */
 type Advance = (change: Partial<ShredJob>) => Promise<ShredJob>;
@@ -41,7 +49,8 @@ export class Shredder {
   }
 
   /** Resolves with the finished job, whether it is done, cancelled or failed. */
-  async shred(target: ShredTarget, passes: PassCount, typed: string): Promise<ShredJob> {
+  async shred(order: ShredOrder): Promise<ShredJob> {
+    const { target, passes, typed } = order;
     if (!isConfirmation(typed)) throw new AppError(`Type ${CONFIRMATION_WORD} to confirm`);
     const queued: ShredJob = {
       id: this.core.device.newId(),
@@ -61,14 +70,14 @@ export class Shredder {
     return this.core.lock.hold(() =>
       this.task.start(queued, context =>
         this.core.changes.track([target.path], changes =>
-          this.carryOut(target, queued, changes, context)
+          this.carryOut(order, queued, changes, context)
         )
       )
     );
   }
 
   private async carryOut(
-    target: ShredTarget,
+    { target, evenIfUnrecorded }: ShredOrder,
     queued: ShredJob,
     changes: StorageChanges,
     context: TaskContext<ShredJob>
@@ -79,7 +88,9 @@ export class Shredder {
     const advance: Advance = async change => {
       record = { ...record, ...change };
       context.report(() => record, true);
-      await this.jobs.put(record);
+      const isStored = await this.jobs.put(record);
+      const isAboutToWrite = change.currentPass === 1;
+      if (isAboutToWrite && !isStored && !evenIfUnrecorded) throw new Refusal('UNRECORDED');
       return record;
     };
 
@@ -130,7 +141,6 @@ export class Shredder {
     // Any other failure of the first write may have come after some of its bytes.
     const isUntouched =
       !hasWritten && (errorCodeOf(error) === 'DENIED' || error instanceof AppError);
-    if (!isCancelled) this.core.notices.post('A shred failed. History says why.');
     return {
       status: isCancelled ? 'cancelled' : 'failed',
       error: isCancelled ? null : wasRefused ? 'CANNOT_WRITE' : reasonCodeOf(cause),

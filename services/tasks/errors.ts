@@ -7,6 +7,7 @@ const ENGINE_REASONS: Record<EngineErrorCode, string> = {
   NOT_EMPTY: 'The folder is not empty',
   WRONG_KIND: 'It is not an ordinary file',
   LINKED: 'A folder on its path is now a link to somewhere else',
+  CHANGED: 'changed since scan',
   NO_SPACE: 'The storage is full',
   GARBLED_NAME: 'Its name is not valid text, so it cannot be told from other files',
   CANCELLED: 'Cancelled',
@@ -17,7 +18,7 @@ const ENGINE_REASONS: Record<EngineErrorCode, string> = {
 export const REASONS = {
   ...ENGINE_REASONS,
   ACCESS_REMOVED: 'Storage access was removed',
-  CHANGED: 'changed since scan',
+  VOLUME_REMOVED: 'Its card or drive was removed',
   PROTECTED: 'It is in a folder that you protected',
   PROTECTION_UNKNOWN: 'Your list of protected folders could not be read, so nothing can be removed',
   STANDARD_FOLDER: 'Android or a sync app expects this folder to be there',
@@ -28,6 +29,8 @@ export const REASONS = {
   NOT_THE_CHOSEN_FILE: 'The file has changed since you chose it',
   REPLACED: 'Another app saved a new file under this name, so that file stays',
   WRITTEN_MEANWHILE: 'Another app wrote to the file during the shred, so it stays',
+  UNRECORDED:
+    'History cannot be saved now, so an interrupted shred would leave no record of the damaged file',
   APP_CLOSED: 'The app was closed before it finished',
   APP_CLOSED_WHILE_DELETING: 'The app was closed after the last pass',
   STILL_THERE: 'The file is still there after deleting',
@@ -64,3 +67,5 @@ export function reasonCodeOf(error: unknown): ReasonCode {
 export function reasonOf(error: unknown): string {
   return error instanceof AppError ? error.message : REASONS[errorCodeOf(error)];
 }
+
+export const HISTORY_UNCHANGED = 'The history could not be changed. Free some space and try again.';

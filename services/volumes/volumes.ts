@@ -20,6 +20,8 @@ export function volumeHolding<V extends Volume>(volumes: V[], path: string): V |
   return volumes.find(({ root }) => relativeTo(root, path) !== null);
 }
 
+const removalOf = ({ label }: Volume): string => `${label} was removed.`;
+
 export class Volumes {
   readonly state = createStore<VolumesState>(() => ({ mounted: [], selectedId: '' }));
   private readonly seenRoots = new Set<string>();
@@ -47,11 +49,14 @@ export class Volumes {
     const measured = await Promise.all((await this.device.listVolumes()).map(v => this.measure(v)));
     const mounted = measured.filter(volume => volume !== null);
     if (mounted.length === 0) throw new AppError('Android reports no storage right now');
-    mounted.forEach(({ root }) => this.seenRoots.add(root));
+    for (const volume of mounted) {
+      this.seenRoots.add(volume.root);
+      this.notices.dismiss(removalOf(volume));
+    }
     const { selectedId } = this.state.getState();
     const selected = mounted.find(({ id }) => id === selectedId);
     const gone = !selected && this.mounted.find(({ id }) => id === selectedId);
-    if (gone) this.notices.post(`${gone.label} was removed.`);
+    if (gone) this.notices.post(removalOf(gone));
     this.state.setState({ mounted, selectedId: (selected ?? mounted[0]).id });
   }
 
@@ -60,7 +65,7 @@ export class Volumes {
     await this.refresh();
     const found = this.mounted.find(({ id }) => id === volume.id);
     if (found) return found;
-    this.notices.post(`${volume.label} was removed.`);
+    this.notices.post(removalOf(volume));
     throw new AppError(`${volume.label} was removed`);
   }
 

@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Figures } from '@/components/ui/Figures';
+import { ProgressCard } from '@/components/ui/ProgressCard';
+import { Row } from '@/components/ui/Row';
+import { closeSheet, useCleanupProgress } from '@/hooks/useReview';
+import { usePathFormat } from '@/hooks/useVolume';
+import type { CleanupSummary } from '@/services/cleanup/cleanup';
+import { countOf, formatBytes, formatCount } from '@/services/format/format';
+import { REASONS, type ReasonCode } from '@/services/tasks/errors';
+
+import { SheetPage } from './Sheet';
+
+export function ProgressPage({ onStop }: { onStop(): void }): ReactElement {
+  const { done, total } = useCleanupProgress() ?? { done: 0, total: 0 };
+  const [isStopping, setIsStopping] = useState(false);
+  const stop = (): void => {
+    setIsStopping(true);
+    onStop();
+  };
+  return (
+    <SheetPage
+      title="Cleanup in progress"
+      items={[]}
+      renderRow={() => <></>}
+      buttons={
+        <>
+          <Button grow kind="soft" title="Hide" onPress={closeSheet} />
+          <Button grow title="Stop" disabled={isStopping} onPress={stop} />
+        </>
+      }
+    >
+      <ProgressCard
+        title={isStopping ? 'Stopping' : 'Removing'}
+        lines={[`${formatCount(done)} of ${formatCount(total)}`]}
+        share={done / Math.max(1, total)}
+      />
+    </SheetPage>
+  );
+}
+
+export function whyStopped(reason: ReasonCode): string {
+  return reason === 'CANCELLED' ? 'You stopped it' : REASONS[reason];
+}
+
+function titleOf({
+  stoppedBy,
+  failures,
+  removedCount,
+  hasLeftovers,
+  alreadyGone,
+}: CleanupSummary): string {
+  if (stoppedBy) return 'Stopped';
+  if (failures.length > 0)
+    return removedCount === 0 ? 'Nothing was removed' : 'Some were not removed';
+  if (removedCount === 0 && alreadyGone.length > 0) return 'Already gone';
+  return hasLeftovers ? 'Removed what was listed' : 'All removed';
+}
+
+export function ResultPage({ summary }: { summary: CleanupSummary }): ReactElement {
+  const formatPath = usePathFormat();
+  const { itemCount, removedCount, freedBytes, failures, alreadyGone, hasLeftovers, stoppedBy } =
+    summary;
+  const untriedCount = itemCount - removedCount - failures.length - alreadyGone.length;
+  const lines = [
+    ...failures.map(({ path, reason }) => ({ path, note: REASONS[reason] })),
+    ...alreadyGone.map(path => ({ path, note: 'already gone' })),
+  ];
+  return (
+    <SheetPage
+      title={titleOf(summary)}
+      items={lines}
+      renderRow={({ path, note }) => <Row title={formatPath(path)} lines={[note]} />}
+      buttons={<Button grow title="Done" onPress={closeSheet} />}
+    >
+      <Figures
+        figures={[
+          ['Removed', formatCount(removedCount)],
+          ['Freed', formatBytes(freedBytes)],
+          ['Failed', formatCount(failures.length)],
+        ]}
+      />
+      <Banner
+        message={
+          stoppedBy && `${whyStopped(stoppedBy)}, so ${countOf(untriedCount, 'item')} stayed.`
+        }
+      />
+      <Banner
+        message={
+          hasLeftovers &&
+          !stoppedBy &&
+          'A folder stayed, because it holds hidden, protected or new items that were not in the list.'
+        }
+      />
+      {!stoppedBy && !hasLeftovers && failures.length === 0 && (
+        <Banner kind="success" message="Your storage figures are up to date." />
+      )}
+    </SheetPage>
+  );
+}

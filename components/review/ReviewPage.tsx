@@ -1,0 +1,165 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Thumbnail } from '@/components/files/Thumbnail';
+import { ProtectionProblem } from '@/components/protection/ProtectionProblem';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { CheckRow } from '@/components/ui/CheckRow';
+import { Figures } from '@/components/ui/Figures';
+import { Text } from '@/components/ui/Text';
+import { usePalette } from '@/hooks/usePalette';
+import { useProtection } from '@/hooks/useProtection';
+import { closeSheet, useIsLockHeld, useOverview } from '@/hooks/useReview';
+import { useSelection } from '@/hooks/useSelection';
+import { usePathFormat } from '@/hooks/useVolume';
+import {
+  itemCountOf,
+  planWithout,
+  type PlannedFile,
+  type RemovalPlan,
+} from '@/services/cleanup/plan';
+import { countOf, formatBytes, formatCount, quoteName } from '@/services/format/format';
+import type { FolderTotal } from '@/services/records/schemas';
+import { EVERYTHING } from '@/services/selection/selection';
+import { sumOf } from '@/services/sums';
+import { BUSY } from '@/services/tasks/destructiveLock';
+import { corners, space } from '@/theme/layout';
+
+import { folderLineOf } from './folderLines';
+import { SheetPage } from './Sheet';
+
+type Item = PlannedFile | { path: string };
+
+const PATHS_AT_FIRST = 50;
+const NAMED_FOLDERS = 5;
+
+function FolderTotals({ folders }: { folders: FolderTotal[] }): ReactElement {
+  const formatPath = usePathFormat();
+  const rest = folders.slice(NAMED_FOLDERS);
+  return (
+    <View style={styles.totals}>
+      {folders.slice(0, NAMED_FOLDERS).map(folder => (
+        <Text key={folder.path}>{folderLineOf(folder, formatPath)}</Text>
+      ))}
+      {rest.length > 0 && (
+        <Text>{`${formatCount(sumOf(rest, folder => folder.fileCount))} from ${countOf(rest.length, 'other folder')}, ${formatBytes(sumOf(rest, folder => folder.bytes))}`}</Text>
+      )}
+    </View>
+  );
+}
+
+interface Props {
+  plan: RemovalPlan;
+  error: string | null;
+  onConfirm(plan: RemovalPlan): void;
+}
+
+export function ReviewPage({ plan, error, onConfirm }: Props): ReactElement {
+  const { tint } = usePalette().tones.red;
+  const formatPath = usePathFormat();
+  const isLockHeld = useIsLockHeld();
+  const { problem } = useProtection();
+  const selection = useSelection<Item>(EVERYTHING);
+  const chosen = useMemo(
+    () => planWithout(plan, selection.exceptions),
+    [plan, selection.exceptions]
+  );
+  const { overview, isBehind } = useOverview(chosen);
+  const [isCameraMeant, setIsCameraMeant] = useState(false);
+  const [shownCount, setShownCount] = useState(PATHS_AT_FIRST);
+  const items = useMemo(
+    (): Item[] => [
+      ...plan.files.slice(0, shownCount),
+      ...plan.folders.slice(0, Math.max(0, shownCount - plan.files.length)).map(path => ({ path })),
+    ],
+    [plan, shownCount]
+  );
+  const count = itemCountOf(chosen);
+  const cameraCount = overview?.cameraCount;
+  const isHeldBack =
+    isLockHeld ||
+    problem === 'unreadable' ||
+    isBehind ||
+    count === 0 ||
+    (Boolean(cameraCount) && !isCameraMeant);
+
+  function renderItem(item: Item): ReactElement {
+    const file = 'sizeBytes' in item ? item : undefined;
+    const kept = file?.twinOf?.keptCopies[0];
+    return (
+      <CheckRow
+        isTicked={selection.has(item)}
+        onPress={() => selection.toggle(item)}
+        picture={file && <Thumbnail file={file} />}
+        title={formatPath(item.path)}
+        lines={[
+          file
+            ? formatBytes(file.sizeBytes)
+            : plan.wholeFolders
+              ? 'Folder, once it is empty'
+              : 'Empty folder',
+          kept && `Stays: ${quoteName(formatPath(kept.path))}`,
+        ]}
+        style={styles.row}
+      />
+    );
+  }
+
+  return (
+    <SheetPage
+      title="Review"
+      items={items}
+      renderRow={renderItem}
+      below={
+        items.length < itemCountOf(plan) && (
+          <Button
+            kind="soft"
+            title={`Show all ${formatCount(itemCountOf(plan))}`}
+            onPress={() => setShownCount(Infinity)}
+          />
+        )
+      }
+      overButtons={
+        cameraCount ? (
+          <CheckRow
+            isTicked={isCameraMeant}
+            onPress={() => setIsCameraMeant(!isCameraMeant)}
+            title={`Delete ${formatCount(cameraCount)} of the camera's files`}
+            style={{ ...styles.row, backgroundColor: tint, borderRadius: corners.card }}
+          />
+        ) : null
+      }
+      buttons={
+        <>
+          <Button grow kind="soft" title="Cancel" onPress={closeSheet} />
+          <Button
+            grow
+            kind="danger"
+            title="Confirm"
+            disabled={isHeldBack}
+            onPress={() => onConfirm(chosen)}
+          />
+        </>
+      }
+    >
+      <Figures
+        figures={[
+          [count === 1 ? 'Item' : 'Items', formatCount(count)],
+          ['Size', overview ? formatBytes(overview.bytes) : '…'],
+        ]}
+      />
+      <Banner
+        message={`Removal is permanent. Nothing goes to a trash, and it cannot be undone.${cameraCount ? " The camera's files may be your only copies." : ''}`}
+      />
+      <ProtectionProblem />
+      <Banner kind="error" message={error ?? (isLockHeld && BUSY)} />
+      {overview && overview.folders.length > 0 && <FolderTotals folders={overview.folders} />}
+    </SheetPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { gap: space.tight },
+  row: { paddingVertical: space.small },
+});

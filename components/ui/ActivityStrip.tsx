@@ -1,0 +1,72 @@
+import { router, usePathname } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useNotices } from '@/hooks/useNotices';
+import { usePalette } from '@/hooks/usePalette';
+import { showCleanup, useCleanupProgress } from '@/hooks/useReview';
+import { useShredProgress } from '@/hooks/useShredder';
+import { formatCount } from '@/services/format/format';
+import { space } from '@/theme/layout';
+
+import { Banner } from './Banner';
+import { Bar } from './Bar';
+import { RowGroup } from './Card';
+import { Row } from './Row';
+
+function JobRow({
+  title,
+  value,
+  share,
+  onPress,
+}: {
+  title: string;
+  value: string;
+  share: number;
+  onPress(): void;
+}): ReactElement {
+  const { solid } = usePalette().tones.green;
+  return (
+    <RowGroup>
+      <Row title={title} value={value} onPress={onPress}>
+        <Bar segments={[{ share, color: solid }]} />
+      </Row>
+    </RowGroup>
+  );
+}
+
+/** What goes on, or has happened, with no screen of its own open. It is at the foot of every screen. */
+export function ActivityStrip(): ReactElement | null {
+  const { messages, dismiss } = useNotices();
+  const cleanup = useCleanupProgress();
+  const isOnShredder = usePathname() === '/shredder';
+  const running = useShredProgress();
+  const shred = isOnShredder ? null : running;
+  const notice = messages.at(-1);
+  if (!notice && !cleanup && !shred) return null;
+  return (
+    <View style={styles.strip}>
+      {notice && <Banner message={notice} onDismiss={() => dismiss(notice)} />}
+      {cleanup && (
+        <JobRow
+          title="Removing"
+          value={`${formatCount(cleanup.done)} of ${formatCount(cleanup.total)}`}
+          share={cleanup.done / cleanup.total}
+          onPress={showCleanup}
+        />
+      )}
+      {shred && (
+        <JobRow
+          title="Shredding a file"
+          value={`${Math.floor(shred.progress * 100)}%`}
+          share={shred.progress}
+          onPress={() => router.push('/shredder')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { gap: space.small, paddingHorizontal: space.screen, paddingVertical: space.small },
+});

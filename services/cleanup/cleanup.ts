@@ -1,0 +1,170 @@
+import type { StorageChanges } from '@/services/changes/changeFeed';
+import type { Core } from '@/services/core';
+import { errorCodeOf } from '@/services/device/errors';
+import type { Outcome } from '@/services/guard/guard';
+import type { Failure } from '@/services/records/schemas';
+import { reasonCodeOf, Refusal, type ReasonCode } from '@/services/tasks/errors';
+import { inParallel } from '@/services/tasks/inParallel';
+import type { TaskContext } from '@/services/tasks/task';
+import { volumeHolding } from '@/services/volumes/volumes';
+import type { FileEntry, Volume } from '@/types/storage';
+
+import { tellMediaStore } from './mediaStore';
+import { FolderTotals } from './overview';
+import { itemCountOf, needsKeptCopy, type PlannedFile, type RemovalPlan } from './plan';
+
+export interface CleanupProgress {
+  done: number;
+  total: number;
+}
+
+export interface CleanupSummary {
+  itemCount: number;
+  removedCount: number;
+  freedBytes: number;
+  failures: Failure[];
+  /** Something else had removed these first. */
+  alreadyGone: string[];
+  /** A folder that was ticked whole still holds something that the Review sheet did not show. */
+  hasLeftovers: boolean;
+  /** Why the rest was not tried. */
+  stoppedBy: ReasonCode | null;
+}
+
+const FILES_PER_CALL = 200;
+/** Through FUSE each call mostly waits. */
+const CALLS_AT_ONCE = 4;
+const LOOKS_AT_ONCE = 8;
+
+/** Carries out one plan, and keeps the account of it. */
+export class Cleanup {
+  readonly summary: CleanupSummary;
+  readonly removedByFolder = new FolderTotals();
+  private readonly cards: Volume[];
+  private doneCount = 0;
+
+  constructor(
+    private readonly core: Core,
+    private readonly plan: RemovalPlan,
+    private readonly changes: StorageChanges,
+    private readonly context: TaskContext<CleanupProgress>
+  ) {
+    this.cards = core.volumes.mounted.filter(volume => !volume.isPrimary);
+    const hasLeftovers = plan.wholeFolders?.leavesUnseen ?? false;
+    this.summary = {
+      itemCount: itemCountOf(plan),
+      removedCount: 0,
+      freedBytes: 0,
+      failures: [],
+      alreadyGone: [],
+      hasLeftovers,
+      stoppedBy: null,
+    };
+  }
+
+  /** Never throws: however it ends, the summary says what went. */
+  async run(onProgress: () => Promise<void>): Promise<void> {
+    try {
+      await this.removeAll(onProgress);
+    } catch (error) {
+      this.summary.stoppedBy = reasonCodeOf(await this.core.access.explain(error));
+    }
+  }
+
+  private async removeAll(onProgress: () => Promise<void>): Promise<void> {
+    const { core, plan, context } = this;
+    const id = core.device.newId();
+    context.onStop(() => core.device.engine.cancel(id));
+    const removeFiles = core.guard.fileRemoverFor(plan, id);
+    // Duplicates go one at a time, since each is proved against what is there at that moment.
+    const isOneByOne = plan.files.some(file => needsKeptCopy(plan, file));
+    const size = isOneByOne ? 1 : FILES_PER_CALL;
+    const starts = Array.from({ length: Math.ceil(plan.files.length / size) }, (_, i) => i * size);
+    const step = async (count: number, work: () => Promise<void>): Promise<void> => {
+      context.throwIfStopped();
+      await work();
+      this.doneCount += count;
+      context.report(() => ({ done: this.doneCount, total: this.summary.itemCount }));
+      await onProgress();
+    };
+
+    await inParallel(starts, isOneByOne ? 1 : CALLS_AT_ONCE, start => {
+      const files = plan.files.slice(start, start + size);
+      return step(files.length, async () => {
+        const outcomes = await removeFiles(files).catch((error: unknown) =>
+          files.map(() => reasonCodeOf(error))
+        );
+        await this.noteFiles(files, outcomes);
+      });
+    });
+    // A path is longer than its parent's, so this is deepest first.
+    for (const path of [...plan.folders].sort((a, b) => b.length - a.length)) {
+      await step(1, async () =>
+        this.noteFolder(path, await core.guard.removeFolder(path).then(() => '', reasonCodeOf))
+      );
+    }
+  }
+
+  private async noteFiles(files: PlannedFile[], outcomes: Outcome[]): Promise<void> {
+    const { summary, changes } = this;
+    const removed = files.filter((_, position) => !outcomes[position]);
+    for (const file of removed) {
+      changes.removedFiles.push(file);
+      this.removedByFolder.add(file);
+      summary.freedBytes += file.sizeBytes;
+    }
+    summary.removedCount += removed.length;
+    await tellMediaStore(
+      this.core.device,
+      removed.map(({ path }) => path)
+    );
+    if (removed.length === files.length) return;
+
+    await this.requireStorage(
+      files.filter((_, position) => outcomes[position]).map(({ path }) => path)
+    );
+    const doubtful: FileEntry[] = [];
+    files.forEach((file, position) => {
+      const outcome = outcomes[position];
+      if (!outcome || outcome === 'CANCELLED') return;
+      const reason = outcome === 'WRONG_KIND' ? 'CHANGED' : outcome;
+      if (reason === 'NOT_FOUND') summary.alreadyGone.push(file.path);
+      else summary.failures.push({ path: file.path, reason });
+      if (reason === 'NOT_FOUND' || reason === 'CHANGED') doubtful.push(file);
+      if (reason === 'KEPT_COPY_CHANGED') doubtful.push(...(file.twinOf?.keptCopies ?? []));
+    });
+    await inParallel(doubtful, LOOKS_AT_ONCE, file => this.noteAsItIs(file));
+    if (outcomes.includes('CANCELLED')) this.context.throwIfStopped();
+  }
+
+  /** So that its row and its group follow, and another try does not fail in the same way. */
+  private async noteAsItIs(file: FileEntry): Promise<void> {
+    const now = await this.core.device.engine.inspectFile(file.path).catch(errorCodeOf);
+    if (typeof now !== 'string') this.changes.editedFiles.push({ ...file, ...now });
+    else if (now === 'NOT_FOUND' || now === 'WRONG_KIND') this.changes.removedFiles.push(file);
+  }
+
+  private async noteFolder(path: string, outcome: Outcome): Promise<void> {
+    const { summary, changes } = this;
+    if (outcome) await this.requireStorage([path]);
+    if (!outcome || outcome === 'NOT_FOUND') {
+      changes.removedFolders.push(path);
+      if (outcome) summary.alreadyGone.push(path);
+      else summary.removedCount++;
+      return tellMediaStore(this.core.device, [path]);
+    }
+    const hasChanged = outcome === 'NOT_EMPTY' || outcome === 'WRONG_KIND';
+    if (hasChanged) changes.filledFolders.push(path);
+    if (hasChanged && this.plan.wholeFolders) summary.hasLeftovers = true;
+    else summary.failures.push({ path, reason: hasChanged ? 'CHANGED' : outcome });
+  }
+
+  /** Without access, or on a pulled card, every item would merely look gone. */
+  private async requireStorage(paths: string[]): Promise<void> {
+    const { access, volumes } = this.core;
+    await access.require();
+    for (const card of new Set(paths.flatMap(path => volumeHolding(this.cards, path) ?? []))) {
+      await volumes.require(card).catch(() => Promise.reject(new Refusal('VOLUME_REMOVED')));
+    }
+  }
+}

@@ -1,0 +1,63 @@
+import { folderInfoOf, isCameraFolder } from '@/services/categories/folderInfo';
+import { visibilityOf } from '@/services/categories/visibility';
+import { nameOf, parentOf, segmentsUnder } from '@/services/device/paths';
+import type { FolderTotal } from '@/services/records/schemas';
+import { eachInSteps, type Steps } from '@/services/tasks/steps';
+import { volumeHolding } from '@/services/volumes/volumes';
+import type { FileEntry, Total, Volume } from '@/types/storage';
+
+import type { RemovalPlan } from './plan';
+
+export interface Overview extends Total {
+  /** The largest first. */
+  folders: FolderTotal[];
+  /** The camera's files, when there are so many that the user must say that they mean it. */
+  cameraCount: number | null;
+}
+
+const MOST_CAMERA_FILES_UNASKED = 20;
+const FILES_PER_STEP = 1000;
+
+export class FolderTotals {
+  private readonly byPath = new Map<string, FolderTotal>();
+
+  add({ path: filePath, sizeBytes }: FileEntry): FolderTotal {
+    const path = parentOf(filePath);
+    const total = this.byPath.get(path) ?? { path, fileCount: 0, bytes: 0 };
+    total.fileCount++;
+    total.bytes += sizeBytes;
+    this.byPath.set(path, total);
+    return total;
+  }
+
+  largestFirst(): FolderTotal[] {
+    return [...this.byPath.values()].sort((a, b) => b.bytes - a.bytes || b.fileCount - a.fileCount);
+  }
+}
+
+/** What the Review sheet says above its paths. */
+export function* overviewOf({ files, tool }: RemovalPlan, volumes: Volume[]): Steps<Overview> {
+  const totals = new FolderTotals();
+  const cameraFolders = new Set<FolderTotal>();
+  let bytes = 0;
+  let cameraCount = 0;
+  yield* eachInSteps(files, FILES_PER_STEP, file => {
+    bytes += file.sizeBytes;
+    const folder = totals.add(file);
+    if (folder.fileCount === 1) {
+      const info = folderInfoOf(
+        segmentsUnder(volumeHolding(volumes, folder.path)?.root ?? '/', folder.path) ?? []
+      );
+      if (isCameraFolder(info) && !info.inRecycleBin) cameraFolders.add(folder);
+    }
+    if (cameraFolders.has(folder) && visibilityOf(nameOf(file.path)) !== 'trashed') cameraCount++;
+  });
+  // In Duplicates each of them leaves a copy behind.
+  const mustAsk = tool !== 'duplicates' && cameraCount > MOST_CAMERA_FILES_UNASKED;
+  return {
+    bytes,
+    fileCount: files.length,
+    folders: totals.largestFirst(),
+    cameraCount: mustAsk ? cameraCount : null,
+  };
+}
