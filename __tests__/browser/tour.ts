@@ -119,6 +119,8 @@ export async function tour(app, query, look) {
   await app.sees(/partly overwritten/);
   await app.tap('History');
   await lookAt('history', 'Partly overwritten');
+  await app.tap('Cleanups', 'radio');
+  await lookAt('history-cleanups', /^1 from Movies/);
   await app.tap('Settings', 'tab');
   await app.tap('Limited', 'radio');
   await lookAt('settings', 'Scan depth');
