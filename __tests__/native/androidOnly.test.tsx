@@ -1,35 +1,13 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import './support/mocks';
+
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 
 import { services } from '@/hooks/appServices';
-import { queryClient } from '@/hooks/queryClient';
+
+import { openAt, PATIENT, phone } from './support/app';
 
 // What a browser cannot show: Android's back button, and a screen reader's custom action.
-
-jest.mock('@/services/device/connect', () => {
-  const { MemoryPhone } = jest.requireActual('../support/phone');
-  const phone = new MemoryPhone({ 'Big/a.mp4': 30e6, 'b.pdf': 20e6, 'secret.txt': 5 });
-  phone.system.pickFile = async () => phone.at('secret.txt');
-  return { connectDevice: () => phone.device };
-});
-jest.mock(
-  'react-native-gesture-handler/ReanimatedSwipeable',
-  () =>
-    ({ children }) =>
-      children
-);
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
-jest.mock('@shopify/flash-list', () => ({
-  ...jest.requireActual('@shopify/flash-list'),
-  FlashList: jest.requireActual('react-native').FlatList,
-}));
-
-const PATIENT = { timeout: 60_000 };
-
-// Its timers would keep the test's process alive.
-afterAll(() => queryClient.clear());
-
-const openAt = initialUrl => renderRouter('./app', { initialUrl });
 
 test("Android's back button leads up the heatmap", async () => {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
@@ -47,6 +25,7 @@ test("Android's back button leads up the heatmap", async () => {
 });
 
 test('a screen reader can delete a history entry', async () => {
+  phone.system.pickFile = async () => phone.at('secret.txt');
   openAt('/history');
   await screen.findByText('No shred jobs yet', {}, PATIENT);
   await act(async () =>

@@ -10,6 +10,7 @@ import { KEYBOARD_SCROLLABLE } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useHasSettled } from '@/hooks/useHasSettled';
 import { usePalette } from '@/hooks/usePalette';
+import { useSheetPlacement } from '@/hooks/useSheetPlacement';
 import { useTextRoom } from '@/hooks/useTextRoom';
 import { corners, MAX_CONTENT_WIDTH, space } from '@/theme/layout';
 
@@ -38,6 +39,7 @@ export function Sheet({
   const window = useWindowDimensions();
   const { fontScale } = useTextRoom();
   const insets = useSafeAreaInsets();
+  const placement = useSheetPlacement();
   // The height is settled when it opens. A snap point that moves in mid-animation strands the sheet.
   const [firstRowCount] = useState(rowCount);
   const wanted = (HEIGHT_WITHOUT_ROWS + firstRowCount * ROW_HEIGHT) * fontScale + insets.bottom;
@@ -59,10 +61,10 @@ export function Sheet({
           <View style={scrim} />
         )}
         <BottomSheet
+          {...placement}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          enablePanDownToClose
           enableDynamicSizing={false}
           snapPoints={[Math.min(wanted, window.height - insets.top - space.section)]}
           onClose={onClose}
