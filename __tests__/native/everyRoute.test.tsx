@@ -1,0 +1,70 @@
+import './support/mocks';
+
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { services } from '@/hooks/appServices';
+import { filesUnder, projectPath } from '@/scripts/lib/project';
+
+import { openAt, PATIENT, phone } from './support/app';
+
+// Each route as Android's bundle resolves it. React Native's mocks stand for the native views.
+
+const tools = () => services.toolsFor(services.volumes.mounted[0]);
+const sees = async text => expect((await screen.findAllByText(text, {}, PATIENT))[0]).toBeTruthy();
+
+const ROUTES = {
+  '(tabs)/index': ['/', 'Media'],
+  '(tabs)/history': ['/history', 'No shred jobs yet'],
+  '(tabs)/settings': ['/settings', 'Scan depth'],
+  '+not-found': ['/nowhere', 'Media'],
+  cache: ['/cache', 'Android/media/com.b/cache'],
+  'category/[id]': ['/category/media', 'a.mp4'],
+  'duplicates/index': ['/duplicates', '2 copies, 5 B each'],
+  'duplicates/[id]': [
+    () => `/duplicates/${tools().duplicates.state.getState().result.groups[0].id}`,
+    'Download/game (1).apk',
+  ],
+  'empty-folders': ['/empty-folders', 'Nothing'],
+  files: ['/files', 'b.pdf'],
+  folder: ['/folder', 'Big'],
+  heatmap: ['/heatmap', /^Tap a folder/],
+  shredder: ['/shredder', 'Destroy a file'],
+  'suggestion/index': ['/suggestion', 'Installers'],
+  'suggestion/[id]': ['/suggestion/installers', 'game.apk'],
+};
+
+test('no route is missing here', () => {
+  const routes = filesUnder('app')
+    .map(file => file.slice(projectPath('app/').length, -'.tsx'.length))
+    .filter(route => !route.endsWith('_layout'));
+  expect(routes.sort()).toEqual(['gate', ...Object.keys(ROUTES)].sort());
+});
+
+test('the gate leads to the dashboard, and that to a scan', async () => {
+  phone.system.granted = false;
+  phone.system.startActivity = async () => void (phone.system.granted = true);
+  openAt('/gate');
+  fireEvent.press(await screen.findByText('Grant access', {}, PATIENT));
+  fireEvent.press(await screen.findByText('Scan now', {}, PATIENT));
+  await sees(/^Last scan/);
+  await act(() => tools().duplicates.find());
+});
+
+test.each(Object.entries(ROUTES))('%s renders', async (_route, [url, text]) => {
+  openAt(typeof url === 'string' ? url : url());
+  await sees(text);
+});
+
+test('a file is removed through its list and the Review sheet', async () => {
+  openAt('/category/documents');
+  fireEvent.press(await screen.findByLabelText('Select b.pdf', {}, PATIENT));
+  fireEvent.press(await screen.findByText('Delete selected', {}, PATIENT));
+  await sees(/^1 from /);
+  expect(phone.has('b.pdf')).toBe(true);
+  // The sheet's buttons ignore a tap for their first half second.
+  await act(() => jest.advanceTimersByTimeAsync(600));
+  fireEvent.press(screen.getByText('Confirm'));
+  await sees('All removed');
+  expect([phone.has('b.pdf'), phone.has('secret.txt')]).toEqual([false, true]);
+  expect(phone.android.mediaStoreLog).toEqual([phone.at('b.pdf')]);
+});
