@@ -7,6 +7,7 @@ import { buildEngine } from './buildEngine';
 import { decode, encode, splitFrames, type WireValue } from './wire';
 
 export interface EngineProcess {
+  pid: number | undefined;
   call(method: string, args: WireValue[]): Promise<unknown>;
   close(): void;
 }
@@ -58,6 +59,7 @@ export function startEngineProcess(options: JvmOptions = {}): EngineProcess {
   );
 
   return {
+    pid: jvm.pid,
     call: (method, args) =>
       new Promise((resolve, reject) => {
         const call = callCount++;
