@@ -10,11 +10,6 @@ function pathOfUri(uri: string): string {
 
 /** expo-file-system/legacy over a disk, with the quirks that it has on Android. */
 export function simulateLegacyFileSystem(disk: Disk): LegacyFileSystem {
-  async function dataPartition(): ReturnType<Disk['getStats']> {
-    const [primary] = await disk.listVolumes();
-    return disk.getStats(primary.root);
-  }
-
   return {
     getInfoAsync: async uri => ({ exists: (await disk.sizeOf(pathOfUri(uri))) !== null }),
 
@@ -22,8 +17,5 @@ export function simulateLegacyFileSystem(disk: Disk): LegacyFileSystem {
       if (position > READABLE_BYTES) throw new RangeError('The position is not a 32-bit integer.');
       return disk.readBase64(pathOfUri(uri), position, length);
     },
-
-    getTotalDiskCapacityAsync: async () => (await dataPartition()).totalBytes,
-    getFreeDiskStorageAsync: async () => (await dataPartition()).freeBytes,
   };
 }

@@ -34,7 +34,10 @@ jest.mock('expo-file-system', () => ({
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => {}) }));
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
-  requireNativeModule: () => ({ contentUriOf: async () => 'content://viewer/file' }),
+  requireNativeModule: () => ({
+    contentUriOf: async () => 'content://viewer/file',
+    getStats: async root => ({ totalBytes: root.length, freeBytes: 4 }),
+  }),
 }));
 
 const READ = 'android.permission.READ_EXTERNAL_STORAGE';
@@ -102,4 +105,12 @@ test('the calendar gives the chosen day, or nothing', async () => {
     .mockImplementationOnce(({ onValueChange }) => onValueChange({}, new Date(1e12)))
     .mockImplementationOnce(({ onDismiss }) => onDismiss());
   expect([await deviceOn(35).pickDate(), await deviceOn(35).pickDate()]).toEqual([1e12, null]);
+});
+
+test('primary storage is measured at its own root, since it may be an adopted card', async () => {
+  expect(await deviceOn(35).capacityOf({ root: '/storage/emulated/0', isPrimary: true })).toEqual({
+    totalBytes: 19,
+    usedBytes: 15,
+    freeBytes: 4,
+  });
 });

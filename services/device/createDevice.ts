@@ -47,13 +47,8 @@ export function createDevice(natives: Natives): Device {
     },
 
     async capacityOf(volume) {
-      // expo-file-system knows only the data partition.
-      const { totalBytes, freeBytes } = volume.isPrimary
-        ? {
-            totalBytes: await fileSystem.getTotalDiskCapacityAsync(),
-            freeBytes: await fileSystem.getFreeDiskStorageAsync(),
-          }
-        : await engine.getStats(volume.root);
+      // expo-file-system knows only the data partition, and even primary storage may be a card.
+      const { totalBytes, freeBytes } = await engine.getStats(volume.root);
       return { totalBytes, freeBytes, usedBytes: totalBytes - freeBytes };
     },
 

@@ -10,8 +10,6 @@ export interface LegacyFileSystem {
     uri: string,
     options: { encoding: 'base64'; position: number; length: number }
   ): Promise<string>;
-  getTotalDiskCapacityAsync(): Promise<number>;
-  getFreeDiskStorageAsync(): Promise<number>;
 }
 
 export type PermissionAnswer = 'granted' | 'denied' | 'never_ask_again';
