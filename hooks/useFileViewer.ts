@@ -1,17 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { kindOf, mimeTypeOf, PICTURE_KINDS } from '@/services/categories/fileKinds';
+import { mimeTypeOf } from '@/services/categories/fileKinds';
+import { hasCheapThumbnail } from '@/services/categories/previews';
 import { nameOf } from '@/services/device/paths';
 import type { FileEntry } from '@/types/storage';
 
 import { services } from './appServices';
 
 /** Plain state, so that a screenful of answers is drawn at once. Each query would draw by itself. */
-export function useThumbnail({ path }: FileEntry): string | null {
+export function useThumbnail(file: FileEntry): string | null {
+  const path = hasCheapThumbnail(file) ? file.path : null;
   const [found, setFound] = useState<{ path: string; uri: string | null }>();
   useEffect(() => {
-    if (!PICTURE_KINDS.includes(kindOf(nameOf(path)))) return;
+    if (path === null) return;
     let isWanted = true;
     // Without a picture the type's icon shows.
     services.device.thumbnailUri(path).then(

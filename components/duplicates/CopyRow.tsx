@@ -8,6 +8,7 @@ import { Choice } from '@/components/ui/Choice';
 import { Row } from '@/components/ui/Row';
 import { useFileViewer } from '@/hooks/useFileViewer';
 import { usePathFormat } from '@/hooks/useVolume';
+import { canBeOpened } from '@/services/categories/previews';
 import { isKept, type Copy, type KeepRule } from '@/services/duplicates/groups';
 import { formatDateTime } from '@/services/format/format';
 import { space } from '@/theme/layout';
@@ -47,7 +48,9 @@ export function CopyRow({ copy, rule, refusal, onToggle }: Props): ReactElement 
               onChange={mark => mark !== keeps && onToggle()}
             />
           </View>
-          <Button kind="soft" title="Open" onPress={() => viewer.open(copy.path)} />
+          {canBeOpened(copy) && (
+            <Button kind="soft" title="Open" onPress={() => viewer.open(copy.path)} />
+          )}
         </ButtonRow>
         <Banner message={refusal || viewer.problemWith(copy.path)} />
       </View>

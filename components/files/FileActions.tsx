@@ -8,6 +8,7 @@ import { useFileViewer } from '@/hooks/useFileViewer';
 import { openFolderList } from '@/hooks/useFolderTrail';
 import { openReview } from '@/hooks/useReview';
 import { usePathFormat } from '@/hooks/useVolume';
+import { canBeOpened } from '@/services/categories/previews';
 import { planForFiles } from '@/services/cleanup/plan';
 import { parentOf } from '@/services/device/paths';
 import { space } from '@/theme/layout';
@@ -28,7 +29,9 @@ export function FileActions({
     <View style={styles.actions}>
       <Text variant="caption">{formatPath(file.path)}</Text>
       <ButtonRow>
-        <Button grow kind="soft" title="Open" onPress={() => viewer.open(file.path)} />
+        {canBeOpened(file) && (
+          <Button grow kind="soft" title="Open" onPress={() => viewer.open(file.path)} />
+        )}
         {!isInItsFolder && (
           <Button
             grow

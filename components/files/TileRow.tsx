@@ -13,6 +13,7 @@ import { useFileViewer } from '@/hooks/useFileViewer';
 import { usePalette } from '@/hooks/usePalette';
 import { useProtectorOf } from '@/hooks/useProtection';
 import { kindOf } from '@/services/categories/fileKinds';
+import { canBeOpened } from '@/services/categories/previews';
 import { originalNameOf } from '@/services/categories/visibility';
 import { nameOf } from '@/services/device/paths';
 import { formatBytes } from '@/services/format/format';
@@ -53,7 +54,7 @@ function Tile({ file, selection, size, onOpen }: TileProps): ReactElement {
       <Tappable
         {...(!isProtected && { role: 'checkbox', 'aria-checked': isTicked })}
         label={isProtected ? `${name}, protected` : `Select ${name}`}
-        onPress={isProtected ? onOpen : () => selection.toggle(file)}
+        onPress={() => (isProtected ? canBeOpened(file) && onOpen() : selection.toggle(file))}
       >
         <Thumbnail file={file} size={size} />
         {isTicked && <View style={[styles.frame, { borderColor: ticked }]} />}
@@ -67,11 +68,13 @@ function Tile({ file, selection, size, onOpen }: TileProps): ReactElement {
           </Text>
         </View>
       </Tappable>
-      <Tappable label={`Open ${name}`} onPress={onOpen} style={styles.corner}>
-        <View style={[styles.round, { backgroundColor: card }]}>
-          <Icon name="expand-outline" color={text} size={14} />
-        </View>
-      </Tappable>
+      {canBeOpened(file) && (
+        <Tappable label={`Open ${name}`} onPress={onOpen} style={styles.corner}>
+          <View style={[styles.round, { backgroundColor: card }]}>
+            <Icon name="expand-outline" color={text} size={14} />
+          </View>
+        </Tappable>
+      )}
     </View>
   );
 }
