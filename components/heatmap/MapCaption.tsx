@@ -34,7 +34,7 @@ export function MapCaption({ tile }: { tile: HeatmapTile | undefined }): ReactEl
   const height =
     LINE_COUNT * typography.caption.lineHeight * Math.min(useTextRoom().fontScale, LARGEST_SCALE);
   const idle = progress
-    ? ['Scanning', countOf(progress.fileCount, 'file')]
+    ? ['Scanning. Keep the app open.', countOf(progress.fileCount, 'file')]
     : ['Tap a folder to look inside.', 'Hold anything for its details.'];
   const [first, second] = tile ? detailsOf(tile, formatPath) : idle;
   const text = { variant: 'caption', maxFontSizeMultiplier: LARGEST_SCALE } as const;

@@ -64,7 +64,7 @@ export function ScanStatus(props: ActivityProps): ReactElement {
   return (
     <>
       <ScanActivity {...props} />
-      {isLoading && <ProgressCard title="Opening the last scan" />}
+      {isLoading && <ProgressCard isBrief title="Opening the last scan" />}
       {index && <IncompleteScanNote />}
       {index && <ScanAgeNote />}
       {!index && !isLoading && !isRunning && (

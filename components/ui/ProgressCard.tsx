@@ -9,15 +9,20 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { Text } from './Text';
 
+/** From Android 14 a process is frozen soon after it leaves the screen. */
+const KEEP_OPEN = 'Keep the app open, or Android may pause this.';
+
 interface Props {
   title: string;
   lines?: string[];
   /** From 0 to 1, where the end is known. */
   share?: number;
   onCancel?(): void;
+  /** It ends before anyone would leave the app. */
+  isBrief?: boolean;
 }
 
-export function ProgressCard({ title, lines = [], share, onCancel }: Props): ReactElement {
+export function ProgressCard({ title, lines = [], share, onCancel, isBrief }: Props): ReactElement {
   const { green } = usePalette().tones;
   return (
     <Card>
@@ -45,6 +50,7 @@ export function ProgressCard({ title, lines = [], share, onCancel }: Props): Rea
           <Bar height={10} segments={[{ share, color: green.solid }]} />
         </View>
       )}
+      {!isBrief && <Text variant="caption">{KEEP_OPEN}</Text>}
     </Card>
   );
 }

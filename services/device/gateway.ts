@@ -76,7 +76,7 @@ export interface Device {
   fillRandom(bytes: Uint8Array): void;
   newId(): string;
   setAwake(tag: string, awake: boolean): Promise<void>;
-  /** Lets the UI run. Unlike a timer, it works in the background. */
+  /** Lets the UI run. Unlike a timer, it works until Android freezes the process. */
   pause(): Promise<void>;
 }
 
