@@ -53,6 +53,9 @@ const SERIES: Series[] = [
   [`${OWN_CACHE}/image-{n}.cnt`, 12, 10 * KB, 60 * KB],
   [`${CARD}/DCIM/100CANON/IMG_{n}.CR3`, 520, 22 * MB, 31 * MB],
   [`${CARD}/Music/Albums/{n}.flac`, 330, 18 * MB, 40 * MB],
+  [`${INTERNAL}/Android/data/com.spotify.music/cache/{n}.file`, 160, 1 * MB, 9 * MB],
+  [`${INTERNAL}/Android/data/com.example.racing/files/track-{n}.pak`, 8, 20 * MB, 60 * MB],
+  [`${INTERNAL}/Android/obb/com.example.racing/main.{n}.obb`, 1, 900 * MB, 900 * MB],
 ];
 
 const SINGLE_FILES: [path: string, bytes: number, daysOld: number][] = [
@@ -97,7 +100,7 @@ const EMPTY_FOLDERS = [
 ];
 
 /** About 20,000 files, the same on every load within a day. */
-export function createSamplePhone(): MemoryPhone {
+export function createSamplePhone(apiLevel = 35): MemoryPhone {
   const tree = new MemoryTree();
   const random = seededRandom(7);
   const today = dayjs().startOf('day');
@@ -137,8 +140,10 @@ export function createSamplePhone(): MemoryPhone {
   }
 
   EMPTY_FOLDERS.forEach(path => tree.addFolder(`${INTERNAL}/${path}`));
-  tree.addFolder(`${INTERNAL}/Android/data`).refuses = 'reading';
-  tree.addFolder(`${INTERNAL}/Android/obb`).refuses = 'reading';
+  tree.addFolder(`${CARD}/Old album`);
+  for (const folder of apiLevel >= 30 ? ['data', 'obb'] : []) {
+    tree.addFolder(`${INTERNAL}/Android/${folder}`).refuses = 'reading';
+  }
 
   return {
     tree,
@@ -150,7 +155,7 @@ export function createSamplePhone(): MemoryPhone {
         label: 'Internal',
         isPrimary: true,
         totalBytes: 118 * GB,
-        systemBytes: 31.4 * GB,
+        systemBytes: 29.4 * GB,
       },
       {
         root: CARD,
@@ -168,4 +173,10 @@ export function createSamplePhone(): MemoryPhone {
 export function receiveSampleVideo({ tree }: MemoryPhone): void {
   const path = `${WHATSAPP}/Media/WhatsApp Video/VID-${dayjs().format('YYYYMMDD-HHmmss')}.mp4`;
   tree.addFile(path, { sizeBytes: Math.round((20 + Math.random() * 40) * MB) });
+}
+
+/** What Android's own dialog does: every app's external cache goes. */
+export function clearSampleCaches({ tree }: MemoryPhone): void {
+  const apps = tree.addFolder(`${INTERNAL}/Android/data`).children.keys();
+  for (const app of apps) tree.remove(`${INTERNAL}/Android/data/${app}/cache`);
 }

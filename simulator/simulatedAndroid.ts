@@ -4,10 +4,11 @@ import {
 } from '@/modules/storage-bridge/src/settingsPages';
 import { DeviceError } from '@/services/device/errors';
 import type { KeyValueStore, PrivateFiles } from '@/services/device/gateway';
-import type { Natives, PermissionAnswer, PickerResult } from '@/services/device/natives';
+import type { Natives, PermissionAnswer } from '@/services/device/natives';
 import { nameOf, relativeTo } from '@/services/device/paths';
 
-import { callDisk, forwardingDisk, type Disk } from './disk';
+import { callDisk, forwardingDisk, pathsInCall, type Disk } from './disk';
+import { simulateDocuments, type PickedFile } from './documents';
 import { simulateLegacyFileSystem } from './legacyFileSystem';
 
 /** The parts of Android that a person operates, and what they have allowed. */
@@ -15,8 +16,7 @@ export interface SystemUi {
   granted: boolean;
   startActivity: StartActivity;
   promptForReadWrite(): Promise<PermissionAnswer>;
-  /** The chosen file's path, or null. */
-  pickFile(): Promise<string | null>;
+  pickFile(): Promise<PickedFile | null>;
   pickDate(): Promise<number | null>;
 }
 
@@ -55,16 +55,35 @@ function behindPermission(disk: Disk, system: SystemUi): Disk {
   });
 }
 
-async function documentFor(disk: Disk, path: string): Promise<PickerResult> {
-  const volume = (await disk.listVolumes()).find(({ root }) => relativeTo(root, path) !== null);
-  const id = volume && `${volume.uuid ?? 'primary'}:${relativeTo(volume.root, path)}`;
-  const uri = `content://com.android.externalstorage.documents/document/${encodeURIComponent(id ?? path)}`;
-  return { assets: [{ uri, name: nameOf(path), size: await disk.sizeOf(path) }] };
+const WRITE_CALLS: (keyof Disk)[] = [
+  'isWritable',
+  'unlinkFiles',
+  'removeEmptyFolder',
+  'renameFile',
+  'openForOverwrite',
+];
+
+/** Before Android 11 an app can only read a card. */
+function withReadOnlyCards(disk: Disk): Disk {
+  return forwardingDisk((method, args) => {
+    if (!WRITE_CALLS.includes(method)) return callDisk(disk, method, args);
+    return disk.listVolumes().then(volumes => {
+      const paths = pathsInCall(method, args);
+      const isOnCard = volumes.some(
+        ({ root, isPrimary }) => !isPrimary && relativeTo(root, paths[0]) !== null
+      );
+      if (!isOnCard) return callDisk(disk, method, args);
+      if (method === 'isWritable') return false;
+      if (method === 'unlinkFiles') return paths.map(() => 'DENIED');
+      throw new DeviceError('DENIED');
+    });
+  });
 }
 
 export function simulateAndroid(parts: SimulatorParts): SimulatedAndroid {
   const { system, store, privateFiles, pause, apiLevel = 35 } = parts;
-  const disk = behindPermission(parts.disk, system);
+  const disk = behindPermission(apiLevel < 30 ? withReadOnlyCards(parts.disk) : parts.disk, system);
+  const { documentFor, ...documentPaths } = simulateDocuments(parts.disk, apiLevel);
   const mediaStoreLog: string[] = [];
   const awakeTags = new Set<string>();
   const startActivity: StartActivity = (action, params) => system.startActivity(action, params);
@@ -90,17 +109,16 @@ export function simulateAndroid(parts: SimulatorParts): SimulatedAndroid {
       listVolumes: disk.listVolumes,
       listCacheDirs: disk.listCacheDirs,
       notifyMediaStore: async paths => void mediaStoreLog.push(...paths),
-      // The simulated picker gives only ids that carry their path.
-      pathOfMediaId: async () => null,
-      pathOfDescriptor: async () => null,
+      ...documentPaths,
       contentUriOf: async path => `content://app.storagecleaner.viewer/${encodeURIComponent(path)}`,
     },
 
     async getDocumentAsync({ copyToCacheDirectory }) {
-      const path = await system.pickFile();
-      if (path === null) return { assets: null };
-      if (copyToCacheDirectory) return { assets: [{ uri: 'file:///copy', name: nameOf(path) }] };
-      return documentFor(parts.disk, path);
+      const picked = await system.pickFile();
+      if (!picked) return { assets: null };
+      if (copyToCacheDirectory)
+        return { assets: [{ uri: 'file:///copy', name: nameOf(picked.path) }] };
+      return documentFor(picked);
     },
 
     getRandomValues(bytes) {

@@ -1,3 +1,4 @@
+import { ActivityResult } from '@/modules/storage-bridge/src/settingsPages';
 import type { KeyValueStore } from '@/services/device/gateway';
 
 import type { SystemUi } from './simulatedAndroid';
@@ -6,7 +7,7 @@ import type { SystemUi } from './simulatedAndroid';
 export function unattendedSystem(overrides: Partial<SystemUi> = {}): SystemUi {
   return {
     granted: true,
-    startActivity: async () => {},
+    startActivity: async () => ({ resultCode: ActivityResult.cancelled }),
     promptForReadWrite: async () => 'denied',
     pickFile: async () => null,
     pickDate: async () => null,

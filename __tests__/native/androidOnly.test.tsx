@@ -25,7 +25,7 @@ test("Android's back button leads up the heatmap", async () => {
 });
 
 test('a screen reader can delete a history entry', async () => {
-  phone.system.pickFile = async () => phone.at('secret.txt');
+  phone.system.pickFile = async () => ({ path: phone.at('secret.txt') });
   openAt('/history');
   await screen.findByText('No shred jobs yet', {}, PATIENT);
   await act(async () =>

@@ -284,3 +284,22 @@ test('while History cannot be saved, nothing is written until the user agrees', 
   expect(phone.contents()).toEqual({ f: 'first' });
   expect((await phone.shred('f', 1, { evenIfUnrecorded: true })).status).toBe('done');
 });
+
+test.each([
+  ['recent', 35],
+  ['images', 35],
+  ['downloads', 35],
+  ['downloads', 29],
+])('a file picked under %s on API %d is the one that is shredded', async (shelf, apiLevel) => {
+  const phone = await launchWith({ 'Download/a.jpg': 5, 'Other/a.jpg': 5 }, null, { apiLevel });
+  // Its id is the one that the next pick gets from the other provider.
+  await phone.choose('Other/a.jpg', shelf === 'downloads' ? 'images' : 'downloads');
+  const target = await phone.choose('Download/a.jpg', shelf);
+  await phone.app.shredder.shred({ target, passes: 1, typed: 'SHRED' });
+  expect(Object.keys(phone.contents())).toEqual(['Other/a.jpg']);
+});
+
+test('a cloud document is refused, though a file of its name and size is on the phone', async () => {
+  const phone = await launchWith({ 'a.pdf': 5 });
+  await expect(phone.choose('a.pdf', 'cloud')).rejects.toThrow('Cannot write to this file');
+});

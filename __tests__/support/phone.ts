@@ -138,8 +138,8 @@ export class Phone {
     return this.app.cleaner.confirm(this.planFor(...relatives));
   }
 
-  choose(relative) {
-    this.system.pickFile = async () => this.at(relative);
+  choose(relative, shelf) {
+    this.system.pickFile = async () => ({ path: this.at(relative), shelf });
     return this.app.shredder.choose();
   }
 

@@ -10,7 +10,7 @@ import type { Call, ShredCall } from './parseCall';
 import { REPORTS } from './reports';
 
 export async function shredFile(call: ShredCall, engine: EngineProcess): Promise<ShredJob> {
-  const system = unattendedSystem({ pickFile: async () => call.file });
+  const system = unattendedSystem({ pickFile: async () => ({ path: call.file }) });
   const { shredder, protectedFolders } = await launchOn(
     createHostDevice(call.root, engine, system)
   );

@@ -1,3 +1,4 @@
+import { ActivityResult } from '@/modules/storage-bridge/src/settingsPages';
 import type { PermissionAnswer } from '@/services/device/natives';
 import { nameOf } from '@/services/device/paths';
 
@@ -7,6 +8,7 @@ import { pickInDialog } from './pickInDialog';
 import { askInDialog } from './systemDialog';
 
 const ACCESS_KEY = 'simulator:access';
+const BACK = { resultCode: ActivityResult.cancelled };
 
 function remember(answer: PermissionAnswer): PermissionAnswer {
   localStorage.setItem(ACCESS_KEY, answer);
@@ -14,9 +16,9 @@ function remember(answer: PermissionAnswer): PermissionAnswer {
 }
 
 /** Android's prompts as browser dialogs. As on a phone, a grant outlives the app's process. */
-export function createBrowserSystem(disk: Disk): SystemUi {
-  const inform = (title: string): Promise<null> =>
-    askInDialog(title, [{ label: 'Back to the app', value: null }]);
+export function createBrowserSystem(disk: Disk, clearCaches: () => void): SystemUi {
+  const inform = (title: string): Promise<typeof BACK> =>
+    askInDialog(title, [{ label: 'Back to the app', value: BACK }]);
 
   return {
     get granted() {
@@ -28,6 +30,14 @@ export function createBrowserSystem(disk: Disk): SystemUi {
         return inform(`A viewer opens ${nameOf(decodeURIComponent(params?.data ?? ''))}`);
       }
       if (action.endsWith('STORAGE_SETTINGS')) return inform("Android's storage settings open");
+      if (action.endsWith('CLEAR_APP_CACHE')) {
+        const resultCode = await askInDialog('Clear temporary app files?', [
+          { label: 'Clear', value: ActivityResult.ok },
+          { label: 'Close', value: ActivityResult.cancelled },
+        ]);
+        if (resultCode === ActivityResult.ok) clearCaches();
+        return { resultCode };
+      }
       const answer = await askInDialog<PermissionAnswer | null>(
         'Allow access to manage all files?',
         [
@@ -36,7 +46,8 @@ export function createBrowserSystem(disk: Disk): SystemUi {
           { label: 'Back to the app', value: null },
         ]
       );
-      return answer && remember(answer);
+      if (answer) remember(answer);
+      return BACK;
     },
 
     async promptForReadWrite() {

@@ -3,7 +3,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createDevice } from '@/services/device/createDevice';
 import type { Device } from '@/services/device/gateway';
 
+import type { Disk } from '../disk';
 import { privateFilesIn } from '../privateFiles';
+import { clearSampleCaches, createSamplePhone, receiveSampleVideo } from '../samplePhone';
 import { simulateAndroid } from '../simulatedAndroid';
 import { createBrowserSystem } from './browserSystem';
 import { cacheBytes } from './cacheBytes';
@@ -19,19 +21,35 @@ function nextTask(): Promise<void> {
   });
 }
 
+const NEW_VIDEO_EVERY_MS = 20_000;
+
+/** A real folder where one is bound. Else the sample phone, which tests reach as `window.samplePhone`. */
+function storageFor(
+  apiLevel: number | undefined,
+  keepsFilling: boolean
+): { disk: Disk; clearCaches(): void } {
+  const disk = boundHostDisk();
+  if (disk) return { disk, clearCaches: () => {} };
+  const phone = createSamplePhone(apiLevel);
+  Reflect.set(window, 'samplePhone', phone);
+  if (keepsFilling) setInterval(() => receiveSampleVideo(phone), NEW_VIDEO_EVERY_MS);
+  return { disk: createSampleDisk(phone, nextTask), clearCaches: () => clearSampleCaches(phone) };
+}
+
 /** A simulated Android. `?api=29` picks its version, and `?filling` lets the sample phone grow. */
 export function connectDevice(): Device {
   keepCoveredScreensLaidOut();
   const query = new URLSearchParams(location.search);
-  const disk = boundHostDisk() ?? createSampleDisk(nextTask, query.has('filling'));
+  const apiLevel = Number(query.get('api')) || undefined;
+  const { disk, clearCaches } = storageFor(apiLevel, query.has('filling'));
   return createDevice(
     simulateAndroid({
       disk,
-      system: createBrowserSystem(disk),
+      system: createBrowserSystem(disk, clearCaches),
       store: AsyncStorage,
       privateFiles: privateFilesIn(cacheBytes),
       pause: nextTask,
-      apiLevel: Number(query.get('api')) || undefined,
+      apiLevel,
     })
   );
 }

@@ -2,13 +2,21 @@ import { comparePaths, joinPath, parentOf } from '@/services/device/paths';
 import { readBatch } from '@/services/device/walkBatch';
 
 import type { Disk } from '../disk';
+import type { PickedFile, Shelf } from '../documents';
 import { askInDialog, type Choice } from './systemDialog';
 
-type Pick = { path: string; isFolder: boolean } | null;
+type Pick = (PickedFile & { isFolder: boolean }) | null;
 
 const SHOWN_PER_FOLDER = 300;
+/** Each shows one folder's files, and hands them over as its provider would. */
+const SHELVES: [label: string, shelf: Shelf, folder: string][] = [
+  ['Recent', 'recent', 'Documents'],
+  ['Images', 'images', 'DCIM/Camera'],
+  ['Downloads', 'downloads', 'Download'],
+  ['Cloud drive', 'cloud', 'Documents'],
+];
 
-async function choicesIn(disk: Disk, folder: string): Promise<Choice<Pick>[]> {
+async function choicesIn(disk: Disk, { path: folder, shelf }: PickedFile): Promise<Choice<Pick>[]> {
   const id = crypto.randomUUID();
   const labels: string[] = [];
   await disk.startWalk(id, folder, 1, ['']).catch(() => {});
@@ -22,21 +30,29 @@ async function choicesIn(disk: Disk, folder: string): Promise<Choice<Pick>[]> {
     .slice(0, SHOWN_PER_FOLDER)
     .map(label => ({
       label,
-      value: { path: joinPath(folder, label.replace('/', '')), isFolder: label.endsWith('/') },
+      value: {
+        path: joinPath(folder, label.replace('/', '')),
+        shelf,
+        isFolder: label.endsWith('/'),
+      },
     }));
 }
 
 /** The system's document picker, over the primary volume. */
-export async function pickInDialog(disk: Disk): Promise<string | null> {
+export async function pickInDialog(disk: Disk): Promise<PickedFile | null> {
   const [{ root }] = await disk.listVolumes();
+  const shelves = SHELVES.map(([label, shelf, folder]) => ({
+    label,
+    value: { path: joinPath(root, folder), shelf, isFolder: true },
+  }));
   let pick: Pick = { path: root, isFolder: true };
   while (pick?.isFolder) {
     const up: Choice<Pick> = { label: 'Up', value: { path: parentOf(pick.path), isFolder: true } };
     pick = await askInDialog<Pick>('Choose a file', [
-      ...(pick.path === root ? [] : [up]),
-      ...(await choicesIn(disk, pick.path)),
+      ...(pick.path === root ? shelves : [up]),
+      ...(await choicesIn(disk, pick)),
       { label: 'Close', value: null },
     ]);
   }
-  return pick?.path ?? null;
+  return pick;
 }

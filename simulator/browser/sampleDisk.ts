@@ -1,10 +1,8 @@
 import type { Disk } from '../disk';
-import { createMemoryDisk } from '../memoryDisk';
-import { createSamplePhone, receiveSampleVideo } from '../samplePhone';
+import { createMemoryDisk, type MemoryPhone } from '../memoryDisk';
 import { seededRandom } from '../seededRandom';
 
 const LATENCY_MS = { listing: 60, writing: 12 };
-const NEW_VIDEO_EVERY_MS = 20_000;
 
 /** Stands for a photo or a video's first frame. Each path gets its own. */
 function drawLandscape(path: string): string {
@@ -21,11 +19,8 @@ function drawLandscape(path: string): string {
   return `data:image/svg+xml;base64,${btoa(svg)}`;
 }
 
-/** The sample phone, at about a real phone's pace. Tests reach it as `window.samplePhone`. */
-export function createSampleDisk(pause: () => Promise<void>, keepsFilling: boolean): Disk {
-  const phone = createSamplePhone();
-  Reflect.set(window, 'samplePhone', phone);
-  if (keepsFilling) setInterval(() => receiveSampleVideo(phone), NEW_VIDEO_EVERY_MS);
+/** The sample phone, at about a real phone's pace. */
+export function createSampleDisk(phone: MemoryPhone, pause: () => Promise<void>): Disk {
   const disk = createMemoryDisk(phone, work =>
     work === 'hashing' ? pause() : new Promise(resolve => setTimeout(resolve, LATENCY_MS[work]))
   );
