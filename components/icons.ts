@@ -54,3 +54,6 @@ export const FOLDER_ICON: TintedIcon = { icon: 'folder-outline', tone: 'amber' }
 export const LOCKED_ICON: TintedIcon = { icon: 'lock-closed-outline', tone: 'grey' };
 export const ALL_CLEAR_ICON: TintedIcon = { icon: 'checkmark-done-outline', tone: 'green' };
 export const PROTECTED_ICON: TintedIcon = { icon: 'shield-checkmark-outline', tone: 'teal' };
+
+/** In the place of a tick box. */
+export const BARRIER_ICONS = { protected: PROTECTED_ICON.icon, readOnly: LOCKED_ICON.icon };

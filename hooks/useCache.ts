@@ -1,8 +1,12 @@
+import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import type { AppCacheOutcome } from '@/services/cache/appCaches';
 import type { CacheItem, CacheProgress } from '@/services/cache/cacheFinder';
+import { reasonCodeOf, type ReasonCode } from '@/services/tasks/errors';
 
+import { services } from './appServices';
 import { useProgress, useTask, type TaskControls } from './useTask';
 import { useVolume } from './useVolume';
 
@@ -18,4 +22,25 @@ export function useCache(): CacheSearch {
   const { start } = search;
   useEffect(() => start(), [start]);
   return { ...search, ...useStore(cache.state), progress: useProgress(cache.task) };
+}
+
+export interface AppCacheDialog {
+  open(): void;
+  isOpen: boolean;
+  outcome: AppCacheOutcome | undefined;
+  refusal: ReasonCode | null;
+}
+
+export function useAppCacheDialog(onCleared: () => void): AppCacheDialog {
+  const { mutate, isPending, data, error } = useMutation({
+    mutationFn: () => services.clearAppCaches(),
+    // This app's own external cache goes with the others.
+    onSuccess: ({ answer }) => answer === 'cleared' && onCleared(),
+  });
+  return {
+    open: () => mutate(),
+    isOpen: isPending,
+    outcome: data,
+    refusal: error && reasonCodeOf(error),
+  };
 }

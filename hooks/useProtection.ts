@@ -6,12 +6,21 @@ import { protectorOf, type ProtectionState } from '@/services/guard/protectedFol
 import type { ProtectedFolder } from '@/services/records/schemas';
 
 import { services } from './appServices';
+import { useVolume } from './useVolume';
 
 /** Returns a look-up of the protected folder that is at or above a path. */
 export function useProtectorOf(): (path: string) => ProtectedFolder | undefined {
   const folders = useStore(services.protectedFolders.state, state => state.folders);
   const mounted = useStore(services.volumes.state, state => state.mounted);
   return useCallback(path => protectorOf(path, folders, mounted), [folders, mounted]);
+}
+
+export type Barrier = 'protected' | 'readOnly';
+
+/** Why a path on the shown volume cannot be ticked, or null when it can. */
+export function useBarrierAt(path: string): Barrier | null {
+  const { isReadOnly } = useVolume().volume;
+  return useProtectorOf()(path) ? 'protected' : isReadOnly ? 'readOnly' : null;
 }
 
 export interface ProtectionControls extends ProtectionState {

@@ -1,3 +1,4 @@
+import { clearAppCaches, type AppCacheOutcome } from '@/services/cache/appCaches';
 import { CacheFinder } from '@/services/cache/cacheFinder';
 import { Cleaner } from '@/services/cleanup/cleaner';
 import { createCore, type Core } from '@/services/core';
@@ -26,6 +27,7 @@ export interface Services extends Core {
   shredder: Shredder;
   shredHistory: ShredHistory;
   toolsFor(volume: Volume): VolumeTools;
+  clearAppCaches(): Promise<AppCacheOutcome>;
   /** Reads the store and the device. Nothing else may be used before it resolves. */
   launch(): Promise<void>;
   /** For each return to the foreground. */
@@ -69,6 +71,7 @@ export function createServices(device: Device): Services {
     shredHistory,
     shredder: new Shredder(core, shredHistory.jobs),
     toolsFor,
+    clearAppCaches: () => clearAppCaches(core),
 
     async launch() {
       // Only these can fail, so they come first, and a failed launch can be tried again.

@@ -19,6 +19,8 @@ export interface Volume {
   label: string;
   root: string;
   isPrimary: boolean;
+  /** Before Android 11 an app can only read a card or a drive. */
+  isReadOnly: boolean;
 }
 
 export interface Capacity {

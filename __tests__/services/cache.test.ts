@@ -88,3 +88,40 @@ test('a file that is removed while the search runs is not listed', async () => {
     'Android/media/b/cache/z',
   ]);
 });
+
+describe("Android's own dialog", () => {
+  const CACHE = 'Android/data/com.a/cache/x';
+
+  test.each([
+    [-1, 700, 'cleared'],
+    [0, 0, 'cancelled'],
+    [5, 700, 'failed'],
+  ])(
+    'with the result %d, having freed %d bytes, has %s',
+    async (resultCode, freeBytesChange, answer) => {
+      const phone = await launchWith({ [CACHE]: 700, 'a.jpg': 9 });
+      // What changed before the dialog is not its doing.
+      phone.add('b.jpg', 50);
+      phone.system.startActivity = async action => {
+        expect(action).toBe('android.os.storage.action.CLEAR_APP_CACHE');
+        if (freeBytesChange) phone.tree.remove(phone.at(CACHE));
+        return { resultCode };
+      };
+      expect(await phone.app.clearAppCaches()).toEqual({ answer, freeBytesChange });
+    }
+  );
+
+  test('may be missing', async () => {
+    const phone = await launchWith({});
+    phone.system.startActivity = () => Promise.reject(new Error('No Activity found'));
+    expect((await phone.app.clearAppCaches()).answer).toBe('unavailable');
+  });
+
+  test('is not opened while Android/data is protected', async () => {
+    const phone = await launchWith({ [CACHE]: 700 });
+    phone.system.startActivity = jest.fn();
+    await phone.app.protectedFolders.protect(phone.at('Android'));
+    await expect(phone.app.clearAppCaches()).rejects.toMatchObject({ reason: 'PROTECTED' });
+    expect(phone.system.startActivity).not.toHaveBeenCalled();
+  });
+});

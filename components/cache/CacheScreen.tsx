@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ALL_CLEAR_ICON, TOOL_ICONS } from '@/components/icons';
+import { ReadOnlyNote } from '@/components/protection/ReadOnlyNote';
 import { Banner } from '@/components/ui/Banner';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Card';
@@ -13,15 +14,18 @@ import { useAccess } from '@/hooks/useAccess';
 import { useCache } from '@/hooks/useCache';
 import { openReview } from '@/hooks/useReview';
 import { useSelection } from '@/hooks/useSelection';
-import { usePathFormat } from '@/hooks/useVolume';
+import { usePathFormat, useVolume } from '@/hooks/useVolume';
 import type { CacheItem } from '@/services/cache/cacheFinder';
 import { planForFiles } from '@/services/cleanup/plan';
 import { countOf, formatBytes } from '@/services/format/format';
 import { bytesOf } from '@/services/sums';
 
+import { OtherAppsCaches } from './OtherAppsCaches';
+
 export function CacheScreen(): ReactElement {
   const { items, progress, start, cancel, error, isRunning } = useCache();
   const { usesAllFilesAccess } = useAccess();
+  const { isReadOnly } = useVolume().volume;
   const formatPath = usePathFormat();
   const selection = useSelection<CacheItem>();
   const selected = items?.filter(selection.has) ?? [];
@@ -31,7 +35,8 @@ export function CacheScreen(): ReactElement {
       title={TOOL_ICONS.cache.title}
       action={<IconButton icon="refresh" label="Scan again" disabled={isRunning} onPress={start} />}
       footer={
-        Boolean(items?.length) && (
+        Boolean(items?.length) &&
+        !isReadOnly && (
           <SelectionBar
             summary={`${countOf(selected.length, 'folder')}, ${formatBytes(bytesOf(selected))}`}
             actionTitle="Clear selected"
@@ -54,6 +59,7 @@ export function CacheScreen(): ReactElement {
           title={item.label}
           lines={[formatPath(item.path)]}
           value={formatBytes(item.sizeBytes)}
+          isLocked={isReadOnly}
           isTicked={selection.has(item)}
           onPress={() => selection.toggle(item)}
         />
@@ -61,11 +67,13 @@ export function CacheScreen(): ReactElement {
       below={
         usesAllFilesAccess && (
           <Footnote>
-            Since Android 11, only an app itself or Android’s Settings can clear its private cache.
+            Only an app itself, or Android’s Settings, can clear its private cache.
           </Footnote>
         )
       }
     >
+      <ReadOnlyNote />
+      {usesAllFilesAccess && <OtherAppsCaches onCleared={start} />}
       {progress && (
         <ProgressCard
           title="Looking for caches"

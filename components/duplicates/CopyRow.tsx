@@ -24,7 +24,8 @@ interface Props {
   copy: Copy;
   rule: KeepRule;
   refusal: string | false;
-  onToggle(): void;
+  /** Null where no copy can be removed. */
+  onToggle: (() => void) | null;
 }
 
 export function CopyRow({ copy, rule, refusal, onToggle }: Props): ReactElement {
@@ -40,14 +41,16 @@ export function CopyRow({ copy, rule, refusal, onToggle }: Props): ReactElement 
       />
       <View style={styles.controls}>
         <ButtonRow>
-          <View style={styles.marks}>
-            <Choice
-              label={path}
-              options={MARKS}
-              value={keeps}
-              onChange={mark => mark !== keeps && onToggle()}
-            />
-          </View>
+          {onToggle && (
+            <View style={styles.marks}>
+              <Choice
+                label={path}
+                options={MARKS}
+                value={keeps}
+                onChange={mark => mark !== keeps && onToggle()}
+              />
+            </View>
+          )}
           {canBeOpened(copy) && (
             <Button kind="soft" title="Open" onPress={() => viewer.open(copy.path)} />
           )}

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { ALL_CLEAR_ICON } from '@/components/icons';
+import { ReadOnlyNote } from '@/components/protection/ReadOnlyNote';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Figures } from '@/components/ui/Figures';
 import { ListScreen, Screen } from '@/components/ui/Screen';
 import { useDuplicates } from '@/hooks/useDuplicates';
+import { useVolume } from '@/hooks/useVolume';
 import { reclaimableBytesOf } from '@/services/duplicates/groups';
 import { formatBytes, formatCount } from '@/services/format/format';
 
@@ -17,6 +19,7 @@ const TITLE = 'Identical copies';
 
 export function DuplicateGroupScreen({ groupId }: { groupId: string }): ReactElement {
   const { result, keepRule, refusal, toggleKeep } = useDuplicates();
+  const { isReadOnly } = useVolume().volume;
   const group = result?.groups.find(({ id }) => id === groupId);
 
   if (!group) {
@@ -33,7 +36,7 @@ export function DuplicateGroupScreen({ groupId }: { groupId: string }): ReactEle
   return (
     <ListScreen
       title={TITLE}
-      footer={<DuplicateSelectionBar groups={[group]} rule={keepRule} />}
+      footer={!isReadOnly && <DuplicateSelectionBar groups={[group]} rule={keepRule} />}
       items={group.copies}
       keyOf={copy => copy.path}
       renderRow={copy => (
@@ -41,10 +44,11 @@ export function DuplicateGroupScreen({ groupId }: { groupId: string }): ReactEle
           copy={copy}
           rule={keepRule}
           refusal={refusal?.path === copy.path && refusal.message}
-          onToggle={() => toggleKeep(groupId, copy.path)}
+          onToggle={isReadOnly ? null : () => toggleKeep(groupId, copy.path)}
         />
       )}
     >
+      <ReadOnlyNote />
       <Card>
         <Figures
           figures={[

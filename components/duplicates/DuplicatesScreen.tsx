@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ALL_CLEAR_ICON, TOOL_ICONS } from '@/components/icons';
+import { ReadOnlyNote } from '@/components/protection/ReadOnlyNote';
 import { IncompleteScanNote } from '@/components/scan/ScanNote';
 import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow, IconButton } from '@/components/ui/Button';
@@ -9,6 +10,7 @@ import { Choice } from '@/components/ui/Choice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListScreen } from '@/components/ui/Screen';
 import { useDuplicates, useDuplicateSearch } from '@/hooks/useDuplicates';
+import { useVolume } from '@/hooks/useVolume';
 import { KEEP_RULES, reclaimableBytesOf } from '@/services/duplicates/groups';
 import { countOf, formatBytes } from '@/services/format/format';
 import { sumOf } from '@/services/sums';
@@ -23,6 +25,8 @@ export function DuplicatesScreen(): ReactElement {
   const { result, keepRule, refusal, setKeepRule, setLeftOut } = useDuplicates();
   const search = useDuplicateSearch();
   const groups = result?.groups ?? [];
+  const { isReadOnly } = useVolume().volume;
+  const canSelect = groups.length > 0 && !isReadOnly;
   const selected = groups.filter(group => !group.isLeftOut);
   const rules = KEEP_RULES.map(rule => ({
     value: rule,
@@ -35,7 +39,7 @@ export function DuplicatesScreen(): ReactElement {
       title={TOOL_ICONS.duplicates.title}
       action={result && <IconButton icon="refresh" label="Scan again" onPress={search.start} />}
       footer={
-        groups.length > 0 && (
+        canSelect && (
           <>
             <Banner message={refusal?.message} />
             <DuplicateSelectionBar groups={selected} rule={keepRule} />
@@ -52,6 +56,7 @@ export function DuplicatesScreen(): ReactElement {
         />
       )}
     >
+      <ReadOnlyNote />
       <DuplicateProgressCard />
       <Banner kind="error" message={search.error} />
       {result && <IncompleteScanNote />}
@@ -76,7 +81,7 @@ export function DuplicatesScreen(): ReactElement {
           body="No two scanned files have the same contents."
         />
       )}
-      {groups.length > 0 && (
+      {canSelect && (
         <Section label="Keep">
           <Choice label="Keep" options={rules} value={keepRule} onChange={setKeepRule} />
           <Footnote>

@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { BESIDE_TICK, WithTick } from '@/components/ui/WithTick';
 import { usePalette } from '@/hooks/usePalette';
-import { usePathFormat } from '@/hooks/useVolume';
+import { usePathFormat, useVolume } from '@/hooks/useVolume';
 import { nameOf, parentOf } from '@/services/device/paths';
 import {
   bestKeptCopiesOf,
@@ -31,6 +31,7 @@ interface Props {
 
 export function GroupRow({ group, rule, onLeaveOut }: Props): ReactElement {
   const { tones } = usePalette();
+  const { isReadOnly } = useVolume().volume;
   const formatPath = usePathFormat();
   const { id, copies, sizeBytes, isLeftOut } = group;
   const spare = spareCopiesOf(group, rule);
@@ -45,8 +46,9 @@ export function GroupRow({ group, rule, onLeaveOut }: Props): ReactElement {
   const size = `${countOf(copies.length, 'copy', 'copies')}, ${formatBytes(sizeBytes)} each`;
   const reclaimable = `${formatBytes(sizeBytes * spare.length)} reclaimable`;
   const why = copies.slice(0, EXPLAINED_COPIES).map(copy => wordsForKeeping(copy, rule)[0]);
-  const fates =
-    spare.length === 0
+  const fates = isReadOnly
+    ? [listOf([describe(kept, copies.length)])]
+    : spare.length === 0
       ? [`Nothing to remove. ${listOf(why)}.`]
       : isLeftOut
         ? ['Left out, so every copy stays.']
@@ -61,7 +63,7 @@ export function GroupRow({ group, rule, onLeaveOut }: Props): ReactElement {
       label={`Remove the spare copies of ${name}`}
       isTicked={!isLeftOut}
       onToggle={() => onLeaveOut(!isLeftOut)}
-      instead={spare.length === 0 && <Icon name="remove-outline" />}
+      instead={(isReadOnly || spare.length === 0) && <Icon name="remove-outline" />}
     >
       <Row
         clamp

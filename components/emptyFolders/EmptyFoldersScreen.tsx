@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ALL_CLEAR_ICON, TOOL_ICONS } from '@/components/icons';
+import { ReadOnlyNote } from '@/components/protection/ReadOnlyNote';
 import { IncompleteScanNote } from '@/components/scan/ScanNote';
 import { SCAN_IS_HARMLESS, ScanProgressCard } from '@/components/scan/ScanStatus';
 import { Banner } from '@/components/ui/Banner';
@@ -14,7 +15,7 @@ import { SelectionBar } from '@/components/ui/SelectionBar';
 import { useEmptyFolders } from '@/hooks/useEmptyFolders';
 import { openReview } from '@/hooks/useReview';
 import { useSelection } from '@/hooks/useSelection';
-import { usePathFormat } from '@/hooks/useVolume';
+import { usePathFormat, useVolume } from '@/hooks/useVolume';
 import type { EmptyFolder } from '@/services/emptyFolders/findEmptyFolders';
 import { rowsTiedTo } from '@/services/emptyFolders/treeSelection';
 import { countOf } from '@/services/format/format';
@@ -25,9 +26,11 @@ const DEEPEST_INDENT = 4;
 
 export function EmptyFoldersScreen(): ReactElement {
   const { rows: found, phase, isRunning, error, start, cancel } = useEmptyFolders();
+  const { isReadOnly } = useVolume().volume;
   const formatPath = usePathFormat();
   const selection = useSelection<EmptyFolder>();
   const rows = found ?? [];
+  const canSelect = rows.length > 0 && !isReadOnly;
   const folders = rows.filter(selection.has).map(({ path }) => path);
 
   function search(): void {
@@ -43,7 +46,7 @@ export function EmptyFoldersScreen(): ReactElement {
         <IconButton icon="refresh" label="Scan again" disabled={isRunning} onPress={search} />
       }
       footer={
-        rows.length > 0 && (
+        canSelect && (
           <SelectionBar
             summary={countOf(folders.length, 'folder')}
             actionTitle="Remove selected"
@@ -57,6 +60,7 @@ export function EmptyFoldersScreen(): ReactElement {
       renderRow={row => (
         <CheckRow
           title={formatPath(row.path)}
+          isLocked={isReadOnly}
           isTicked={selection.has(row)}
           onPress={() =>
             selection.set(rowsTiedTo(rows, row, !selection.has(row)), !selection.has(row))
@@ -65,6 +69,7 @@ export function EmptyFoldersScreen(): ReactElement {
         />
       )}
     >
+      <ReadOnlyNote />
       {phase === 'scan' && <ScanProgressCard onCancel={cancel} />}
       {phase === 'search' && <ProgressCard title="Looking for empty folders" onCancel={cancel} />}
       <Banner kind="error" message={error} />
@@ -81,7 +86,7 @@ export function EmptyFoldersScreen(): ReactElement {
           body="None in what was scanned. Standard folders such as DCIM and Download are never offered."
         />
       )}
-      {rows.length > 0 && (
+      {canSelect && (
         <>
           <ButtonRow>
             <Button grow kind="soft" title="Select all" onPress={selection.selectAll} />

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { ALL_CLEAR_ICON } from '@/components/icons';
+import { ReadOnlyNote } from '@/components/protection/ReadOnlyNote';
 import { RescanButton, ScanStatus } from '@/components/scan/ScanStatus';
 import { Bar } from '@/components/ui/Bar';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -130,6 +131,7 @@ export function FileListScreen(props: Props): ReactElement {
       }
     >
       <ScanStatus />
+      <ReadOnlyNote />
       {showsBreakdown && props.details}
       {showsBreakdown && (
         <Breakdown

@@ -2,14 +2,14 @@ import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PROTECTED_ICON } from '@/components/icons';
+import { BARRIER_ICONS } from '@/components/icons';
 import { ProtectedBadge } from '@/components/protection/ProtectedBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { BESIDE_TICK, WithTick } from '@/components/ui/WithTick';
 import type { FileSelection } from '@/hooks/useFileSelection';
-import { useProtectorOf } from '@/hooks/useProtection';
+import { useBarrierAt } from '@/hooks/useProtection';
 import { usePathFormat } from '@/hooks/useVolume';
 import { originalNameOf, visibilityOf } from '@/services/categories/visibility';
 import { nameOf, parentOf } from '@/services/device/paths';
@@ -33,7 +33,8 @@ export function FileRow({ file, selection, isInItsFolder = false, children }: Pr
   const formatPath = usePathFormat();
   const name = originalNameOf(nameOf(file.path));
   const isTrashed = visibilityOf(nameOf(file.path)) === 'trashed';
-  const isProtected = useProtectorOf()(file.path) !== undefined;
+  const barrier = useBarrierAt(file.path);
+  const isProtected = barrier === 'protected';
 
   return (
     <View>
@@ -41,7 +42,7 @@ export function FileRow({ file, selection, isInItsFolder = false, children }: Pr
         label={`Select ${name}`}
         isTicked={selection.has(file)}
         onToggle={() => selection.toggle(file)}
-        instead={isProtected && <Icon name={PROTECTED_ICON.icon} />}
+        instead={barrier && <Icon name={BARRIER_ICONS[barrier]} />}
       >
         <Row
           clamp
@@ -64,7 +65,7 @@ export function FileRow({ file, selection, isInItsFolder = false, children }: Pr
           {children}
         </Row>
       </WithTick>
-      {isOpen && <FileActions file={file} isInItsFolder={isInItsFolder} canDelete={!isProtected} />}
+      {isOpen && <FileActions file={file} isInItsFolder={isInItsFolder} canDelete={!barrier} />}
     </View>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { FOLDER_ICON, PROTECTED_ICON } from '@/components/icons';
+import { BARRIER_ICONS, FOLDER_ICON } from '@/components/icons';
 import { ProtectedBadge } from '@/components/protection/ProtectedBadge';
 import { Icon, IconSquare } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { BESIDE_TICK, WithTick } from '@/components/ui/WithTick';
 import type { FileSelection } from '@/hooks/useFileSelection';
-import { useProtectorOf } from '@/hooks/useProtection';
+import { useBarrierAt } from '@/hooks/useProtection';
 import { nameOf } from '@/services/device/paths';
 import type { FolderNode } from '@/services/fileIndex/folderNode';
 import { countOf, formatBytes } from '@/services/format/format';
@@ -27,16 +27,15 @@ interface Props {
 
 export function FolderRow({ folder, selection, onOpen, children }: Props): ReactElement {
   const { path, unread, sizeBytes, itemCount } = folder;
-  const isProtected = useProtectorOf()(path) !== undefined;
+  const barrier = useBarrierAt(path);
+  const isProtected = barrier === 'protected';
   return (
     <WithTick
       label={`Select the folder ${nameOf(path)}`}
       isTicked={selection.has(folder)}
       onToggle={() => selection.toggle(folder)}
       instead={
-        (isProtected || unread) && (
-          <Icon name={isProtected ? PROTECTED_ICON.icon : 'remove-outline'} />
-        )
+        (barrier || unread) && <Icon name={barrier ? BARRIER_ICONS[barrier] : 'remove-outline'} />
       }
     >
       <Row

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { CheckRow } from '@/components/ui/CheckRow';
 import { usePeriod, type FileSelection, type Period } from '@/hooks/useFileSelection';
+import { useVolume } from '@/hooks/useVolume';
 import { formatMonth, formatTotal } from '@/services/format/format';
 import { space } from '@/theme/layout';
 
@@ -13,6 +14,7 @@ interface Props {
 
 /** Its tick takes the whole month, drawn or not. */
 export function MonthHeader({ period, selection, isOverTiles }: Props): ReactElement {
+  const { isReadOnly } = useVolume().volume;
   const month = usePeriod(selection, period);
   const title = formatMonth(period.from);
   const total = month && (month.fileCount > 0 ? formatTotal(month) : 'All protected');
@@ -20,6 +22,7 @@ export function MonthHeader({ period, selection, isOverTiles }: Props): ReactEle
     <CheckRow
       title={title}
       lines={[total ?? ' ']}
+      isLocked={isReadOnly}
       isTicked={month?.isTicked ?? false}
       control={{ label: `Select all of ${title}` }}
       onPress={() => selection.setPeriod(period, !month?.isTicked)}

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { SelectionBar } from '@/components/ui/SelectionBar';
 import { Text } from '@/components/ui/Text';
 import type { FileSelection } from '@/hooks/useFileSelection';
+import { useVolume } from '@/hooks/useVolume';
 import { countOf, formatCount, formatTotal } from '@/services/format/format';
 import type { FileList } from '@/services/query/fileList';
 import { space } from '@/theme/layout';
@@ -23,6 +24,7 @@ export function ListTotal({
   list: FileList;
   onSelectAll(): void;
 }): ReactElement {
+  const { isReadOnly } = useVolume().volume;
   const { matches, removable } = list;
   const protectedCount = matches.fileCount - removable.fileCount;
   return (
@@ -35,7 +37,7 @@ export function ListTotal({
           <Text variant="caption">{formatCount(protectedCount)} protected</Text>
         )}
       </View>
-      {removable.fileCount > 1 && (
+      {removable.fileCount > 1 && !isReadOnly && (
         <Button
           kind="soft"
           title={`Select all ${formatCount(removable.fileCount)}`}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PROTECTED_ICON } from '@/components/icons';
+import { BARRIER_ICONS } from '@/components/icons';
 import { Banner } from '@/components/ui/Banner';
 import { TickBox } from '@/components/ui/CheckRow';
 import { Icon } from '@/components/ui/Icon';
@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import type { FileSelection } from '@/hooks/useFileSelection';
 import { useFileViewer } from '@/hooks/useFileViewer';
 import { usePalette } from '@/hooks/usePalette';
-import { useProtectorOf } from '@/hooks/useProtection';
+import { useBarrierAt } from '@/hooks/useProtection';
 import { kindOf } from '@/services/categories/fileKinds';
 import { canBeOpened } from '@/services/categories/previews';
 import { originalNameOf } from '@/services/categories/visibility';
@@ -44,22 +44,24 @@ interface TileProps {
 /** A tap ticks it, and its corner opens it. */
 function Tile({ file, selection, size, onOpen }: TileProps): ReactElement {
   const { card, text, ticked } = usePalette();
-  const isProtected = useProtectorOf()(file.path) !== undefined;
-  const isTicked = !isProtected && selection.has(file);
+  const barrier = useBarrierAt(file.path);
+  const isTicked = !barrier && selection.has(file);
   const name = originalNameOf(nameOf(file.path));
   const kind = kindOf(name);
   const plate = [styles.plate, { backgroundColor: card }];
   return (
     <View>
       <Tappable
-        {...(!isProtected && { role: 'checkbox', 'aria-checked': isTicked })}
-        label={isProtected ? `${name}, protected` : `Select ${name}`}
-        onPress={() => (isProtected ? canBeOpened(file) && onOpen() : selection.toggle(file))}
+        {...(!barrier && { role: 'checkbox', 'aria-checked': isTicked })}
+        label={
+          barrier ? `${name}, ${barrier === 'protected' ? barrier : 'read only'}` : `Select ${name}`
+        }
+        onPress={() => (barrier ? canBeOpened(file) && onOpen() : selection.toggle(file))}
       >
         <Thumbnail file={file} size={size} />
         {isTicked && <View style={[styles.frame, { borderColor: ticked }]} />}
         <View style={[plate, styles.mark]}>
-          {isProtected ? <Icon name={PROTECTED_ICON.icon} /> : <TickBox isTicked={isTicked} />}
+          {barrier ? <Icon name={BARRIER_ICONS[barrier]} /> : <TickBox isTicked={isTicked} />}
         </View>
         <View style={[plate, styles.caption]}>
           {kind === 'video' && <Icon name="play" color={text} size={10} />}

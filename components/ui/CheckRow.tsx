@@ -32,9 +32,11 @@ export function TickBox({ isTicked }: { isTicked: boolean }): ReactElement {
 
 export function CheckRow({
   isTicked,
+  isLocked,
   control,
   ...row
-}: RowProps & { isTicked: boolean }): ReactElement {
+}: RowProps & { isTicked: boolean; isLocked?: boolean }): ReactElement {
+  if (isLocked) return <Row {...row} onPress={undefined} />;
   return (
     <Row
       trailing={null}

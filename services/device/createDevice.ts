@@ -1,15 +1,19 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { toByteArray } from 'base64-js';
 
-import { tryActivity } from '@/modules/storage-bridge/src/settingsPages';
+import { ActivityResult, tryActivity } from '@/modules/storage-bridge/src/settingsPages';
 
-import type { Device } from './gateway';
+import type { CacheDialogAnswer, Device } from './gateway';
 import type { Natives } from './natives';
 import { fileUriOf } from './paths';
 
 const ANDROID_11 = 30;
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 const ID_BYTES = 8;
+const CACHE_DIALOG_ANSWERS: Partial<Record<number, CacheDialogAnswer>> = {
+  [ActivityResult.ok]: 'cleared',
+  [ActivityResult.cancelled]: 'cancelled',
+};
 
 /** The phone's adapter. Tests and the desktop host run it too, over simulated native ends. */
 export function createDevice(natives: Natives): Device {
@@ -42,6 +46,7 @@ export function createDevice(natives: Natives): Device {
           ...volume,
           id: volume.isPrimary ? 'primary' : (volume.uuid ?? volume.root),
           label: volume.isPrimary ? 'Internal storage' : volume.label,
+          isReadOnly: !volume.isPrimary && !usesAllFilesAccess,
         }))
         .sort((a, b) => Number(b.isPrimary) - Number(a.isPrimary));
     },
@@ -53,6 +58,12 @@ export function createDevice(natives: Natives): Device {
     },
 
     listCacheDirs: () => glue.listCacheDirs(),
+
+    askToClearAppCaches: () =>
+      natives.startActivity('android.os.storage.action.CLEAR_APP_CACHE').then(
+        ({ resultCode }) => CACHE_DIALOG_ANSWERS[resultCode] ?? 'failed',
+        () => 'unavailable'
+      ),
 
     exists: async path => (await fileSystem.getInfoAsync(fileUriOf(path))).exists,
 

@@ -39,6 +39,9 @@ export interface PickedDocument {
 /** `blocked`: Android no longer shows its prompt. `unavailable`: no settings page would open. */
 export type AccessRequest = 'asked' | 'blocked' | 'unavailable';
 
+/** `unavailable`: this phone has no such dialog. */
+export type CacheDialogAnswer = 'cleared' | 'cancelled' | 'failed' | 'unavailable';
+
 /** The one way to files, the store, permissions, the picker, intents and random bytes. */
 export interface Device {
   readonly engine: StorageEngine;
@@ -57,6 +60,8 @@ export interface Device {
   listVolumes(): Promise<Volume[]>;
   capacityOf(volume: Volume): Promise<Capacity>;
   listCacheDirs(): Promise<string[]>;
+  /** Android's own dialog for clearing every app's external cache, from Android 11. */
+  askToClearAppCaches(): Promise<CacheDialogAnswer>;
 
   /** Asks expo-file-system, so it is a second opinion on what the engine did. */
   exists(path: string): Promise<boolean>;

@@ -120,12 +120,12 @@ export class Guard {
   private async refusalsFor(paths: string[]): Promise<Outcome[]> {
     const { device, volumes, protectedFolders } = this;
     await protectedFolders.requireKnown();
-    const isOnAVolume = paths.map(path => volumeHolding(volumes.mounted, path) !== undefined);
-    const ownCaches = isOnAVolume.includes(false) ? await device.listCacheDirs() : [];
+    const holders = paths.map(path => volumeHolding(volumes.mounted, path));
+    const ownCaches = holders.includes(undefined) ? await device.listCacheDirs() : [];
     return paths.map((path, position) => {
-      const isLookedAfter =
-        isOnAVolume[position] || ownCaches.some(folder => relativeTo(folder, path));
+      const isLookedAfter = holders[position] || ownCaches.some(folder => relativeTo(folder, path));
       if (!isLookedAfter || !isPlainPath(path)) return 'OUTSIDE_STORAGE';
+      if (holders[position]?.isReadOnly) return 'READ_ONLY';
       return protectedFolders.covers(path) ? 'PROTECTED' : '';
     });
   }

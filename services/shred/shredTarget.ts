@@ -25,13 +25,15 @@ async function match(
   volumes: Volume[]
 ): Promise<ShredTarget | null> {
   const path = await pathOf(device, picked.uri, volumes);
-  if (!path || !isPlainPath(path) || !volumeHolding(volumes, path)) return null;
+  if (!path || !isPlainPath(path)) return null;
+  const volume = volumeHolding(volumes, path);
+  if (!volume || volume.isReadOnly) return null;
   if (nameOf(path) !== picked.name) return null;
   const facts = await device.engine.inspectFile(path);
   return facts.sizeBytes === picked.sizeBytes ? { path, ...facts } : null;
 }
 
-/** The real file behind a picked document: on a known volume, with the picked name and size. */
+/** The real file behind a picked document: on a writable volume, with the picked name and size. */
 export async function resolveTarget(
   device: Device,
   picked: PickedDocument,

@@ -19,6 +19,8 @@ export const REASONS = {
   ...ENGINE_REASONS,
   ACCESS_REMOVED: 'Storage access was removed',
   VOLUME_REMOVED: 'Its card or drive was removed',
+  READ_ONLY:
+    'This Android version lets apps only read a card, so nothing on it can be removed here',
   PROTECTED: 'It is in a folder that you protected',
   PROTECTION_UNKNOWN: 'Your list of protected folders could not be read, so nothing can be removed',
   STANDARD_FOLDER: 'Android or a sync app expects this folder to be there',
