@@ -1,6 +1,7 @@
 import { Access } from '@/services/access/access';
 import { ChangeFeed } from '@/services/changes/changeFeed';
 import type { Device } from '@/services/device/gateway';
+import { ErrorLog } from '@/services/errorLog/errorLog';
 import { Guard } from '@/services/guard/guard';
 import { ProtectedFolders } from '@/services/guard/protectedFolders';
 import { Notices } from '@/services/notices/notices';
@@ -16,6 +17,7 @@ export interface Core {
   device: Device;
   notices: Notices;
   records: RecordStore;
+  errorLog: ErrorLog;
   access: Access;
   preferences: Preferences;
   volumes: Volumes;
@@ -30,17 +32,19 @@ export interface Core {
 export function createCore(device: Device): Core {
   const notices = new Notices();
   const records = new RecordStore(device.store, notices);
+  const errorLog = new ErrorLog(device, records);
   const volumes = new Volumes(device, notices);
   const protectedFolders = new ProtectedFolders(records, volumes);
   return {
     device,
     notices,
     records,
+    errorLog,
     access: new Access(device, records),
     preferences: new Preferences(records),
     volumes,
     protectedFolders,
-    guard: new Guard(device, volumes, protectedFolders, records),
+    guard: new Guard(device, volumes, protectedFolders, records, errorLog),
     scans: new ScanHistory(device, records, notices),
     indexStore: new IndexStore(device, records),
     changes: new ChangeFeed(() => volumes.refresh()),

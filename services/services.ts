@@ -39,6 +39,7 @@ export function createServices(device: Device): Services {
   const toolsByVolume = new Map<string, VolumeTools>();
   const cleaner = new Cleaner(core);
   const shredHistory = new ShredHistory(core, cleaner);
+  device.beforeCrash(error => core.errorLog.record(error));
   core.records.makeRoom = bytes => makeRoom(bytes, core, cleaner.jobs, shredHistory.jobs);
   core.changes.subscribe({ apply: () => core.protectedFolders.saveIfUnsaved() });
 
@@ -76,7 +77,13 @@ export function createServices(device: Device): Services {
     async launch() {
       // Only these can fail, so they come first, and a failed launch can be tried again.
       await Promise.all([core.volumes.refresh(), core.access.load()]);
-      const stored = [core.preferences, core.protectedFolders, cleaner, shredHistory];
+      const stored = [
+        core.preferences,
+        core.protectedFolders,
+        core.errorLog.entries,
+        cleaner,
+        shredHistory,
+      ];
       await Promise.all([...stored.map(service => service.load()), openSavedScans(core)]);
       if (core.access.state.getState().status === 'granted') await core.guard.restoreNames();
       core.volumes.state.subscribe(greetVolumes);

@@ -1,3 +1,4 @@
+import app from '@/app.json';
 import {
   createSettingsPages,
   type StartActivity,
@@ -18,6 +19,7 @@ export interface SystemUi {
   promptForReadWrite(): Promise<PermissionAnswer>;
   pickFile(): Promise<PickedFile | null>;
   pickDate(): Promise<number | null>;
+  shareText(text: string): Promise<void>;
 }
 
 export interface SimulatorParts {
@@ -90,6 +92,8 @@ export function simulateAndroid(parts: SimulatorParts): SimulatedAndroid {
 
   return {
     apiLevel,
+    appVersion: app.expo.version,
+    androidVersion: 'simulator',
     store,
     privateFiles,
     mediaStoreLog,
@@ -100,6 +104,9 @@ export function simulateAndroid(parts: SimulatorParts): SimulatedAndroid {
     settingsPages: createSettingsPages(startActivity, 'app.storagecleaner'),
     thumbnailUri: disk.thumbnailUri,
     pickDate: () => system.pickDate(),
+    shareText: text => system.shareText(text),
+    // An uncaught error does not end a page, and Node prints it.
+    beforeCrash: () => {},
     hasReadWrite: async () => system.granted,
     requestReadWrite: () => system.promptForReadWrite(),
 

@@ -11,6 +11,7 @@ export function unattendedSystem(overrides: Partial<SystemUi> = {}): SystemUi {
     promptForReadWrite: async () => 'denied',
     pickFile: async () => null,
     pickDate: async () => null,
+    shareText: async () => {},
     ...overrides,
   };
 }

@@ -122,6 +122,25 @@ class App {
     await this.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   }
 
+  /* eslint-disable no-extend-native -- a fault for which the app needs no hook */
+  /** Makes the row of one of the sample phone's largest files throw as it is drawn. */
+  async breakLists() {
+    await this.page.evaluate(() => {
+      const { startsWith } = String.prototype;
+      window.mendLists = () => (String.prototype.startsWith = startsWith);
+      String.prototype.startsWith = function (...args) {
+        if (this.includes('VID_wedding')) throw new TypeError("Cannot read property 'Holiday.mp4'");
+        return startsWith.apply(this, args);
+      };
+    });
+  }
+
+  /* eslint-enable no-extend-native */
+
+  async mendLists() {
+    await this.page.evaluate(() => window.mendLists());
+  }
+
   async setAccess(answer) {
     await this.page.evaluate(value => localStorage.setItem('simulator:access', value), answer);
   }

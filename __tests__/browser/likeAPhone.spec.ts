@@ -124,3 +124,25 @@ test('the shredder finds what was picked under Recent, Images and Downloads, but
     expect(await page.evaluate(at => window.samplePhone.tree.find(at), path)).toBeUndefined();
   }
 });
+
+test('a screen that breaks can be tried again, and Settings shares why', async ({ app, page }) => {
+  await app.open();
+  await app.scan();
+  await app.breakLists();
+  await app.tap(/^Media,/);
+  await app.sees('Something went wrong');
+  await app.mendLists();
+  await app.tap('Try again');
+  await app.sees(/^(Storage|Media)$/);
+
+  await page.goto(`${app.origin}/settings`);
+  const report =
+    /^Storage Cleaner 1\.\d\.\d, Android .*API 35.*TypeError: Cannot read property\s+at /s;
+  await app.scrollTo(app.text(report));
+  await app.tap('Share');
+  await expect(page.getByRole('dialog')).toContainText('TypeError');
+  await expect(page.getByRole('dialog')).not.toContainText('Holiday');
+  await app.tap('Back to the app');
+  await app.tap('Clear');
+  await app.sees('No unexpected errors.');
+});

@@ -55,7 +55,7 @@ test('the heatmap shows the saved scan while a new one runs', async ({ app, page
   folder.write('New/b.jpg', 3e6);
   const release = app.holdDisk(method => method === 'nextBatch');
   await page.goto(`${app.origin}/heatmap`);
-  await app.sees('Scanning', 'Old');
+  await app.sees('Scanning. Keep the app open.', 'Old');
   release();
   await app.sees('New');
 });

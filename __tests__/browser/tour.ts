@@ -102,6 +102,9 @@ export async function tour(app, query, look) {
   await look('empty-folders');
   await app.tap('Back');
   await app.tap('Cache');
+  await app.tap('Clear other apps’ caches');
+  await app.tap('Clear');
+  await lookAt('cache-dialog', /^Android cleared the caches/);
   await tapFar(/^Telegram/, 'checkbox');
   await look('cache');
   await app.tap('Back');
@@ -126,4 +129,12 @@ export async function tour(app, query, look) {
   await lookAt('settings', 'Scan depth');
   await lookAt('settings-protected', 'DCIM/Camera');
   await lookAt('settings-end', /^No internet permission/);
+
+  await app.tap('Storage', 'tab');
+  await app.breakLists();
+  await app.tap('Search all files');
+  await lookAt('error', 'Something went wrong');
+  await app.mendLists();
+  await page.goto(`${app.origin}/settings${query}`);
+  await lookAt('settings-errors', /^The last few unexpected errors/);
 }

@@ -114,3 +114,17 @@ test('primary storage is measured at its own root, since it may be an adopted ca
     freeBytes: 4,
   });
 });
+
+test('an uncaught error is saved before it ends the process', async () => {
+  const crash = jest.fn();
+  const original = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler(crash);
+  let finishSaving;
+  deviceOn(35).beforeCrash(() => new Promise(resolve => (finishSaving = resolve)));
+  const error = new TypeError();
+  ErrorUtils.getGlobalHandler()(error, true);
+  expect(crash).not.toHaveBeenCalled();
+  await finishSaving();
+  expect(crash).toHaveBeenCalledWith(error, true);
+  ErrorUtils.setGlobalHandler(original);
+});

@@ -14,6 +14,7 @@ import { space } from '@/theme/layout';
 
 import { AccessSection } from './AccessSection';
 import { DepthControl } from './DepthControl';
+import { ErrorSection } from './ErrorSection';
 import { ProtectedSection } from './ProtectedSection';
 
 const HASH_OPTIONS = [
@@ -113,6 +114,7 @@ export function SettingsScreen(): ReactElement {
         </RowGroup>
       </Section>
       <AccessSection />
+      <ErrorSection />
     </Screen>
   );
 }

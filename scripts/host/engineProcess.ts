@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 
-import { DeviceError, toErrorCode } from '@/services/device/errors';
+import { DeviceError, errorCodeOf } from '@/services/device/errors';
 
 import { programPath } from '../lib/programs';
 import { buildEngine } from './buildEngine';
@@ -66,7 +66,7 @@ export function startEngineProcess(options: JvmOptions = {}): EngineProcess {
         waiting.set(call, (code, result) =>
           code === null
             ? resolve(result)
-            : reject(new DeviceError(toErrorCode(code), String(result)))
+            : reject(new DeviceError(errorCodeOf({ code }), String(result)))
         );
         if (stopped) return stop();
         jvm.stdin.cork();

@@ -39,7 +39,7 @@ export class CacheFinder {
     private readonly core: Core,
     private readonly volume: Volume
   ) {
-    this.task = new Task(`cache:${volume.id}`, core.device, core.access);
+    this.task = new Task(`cache:${volume.id}`, core);
     core.changes.subscribe(this);
   }
 

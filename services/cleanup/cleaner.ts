@@ -30,7 +30,7 @@ export class Cleaner {
   private readonly confirmed = new WeakMap<RemovalPlan, Promise<CleanupSummary>>();
 
   constructor(private readonly core: Core) {
-    this.task = new Task('cleanup', core.device, core.access);
+    this.task = new Task('cleanup', core);
     this.jobs = new Collection(core.records, 'cleanup:', cleanupJobSchema);
   }
 

@@ -3,7 +3,7 @@ import type { Core } from '@/services/core';
 import { errorCodeOf } from '@/services/device/errors';
 import type { Outcome } from '@/services/guard/guard';
 import type { Failure } from '@/services/records/schemas';
-import { reasonCodeOf, Refusal, type ReasonCode } from '@/services/tasks/errors';
+import { Refusal, type ReasonCode } from '@/services/tasks/errors';
 import { inParallel } from '@/services/tasks/inParallel';
 import type { TaskContext } from '@/services/tasks/task';
 import { volumeHolding } from '@/services/volumes/volumes';
@@ -67,12 +67,14 @@ export class Cleanup {
     try {
       await this.removeAll(onProgress);
     } catch (error) {
-      this.summary.stoppedBy = reasonCodeOf(await this.core.access.explain(error));
+      const { access, errorLog } = this.core;
+      this.summary.stoppedBy = errorLog.reasonCodeOf(await access.explain(error));
     }
   }
 
   private async removeAll(onProgress: () => Promise<void>): Promise<void> {
     const { core, plan, context } = this;
+    const { reasonCodeOf } = core.errorLog;
     const id = core.device.newId();
     context.onStop(() => core.device.engine.cancel(id));
     const removeFiles = core.guard.fileRemoverFor(plan, id);
@@ -92,7 +94,7 @@ export class Cleanup {
       const files = plan.files.slice(start, start + size);
       return step(files.length, async () => {
         const outcomes = await removeFiles(files).catch((error: unknown) =>
-          files.map(() => reasonCodeOf(error))
+          Array<Outcome>(files.length).fill(reasonCodeOf(error))
         );
         await this.noteFiles(files, outcomes);
       });

@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import Constants from 'expo-constants';
 import { getRandomValues } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as fileSystem from 'expo-file-system/legacy';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { PermissionsAndroid, Platform, Share } from 'react-native';
 
 import { settingsPages, storageBridge } from '@/modules/storage-bridge/src';
 
@@ -23,6 +24,8 @@ const READ_WRITE = [
 export function connectDevice(): Device {
   return createDevice({
     apiLevel: Number(Platform.Version),
+    appVersion: Constants.expoConfig?.version ?? '',
+    androidVersion: Platform.OS === 'android' ? Platform.constants.Release : '',
     engine: storageBridge,
     glue: storageBridge,
     settingsPages,
@@ -35,6 +38,14 @@ export function connectDevice(): Device {
     getRandomValues,
     thumbnailUri: async path => fileUriOf(path),
     setAwake: (tag, awake) => (awake ? activateKeepAwakeAsync(tag) : deactivateKeepAwake(tag)),
+    shareText: async message => void (await Share.share({ message })),
+
+    beforeCrash(save) {
+      const crash = ErrorUtils.getGlobalHandler();
+      ErrorUtils.setGlobalHandler(
+        (error, isFatal) => void save(error).finally(() => crash(error, isFatal))
+      );
+    },
 
     pickDate: () =>
       new Promise((resolve, reject) =>

@@ -25,6 +25,10 @@ export function createDevice(natives: Natives): Device {
     store: natives.store,
     privateFiles: natives.privateFiles,
     usesAllFilesAccess,
+    versions: {
+      app: natives.appVersion,
+      android: `${natives.androidVersion} (API ${natives.apiLevel})`,
+    },
 
     hasAccess: () => (usesAllFilesAccess ? glue.hasAllFilesAccess() : natives.hasReadWrite()),
 
@@ -94,6 +98,9 @@ export function createDevice(natives: Natives): Device {
 
     pathOfMediaId: mediaId => glue.pathOfMediaId(mediaId),
     pathOfDescriptor: uri => glue.pathOfDescriptor(uri),
+
+    shareText: text => natives.shareText(text),
+    beforeCrash: natives.beforeCrash,
 
     fillRandom: bytes => natives.getRandomValues(bytes),
 

@@ -10,11 +10,12 @@ export class DeviceError extends Error {
   }
 }
 
-export function toErrorCode(code: unknown): EngineErrorCode {
-  return ENGINE_ERROR_CODES.find(known => known === code) ?? 'IO';
+/** Expo adds a prefix to messages, so only the code tells failures apart. */
+export function engineCodeOf(error: unknown): EngineErrorCode | undefined {
+  const code = error instanceof Object && 'code' in error ? error.code : null;
+  return ENGINE_ERROR_CODES.find(known => known === code);
 }
 
-/** Expo adds a prefix to messages, so only the code tells failures apart. */
 export function errorCodeOf(error: unknown): EngineErrorCode {
-  return toErrorCode(error instanceof Object && 'code' in error ? error.code : null);
+  return engineCodeOf(error) ?? 'IO';
 }

@@ -49,6 +49,7 @@ export interface Device {
   readonly privateFiles: PrivateFiles;
   /** Android 11 and later: access is a system setting, and other apps' folders are closed. */
   readonly usesAllFilesAccess: boolean;
+  readonly versions: { app: string; android: string };
 
   hasAccess(): Promise<boolean>;
   requestAccess(): Promise<AccessRequest>;
@@ -77,6 +78,11 @@ export interface Device {
   pickDocument(): Promise<PickedDocument | null>;
   pathOfMediaId(mediaId: string): Promise<string | null>;
   pathOfDescriptor(uri: string): Promise<string | null>;
+
+  /** Opens Android's share sheet, where the user chooses who gets the text. */
+  shareText(text: string): Promise<void>;
+  /** An error that nothing caught ends the process only once `save` has resolved. */
+  beforeCrash(save: (error: unknown) => Promise<void>): void;
 
   fillRandom(bytes: Uint8Array): void;
   newId(): string;

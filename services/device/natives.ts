@@ -1,7 +1,7 @@
 import type { SettingsPages, StartActivity } from '@/modules/storage-bridge/src/settingsPages';
 import type { AndroidGlue, StorageEngine } from '@/modules/storage-bridge/src/types';
 
-import type { KeyValueStore, PrivateFiles } from './gateway';
+import type { Device, KeyValueStore, PrivateFiles } from './gateway';
 
 /** The part of expo-file-system/legacy that the app uses. */
 export interface LegacyFileSystem {
@@ -21,6 +21,9 @@ export interface PickerResult {
 /** The native ends under the gateway: Android's own on a phone, simulated anywhere else. */
 export interface Natives {
   apiLevel: number;
+  appVersion: string;
+  /** As people know it, such as `14`. */
+  androidVersion: string;
   engine: StorageEngine;
   glue: AndroidGlue;
   settingsPages: SettingsPages;
@@ -34,6 +37,8 @@ export interface Natives {
   getDocumentAsync(options: { copyToCacheDirectory: boolean }): Promise<PickerResult>;
   pickDate(): Promise<number | null>;
   thumbnailUri(path: string): Promise<string | null>;
+  shareText: Device['shareText'];
+  beforeCrash: Device['beforeCrash'];
   getRandomValues(bytes: Uint8Array): void;
   setAwake(tag: string, awake: boolean): Promise<void>;
 }

@@ -48,7 +48,7 @@ export class DuplicateFinder {
     private readonly core: Core,
     private readonly scanner: Scanner
   ) {
-    this.task = new Task(`duplicates:${scanner.volume.id}`, core.device, core.access);
+    this.task = new Task(`duplicates:${scanner.volume.id}`, core);
     core.changes.subscribe(this);
     core.protectedFolders.state.subscribe((now, before) => {
       if (now.folders !== before.folders) this.changeGroups(({ id }) => this.markAgain(id));

@@ -15,7 +15,7 @@ export class EmptyFolderFinder {
     private readonly core: Core,
     private readonly scanner: Scanner
   ) {
-    this.task = new Task(`emptyFolders:${scanner.volume.id}`, core.device, core.access);
+    this.task = new Task(`emptyFolders:${scanner.volume.id}`, core);
     core.changes.subscribe(this);
   }
 

@@ -2,8 +2,9 @@ import { needsKeptCopy, type PlannedFile, type RemovalPlan } from '@/services/cl
 import { errorCodeOf } from '@/services/device/errors';
 import type { Device } from '@/services/device/gateway';
 import { isPlainPath, parentOf, relativeTo } from '@/services/device/paths';
+import type { ErrorLog } from '@/services/errorLog/errorLog';
 import type { RecordStore } from '@/services/records/recordStore';
-import { reasonCodeOf, Refusal, type ReasonCode } from '@/services/tasks/errors';
+import { Refusal, type ReasonCode } from '@/services/tasks/errors';
 import { volumeHolding, type Volumes } from '@/services/volumes/volumes';
 
 import { KeptCopies, mayBeAlias, requireOutlives, requireStillKept } from './keptCopy';
@@ -27,7 +28,8 @@ export class Guard {
     private readonly device: Device,
     private readonly volumes: Volumes,
     private readonly protectedFolders: ProtectedFolders,
-    records: RecordStore
+    records: RecordStore,
+    private readonly errorLog: ErrorLog
   ) {
     this.movedAside = new MovedAside(device, records);
   }
@@ -65,7 +67,7 @@ export class Guard {
       for (const position of allowed.filter(other => needsKeptCopy(plan, files[other]))) {
         outcomes[position] = await this.removeDuplicate(files[position], keptCopies, id).then(
           () => '',
-          reasonCodeOf
+          this.errorLog.reasonCodeOf
         );
       }
       return outcomes;

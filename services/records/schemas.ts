@@ -42,6 +42,10 @@ export type ProtectedFolder = z.infer<typeof protectedFoldersSchema>[number];
 /** A duplicate that has another name for a moment, while its kept copy is proved. */
 export const movedAsideSchema = z.object({ id: z.string(), path: z.string(), aside: z.string() });
 
+/** `text` is a description from `describeError`, which holds no file's name. */
+export const loggedErrorSchema = z.object({ ...listed, at: time, text: z.string() });
+export type LoggedError = z.infer<typeof loggedErrorSchema>;
+
 export const snapshotSchema = z.object({
   ...listed,
   volumeId: z.string(),

@@ -56,7 +56,7 @@ export class Scanner {
     private readonly shown: ShownScan
   ) {
     this.volume = shown.volume;
-    this.task = new Task(`scan:${this.volume.id}`, core.device, core.access);
+    this.task = new Task(`scan:${this.volume.id}`, core);
   }
 
   /** Resolves with the snapshot, also when it was cancelled. */

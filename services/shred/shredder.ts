@@ -6,7 +6,7 @@ import { nameOf } from '@/services/device/paths';
 import { deleteShredded, type ShredTarget } from '@/services/guard/shreddedFile';
 import type { Collection } from '@/services/records/collection';
 import type { PassCount, ShredJob } from '@/services/records/schemas';
-import { AppError, CancelledError, reasonCodeOf, Refusal } from '@/services/tasks/errors';
+import { AppError, CancelledError, Refusal } from '@/services/tasks/errors';
 import { Task, type TaskContext } from '@/services/tasks/task';
 
 import { overwriteOnce } from './overwrite';
@@ -32,7 +32,7 @@ export class Shredder {
     private readonly core: Core,
     private readonly jobs: Collection<ShredJob>
   ) {
-    this.task = new Task('shred', core.device, core.access);
+    this.task = new Task('shred', core);
   }
 
   /** Opens the system's picker. Null when the user closes it. */
@@ -136,6 +136,7 @@ export class Shredder {
     hasWritten: boolean
   ): Promise<Partial<ShredJob>> {
     const cause = await this.core.access.explain(error);
+    const reason = this.core.errorLog.reasonCodeOf(cause);
     const isCancelled = cause instanceof CancelledError;
     const wasRefused = !hasWritten && errorCodeOf(cause) === 'DENIED';
     // Any other failure of the first write may have come after some of its bytes.
@@ -143,9 +144,8 @@ export class Shredder {
       !hasWritten && (errorCodeOf(error) === 'DENIED' || error instanceof AppError);
     return {
       status: isCancelled ? 'cancelled' : 'failed',
-      error: isCancelled ? null : wasRefused ? 'CANNOT_WRITE' : reasonCodeOf(cause),
-      partlyOverwritten:
-        record.partlyOverwritten && !isUntouched && reasonCodeOf(cause) !== 'REPLACED',
+      error: isCancelled ? null : wasRefused ? 'CANNOT_WRITE' : reason,
+      partlyOverwritten: record.partlyOverwritten && !isUntouched && reason !== 'REPLACED',
       finishedAt: Date.now(),
     };
   }

@@ -1,4 +1,4 @@
-import { errorCodeOf } from '@/services/device/errors';
+import { engineCodeOf } from '@/services/device/errors';
 import type { EngineErrorCode } from '@/services/device/gateway';
 
 const ENGINE_REASONS: Record<EngineErrorCode, string> = {
@@ -36,6 +36,7 @@ export const REASONS = {
   APP_CLOSED: 'The app was closed before it finished',
   APP_CLOSED_WHILE_DELETING: 'The app was closed after the last pass',
   STILL_THERE: 'The file is still there after deleting',
+  UNEXPECTED: 'Something went wrong in the app',
 };
 export type ReasonCode = keyof typeof REASONS;
 
@@ -62,12 +63,12 @@ export class AccessRemovedError extends Refusal {
 }
 
 export function reasonCodeOf(error: unknown): ReasonCode {
-  return error instanceof Refusal ? error.reason : errorCodeOf(error);
+  return error instanceof Refusal ? error.reason : (engineCodeOf(error) ?? 'UNEXPECTED');
 }
 
 /** Never the system's own message, which may hold a path. */
 export function reasonOf(error: unknown): string {
-  return error instanceof AppError ? error.message : REASONS[errorCodeOf(error)];
+  return error instanceof AppError ? error.message : REASONS[reasonCodeOf(error)];
 }
 
 export const HISTORY_UNCHANGED = 'The history could not be changed. Free some space and try again.';

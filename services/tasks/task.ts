@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Access } from '@/services/access/access';
-import type { Device } from '@/services/device/gateway';
+import type { Core } from '@/services/core';
 
 import { AccessRemovedError, CancelledError } from './errors';
 import { runSteps, type Steps } from './steps';
@@ -43,8 +42,7 @@ export class Task<Progress, Result> {
 
   constructor(
     readonly name: string,
-    private readonly device: Device,
-    private readonly access: Access
+    private readonly core: Pick<Core, 'device' | 'access' | 'errorLog'>
   ) {}
 
   /** While a task is active, a second start joins it. */
@@ -82,16 +80,18 @@ export class Task<Progress, Result> {
   ): Promise<Result> {
     const ending: TaskState<Progress, Result> = { ...IDLE };
     this.state.setState({ ...IDLE, progress: initial });
-    const unsubscribe = this.access.state.subscribe(({ status }) => {
+    const unsubscribe = this.core.access.state.subscribe(({ status }) => {
       if (status !== 'granted') this.stop(new AccessRemovedError());
     });
     this.setAwake(true);
     try {
-      await this.access.require();
+      await this.core.access.require();
       return (ending.result = await work(this.createContext()));
     } catch (error) {
       // Lost access shows up as all sorts of errors.
-      throw (ending.error = await this.access.explain(error));
+      ending.error = await this.core.access.explain(error);
+      void this.core.errorLog.record(ending.error);
+      throw ending.error;
     } finally {
       unsubscribe();
       this.setAwake(false);
@@ -104,7 +104,7 @@ export class Task<Progress, Result> {
 
   private setAwake(awake: boolean): void {
     // The work is right without it, only likelier to be paused.
-    this.device.setAwake(this.name, awake).catch(() => {});
+    this.core.device.setAwake(this.name, awake).catch(() => {});
   }
 
   private createContext(): TaskContext<Progress> {
@@ -125,7 +125,7 @@ export class Task<Progress, Result> {
       },
       runSteps: steps =>
         runSteps(steps, async () => {
-          await this.device.pause();
+          await this.core.device.pause();
           context.throwIfStopped();
         }),
     };

@@ -61,6 +61,8 @@ export function createBrowserSystem(disk: Disk, clearCaches: () => void): System
       );
     },
 
+    shareText: async text => void (await inform(`Share with an app: ${text}`)),
+
     pickFile: () => pickInDialog(disk),
 
     async pickDate() {

@@ -1,4 +1,4 @@
-import { DeviceError, toErrorCode } from '@/services/device/errors';
+import { DeviceError, errorCodeOf } from '@/services/device/errors';
 
 import { forwardingDisk, type Disk } from '../disk';
 
@@ -15,7 +15,7 @@ export function boundHostDisk(): Disk | null {
   if (!callHost) return null;
   return forwardingDisk(async (method, args) => {
     const reply = await callHost(method, args);
-    if ('errorCode' in reply) throw new DeviceError(toErrorCode(reply.errorCode));
+    if ('errorCode' in reply) throw new DeviceError(errorCodeOf({ code: reply.errorCode }));
     return reply.value;
   });
 }

@@ -1,0 +1,32 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ScrollingContent } from '@/components/ui/Screen';
+import { useCrash, useErrorReport } from '@/hooks/useErrorLog';
+import { usePalette } from '@/hooks/usePalette';
+
+/** Stands in for the whole app, so it needs no navigator and no query client. */
+export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  useCrash(error);
+  const { share } = useErrorReport();
+  return (
+    <SafeAreaView style={[styles.fill, { backgroundColor: usePalette().background }]}>
+      <ScrollingContent>
+        <EmptyState
+          icon={{ icon: 'alert-circle-outline', tone: 'red' }}
+          title="Something went wrong"
+          body="This screen could not be shown. The details stay on this phone, and name none of your files."
+        >
+          <Button title="Try again" onPress={() => void retry()} />
+          <Button kind="soft" title="Share the details" onPress={share} />
+        </EmptyState>
+      </ScrollingContent>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
