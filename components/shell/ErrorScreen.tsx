@@ -1,6 +1,6 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
@@ -16,17 +16,19 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
   return (
     <SafeAreaView style={[styles.fill, { backgroundColor: usePalette().background }]}>
       <ScrollingContent>
-        <EmptyState
-          icon={{ icon: 'alert-circle-outline', tone: 'red' }}
-          title="Something went wrong"
-          body="This screen could not be shown. The details stay on this phone, and name none of your files."
-        >
-          <Button title="Try again" onPress={() => void retry()} />
-          <Button kind="soft" title="Share the details" onPress={share} />
-        </EmptyState>
+        <View style={styles.middle}>
+          <EmptyState
+            icon={{ icon: 'alert-circle-outline', tone: 'red' }}
+            title="Something went wrong"
+            body="This screen could not be shown. The details stay on this phone, and name none of your files."
+          >
+            <Button title="Try again" onPress={() => void retry()} />
+            <Button kind="soft" title="Share the details" onPress={share} />
+          </EmptyState>
+        </View>
       </ScrollingContent>
     </SafeAreaView>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, middle: { marginVertical: 'auto' } });
