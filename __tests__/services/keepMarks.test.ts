@@ -215,3 +215,15 @@ describe("the user's choices", () => {
     expect(selectedOf(phone)).toEqual(['y.pdf']);
   });
 });
+
+test.each([
+  ...['DCIM/2024Rome', 'DCIM/20240501', 'DCIM', 'DCIM/Camera/To print', 'DCIM/100MEDIA'].map(
+    other => ['DCIM/Camera', other]
+  ),
+  ...['DCIM/2024Rome', 'DCIM', 'DCIM/100CANON/Best'].map(other => ['DCIM/100CANON', other]),
+])("the copy in %s is the camera's, against a newer one in %s", async (camera, other) => {
+  const phone = await searched({ [`${camera}/a.jpg`]: copy(0), [`${other}/a.jpg`]: copy(5) });
+  expect(selectedOf(phone)).toEqual([]);
+  phone.tools.duplicates.setKeepRule('original');
+  expect(selectedOf(phone)).toEqual([`${other}/a.jpg`]);
+});

@@ -22,8 +22,9 @@ const WORDS: Record<KeepReason, string> = {
 };
 
 export function wordsForKeeping(copy: Copy, rule: KeepRule): string[] {
+  const isCameras = copy.standing === Standing.camera || copy.standing === Standing.otherCamera;
   const words = reasonsToKeep(copy, rule).map(reason =>
-    reason === 'original' && copy.standing === Standing.camera ? "the camera's copy" : WORDS[reason]
+    reason === 'original' && isCameras ? "the camera's copy" : WORDS[reason]
   );
   return words.length === 0 && copy.chosenKeep ? ['your choice'] : words;
 }

@@ -11,12 +11,17 @@ import type { FileEntry } from '@/types/storage';
 /** How good a home a place is for the one copy that stays. Lower is better. */
 export const Standing = {
   protected: 0,
+  /** `DCIM/Camera` itself. */
   camera: 1,
-  own: 2,
-  received: 3,
+  /** Such as `DCIM/100CANON`. */
+  otherCamera: 2,
+  /** `DCIM` itself, a folder inside a camera's, or what may be an album named after its year. */
+  nearCamera: 3,
+  own: 4,
+  received: 5,
   /** An uninstall wipes it. */
-  underAndroid: 4,
-  fleeting: 5,
+  underAndroid: 6,
+  fleeting: 7,
 } as const;
 
 export interface RankedFile extends FileEntry {
@@ -24,13 +29,18 @@ export interface RankedFile extends FileEntry {
 }
 
 const FLEETING_NAME = /(^|\/)(\.[^/]*|caches?|lost\.dir)(\/|$)/i;
+const OTHER_CAMERA = /^dcim\/(?!(19|20)\d\d)[^/]+$/;
 const COPY_NAME = /^copy (\(\d+\) )?of | ?\(\d+\)$|[ _-]\(?copy( \d+)?\)?$/i;
 
 /** By the file's path from its volume's root, protection aside. */
 export function standingOf(relativePath: string, folderInfo: FolderInfo): number {
   if (FLEETING_NAME.test(relativePath)) return Standing.fleeting;
   if (isUnderAndroid(folderInfo)) return Standing.underAndroid;
-  if (isCameraFolder(folderInfo)) return Standing.camera;
+  if (isCameraFolder(folderInfo)) {
+    const folder = parentOf(relativePath).toLowerCase();
+    if (folder === 'dcim/camera') return Standing.camera;
+    return OTHER_CAMERA.test(folder) ? Standing.otherCamera : Standing.nearCamera;
+  }
   const isReceived =
     folderInfo.area === 'download' ||
     isFromMessenger(folderInfo) ||
