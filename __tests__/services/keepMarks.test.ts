@@ -227,3 +227,25 @@ test.each([
   phone.tools.duplicates.setKeepRule('original');
   expect(selectedOf(phone)).toEqual([`${other}/a.jpg`]);
 });
+
+test.each([
+  ['game.bin', 'game.cue'],
+  ['page.html', 'page_files/a.css'],
+])('%s is needed even in Download, beside %s', async (name, companion) => {
+  const files = { [`Download/${name}`]: copy(), [`Backup/${name}`]: copy(5) };
+  expect(selectedOf(await searched(files))).toEqual([`Download/${name}`]);
+  expect(selectedOf(await searched({ ...files, [`Download/${companion}`]: 'x' }))).toEqual([]);
+});
+
+test('a copy that has become needed is kept, also in a group that the user changed', async () => {
+  const phone = await searched({
+    'DCIM/Camera/a.jpg': copy(9),
+    'Raw/a.jpg': copy(1),
+    'Old/a.jpg': copy(2),
+    'Z/a.jpg': copy(3),
+  });
+  phone.tools.duplicates.toggleKeep(groupsOf(phone)[0].id, phone.at('Old/a.jpg'));
+  phone.add('Raw/.stfolder/');
+  await phone.tools.duplicates.find();
+  expect(selectedOf(phone)).toEqual(['Z/a.jpg']);
+});

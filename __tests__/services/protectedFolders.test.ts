@@ -142,3 +142,18 @@ test('a list that could not be read at launch is read again before a removal', a
   phone.store.multiGet = multiGet;
   expect((await removePaths(phone, phone.at('Keep/a.jpg'))).failures[0].reason).toBe('PROTECTED');
 });
+
+test('a protected copy on a card stays Keep when the list changes while the card is out', async () => {
+  const phone = await launchWith({ 'Else/x': 1 });
+  phone.insertCard();
+  phone.tree.addFile(`${CARD}/Keep/a.jpg`, copy(0));
+  phone.tree.addFile(`${CARD}/DCIM/Camera/a.jpg`, copy(5));
+  await phone.app.resume();
+  await phone.app.protectedFolders.protect(`${CARD}/Keep`);
+  const { duplicates } = phone.app.toolsFor(phone.app.volumes.mounted[1]);
+  await duplicates.find();
+  phone.volumes.pop();
+  await phone.app.resume();
+  await phone.app.protectedFolders.protect(phone.at('Else'));
+  expect(duplicates.state.getState().result.groups[0].copies[1].reasons).toContain('protected');
+});

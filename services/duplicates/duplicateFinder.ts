@@ -112,7 +112,9 @@ export class DuplicateFinder {
     });
   }
 
-  private readonly isProtected = (path: string): boolean => this.core.protectedFolders.covers(path);
+  /** Also while this volume's card is out. */
+  private readonly isProtected = (path: string): boolean =>
+    this.core.protectedFolders.covers(path, [this.scanner.volume]);
 
   private async search(context: TaskContext<DuplicateProgress>): Promise<DuplicateResult> {
     const { device, access, preferences, volumes } = this.core;

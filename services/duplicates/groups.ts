@@ -21,7 +21,7 @@ export interface FoundGroup {
   copies: FoundCopy[];
 }
 
-export interface Copy extends RankedFile {
+export interface Copy extends FoundCopy {
   /** All that speaks for keeping it, under either rule. */
   reasons: KeepReason[];
   /** The user's own mark. Once they change one, every copy in the group has one. */
@@ -92,7 +92,8 @@ export function withKeepToggled(
 
 /**
  * Carries the user's choices over to a group that was marked afresh. A Keep always holds. A Remove
- * holds only while no copy is new or edited, and every copy that they kept is still there.
+ * holds only while no copy is new or edited, every copy that they kept is still there, and its own
+ * copy has not become needed.
  */
 export function withChoicesOf(earlier: DuplicateGroup, group: DuplicateGroup): DuplicateGroup {
   const before = new Map(earlier.copies.map(copy => [copy.path, copy]));
@@ -101,8 +102,8 @@ export function withChoicesOf(earlier: DuplicateGroup, group: DuplicateGroup): D
     group.copies.every(copy => before.get(copy.path)?.modifiedAt === copy.modifiedAt) &&
     earlier.copies.every(copy => !copy.chosenKeep || paths.has(copy.path));
   const copies = group.copies.map(copy => {
-    const chosenKeep = before.get(copy.path)?.chosenKeep;
-    return chosenKeep || isUnchanged ? { ...copy, chosenKeep } : copy;
+    const { chosenKeep, need } = before.get(copy.path) ?? {};
+    return chosenKeep || (isUnchanged && copy.need === need) ? { ...copy, chosenKeep } : copy;
   });
   return { ...group, copies, isLeftOut: earlier.isLeftOut };
 }

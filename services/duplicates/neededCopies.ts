@@ -1,6 +1,11 @@
 import { kindOf, type FileKind } from '@/services/categories/fileKinds';
 import type { FolderInfo } from '@/services/categories/folderInfo';
-import { stemOf, type FolderUse, type SurveyedFolder } from '@/services/fileIndex/folderSurvey';
+import {
+  companionOf,
+  stemOf,
+  type FolderUse,
+  type SurveyedFolder,
+} from '@/services/fileIndex/folderSurvey';
 import { isStandardFolder } from '@/services/guard/standardFolders';
 
 /** Why something may need a copy where it lies, however many others there are. */
@@ -33,13 +38,13 @@ export function needOf(
   if (folderInfo.area === 'appPrivate') return 'appData';
   if (folder.use) return folder.use;
   const name = fileName.toLowerCase();
-  const stem = stemOf(name);
+  const companion = companionOf(name, folder);
+  if (companion) return companion;
   const kind = kindOf(name);
   const standsAlone = STANDS_ALONE.includes(kind) && !AMBIGUOUS_NAME.test(name);
   const isDownload = folderPath.toLowerCase() === 'download';
   if (!standsAlone) return isDownload ? null : 'appFile';
-  if (folder.sidecarOwners.has(stem) || folder.sidecarOwners.has(name)) return 'sidecar';
   if (kind !== 'photo' || isDownload) return null;
-  if (ART_NAME.test(stem)) return 'albumArt';
+  if (ART_NAME.test(stemOf(name))) return 'albumArt';
   return folder.pageStems.length > 0 && !isStandardFolder(folderPath) ? 'website' : null;
 }

@@ -16,6 +16,8 @@ export interface SurveyedFolder {
   sidecarOwners: Set<string>;
   /** The stems of its web pages, in lower case. */
   pageStems: string[];
+  /** The stems of the pages that its subfolders are named after. */
+  savedPageStems: Set<string>;
 }
 
 /** A file or folder of this name, in lower case, shows what its parent is used for. */
@@ -44,6 +46,17 @@ export function stemOf(name: string): string {
   return dot > 0 ? name.slice(0, dot) : name;
 }
 
+const pageStemOf = (folderName: string): string => PAGE_FOLDER.exec(folderName)?.[1] ?? '';
+
+/** Whether a file of this lower-case name has a sidecar, or a saved page's folder, beside it. */
+export function companionOf(name: string, folder: SurveyedFolder): 'sidecar' | 'website' | null {
+  const stem = stemOf(name);
+  const extension = name.slice(stem.length + 1);
+  if (PAGE_EXTENSIONS.has(extension) && folder.savedPageStems.has(stem)) return 'website';
+  const isOwner = folder.sidecarOwners.has(stem) || folder.sidecarOwners.has(name);
+  return isOwner && !SIDECAR_EXTENSIONS.has(extension) ? 'sidecar' : null;
+}
+
 /** The lower-case names in one folder that can say something of it. Media files never do. */
 function* tellingNamesIn(index: FileIndex, id: number, isTelling: Uint8Array): Steps<string[]> {
   const names: string[] = [];
@@ -68,7 +81,7 @@ function inferredUseOf(
   isParentShared: boolean
 ): FolderUse | null {
   if (name.startsWith('.')) return 'hiddenFolder';
-  const isOfPage = parent.pageStems.includes(PAGE_FOLDER.exec(name)?.[1] ?? '');
+  const isOfPage = parent.pageStems.includes(pageStemOf(name));
   const holdsAssets = !isParentShared && parent.pageStems.length > 0 && ASSET_FOLDER.test(name);
   return isOfPage || holdsAssets ? 'website' : null;
 }
@@ -86,6 +99,7 @@ function* surveyOne(
     use: parent?.use ?? null,
     sidecarOwners: new Set(),
     pageStems: [],
+    savedPageStems: new Set(),
   };
   const isOpen = (): boolean => folder.use === null || folder.use === 'website';
   if (!isOpen()) return folder;
@@ -100,6 +114,11 @@ function* surveyOne(
     // `a.xmp`, `a.cr3.xmp` and `film.en.srt` all name their owner.
     if (SIDECAR_EXTENSIONS.has(extension)) folder.sidecarOwners.add(stem).add(stemOf(stem));
   });
+  yield* eachInSteps(
+    folder.pageStems.length > 0 ? folders.childrenOf(id) : [],
+    NAMES_PER_STEP,
+    child => folder.savedPageStems.add(pageStemOf(folders.names[child].toLowerCase()))
+  );
   if (repositoryParts.size === BARE_REPOSITORY.length) folder.use = 'repository';
   if (parent && isOpen()) {
     const isParentShared = parent.pageStems.length > 0 && isShared(folders.parents[id]);

@@ -52,8 +52,8 @@ export class ProtectedFolders {
     else this.state.setState({ folders: stored === 'absent' ? [] : stored, problem: null });
   }
 
-  covers(path: string): boolean {
-    return protectorOf(path, this.state.getState().folders, this.volumes.mounted) !== undefined;
+  covers(path: string, volumes: Volume[] = this.volumes.mounted): boolean {
+    return protectorOf(path, this.state.getState().folders, volumes) !== undefined;
   }
 
   /** The protected folders of one volume, relative to its root. */
