@@ -2,7 +2,7 @@ import { planForFiles } from '@/services/cleanup/plan';
 import { DeviceError } from '@/services/device/errors';
 
 import { copy, groupsOf, planOf, removeSelected, searched } from '../support/duplicates';
-import { launchWith, LONG_AGO, withInodesByPath } from '../support/phone';
+import { launchWith, LONG_AGO, MemoryPhone, withInodesByPath } from '../support/phone';
 
 const PAIR = { 'kept.jpg': copy(1), 'spare.jpg': copy() };
 const reasonsOf = ({ failures }) => failures.map(({ reason }) => reason);
@@ -293,3 +293,22 @@ describe('the shredder', () => {
     });
   });
 });
+
+test.each([false, true])(
+  'a second path to any kept copy stays, not only to the proved one (protected: %s)',
+  async isProtected => {
+    const phone = new MemoryPhone({
+      'DCIM/Camera/a.jpg': copy(isProtected ? 9 : 0),
+      'Family/a.jpg': copy(5),
+    });
+    phone.node('').children.set('View', phone.node('Family'));
+    await phone.launch(null, withInodesByPath(phone.device));
+    for (const folder of isProtected ? ['DCIM', 'Family'] : [])
+      await phone.app.protectedFolders.protect(phone.at(folder));
+    await phone.tools.duplicates.find();
+    expect((await removeSelected(phone)).failures).toEqual([
+      { path: phone.at('View/a.jpg'), reason: 'KEPT_COPY_IS_SAME_FILE' },
+    ]);
+    expect(phone.has('Family/a.jpg')).toBe(true);
+  }
+);

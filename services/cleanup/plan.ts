@@ -4,7 +4,12 @@ import type { FileEntry } from '@/types/storage';
 
 export interface PlannedFile extends FileEntry {
   /** A duplicate goes only while it, and one of the kept copies, still has this hash. */
-  twinOf?: { sha256: string; keptCopies: FileEntry[] };
+  twinOf?: {
+    sha256: string;
+    keptCopies: FileEntry[];
+    /** They are in worse places, and prove nothing. But the duplicate may be a second path to one. */
+    otherKeptCopies?: FileEntry[];
+  };
 }
 
 /** What the Review sheet shows, and all that a cleanup may touch. */

@@ -117,7 +117,11 @@ export function bestKeptCopiesOf({ copies }: DuplicateGroup, rule: KeepRule): Co
 
 export function planForGroups(groups: DuplicateGroup[], rule: KeepRule): RemovalPlan {
   const files = groups.flatMap(group => {
-    const twinOf = { sha256: group.id, keptCopies: bestKeptCopiesOf(group, rule) };
+    const keptCopies = bestKeptCopiesOf(group, rule);
+    const otherKeptCopies = group.copies.filter(
+      copy => isKept(copy, rule) && copy.standing !== keptCopies[0].standing
+    );
+    const twinOf = { sha256: group.id, keptCopies, otherKeptCopies };
     return spareCopiesOf(group, rule).map(copy => ({ ...copy, twinOf }));
   });
   return planForFiles('duplicates', files);

@@ -7,7 +7,7 @@ import type { RecordStore } from '@/services/records/recordStore';
 import { Refusal, type ReasonCode } from '@/services/tasks/errors';
 import { volumeHolding, type Volumes } from '@/services/volumes/volumes';
 
-import { KeptCopies, mayBeAlias, requireOutlives, requireStillKept } from './keptCopy';
+import { KeptCopies, possibleAliasesOf, requireNotFollowedBy, requireStillKept } from './keptCopy';
 import { MovedAside } from './movedAside';
 import type { ProtectedFolders } from './protectedFolders';
 import { isUnchanged, unlinkIfUnchanged, unlinkOne } from './recheck';
@@ -112,9 +112,11 @@ export class Guard {
     // Reading took time.
     await this.requireAllowed(file.path);
     await requireStillKept(device, kept);
-    if (!mayBeAlias(file, kept)) return unlinkOne(device, id, file);
+    const aliases = possibleAliasesOf(file);
+    if (aliases.length === 0) return unlinkOne(device, id, file);
     return this.movedAside.removeAside(file.path, async aside => {
-      await requireOutlives(device, kept, aside);
+      for (const alias of aliases) await requireNotFollowedBy(device, alias, aside);
+      await requireStillKept(device, kept);
       await unlinkOne(device, id, { ...file, path: aside });
     });
   }

@@ -61,30 +61,31 @@ export async function requireStillKept({ engine }: Device, kept: ProvedCopy): Pr
   if (!now || identityOf(now) !== identityOf(kept)) throw new Refusal('KEPT_COPY_CHANGED');
 }
 
-/** Some mounts number their inodes afresh, so two paths that look this alike may be one file. */
-export function mayBeAlias(file: FileEntry, kept: FileEntry): boolean {
-  return (
-    file.modifiedAt === kept.modifiedAt &&
-    foldCase(nameOf(file.path)) === foldCase(nameOf(kept.path))
+/** Some mounts number their inodes afresh, so a kept copy that looks this alike may be the file itself. */
+export function possibleAliasesOf({ path, modifiedAt, twinOf }: PlannedFile): FileEntry[] {
+  const name = foldCase(nameOf(path));
+  const looksAlike = (kept: FileEntry): boolean =>
+    kept.modifiedAt === modifiedAt && foldCase(nameOf(kept.path)) === name;
+  return [twinOf?.keptCopies, twinOf?.otherKeptCopies].flatMap(
+    copies => copies?.filter(looksAlike) ?? []
   );
 }
 
 /**
- * With the file renamed to `aside`, throws unless the kept copy stayed where it was. A mount may
- * answer for the old name from its cache, but it cannot have cached the new one.
+ * With the file renamed to `aside`, throws if the kept copy was renamed with it. A mount may answer
+ * for the old name from its cache, but it cannot have cached the new one.
  */
-export async function requireOutlives(
-  device: Device,
-  kept: ProvedCopy,
+export async function requireNotFollowedBy(
+  { engine }: Device,
+  kept: FileEntry,
   aside: string
 ): Promise<void> {
   const besideKept = joinPath(parentOf(kept.path), nameOf(aside));
   const hasFollowed =
     besideKept !== aside &&
-    (await device.engine.inspectFile(besideKept).then(
+    (await engine.inspectFile(besideKept).then(
       () => true,
       (error: unknown) => (errorCodeOf(error) === 'NOT_FOUND' ? false : Promise.reject(error))
     ));
   if (hasFollowed) throw new Refusal('KEPT_COPY_IS_SAME_FILE');
-  await requireStillKept(device, kept);
 }
