@@ -32,7 +32,7 @@ export interface Core {
 export function createCore(device: Device): Core {
   const notices = new Notices();
   const records = new RecordStore(device.store, notices);
-  const errorLog = new ErrorLog(device, records);
+  const errorLog = new ErrorLog(records);
   const volumes = new Volumes(device, notices);
   const protectedFolders = new ProtectedFolders(records, volumes);
   return {

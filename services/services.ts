@@ -39,7 +39,6 @@ export function createServices(device: Device): Services {
   const toolsByVolume = new Map<string, VolumeTools>();
   const cleaner = new Cleaner(core);
   const shredHistory = new ShredHistory(core, cleaner);
-  device.beforeCrash(error => core.errorLog.record(error));
   core.records.makeRoom = bytes => makeRoom(bytes, core, cleaner.jobs, shredHistory.jobs);
   core.changes.subscribe({ apply: () => core.protectedFolders.saveIfUnsaved() });
 

@@ -14,10 +14,7 @@ const KEPT_ERRORS = 5;
 export class ErrorLog {
   readonly entries: Collection<LoggedError>;
 
-  constructor(
-    private readonly device: Device,
-    records: RecordStore
-  ) {
+  constructor(records: RecordStore) {
     this.entries = new Collection(records, 'error:', loggedErrorSchema);
   }
 
@@ -26,9 +23,10 @@ export class ErrorLog {
     if (error instanceof AppError || !['IO', 'UNEXPECTED'].includes(reasonCodeOf(error))) return;
     const { entries } = this;
     const text = describeError(error);
+    const order = entries.nextOrder();
     // One fault that strikes for each of a thousand files must not push out all the others.
-    const id = entries.items.find(entry => entry.text === text)?.id ?? this.device.newId();
-    await entries.put({ id, order: entries.nextOrder(), at: Date.now(), text });
+    const id = entries.items.find(entry => entry.text === text)?.id ?? String(order);
+    await entries.put({ id, order, at: Date.now(), text });
     await entries.remove(entries.items.slice(KEPT_ERRORS));
   }
 
