@@ -5,7 +5,7 @@ import { allFiles } from '@/services/query/matches';
 import { matchFiles } from '@/services/query/matchFiles';
 import { runAtOnce } from '@/services/tasks/steps';
 
-import { CARD, manyFiles, MB, scanned } from '../support/phone';
+import { CARD, GB, LONG_AGO, manyFiles, MB, scanned } from '../support/phone';
 
 const THREE = { 'a.pdf': 1, 'locked/b.pdf': 2, 'c.pdf': 4 };
 const jobOf = phone => phone.app.cleaner.jobs.items[0];
@@ -312,5 +312,45 @@ describe('figures stay true', () => {
     phone.insertCard();
     await phone.app.resume();
     expect(phone.notices).toEqual([]);
+  });
+});
+
+test('used space is measured after a cleanup, and not worked out from what went', async () => {
+  const phone = await scanned({ 'Movies/a.mp4': 5 * GB, 'DCIM/.thumbnails/old': 1 });
+  phone.add('DCIM/.thumbnails/new', 2 * GB);
+  const files = (await phone.tools.cache.find()).flatMap(item => item.files);
+  await phone.app.cleaner.confirm({ tool: 'cache', files, folders: [] });
+  expect(phone.snapshot.usedBytes).toBe(5 * GB);
+
+  phone.tree.put(phone.at('Films/a.mp4'), phone.node('Movies/a.mp4'));
+  phone.tree.remove(phone.at('Movies/a.mp4'));
+  expect((await phone.remove('Movies/a.mp4')).freedBytes).toBe(0);
+  expect(phone.snapshot.usedBytes).toBe(5 * GB);
+});
+
+test('a card that was pulled before Confirm stops the cleanup with that reason', async () => {
+  const phone = await scanned({});
+  phone.insertCard();
+  await phone.app.resume();
+  phone.pullCard();
+  await phone.app.resume();
+  const files = [{ path: `${CARD}/a.txt`, sizeBytes: 6, modifiedAt: LONG_AGO }];
+  expect(await phone.app.cleaner.confirm({ tool: 'dashboard', files, folders: [] })).toMatchObject({
+    stoppedBy: 'VOLUME_REMOVED',
+    failures: [],
+  });
+});
+
+test('a folder that stays for a changed file is not said to hold unseen items', async () => {
+  const phone = await scanned({ 'Trip/a.jpg': 1, 'Trip/b.jpg': 2 });
+  const plan = {
+    ...phone.planFor('Trip/a.jpg', 'Trip/b.jpg'),
+    folders: [phone.at('Trip')],
+    wholeFolders: { leavesUnseen: false },
+  };
+  phone.node('Trip/a.jpg').modifiedAt += 5000;
+  expect(await phone.app.cleaner.confirm(plan)).toMatchObject({
+    hasLeftovers: false,
+    failures: [{ path: phone.at('Trip/a.jpg'), reason: 'CHANGED' }],
   });
 });

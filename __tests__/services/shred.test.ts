@@ -2,7 +2,7 @@ import { DeviceError } from '@/services/device/errors';
 import { CHUNK_BYTES, isConfirmation, progressOf } from '@/services/shred/passPlan';
 import { failureOf } from '@/services/shred/shredHistory';
 
-import { launchWith, scanned } from '../support/phone';
+import { CARD, launchWith, scanned } from '../support/phone';
 
 const FILES = { 'Documents/secret.pdf': 3 * CHUNK_BYTES, 'other.pdf': 1 };
 const SECRET = 'Documents/secret.pdf';
@@ -302,4 +302,25 @@ test.each([
 test('a cloud document is refused, though a file of its name and size is on the phone', async () => {
   const phone = await launchWith({ 'a.pdf': 5 });
   await expect(phone.choose('a.pdf', 'cloud')).rejects.toThrow('Cannot write to this file');
+});
+
+test('a card that is pulled after the last pass leaves the flag on, and the file listed', async () => {
+  const phone = await launchWith({});
+  phone.insertCard();
+  phone.tree.addFile(`${CARD}/s.txt`);
+  await phone.app.resume();
+  const { scanner, shown } = phone.app.toolsFor(phone.app.volumes.mounted[1]);
+  await scanner.scan();
+  phone.system.pickFile = async () => ({ path: `${CARD}/s.txt` });
+  phone.onCall('renameFile', 1, () => phone.pullCard());
+  await phone.app.shredder.shred({
+    target: await phone.app.shredder.choose(),
+    passes: 1,
+    typed: 'SHRED',
+  });
+  expect(phone.app.shredHistory.jobs.items[0]).toMatchObject({
+    partlyOverwritten: true,
+    error: 'VOLUME_REMOVED',
+  });
+  expect(shown.state.getState().index.fileCount).toBe(1);
 });

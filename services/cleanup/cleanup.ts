@@ -1,13 +1,13 @@
 import type { StorageChanges } from '@/services/changes/changeFeed';
 import type { Core } from '@/services/core';
 import { errorCodeOf } from '@/services/device/errors';
+import { relativeTo } from '@/services/device/paths';
 import type { Outcome } from '@/services/guard/guard';
 import type { Failure } from '@/services/records/schemas';
-import { Refusal, type ReasonCode } from '@/services/tasks/errors';
+import type { ReasonCode } from '@/services/tasks/errors';
 import { inParallel } from '@/services/tasks/inParallel';
 import type { TaskContext } from '@/services/tasks/task';
-import { volumeHolding } from '@/services/volumes/volumes';
-import type { FileEntry, Volume } from '@/types/storage';
+import type { FileEntry } from '@/types/storage';
 
 import { tellMediaStore } from './mediaStore';
 import { FolderTotals } from './overview';
@@ -40,7 +40,6 @@ const LOOKS_AT_ONCE = 8;
 export class Cleanup {
   readonly summary: CleanupSummary;
   readonly removedByFolder = new FolderTotals();
-  private readonly cards: Volume[];
   private doneCount = 0;
 
   constructor(
@@ -49,7 +48,6 @@ export class Cleanup {
     private readonly changes: StorageChanges,
     private readonly context: TaskContext<CleanupProgress>
   ) {
-    this.cards = core.volumes.mounted.filter(volume => !volume.isPrimary);
     const hasLeftovers = plan.wholeFolders?.leavesUnseen ?? false;
     this.summary = {
       itemCount: itemCountOf(plan),
@@ -157,16 +155,15 @@ export class Cleanup {
     }
     const hasChanged = outcome === 'NOT_EMPTY' || outcome === 'WRONG_KIND';
     if (hasChanged) changes.filledFolders.push(path);
-    if (hasChanged && this.plan.wholeFolders) summary.hasLeftovers = true;
-    else summary.failures.push({ path, reason: hasChanged ? 'CHANGED' : outcome });
+    if (!hasChanged || !this.plan.wholeFolders)
+      summary.failures.push({ path, reason: hasChanged ? 'CHANGED' : outcome });
+    // A failure inside it has its own row, and says why the folder stays.
+    else summary.hasLeftovers ||= !summary.failures.some(failure => relativeTo(path, failure.path));
   }
 
   /** Without access, or on a pulled card, every item would merely look gone. */
   private async requireStorage(paths: string[]): Promise<void> {
-    const { access, volumes } = this.core;
-    await access.require();
-    for (const card of new Set(paths.flatMap(path => volumeHolding(this.cards, path) ?? []))) {
-      await volumes.require(card).catch(() => Promise.reject(new Refusal('VOLUME_REMOVED')));
-    }
+    await this.core.access.require();
+    await this.core.volumes.requireMounted(paths);
   }
 }

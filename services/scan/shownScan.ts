@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { ChangeListener, IndexChanges, StorageChanges } from '@/services/changes/changeFeed';
+import { goneAmong } from '@/services/changes/goneAmong';
 import type { Core } from '@/services/core';
-import { errorCodeOf } from '@/services/device/errors';
 import { relativeTo } from '@/services/device/paths';
 import { applyChanges } from '@/services/fileIndex/applyChanges';
 import { FileIndex } from '@/services/fileIndex/fileIndex';
@@ -11,10 +11,8 @@ import { findGrowth, type Growth } from '@/services/growth/findGrowth';
 import { measureFolders } from '@/services/growth/folderSizes';
 import { COULD_NOT_SAVE } from '@/services/records/recordStore';
 import type { ScanSnapshot } from '@/services/records/schemas';
-import { inParallel } from '@/services/tasks/inParallel';
 import { SerialQueue } from '@/services/tasks/serialQueue';
 import { runToEnd } from '@/services/tasks/steps';
-import { volumeHolding } from '@/services/volumes/volumes';
 import type { FileEntry, Volume } from '@/types/storage';
 
 import { baselineOf, isUsable, scopeOf } from './snapshots';
@@ -29,7 +27,6 @@ export interface ShownState {
   revision: number;
 }
 
-const LOOKS_AT_ONCE = 8;
 const SEEN_EVERY_MS = 3_600_000;
 
 /** The one index of a volume, from which all its figures come. It keeps it true, and saved. */
@@ -44,8 +41,6 @@ export class ShownScan implements ChangeListener {
   private readonly queue = new SerialQueue();
   /** While any is under way here, the index may hold files that are gone, and must not be saved. */
   private readonly jobsUnderWay = new Set<StorageChanges>();
-  /** The scan measured used space while a job was freeing some of it. */
-  private mustMeasureAgain = false;
 
   constructor(
     private readonly core: Core,
@@ -91,7 +86,6 @@ export class ShownScan implements ChangeListener {
         finished,
         missed.length > 0 ? this.usedBytesNow() : undefined
       );
-      this.mustMeasureAgain = this.jobsUnderWay.size > 0;
       this.show(snapshot, index);
       void this.queue.add(async () => {
         await this.save();
@@ -146,12 +140,8 @@ export class ShownScan implements ChangeListener {
       if (!snapshot || !(hasChanged || wasWithdrawn)) return;
       await indexStore.withdraw(this.volume.id);
       if (index) {
-        const freedBytes = await runToEnd(applyChanges(index, changes), device);
-        const usedBytes = this.mustMeasureAgain
-          ? this.usedBytesNow()
-          : Math.max(0, snapshot.usedBytes - freedBytes);
-        this.mustMeasureAgain &&= this.jobsUnderWay.size > 0;
-        this.show(summaryOf(index, snapshot, usedBytes), index);
+        await runToEnd(applyChanges(index, changes), device);
+        this.show(summaryOf(index, snapshot, this.usedBytesNow()), index);
       } else if (hasChanged) {
         // Figures with no index behind them cannot follow a change.
         this.state.setState({ snapshot: null });
@@ -209,19 +199,8 @@ export class ShownScan implements ChangeListener {
     index: FileIndex,
     { forgottenNames }: StorageChanges
   ): Promise<FileEntry[]> {
-    const { device, access, volumes } = this.core;
-    const named = await runToEnd(findByName(index, forgottenNames), device);
-    const gone: FileEntry[] = [];
-    await inParallel(named, LOOKS_AT_ONCE, async file => {
-      const error = await device.engine.inspectFile(file.path).then(() => null, errorCodeOf);
-      if (error === 'NOT_FOUND') gone.push(file);
-    });
-    // Without access, or without the card, every file looks gone.
-    const canTell =
-      gone.length > 0 &&
-      volumeHolding(volumes.mounted, index.root) &&
-      (await access.recheck().catch(() => false));
-    return canTell ? gone : [];
+    const named = await runToEnd(findByName(index, forgottenNames), this.core.device);
+    return goneAmong(this.core, named, ({ path }) => path);
   }
 
   /** The app's private cache lies on no volume, and takes its space from the primary one. */

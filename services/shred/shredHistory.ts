@@ -1,10 +1,9 @@
+import { goneAmong } from '@/services/changes/goneAmong';
 import type { Cleaner } from '@/services/cleanup/cleaner';
 import type { Core } from '@/services/core';
-import { errorCodeOf } from '@/services/device/errors';
 import { Collection } from '@/services/records/collection';
 import { shredJobSchema, type ShredJob } from '@/services/records/schemas';
 import { AppError, HISTORY_UNCHANGED, REASONS } from '@/services/tasks/errors';
-import { volumeHolding } from '@/services/volumes/volumes';
 
 function interruptionOf({ status }: ShredJob): Partial<ShredJob> {
   return {
@@ -49,19 +48,12 @@ export class ShredHistory {
 
   /** Takes the flag off each entry whose damaged file has since been deleted elsewhere. */
   async recheckFlags(): Promise<void> {
-    const { device, access, volumes } = this.core;
-    const gone = new Set<ShredJob>();
-    for (const job of this.jobs.items.filter(flagsDamage)) {
-      const error = await device.engine.inspectFile(job.originalPath).then(() => null, errorCodeOf);
-      // Such a file may be left under the job's id.
-      if (error === 'NOT_FOUND' && job.error !== 'APP_CLOSED_WHILE_DELETING') gone.add(job);
-    }
-    // Without access, or without the card, every file looks gone.
-    if (gone.size === 0 || !(await access.recheck())) return;
-    await volumes.refresh();
-    await this.unflag(
-      job => gone.has(job) && volumeHolding(volumes.mounted, job.originalPath) !== undefined
+    // Such a file may be left under the job's id.
+    const flagged = this.jobs.items.filter(
+      job => flagsDamage(job) && job.error !== 'APP_CLOSED_WHILE_DELETING'
     );
+    const gone = await goneAmong(this.core, flagged, job => job.originalPath);
+    await this.unflag(job => gone.includes(job));
   }
 
   /** Deletes the entries, and their files' names from all records but other entries. A running job stays. */

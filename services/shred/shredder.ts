@@ -1,4 +1,5 @@
 import type { StorageChanges } from '@/services/changes/changeFeed';
+import { goneAmong } from '@/services/changes/goneAmong';
 import { tellMediaStore } from '@/services/cleanup/mediaStore';
 import type { Core } from '@/services/core';
 import { errorCodeOf } from '@/services/device/errors';
@@ -124,7 +125,10 @@ export class Shredder {
   ): Promise<void> {
     const now = await this.core.device.engine.inspectFile(target.path).catch(() => null);
     if (now) changes.editedFiles.push({ ...target, ...now });
-    else if (status === 'deleting') {
+    else if (
+      status === 'deleting' &&
+      (await goneAmong(this.core, [target], ({ path }) => path)).length > 0
+    ) {
       changes.removedFiles.push(target);
       changes.forgottenNames.push(fileName);
     }
@@ -135,7 +139,11 @@ export class Shredder {
     record: ShredJob,
     hasWritten: boolean
   ): Promise<Partial<ShredJob>> {
-    const cause = await this.core.access.explain(error);
+    const { access, volumes } = this.core;
+    const cause = await volumes.requireMounted([record.originalPath]).then(
+      () => access.explain(error),
+      (removal: unknown) => removal
+    );
     const reason = this.core.errorLog.reasonCodeOf(cause);
     const isCancelled = cause instanceof CancelledError;
     const wasRefused = !hasWritten && errorCodeOf(cause) === 'DENIED';

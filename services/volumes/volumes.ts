@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Device } from '@/services/device/gateway';
 import { relativeTo } from '@/services/device/paths';
 import type { Notices } from '@/services/notices/notices';
-import { AppError } from '@/services/tasks/errors';
+import { AppError, Refusal } from '@/services/tasks/errors';
 import type { Capacity, Volume } from '@/types/storage';
 
 export interface MountedVolume extends Volume {
@@ -24,7 +24,7 @@ const removalOf = ({ label }: Volume): string => `${label} was removed.`;
 
 export class Volumes {
   readonly state = createStore<VolumesState>(() => ({ mounted: [], selectedId: '' }));
-  private readonly seenRoots = new Set<string>();
+  private readonly seenByRoot = new Map<string, Volume>();
 
   constructor(
     private readonly device: Device,
@@ -37,7 +37,16 @@ export class Volumes {
 
   /** Also true on a card that has been pulled since. */
   wasOnAVolume(path: string): boolean {
-    return [...this.seenRoots].some(root => relativeTo(root, path) !== null);
+    return volumeHolding([...this.seenByRoot.values()], path) !== undefined;
+  }
+
+  /** Throws if one of the paths is on a card that has been pulled, where it would merely look gone. */
+  async requireMounted(paths: string[]): Promise<void> {
+    const seen = [...this.seenByRoot.values()];
+    for (const volume of new Set(paths.map(path => volumeHolding(seen, path)))) {
+      if (volume && !volume.isPrimary)
+        await this.require(volume).catch(() => Promise.reject(new Refusal('VOLUME_REMOVED')));
+    }
   }
 
   select(selectedId: string): void {
@@ -50,7 +59,7 @@ export class Volumes {
     const mounted = measured.filter(volume => volume !== null);
     if (mounted.length === 0) throw new AppError('Android reports no storage right now');
     for (const volume of mounted) {
-      this.seenRoots.add(volume.root);
+      this.seenByRoot.set(volume.root, volume);
       this.notices.dismiss(removalOf(volume));
     }
     const { selectedId } = this.state.getState();
