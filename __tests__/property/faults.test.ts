@@ -71,7 +71,8 @@ async function runEveryJob(phone, confirmed) {
       await app.shredder.shred({ target, passes: 3, typed: 'SHRED', evenIfUnrecorded: true });
     },
   ];
-  for (const step of steps) await (async () => step())().catch(() => {});
+  // After a death the phone has a new app, which these steps must not reach.
+  for (const step of steps) if (phone.app === app) await (async () => step())().catch(() => {});
 }
 
 async function runWithFault(kind, faultAt) {

@@ -34,8 +34,7 @@ export class ShredHistory {
   ) {
     this.jobs = new Collection(core.records, 'shred:', shredJobSchema);
     core.changes.subscribe({
-      apply: ({ removedFiles }) =>
-        this.unflag(job => removedFiles.some(({ path }) => path === job.originalPath)),
+      apply: ({ removedFiles }) => (removedFiles.length > 0 ? this.recheckFlags() : undefined),
     });
   }
 
@@ -46,14 +45,15 @@ export class ShredHistory {
     }
   }
 
-  /** Takes the flag off each entry whose damaged file has since been deleted elsewhere. */
+  /** Takes the flag off each entry whose damaged file has since been deleted. */
   async recheckFlags(): Promise<void> {
     // Such a file may be left under the job's id.
     const flagged = this.jobs.items.filter(
       job => flagsDamage(job) && job.error !== 'APP_CLOSED_WHILE_DELETING'
     );
-    const gone = await goneAmong(this.core, flagged, job => job.originalPath);
-    await this.unflag(job => gone.includes(job));
+    for (const job of await goneAmong(this.core, flagged, ({ originalPath }) => originalPath)) {
+      if (this.jobs.items.includes(job)) await this.jobs.put({ ...job, partlyOverwritten: false });
+    }
   }
 
   /** Deletes the entries, and their files' names from all records but other entries. A running job stays. */
@@ -69,11 +69,5 @@ export class ShredHistory {
     // The entry goes last: while it shows, the user can try again.
     if (!outcomes.every(Boolean) || !(await this.jobs.remove(finished)))
       throw new AppError(HISTORY_UNCHANGED);
-  }
-
-  private async unflag(isGone: (job: ShredJob) => boolean): Promise<void> {
-    for (const job of this.jobs.items.filter(flagsDamage).filter(isGone)) {
-      await this.jobs.put({ ...job, partlyOverwritten: false });
-    }
   }
 }

@@ -1,5 +1,4 @@
 import type { StorageChanges } from '@/services/changes/changeFeed';
-import { goneAmong } from '@/services/changes/goneAmong';
 import { tellMediaStore } from '@/services/cleanup/mediaStore';
 import type { Core } from '@/services/core';
 import { errorCodeOf } from '@/services/device/errors';
@@ -125,10 +124,8 @@ export class Shredder {
   ): Promise<void> {
     const now = await this.core.device.engine.inspectFile(target.path).catch(() => null);
     if (now) changes.editedFiles.push({ ...target, ...now });
-    else if (
-      status === 'deleting' &&
-      (await goneAmong(this.core, [target], ({ path }) => path)).length > 0
-    ) {
+    // Also when it cannot be looked at: it may be gone, or lie under its random name.
+    else if (status === 'deleting') {
       changes.removedFiles.push(target);
       changes.forgottenNames.push(fileName);
     }
