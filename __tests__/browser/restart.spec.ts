@@ -124,3 +124,18 @@ test('with the clock set back, the last scan has a date', async ({ app, page, fo
   await page.reload();
   await app.sees(/^Last scan on \d+ \w+ \d{4}/);
 });
+
+test('a search at a limited depth says so, also after a deeper scan', async ({ app, folder }) => {
+  ['a.pdf', 'b.pdf'].forEach(name => folder.write(`A/B/${name}`, 'twins'));
+  await app.open({ folder, records: { settings: { scanDepth: 2 } } });
+  await app.tap('Duplicates');
+  await app.tap('Scan');
+  await app.sees('No duplicates');
+  await app.tap('Back');
+  await app.tap('Settings', 'tab');
+  await app.tap('Unlimited', 'radio');
+  await app.tap('Storage', 'tab');
+  await app.scan();
+  await app.tap('Duplicates');
+  await app.sees('No duplicates', /^This scan stopped at depth 2/);
+});

@@ -59,7 +59,7 @@ export function DuplicatesScreen(): ReactElement {
       <ReadOnlyNote />
       <DuplicateProgressCard />
       <Banner kind="error" message={search.error} />
-      {result && <IncompleteScanNote />}
+      {result && <IncompleteScanNote scan={result.scan} />}
       {!result && !search.isRunning && (
         <EmptyState
           icon={TOOL_ICONS.duplicates}

@@ -24,9 +24,10 @@ function whyIncomplete({
     : null;
 }
 
-/** For every screen that shows something of a scan. */
-export function IncompleteScanNote(): ReactElement {
-  const { snapshot } = useShownScan();
+/** For every screen that shows something of a scan: the shown one, unless another is given. */
+export function IncompleteScanNote({ scan }: { scan?: ScanSnapshot }): ReactElement {
+  const shown = useShownScan().snapshot;
+  const snapshot = scan ?? shown;
   return <Banner message={snapshot && whyIncomplete(snapshot)} />;
 }
 

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { stalePathsOf, type StorageChanges } from '@/services/changes/changeFeed';
 import type { Core } from '@/services/core';
 import { comparePaths } from '@/services/device/paths';
+import type { ScanSnapshot } from '@/services/records/schemas';
 import type { Scanner } from '@/services/scan/scanner';
 import { BUSY } from '@/services/tasks/destructiveLock';
 import { eachInSteps, type Steps } from '@/services/tasks/steps';
@@ -25,6 +26,8 @@ export interface DuplicateResult {
   /** In the order that the search gave them, whatever is marked later. */
   groups: DuplicateGroup[];
   skippedCount: number;
+  /** The scan that was searched. A later one may have seen more. */
+  scan: ScanSnapshot;
 }
 
 export interface DuplicateState {
@@ -118,7 +121,7 @@ export class DuplicateFinder {
 
   private async search(context: TaskContext<DuplicateProgress>): Promise<DuplicateResult> {
     const { device, access, preferences, volumes } = this.core;
-    const index = await this.scanner.freshIndex('duplicates', context);
+    const { index, snapshot } = await this.scanner.freshIndex('duplicates', context);
     const search = new DuplicateSearch(device, index, context);
     const hashed = await search.find(preferences.state.getState().hashMode === 'partial');
     // Without access, or without the card, every file would merely count as skipped.
@@ -128,6 +131,7 @@ export class DuplicateFinder {
     return {
       groups: await context.runSteps(this.markAll(found)),
       skippedCount: search.skippedCount,
+      scan: snapshot,
     };
   }
 

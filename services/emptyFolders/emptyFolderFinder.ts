@@ -25,7 +25,7 @@ export class EmptyFolderFinder {
     return this.task.start('scan', context =>
       changes.during(async missed => {
         this.state.setState({ rows: null });
-        const index = await this.scanner.freshIndex('emptyFolders', context);
+        const { index } = await this.scanner.freshIndex('emptyFolders', context);
         context.report(() => 'search', true);
         const protectedPaths = protectedFolders.pathsOn(this.scanner.volume.id);
         this.state.setState({

@@ -84,7 +84,7 @@ export class Scanner {
   async freshIndex(
     waiter: Waiter,
     context: Pick<TaskContext<never>, 'onStop' | 'throwIfStopped'>
-  ): Promise<FileIndex> {
+  ): Promise<{ index: FileIndex; snapshot: ScanSnapshot }> {
     let isWaiting = true;
     const stopped = new Promise<null>(resolve => context.onStop(() => resolve(null)));
     void stopped.then(() => isWaiting && this.cancel(waiter));
@@ -96,7 +96,7 @@ export class Scanner {
       const { index } = this.shown.state.getState();
       if (!snapshot || !index || !isUsable(snapshot)) throw new CancelledError();
       isWaiting = !isSameScope(scopeOf(snapshot), this.core.preferences.scope);
-      if (!isWaiting) return index;
+      if (!isWaiting) return { index, snapshot };
     }
   }
 
