@@ -13,7 +13,7 @@ import {
 import type { Total } from '@/types/storage';
 
 import { derive, identityKeyOf, useIndexQuery } from './useIndexQuery';
-import { openReview } from './useReview';
+import { openReview, useCleanup } from './useReview';
 import { useShownScan } from './useScan';
 import { useSelection } from './useSelection';
 import { useVolume } from './useVolume';
@@ -28,7 +28,7 @@ export interface FileSelection {
   /** Undefined while nothing is ticked. */
   selected: Selected | undefined;
   /** Why the user's selection is gone, when they did not clear it. */
-  clearedBy: 'filter' | 'scan' | null;
+  clearedBy: 'filter' | 'scan' | 'change' | null;
   has(row: FolderChild): boolean;
   toggle(row: FolderChild): void;
   setPeriod(period: Period, isTicked: boolean): void;
@@ -51,12 +51,22 @@ export function useFileSelection(list: FileList | undefined, scope: string): Fil
   const selected =
     !isEmpty && data && data.files.fileCount + data.folderIds.length > 0 ? data : undefined;
 
-  const [seen, setSeen] = useState({ scope, index, clearedBy: null as FileSelection['clearedBy'] });
-  if (seen.scope !== scope || seen.index !== index) {
-    // After a new scan, "all" and a whole folder would take in files that nobody has seen.
-    const isVoid = seen.scope !== scope || isAll || [...exceptions.values()].some(isFolder);
-    const cause = seen.scope === scope ? 'scan' : 'filter';
-    setSeen({ scope, index, clearedBy: isVoid && selected ? cause : seen.clearedBy });
+  const { result } = useCleanup();
+  const [seen, setSeen] = useState({
+    scope,
+    index,
+    result,
+    clearedBy: null as FileSelection['clearedBy'],
+  });
+  if (seen.scope !== scope || seen.index !== index || seen.result !== result) {
+    const hasMetChanges =
+      seen.result !== result && result?.failures.some(({ reason }) => reason === 'CHANGED');
+    const cause =
+      seen.scope !== scope ? 'filter' : seen.index !== index ? 'scan' : hasMetChanges && 'change';
+    // "All" and a whole folder would then take in files, or versions of them, that nobody has seen.
+    const isVoid =
+      cause && (cause === 'filter' || isAll || [...exceptions.values()].some(isFolder));
+    setSeen({ scope, index, result, clearedBy: isVoid && selected ? cause : seen.clearedBy });
     if (isVoid) selection.clear();
   } else if (seen.clearedBy && !isEmpty) setSeen({ ...seen, clearedBy: null });
 

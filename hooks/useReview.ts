@@ -48,12 +48,11 @@ export function useIsLockHeld(): boolean {
 
 export function useCleanup(): TaskControls<RemovalPlan, CleanupSummary> {
   return useTask(services.cleaner.task, (plan: RemovalPlan) => {
-    const reviewed = useSheet.getState().subject;
     showCleanup();
-    // Nothing was tried, so the review comes back, with the reason.
+    // Nothing was tried, so what was confirmed comes back for review, with the reason.
     return services.cleaner
       .confirm(plan)
-      .catch(() => useSheet.getState().subject && useSheet.setState({ subject: reviewed }));
+      .catch(() => useSheet.getState().subject && useSheet.setState({ subject: plan }));
   });
 }
 

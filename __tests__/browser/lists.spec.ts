@@ -197,3 +197,35 @@ test('a suggestion opens with its filters showing and nothing ticked, and says w
   await app.tap('Done');
   await app.sees('All cleared');
 });
+
+test('after Select all, a file that turned out to have changed is no longer ticked', async ({
+  app,
+  folder,
+}) => {
+  ['a.pdf', 'b.pdf'].forEach(name => folder.write(name));
+  await openCategory(app, folder, 'Documents');
+  await app.tap('Select all 2');
+  await app.tap('Delete selected');
+  folder.write('a.pdf', 'a new draft');
+  await app.confirm({ Removed: '1', Failed: '1' });
+  await app.tap('Done');
+  await app.sees('Some files had changed, so your selection was cleared.');
+  await expect(app.control('Select a.pdf', 'checkbox')).not.toBeChecked();
+});
+
+test('a folder that is left out on the Review sheet keeps its files', async ({
+  app,
+  page,
+  folder,
+}) => {
+  ['Trip/a.jpg', 'Else/b.jpg'].forEach(name => folder.write(name, 1e6));
+  await app.open({ folder });
+  await app.scan();
+  await page.goto(`${app.origin}/folder`);
+  await app.tap('Select all 2');
+  await app.tap('Delete selected');
+  await app.tap(/^Trip, Folder/, 'checkbox');
+  await expect(app.control(/^Trip\/a\.jpg/, 'checkbox')).not.toBeChecked();
+  await app.confirm({ Removed: '2' });
+  expect([folder.has('Trip/a.jpg'), folder.has('Else')]).toEqual([true, false]);
+});

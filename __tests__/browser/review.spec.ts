@@ -112,6 +112,7 @@ test('with many changed files the whole result shows, and a retry works', async 
   await app.scrollTo(app.text('already gone'));
   await app.tap('Done');
   await app.sees('9 files, 18 kB');
+  await app.tap('Select all 9');
   await app.tap('Delete selected');
   await app.confirm({ Removed: '9' });
 });

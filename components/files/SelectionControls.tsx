@@ -13,6 +13,7 @@ import { space } from '@/theme/layout';
 
 const WHY_CLEARED = {
   filter: 'The list changed, so your selection was cleared.',
+  change: 'Some files had changed, so your selection was cleared.',
   scan: 'A new scan ended, so your selection was cleared.',
 };
 

@@ -19,6 +19,7 @@ import {
   type PlannedFile,
   type RemovalPlan,
 } from '@/services/cleanup/plan';
+import { relativeTo } from '@/services/device/paths';
 import { countOf, formatBytes, formatCount, quoteName } from '@/services/format/format';
 import type { FolderTotal } from '@/services/records/schemas';
 import { EVERYTHING } from '@/services/selection/selection';
@@ -33,6 +34,13 @@ type Item = PlannedFile | { path: string };
 
 const PATHS_AT_FIRST = 50;
 const NAMED_FOLDERS = 5;
+
+/** Who leaves out a folder means all that is in it. */
+function itemsAtOrUnder({ files, folders }: RemovalPlan, folder: string): Item[] {
+  return [...files, ...folders.map(path => ({ path }))].filter(
+    ({ path }) => relativeTo(folder, path) !== null
+  );
+}
 
 function FolderTotals({ folders }: { folders: FolderTotal[] }): ReactElement {
   const formatPath = usePathFormat();
@@ -90,7 +98,9 @@ export function ReviewPage({ plan, error, onConfirm }: Props): ReactElement {
     return (
       <CheckRow
         isTicked={selection.has(item)}
-        onPress={() => selection.toggle(item)}
+        onPress={() =>
+          selection.set(file ? [file] : itemsAtOrUnder(plan, item.path), !selection.has(item))
+        }
         picture={file && <Thumbnail file={file} />}
         title={formatPath(item.path)}
         lines={[
