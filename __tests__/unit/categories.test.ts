@@ -1,7 +1,9 @@
 import { breakdownOf, emptyTotals, isLowOnSpace } from '@/services/categories/breakdown';
-import { categoryOf, classify, labelOf, sourceOf } from '@/services/categories/fileClass';
+import { categoryOf, labelOf, sourceOf } from '@/services/categories/fileClass';
 import { kindOf, mimeTypeOf } from '@/services/categories/fileKinds';
+import { folderInfoOf } from '@/services/categories/folderInfo';
 import { KINDS } from '@/services/categories/kindTable';
+import { visibilityOf } from '@/services/categories/visibility';
 
 import { GB } from '../support/phone';
 
@@ -48,7 +50,13 @@ test.each([
   ['.jpg', 'other', 'Everything else', null],
   ['a.constructor', 'other', 'Everything else', null],
 ])('%s is in %s, among %s, from %s', (path, ...expected) => {
-  const fileClass = classify(path.split('/'));
+  const folders = path.split('/');
+  const name = folders.pop();
+  const fileClass = {
+    folderInfo: folderInfoOf(folders),
+    kind: kindOf(name),
+    visibility: visibilityOf(name),
+  };
   expect([categoryOf(fileClass), labelOf(fileClass.kind), sourceOf(fileClass)]).toEqual(expected);
 });
 

@@ -1,25 +1,15 @@
 import type { Category } from '@/types/storage';
 
-import { kindOf, type FileKind } from './fileKinds';
-import { folderInfoOf, isCameraFolder, type FolderInfo } from './folderInfo';
+import type { FileKind } from './fileKinds';
+import { isCameraFolder, type FolderInfo } from './folderInfo';
 import { KINDS } from './kindTable';
-import { visibilityOf, type Visibility } from './visibility';
+import type { Visibility } from './visibility';
 
 /** All that the rules need to know of a file, apart from its size and time. */
 export interface FileClass {
   folderInfo: FolderInfo;
   kind: FileKind;
   visibility: Visibility;
-}
-
-/** For a file given as the names on the way from its volume's root. */
-export function classify(segments: string[]): FileClass {
-  const name = segments[segments.length - 1];
-  return {
-    folderInfo: folderInfoOf(segments.slice(0, -1)),
-    kind: kindOf(name),
-    visibility: visibilityOf(name),
-  };
 }
 
 export function categoryOf({ folderInfo, kind }: FileClass): Category {

@@ -43,7 +43,7 @@ export function* findEmptyFolders(
   const parentsOfFileless: number[] = [];
   yield* folders.bottomUp((id, parent) => fileCounts[id] === 0 && parentsOfFileless.push(parent));
   const survey = yield* surveyFolders(index, parentsOfFileless);
-  const isProtected = yield* folders.maskBeneath(yield* folders.findInAnyCase(protectedPaths));
+  const isProtected = yield* folders.maskBeneathPaths(protectedPaths);
   function mustStay(id: number, parent: number): boolean {
     // A site does not need its empty folders. Git, games and sync apps do.
     const use = survey.get(parent)?.use;

@@ -107,8 +107,8 @@ export class FolderTable {
     return this.lastPath.path;
   }
 
-  /** The folders at these relative paths, in any letter case. */
-  *findInAnyCase(relativePaths: string[]): Steps<number[]> {
+  /** As `maskBeneath`, for the folders at these relative paths in any letter case. */
+  *maskBeneathPaths(relativePaths: string[]): Steps<Uint8Array> {
     const found: number[] = [];
     for (const path of relativePaths) {
       let matches = [ROOT];
@@ -121,7 +121,7 @@ export class FolderTable {
       }
       found.push(...matches);
     }
-    return found;
+    return yield* this.maskBeneath(found);
   }
 
   /** 1 at each of these folders, and at all beneath them. */

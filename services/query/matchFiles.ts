@@ -40,7 +40,7 @@ function* folderMaskOf(
     );
   }
   if (protectedPaths.length === 0 || !(filter.isRemovable || filter.suggestion)) return mask;
-  const isProtected = yield* folders.maskBeneath(yield* folders.findInAnyCase(protectedPaths));
+  const isProtected = yield* folders.maskBeneathPaths(protectedPaths);
   const allowed = mask ?? new Uint8Array(folders.length).fill(1);
   yield* inRanges(folders.length, FOLDERS_PER_STEP, (start, end) => {
     for (let id = start; id < end; id++) if (isProtected[id]) allowed[id] = 0;

@@ -58,9 +58,7 @@ export function* selectedOf(
     return slot =>
       isAll !== (isInNamedFolder[page.folders[slot]] === 1 || namedIds.has(page.firstId + slot));
   });
-  const isProtected = yield* folders.maskBeneath(
-    yield* folders.findInAnyCase(browsed ? protectedPaths : [])
-  );
+  const isProtected = yield* folders.maskBeneathPaths(browsed ? protectedPaths : []);
   const folderIds = isAll
     ? (browsed?.subfolderIds.filter(id => !namedFolders.has(id)) ?? [])
     : [...namedFolders];
@@ -76,7 +74,7 @@ export function* planOf(
   if (folderIds.length === 0) return plan;
   const { folders } = files.index;
   const isTicked = yield* folders.maskBeneath(folderIds);
-  const isProtected = yield* folders.maskBeneath(yield* folders.findInAnyCase(protectedPaths));
+  const isProtected = yield* folders.maskBeneathPaths(protectedPaths);
   const goingCounts = new Int32Array(folders.length);
   yield* eachInSteps(files.pages, 1, ({ page, slots }) =>
     slots.forEach(slot => goingCounts[page.folders[slot]]++)
