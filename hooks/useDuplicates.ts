@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import type { DuplicateResult, DuplicateState } from '@/services/duplicates/duplicateFinder';
 import type { DuplicateProgress } from '@/services/duplicates/duplicateSearch';
 import type { KeepRule } from '@/services/duplicates/groups';
 
+import { openReview } from './useReview';
 import { useProgress, useTask, type TaskControls } from './useTask';
 import { useVolume } from './useVolume';
 
@@ -19,9 +20,13 @@ export interface DuplicateChoices extends DuplicateState {
 
 export function useDuplicates(): DuplicateChoices {
   const { duplicates } = useVolume();
-  const [refusal, setRefusal] = useState<DuplicateChoices['refusal']>(null);
-  const report = (message: string | null, path?: string): void =>
-    setRefusal(message === null ? null : { message, path });
+  const { mutate, data: refusal = null } = useMutation({
+    mutationFn: async ({ choice, path }: { choice: Promise<string | null>; path?: string }) => {
+      const message = await choice;
+      return message === null ? null : { message, path };
+    },
+  });
+  const report = (choice: Promise<string | null>, path?: string): void => mutate({ choice, path });
   return {
     ...useStore(duplicates.state),
     refusal,
@@ -29,6 +34,16 @@ export function useDuplicates(): DuplicateChoices {
     toggleKeep: (groupId, path) => report(duplicates.toggleKeep(groupId, path), path),
     setLeftOut: (isLeftOut, groupId) => report(duplicates.setLeftOut(isLeftOut, groupId)),
   };
+}
+
+/** Opens the Review sheet on one group's spare copies or, without an id, on all that are selected. */
+export function useDuplicateReview(groupId?: string): () => void {
+  const { duplicates } = useVolume();
+  const { mutate } = useMutation({
+    mutationFn: () => duplicates.plan(groupId).then(openReview),
+    throwOnError: true,
+  });
+  return () => mutate();
 }
 
 export function useDuplicateSearch(): TaskControls<void, DuplicateResult> {

@@ -1,6 +1,5 @@
 import { planForFiles } from '@/services/cleanup/plan';
 import { DeviceError } from '@/services/device/errors';
-import { planForGroups } from '@/services/duplicates/groups';
 import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
 import { createServices } from '@/services/services';
 import { runAtOnce } from '@/services/tasks/steps';
@@ -50,7 +49,8 @@ async function runEveryJob(phone, confirmed) {
     () => phone.settled(),
     () => phone.scan(),
     () => confirm(phone.planFor('Download/junk.zip')),
-    async () => confirm(planForGroups((await phone.tools.duplicates.find()).groups, 'newest')),
+    async () =>
+      confirm(await phone.tools.duplicates.find().then(() => phone.tools.duplicates.plan())),
     () =>
       confirm({
         tool: 'emptyFolders',

@@ -8,7 +8,7 @@ import {
   removeSelected,
   searched,
 } from '../support/duplicates';
-import { launchWith, MB } from '../support/phone';
+import { launchWith, manyFiles, MB } from '../support/phone';
 
 const copy = (seconds = 0, sizeBytes = 200_000) => copyOf(seconds, 'same', sizeBytes);
 
@@ -109,11 +109,11 @@ test.each(['nextBatch', 'readBase64', 'hashFiles'])(
 test('marks cannot change while a cleanup runs', async () => {
   const phone = await searched({ 'a.jpg': copy(1), 'b.jpg': copy() });
   const cleanup = removeSelected(phone);
-  expect(phone.tools.duplicates.toggleKeep(groupsOf(phone)[0].id, phone.at('b.jpg'))).toMatch(
+  expect(await phone.tools.duplicates.toggleKeep(groupsOf(phone)[0].id, phone.at('b.jpg'))).toMatch(
     /still running/
   );
-  expect(phone.tools.duplicates.setLeftOut(true)).toMatch(/still running/);
-  expect(phone.tools.duplicates.setKeepRule('original')).toMatch(/still running/);
+  expect(await phone.tools.duplicates.setLeftOut(true)).toMatch(/still running/);
+  expect(await phone.tools.duplicates.setKeepRule('original')).toMatch(/still running/);
   await cleanup;
 });
 
@@ -143,4 +143,22 @@ test.each([
   change(phone);
   await phone.app.cleaner.confirm({ ...plan, files: plan.files.slice(1) });
   expect(marksOf(phone)).toEqual(marks);
+});
+
+test('a plan holds a choice that is still being worked in', async () => {
+  const phone = await searched(
+    manyFiles(
+      3000,
+      i => `Copies/${i}.jpg`,
+      i => copy(i, 5)
+    )
+  );
+  const { duplicates } = phone.tools;
+  void duplicates.toggleKeep(groupsOf(phone)[0].id, phone.at('Copies/7.jpg'));
+  const planned = (await duplicates.plan()).files.map(phone.relative);
+  expect([planned.length, planned.includes('Copies/7.jpg'), planned[0]]).toEqual([
+    2998,
+    false,
+    'Copies/2998.jpg',
+  ]);
 });

@@ -152,7 +152,7 @@ describe('a needed copy is kept under either rule, and says why', () => {
 
   test('the user may unmark it', async () => {
     const phone = await searched({ 'Music/a/cover.jpg': copy(), 'Music/b/cover.jpg': copy(1) });
-    expect([toggle(phone, 'Music/a/cover.jpg'), selectedOf(phone)]).toEqual([
+    expect([await toggle(phone, 'Music/a/cover.jpg'), selectedOf(phone)]).toEqual([
       null,
       ['Music/a/cover.jpg'],
     ]);
@@ -165,12 +165,9 @@ describe("the user's choices", () => {
   test('the last Keep cannot be unmarked', async () => {
     const phone = await searched({ 'a.jpg': copy(1), 'b.jpg': copy() });
     const refused = expect.stringMatching(/^At least one copy must stay/);
-    expect(['a', 'b', 'a', 'b'].map(name => toggle(phone, `${name}.jpg`))).toEqual([
-      refused,
-      null,
-      null,
-      refused,
-    ]);
+    expect(
+      await Promise.all(['a', 'b', 'a', 'b'].map(name => toggle(phone, `${name}.jpg`)))
+    ).toEqual([refused, null, null, refused]);
     await removeSelected(phone);
     expect([Object.keys(phone.contents()), groupsOf(phone)]).toEqual([['b.jpg'], []]);
   });
@@ -208,10 +205,10 @@ describe("the user's choices", () => {
     const order = groupsOf(phone).map(({ id }) => id);
     ['b.jpg', 'c.jpg'].forEach(name => toggle(phone, name));
     expect(groupsOf(phone).map(({ id }) => id)).toEqual(order);
-    duplicates.setLeftOut(true, order[1]);
+    await duplicates.setLeftOut(true, order[1]);
     await duplicates.find();
     expect(selectedOf(phone)).toEqual([]);
-    duplicates.setLeftOut(false);
+    await duplicates.setLeftOut(false);
     expect(selectedOf(phone)).toEqual(['y.pdf']);
   });
 });
@@ -244,7 +241,7 @@ test('a copy that has become needed is kept, also in a group that the user chang
     'Old/a.jpg': copy(2),
     'Z/a.jpg': copy(3),
   });
-  phone.tools.duplicates.toggleKeep(groupsOf(phone)[0].id, phone.at('Old/a.jpg'));
+  await phone.tools.duplicates.toggleKeep(groupsOf(phone)[0].id, phone.at('Old/a.jpg'));
   phone.add('Raw/.stfolder/');
   await phone.tools.duplicates.find();
   expect(selectedOf(phone)).toEqual(['Z/a.jpg']);

@@ -67,14 +67,17 @@ test('its copies are the originals and cannot be unmarked, from the moment it is
   const toggle = name => duplicates.toggleKeep(groupsOf(phone)[0].id, phone.at(name));
   duplicates.setKeepRule('original');
   await protect(phone, 'Keep');
-  expect(toggle('Keep/a.jpg')).toMatch(/protected/);
+  await duplicates.settled();
+  expect(await toggle('Keep/a.jpg')).toMatch(/protected/);
   expect(marksOf(phone)).toEqual([['Trips/a.jpg', 'Keep/b.jpg keep', 'Keep/a.jpg keep']]);
   await phone.app.protectedFolders.unprotect(stateOf(phone).folders[0]);
+  await duplicates.settled();
   expect(marksOf(phone)).toEqual([['Trips/a.jpg keep', 'Keep/b.jpg', 'Keep/a.jpg']]);
 
   // A Remove that the user gave earlier yields too.
-  toggle('Keep/b.jpg');
+  await toggle('Keep/b.jpg');
   await protect(phone, 'Keep');
+  await duplicates.settled();
   expect(marksOf(phone)).toEqual([['Trips/a.jpg keep', 'Keep/b.jpg keep', 'Keep/a.jpg keep']]);
 });
 
@@ -155,5 +158,6 @@ test('a protected copy on a card stays Keep when the list changes while the card
   phone.volumes.pop();
   await phone.app.resume();
   await phone.app.protectedFolders.protect(phone.at('Else'));
+  await duplicates.settled();
   expect(duplicates.state.getState().result.groups[0].copies[1].reasons).toContain('protected');
 });

@@ -1,4 +1,5 @@
 import { isKept, planForGroups } from '@/services/duplicates/groups';
+import { runAtOnce } from '@/services/tasks/steps';
 
 import { launchWith, LONG_AGO } from './phone';
 
@@ -18,9 +19,11 @@ export const marksOf = phone =>
   );
 
 export const planOf = phone =>
-  planForGroups(
-    groupsOf(phone).filter(group => !group.isLeftOut),
-    stateOf(phone).keepRule
+  runAtOnce(
+    planForGroups(
+      groupsOf(phone).filter(group => !group.isLeftOut),
+      stateOf(phone).keepRule
+    )
   );
 
 export const selectedOf = phone => planOf(phone).files.map(phone.relative).sort();

@@ -102,7 +102,9 @@ export class Phone {
   /** Waits for the loads and saves that go on behind the screens. */
   settled() {
     return Promise.all(
-      this.app.volumes.mounted.map(volume => this.app.toolsFor(volume).shown.settled())
+      this.app.volumes.mounted
+        .map(volume => this.app.toolsFor(volume))
+        .flatMap(({ shown, duplicates }) => [shown.settled(), duplicates.settled()])
     );
   }
 

@@ -36,7 +36,9 @@ export function DuplicateGroupScreen({ groupId }: { groupId: string }): ReactEle
   return (
     <ListScreen
       title={TITLE}
-      footer={!isReadOnly && <DuplicateSelectionBar groups={[group]} rule={keepRule} />}
+      footer={
+        !isReadOnly && <DuplicateSelectionBar groups={[group]} groupId={groupId} rule={keepRule} />
+      }
       items={group.copies}
       keyOf={copy => copy.path}
       renderRow={copy => (

@@ -1,31 +1,33 @@
 import type { ReactElement } from 'react';
 
 import { SelectionBar } from '@/components/ui/SelectionBar';
-import { openReview } from '@/hooks/useReview';
+import { useDuplicateReview } from '@/hooks/useDuplicates';
 import {
-  planForGroups,
-  spareCopiesOf,
+  reclaimableBytesOf,
   type DuplicateGroup,
   type KeepRule,
 } from '@/services/duplicates/groups';
 import { countOf, formatBytes } from '@/services/format/format';
-import { bytesOf } from '@/services/sums';
+import { sumOf } from '@/services/sums';
 
-/** Leads to the removal of every copy in these groups that is not marked Keep. */
-export function DuplicateSelectionBar({
-  groups,
-  rule,
-}: {
+interface Props {
   groups: DuplicateGroup[];
   rule: KeepRule;
-}): ReactElement {
-  const spare = groups.flatMap(group => spareCopiesOf(group, rule));
+  /** For a group's own screen. */
+  groupId?: string;
+}
+
+/** Leads to the removal of every copy in these groups that is not marked Keep. */
+export function DuplicateSelectionBar({ groups, rule, groupId }: Props): ReactElement {
+  const review = useDuplicateReview(groupId);
+  const count = sumOf(groups, ({ fates }) => fates[rule].spare.length);
+  const bytes = sumOf(groups, group => reclaimableBytesOf(group, rule));
   return (
     <SelectionBar
-      summary={`${countOf(spare.length, 'copy', 'copies')}, ${formatBytes(bytesOf(spare))}`}
+      summary={`${countOf(count, 'copy', 'copies')}, ${formatBytes(bytes)}`}
       actionTitle="Remove selected"
-      isEmpty={spare.length === 0}
-      onAction={() => openReview(planForGroups(groups, rule))}
+      isEmpty={count === 0}
+      onAction={review}
     />
   );
 }

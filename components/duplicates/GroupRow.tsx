@@ -9,13 +9,7 @@ import { BESIDE_TICK, WithTick } from '@/components/ui/WithTick';
 import { usePalette } from '@/hooks/usePalette';
 import { usePathFormat, useVolume } from '@/hooks/useVolume';
 import { nameOf, parentOf } from '@/services/device/paths';
-import {
-  bestKeptCopiesOf,
-  spareCopiesOf,
-  type Copy,
-  type DuplicateGroup,
-  type KeepRule,
-} from '@/services/duplicates/groups';
+import type { Copy, DuplicateGroup, KeepRule } from '@/services/duplicates/groups';
 import { countOf, formatBytes, formatCount } from '@/services/format/format';
 
 import { listOf, wordsForKeeping } from './keepReasons';
@@ -34,8 +28,8 @@ export function GroupRow({ group, rule, onLeaveOut }: Props): ReactElement {
   const { isReadOnly } = useVolume().volume;
   const formatPath = usePathFormat();
   const { id, copies, sizeBytes, isLeftOut } = group;
-  const spare = spareCopiesOf(group, rule);
-  const [kept] = bestKeptCopiesOf(group, rule);
+  const { spare, bestKept } = group.fates[rule];
+  const [kept] = bestKept;
   const name = nameOf(kept.path);
 
   function describe({ path }: Copy, count: number): string {

@@ -38,7 +38,7 @@ async function runWith(engine: EngineProcess, call: Call): Promise<object> {
       call.settings
     );
     for (const folder of call.protectedFolders) await app.protectedFolders.protect(folder);
-    app.duplicates.setKeepRule(call.keepRule);
+    await app.duplicates.setKeepRule(call.keepRule);
     const start = performance.now();
     report = await REPORTS[call.command](app, call.query);
     runsMs.push(Math.round((performance.now() - start) * 10) / 10);

@@ -7,7 +7,7 @@ import { comparePaths, relativeTo } from '@/services/device/paths';
 import { FileIndex } from '@/services/fileIndex/fileIndex';
 import { walkInto } from '@/services/fileIndex/walkInto';
 import { bytesOf } from '@/services/sums';
-import { eachInSteps } from '@/services/tasks/steps';
+import { eachInSteps, runToEnd } from '@/services/tasks/steps';
 import { Task, type TaskContext } from '@/services/tasks/task';
 import { volumeHolding } from '@/services/volumes/volumes';
 import type { FileEntry, Volume } from '@/types/storage';
@@ -56,16 +56,17 @@ export class CacheFinder {
         await access.require();
         await volumes.require(this.volume);
         this.state.setState({ items: itemsOf(found) });
-        missed.forEach(change => this.apply(change));
+        await Promise.all(missed.map(change => this.apply(change)));
         return this.state.getState().items ?? [];
       })
     );
   }
 
-  apply(changes: StorageChanges): void {
+  async apply(changes: StorageChanges): Promise<void> {
+    if (!this.state.getState().items) return;
+    const stale = await runToEnd(stalePathsOf(changes), this.core.device);
     const { items } = this.state.getState();
     if (!items) return;
-    const stale = stalePathsOf(changes);
     const left = items.map(item => ({
       ...item,
       files: item.files.filter(({ path }) => !stale.has(path)),

@@ -1,4 +1,7 @@
+import { eachInSteps, type Steps } from '@/services/tasks/steps';
 import type { FileEntry } from '@/types/storage';
+
+const PATHS_PER_STEP = 2000;
 
 /** What one job did to storage, or found to be so. */
 export interface StorageChanges {
@@ -67,16 +70,12 @@ export class ChangeFeed {
 }
 
 /** The paths at which an earlier look at storage no longer holds. */
-export function stalePathsOf({
-  removedFiles,
-  editedFiles,
-  removedFolders,
-  filledFolders,
-}: StorageChanges): Set<string> {
-  return new Set(
-    removedFiles
-      .concat(editedFiles)
-      .map(({ path }) => path)
-      .concat(removedFolders, filledFolders)
+export function* stalePathsOf(changes: StorageChanges): Steps<Set<string>> {
+  const { removedFiles, editedFiles, removedFolders, filledFolders } = changes;
+  const paths = new Set<string>();
+  yield* eachInSteps(removedFiles.concat(editedFiles), PATHS_PER_STEP, ({ path }) =>
+    paths.add(path)
   );
+  yield* eachInSteps(removedFolders.concat(filledFolders), PATHS_PER_STEP, path => paths.add(path));
+  return paths;
 }

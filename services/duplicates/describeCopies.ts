@@ -1,6 +1,7 @@
 import { comparePaths, nameOf, parentOf, relativeTo } from '@/services/device/paths';
 import type { FileIndex } from '@/services/fileIndex/fileIndex';
 import { surveyFolders, type SurveyedFolder } from '@/services/fileIndex/folderSurvey';
+import { sortInSteps } from '@/services/tasks/sortInSteps';
 import { eachInSteps, type Steps } from '@/services/tasks/steps';
 
 import type { FoundCopy, FoundGroup } from './groups';
@@ -13,7 +14,11 @@ export interface HashedFile {
   identity: string;
 }
 
+/** A SHA-256, and the two or more files that have it. */
+export type Match = [sha256: string, files: HashedFile[]];
+
 const COPIES_PER_STEP = 50;
+const FOLDER_IDS_PER_STEP = 2000;
 
 function describeCopy(
   index: FileIndex,
@@ -45,27 +50,28 @@ function isBetterPath(a: FoundCopy, b: FoundCopy, isProtected: (path: string) =>
 /** Turns files with equal hashes into groups, and notes what each copy's place says about it. */
 export function* describeCopies(
   index: FileIndex,
-  filesByHash: Map<string, HashedFile[]>,
+  matches: Match[],
   isProtected: (path: string) => boolean
 ): Steps<FoundGroup[]> {
-  const matches: [string, HashedFile[]][] = [];
   const folderIds: number[] = [];
-  yield* eachInSteps([...filesByHash], 10 * COPIES_PER_STEP, ([hash, files]) => {
-    if (files.length < 2) return;
-    matches.push([hash, files]);
-    for (const { fileId } of files) folderIds.push(index.folderOf(fileId));
-  });
+  for (const [, files] of matches)
+    yield* eachInSteps(files, FOLDER_IDS_PER_STEP, ({ fileId }) =>
+      folderIds.push(index.folderOf(fileId))
+    );
   const survey = yield* surveyFolders(index, folderIds);
 
   const groups: FoundGroup[] = [];
   for (const [id, files] of matches) {
-    const byIdentity = new Map<string, FoundCopy>();
+    const positions = new Map<string, number>();
+    const unsorted: FoundCopy[] = [];
     yield* eachInSteps(files, COPIES_PER_STEP, ({ fileId, identity }) => {
       const copy = describeCopy(index, fileId, survey);
-      const other = byIdentity.get(identity);
-      if (!other || isBetterPath(copy, other, isProtected)) byIdentity.set(identity, copy);
+      const position = positions.get(identity);
+      if (position === undefined) positions.set(identity, unsorted.push(copy) - 1);
+      else if (isBetterPath(copy, unsorted[position], isProtected)) unsorted[position] = copy;
     });
-    const copies = [...byIdentity.values()].sort(
+    const copies = yield* sortInSteps(
+      unsorted,
       (a, b) =>
         b.modifiedAt - a.modifiedAt || a.standing - b.standing || comparePaths(a.path, b.path)
     );

@@ -3,10 +3,10 @@ import type { FileIndex } from '@/services/fileIndex/fileIndex';
 import { digestIfUnchanged, identityOf } from '@/services/guard/recheck';
 import { sumOf } from '@/services/sums';
 import { inParallel } from '@/services/tasks/inParallel';
-import { eachInSteps } from '@/services/tasks/steps';
+import { eachInSteps, type Steps } from '@/services/tasks/steps';
 import type { TaskContext } from '@/services/tasks/task';
 
-import type { HashedFile } from './describeCopies';
+import type { HashedFile, Match } from './describeCopies';
 import { deservesPartialHash, partialHashOf, readEnds } from './partialHash';
 import { groupBySize, type SizeGroup } from './sizeGroups';
 
@@ -20,13 +20,7 @@ const FILES_AT_ONCE = 4;
 // Small files share a call to the engine, which would otherwise cost more than hashing them.
 const FILES_PER_CALL = 64;
 const BYTES_PER_CALL = 4_000_000;
-const GROUPS_PER_STEP = 100;
-
-function addTo<Item>(lists: Map<string, Item[]>, key: string, item: Item): void {
-  const list = lists.get(key);
-  if (list) list.push(item);
-  else lists.set(key, [item]);
-}
+const FILES_PER_STEP = 2000;
 
 /** One search of an index for files with identical bytes. */
 export class DuplicateSearch {
@@ -39,7 +33,7 @@ export class DuplicateSearch {
     private readonly context: TaskContext<DuplicateProgress>
   ) {}
 
-  async find(usePartialHash: boolean): Promise<Map<string, HashedFile[]>> {
+  async find(usePartialHash: boolean): Promise<Match[]> {
     this.beginPhase('size', 0);
     const bySize = await this.context.runSteps(groupBySize(this.index));
     return this.hashFully(usePartialHash ? await this.narrow(bySize) : bySize);
@@ -79,50 +73,55 @@ export class DuplicateSearch {
       .concat(bySize.filter(group => !deservesPartialHash(group.sizeBytes)));
   }
 
-  private async hashFully(candidates: SizeGroup[]): Promise<Map<string, HashedFile[]>> {
+  private async hashFully(candidates: SizeGroup[]): Promise<Match[]> {
     const { context, device, index } = this;
     const countDone = this.beginPhase(
       'full',
       sumOf(candidates, group => group.fileIds.length)
     );
     const filesByHash = new Map<string, HashedFile[]>();
+    const matches: Match[] = [];
     const id = device.newId();
     context.onStop(() => device.engine.cancel(id));
 
-    await inParallel(await this.splitIntoCalls(candidates), FILES_AT_ONCE, async fileIds => {
-      context.throwIfStopped();
-      const files = fileIds.map(fileId => index.entryOf(fileId));
-      const outcomes = await device.engine.hashFiles(
-        id,
-        files.map(({ path }) => path)
-      );
-      files.forEach((file, i) => {
-        const digest = digestIfUnchanged(file, outcomes[i]);
-        if (!digest) this.skippedCount++;
-        else
-          addTo(filesByHash, digest.sha256, { fileId: fileIds[i], identity: identityOf(digest) });
-      });
-      countDone(files.length);
-    });
+    await inParallel(
+      await context.runSteps(this.splitIntoCalls(candidates)),
+      FILES_AT_ONCE,
+      async fileIds => {
+        context.throwIfStopped();
+        const files = fileIds.map(fileId => index.entryOf(fileId));
+        const outcomes = await device.engine.hashFiles(
+          id,
+          files.map(({ path }) => path)
+        );
+        files.forEach((file, i) => {
+          const digest = digestIfUnchanged(file, outcomes[i]);
+          if (!digest) return this.skippedCount++;
+          const alike = filesByHash.get(digest.sha256) ?? [];
+          const count = alike.push({ fileId: fileIds[i], identity: identityOf(digest) });
+          if (count === 1) filesByHash.set(digest.sha256, alike);
+          if (count === 2) matches.push([digest.sha256, alike]);
+        });
+        countDone(files.length);
+      }
+    );
     context.throwIfStopped();
-    return filesByHash;
+    return matches;
   }
 
-  private async splitIntoCalls(candidates: SizeGroup[]): Promise<number[][]> {
+  private *splitIntoCalls(candidates: SizeGroup[]): Steps<number[][]> {
     const calls: number[][] = [];
     let bytes = Infinity;
-    await this.context.runSteps(
-      eachInSteps(candidates, 10 * GROUPS_PER_STEP, ({ sizeBytes, fileIds }) => {
-        for (const fileId of fileIds) {
-          if (bytes >= BYTES_PER_CALL || calls[calls.length - 1].length >= FILES_PER_CALL) {
-            calls.push([]);
-            bytes = 0;
-          }
-          calls[calls.length - 1].push(fileId);
-          bytes += sizeBytes;
+    for (const { sizeBytes, fileIds } of candidates) {
+      yield* eachInSteps(fileIds, FILES_PER_STEP, fileId => {
+        if (bytes >= BYTES_PER_CALL || calls[calls.length - 1].length >= FILES_PER_CALL) {
+          calls.push([]);
+          bytes = 0;
         }
-      })
-    );
+        calls[calls.length - 1].push(fileId);
+        bytes += sizeBytes;
+      });
+    }
     return calls;
   }
 }

@@ -1,4 +1,5 @@
-import { planForFiles, type RemovalPlan } from '@/services/cleanup/plan';
+import { planForFiles, type PlannedFile, type RemovalPlan } from '@/services/cleanup/plan';
+import { eachInSteps, mapInSteps, type Steps } from '@/services/tasks/steps';
 
 import type { Need } from './neededCopies';
 import { Standing, type OriginalPicker, type RankedFile } from './originals';
@@ -28,12 +29,24 @@ export interface Copy extends FoundCopy {
   chosenKeep?: boolean;
 }
 
+/** What becomes of a group's copies under one rule. */
+export interface Fates {
+  spare: Copy[];
+  /** The kept copies in the best place. If they are gone by then, a worse one does not stand in. */
+  bestKept: Copy[];
+  otherKept: Copy[];
+}
+
 export interface DuplicateGroup {
   id: string;
   sizeBytes: number;
   copies: Copy[];
+  /** Worked out with the marks, so that drawing a row costs the same for a group of any size. */
+  fates: Record<KeepRule, Fates>;
   isLeftOut: boolean;
 }
+
+export const COPIES_PER_STEP = 250;
 
 export function reasonsToKeep({ reasons }: Copy, rule: KeepRule): KeepReason[] {
   return rule === 'newest' ? reasons : reasons.filter(reason => reason !== 'newest');
@@ -47,82 +60,113 @@ export function isKept(copy: Copy, rule: KeepRule): boolean {
   return isProtected(copy) || (copy.chosenKeep ?? reasonsToKeep(copy, rule).length > 0);
 }
 
-export function spareCopiesOf({ copies }: DuplicateGroup, rule: KeepRule): Copy[] {
-  return copies.filter(copy => !isKept(copy, rule));
+export function reclaimableBytesOf({ sizeBytes, fates }: DuplicateGroup, rule: KeepRule): number {
+  return sizeBytes * fates[rule].spare.length;
 }
 
-export function reclaimableBytesOf(group: DuplicateGroup, rule: KeepRule): number {
-  return group.sizeBytes * spareCopiesOf(group, rule).length;
+function* fatesOf(copies: Copy[], rule: KeepRule): Steps<Fates> {
+  const fates: Fates = { spare: [], bestKept: [], otherKept: [] };
+  const kept: Copy[] = [];
+  let best = Infinity;
+  yield* eachInSteps(copies, COPIES_PER_STEP, copy => {
+    if (!isKept(copy, rule)) return fates.spare.push(copy);
+    kept.push(copy);
+    best = Math.min(best, copy.standing);
+  });
+  yield* eachInSteps(kept, COPIES_PER_STEP, copy =>
+    (copy.standing === best ? fates.bestKept : fates.otherKept).push(copy)
+  );
+  return fates;
 }
 
-export function markGroup(
+function* groupOf(id: string, copies: Copy[], isLeftOut: boolean): Steps<DuplicateGroup> {
+  const fates = {
+    newest: yield* fatesOf(copies, 'newest'),
+    original: yield* fatesOf(copies, 'original'),
+  };
+  return { id, sizeBytes: copies[0].sizeBytes, copies, fates, isLeftOut };
+}
+
+/** `earlier` is the group as the user last left it, if they changed it. */
+export function* markGroup(
   { id, copies }: FoundGroup,
   picker: OriginalPicker,
-  isInProtectedFolder: (path: string) => boolean
-): DuplicateGroup {
-  const ranked = copies.map(copy =>
-    isInProtectedFolder(copy.path) ? { ...copy, standing: Standing.protected } : copy
+  isInProtectedFolder: (path: string) => boolean,
+  earlier: DuplicateGroup | undefined
+): Steps<DuplicateGroup> {
+  const marked = yield* mapInSteps(
+    copies,
+    COPIES_PER_STEP,
+    ({ path, sizeBytes, modifiedAt, indexId, need, standing }): Copy => ({
+      path,
+      sizeBytes,
+      modifiedAt,
+      indexId,
+      need,
+      standing: isInProtectedFolder(path) ? Standing.protected : standing,
+      reasons: [],
+      chosenKeep: undefined,
+    })
   );
-  const original = picker.pick(ranked);
+  const original = yield* picker.pick(marked);
   // At equal dates the original counts as the newest, so no second copy is kept for nothing.
-  const newest = original.modifiedAt === ranked[0].modifiedAt ? original : ranked[0];
-  const marked = ranked.map((copy): Copy => {
-    const reasons: KeepReason[] = [];
-    if (copy.standing === Standing.protected) reasons.push('protected');
-    if (copy === original) reasons.push('original');
-    if (copy.need) reasons.push(copy.need);
-    if (copy === newest) reasons.push('newest');
-    return { ...copy, reasons };
+  const newest = original.modifiedAt === marked[0].modifiedAt ? original : marked[0];
+  yield* eachInSteps(marked, COPIES_PER_STEP, copy => {
+    if (isProtected(copy)) copy.reasons.push('protected');
+    if (copy === original) copy.reasons.push('original');
+    if (copy.need) copy.reasons.push(copy.need);
+    if (copy === newest) copy.reasons.push('newest');
   });
-  return { id, sizeBytes: original.sizeBytes, copies: marked, isLeftOut: false };
-}
-
-/** Null when that would leave no copy kept. */
-export function withKeepToggled(
-  group: DuplicateGroup,
-  path: string,
-  rule: KeepRule
-): DuplicateGroup | null {
-  const copies = group.copies.map(copy => ({
-    ...copy,
-    chosenKeep: isKept(copy, rule) !== (copy.path === path),
-  }));
-  return copies.some(copy => copy.chosenKeep) ? { ...group, copies } : null;
+  if (earlier) yield* carryChoices(earlier.copies, marked);
+  return yield* groupOf(id, marked, earlier?.isLeftOut ?? false);
 }
 
 /**
- * Carries the user's choices over to a group that was marked afresh. A Keep always holds. A Remove
- * holds only while no copy is new or edited, every copy that they kept is still there, and its own
- * copy has not become needed.
+ * A Keep always holds. A Remove holds only while no copy is new or edited, every copy that the user
+ * kept is still there, and its own copy has not become needed.
  */
-export function withChoicesOf(earlier: DuplicateGroup, group: DuplicateGroup): DuplicateGroup {
-  const before = new Map(earlier.copies.map(copy => [copy.path, copy]));
-  const paths = new Set(group.copies.map(({ path }) => path));
-  const isUnchanged =
-    group.copies.every(copy => before.get(copy.path)?.modifiedAt === copy.modifiedAt) &&
-    earlier.copies.every(copy => !copy.chosenKeep || paths.has(copy.path));
-  const copies = group.copies.map(copy => {
+function* carryChoices(earlier: Copy[], marked: Copy[]): Steps {
+  const before = new Map<string, Copy>();
+  let missingKeeps = 0;
+  yield* eachInSteps(earlier, COPIES_PER_STEP, copy => {
+    before.set(copy.path, copy);
+    if (copy.chosenKeep) missingKeeps++;
+  });
+  let isUnchanged = true;
+  yield* eachInSteps(marked, COPIES_PER_STEP, ({ path, modifiedAt }) => {
+    const copy = before.get(path);
+    if (copy?.chosenKeep) missingKeeps--;
+    isUnchanged &&= copy?.modifiedAt === modifiedAt;
+  });
+  yield* eachInSteps(marked, COPIES_PER_STEP, copy => {
     const { chosenKeep, need } = before.get(copy.path) ?? {};
-    return chosenKeep || (isUnchanged && copy.need === need) ? { ...copy, chosenKeep } : copy;
+    if (chosenKeep || (isUnchanged && missingKeeps === 0 && copy.need === need))
+      copy.chosenKeep = chosenKeep;
   });
-  return { ...group, copies, isLeftOut: earlier.isLeftOut };
 }
 
-/** The kept copies in the best place. If they are gone by then, a worse one does not stand in. */
-export function bestKeptCopiesOf({ copies }: DuplicateGroup, rule: KeepRule): Copy[] {
-  const kept = copies.filter(copy => isKept(copy, rule));
-  const best = kept.reduce((least, copy) => Math.min(least, copy.standing), Infinity);
-  return kept.filter(copy => copy.standing === best);
+/** Null when that would leave no copy kept. */
+export function* withKeepToggled(
+  { id, copies, isLeftOut }: DuplicateGroup,
+  path: string,
+  rule: KeepRule
+): Steps<DuplicateGroup | null> {
+  const chosen = yield* mapInSteps(copies, COPIES_PER_STEP, copy => ({
+    ...copy,
+    chosenKeep: isKept(copy, rule) !== (copy.path === path),
+  }));
+  const group = yield* groupOf(id, chosen, isLeftOut);
+  return group.fates[rule].bestKept.length > 0 ? group : null;
 }
 
-export function planForGroups(groups: DuplicateGroup[], rule: KeepRule): RemovalPlan {
-  const files = groups.flatMap(group => {
-    const keptCopies = bestKeptCopiesOf(group, rule);
-    const otherKeptCopies = group.copies.filter(
-      copy => isKept(copy, rule) && copy.standing !== keptCopies[0].standing
+export function* planForGroups(groups: DuplicateGroup[], rule: KeepRule): Steps<RemovalPlan> {
+  const files: PlannedFile[] = [];
+  for (const { id, fates } of groups) {
+    const { spare, bestKept, otherKept } = fates[rule];
+    const twinOf = { sha256: id, keptCopies: bestKept, otherKeptCopies: otherKept };
+    yield* eachInSteps(spare, COPIES_PER_STEP, ({ path, sizeBytes, modifiedAt, indexId }) =>
+      files.push({ path, sizeBytes, modifiedAt, indexId, twinOf })
     );
-    const twinOf = { sha256: group.id, keptCopies, otherKeptCopies };
-    return spareCopiesOf(group, rule).map(copy => ({ ...copy, twinOf }));
-  });
+  }
   return planForFiles('duplicates', files);
 }

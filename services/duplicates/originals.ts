@@ -6,6 +6,8 @@ import {
 } from '@/services/categories/folderInfo';
 import { comparePaths, nameOf, parentOf } from '@/services/device/paths';
 import { stemOf } from '@/services/fileIndex/folderSurvey';
+import { sortInSteps } from '@/services/tasks/sortInSteps';
+import { eachInSteps, type Steps } from '@/services/tasks/steps';
 import type { FileEntry } from '@/types/storage';
 
 /** How good a home a place is for the one copy that stays. Lower is better. */
@@ -28,6 +30,7 @@ export interface RankedFile extends FileEntry {
   standing: number;
 }
 
+const COPIES_PER_STEP = 100;
 const FLEETING_NAME = /(^|\/)(\.[^/]*|caches?|lost\.dir)(\/|$)/i;
 const OTHER_CAMERA = /^dcim\/(?!(19|20)\d\d)[^/]+$/;
 const COPY_NAME = /^copy (\(\d+\) )?of | ?\(\d+\)$|[ _-]\(?copy( \d+)?\)?$/i;
@@ -62,13 +65,16 @@ function isBetterInFolder(a: FileEntry, b: FileEntry): boolean {
   return (byDateAndName(a, b) || a.path.length - b.path.length || comparePaths(a.path, b.path)) < 0;
 }
 
-function offerAsBest<File extends FileEntry>(
-  best: Map<string, File>,
-  key: string,
-  file: File
-): void {
-  const rival = best.get(key);
-  if (!rival || isBetterInFolder(file, rival)) best.set(key, file);
+/** The best copy under each key. It is a list too, so that it can be gone through in steps. */
+class BestCopies<File extends FileEntry> {
+  readonly keys: string[] = [];
+  readonly byKey = new Map<string, File>();
+
+  offer(key: string, file: File): void {
+    const rival = this.byKey.get(key);
+    if (!rival) this.keys.push(key);
+    if (!rival || isBetterInFolder(file, rival)) this.byKey.set(key, file);
+  }
 }
 
 /**
@@ -78,45 +84,53 @@ function offerAsBest<File extends FileEntry>(
  */
 export class OriginalPicker {
   /** For each folder, its best copy in each of its groups. */
-  private readonly copiesByFolder = new Map<string, Map<string, FileEntry>>();
+  private readonly copiesByFolder = new Map<string, BestCopies<FileEntry>>();
   private readonly verdicts = new Map<string, boolean>();
 
-  add(groupId: string, copy: FileEntry): void {
-    const folder = parentOf(copy.path);
-    const copies = this.copiesByFolder.get(folder) ?? new Map<string, FileEntry>();
-    this.copiesByFolder.set(folder, copies);
-    offerAsBest(copies, groupId, copy);
-  }
-
-  pick<File extends RankedFile>(copies: File[]): File {
-    const standing = copies.reduce((best, copy) => Math.min(best, copy.standing), Infinity);
-    const bestByFolder = new Map<string, File>();
-    for (const copy of copies) {
-      if (copy.standing === standing) offerAsBest(bestByFolder, parentOf(copy.path), copy);
-    }
-    // In a fixed order, so that groups with the same folders get the same winner.
-    const winner = [...bestByFolder.keys()]
-      .sort()
-      .reduce((holder, folder) => (this.beats(folder, holder) ? folder : holder));
-    return bestByFolder.get(winner) ?? copies[0];
-  }
-
-  private beats(folder: string, holder: string): boolean {
-    const key = `${folder}//${holder}`;
-    const verdict = this.verdicts.get(key) ?? this.compareFolders(folder, holder) < 0;
-    this.verdicts.set(key, verdict);
-    return verdict;
-  }
-
-  private compareFolders(a: string, b: string): number {
-    const [ofA, ofB] = [a, b].map(
-      folder => this.copiesByFolder.get(folder) ?? new Map<string, FileEntry>()
+  *add(groupId: string, copies: FileEntry[]): Steps {
+    yield* eachInSteps(copies, COPIES_PER_STEP, copy =>
+      this.copiesIn(parentOf(copy.path)).offer(groupId, copy)
     );
-    let votes = 0;
-    for (const groupId of (ofA.size < ofB.size ? ofA : ofB).keys()) {
-      const [inA, inB] = [ofA.get(groupId), ofB.get(groupId)];
-      if (inA && inB) votes += Math.sign(byDateAndName(inA, inB));
+  }
+
+  *pick<File extends RankedFile>(copies: File[]): Steps<File> {
+    let best = new BestCopies<File>();
+    let standing = Infinity;
+    yield* eachInSteps(copies, COPIES_PER_STEP, copy => {
+      if (copy.standing < standing) [standing, best] = [copy.standing, new BestCopies()];
+      if (copy.standing === standing) best.offer(parentOf(copy.path), copy);
+    });
+    // In a fixed order, so that groups with the same folders get the same winner.
+    const folders = yield* sortInSteps(best.keys, comparePaths);
+    let winner = folders[0];
+    for (const folder of folders.slice(1)) {
+      const key = `${folder}//${winner}`;
+      const isBetter = this.verdicts.get(key) ?? (yield* this.compareFolders(folder, winner)) < 0;
+      this.verdicts.set(key, isBetter);
+      if (isBetter) winner = folder;
+      yield;
     }
+    return best.byKey.get(winner) ?? copies[0];
+  }
+
+  private copiesIn(folder: string): BestCopies<FileEntry> {
+    const copies = this.copiesByFolder.get(folder) ?? new BestCopies();
+    this.copiesByFolder.set(folder, copies);
+    return copies;
+  }
+
+  private *compareFolders(a: string, b: string): Steps<number> {
+    const [ofA, ofB] = [this.copiesIn(a), this.copiesIn(b)];
+    let votes = 0;
+    yield* eachInSteps(
+      (ofA.keys.length < ofB.keys.length ? ofA : ofB).keys,
+      COPIES_PER_STEP,
+      groupId => {
+        const inA = ofA.byKey.get(groupId);
+        const inB = ofB.byKey.get(groupId);
+        if (inA && inB) votes += Math.sign(byDateAndName(inA, inB));
+      }
+    );
     return votes || isNamedAsCopy(nameOf(a)) - isNamedAsCopy(nameOf(b)) || a.length - b.length;
   }
 }

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { stalePathsOf, type StorageChanges } from '@/services/changes/changeFeed';
 import type { Core } from '@/services/core';
 import type { Scanner } from '@/services/scan/scanner';
+import { runToEnd } from '@/services/tasks/steps';
 import { Task } from '@/services/tasks/task';
 
 import { findEmptyFolders, type EmptyFolder } from './findEmptyFolders';
@@ -31,16 +32,17 @@ export class EmptyFolderFinder {
         this.state.setState({
           rows: await context.runSteps(findEmptyFolders(index, protectedPaths)),
         });
-        missed.forEach(change => this.apply(change));
+        await Promise.all(missed.map(change => this.apply(change)));
         return this.state.getState().rows ?? [];
       })
     );
   }
 
-  apply(changes: StorageChanges): void {
-    const { rows } = this.state.getState();
-    if (!rows || changes.removedFolders.length + changes.filledFolders.length === 0) return;
-    const stale = stalePathsOf(changes);
-    this.state.setState({ rows: rows.filter(({ path }) => !stale.has(path)) });
+  async apply(changes: StorageChanges): Promise<void> {
+    if (changes.removedFolders.length + changes.filledFolders.length === 0) return;
+    const stale = await runToEnd(stalePathsOf(changes), this.core.device);
+    this.state.setState(({ rows }) => ({
+      rows: rows && rows.filter(({ path }) => !stale.has(path)),
+    }));
   }
 }

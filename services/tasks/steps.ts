@@ -51,6 +51,16 @@ export function* eachInSteps<Item>(
   yield* inRanges(items.length, perStep, (start, end) => items.slice(start, end).forEach(visit));
 }
 
+export function* mapInSteps<Item, Result>(
+  items: readonly Item[],
+  perStep: number,
+  convert: (item: Item) => Result
+): Steps<Result[]> {
+  const results: Result[] = [];
+  yield* eachInSteps(items, perStep, item => results.push(convert(item)));
+  return results;
+}
+
 /** For work that must end whatever happens, because half of it would leave a wrong result. */
 export function runToEnd<Result>(
   steps: Steps<Result>,
