@@ -49,7 +49,11 @@ fun DataOutputStream.writeValue(value: Any?) {
 
     is Map<*, *> -> {
       write('m'.code)
-      writeValue(value.map { listOf(it.key, it.value) })
+      writeInt(value.size)
+      for ((key, item) in value) {
+        writeValue(key)
+        writeValue(item)
+      }
     }
 
     else -> error("Cannot send ${value.javaClass}")

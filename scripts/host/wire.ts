@@ -24,18 +24,25 @@ export function encode(value: WireValue): Uint8Array[] {
 
 export function decode(frame: Buffer): unknown {
   let offset = 0;
-  const take = (length: number): Buffer => frame.subarray(offset, (offset += length));
-  const takeLength = (): number => frame.readInt32BE((offset += 4) - 4);
+  /** Moves on, and returns where the passed bytes start. */
+  const pass = (length: number): number => (offset += length) - length;
+  const takeLength = (): number => frame.readInt32BE(pass(4));
 
   function next(): unknown {
-    const tag = String.fromCharCode(frame[offset++]);
+    const tag = String.fromCharCode(frame[pass(1)]);
     if (tag === 'n') return null;
-    if (tag === 'b') return take(1)[0] === 1;
-    if (tag === 'd') return take(8).readDoubleBE();
-    if (tag === 's') return take(takeLength()).toString();
-    if (tag === 'y') return new Uint8Array(take(takeLength()));
-    if (tag === 'l') return Array.from({ length: takeLength() }, next);
-    return Object.fromEntries(next() as [string, unknown][]);
+    if (tag === 'b') return frame[pass(1)] === 1;
+    if (tag === 'd') return frame.readDoubleBE(pass(8));
+    const length = takeLength();
+    if (tag === 's') return frame.toString('utf8', pass(length), offset);
+    if (tag === 'y') return new Uint8Array(frame.subarray(pass(length), offset));
+    const items: unknown[] = [];
+    const map: Record<string, unknown> = {};
+    for (let i = 0; i < length; i++) {
+      if (tag === 'l') items.push(next());
+      else map[next() as string] = next();
+    }
+    return tag === 'l' ? items : map;
   }
   return next();
 }
