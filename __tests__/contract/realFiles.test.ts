@@ -159,3 +159,15 @@ test('the host reaches nothing outside its folder', async () => {
   expect(fs.readdirSync(outside.root)).toEqual(['keep']);
   outside.dispose();
 });
+
+test('of three 600 MB videos, the two whose every byte is equal form the group', async () => {
+  const { folder, phone } = real;
+  for (const name of ['a.mp4', 'b.mp4', 'c.mp4']) folder.write(name, 600 * MB);
+  const descriptor = fs.openSync(folder.at('b.mp4'), 'r+');
+  fs.writeSync(descriptor, 'x', 300 * MB);
+  fs.closeSync(descriptor);
+  const { groups } = await phone.tools.duplicates.find();
+  expect(groups.map(({ copies }) => copies.map(phone.relative).sort())).toEqual([
+    ['a.mp4', 'c.mp4'],
+  ]);
+});

@@ -65,10 +65,48 @@ describe.each(['partial', 'full'])('in %s mode', hashMode => {
   });
 });
 
-test('the partial hash spares the full one, and reads no further than 2 GiB', async () => {
-  const phone = await launchWith({ a: 5e9, b: 5e9 });
-  phone.onCall('hashFiles', 1, () => Promise.reject(new Error('No full hash is expected')));
-  expect(await phone.tools.duplicates.find()).toMatchObject({ groups: [], skippedCount: 0 });
+describe('in partial mode', () => {
+  /** Two files of this size that differ only in one byte of each 64 kB. */
+  async function readsFor(sizeBytes, differingByte) {
+    const file = byte => ({
+      sizeBytes,
+      content: new Uint8Array(65_536).fill(byte, differingByte, differingByte + 1),
+    });
+    const phone = await launchWith({ a: file(1), b: file(2) });
+    const reads = new Set();
+    phone.beforeDiskCall = (method, [, position, length]) => {
+      if (method === 'hashFiles') reads.add('all');
+      if (method === 'readBase64') reads.add(`${length} at ${position}`);
+    };
+    expect(await phone.tools.duplicates.find()).toMatchObject({ groups: [], skippedCount: 0 });
+    return [...reads];
+  }
+
+  test.each([
+    ['a photo goes straight to the engine', 6 * MB, 0, ['all']],
+    ['RAW files are told apart by their first bytes', 25 * MB, 100, ['4096 at 0']],
+    ['or else by the full hash', 25 * MB, 5000, ['4096 at 0', 'all']],
+    [
+      'the partial hash spares the full one, and reads no further than 2 GiB',
+      5e9,
+      5000,
+      ['4096 at 0', '65536 at 0', `65536 at ${2 ** 31 - 1 - 65_536}`],
+    ],
+  ])('%s', async (_name, sizeBytes, differingByte, reads) =>
+    expect(await readsFor(sizeBytes, differingByte)).toEqual(reads)
+  );
+
+  test('large copies pass the sieves, and one that cannot be read is skipped', async () => {
+    const phone = await launchWith({
+      'a.mp4': copy(2, 17 * MB),
+      'b.mp4': copy(1, 17 * MB),
+      'c.mp4': copy(0, 17 * MB),
+      'd.mp4': 17 * MB,
+    });
+    phone.node('c.mp4').refuses = 'reading';
+    expect((await phone.tools.duplicates.find()).skippedCount).toBe(1);
+    expect(marksOf(phone)).toEqual([['a.mp4 keep', 'b.mp4']]);
+  });
 });
 
 test.each([
@@ -98,7 +136,7 @@ test('when the kept copy is deleted elsewhere in the app, another is marked', as
 test.each(['nextBatch', 'readBase64', 'hashFiles'])(
   'a search can be cancelled during %s',
   async method => {
-    const phone = await launchWith({ 'a.jpg': copy(), 'b.jpg': copy() });
+    const phone = await launchWith({ 'a.jpg': copy(0, 20 * MB), 'b.jpg': copy(0, 20 * MB) });
     const { duplicates } = phone.tools;
     phone.onCall(method, 1, () => duplicates.task.cancel());
     await expect(duplicates.find()).rejects.toThrow('Cancelled');

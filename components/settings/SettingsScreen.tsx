@@ -77,7 +77,7 @@ export function SettingsScreen(): ReactElement {
             icon={TOOL_ICONS.duplicates}
             title="Hashing mode"
             lines={[
-              'Both find the same duplicates. Quick partial rules out large files by their two ends first.',
+              'Both find the same duplicates. Quick partial rules out large files by their ends first.',
             ]}
           >
             <Choice

@@ -1,14 +1,13 @@
 import type { Device } from '@/services/device/gateway';
 import type { FileIndex } from '@/services/fileIndex/fileIndex';
 import { digestIfUnchanged, identityOf } from '@/services/guard/recheck';
-import { sumOf } from '@/services/sums';
 import { inParallel } from '@/services/tasks/inParallel';
-import { eachInSteps, type Steps } from '@/services/tasks/steps';
+import { eachInSteps, filterInSteps, type Steps } from '@/services/tasks/steps';
 import type { TaskContext } from '@/services/tasks/task';
 
 import type { HashedFile, Match } from './describeCopies';
-import { deservesPartialHash, partialHashOf, readEnds } from './partialHash';
-import { groupBySize, type SizeGroup } from './sizeGroups';
+import { FIRST_BYTES, PARTIAL_HASH, type Sieve } from './partialHash';
+import { filesSharingASize } from './sharedSizes';
 
 export interface DuplicateProgress {
   phase: 'scan' | 'size' | 'partial' | 'full';
@@ -16,7 +15,8 @@ export interface DuplicateProgress {
   total: number;
 }
 
-const FILES_AT_ONCE = 4;
+/** More than a phone has cores, so that none idles between two calls. */
+const CALLS_AT_ONCE = 8;
 // Small files share a call to the engine, which would otherwise cost more than hashing them.
 const FILES_PER_CALL = 64;
 const BYTES_PER_CALL = 4_000_000;
@@ -35,8 +35,10 @@ export class DuplicateSearch {
 
   async find(usePartialHash: boolean): Promise<Match[]> {
     this.beginPhase('size', 0);
-    const bySize = await this.context.runSteps(groupBySize(this.index));
-    return this.hashFully(usePartialHash ? await this.narrow(bySize) : bySize);
+    let candidates = await this.context.runSteps(filesSharingASize(this.index));
+    for (const sieve of usePartialHash ? [FIRST_BYTES, PARTIAL_HASH] : [])
+      candidates = await this.narrow(candidates, sieve);
+    return this.hashFully(candidates);
   }
 
   /** Returns a function that counts files as done. */
@@ -49,36 +51,36 @@ export class DuplicateSearch {
     };
   }
 
-  /** Splits the groups of large files by their first and last bytes. */
-  private async narrow(bySize: SizeGroup[]): Promise<SizeGroup[]> {
+  /** Drops each file that is large enough for the sieve, and that it finds to be like no other. */
+  private async narrow(candidates: number[], sieve: Sieve): Promise<number[]> {
     const { context, device, index } = this;
-    const fileIds = bySize.filter(g => deservesPartialHash(g.sizeBytes)).flatMap(g => g.fileIds);
-    const byEnds = new Map<string, SizeGroup>();
-    const countDone = this.beginPhase('partial', fileIds.length);
+    const isLarge = (fileId: number): boolean => index.sizeOf(fileId) >= sieve.leastBytes;
+    const large = await context.runSteps(filterInSteps(candidates, FILES_PER_STEP, isLarge));
+    const countDone = this.beginPhase('partial', large.length);
+    if (large.length === 0) return candidates;
+    const firstByKey = new Map<string, number>();
+    const alike = new Set<number>();
 
-    await inParallel(fileIds, FILES_AT_ONCE, async fileId => {
+    await inParallel(large, CALLS_AT_ONCE, async fileId => {
       context.throwIfStopped();
       const file = index.entryOf(fileId);
-      const ends = await readEnds(device, file).catch(() => null);
-      if (ends) {
-        const hash = await context.runSteps(partialHashOf(ends, file.sizeBytes));
-        const group = byEnds.get(hash) ?? { sizeBytes: file.sizeBytes, fileIds: [] };
-        group.fileIds.push(fileId);
-        byEnds.set(hash, group);
+      const pieces = await sieve.read(device, file).catch(() => null);
+      if (pieces) {
+        const key = await context.runSteps(sieve.keyOf(pieces, file.sizeBytes));
+        const first = firstByKey.get(key);
+        if (first === undefined) firstByKey.set(key, fileId);
+        else alike.add(first).add(fileId);
       } else this.skippedCount++;
       countDone(1);
     });
-    return [...byEnds.values()]
-      .filter(group => group.fileIds.length > 1)
-      .concat(bySize.filter(group => !deservesPartialHash(group.sizeBytes)));
+    return context.runSteps(
+      filterInSteps(candidates, FILES_PER_STEP, id => !isLarge(id) || alike.has(id))
+    );
   }
 
-  private async hashFully(candidates: SizeGroup[]): Promise<Match[]> {
+  private async hashFully(candidates: number[]): Promise<Match[]> {
     const { context, device, index } = this;
-    const countDone = this.beginPhase(
-      'full',
-      sumOf(candidates, group => group.fileIds.length)
-    );
+    const countDone = this.beginPhase('full', candidates.length);
     const filesByHash = new Map<string, HashedFile[]>();
     const matches: Match[] = [];
     const id = device.newId();
@@ -86,7 +88,7 @@ export class DuplicateSearch {
 
     await inParallel(
       await context.runSteps(this.splitIntoCalls(candidates)),
-      FILES_AT_ONCE,
+      CALLS_AT_ONCE,
       async fileIds => {
         context.throwIfStopped();
         const files = fileIds.map(fileId => index.entryOf(fileId));
@@ -109,19 +111,17 @@ export class DuplicateSearch {
     return matches;
   }
 
-  private *splitIntoCalls(candidates: SizeGroup[]): Steps<number[][]> {
+  private *splitIntoCalls(candidates: number[]): Steps<number[][]> {
     const calls: number[][] = [];
     let bytes = Infinity;
-    for (const { sizeBytes, fileIds } of candidates) {
-      yield* eachInSteps(fileIds, FILES_PER_STEP, fileId => {
-        if (bytes >= BYTES_PER_CALL || calls[calls.length - 1].length >= FILES_PER_CALL) {
-          calls.push([]);
-          bytes = 0;
-        }
-        calls[calls.length - 1].push(fileId);
-        bytes += sizeBytes;
-      });
-    }
+    yield* eachInSteps(candidates, FILES_PER_STEP, fileId => {
+      if (bytes >= BYTES_PER_CALL || calls[calls.length - 1].length >= FILES_PER_CALL) {
+        calls.push([]);
+        bytes = 0;
+      }
+      calls[calls.length - 1].push(fileId);
+      bytes += this.index.sizeOf(fileId);
+    });
     return calls;
   }
 }

@@ -1,13 +1,12 @@
 import { comparePaths } from '@/services/device/paths';
 import { sortInSteps } from '@/services/tasks/sortInSteps';
-import { eachInSteps, type Steps } from '@/services/tasks/steps';
+import { filterInSteps, type Steps } from '@/services/tasks/steps';
 
 import {
   COPIES_PER_STEP,
   markGroup,
   reclaimableBytesOf,
   type DuplicateGroup,
-  type FoundCopy,
   type FoundGroup,
   type KeepRule,
 } from './groups';
@@ -51,11 +50,10 @@ export class GroupMarker {
   /** Null when fewer than two copies are left. */
   *withoutPaths(group: DuplicateGroup, paths: Set<string>): Steps<DuplicateGroup | null> {
     const { id } = group;
-    const copies: FoundCopy[] = [];
-    yield* eachInSteps(
+    const copies = yield* filterInSteps(
       this.found.get(id)?.copies ?? [],
       COPIES_PER_STEP,
-      copy => paths.has(copy.path) || copies.push(copy)
+      ({ path }) => !paths.has(path)
     );
     if (copies.length === group.copies.length) return group;
     if (copies.length > 1) this.found.set(id, { id, copies });

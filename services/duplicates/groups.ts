@@ -167,6 +167,7 @@ export function* planForGroups(groups: DuplicateGroup[], rule: KeepRule): Steps<
     yield* eachInSteps(spare, COPIES_PER_STEP, ({ path, sizeBytes, modifiedAt, indexId }) =>
       files.push({ path, sizeBytes, modifiedAt, indexId, twinOf })
     );
+    if (spare.length === 0) yield;
   }
   return planForFiles('duplicates', files);
 }

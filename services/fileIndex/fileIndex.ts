@@ -135,6 +135,10 @@ export class FileIndex {
     return this.pages[Math.floor(fileId / IDS_PER_PAGE)].folders[fileId % IDS_PER_PAGE];
   }
 
+  sizeOf(fileId: number): number {
+    return this.pages[Math.floor(fileId / IDS_PER_PAGE)].sizes[fileId % IDS_PER_PAGE];
+  }
+
   entryOf(fileId: number): FileEntry {
     const page = this.pages[Math.floor(fileId / IDS_PER_PAGE)];
     const slot = fileId - page.firstId;

@@ -61,6 +61,16 @@ export function* mapInSteps<Item, Result>(
   return results;
 }
 
+export function* filterInSteps<Item>(
+  items: readonly Item[],
+  perStep: number,
+  accepts: (item: Item) => boolean
+): Steps<Item[]> {
+  const accepted: Item[] = [];
+  yield* eachInSteps(items, perStep, item => accepts(item) && accepted.push(item));
+  return accepted;
+}
+
 /** For work that must end whatever happens, because half of it would leave a wrong result. */
 export function runToEnd<Result>(
   steps: Steps<Result>,
