@@ -1,7 +1,6 @@
-import { eachInSteps, type Steps } from '@/services/tasks/steps';
+import { pathSetOf, type PathSet } from '@/services/tasks/largeMap';
+import type { Steps } from '@/services/tasks/steps';
 import type { FileEntry } from '@/types/storage';
-
-const PATHS_PER_STEP = 2000;
 
 /** What one job did to storage, or found to be so. */
 export interface StorageChanges {
@@ -70,12 +69,9 @@ export class ChangeFeed {
 }
 
 /** The paths at which an earlier look at storage no longer holds. */
-export function* stalePathsOf(changes: StorageChanges): Steps<Set<string>> {
+export function stalePathsOf(changes: StorageChanges): Steps<PathSet> {
   const { removedFiles, editedFiles, removedFolders, filledFolders } = changes;
-  const paths = new Set<string>();
-  yield* eachInSteps(removedFiles.concat(editedFiles), PATHS_PER_STEP, ({ path }) =>
-    paths.add(path)
+  return pathSetOf(
+    Array<string | FileEntry>().concat(removedFiles, editedFiles, removedFolders, filledFolders)
   );
-  yield* eachInSteps(removedFolders.concat(filledFolders), PATHS_PER_STEP, path => paths.add(path));
-  return paths;
 }

@@ -1,6 +1,7 @@
 import { comparePaths, nameOf, parentOf, relativeTo } from '@/services/device/paths';
 import type { FileIndex } from '@/services/fileIndex/fileIndex';
 import { surveyFolders, type SurveyedFolder } from '@/services/fileIndex/folderSurvey';
+import { LargeMap } from '@/services/tasks/largeMap';
 import { sortInSteps } from '@/services/tasks/sortInSteps';
 import { eachInSteps, type Steps } from '@/services/tasks/steps';
 
@@ -62,7 +63,7 @@ export function* describeCopies(
 
   const groups: FoundGroup[] = [];
   for (const [id, files] of matches) {
-    const positions = new Map<string, number>();
+    const positions = new LargeMap<number>();
     const unsorted: FoundCopy[] = [];
     yield* eachInSteps(files, COPIES_PER_STEP, ({ fileId, identity }) => {
       const copy = describeCopy(index, fileId, survey);

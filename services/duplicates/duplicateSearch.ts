@@ -2,6 +2,7 @@ import type { Device } from '@/services/device/gateway';
 import type { FileIndex } from '@/services/fileIndex/fileIndex';
 import { digestIfUnchanged, identityOf } from '@/services/guard/recheck';
 import { inParallel } from '@/services/tasks/inParallel';
+import { LargeMap } from '@/services/tasks/largeMap';
 import { eachInSteps, filterInSteps, type Steps } from '@/services/tasks/steps';
 import type { TaskContext } from '@/services/tasks/task';
 
@@ -81,7 +82,7 @@ export class DuplicateSearch {
   private async hashFully(candidates: number[]): Promise<Match[]> {
     const { context, device, index } = this;
     const countDone = this.beginPhase('full', candidates.length);
-    const filesByHash = new Map<string, HashedFile[]>();
+    const filesByHash = new LargeMap<HashedFile[]>();
     const matches: Match[] = [];
     const id = device.newId();
     context.onStop(() => device.engine.cancel(id));

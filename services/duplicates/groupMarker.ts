@@ -1,4 +1,5 @@
 import { comparePaths } from '@/services/device/paths';
+import { LargeMap, type PathSet } from '@/services/tasks/largeMap';
 import { sortInSteps } from '@/services/tasks/sortInSteps';
 import { filterInSteps, type Steps } from '@/services/tasks/steps';
 
@@ -16,16 +17,16 @@ import { OriginalPicker } from './originals';
 export class GroupMarker {
   private picker = new OriginalPicker();
   /** The groups as found, less the copies that have gone since. */
-  private found = new Map<string, FoundGroup>();
+  private found = new LargeMap<FoundGroup | null>();
   /** Each group that the user changed, as they left it. */
-  private readonly chosen = new Map<string, DuplicateGroup>();
+  private readonly chosen = new LargeMap<DuplicateGroup>();
 
   constructor(private readonly isProtected: (path: string) => boolean) {}
 
   /** Those that free the most come first, and then those that could. */
   *markAll(found: FoundGroup[], rule: KeepRule): Steps<DuplicateGroup[]> {
     this.picker = new OriginalPicker();
-    this.found = new Map();
+    this.found = new LargeMap();
     for (const group of found) {
       this.found.set(group.id, group);
       yield* this.picker.add(group.id, group.copies);
@@ -48,7 +49,7 @@ export class GroupMarker {
   }
 
   /** Null when fewer than two copies are left. */
-  *withoutPaths(group: DuplicateGroup, paths: Set<string>): Steps<DuplicateGroup | null> {
+  *withoutPaths(group: DuplicateGroup, paths: PathSet): Steps<DuplicateGroup | null> {
     const { id } = group;
     const copies = yield* filterInSteps(
       this.found.get(id)?.copies ?? [],
@@ -56,8 +57,7 @@ export class GroupMarker {
       ({ path }) => !paths.has(path)
     );
     if (copies.length === group.copies.length) return group;
-    if (copies.length > 1) this.found.set(id, { id, copies });
-    else this.found.delete(id);
+    this.found.set(id, copies.length > 1 ? { id, copies } : null);
     return yield* this.markAgain(group);
   }
 

@@ -1,4 +1,5 @@
 import { planForFiles, type PlannedFile, type RemovalPlan } from '@/services/cleanup/plan';
+import { LargeMap } from '@/services/tasks/largeMap';
 import { eachInSteps, mapInSteps, type Steps } from '@/services/tasks/steps';
 
 import type { Need } from './neededCopies';
@@ -126,7 +127,7 @@ export function* markGroup(
  * kept is still there, and its own copy has not become needed.
  */
 function* carryChoices(earlier: Copy[], marked: Copy[]): Steps {
-  const before = new Map<string, Copy>();
+  const before = new LargeMap<Copy>();
   let missingKeeps = 0;
   yield* eachInSteps(earlier, COPIES_PER_STEP, copy => {
     before.set(copy.path, copy);

@@ -6,6 +6,7 @@ import {
 } from '@/services/categories/folderInfo';
 import { comparePaths, nameOf, parentOf } from '@/services/device/paths';
 import { stemOf } from '@/services/fileIndex/folderSurvey';
+import { LargeMap } from '@/services/tasks/largeMap';
 import { sortInSteps } from '@/services/tasks/sortInSteps';
 import { eachInSteps, type Steps } from '@/services/tasks/steps';
 import type { FileEntry } from '@/types/storage';
@@ -68,7 +69,7 @@ function isBetterInFolder(a: FileEntry, b: FileEntry): boolean {
 /** The best copy under each key. It is a list too, so that it can be gone through in steps. */
 class BestCopies<File extends FileEntry> {
   readonly keys: string[] = [];
-  readonly byKey = new Map<string, File>();
+  readonly byKey = new LargeMap<File>();
 
   offer(key: string, file: File): void {
     const rival = this.byKey.get(key);
@@ -84,8 +85,8 @@ class BestCopies<File extends FileEntry> {
  */
 export class OriginalPicker {
   /** For each folder, its best copy in each of its groups. */
-  private readonly copiesByFolder = new Map<string, BestCopies<FileEntry>>();
-  private readonly verdicts = new Map<string, boolean>();
+  private readonly copiesByFolder = new LargeMap<BestCopies<FileEntry>>();
+  private readonly verdicts = new LargeMap<boolean>();
 
   *add(groupId: string, copies: FileEntry[]): Steps {
     yield* eachInSteps(copies, COPIES_PER_STEP, copy =>

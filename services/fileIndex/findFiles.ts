@@ -1,4 +1,5 @@
 import { nameOf, parentOf } from '@/services/device/paths';
+import { LargeMap } from '@/services/tasks/largeMap';
 import { eachInSteps, type Steps } from '@/services/tasks/steps';
 import type { FileEntry } from '@/types/storage';
 
@@ -9,9 +10,9 @@ import { NONE } from './folderTable';
 const FILES_PER_STEP = 200;
 
 /** The ids under which the index holds files at these paths. One that it lacks is left out. */
-export function* findByPath(index: FileIndex, files: FileEntry[]): Steps<Map<string, number>> {
+export function* findByPath(index: FileIndex, files: FileEntry[]): Steps<LargeMap<number>> {
   const findFolder = index.folders.finder();
-  const ids = new Map<string, number>();
+  const ids = new LargeMap<number>();
   const wantedByFolder = new Map<number, Map<string, string>>();
   yield* eachInSteps(files, FILES_PER_STEP, ({ path, indexId = NONE }) => {
     if (index.locate(indexId) && index.entryOf(indexId).path === path)

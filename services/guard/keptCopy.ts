@@ -3,6 +3,8 @@ import { DeviceError, errorCodeOf } from '@/services/device/errors';
 import type { Device, FileDigest, HashOutcome } from '@/services/device/gateway';
 import { foldCase, joinPath, nameOf, parentOf } from '@/services/device/paths';
 import { CancelledError, Refusal } from '@/services/tasks/errors';
+import { pathSetOf, type PathSet } from '@/services/tasks/largeMap';
+import { runToEnd } from '@/services/tasks/steps';
 import type { FileEntry } from '@/types/storage';
 
 import { digestIfUnchanged, identityOf } from './recheck';
@@ -14,7 +16,7 @@ export interface ProvedCopy extends FileEntry, FileDigest {}
  * can keep a file's size and time, and the copy about to go would then be the last of its content.
  */
 export class KeptCopies {
-  private plannedPaths: Set<string> | undefined;
+  private plannedPaths: PathSet | undefined;
   /** A group's twins follow one another, so its kept copies are read once for all of them. */
   private group = { sha256: '', digests: new Map<string, HashOutcome>() };
 
@@ -33,7 +35,7 @@ export class KeptCopies {
     if ('error' in own) throw new DeviceError(own.error);
     if (own.sha256 !== sha256) throw new Refusal('CHANGED');
 
-    this.plannedPaths ??= new Set(this.plan.files.map(({ path }) => path));
+    this.plannedPaths ??= await runToEnd(pathSetOf(this.plan.files), this.device);
     if (this.group.sha256 !== sha256) this.group = { sha256, digests: new Map() };
     let isSameFile = false;
     for (const copy of keptCopies) {
