@@ -1,4 +1,4 @@
-export const corners = { icon: 10, field: 12, card: 16, sheet: 20, pill: 999 } as const;
+export const corners = { badge: 8, icon: 10, field: 12, card: 16, sheet: 20, pill: 999 } as const;
 
 export const space = {
   hair: 2,

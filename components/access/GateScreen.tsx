@@ -71,5 +71,5 @@ export function GateScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  welcome: { gap: space.medium, paddingTop: 40, paddingBottom: space.small },
+  welcome: { gap: space.medium, paddingTop: 2 * space.section, paddingBottom: space.small },
 });

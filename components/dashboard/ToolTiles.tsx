@@ -47,8 +47,8 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    gap: 6,
-    paddingVertical: 14,
+    gap: space.snug,
+    paddingVertical: space.medium,
     paddingHorizontal: space.tight,
     borderRadius: corners.card,
   },

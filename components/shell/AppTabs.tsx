@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/hooks/usePalette';
-import { corners } from '@/theme/layout';
+import { corners, space } from '@/theme/layout';
 
 const TABS = [
   { name: 'index', title: 'Storage', icon: 'pie-chart' },
@@ -27,7 +27,7 @@ export function AppTabs(): ReactElement {
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: {
           height: BAR_HEIGHT + bottom,
-          paddingTop: 2,
+          paddingTop: space.hair,
           backgroundColor: card,
           borderTopWidth: 0,
           borderTopLeftRadius: corners.sheet,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
 import type { Tone } from '@/theme/colors';
-import { space } from '@/theme/layout';
+import { corners, space } from '@/theme/layout';
 
 import { Text } from './Text';
 
@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     maxWidth: '100%',
     paddingHorizontal: space.small,
-    paddingVertical: 2,
-    borderRadius: 8,
+    paddingVertical: space.hair,
+    borderRadius: corners.badge,
   },
 });

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '@/hooks/usePalette';
-import { corners, MAX_CONTENT_WIDTH, space } from '@/theme/layout';
+import { corners, MAX_CONTENT_WIDTH, space, TOUCH_TARGET } from '@/theme/layout';
 
 import { ActivityStrip } from './ActivityStrip';
 import { IconButton } from './Button';
@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: space.small,
-    minHeight: 48,
+    minHeight: TOUCH_TARGET,
   },
   footer: {
     gap: space.small,
