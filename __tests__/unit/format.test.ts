@@ -5,6 +5,7 @@ import {
   formatChange,
   formatPath,
   quoteName,
+  shortenFolderPath,
 } from '@/services/format/format';
 
 test.each([
@@ -52,3 +53,15 @@ test('a name within a sentence is cut in the middle, and cannot turn the sentenc
   expect(quoteName(`${'a'.repeat(200)}.pdf`)).toBe(`${'a'.repeat(30)}…${'a'.repeat(26)}.pdf`);
   expect(quoteName('عقد.pdf')).toBe('\u200E\u2068عقد.pdf\u2069');
 });
+
+test.each([
+  ['DCIM/Camera', 'DCIM/Camera'],
+  ['Android/media/com.whatsapp/WhatsApp/Media/WhatsApp Video', 'Android/…/Media/WhatsApp Video'],
+  ['Android/media/com.whatsapp/WhatsApp/Databases', 'Android/…/WhatsApp/Databases'],
+  [
+    'Movies/A folder with a name that is very long indeed',
+    'Movies/A folder with a name that is very long indeed',
+  ],
+])('the folder %s reads %s in a total', (path, short) =>
+  expect(shortenFolderPath(path)).toBe(short)
+);

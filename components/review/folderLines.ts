@@ -1,9 +1,9 @@
-import { formatBytes, formatCount, quoteName } from '@/services/format/format';
+import { formatBytes, formatCount, quoteName, shortenFolderPath } from '@/services/format/format';
 import type { FolderTotal } from '@/services/records/schemas';
 
 export function folderLineOf(
   { path, fileCount, bytes }: FolderTotal,
   formatPath: (path: string) => string
 ): string {
-  return `${formatCount(fileCount)} from ${quoteName(formatPath(path))}, ${formatBytes(bytes)}`;
+  return `${formatCount(fileCount)} from ${quoteName(shortenFolderPath(formatPath(path)))}, ${formatBytes(bytes)}`;
 }

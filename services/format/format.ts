@@ -67,6 +67,19 @@ export function quoteName(name: string): string {
   return isAscii(name) ? short : `\u200E\u2068${short}\u2069`;
 }
 
+const LONGEST_FOLDER_PATH = 36;
+
+/** A long path without its middle folders. The first says where it lies, and the last what it holds. */
+export function shortenFolderPath(path: string): string {
+  const [first, ...rest] = path.split('/');
+  let short = path;
+  while (short.length > LONGEST_FOLDER_PATH && rest.length > 1) {
+    rest.shift();
+    short = [first, '…', ...rest].join('/');
+  }
+  return short;
+}
+
 /** A path as its owner knows it: from the volume's root, after the name of a card or drive. */
 export function formatPath(path: string, volumes: Volume[]): string {
   const volume = volumeHolding(volumes, path);
