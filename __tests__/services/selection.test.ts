@@ -3,7 +3,7 @@ import { planOf, selectedOf } from '@/services/selection/selectedFiles';
 import { EVERYTHING, NOTHING, withItems } from '@/services/selection/selection';
 import { runAtOnce } from '@/services/tasks/steps';
 
-import { scanned } from '../support/phone';
+import { manyFiles, scanned } from '../support/phone';
 
 const rootListOf = phone =>
   runAtOnce(
@@ -75,4 +75,14 @@ test('after a new scan, a tick holds only for a file that is as it was', async (
   phone.tree.remove(phone.at('gone.pdf'));
   await phone.scan();
   expect(planFor(phone, selection).files.map(phone.relative)).toEqual(['same.pdf']);
+});
+
+test('a plan starts with its largest files, and has each file once', async () => {
+  const phone = await scanned(manyFiles(150, i => `${i}.pdf`));
+  const sizes = planFor(phone, EVERYTHING).files.map(({ sizeBytes }) => sizeBytes);
+  expect([sizes.slice(0, 3), sizes.length, new Set(sizes).size]).toEqual([
+    [150, 149, 148],
+    150,
+    150,
+  ]);
 });

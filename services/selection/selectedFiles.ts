@@ -5,8 +5,9 @@ import { NONE, REMOVED_MARK } from '@/services/fileIndex/folderTable';
 import { isStandardFolder } from '@/services/guard/standardFolders';
 import type { QueryContext } from '@/services/query/fileFilter';
 import type { FileList } from '@/services/query/fileList';
+import { FIRST_ROW_COUNT, firstFiles } from '@/services/query/firstRows';
 import { allFiles, narrow, type Matches } from '@/services/query/matches';
-import { eachInSteps, type Steps } from '@/services/tasks/steps';
+import { eachInSteps, filterInSteps, type Steps } from '@/services/tasks/steps';
 import type { FileEntry } from '@/types/storage';
 
 import type { Selection } from './selection';
@@ -18,6 +19,7 @@ export interface Selected {
 }
 
 const ITEMS_PER_STEP = 500;
+const FILES_PER_STEP = 5000;
 
 /** A tick is for a file as it was seen. One that has changed since is no longer ticked. */
 export function isSameVersion(a: FolderChild, b: FolderChild): boolean {
@@ -65,12 +67,21 @@ export function* selectedOf(
   return { files: selected, folderIds: folderIds.filter(id => !isProtected[id]) };
 }
 
+/** The largest lead, since a mistake with them matters most. The rest stay together by folder. */
+function* largestFirst(files: Matches): Steps<FileEntry[]> {
+  const largest = yield* firstFiles(files, 'largest', FIRST_ROW_COUNT);
+  const ids = new Set(largest.map(({ indexId }) => indexId));
+  return largest.concat(
+    yield* filterInSteps(yield* allFiles(files), FILES_PER_STEP, ({ indexId }) => !ids.has(indexId))
+  );
+}
+
 /** The files one by one, then the ticked folders that this empties. Nothing goes recursively. */
 export function* planOf(
   { files, folderIds }: Selected,
   { protectedPaths }: QueryContext
 ): Steps<RemovalPlan> {
-  const plan: RemovalPlan = { tool: 'dashboard', files: yield* allFiles(files), folders: [] };
+  const plan: RemovalPlan = { tool: 'dashboard', files: yield* largestFirst(files), folders: [] };
   if (folderIds.length === 0) return plan;
   const { folders } = files.index;
   const isTicked = yield* folders.maskBeneath(folderIds);
