@@ -6,6 +6,7 @@ import type { Outcome } from '@/services/guard/guard';
 import type { Failure } from '@/services/records/schemas';
 import type { ReasonCode } from '@/services/tasks/errors';
 import { inParallel } from '@/services/tasks/inParallel';
+import { eachInSteps, type Steps } from '@/services/tasks/steps';
 import type { TaskContext } from '@/services/tasks/task';
 import type { FileEntry } from '@/types/storage';
 
@@ -35,6 +36,16 @@ const FILES_PER_CALL = 200;
 /** Through FUSE each call mostly waits. */
 const CALLS_AT_ONCE = 4;
 const LOOKS_AT_ONCE = 8;
+const FOLDERS_PER_STEP = 1000;
+
+/** The folders level by level. None holds another of its own level, so those can go together. */
+function* deepestFirst(folders: string[]): Steps<string[][]> {
+  const levels: string[][] = [];
+  yield* eachInSteps(folders, FOLDERS_PER_STEP, path =>
+    (levels[path.split('/').length] ??= []).push(path)
+  );
+  return levels.filter(Boolean).reverse();
+}
 
 /** Carries out one plan, and keeps the account of it. */
 export class Cleanup {
@@ -97,10 +108,11 @@ export class Cleanup {
         await this.noteFiles(files, outcomes);
       });
     });
-    // A path is longer than its parent's, so this is deepest first.
-    for (const path of [...plan.folders].sort((a, b) => b.length - a.length)) {
-      await step(1, async () =>
-        this.noteFolder(path, await core.guard.removeFolder(path).then(() => '', reasonCodeOf))
+    for (const level of await context.runSteps(deepestFirst(plan.folders))) {
+      await inParallel(level, CALLS_AT_ONCE, path =>
+        step(1, async () =>
+          this.noteFolder(path, await core.guard.removeFolder(path).then(() => '', reasonCodeOf))
+        )
       );
     }
   }
