@@ -85,6 +85,24 @@ describe('a folder of 2 GB', () => {
       ['Saved', 30 * MB],
     ]));
 
+  test('that is renamed is none, also when an app makes it anew', async () => {
+    const photo = { sizeBytes: 3 * MB, modifiedAt: Date.now() };
+    const phone = await scanned({ 'DCIM/Camera/old.mp4': 5 * GB });
+    phone.tree.put(phone.at('DCIM/2026'), phone.node('DCIM/Camera'));
+    phone.tree.remove(phone.at('DCIM/Camera'));
+    phone.add('DCIM/Camera/new.jpg', photo);
+    await phone.scan();
+    expect(await growthOf(phone)).toEqual([['DCIM/Camera', 3 * MB]]);
+  });
+
+  test('from which the oldest file is moved to a new one has not grown', async () => {
+    const phone = await scanned({ 'A/old.mp4': GB, 'A/new.mp4': { sizeBytes: 4 * GB, modifiedAt: Date.now() } });
+    phone.tree.put(phone.at('B/old.mp4'), phone.node('A/old.mp4'));
+    phone.tree.remove(phone.at('A/old.mp4'));
+    await phone.scan();
+    expect(await growthOf(phone)).toEqual([]);
+  });
+
   test('that is deleted does not excuse a new one of the same size', async () =>
     expect(await growthAfter(BACKUPS, { 'Films/a.mkv': 1.5 * GB }, { Backups: null })).toEqual([
       ['Films', 1.5 * GB],

@@ -44,12 +44,15 @@ function* ownChanges(before: FolderSizes, after: FolderSizes): Steps<Float64Arra
   const hasFingerprints = Array.prototype.some.call(before.fingerprints, Boolean);
   const markOf = (sizes: FolderSizes, row: number): number =>
     (hasFingerprints ? sizes.fingerprints : sizes.ownBytes)[row];
-  const emptied = new Map<number, number[]>();
+  const isInUse = (row: number): boolean => after.ownBytes[laterRows[row]] > 0;
+  // An app makes its folder anew after a rename, so one that has other files now may have moved too.
+  const vacated = new Map<number, number[]>();
   yield* eachRow(before, row => {
-    if (before.ownBytes[row] === 0 || after.ownBytes[laterRows[row]] > 0) return;
-    const alike = emptied.get(markOf(before, row));
+    const hasStayed = isInUse(row) && (!hasFingerprints || markOf(after, laterRows[row]) === markOf(before, row));
+    if (before.ownBytes[row] === 0 || hasStayed) return;
+    const alike = vacated.get(markOf(before, row));
     if (alike) alike.push(row);
-    else emptied.set(markOf(before, row), [row]);
+    else vacated.set(markOf(before, row), [row]);
   });
 
   const unclaimed = new Float64Array(before.ownBytes);
@@ -61,8 +64,8 @@ function* ownChanges(before: FolderSizes, after: FolderSizes): Steps<Float64Arra
   }
   yield* eachRow(after, row => {
     if (after.ownBytes[row] === 0 || before.ownBytes[earlierRows[row]] > 0) return;
-    const movedFrom = emptied.get(markOf(after, row))?.pop();
-    if (movedFrom !== undefined) return claim(row, movedFrom);
+    const movedFrom = vacated.get(markOf(after, row))?.pop();
+    if (movedFrom !== undefined) return claim(row, movedFrom, isInUse(movedFrom) ? after.ownBytes[row] : Infinity);
     // It may have been too small to list, and counted with a folder above it.
     let above = row;
     while (earlierRows[above] === NONE) above = after.parents[above];
