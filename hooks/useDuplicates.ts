@@ -13,7 +13,7 @@ export interface DuplicateChoices extends DuplicateState {
   /** Why the last choice could not be made. `path` is the copy that it was about. */
   refusal: { message: string; path?: string } | null;
   setKeepRule(rule: KeepRule): void;
-  toggleKeep(groupId: string, path: string): void;
+  setMark(groupId: string, path: string, keeps: boolean): void;
   /** Without an id, for every group. */
   setLeftOut(isLeftOut: boolean, groupId?: string): void;
 }
@@ -31,7 +31,7 @@ export function useDuplicates(): DuplicateChoices {
     ...useStore(duplicates.state),
     refusal,
     setKeepRule: rule => report(duplicates.setKeepRule(rule)),
-    toggleKeep: (groupId, path) => report(duplicates.toggleKeep(groupId, path), path),
+    setMark: (groupId, path, keeps) => report(duplicates.setMark(groupId, path, keeps), path),
     setLeftOut: (isLeftOut, groupId) => report(duplicates.setLeftOut(isLeftOut, groupId)),
   };
 }

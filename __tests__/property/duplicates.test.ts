@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { copy, groupsOf, planOf, selectedOf } from '../support/duplicates';
+import { copy, groupsOf, planOf, selectedOf, toggleMark } from '../support/duplicates';
 import { launchWith } from '../support/phone';
 import { collidingFiles, SEEDED, trees } from './trees';
 
@@ -49,7 +49,7 @@ test('a copy of every content survives any sequence of choices, stale plans incl
           const groups = groupsOf(phone);
           const group = groups[first % groups.length];
           if (kind === 'toggle' && group)
-            await duplicates.toggleKeep(group.id, group.copies[second % group.copies.length].path);
+            await toggleMark(phone, group, group.copies[second % group.copies.length].path);
           if (kind === 'plan') plans.push(planOf(phone));
           if (kind === 'rule') duplicates.setKeepRule(first % 2 ? 'newest' : 'original');
           if (kind === 'search') await duplicates.find();

@@ -147,9 +147,9 @@ test.each(['nextBatch', 'readBase64', 'hashFiles'])(
 test('marks cannot change while a cleanup runs', async () => {
   const phone = await searched({ 'a.jpg': copy(1), 'b.jpg': copy() });
   const cleanup = removeSelected(phone);
-  expect(await phone.tools.duplicates.toggleKeep(groupsOf(phone)[0].id, phone.at('b.jpg'))).toMatch(
-    /still running/
-  );
+  expect(
+    await phone.tools.duplicates.setMark(groupsOf(phone)[0].id, phone.at('b.jpg'), true)
+  ).toMatch(/still running/);
   expect(await phone.tools.duplicates.setLeftOut(true)).toMatch(/still running/);
   expect(await phone.tools.duplicates.setKeepRule('original')).toMatch(/still running/);
   await cleanup;
@@ -183,7 +183,7 @@ test.each([
   expect(marksOf(phone)).toEqual(marks);
 });
 
-test('a plan holds a choice that is still being worked in', async () => {
+test('a plan holds a Keep that is tapped, even twice, while it is being made', async () => {
   const phone = await searched(
     manyFiles(
       3000,
@@ -192,8 +192,10 @@ test('a plan holds a choice that is still being worked in', async () => {
     )
   );
   const { duplicates } = phone.tools;
-  void duplicates.toggleKeep(groupsOf(phone)[0].id, phone.at('Copies/7.jpg'));
-  const planned = (await duplicates.plan()).files.map(phone.relative);
+  const plan = duplicates.plan();
+  for (const _tap of [1, 2])
+    void duplicates.setMark(groupsOf(phone)[0].id, phone.at('Copies/7.jpg'), true);
+  const planned = (await plan).files.map(phone.relative);
   expect([planned.length, planned.includes('Copies/7.jpg'), planned[0]]).toEqual([
     2998,
     false,

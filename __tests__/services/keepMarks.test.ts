@@ -5,6 +5,7 @@ import {
   removeSelected,
   searched,
   selectedOf,
+  toggleMark,
 } from '../support/duplicates';
 
 /** What goes by default, and what goes when only originals are kept. */
@@ -16,8 +17,7 @@ async function selections(files, settings = null) {
   return [byDefault, selectedOf(phone)];
 }
 
-const toggle = (phone, path) =>
-  phone.tools.duplicates.toggleKeep(groupsOf(phone)[0].id, phone.at(path));
+const toggle = (phone, path) => toggleMark(phone, groupsOf(phone)[0], phone.at(path));
 
 describe('the original', () => {
   test.each([
@@ -165,9 +165,9 @@ describe("the user's choices", () => {
   test('the last Keep cannot be unmarked', async () => {
     const phone = await searched({ 'a.jpg': copy(1), 'b.jpg': copy() });
     const refused = expect.stringMatching(/^At least one copy must stay/);
-    expect(
-      await Promise.all(['a', 'b', 'a', 'b'].map(name => toggle(phone, `${name}.jpg`)))
-    ).toEqual([refused, null, null, refused]);
+    const answers = [];
+    for (const name of 'abab') answers.push(await toggle(phone, `${name}.jpg`));
+    expect(answers).toEqual([refused, null, null, refused]);
     await removeSelected(phone);
     expect([Object.keys(phone.contents()), groupsOf(phone)]).toEqual([['b.jpg'], []]);
   });
@@ -241,7 +241,7 @@ test('a copy that has become needed is kept, also in a group that the user chang
     'Old/a.jpg': copy(2),
     'Z/a.jpg': copy(3),
   });
-  await phone.tools.duplicates.toggleKeep(groupsOf(phone)[0].id, phone.at('Old/a.jpg'));
+  await toggle(phone, 'Old/a.jpg');
   phone.add('Raw/.stfolder/');
   await phone.tools.duplicates.find();
   expect(selectedOf(phone)).toEqual(['Z/a.jpg']);

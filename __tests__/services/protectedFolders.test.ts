@@ -3,7 +3,7 @@ import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
 import { REASONS } from '@/services/tasks/errors';
 import { runAtOnce } from '@/services/tasks/steps';
 
-import { copy, groupsOf, marksOf, searched } from '../support/duplicates';
+import { copy, groupsOf, marksOf, searched, toggleMark } from '../support/duplicates';
 import { CARD, launchWith, LONG_AGO, scanned } from '../support/phone';
 
 const protect = (phone, relative) => phone.app.protectedFolders.protect(phone.at(relative));
@@ -64,7 +64,7 @@ test('its copies are the originals and cannot be unmarked, from the moment it is
     'Trips/a.jpg': copy(2),
   });
   const { duplicates } = phone.tools;
-  const toggle = name => duplicates.toggleKeep(groupsOf(phone)[0].id, phone.at(name));
+  const toggle = name => toggleMark(phone, groupsOf(phone)[0], phone.at(name));
   duplicates.setKeepRule('original');
   await protect(phone, 'Keep');
   await duplicates.settled();

@@ -35,3 +35,12 @@ export async function searched(files, settings = null) {
   await phone.settled();
   return phone;
 }
+
+/** Taps the mark that a copy does not have now. */
+export function toggleMark(phone, group, path) {
+  const keeps = isKept(
+    group.copies.find(copy => copy.path === path),
+    stateOf(phone).keepRule
+  );
+  return phone.tools.duplicates.setMark(group.id, path, !keeps);
+}

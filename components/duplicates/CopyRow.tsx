@@ -25,10 +25,10 @@ interface Props {
   rule: KeepRule;
   refusal: string | false;
   /** Null where no copy can be removed. */
-  onToggle: (() => void) | null;
+  onMark: ((keeps: boolean) => void) | null;
 }
 
-export function CopyRow({ copy, rule, refusal, onToggle }: Props): ReactElement {
+export function CopyRow({ copy, rule, refusal, onMark }: Props): ReactElement {
   const viewer = useFileViewer();
   const path = usePathFormat()(copy.path);
   const keeps = isKept(copy, rule);
@@ -41,13 +41,13 @@ export function CopyRow({ copy, rule, refusal, onToggle }: Props): ReactElement 
       />
       <View style={styles.controls}>
         <ButtonRow>
-          {onToggle && (
+          {onMark && (
             <View style={styles.marks}>
               <Choice
                 label={path}
                 options={MARKS}
                 value={keeps}
-                onChange={mark => mark !== keeps && onToggle()}
+                onChange={mark => mark !== keeps && onMark(mark)}
               />
             </View>
           )}

@@ -18,7 +18,7 @@ import { DuplicateSelectionBar } from './DuplicateSelectionBar';
 const TITLE = 'Identical copies';
 
 export function DuplicateGroupScreen({ groupId }: { groupId: string }): ReactElement {
-  const { result, keepRule, refusal, toggleKeep } = useDuplicates();
+  const { result, keepRule, refusal, setMark } = useDuplicates();
   const { isReadOnly } = useVolume().volume;
   const group = result?.groups.find(({ id }) => id === groupId);
 
@@ -46,7 +46,7 @@ export function DuplicateGroupScreen({ groupId }: { groupId: string }): ReactEle
           copy={copy}
           rule={keepRule}
           refusal={refusal?.path === copy.path && refusal.message}
-          onToggle={isReadOnly ? null : () => toggleKeep(groupId, copy.path)}
+          onMark={isReadOnly ? null : keeps => setMark(groupId, copy.path, keeps)}
         />
       )}
     >

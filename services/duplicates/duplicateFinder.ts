@@ -13,7 +13,7 @@ import { Task, type TaskContext } from '@/services/tasks/task';
 import { describeCopies } from './describeCopies';
 import { DuplicateSearch, type DuplicateProgress } from './duplicateSearch';
 import { GroupMarker } from './groupMarker';
-import { planForGroups, withKeepToggled, type DuplicateGroup, type KeepRule } from './groups';
+import { planForGroups, withMark, type DuplicateGroup, type KeepRule } from './groups';
 
 export interface DuplicateResult {
   /** In the order that the search gave them, whatever is marked later. */
@@ -35,7 +35,7 @@ export class DuplicateFinder {
   readonly task: Task<DuplicateProgress, DuplicateResult>;
   readonly state = createStore<DuplicateState>(() => ({ result: null, keepRule: 'newest' }));
   private readonly marker = new GroupMarker(path => this.isProtected(path));
-  /** Marking takes many steps, and a plan must hold every choice that was made before it. */
+  /** Marking takes many steps, and each change must start from the result of the one before. */
   private readonly queue = new SerialQueue();
 
   constructor(
@@ -75,20 +75,21 @@ export class DuplicateFinder {
     return null;
   }
 
-  async toggleKeep(groupId: string, path: string): Promise<string | null> {
+  /** It takes the wanted mark, so that a second tap before the row is drawn again changes nothing. */
+  async setMark(groupId: string, path: string, keeps: boolean): Promise<string | null> {
     if (this.isCleaning()) return BUSY;
     if (this.isProtected(path)) return 'This copy is in a protected folder, so it stays.';
     const { marker } = this;
     const { keepRule } = this.state.getState();
-    let isToggled = false;
+    let isMarked = false;
     await this.change(function* (groups) {
       const group = groups.find(({ id }) => id === groupId);
-      const toggled = group && (yield* withKeepToggled(group, path, keepRule));
-      if (!toggled) return groups;
-      isToggled = true;
-      return groups.map(other => (other === group ? marker.remember(toggled) : other));
+      const marked = group && (yield* withMark(group, { path, keeps }, keepRule));
+      if (!marked) return groups;
+      isMarked = true;
+      return groups.map(other => (other === group ? marker.remember(marked) : other));
     });
-    return isToggled ? null : 'At least one copy must stay. Mark another one Keep first.';
+    return isMarked ? null : 'At least one copy must stay. Mark another one Keep first.';
   }
 
   /** Without an id, for every group. */
@@ -103,14 +104,18 @@ export class DuplicateFinder {
   }
 
   /** The spare copies of one group or, without an id, of all that are not left out. */
-  plan(groupId?: string): Promise<RemovalPlan> {
-    return this.queue.add(() => {
-      const { result, keepRule } = this.state.getState();
-      const groups = result?.groups.filter(({ id, isLeftOut }) =>
+  async plan(groupId?: string): Promise<RemovalPlan> {
+    // The screen stays live while the plan is made, and a choice in that time must count.
+    for (;;) {
+      await this.settled();
+      const state = this.state.getState();
+      const groups = state.result?.groups.filter(({ id, isLeftOut }) =>
         groupId ? id === groupId : !isLeftOut
       );
-      return runToEnd(planForGroups(groups ?? [], keepRule), this.core.device);
-    });
+      const plan = await runToEnd(planForGroups(groups ?? [], state.keepRule), this.core.device);
+      await this.settled();
+      if (state === this.state.getState()) return plan;
+    }
   }
 
   apply(changes: StorageChanges): Promise<void> {

@@ -53,7 +53,7 @@ export function reasonsToKeep({ reasons }: Copy, rule: KeepRule): KeepReason[] {
   return rule === 'newest' ? reasons : reasons.filter(reason => reason !== 'newest');
 }
 
-export function isProtected({ standing }: Copy): boolean {
+function isProtected({ standing }: Copy): boolean {
   return standing === Standing.protected;
 }
 
@@ -147,14 +147,14 @@ function* carryChoices(earlier: Copy[], marked: Copy[]): Steps {
 }
 
 /** Null when that would leave no copy kept. */
-export function* withKeepToggled(
+export function* withMark(
   { id, copies, isLeftOut }: DuplicateGroup,
-  path: string,
+  mark: { path: string; keeps: boolean },
   rule: KeepRule
 ): Steps<DuplicateGroup | null> {
   const chosen = yield* mapInSteps(copies, COPIES_PER_STEP, copy => ({
     ...copy,
-    chosenKeep: isKept(copy, rule) !== (copy.path === path),
+    chosenKeep: copy.path === mark.path ? mark.keeps : isKept(copy, rule),
   }));
   const group = yield* groupOf(id, chosen, isLeftOut);
   return group.fates[rule].bestKept.length > 0 ? group : null;
