@@ -21,10 +21,11 @@ test("a fault of the app's own is not blamed on the storage", () => {
 test('a description keeps the kind of error and its place in the bundle', () => {
   const onHermes = withStack(new TypeError("Cannot read property 'size' of undefined"), [
     '    at listFolder (address at index.android.bundle:1:48213)',
+    '    at ?anon_0_scan (address at index.android.bundle:1:907)',
     '    at next (native)',
   ]);
   expect(describeError(onHermes)).toBe(
-    'TypeError: Cannot read property\n  at listFolder:1:48213\n  at next'
+    'TypeError: Cannot read property\n  at listFolder:1:48213\n  at ?anon_0_scan:1:907\n  at next'
   );
   const fromExpo = withStack(
     Object.assign(
@@ -92,4 +93,14 @@ test('the last five are kept, and a repeated one counts once', async () => {
   expect(logged(await phone.launch())).toEqual([...'cfedb'].map(word => `TypeError: ${word}`));
   await phone.app.errorLog.clear();
   expect(logged(await phone.launch())).toEqual([]);
+});
+
+test("a storage error among a batch's outcomes is kept too", async () => {
+  const phone = await scanned({ 'a.zip': 5 });
+  await phone.launch(null, {
+    ...phone.device,
+    engine: { ...phone.device.engine, unlinkFiles: async () => ['IO'] },
+  });
+  await phone.remove('a.zip');
+  expect(logged(phone)).toEqual(['Error: IO']);
 });

@@ -1,6 +1,6 @@
 // A message can hold a file's name anywhere, so only parts of a known shape are taken from it.
 
-const FRAME = /^\s+at (?:async )?([\w$.<>]+) \(.*?(:\d+:\d+)?\)$/;
+const FRAME = /^\s+at (?:async )?([\w$.<>?]+) \(.*?(:\d+:\d+)?\)$/;
 const KEPT_FRAMES = 6;
 const IDENTIFIER = /^\w+$/;
 /** The engine's own messages quote any value, so their first plain words are safe. */
