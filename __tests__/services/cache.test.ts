@@ -117,11 +117,24 @@ describe("Android's own dialog", () => {
     expect((await phone.app.clearAppCaches()).answer).toBe('unavailable');
   });
 
-  test('is not opened while Android/data is protected', async () => {
-    const phone = await launchWith({ [CACHE]: 700 });
-    phone.system.startActivity = jest.fn();
-    await phone.app.protectedFolders.protect(phone.at('Android'));
-    await expect(phone.app.clearAppCaches()).rejects.toMatchObject({ reason: 'PROTECTED' });
-    expect(phone.system.startActivity).not.toHaveBeenCalled();
+  test('brings the breakdown up to date', async () => {
+    const phone = await scanned({ [CACHE]: 700, 'a.jpg': 9 });
+    phone.system.startActivity = async () => {
+      phone.tree.remove(phone.at(CACHE));
+      return { resultCode: -1 };
+    };
+    await phone.app.clearAppCaches();
+    expect(phone.snapshot.usedBytes).toBe(9);
   });
+
+  test.each(['Android', 'android/DATA/com.a'])(
+    'is not opened while %s is protected',
+    async folder => {
+      const phone = await launchWith({ [CACHE]: 700 });
+      phone.system.startActivity = jest.fn();
+      await phone.app.protectedFolders.protect(phone.at(folder));
+      await expect(phone.app.clearAppCaches()).rejects.toMatchObject({ reason: 'PROTECTED' });
+      expect(phone.system.startActivity).not.toHaveBeenCalled();
+    }
+  );
 });

@@ -9,7 +9,7 @@ import type { AppCacheOutcome } from '@/services/cache/appCaches';
 import { formatBytes } from '@/services/format/format';
 import { REASONS } from '@/services/tasks/errors';
 
-const PROTECTED = 'These caches lie in Android/data, which you protected.';
+const PROTECTED = 'These caches lie in Android/data, and you protected that or a folder in it.';
 
 function wordsFor({ answer, freeBytesChange }: AppCacheOutcome): string {
   const change =

@@ -1,5 +1,5 @@
 import { needsKeptCopy, type PlannedFile, type RemovalPlan } from '@/services/cleanup/plan';
-import { errorCodeOf } from '@/services/device/errors';
+import { DeviceError, errorCodeOf } from '@/services/device/errors';
 import type { Device } from '@/services/device/gateway';
 import { isPlainPath, parentOf, relativeTo } from '@/services/device/paths';
 import type { ErrorLog } from '@/services/errorLog/errorLog';
@@ -45,6 +45,12 @@ export class Guard {
     if (refusal) throw new Refusal(refusal);
   }
 
+  /** For a folder in which something else than this app is about to remove files. */
+  async requireAllowedThroughout(folder: string): Promise<void> {
+    await this.requireAllowed(folder);
+    if (this.protectedFolders.isAnyInside(folder)) throw new Refusal('PROTECTED');
+  }
+
   /**
    * Returns the function that removes some of the plan's files, and says what became of each.
    * Once `id` is cancelled in the engine, no further file goes.
@@ -63,6 +69,7 @@ export class Guard {
               plain.map(position => files[position])
             )
           : [];
+      if (unlinked.includes('IO')) void this.errorLog.record(new DeviceError('IO'));
       plain.forEach((position, i) => (outcomes[position] = unlinked[i]));
       for (const position of allowed.filter(other => needsKeptCopy(plan, files[other]))) {
         outcomes[position] = await this.removeDuplicate(files[position], keptCopies, id).then(

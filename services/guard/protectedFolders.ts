@@ -56,6 +56,11 @@ export class ProtectedFolders {
     return protectorOf(path, this.state.getState().folders, volumes) !== undefined;
   }
 
+  isAnyInside(path: string): boolean {
+    const outer = locate(path, this.volumes.mounted);
+    return outer !== undefined && this.state.getState().folders.some(inner => holds(outer, inner));
+  }
+
   /** The protected folders of one volume, relative to its root. */
   pathsOn(volumeId: string): string[] {
     const { folders } = this.state.getState();
