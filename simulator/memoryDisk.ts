@@ -77,6 +77,7 @@ export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async ()
   }
 
   async function digest(id: string, path: string): Promise<HashOutcome> {
+    if (cancelled.has(id)) return { error: 'CANCELLED' };
     try {
       const file = allowing('reading', nodeAt(path, 'file'));
       const hash = sha256.create();

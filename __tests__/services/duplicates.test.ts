@@ -193,7 +193,7 @@ test('a plan holds a Keep that is tapped, even twice, while it is being made', a
   );
   const { duplicates } = phone.tools;
   const plan = duplicates.plan();
-  for (const _tap of [1, 2])
+  for (let tap = 0; tap < 2; tap++)
     void duplicates.setMark(groupsOf(phone)[0].id, phone.at('Copies/7.jpg'), true);
   const planned = (await plan).files.map(phone.relative);
   expect([planned.length, planned.includes('Copies/7.jpg'), planned[0]]).toEqual([

@@ -1,5 +1,4 @@
 import { planForFiles } from '@/services/cleanup/plan';
-import { DeviceError } from '@/services/device/errors';
 
 import { copy, groupsOf, planOf, removeSelected, searched } from '../support/duplicates';
 import { launchWith, LONG_AGO, MemoryPhone, withInodesByPath } from '../support/phone';
@@ -193,7 +192,10 @@ describe('on a mount that shows a folder twice, with other inode numbers', () =>
 
   test('a look that fails proves nothing', async () => {
     const phone = await withAlias();
-    phone.onCall('inspectFile', 3, () => Promise.reject(new DeviceError('IO')));
+    const { engine } = phone.app.device;
+    const { hashFiles } = engine;
+    engine.hashFiles = async (id, paths) =>
+      paths[0].endsWith('/only.jpg') ? hashFiles(id, paths) : [{ error: 'IO' }];
     expect([reasonsOf(await removeSelected(phone)), phone.has('DCIM/only.jpg')]).toEqual([
       ['IO'],
       true,
@@ -312,3 +314,15 @@ test.each([false, true])(
     expect(phone.has('Family/a.jpg')).toBe(true);
   }
 );
+
+test('many kept look-alikes cost a duplicate no more calls than one does', async () => {
+  const files = Array.from({ length: 30 }, (_, i) => [`Keep/${i}/a.jpg`, `Old/${i}/a.jpg`]).flat();
+  const phone = await searched(Object.fromEntries(files.map(path => [path, copy()])));
+  await phone.app.protectedFolders.protect(phone.at('Keep'));
+  let callCount = 0;
+  phone.beforeDiskCall = () => void callCount++;
+  expect((await phone.app.cleaner.confirm(await phone.tools.duplicates.plan())).removedCount).toBe(
+    30
+  );
+  expect(callCount).toBeLessThan(30 * 10);
+});

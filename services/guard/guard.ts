@@ -7,7 +7,7 @@ import type { RecordStore } from '@/services/records/recordStore';
 import { Refusal, type ReasonCode } from '@/services/tasks/errors';
 import { volumeHolding, type Volumes } from '@/services/volumes/volumes';
 
-import { KeptCopies, possibleAliasesOf, requireNotFollowedBy, requireStillKept } from './keptCopy';
+import { KeptCopies, requireNotFollowed, requireStillKept } from './keptCopy';
 import { MovedAside } from './movedAside';
 import type { ProtectedFolders } from './protectedFolders';
 import { isUnchanged, unlinkIfUnchanged, unlinkOne } from './recheck';
@@ -116,13 +116,13 @@ export class Guard {
     if (!isUnchanged(file, await device.engine.inspectFile(file.path)))
       throw new Refusal('CHANGED');
     const kept = await keptCopies.proveFor(file);
+    const lookAlikeFolders = await keptCopies.foldersOfLookAlikes(file);
     // Reading took time.
     await this.requireAllowed(file.path);
     await requireStillKept(device, kept);
-    const aliases = possibleAliasesOf(file);
-    if (aliases.length === 0) return unlinkOne(device, id, file);
+    if (lookAlikeFolders.length === 0) return unlinkOne(device, id, file);
     return this.movedAside.removeAside(file.path, async aside => {
-      for (const alias of aliases) await requireNotFollowedBy(device, alias, aside);
+      await requireNotFollowed(device, id, lookAlikeFolders, aside);
       await requireStillKept(device, kept);
       await unlinkOne(device, id, { ...file, path: aside });
     });

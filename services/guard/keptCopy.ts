@@ -1,15 +1,29 @@
 import type { PlannedFile, RemovalPlan } from '@/services/cleanup/plan';
-import { DeviceError, errorCodeOf } from '@/services/device/errors';
+import { DeviceError } from '@/services/device/errors';
 import type { Device, FileDigest, HashOutcome } from '@/services/device/gateway';
 import { foldCase, joinPath, nameOf, parentOf } from '@/services/device/paths';
 import { CancelledError, Refusal } from '@/services/tasks/errors';
-import { pathSetOf, type PathSet } from '@/services/tasks/largeMap';
-import { runToEnd } from '@/services/tasks/steps';
+import { LargeMap, pathSetOf, type PathSet } from '@/services/tasks/largeMap';
+import { eachInSteps, runToEnd, type Steps } from '@/services/tasks/steps';
 import type { FileEntry } from '@/types/storage';
 
 import { digestIfUnchanged, identityOf } from './recheck';
 
 export interface ProvedCopy extends FileEntry, FileDigest {}
+
+const COPIES_PER_STEP = 500;
+
+const nameAndTimeOf = ({ path, modifiedAt }: FileEntry): string =>
+  `${modifiedAt}/${foldCase(nameOf(path))}`;
+
+function* foldersByNameAndTime(copies: FileEntry[]): Steps<LargeMap<string[]>> {
+  const byKey = new LargeMap<string[]>();
+  yield* eachInSteps(copies, COPIES_PER_STEP, copy => {
+    const folders = byKey.get(nameAndTimeOf(copy)) ?? [];
+    if (folders.push(parentOf(copy.path)) === 1) byKey.set(nameAndTimeOf(copy), folders);
+  });
+  return byKey;
+}
 
 /**
  * Proves kept copies for one plan. A duplicate and a kept copy are both read again, because an edit
@@ -19,6 +33,8 @@ export class KeptCopies {
   private plannedPaths: PathSet | undefined;
   /** A group's twins follow one another, so its kept copies are read once for all of them. */
   private group = { sha256: '', digests: new Map<string, HashOutcome>() };
+
+  private lookAlikes: { twinOf: PlannedFile['twinOf']; folders: LargeMap<string[]> } | undefined;
 
   /** `id` cancels the reading. */
   constructor(
@@ -50,6 +66,19 @@ export class KeptCopies {
     throw new Refusal(isSameFile ? 'KEPT_COPY_IS_SAME_FILE' : 'KEPT_COPY_CHANGED');
   }
 
+  /** Some mounts number their inodes afresh, so a kept copy with the file's name and time may be the file. */
+  async foldersOfLookAlikes(file: PlannedFile): Promise<string[]> {
+    const { keptCopies = [], otherKeptCopies = [] } = file.twinOf ?? {};
+    if (this.lookAlikes?.twinOf !== file.twinOf) {
+      const folders = await runToEnd(
+        foldersByNameAndTime(keptCopies.concat(otherKeptCopies)),
+        this.device
+      );
+      this.lookAlikes = { twinOf: file.twinOf, folders };
+    }
+    return this.lookAlikes?.folders.get(nameAndTimeOf(file)) ?? [];
+  }
+
   private async hash({ path }: FileEntry): Promise<HashOutcome> {
     const [outcome] = await this.device.engine.hashFiles(this.id, [path]);
     if ('error' in outcome && outcome.error === 'CANCELLED') throw new CancelledError();
@@ -63,31 +92,22 @@ export async function requireStillKept({ engine }: Device, kept: ProvedCopy): Pr
   if (!now || identityOf(now) !== identityOf(kept)) throw new Refusal('KEPT_COPY_CHANGED');
 }
 
-/** Some mounts number their inodes afresh, so a kept copy that looks this alike may be the file itself. */
-export function possibleAliasesOf({ path, modifiedAt, twinOf }: PlannedFile): FileEntry[] {
-  const name = foldCase(nameOf(path));
-  const looksAlike = (kept: FileEntry): boolean =>
-    kept.modifiedAt === modifiedAt && foldCase(nameOf(kept.path)) === name;
-  return [twinOf?.keptCopies, twinOf?.otherKeptCopies].flatMap(
-    copies => copies?.filter(looksAlike) ?? []
-  );
-}
-
 /**
- * With the file renamed to `aside`, throws if the kept copy was renamed with it. A mount may answer
- * for the old name from its cache, but it cannot have cached the new one.
+ * With the file renamed to `aside`, throws if one of the kept copies was renamed with it. A mount may
+ * answer for the old name from its cache, but it cannot have cached the new one.
  */
-export async function requireNotFollowedBy(
+export async function requireNotFollowed(
   { engine }: Device,
-  kept: FileEntry,
+  id: string,
+  keptFolders: string[],
   aside: string
 ): Promise<void> {
-  const besideKept = joinPath(parentOf(kept.path), nameOf(aside));
-  const hasFollowed =
-    besideKept !== aside &&
-    (await engine.inspectFile(besideKept).then(
-      () => true,
-      (error: unknown) => (errorCodeOf(error) === 'NOT_FOUND' ? false : Promise.reject(error))
-    ));
-  if (hasFollowed) throw new Refusal('KEPT_COPY_IS_SAME_FILE');
+  const besideKept = keptFolders
+    .map(folder => joinPath(folder, nameOf(aside)))
+    .filter(path => path !== aside);
+  // Hashing asks after many paths in one call that Stop reaches, and reads nothing where none is.
+  for (const outcome of await engine.hashFiles(id, besideKept)) {
+    if (!('error' in outcome)) throw new Refusal('KEPT_COPY_IS_SAME_FILE');
+    if (outcome.error !== 'NOT_FOUND') throw new DeviceError(outcome.error);
+  }
 }
