@@ -1,10 +1,10 @@
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { create, useStore } from 'zustand';
 
 import type { CleanupProgress, CleanupSummary } from '@/services/cleanup/cleanup';
 import { overviewOf, type Overview } from '@/services/cleanup/overview';
-import type { RemovalPlan } from '@/services/cleanup/plan';
+import { planWithout, type RemovalPlan } from '@/services/cleanup/plan';
 import { runToEnd } from '@/services/tasks/steps';
 
 import { services } from './appServices';
@@ -60,19 +60,26 @@ export function useCleanupProgress(): CleanupProgress | null {
   return useProgress(services.cleaner.task);
 }
 
-/** Worked out in steps, so that the sheet opens at once. `isBehind` while it is of an earlier plan. */
-export function useOverview(plan: RemovalPlan | null): {
+export interface Reviewed {
+  /** The plan less what is left out. */
+  chosen: RemovalPlan;
   overview: Overview | undefined;
+  /** Both are still those of an earlier choice, and must not be confirmed. */
   isBehind: boolean;
-} {
+}
+
+/** Worked out in steps, so that the sheet opens at once. */
+export function useReviewed(plan: RemovalPlan, leftOut: ReadonlyMap<string, unknown>): Reviewed {
   const { data, isPlaceholderData, isPending } = useQuery({
-    queryKey: ['overview', identityKeyOf(plan ?? undefined)],
-    queryFn: plan
-      ? () => runToEnd(overviewOf(plan, services.volumes.mounted), services.device)
-      : skipToken,
+    queryKey: ['reviewed', identityKeyOf(plan), identityKeyOf(leftOut)],
+    async queryFn() {
+      const { device, volumes } = services;
+      const chosen = await runToEnd(planWithout(plan, leftOut), device);
+      return { chosen, overview: await runToEnd(overviewOf(chosen, volumes.mounted), device) };
+    },
     placeholderData: keepPreviousData,
     gcTime: 0,
     structuralSharing: false,
   });
-  return { overview: data, isBehind: isPlaceholderData || isPending };
+  return { chosen: plan, overview: undefined, ...data, isBehind: isPlaceholderData || isPending };
 }

@@ -208,7 +208,7 @@ test.each([
 
 test('leaving an item out also leaves the folders above it', () => {
   const plan = { files: [{ path: '/a/b/f' }, { path: '/a/c/g' }], folders: ['/a', '/a/b', '/a/c'] };
-  expect(planWithout(plan, new Map([['/a/b/f', true]]))).toEqual({
+  expect(runAtOnce(planWithout(plan, new Map([['/a/b/f', true]])))).toEqual({
     files: [{ path: '/a/c/g' }],
     folders: ['/a/c'],
   });

@@ -10,15 +10,10 @@ import { Figures } from '@/components/ui/Figures';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/hooks/usePalette';
 import { useProtection } from '@/hooks/useProtection';
-import { closeSheet, useIsLockHeld, useOverview } from '@/hooks/useReview';
+import { closeSheet, useIsLockHeld, useReviewed } from '@/hooks/useReview';
 import { useSelection } from '@/hooks/useSelection';
 import { usePathFormat } from '@/hooks/useVolume';
-import {
-  itemCountOf,
-  planWithout,
-  type PlannedFile,
-  type RemovalPlan,
-} from '@/services/cleanup/plan';
+import { itemCountOf, type PlannedFile, type RemovalPlan } from '@/services/cleanup/plan';
 import { relativeTo } from '@/services/device/paths';
 import { countOf, formatBytes, formatCount, quoteName } from '@/services/format/format';
 import type { FolderTotal } from '@/services/records/schemas';
@@ -69,11 +64,7 @@ export function ReviewPage({ plan, error, onConfirm }: Props): ReactElement {
   const isLockHeld = useIsLockHeld();
   const { problem } = useProtection();
   const selection = useSelection<Item>(EVERYTHING);
-  const chosen = useMemo(
-    () => planWithout(plan, selection.exceptions),
-    [plan, selection.exceptions]
-  );
-  const { overview, isBehind } = useOverview(chosen);
+  const { chosen, overview, isBehind } = useReviewed(plan, selection.exceptions);
   const [isCameraMeant, setIsCameraMeant] = useState(false);
   const [shownCount, setShownCount] = useState(PATHS_AT_FIRST);
   const items = useMemo(

@@ -33,6 +33,6 @@ export function EmptyState({ icon, title, body, children }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', paddingVertical: 28, gap: space.medium },
+  card: { alignItems: 'center', paddingVertical: space.section + space.small, gap: space.medium },
   words: { alignSelf: 'stretch' },
 });

@@ -7,7 +7,7 @@ import { comparePaths, relativeTo } from '@/services/device/paths';
 import { FileIndex } from '@/services/fileIndex/fileIndex';
 import { walkInto } from '@/services/fileIndex/walkInto';
 import { bytesOf } from '@/services/sums';
-import { eachInSteps, runToEnd } from '@/services/tasks/steps';
+import { eachInSteps, filterInSteps, runToEnd } from '@/services/tasks/steps';
 import { Task, type TaskContext } from '@/services/tasks/task';
 import { volumeHolding } from '@/services/volumes/volumes';
 import type { FileEntry, Volume } from '@/types/storage';
@@ -22,6 +22,8 @@ export interface CacheItem extends CacheLocation {
 export interface CacheProgress {
   folderCount: number;
 }
+
+const FILES_PER_STEP = 1000;
 
 function itemsOf(found: Omit<CacheItem, 'sizeBytes'>[]): CacheItem[] {
   return found
@@ -63,14 +65,17 @@ export class CacheFinder {
   }
 
   async apply(changes: StorageChanges): Promise<void> {
-    if (!this.state.getState().items) return;
-    const stale = await runToEnd(stalePathsOf(changes), this.core.device);
+    const { device } = this.core;
     const { items } = this.state.getState();
     if (!items) return;
-    const left = items.map(item => ({
-      ...item,
-      files: item.files.filter(({ path }) => !stale.has(path)),
-    }));
+    const stale = await runToEnd(stalePathsOf(changes), device);
+    const left: CacheItem[] = [];
+    for (const item of items) {
+      const files = filterInSteps(item.files, FILES_PER_STEP, ({ path }) => !stale.has(path));
+      left.push({ ...item, files: await runToEnd(files, device) });
+    }
+    // Another change, or a new search, may have come in between.
+    if (items !== this.state.getState().items) return this.apply(changes);
     this.state.setState({ items: itemsOf(left) });
   }
 

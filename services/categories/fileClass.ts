@@ -34,7 +34,7 @@ export function isLooseInstaller({ folderInfo, kind }: FileClass): boolean {
   return kind === 'installer' && folderInfo.area !== 'appPrivate';
 }
 
-export function isInTrash({ folderInfo, visibility }: FileClass): boolean {
+export function isInTrash({ folderInfo, visibility }: Omit<FileClass, 'kind'>): boolean {
   return visibility === 'trashed' || folderInfo.inRecycleBin;
 }
 
@@ -43,6 +43,6 @@ export function isMedia({ kind }: FileClass): boolean {
 }
 
 /** A picture in the trash has left the camera's roll, wherever it still lies. */
-export function isFromCamera(fileClass: FileClass): boolean {
+export function isFromCamera(fileClass: Omit<FileClass, 'kind'>): boolean {
   return isCameraFolder(fileClass.folderInfo) && !isInTrash(fileClass);
 }

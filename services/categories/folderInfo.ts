@@ -32,7 +32,7 @@ export interface FolderInfo {
 
 export const ROOT_INFO: FolderInfo = { area: 'root', app: null, source: null, inRecycleBin: false };
 
-export const CAMERA = 'Camera';
+const CAMERA = 'Camera';
 export const SCREENSHOTS = 'Screenshots';
 /** A hidden folder with one of these in its name is a recycle bin, and a scan always enters it. */
 export const BIN_WORDS = ['trash', 'recycle'] as const;

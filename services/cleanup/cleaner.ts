@@ -4,6 +4,7 @@ import { nameOf } from '@/services/device/paths';
 import { Collection } from '@/services/records/collection';
 import { cleanupJobSchema, type CleanupJob } from '@/services/records/schemas';
 import { AppError, HISTORY_UNCHANGED } from '@/services/tasks/errors';
+import { mapInSteps, runToEnd } from '@/services/tasks/steps';
 import { Task, type TaskContext } from '@/services/tasks/task';
 
 import { Cleanup, type CleanupProgress, type CleanupSummary } from './cleanup';
@@ -11,6 +12,7 @@ import { itemCountOf, type RemovalPlan } from './plan';
 
 /** The stored job hears of progress this often, in case the process dies. */
 const CHECKPOINT_MS = 1000;
+const FILES_PER_STEP = 10_000;
 const RECORDED_FOLDERS = 3;
 const RECORDED_FAILURES = 5;
 
@@ -50,14 +52,19 @@ export class Cleaner {
 
   /** A plan runs once, however often it is confirmed. It rejects only if nothing was tried. */
   confirm(plan: RemovalPlan): Promise<CleanupSummary> {
-    const { lock, protectedFolders, changes } = this.core;
+    const { lock, protectedFolders, changes, device } = this.core;
     const summary =
       this.confirmed.get(plan) ??
       lock.hold(() =>
         this.task.start({ done: 0, total: itemCountOf(plan) }, async context => {
           await protectedFolders.requireKnown();
-          const paths = plan.files.map(({ path }) => path).concat(plan.folders);
-          return changes.track(paths, noted => this.carryOut(plan, noted, context));
+          const paths = await runToEnd(
+            mapInSteps(plan.files, FILES_PER_STEP, ({ path }) => path),
+            device
+          );
+          return changes.track(paths.concat(plan.folders), noted =>
+            this.carryOut(plan, noted, context)
+          );
         })
       );
     this.confirmed.set(plan, summary);

@@ -35,7 +35,6 @@ export interface CleanupSummary {
 const FILES_PER_CALL = 200;
 /** Through FUSE each call mostly waits. */
 const CALLS_AT_ONCE = 4;
-const LOOKS_AT_ONCE = 8;
 const FOLDERS_PER_STEP = 1000;
 
 /** The folders level by level. None holds another of its own level, so those can go together. */
@@ -145,7 +144,7 @@ export class Cleanup {
       if (reason === 'NOT_FOUND' || reason === 'CHANGED') doubtful.push(file);
       if (reason === 'KEPT_COPY_CHANGED') doubtful.push(...(file.twinOf?.keptCopies ?? []));
     });
-    await inParallel(doubtful, LOOKS_AT_ONCE, file => this.noteAsItIs(file));
+    await inParallel(doubtful, CALLS_AT_ONCE, file => this.noteAsItIs(file));
     if (outcomes.includes('CANCELLED')) this.context.throwIfStopped();
   }
 

@@ -1,4 +1,5 @@
-import { folderInfoOf, isCameraFolder } from '@/services/categories/folderInfo';
+import { isFromCamera } from '@/services/categories/fileClass';
+import { folderInfoOf, type FolderInfo } from '@/services/categories/folderInfo';
 import { visibilityOf } from '@/services/categories/visibility';
 import { nameOf, parentOf, segmentsUnder } from '@/services/device/paths';
 import type { FolderTotal } from '@/services/records/schemas';
@@ -16,7 +17,7 @@ export interface Overview extends Total {
 }
 
 const MOST_CAMERA_FILES_UNASKED = 20;
-const FILES_PER_STEP = 1000;
+const FILES_PER_STEP = 250;
 
 export class FolderTotals {
   private readonly byPath = new Map<string, FolderTotal>();
@@ -38,19 +39,19 @@ export class FolderTotals {
 /** What the Review sheet says above its paths. */
 export function* overviewOf({ files, tool }: RemovalPlan, volumes: Volume[]): Steps<Overview> {
   const totals = new FolderTotals();
-  const cameraFolders = new Set<FolderTotal>();
+  const infos = new Map<FolderTotal, FolderInfo>();
   let bytes = 0;
   let cameraCount = 0;
   yield* eachInSteps(files, FILES_PER_STEP, file => {
     bytes += file.sizeBytes;
     const folder = totals.add(file);
-    if (folder.fileCount === 1) {
-      const info = folderInfoOf(
+    const folderInfo =
+      infos.get(folder) ??
+      folderInfoOf(
         segmentsUnder(volumeHolding(volumes, folder.path)?.root ?? '/', folder.path) ?? []
       );
-      if (isCameraFolder(info) && !info.inRecycleBin) cameraFolders.add(folder);
-    }
-    if (cameraFolders.has(folder) && visibilityOf(nameOf(file.path)) !== 'trashed') cameraCount++;
+    if (folder.fileCount === 1) infos.set(folder, folderInfo);
+    if (isFromCamera({ folderInfo, visibility: visibilityOf(nameOf(file.path)) })) cameraCount++;
   });
   // In Duplicates each of them leaves a copy behind.
   const mustAsk = tool !== 'duplicates' && cameraCount > MOST_CAMERA_FILES_UNASKED;

@@ -1,6 +1,10 @@
 import { parentOf } from '@/services/device/paths';
 import type { CleanupJob } from '@/services/records/schemas';
+import { LargeMap } from '@/services/tasks/largeMap';
+import { eachInSteps, filterInSteps, type Steps } from '@/services/tasks/steps';
 import type { FileEntry } from '@/types/storage';
+
+const ITEMS_PER_STEP = 1000;
 
 export interface PlannedFile extends FileEntry {
   /** A duplicate goes only while it, and one of the kept copies, still has this hash. */
@@ -37,15 +41,18 @@ export function needsKeptCopy({ tool }: RemovalPlan, file: PlannedFile): boolean
 }
 
 /** Also without the folders above what is left out, which could not become empty. */
-export function planWithout(plan: RemovalPlan, leftOut: ReadonlyMap<string, unknown>): RemovalPlan {
+export function* planWithout(
+  plan: RemovalPlan,
+  leftOut: ReadonlyMap<string, unknown>
+): Steps<RemovalPlan> {
   if (leftOut.size === 0) return plan;
-  const staying = new Set<string>();
-  for (const path of leftOut.keys()) {
-    for (let above = path; !staying.has(above); above = parentOf(above)) staying.add(above);
-  }
+  const staying = new LargeMap<true>();
+  yield* eachInSteps([...leftOut.keys()], ITEMS_PER_STEP, path => {
+    for (let above = path; !staying.has(above); above = parentOf(above)) staying.set(above, true);
+  });
   return {
     ...plan,
-    files: plan.files.filter(({ path }) => !leftOut.has(path)),
-    folders: plan.folders.filter(path => !staying.has(path)),
+    files: yield* filterInSteps(plan.files, ITEMS_PER_STEP, ({ path }) => !leftOut.has(path)),
+    folders: yield* filterInSteps(plan.folders, ITEMS_PER_STEP, path => !staying.has(path)),
   };
 }

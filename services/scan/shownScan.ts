@@ -12,7 +12,7 @@ import { measureFolders } from '@/services/growth/folderSizes';
 import { COULD_NOT_SAVE } from '@/services/records/recordStore';
 import type { ScanSnapshot } from '@/services/records/schemas';
 import { SerialQueue } from '@/services/tasks/serialQueue';
-import { runToEnd } from '@/services/tasks/steps';
+import { filterInSteps, runToEnd } from '@/services/tasks/steps';
 import type { FileEntry, Volume } from '@/types/storage';
 
 import { baselineOf, isUsable, scopeOf } from './snapshots';
@@ -27,6 +27,7 @@ export interface ShownState {
   revision: number;
 }
 
+const PATHS_PER_STEP = 2000;
 const SEEN_EVERY_MS = 3_600_000;
 
 /** The one index of a volume, from which all its figures come. It keeps it true, and saved. */
@@ -80,7 +81,7 @@ export class ShownScan implements ChangeListener {
       }
       await runToEnd(index.folders.rollUp(), device);
       for (const changes of missed)
-        await runToEnd(applyChanges(index, this.ownPartOf(changes)), device);
+        await runToEnd(applyChanges(index, await this.ownPartOf(changes)), device);
       const snapshot = summaryOf(
         index,
         finished,
@@ -117,7 +118,7 @@ export class ShownScan implements ChangeListener {
   }
 
   async prepare(paths: string[], changes: StorageChanges): Promise<void> {
-    if (!paths.some(path => this.holds(path))) return;
+    if ((await this.ownAmong(paths, path => path)).length === 0) return;
     await this.queue.add(() => {
       this.jobsUnderWay.add(changes);
       return this.core.indexStore.withdraw(this.volume.id);
@@ -128,7 +129,7 @@ export class ShownScan implements ChangeListener {
     const { device, indexStore } = this.core;
     return this.queue.add(async () => {
       const { snapshot, index } = this.state.getState();
-      const changes = this.ownPartOf(allChanges);
+      const changes = await this.ownPartOf(allChanges);
       if (index)
         changes.removedFiles = changes.removedFiles.concat(
           await this.goneFilesNamed(index, allChanges)
@@ -209,12 +210,23 @@ export class ShownScan implements ChangeListener {
     return this.volume.isPrimary && !this.core.volumes.wasOnAVolume(path);
   }
 
-  private ownPartOf({ removedFiles, editedFiles, removedFolders }: StorageChanges): IndexChanges {
+  private async ownPartOf({
+    removedFiles,
+    editedFiles,
+    removedFolders,
+  }: StorageChanges): Promise<IndexChanges> {
     return {
-      removedFiles: removedFiles.filter(({ path }) => this.holds(path)),
-      editedFiles: editedFiles.filter(({ path }) => this.holds(path)),
-      removedFolders: removedFolders.filter(path => this.holds(path)),
+      removedFiles: await this.ownAmong(removedFiles, ({ path }) => path),
+      editedFiles: await this.ownAmong(editedFiles, ({ path }) => path),
+      removedFolders: await this.ownAmong(removedFolders, path => path),
     };
+  }
+
+  private ownAmong<Item>(items: Item[], pathOf: (item: Item) => string): Promise<Item[]> {
+    return runToEnd(
+      filterInSteps(items, PATHS_PER_STEP, item => this.holds(pathOf(item))),
+      this.core.device
+    );
   }
 
   private usedBytesNow(): number | undefined {
