@@ -354,3 +354,14 @@ test('a folder that stays for a changed file is not said to hold unseen items', 
     failures: [{ path: phone.at('Trip/a.jpg'), reason: 'CHANGED' }],
   });
 });
+
+test('after Stop no further folder is begun', async () => {
+  const phone = await scanned({ 'a/b/': 0 });
+  phone.onCall('removeEmptyFolder', 1, () => phone.app.cleaner.task.cancel());
+  const plan = { tool: 'emptyFolders', files: [], folders: ['a', 'a/b'].map(phone.at) };
+  expect(await phone.app.cleaner.confirm(plan)).toMatchObject({
+    removedCount: 1,
+    stoppedBy: 'CANCELLED',
+  });
+  expect(phone.has('a')).toBe(true);
+});

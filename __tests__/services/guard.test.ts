@@ -190,6 +190,16 @@ describe('on a mount that shows a folder twice, with other inode numbers', () =>
     expect([...(await phone.launch()).node('DCIM').children.keys()]).toEqual(['only.jpg']);
   });
 
+  test('it stays too when another group goes before it', async () => {
+    const phone = await withAlias();
+    for (const name of ['a.pdf', 'b.pdf']) phone.add(name, copy(0, 'larger', 9000));
+    await phone.tools.duplicates.find();
+    expect(await removeSelected(phone)).toMatchObject({
+      removedCount: 1,
+      failures: [{ reason: 'KEPT_COPY_IS_SAME_FILE' }],
+    });
+  });
+
   test('a look that fails proves nothing', async () => {
     const phone = await withAlias();
     const { engine } = phone.app.device;
