@@ -7,7 +7,7 @@ import type { FileIndex } from './fileIndex';
 import { nameAt, REMOVED_SIZE, type FilePage } from './filePage';
 import { NONE } from './folderTable';
 
-const FILES_PER_STEP = 200;
+const FILES_PER_STEP = 100;
 
 /** The ids under which the index holds files at these paths. One that it lacks is left out. */
 export function* findByPath(index: FileIndex, files: FileEntry[]): Steps<LargeMap<number>> {

@@ -1,6 +1,6 @@
 import { eachInSteps, type Steps } from './steps';
 
-const PATHS_PER_STEP = 1000;
+const PATHS_PER_STEP = 250;
 const FIRST_CAPACITY = 2048;
 const SHARD_COUNT = 128;
 
