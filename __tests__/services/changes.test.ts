@@ -96,7 +96,10 @@ describe('a folder of 2 GB', () => {
   });
 
   test('from which the oldest file is moved to a new one has not grown', async () => {
-    const phone = await scanned({ 'A/old.mp4': GB, 'A/new.mp4': { sizeBytes: 4 * GB, modifiedAt: Date.now() } });
+    const phone = await scanned({
+      'A/old.mp4': GB,
+      'A/new.mp4': { sizeBytes: 4 * GB, modifiedAt: Date.now() },
+    });
     phone.tree.put(phone.at('B/old.mp4'), phone.node('A/old.mp4'));
     phone.tree.remove(phone.at('A/old.mp4'));
     await phone.scan();

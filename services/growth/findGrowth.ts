@@ -48,7 +48,8 @@ function* ownChanges(before: FolderSizes, after: FolderSizes): Steps<Float64Arra
   // An app makes its folder anew after a rename, so one that has other files now may have moved too.
   const vacated = new Map<number, number[]>();
   yield* eachRow(before, row => {
-    const hasStayed = isInUse(row) && (!hasFingerprints || markOf(after, laterRows[row]) === markOf(before, row));
+    const hasStayed =
+      isInUse(row) && (!hasFingerprints || markOf(after, laterRows[row]) === markOf(before, row));
     if (before.ownBytes[row] === 0 || hasStayed) return;
     const alike = vacated.get(markOf(before, row));
     if (alike) alike.push(row);
@@ -65,7 +66,8 @@ function* ownChanges(before: FolderSizes, after: FolderSizes): Steps<Float64Arra
   yield* eachRow(after, row => {
     if (after.ownBytes[row] === 0 || before.ownBytes[earlierRows[row]] > 0) return;
     const movedFrom = vacated.get(markOf(after, row))?.pop();
-    if (movedFrom !== undefined) return claim(row, movedFrom, isInUse(movedFrom) ? after.ownBytes[row] : Infinity);
+    if (movedFrom !== undefined)
+      return claim(row, movedFrom, isInUse(movedFrom) ? after.ownBytes[row] : Infinity);
     // It may have been too small to list, and counted with a folder above it.
     let above = row;
     while (earlierRows[above] === NONE) above = after.parents[above];
