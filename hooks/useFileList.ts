@@ -8,7 +8,6 @@ import { FIRST_ROW_COUNT } from '@/services/query/firstRows';
 import { foldAllNames } from '@/services/query/foldedNames';
 import { matchFiles } from '@/services/query/matchFiles';
 import { partsOf, type Parts } from '@/services/query/parts';
-import type { Range } from '@/services/query/ranges';
 import { suggestionTotals, type SuggestionTotals } from '@/services/query/suggestionTotals';
 import type { Total } from '@/types/storage';
 
@@ -35,17 +34,13 @@ export function useParts(list: FileList | undefined): Parts | undefined {
     .data;
 }
 
-/** What the list would hold with each of these ranges. */
-export function useRangeTotals(filter: FileFilter, ranges: Range[]): (Range & Total)[] | undefined {
-  return useIndexQuery(['ranges', filter, ranges], function* (index, context) {
-    const totals: (Range & Total)[] = [];
-    for (const range of ranges) {
-      const { bytes, fileCount } = yield* matchFiles(
-        index,
-        { ...filter, ...range.filter },
-        context
-      );
-      totals.push({ ...range, bytes, fileCount });
+/** What the list would hold with each of these changes to its filter. */
+export function useTotalsWith(filter: FileFilter, changes: FileFilter[]): Total[] | undefined {
+  return useIndexQuery(['totals', filter, changes], function* (index, context) {
+    const totals: Total[] = [];
+    for (const change of changes) {
+      const { bytes, fileCount } = yield* matchFiles(index, { ...filter, ...change }, context);
+      totals.push({ bytes, fileCount });
     }
     return totals;
   }).data;

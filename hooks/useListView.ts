@@ -2,18 +2,17 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { FileKind } from '@/services/categories/fileKinds';
+import { dayOf, type AgeRange } from '@/services/query/age';
 import type { FileFilter } from '@/services/query/fileFilter';
 import type { Sort } from '@/services/query/firstRows';
-import { dateLimit, type Range } from '@/services/query/ranges';
 
 import { services } from './appServices';
 
 /** How the user has narrowed a list, and how they look at it. */
-export interface ListChoices {
+export interface ListChoices extends AgeRange {
   type?: FileKind;
   source?: string | null;
-  age?: Range;
-  size?: Range;
+  largerThan?: number;
   search: string;
   sort: Sort;
   isGrid: boolean;
@@ -25,15 +24,16 @@ export interface ListView extends ListChoices {
   isNarrowed: boolean;
   change(choices: Partial<ListChoices>): void;
   /** Opens the system's calendar. */
-  pickDate(side: 'Before' | 'Since'): void;
+  pickDate(side: keyof AgeRange): void;
   clearFilters(): void;
 }
 
 const NO_FILTERS = {
   type: undefined,
   source: undefined,
-  age: undefined,
-  size: undefined,
+  since: undefined,
+  before: undefined,
+  largerThan: undefined,
   search: '',
 };
 
@@ -46,17 +46,19 @@ export function useListView(base: FileFilter, firstSort: Sort = 'largest'): List
   const change = (changed: Partial<ListChoices>): void =>
     setChoices(current => ({ ...current, ...changed }));
   const { mutate: pickDate } = useMutation({
-    async mutationFn(side: 'Before' | 'Since') {
+    async mutationFn(side: keyof AgeRange) {
       const day = await services.device.pickDate();
-      if (day !== null) change({ age: dateLimit(side, day) });
+      if (day !== null) change({ [side]: dayOf(day) });
     },
   });
-  const { type, source, age, size } = choices;
+  const { type, source, since, before, largerThan } = choices;
   const search = choices.search.trim() || undefined;
   return {
     ...choices,
-    filter: { ...base, type, source, search, ...age?.filter, ...size?.filter },
-    isNarrowed: [type, source, age, size, search].some(choice => choice !== undefined),
+    filter: { ...base, type, source, search, since, before, largerThan },
+    isNarrowed: [type, source, since, before, largerThan, search].some(
+      choice => choice !== undefined
+    ),
     change,
     pickDate,
     clearFilters: () => change(NO_FILTERS),

@@ -52,12 +52,16 @@ const NOW = Date.UTC(2027, 0, 6, 12);
 const olderThan = (file, days) => file.modifiedAt < NOW - days * DAY;
 const SUGGESTIONS = {
   installers: file => file.type === 'installer',
-  oldDownloads: file => file.category === 'downloads' && olderThan(file, 184),
-  oldChatMedia: file =>
-    file.source === 'WhatsApp' && file.category === 'media' && olderThan(file, 365),
-  oldScreenshots: file =>
-    file.source === 'Screenshots' && file.type === 'photo' && olderThan(file, 92),
-  unfinishedDownloads: file => file.type === 'unfinished' && olderThan(file, 7),
+  oldDownloads: file => file.category === 'downloads',
+  oldChatMedia: file => file.source === 'WhatsApp' && file.category === 'media',
+  oldScreenshots: file => file.source === 'Screenshots' && file.type === 'photo',
+  unfinishedDownloads: file => file.type === 'unfinished',
+};
+const DAYS_UNTIL_OLD = {
+  oldDownloads: 184,
+  oldChatMedia: 365,
+  oldScreenshots: 92,
+  unfinishedDownloads: 7,
 };
 const KEYS = {
   largest: file => file.sizeBytes,
@@ -96,8 +100,8 @@ const filters = fc.record({
   suggestion: oneOf(Object.keys(SUGGESTIONS)),
   type: oneOf(['photo', 'video', 'pdf']),
   source: oneOf(['Camera', 'WhatsApp', null]),
-  modifiedBefore: optional(fc.nat(800).map(days => NOW - (days + 0.5) * DAY)),
-  modifiedFrom: optional(fc.nat(800).map(days => NOW - (days + 0.5) * DAY)),
+  before: optional(fc.nat(800).map(ago => ({ ago, unit: 'day' }))),
+  since: optional(fc.nat(800).map(ago => ({ ago, unit: 'day' }))),
   largerThan: optional(fc.nat(1000)),
   search: fc.option(fc.constantFrom(...Object.keys(SEARCHES)), { nil: undefined, freq: 2 }),
   folder: oneOf(['Download', 'Keep', 'Android']),
@@ -109,8 +113,8 @@ function passes(file, filter) {
     !file.isHidden &&
     ['category', 'type', 'source'].every(isAs) &&
     (!filter.suggestion || (SUGGESTIONS[filter.suggestion](file) && !file.isProtected)) &&
-    file.modifiedAt < (filter.modifiedBefore ?? Infinity) &&
-    file.modifiedAt >= (filter.modifiedFrom ?? -Infinity) &&
+    olderThan(file, filter.before?.ago ?? DAYS_UNTIL_OLD[filter.suggestion] ?? 0) &&
+    !olderThan(file, filter.since?.ago ?? Infinity) &&
     file.sizeBytes > (filter.largerThan ?? -1) &&
     file.plainName.includes(SEARCHES[filter.search ?? '']) &&
     (!filter.folder || file.path.startsWith(`${filter.folder}/`))

@@ -4,8 +4,9 @@ import { Chip, ChipRow, ChipWrap } from '@/components/ui/Chip';
 import type { ListChoices, ListView } from '@/hooks/useListView';
 import { useTextRoom } from '@/hooks/useTextRoom';
 import { labelOf } from '@/services/categories/fileClass';
+import { ownLimitsOf } from '@/services/query/suggestions';
 
-export const sourceLabelOf = (source: string | null): string => source ?? 'Elsewhere';
+import { ageLabelOf, sizeLabelOf, sourceLabelOf } from './filterWords';
 
 /** `rules` are the list's own filters, which cannot be taken off. */
 export function ActiveFilters({
@@ -16,19 +17,26 @@ export function ActiveFilters({
   rules: string[];
 }): ReactElement | null {
   const { isCramped } = useTextRoom();
-  const { type, source, age, size } = view;
+  const { type, source, since, before, largerThan } = view;
+  const own = ownLimitsOf(view.filter);
+  const fixed = [
+    ...rules,
+    ...(own.before && !before ? [ageLabelOf({ before: own.before })] : []),
+    ...(own.largerThan ? [sizeLabelOf(own.largerThan)] : []),
+  ];
   const chips: [title: string | false | undefined, without: Partial<ListChoices>][] = [
     [type && labelOf(type), { type: undefined }],
     [source !== undefined && sourceLabelOf(source), { source: undefined }],
-    [age?.label, { age: undefined }],
-    [size?.label, { size: undefined }],
+    [since && ageLabelOf({ since }), { since: undefined }],
+    [before && ageLabelOf({ before }), { before: undefined }],
+    [largerThan !== undefined && sizeLabelOf(largerThan), { largerThan: undefined }],
   ];
-  if (rules.length === 0 && !chips.some(([title]) => title)) return null;
+  if (fixed.length === 0 && !chips.some(([title]) => title)) return null;
   // With large text, lines of chips would leave no room for the files.
   const Frame = isCramped ? ChipRow : ChipWrap;
   return (
     <Frame>
-      {rules.map(rule => (
+      {fixed.map(rule => (
         <Chip key={rule} title={rule} />
       ))}
       {chips.map(([title, without], position) =>

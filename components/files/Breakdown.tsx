@@ -1,14 +1,15 @@
 import { useState, type ReactElement } from 'react';
 
-import { useRangeTotals } from '@/hooks/useFileList';
+import { useTotalsWith } from '@/hooks/useFileList';
 import type { ListChoices } from '@/hooks/useListView';
 import { labelOf } from '@/services/categories/fileClass';
+import { ageBands } from '@/services/query/age';
 import type { FileFilter } from '@/services/query/fileFilter';
 import type { Parts } from '@/services/query/parts';
-import { ageBands } from '@/services/query/ranges';
+import { ownLimitsOf } from '@/services/query/suggestions';
 import type { Tone } from '@/theme/colors';
 
-import { sourceLabelOf } from './ActiveFilters';
+import { ageLabelOf, sourceLabelOf } from './filterWords';
 import { PartBars } from './PartBars';
 
 interface Props {
@@ -20,8 +21,12 @@ interface Props {
 
 /** What a list is made of: by type, by source and by age. */
 export function Breakdown({ filter, parts, tone, onPick }: Props): ReactElement {
-  const [bands] = useState(() => ageBands(Date.now()));
-  const ages = useRangeTotals(filter, bands)?.filter(({ fileCount }) => fileCount > 0) ?? [];
+  const [bands] = useState(() => ageBands(ownLimitsOf(filter).before, Date.now()));
+  const ages = (useTotalsWith(filter, bands) ?? []).map((total, position) => ({
+    ...total,
+    label: ageLabelOf(bands[position]),
+    onPress: () => onPick(bands[position]),
+  }));
   const { types = [], sources = [] } = parts ?? {};
   return (
     <>
@@ -48,7 +53,7 @@ export function Breakdown({ filter, parts, tone, onPick }: Props): ReactElement 
       <PartBars
         label="How old it is"
         tone={tone}
-        bars={ages.map(age => ({ ...age, onPress: () => onPick({ age }) }))}
+        bars={ages.filter(({ fileCount }) => fileCount > 0)}
       />
     </>
   );

@@ -135,7 +135,7 @@ export function FileListScreen(props: Props): ReactElement {
       {showsBreakdown && props.details}
       {showsBreakdown && (
         <Breakdown
-          filter={{ ...filter, modifiedBefore: undefined, modifiedFrom: undefined }}
+          filter={filter}
           parts={parts}
           tone={tone}
           onPick={choices => {

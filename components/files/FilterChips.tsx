@@ -3,16 +3,17 @@ import { View } from 'react-native';
 
 import { Footnote } from '@/components/ui/Card';
 import { Chip, ChipRow, ChipWrap } from '@/components/ui/Chip';
-import { useRangeTotals } from '@/hooks/useFileList';
-import type { ListView } from '@/hooks/useListView';
+import { useTotalsWith } from '@/hooks/useFileList';
+import type { ListChoices, ListView } from '@/hooks/useListView';
 import { labelOf } from '@/services/categories/fileClass';
 import { formatBytes } from '@/services/format/format';
+import { AGE_LIMITS } from '@/services/query/age';
 import type { FileFilter } from '@/services/query/fileFilter';
 import { SORTS, type Sort } from '@/services/query/firstRows';
 import type { Part, Parts } from '@/services/query/parts';
-import { ageLimits, SIZE_LIMITS, type Range } from '@/services/query/ranges';
+import { ownLimitsOf } from '@/services/query/suggestions';
 
-import { sourceLabelOf } from './ActiveFilters';
+import { ageLabelOf, momentLabelOf, sizeLabelOf, sourceLabelOf } from './filterWords';
 
 type Menu = 'age' | 'size' | 'sort';
 
@@ -21,6 +22,7 @@ const SORT_TITLES: Record<Sort, string> = {
   newest: 'Newest',
   oldest: 'Oldest',
 };
+const SIZE_LIMITS = [1e6, 1e7, 1e8, 1e9];
 /** The breakdown has the rest. */
 const MOST_CHIPS = 20;
 
@@ -51,23 +53,25 @@ function PartChips<Value>({
   );
 }
 
-function RangeChips({
-  filter,
-  ranges,
-  onPick,
-}: {
+interface LimitChipsProps {
   filter: FileFilter;
-  ranges: Range[];
-  onPick(range: Range): void;
-}): ReactElement[] {
-  const totals = useRangeTotals(filter, ranges);
-  return ranges.map((range, position) => (
+  /** `label` is for a screen reader, where a heading says the rest of the title. */
+  limits: { choice: Partial<ListChoices>; title: string; label?: string }[];
+  onPick(choice: Partial<ListChoices>): void;
+}
+
+function LimitChips({ filter, limits, onPick }: LimitChipsProps): ReactElement[] {
+  const totals = useTotalsWith(
+    filter,
+    limits.map(({ choice }) => choice)
+  );
+  return limits.map(({ choice, title, label = title }, position) => (
     <Chip
-      key={range.label}
-      title={range.shortLabel ?? range.label}
-      label={totals ? `${range.label}, ${formatBytes(totals[position].bytes)}` : range.label}
+      key={title}
+      title={title}
+      label={totals ? `${label}, ${formatBytes(totals[position].bytes)}` : label}
       note={totals && formatBytes(totals[position].bytes)}
-      onPress={() => onPick(range)}
+      onPress={() => onPick(choice)}
     />
   ));
 }
@@ -80,8 +84,15 @@ export function FilterChips({
   parts: Parts | undefined;
 }): ReactElement {
   const [menu, setMenu] = useState<Menu | null>(null);
-  const [ages] = useState(() => ageLimits(Date.now()));
   const { filter, sort } = view;
+  const ages = AGE_LIMITS.map(before => ({
+    choice: { before },
+    title: momentLabelOf(before),
+    label: ageLabelOf({ before }),
+  }));
+  const sizes = SIZE_LIMITS.filter(size => size > (ownLimitsOf(filter).largerThan ?? 0)).map(
+    largerThan => ({ choice: { largerThan }, title: sizeLabelOf(largerThan) })
+  );
   const choose: ListView['change'] = choices => {
     setMenu(null);
     view.change(choices);
@@ -113,15 +124,11 @@ export function FilterChips({
       <ChipWrap>
         {menu === 'age' && (
           <>
-            <RangeChips
-              filter={{ ...filter, modifiedBefore: undefined, modifiedFrom: undefined }}
-              ranges={ages}
-              onPick={age => choose({ age })}
-            />
-            {(['Before', 'Since'] as const).map(side => (
+            <LimitChips filter={filter} limits={ages} onPick={choose} />
+            {(['before', 'since'] as const).map(side => (
               <Chip
                 key={side}
-                title={`${side} a date`}
+                title={side === 'before' ? 'Before a date' : 'Since a date'}
                 icon="calendar-outline"
                 onPress={() => {
                   setMenu(null);
@@ -131,9 +138,7 @@ export function FilterChips({
             ))}
           </>
         )}
-        {menu === 'size' && (
-          <RangeChips filter={filter} ranges={SIZE_LIMITS} onPick={size => choose({ size })} />
-        )}
+        {menu === 'size' && <LimitChips filter={filter} limits={sizes} onPick={choose} />}
         {menu === 'sort' &&
           SORTS.map(option => (
             <Chip

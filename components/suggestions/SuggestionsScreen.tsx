@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ageLabelOf } from '@/components/files/filterWords';
 import { ALL_CLEAR_ICON, LIST_ICONS } from '@/components/icons';
 import { RescanButton, ScanStatus } from '@/components/scan/ScanStatus';
 import { Footnote, RowGroup } from '@/components/ui/Card';
@@ -9,9 +10,8 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { useSuggestionTotals } from '@/hooks/useFileList';
 import { countOf, formatBytes } from '@/services/format/format';
+import { SUGGESTION_RULES } from '@/services/query/suggestions';
 import { SUGGESTIONS } from '@/types/storage';
-
-import { SUGGESTION_WORDS } from './suggestionWords';
 
 export const WORTH_A_LOOK = 'Worth a look';
 
@@ -39,8 +39,9 @@ export function SuggestionsScreen(): ReactElement {
                 lines={[
                   [
                     countOf(fileCount, 'file'),
-                    ...SUGGESTION_WORDS[id].rules.filter(rule => rule.startsWith('Older')),
+                    SUGGESTION_RULES[id].before && ageLabelOf(SUGGESTION_RULES[id]),
                   ]
+                    .filter(Boolean)
                     .join(', ')
                     .toLowerCase(),
                 ]}

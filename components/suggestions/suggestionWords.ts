@@ -1,6 +1,6 @@
 import type { Suggestion } from '@/types/storage';
 
-/** Each suggestion's filters as its chips show them, and what to know before deleting. */
+/** Each suggestion's chips, beside those of its age and size, and what to know before deleting. */
 export const SUGGESTION_WORDS: Record<Suggestion, { rules: string[]; advice: string }> = {
   installers: {
     rules: ['Installers'],
@@ -11,19 +11,19 @@ export const SUGGESTION_WORDS: Record<Suggestion, { rules: string[]; advice: str
     advice: 'These were put in the trash, and take up space until it is emptied.',
   },
   oldDownloads: {
-    rules: ['Downloads', 'Older than 6 months'],
+    rules: ['Downloads'],
     advice: 'Keep any that you could not download again.',
   },
   largeVideos: {
-    rules: ['Videos', 'Over 500 MB'],
+    rules: ['Videos'],
     advice: 'Before you delete one, check that you have a copy if you want to keep it.',
   },
   oldChatMedia: {
-    rules: ['From messengers', 'Older than a year'],
+    rules: ['From messengers'],
     advice: 'A chat can no longer show what you delete here.',
   },
   oldScreenshots: {
-    rules: ['Screenshots', 'Older than 3 months'],
+    rules: ['Screenshots'],
     advice: 'Look out for tickets, codes and receipts.',
   },
   oldChatBackups: {
@@ -31,7 +31,7 @@ export const SUGGESTION_WORDS: Record<Suggestion, { rules: string[]; advice: str
     advice: "A messenger's current backup, and its newest dated one, are never listed.",
   },
   unfinishedDownloads: {
-    rules: ['Unfinished', 'Older than a week'],
+    rules: ['Unfinished'],
     advice: 'A download cannot go on once its file is deleted.',
   },
 };

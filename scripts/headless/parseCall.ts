@@ -63,7 +63,6 @@ const MAX_RUNS = 1000;
 
 const MAX_LIMIT = 2_000_000;
 const MAX_DAYS = 100_000;
-const DAY_MS = 86_400_000;
 
 const text = { type: 'string' } as const;
 const OPTIONS = {
@@ -101,10 +100,10 @@ function queryOf(values: Values): ReadingCall['query'] {
     type: ifGiven(values.type, given => oneOf('type', given, FILE_KINDS)),
     source: values.source,
     suggestion: ifGiven(values.suggestion, given => oneOf('suggestion', given, SUGGESTIONS)),
-    modifiedBefore: ifGiven(
-      values['older-than'],
-      given => Date.now() - wholeNumber('older-than', given, 0, MAX_DAYS) * DAY_MS
-    ),
+    before: ifGiven(values['older-than'], given => ({
+      ago: wholeNumber('older-than', given, 0, MAX_DAYS),
+      unit: 'day',
+    })),
     largerThan: ifGiven(values['larger-than'], given =>
       wholeNumber('larger-than', given, 0, Number.MAX_SAFE_INTEGER)
     ),

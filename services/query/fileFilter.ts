@@ -1,16 +1,26 @@
-import { categoryOf, sourceOf, type FileClass } from '@/services/categories/fileClass';
+import {
+  categoryOf,
+  isFromCamera,
+  sourceOf,
+  type FileClass,
+} from '@/services/categories/fileClass';
 import type { FileKind } from '@/services/categories/fileKinds';
 import type { Category, Suggestion } from '@/types/storage';
 
-/** Which files a list holds. A file must pass every part that is given. */
-export interface FileFilter {
+import type { AgeRange } from './age';
+
+/**
+ * Which files a list holds. A file must pass every part that is given, and `before` takes the place
+ * of a suggestion's own. It is plain data, which means the same after it has been stored.
+ */
+export interface FileFilter extends AgeRange {
   category?: Category;
   suggestion?: Suggestion;
   type?: FileKind;
   /** Null is the files that have none. */
   source?: string | null;
-  modifiedBefore?: number;
-  modifiedFrom?: number;
+  /** Only the camera's files, or only the others. */
+  fromCamera?: boolean;
   largerThan?: number;
   /** Plain text in the name, whatever its case and accents. */
   search?: string;
@@ -29,12 +39,13 @@ export interface QueryContext {
 }
 
 export function acceptsClass(
-  { category, type, source }: FileFilter,
+  { category, type, source, fromCamera }: FileFilter,
   fileClass: FileClass
 ): boolean {
   return (
     (category === undefined || categoryOf(fileClass) === category) &&
     (type === undefined || fileClass.kind === type) &&
-    (source === undefined || sourceOf(fileClass) === source)
+    (source === undefined || sourceOf(fileClass) === source) &&
+    (fromCamera === undefined || isFromCamera(fileClass) === fromCamera)
   );
 }

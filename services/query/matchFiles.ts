@@ -4,10 +4,11 @@ import { REMOVED_SIZE, sizeBoundOf, type FilePage } from '@/services/fileIndex/f
 import { NONE } from '@/services/fileIndex/folderTable';
 import { eachInSteps, inRanges, type Steps } from '@/services/tasks/steps';
 
+import { timeOf } from './age';
 import { acceptsClass, type FileFilter, type QueryContext } from './fileFilter';
 import { foldedNamesOf, foldForSearch } from './foldedNames';
 import { allFiles, matchesOf, narrow, type Matches, type PageMatches } from './matches';
-import { cutOffOf, SUGGESTION_RULES } from './suggestions';
+import { SUGGESTION_RULES } from './suggestions';
 
 /** A filter in the form that the loop over files takes. */
 interface Predicate {
@@ -54,6 +55,7 @@ function* predicateOf(
   context: QueryContext
 ): Steps<Predicate> {
   const rule = filter.suggestion && SUGGESTION_RULES[filter.suggestion];
+  const { since, before = rule?.before } = filter;
   return {
     classMask: index.classes.maskOf(
       fileClass =>
@@ -68,11 +70,8 @@ function* predicateOf(
       rule?.largerThan ?? REMOVED_SIZE
     ),
     search: foldForSearch(filter.search?.trim() ?? ''),
-    modifiedFrom: filter.modifiedFrom ?? -Infinity,
-    modifiedBefore: Math.min(
-      filter.modifiedBefore ?? Infinity,
-      rule ? cutOffOf(rule, context.now) : Infinity
-    ),
+    modifiedFrom: since ? timeOf(since, context.now) : -Infinity,
+    modifiedBefore: before ? timeOf(before, context.now) : Infinity,
   };
 }
 

@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-
 import {
   categoryOf,
   isInTrash,
@@ -10,11 +8,12 @@ import {
 import { isFromMessenger, SCREENSHOTS } from '@/services/categories/folderInfo';
 import type { FileEntry, Suggestion } from '@/types/storage';
 
+import { monthsAgo, type Moment } from './age';
 import { supersededBackups } from './oldBackups';
 
 export interface SuggestionRule {
   accepts(fileClass: FileClass): boolean;
-  olderThan?: [amount: number, unit: dayjs.ManipulateType];
+  before?: Moment;
   largerThan?: number;
   /** For a rule that must see its few candidates side by side. */
   pick?(candidates: FileEntry[]): FileEntry[];
@@ -25,16 +24,16 @@ export const SUGGESTION_RULES: Record<Suggestion, SuggestionRule> = {
   trash: { accepts: isInTrash },
   oldDownloads: {
     accepts: fileClass => categoryOf(fileClass) === 'downloads',
-    olderThan: [6, 'month'],
+    before: monthsAgo(6),
   },
   largeVideos: { accepts: ({ kind }) => kind === 'video', largerThan: 500_000_000 },
   oldChatMedia: {
     accepts: fileClass => isMedia(fileClass) && isFromMessenger(fileClass.folderInfo),
-    olderThan: [1, 'year'],
+    before: monthsAgo(12),
   },
   oldScreenshots: {
     accepts: ({ kind, folderInfo }) => kind === 'photo' && folderInfo.source === SCREENSHOTS,
-    olderThan: [3, 'month'],
+    before: monthsAgo(3),
   },
   oldChatBackups: {
     accepts: ({ kind, folderInfo }) => kind === 'backup' && isFromMessenger(folderInfo),
@@ -43,14 +42,13 @@ export const SUGGESTION_RULES: Record<Suggestion, SuggestionRule> = {
   // One in an app's own folder may be that app's way to store a file.
   unfinishedDownloads: {
     accepts: ({ kind, folderInfo }) => kind === 'unfinished' && folderInfo.area !== 'appPrivate',
-    olderThan: [1, 'week'],
+    before: { ago: 1, unit: 'week' },
   },
 };
 
-export function cutOffOf({ olderThan }: SuggestionRule, now: number): number {
-  return olderThan
-    ? dayjs(now)
-        .subtract(...olderThan)
-        .valueOf()
-    : Infinity;
+/** The limits that a list has by being a suggestion. */
+export function ownLimitsOf(filter: {
+  suggestion?: Suggestion;
+}): Pick<SuggestionRule, 'before' | 'largerThan'> {
+  return filter.suggestion ? SUGGESTION_RULES[filter.suggestion] : {};
 }
