@@ -19,6 +19,8 @@ const FOLDERS = {
   'Download/deep': { source: null, isDownload: true },
   'Keep/deep': { source: null },
   Trips: { source: null },
+  'Trips 2': { source: null },
+  'Trips/J': { source: null },
 };
 const EXTENSIONS = {
   jpg: ['photo', 'media'],
@@ -69,7 +71,8 @@ const KEYS = {
   oldest: file => -file.modifiedAt,
 };
 
-function modelOf(seed, count) {
+/** With few `values`, most files share their size and their time with many others. */
+function modelOf(seed, count, values) {
   const random = seededRandom(seed);
   const pick = table => Object.keys(table)[Math.floor(random() * Object.keys(table).length)];
   return Array.from({ length: count }, (_, i) => {
@@ -82,9 +85,9 @@ function modelOf(seed, count) {
       plainName: `${STEMS[stem]}${i}.${extension.toLowerCase()}`,
       category: isDownload ? 'downloads' : isOfApp && byType === 'other' ? 'apps' : byType,
       isProtected: folder.startsWith('Keep'),
-      sizeBytes: Math.floor(random() * 1000),
+      sizeBytes: Math.floor(random() * values) * (800 / values),
       // Half a day off any cut-off, so that summer time cannot matter.
-      modifiedAt: NOW - (Math.floor(random() * 800) + 0.5) * DAY,
+      modifiedAt: NOW - (Math.floor(random() * values) * (800 / values) + 0.5) * DAY,
       isHidden,
       type,
       source,
@@ -126,10 +129,14 @@ const totalOf = files => ({
   bytes: files.reduce((sum, file) => sum + file.sizeBytes, 0),
 });
 
-test.each([30, 5000])(
-  'every query over %d files gives what a plain filter and sort do',
-  async count => {
-    const model = modelOf(count, count);
+test.each([
+  [30, 800],
+  [5000, 800],
+  [5000, 2],
+])(
+  'every query over %d files of %d sizes and times gives what a plain filter and sort do',
+  async (count, values) => {
+    const model = modelOf(count, count, values);
     const phone = await launchWith(Object.fromEntries(model.map(file => [file.path, file])));
     await phone.app.protectedFolders.protect(phone.at('keep'));
     await phone.scan();
@@ -147,13 +154,11 @@ test.each([30, 5000])(
           const list = runAtOnce(fileListOf(phone.index, { filter, sort, rowCount }, context));
           const expected = model
             .filter(file => passes(file, chosen))
-            .sort((a, b) => KEYS[sort](b) - KEYS[sort](a));
-          const paths = new Set(expected.map(({ path }) => path));
+            .sort((a, b) => KEYS[sort](b) - KEYS[sort](a) || (a.path < b.path ? -1 : 1));
           const { fileCount, bytes } = list.matches;
           expect({ fileCount, bytes }).toEqual(totalOf(expected));
-          expect(list.rows.map(KEYS[sort])).toEqual(expected.slice(0, rowCount).map(KEYS[sort]));
-          expect(new Set(list.rows.map(phone.relative).filter(path => paths.has(path))).size).toBe(
-            list.rows.length
+          expect(list.rows.map(phone.relative)).toEqual(
+            expected.slice(0, rowCount).map(({ path }) => path)
           );
           expect(list.hasMore).toBe(expected.length > rowCount);
 

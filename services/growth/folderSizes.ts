@@ -2,7 +2,7 @@ import { nameOf, parentOf } from '@/services/device/paths';
 import { joinNumbers } from '@/services/device/walkBatch';
 import type { FileIndex } from '@/services/fileIndex/fileIndex';
 import { NONE, ROOT } from '@/services/fileIndex/folderTable';
-import { TopItems } from '@/services/fileIndex/topItems';
+import { TopValues } from '@/services/fileIndex/topValues';
 import type { BundleContent } from '@/services/records/bundles';
 import { eachInSteps, inRanges, type Steps } from '@/services/tasks/steps';
 
@@ -24,10 +24,10 @@ const SIZE_DIGITS = 999_983;
 
 function* floorOf({ folders }: FileIndex): Steps<number> {
   if (folders.length <= KEPT_FOLDERS) return 0;
-  const top = new TopItems(KEPT_FOLDERS, 0);
+  const top = new TopValues(KEPT_FOLDERS, 0);
   const { bytes } = folders;
   yield* inRanges(folders.length, ROWS_PER_STEP, (start, end) => {
-    for (let id = start; id < end; id++) if (bytes[id] > top.floor) top.offer(id, bytes[id]);
+    for (let id = start; id < end; id++) if (bytes[id] > top.floor) top.offer(bytes[id]);
   });
   return top.floor;
 }

@@ -1,9 +1,11 @@
 import { comparePaths } from '@/services/device/paths';
+import { nameAt } from '@/services/fileIndex/filePage';
 import { folderNodeOf, type FolderChild } from '@/services/fileIndex/folderNode';
-import { TopItems } from '@/services/fileIndex/topItems';
-import { eachInSteps, type Steps } from '@/services/tasks/steps';
+import { sortInSteps } from '@/services/tasks/sortInSteps';
+import { inRanges, mapInSteps, type Steps } from '@/services/tasks/steps';
 import type { FileEntry } from '@/types/storage';
 
+import { Leaders } from './leaders';
 import type { Matches, PageMatches } from './matches';
 
 export const SORTS = ['largest', 'newest', 'oldest'] as const;
@@ -15,12 +17,7 @@ const PAGES_PER_STEP = 20;
 const ROWS_PER_STEP = 200;
 const FOLDERS_PER_STEP = 2000;
 
-/** Each sort puts the greatest of its keys first. */
-function keyOf(sort: Sort, { sizeBytes, modifiedAt }: FileEntry): number {
-  return sort === 'largest' ? sizeBytes : sort === 'newest' ? modifiedAt : -modifiedAt;
-}
-
-/** No match on the page has a greater key. */
+/** Each sort puts the greatest of its keys first. No match on the page has a greater one. */
 function boundOf({ page, sizeBound }: PageMatches, sort: Sort): number {
   if (sort === 'largest') return sizeBound;
   page.timeRange ??= [Math.min, Math.max].map(
@@ -29,37 +26,33 @@ function boundOf({ page, sizeBound }: PageMatches, sort: Sort): number {
   return sort === 'newest' ? page.timeRange[1] : -page.timeRange[0];
 }
 
-function offerPage({ page, slots }: PageMatches, sort: Sort, top: TopItems): void {
-  const values = sort === 'largest' ? page.sizes : page.modifiedTimes;
-  const sign = sort === 'oldest' ? -1 : 1;
-  const { firstId } = page;
-  let { floor } = top;
-  for (let position = 0, end = slots.length; position < end; position++) {
-    const key = sign * values[slots[position]];
-    if (key > floor) {
-      top.offer(firstId + slots[position], key);
-      floor = top.floor;
-    }
-  }
+function offerPage({ page, slots }: PageMatches, sort: Sort, leaders: Leaders): void {
+  leaders.offer({
+    firstId: page.firstId,
+    slots,
+    values: sort === 'largest' ? page.sizes : page.modifiedTimes,
+    parents: page.folders,
+    nameAt: slot => nameAt(page, slot),
+  });
 }
 
-/** The first few matches in order. Only they become objects. */
+/** The first few matches in order, equal ones by path. Only they become objects. */
 export function* firstFiles(
   { index, pages }: Matches,
   sort: Sort,
   count: number
 ): Steps<FileEntry[]> {
-  const top = new TopItems(count, -Infinity);
-  const bounded: [PageMatches, number][] = [];
-  yield* eachInSteps(pages, PAGES_PER_STEP, page => bounded.push([page, boundOf(page, sort)]));
+  const leaders = new Leaders(index.folders, count, sort === 'oldest' ? -1 : 1);
+  const bounded = yield* mapInSteps(pages, PAGES_PER_STEP, page => ({
+    page,
+    bound: boundOf(page, sort),
+  }));
   // With the most promising pages first, most of the others are never opened.
-  for (const [page, bound] of bounded.sort((a, b) => b[1] - a[1])) {
-    if (bound <= top.floor) break;
-    yield offerPage(page, sort, top);
+  for (const { page, bound } of bounded.sort((a, b) => b.bound - a.bound)) {
+    if (bound < leaders.floor) break;
+    yield offerPage(page, sort, leaders);
   }
-  const files: FileEntry[] = [];
-  yield* eachInSteps(top.largestFirst(), ROWS_PER_STEP, id => files.push(index.entryOf(id)));
-  return files.sort((a, b) => keyOf(sort, b) - keyOf(sort, a) || comparePaths(a.path, b.path));
+  return yield* mapInSteps(yield* leaders.ids(), ROWS_PER_STEP, id => index.entryOf(id));
 }
 
 /** The largest of the matches and of these folders, as one list. */
@@ -69,18 +62,24 @@ export function* largestChildren(
   count: number
 ): Steps<FolderChild[]> {
   const { index } = matches;
-  const { bytes } = index.folders;
-  const top = new TopItems(count, -Infinity);
-  yield* eachInSteps(
-    folderIds,
-    FOLDERS_PER_STEP,
-    id => bytes[id] > top.floor && top.offer(id, bytes[id])
+  const { bytes, parents, names } = index.folders;
+  const leaders = new Leaders(index.folders, count, 1);
+  yield* inRanges(folderIds.length, FOLDERS_PER_STEP, (start, end) =>
+    leaders.offer({
+      firstId: 0,
+      slots: folderIds.slice(start, end),
+      values: bytes,
+      parents,
+      nameAt: id => names[id],
+    })
   );
-  const children: FolderChild[] = yield* firstFiles(matches, 'largest', count);
-  yield* eachInSteps(top.largestFirst(), ROWS_PER_STEP, id =>
-    children.push(folderNodeOf(index, id))
+  const files: FolderChild[] = yield* firstFiles(matches, 'largest', count);
+  const folders = yield* mapInSteps(yield* leaders.ids(), ROWS_PER_STEP, id =>
+    folderNodeOf(index, id)
   );
-  return children
-    .sort((a, b) => b.sizeBytes - a.sizeBytes || comparePaths(a.path, b.path))
-    .slice(0, count);
+  const children = yield* sortInSteps(
+    files.concat(folders),
+    (a, b) => b.sizeBytes - a.sizeBytes || comparePaths(a.path, b.path)
+  );
+  return children.slice(0, count);
 }

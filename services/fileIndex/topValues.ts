@@ -1,9 +1,8 @@
-/** Keeps the ids with the largest values, in a min-heap. */
-export class TopItems {
+/** Keeps the largest values, in a min-heap. */
+export class TopValues {
   /** An offer must exceed this to get in. */
   floor: number;
   private readonly values: number[] = [];
-  private readonly ids: number[] = [];
 
   constructor(
     private readonly capacity: number,
@@ -13,13 +12,12 @@ export class TopItems {
   }
 
   /** The caller has checked that `value > floor`. */
-  offer(id: number, value: number): void {
-    const { values, ids, capacity } = this;
+  offer(value: number): void {
+    const { values, capacity } = this;
     let position = values.length;
     if (position < capacity) {
       for (let up = (position - 1) >> 1; position > 0 && values[up] > value; up = (up - 1) >> 1) {
         values[position] = values[up];
-        ids[position] = ids[up];
         position = up;
       }
     } else {
@@ -28,19 +26,10 @@ export class TopItems {
         if (down + 1 < capacity && values[down + 1] < values[down]) down++;
         if (values[down] >= value) break;
         values[position] = values[down];
-        ids[position] = ids[down];
         position = down;
       }
     }
     values[position] = value;
-    ids[position] = id;
     if (values.length === capacity) this.floor = values[0];
-  }
-
-  largestFirst(): number[] {
-    const { values, ids } = this;
-    return [...ids.keys()]
-      .sort((a, b) => values[b] - values[a] || ids[a] - ids[b])
-      .map(i => ids[i]);
   }
 }
