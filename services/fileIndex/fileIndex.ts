@@ -80,23 +80,27 @@ export class FileIndex {
     }
   }
 
-  /** After `rollUp`. A size of `REMOVED_SIZE` takes the file out. */
-  changeFile(fileId: number, sizeBytes: number, modifiedAt: number): void {
+  /** After `rollUp`, for a batch of files in folders that the index holds. */
+  addLater(batch: BatchColumns): void {
+    this.add(batch);
+    const { folders } = this;
+    const page = this.pages[this.pages.length - 1];
+    page.sizes.forEach((size, slot) =>
+      folders.subtract(folders.parents[page.folders[slot]], -size, -1, 0)
+    );
+  }
+
+  /** After `rollUp`. Its id is never used again, so an id always means one version of a file. */
+  removeFile(fileId: number): void {
     const found = this.locate(fileId);
     if (!found) return;
     const { page, slot } = found;
-    const lostCount = sizeBytes === REMOVED_SIZE ? 1 : 0;
-    const lostBytes = page.sizes[slot] - Math.max(0, sizeBytes);
-    const classId = page.classIds[slot];
-    const total = this.classes.totalOf(classId);
-    total.bytes -= lostBytes;
-    total.fileCount -= lostCount;
-    this.fileCount -= lostCount;
-    this.folders.subtract(page.folders[slot], lostBytes, lostCount, 0);
-    page.sizes[slot] = sizeBytes;
-    page.modifiedTimes[slot] = modifiedAt;
-    page.largestByClass.set(classId, Math.max(sizeBytes, page.largestByClass.get(classId) ?? 0));
-    page.timeRange = undefined;
+    const total = this.classes.totalOf(page.classIds[slot]);
+    total.bytes -= page.sizes[slot];
+    total.fileCount--;
+    this.fileCount--;
+    this.folders.subtract(page.folders[slot], page.sizes[slot], 1, 0);
+    page.sizes[slot] = REMOVED_SIZE;
     page.isUnsaved = true;
   }
 

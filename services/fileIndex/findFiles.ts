@@ -9,18 +9,28 @@ import { NONE } from './folderTable';
 
 const FILES_PER_STEP = 100;
 
+/** Whether the index still holds that id, with this size and time. */
+export function isSameVersion(index: FileIndex, id: number, file: FileEntry): boolean {
+  const found = index.locate(id);
+  return (
+    found?.page.sizes[found.slot] === file.sizeBytes &&
+    found.page.modifiedTimes[found.slot] === file.modifiedAt
+  );
+}
+
 /** The ids under which the index holds files at these paths. One that it lacks is left out. */
 export function* findByPath(index: FileIndex, files: FileEntry[]): Steps<LargeMap<number>> {
   const findFolder = index.folders.finder();
   const ids = new LargeMap<number>();
-  const wantedByFolder = new Map<number, Map<string, string>>();
+  const wantedByFolder = new Map<number, LargeMap<string>>();
   yield* eachInSteps(files, FILES_PER_STEP, ({ path, indexId = NONE }) => {
     if (index.locate(indexId) && index.entryOf(indexId).path === path)
       return ids.set(path, indexId);
     const folder = findFolder(parentOf(path));
     if (folder === NONE) return;
-    const wanted = wantedByFolder.get(folder) ?? new Map<string, string>();
-    wantedByFolder.set(folder, wanted.set(nameOf(path), path));
+    const wanted = wantedByFolder.get(folder) ?? new LargeMap<string>();
+    wanted.set(nameOf(path), path);
+    wantedByFolder.set(folder, wanted);
   });
 
   for (const [folder, wanted] of wantedByFolder) {

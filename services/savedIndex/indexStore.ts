@@ -11,6 +11,7 @@ import {
 } from '@/services/records/bundles';
 import type { RecordStore } from '@/services/records/recordStore';
 import { savedIndexSchema, type Bundle, type SavedIndexRecord } from '@/services/records/schemas';
+import { sumOf } from '@/services/sums';
 import { runToEnd } from '@/services/tasks/steps';
 
 import { decodeSegment, encodeSegment, splitIntoSegments } from './segments';
@@ -139,10 +140,13 @@ export class IndexStore {
 
   private async writeSegments(volumeId: string, index: FileIndex): Promise<Bundle[]> {
     const known = this.written.get(volumeId);
-    const segments =
-      known?.index === index
-        ? known.segments
-        : splitIntoSegments(index.pages).map((pages): Segment => ({ pages }));
+    const earlier = known?.index === index ? known.segments : [];
+    // Added pages fill up the last segment, so that each small change does not make a file.
+    const closed = earlier.slice(0, -1);
+    const rest = splitIntoSegments(index.pages.slice(sumOf(closed, ({ pages }) => pages.length)));
+    const segments = closed.concat(
+      rest.map((pages, position) => ({ pages, bundle: earlier[closed.length + position]?.bundle }))
+    );
     this.written.set(volumeId, { index, segments });
     const bundles: Bundle[] = [];
     for (const segment of segments) {
