@@ -1,18 +1,21 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { AppCacheOutcome } from '@/services/cache/appCaches';
 import type { CacheItem, CacheProgress } from '@/services/cache/cacheFinder';
+import { CacheSelection } from '@/services/cache/cacheSelection';
 import { reasonCodeOf, type ReasonCode } from '@/services/tasks/errors';
 
 import { services } from './appServices';
+import { useTicksOf } from './useReview';
 import { useProgress, useTask, type TaskControls } from './useTask';
 import { useVolume } from './useVolume';
 
 export interface CacheSearch extends TaskControls<void, CacheItem[]> {
   items: CacheItem[] | null;
   progress: CacheProgress | null;
+  selection: CacheSelection;
 }
 
 /** Searches on each visit: caches change all the time, and the walk is short. */
@@ -21,7 +24,9 @@ export function useCache(): CacheSearch {
   const search = useTask(cache.task, () => cache.find());
   const { start } = search;
   useEffect(() => start(), [start]);
-  return { ...search, ...useStore(cache.state), progress: useProgress(cache.task) };
+  const selection = useMemo(() => new CacheSelection(cache.state), [cache]);
+  useTicksOf(selection);
+  return { ...search, selection, ...useStore(cache.state), progress: useProgress(cache.task) };
 }
 
 export interface AppCacheDialog {

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { DuplicateResult, DuplicateState } from '@/services/duplicates/duplicateFinder';
 import type { DuplicateProgress } from '@/services/duplicates/duplicateSearch';
+import { duplicateSelection } from '@/services/duplicates/duplicateSelection';
 import type { KeepRule } from '@/services/duplicates/groups';
 
 import { openReview } from './useReview';
@@ -39,11 +40,7 @@ export function useDuplicates(): DuplicateChoices {
 /** Opens the Review sheet on one group's spare copies or, without an id, on all that are selected. */
 export function useDuplicateReview(groupId?: string): () => void {
   const { duplicates } = useVolume();
-  const { mutate } = useMutation({
-    mutationFn: () => duplicates.plan(groupId).then(openReview),
-    throwOnError: true,
-  });
-  return () => mutate();
+  return () => openReview(duplicateSelection(duplicates, groupId));
 }
 
 export function useDuplicateSearch(): TaskControls<void, DuplicateResult> {

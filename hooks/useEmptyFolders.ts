@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import type { EmptyFolderSelection } from '@/services/emptyFolders/emptyFolderSelection';
 import type { EmptyFolder } from '@/services/emptyFolders/findEmptyFolders';
 
 import { useProgress, useTask, type TaskControls } from './useTask';
@@ -9,6 +10,8 @@ import { useVolume } from './useVolume';
 export interface EmptyFolderSearch extends TaskControls<void, EmptyFolder[]> {
   rows: EmptyFolder[] | null;
   phase: 'scan' | 'search' | null;
+  selection: EmptyFolderSelection;
+  tickedCount: number;
 }
 
 /** Looks at storage afresh on each visit. */
@@ -17,5 +20,12 @@ export function useEmptyFolders(): EmptyFolderSearch {
   const search = useTask(emptyFolders.task, () => emptyFolders.find());
   const { start } = search;
   useEffect(() => start(), [start]);
-  return { ...search, ...useStore(emptyFolders.state), phase: useProgress(emptyFolders.task) };
+  const { selection } = emptyFolders;
+  return {
+    ...search,
+    selection,
+    tickedCount: useStore(selection.state).paths.size,
+    ...useStore(emptyFolders.state),
+    phase: useProgress(emptyFolders.task),
+  };
 }

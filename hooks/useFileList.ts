@@ -1,32 +1,17 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { folderNodeOf, type FolderNode } from '@/services/fileIndex/folderNode';
 import { NONE } from '@/services/fileIndex/folderTable';
 import type { FileFilter } from '@/services/query/fileFilter';
-import { fileListOf, type FileList, type ListQuery } from '@/services/query/fileList';
-import { FIRST_ROW_COUNT } from '@/services/query/firstRows';
+import type { FileList } from '@/services/query/fileList';
 import { foldAllNames } from '@/services/query/foldedNames';
 import { matchFiles } from '@/services/query/matchFiles';
 import { partsOf, type Parts } from '@/services/query/parts';
 import { suggestionTotals, type SuggestionTotals } from '@/services/query/suggestionTotals';
 import type { Total } from '@/types/storage';
 
-import { identityKeyOf, useIndexQuery, type Derived } from './useIndexQuery';
+import { identityKeyOf, useIndexQuery } from './useIndexQuery';
 import { useShownScan } from './useScan';
-
-/** Opens on its first rows, and has twice as many after each `showMore`. */
-export function useFileList(
-  query: Omit<ListQuery, 'rowCount'>
-): Derived<FileList> & { showMore(): void } {
-  const key = JSON.stringify(query);
-  const [grown, setGrown] = useState({ key, rowCount: FIRST_ROW_COUNT });
-  const rowCount = grown.key === key ? grown.rowCount : FIRST_ROW_COUNT;
-  const list = useIndexQuery(['list', key, rowCount], (index, context) =>
-    fileListOf(index, { ...query, rowCount }, context)
-  );
-  const canGrow = list.data?.hasMore && !list.isBehind;
-  return { ...list, showMore: () => canGrow && setGrown({ key, rowCount: 2 * rowCount }) };
-}
 
 /** Worked out after the list, so that its rows come first. */
 export function useParts(list: FileList | undefined): Parts | undefined {

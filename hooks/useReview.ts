@@ -1,33 +1,52 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { create, useStore } from 'zustand';
 
 import type { CleanupProgress, CleanupSummary } from '@/services/cleanup/cleanup';
-import { overviewOf, type Overview } from '@/services/cleanup/overview';
-import { planWithout, type RemovalPlan } from '@/services/cleanup/plan';
-import { runToEnd } from '@/services/tasks/steps';
+import { Review, type ReviewState } from '@/services/selection/review';
+import type { Selection } from '@/services/selection/selection';
 
 import { services } from './appServices';
-import { identityKeyOf } from './useIndexQuery';
 import { useProgress, useTask, type TaskControls } from './useTask';
 
-/** The one sheet shows a plan to review, or the latest cleanup: its progress, then its result. */
-export type SheetSubject = RemovalPlan | 'cleanup' | null;
+/** The one sheet shows a review, or the latest cleanup: its progress, then its result. */
+export type SheetSubject = Review | 'cleanup' | null;
 
-const useSheet = create<{ subject: SheetSubject }>(() => ({ subject: null }));
+const useSheet = create(() => ({
+  subject: null as SheetSubject,
+  closedCount: 0,
+  error: null as unknown,
+}));
+
+function show(subject: SheetSubject): void {
+  const { subject: earlier, closedCount } = useSheet.getState();
+  if (earlier instanceof Review) earlier.close();
+  useSheet.setState({
+    subject,
+    closedCount: closedCount + Number(earlier !== null && !subject),
+    error: null,
+  });
+}
+
+async function review(selection: Selection): Promise<void> {
+  const { subject } = useSheet.getState();
+  const opened = await Review.of(selection, services);
+  // A second tap, made while the plan was being worked out, must not open the sheet again.
+  if (useSheet.getState().subject === subject) show(opened);
+  else opened?.close();
+}
 
 /** Opens the Review sheet, the only way to a removal. */
-export function openReview(plan: RemovalPlan): void {
+export function openReview(selection: Selection): void {
   services.cleaner.task.reset();
-  useSheet.setState({ subject: plan });
+  review(selection).catch((error: unknown) => useSheet.setState({ error }));
 }
 
-export function showCleanup(): void {
-  useSheet.setState({ subject: 'cleanup' });
-}
+export const showCleanup = (): void => show('cleanup');
+export const closeSheet = (): void => show(null);
 
-export function closeSheet(): void {
-  useSheet.setState({ subject: null });
+/** Goes up each time that the sheet closes. */
+export function useSheetClosedCount(): number {
+  return useSheet(({ closedCount }) => closedCount);
 }
 
 export function useSheetSubject(): SheetSubject {
@@ -39,47 +58,37 @@ export function useSheetSubject(): SheetSubject {
       ),
     []
   );
-  return useSheet(({ subject }) => subject);
+  const { subject, error } = useSheet();
+  if (error) throw error;
+  return subject;
 }
 
 export function useIsLockHeld(): boolean {
   return useStore(services.lock.state, ({ isHeld }) => isHeld);
 }
 
-export function useCleanup(): TaskControls<RemovalPlan, CleanupSummary> {
-  return useTask(services.cleaner.task, (plan: RemovalPlan) => {
-    showCleanup();
-    // Nothing was tried, so what was confirmed comes back for review, with the reason.
-    return services.cleaner
-      .confirm(plan)
-      .catch(() => useSheet.getState().subject && useSheet.setState({ subject: plan }));
-  });
+export function useCleanup(): TaskControls<Review, CleanupSummary> {
+  return useTask(services.cleaner.task, (confirmed: Review) =>
+    confirmed
+      .confirm(plan => {
+        showCleanup();
+        return services.cleaner.confirm(plan);
+      })
+      // Nothing was tried, so what was confirmed comes back for review, with the reason.
+      .catch(() => useSheet.getState().subject && review(confirmed.selection))
+  );
 }
 
 export function useCleanupProgress(): CleanupProgress | null {
   return useProgress(services.cleaner.task);
 }
 
-export interface Reviewed {
-  /** The plan less what is left out. */
-  chosen: RemovalPlan;
-  overview: Overview | undefined;
-  /** Both are still those of an earlier choice, and must not be confirmed. */
-  isBehind: boolean;
+/** Draws again whenever a tick changes. */
+export function useTicksOf(selection: Selection): void {
+  useStore(selection.state);
 }
 
-/** Worked out in steps, so that the sheet opens at once. */
-export function useReviewed(plan: RemovalPlan, leftOut: ReadonlyMap<string, unknown>): Reviewed {
-  const { data, isPlaceholderData, isPending } = useQuery({
-    queryKey: ['reviewed', identityKeyOf(plan), identityKeyOf(leftOut)],
-    async queryFn() {
-      const { device, volumes } = services;
-      const chosen = await runToEnd(planWithout(plan, leftOut), device);
-      return { chosen, overview: await runToEnd(overviewOf(chosen, volumes.mounted), device) };
-    },
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-    structuralSharing: false,
-  });
-  return { chosen: plan, overview: undefined, ...data, isBehind: isPlaceholderData || isPending };
+export function useReviewState({ state, selection }: Review): ReviewState {
+  useTicksOf(selection);
+  return useStore(state);
 }

@@ -152,7 +152,9 @@ test('a whole folder can be deleted, and the summary says that something unseen 
   await app.sees('1 folder, 2 files, 2 MB');
   await app.tap('Delete selected');
   await app.confirm({ Freed: '2 MB', Failed: '0' });
-  await app.sees(/^A folder stayed/);
+  await app.sees('This folder stays, since it holds hidden items');
+  await app.tap('Done');
+  await expect(app.control('Select the folder Trip', 'checkbox')).not.toBeChecked();
   expect(fs.readdirSync(folder.root, { recursive: true }).sort()).toEqual([
     'Else',
     'Else/c.jpg',
@@ -168,15 +170,15 @@ test('a selection never outlives its files, or takes in new ones', async ({ app,
   folder.write('a.pdf', 5e6);
   fs.rmSync(folder.at('b.pdf'));
   await app.tap('Scan again');
-  await app.sees('2 files, 6 MB', '1 file, 1 MB');
+  await app.sees('2 files, 6 MB', '1 file, 1 MB', /Those are no longer ticked/);
   await expect(app.control('Select a.pdf', 'checkbox')).not.toBeChecked();
 
   await app.tap('Select all 2');
   await expect(app.text('2 files, 6 MB')).toHaveCount(2);
   folder.write('new.pdf', 1e6);
   await app.tap('Scan again');
-  await app.sees('A new scan ended, so your selection was cleared.');
-  await expect(app.control('Delete selected')).toHaveCount(0);
+  await app.sees('3 files, 7 MB', '2 files, 6 MB');
+  await expect(app.control('Select new.pdf', 'checkbox')).not.toBeChecked();
 });
 
 test('a suggestion opens with its filters showing and nothing ticked, and says when it is emptied', async ({
@@ -209,7 +211,7 @@ test('after Select all, a file that turned out to have changed is no longer tick
   folder.write('a.pdf', 'a new draft');
   await app.confirm({ Removed: '1', Failed: '1' });
   await app.tap('Done');
-  await app.sees('Some files had changed, so your selection was cleared.');
+  await expect(app.control('Delete selected')).toHaveCount(0);
   await expect(app.control('Select a.pdf', 'checkbox')).not.toBeChecked();
 });
 

@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 
 import { fileListOf } from '@/services/query/fileList';
 import { partsOf } from '@/services/query/parts';
-import { planOf, selectedOf } from '@/services/selection/selectedFiles';
-import { NOTHING, EVERYTHING, withItems } from '@/services/selection/selection';
+import { planOf } from '@/services/selection/listPlan';
+import { nothingTickedIn, reduceTicks } from '@/services/selection/listTicks';
 import { runAtOnce } from '@/services/tasks/steps';
 import { seededRandom } from '@/simulator/seededRandom';
 
@@ -171,8 +171,11 @@ test.each([
           // A tap on every third row, with or without Select all before it.
           const tapped = list.rows.filter((_, position) => position % 3 === 0);
           const tappedPaths = new Set(tapped.map(phone.relative));
-          const selection = withItems(isAll ? EVERYTHING : NOTHING, tapped, !isAll);
-          const plan = runAtOnce(planOf(runAtOnce(selectedOf(list, selection, context)), context));
+          const ticked = [
+            { type: isAll ? 'all' : 'cleared', seen: list },
+            { type: 'items', items: tapped, isTicked: !isAll },
+          ].reduce((state, action) => runAtOnce(reduceTicks(state, action)), nothingTickedIn(list));
+          const plan = runAtOnce(planOf(ticked));
           const wanted = expected.filter(
             file => !file.isProtected && isAll !== tappedPaths.has(file.path)
           );

@@ -2,7 +2,6 @@ import * as fc from 'fast-check';
 
 import { planForFiles } from '@/services/cleanup/plan';
 import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
-import { rowsTiedTo } from '@/services/emptyFolders/treeSelection';
 import { isFolder } from '@/services/fileIndex/folderNode';
 import { listFolder } from '@/services/query/listFolder';
 import { partsOf } from '@/services/query/parts';
@@ -11,6 +10,7 @@ import { runAtOnce } from '@/services/tasks/steps';
 import { CATEGORIES } from '@/types/storage';
 
 import { manyFiles, MemoryPhone, scanned } from '../support/phone';
+import { emptyFoldersOf } from '../support/selection';
 import { scanSettings, SEEDED, sizedFiles, trees } from './trees';
 
 const withoutIds = rows => rows.map(({ indexId: _, ...row }) => row);
@@ -71,13 +71,9 @@ const ACTIONS = {
     return files.map(phone.relative);
   },
   async removeFolders(phone, numbers) {
-    const rows = runAtOnce(findEmptyFolders(phone.index, []));
-    const folders = [
-      ...new Set(picked(rows, numbers).flatMap(row => rowsTiedTo(rows, row, true))),
-    ].map(row => row.path);
-    expect(
-      (await phone.app.cleaner.confirm({ tool: 'emptyFolders', files: [], folders })).failures
-    ).toEqual([]);
+    const { rows, selection } = emptyFoldersOf(phone);
+    selection.set(picked(rows, numbers), true);
+    expect((await phone.app.cleaner.confirm(runAtOnce(selection.plan()))).failures).toEqual([]);
   },
   // Also files that the scan did not see.
   async shred(phone, numbers) {

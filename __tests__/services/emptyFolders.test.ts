@@ -1,13 +1,16 @@
 import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
-import { rowsTiedTo } from '@/services/emptyFolders/treeSelection';
 import { runAtOnce } from '@/services/tasks/steps';
 
 import { launchWith, scanned } from '../support/phone';
+import { emptyFoldersOf, tickedIn } from '../support/selection';
 
 const rowsOf = phone => runAtOnce(findEmptyFolders(phone.index, []));
 const treeOf = paths => Object.fromEntries(paths.map(path => [path, 1]));
-const tiedTo = (phone, position, isTicking = true) =>
-  rowsTiedTo(rowsOf(phone), rowsOf(phone)[position], isTicking).map(({ path }) => path);
+function tiedTo(phone, position) {
+  const { rows, selection } = emptyFoldersOf(phone);
+  selection.set([rows[position]], true);
+  return selection.state.getState().paths;
+}
 const removeTicked = (phone, ticked) =>
   phone.app.cleaner.confirm({ tool: 'emptyFolders', files: [], folders: [...ticked] });
 
@@ -64,7 +67,10 @@ test('ticking a folder removes what is beneath it, and updates the index', async
 
 test('unticking a folder unticks those above it', async () => {
   const phone = await scanned(treeOf(['A/B/C/', 'A/D/']));
-  expect(tiedTo(phone, 2, false)).toEqual(['A', 'A/B', 'A/B/C'].map(phone.at));
+  const { rows, selection } = emptyFoldersOf(phone);
+  selection.setAll(true);
+  selection.set([rows[2]], false);
+  expect(await tickedIn(phone, selection)).toEqual(['A/D']);
 });
 
 test('a file that appears before Confirm stays, with its folders', async () => {

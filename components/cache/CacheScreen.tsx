@@ -13,22 +13,17 @@ import { SelectionBar } from '@/components/ui/SelectionBar';
 import { useAccess } from '@/hooks/useAccess';
 import { useCache } from '@/hooks/useCache';
 import { openReview } from '@/hooks/useReview';
-import { useSelection } from '@/hooks/useSelection';
 import { usePathFormat, useVolume } from '@/hooks/useVolume';
-import type { CacheItem } from '@/services/cache/cacheFinder';
-import { planForFiles } from '@/services/cleanup/plan';
 import { countOf, formatBytes } from '@/services/format/format';
-import { bytesOf } from '@/services/sums';
 
 import { OtherAppsCaches } from './OtherAppsCaches';
 
 export function CacheScreen(): ReactElement {
-  const { items, progress, start, cancel, error, isRunning } = useCache();
+  const { items, selection, progress, start, cancel, error, isRunning } = useCache();
   const { usesAllFilesAccess } = useAccess();
   const { isReadOnly } = useVolume().volume;
   const formatPath = usePathFormat();
-  const selection = useSelection<CacheItem>();
-  const selected = items?.filter(selection.has) ?? [];
+  const { folderCount, bytes } = selection.total;
 
   return (
     <ListScreen
@@ -38,17 +33,10 @@ export function CacheScreen(): ReactElement {
         Boolean(items?.length) &&
         !isReadOnly && (
           <SelectionBar
-            summary={`${countOf(selected.length, 'folder')}, ${formatBytes(bytesOf(selected))}`}
+            summary={`${countOf(folderCount, 'folder')}, ${formatBytes(bytes)}`}
             actionTitle="Clear selected"
-            isEmpty={selected.length === 0}
-            onAction={() =>
-              openReview(
-                planForFiles(
-                  'cache',
-                  selected.flatMap(item => item.files)
-                )
-              )
-            }
+            isEmpty={folderCount === 0}
+            onAction={() => openReview(selection)}
           />
         )
       }
@@ -60,8 +48,8 @@ export function CacheScreen(): ReactElement {
           lines={[formatPath(item.path)]}
           value={formatBytes(item.sizeBytes)}
           isLocked={isReadOnly}
-          isTicked={selection.has(item)}
-          onPress={() => selection.toggle(item)}
+          isTicked={selection.tickOf(item)}
+          onPress={() => selection.set([item], selection.tickOf(item) !== true)}
         />
       )}
       below={

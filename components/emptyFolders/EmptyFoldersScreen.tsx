@@ -14,10 +14,7 @@ import { ListScreen } from '@/components/ui/Screen';
 import { SelectionBar } from '@/components/ui/SelectionBar';
 import { useEmptyFolders } from '@/hooks/useEmptyFolders';
 import { openReview } from '@/hooks/useReview';
-import { useSelection } from '@/hooks/useSelection';
 import { usePathFormat, useVolume } from '@/hooks/useVolume';
-import type { EmptyFolder } from '@/services/emptyFolders/findEmptyFolders';
-import { rowsTiedTo } from '@/services/emptyFolders/treeSelection';
 import { countOf } from '@/services/format/format';
 import { space } from '@/theme/layout';
 
@@ -25,33 +22,32 @@ const TOOL = TOOL_ICONS['empty-folders'];
 const DEEPEST_INDENT = 4;
 
 export function EmptyFoldersScreen(): ReactElement {
-  const { rows: found, phase, isRunning, error, start, cancel } = useEmptyFolders();
+  const {
+    rows: found,
+    selection,
+    tickedCount,
+    phase,
+    isRunning,
+    error,
+    start,
+    cancel,
+  } = useEmptyFolders();
   const { isReadOnly } = useVolume().volume;
   const formatPath = usePathFormat();
-  const selection = useSelection<EmptyFolder>();
   const rows = found ?? [];
   const canSelect = rows.length > 0 && !isReadOnly;
-  const folders = rows.filter(selection.has).map(({ path }) => path);
-
-  function search(): void {
-    // New rows start unticked.
-    selection.clear();
-    start();
-  }
 
   return (
     <ListScreen
       title={TOOL.title}
-      action={
-        <IconButton icon="refresh" label="Scan again" disabled={isRunning} onPress={search} />
-      }
+      action={<IconButton icon="refresh" label="Scan again" disabled={isRunning} onPress={start} />}
       footer={
         canSelect && (
           <SelectionBar
-            summary={countOf(folders.length, 'folder')}
+            summary={countOf(tickedCount, 'folder')}
             actionTitle="Remove selected"
-            isEmpty={folders.length === 0}
-            onAction={() => openReview({ tool: 'emptyFolders', files: [], folders })}
+            isEmpty={tickedCount === 0}
+            onAction={() => openReview(selection)}
           />
         )
       }
@@ -61,10 +57,8 @@ export function EmptyFoldersScreen(): ReactElement {
         <CheckRow
           title={formatPath(row.path)}
           isLocked={isReadOnly}
-          isTicked={selection.has(row)}
-          onPress={() =>
-            selection.set(rowsTiedTo(rows, row, !selection.has(row)), !selection.has(row))
-          }
+          isTicked={selection.tickOf(row)}
+          onPress={() => selection.set([row], !selection.tickOf(row))}
           style={{ paddingLeft: space.screen * (1 + Math.min(row.depth, DEEPEST_INDENT)) }}
         />
       )}
@@ -76,7 +70,7 @@ export function EmptyFoldersScreen(): ReactElement {
       {found && <IncompleteScanNote />}
       {!found && !isRunning && (
         <EmptyState icon={TOOL} title="Find empty folders" body={SCAN_IS_HARMLESS}>
-          <Button title="Scan" onPress={search} />
+          <Button title="Scan" onPress={start} />
         </EmptyState>
       )}
       {found?.length === 0 && (
@@ -89,8 +83,8 @@ export function EmptyFoldersScreen(): ReactElement {
       {canSelect && (
         <>
           <ButtonRow>
-            <Button grow kind="soft" title="Select all" onPress={selection.selectAll} />
-            <Button grow kind="soft" title="Clear" onPress={selection.clear} />
+            <Button grow kind="soft" title="Select all" onPress={() => selection.setAll(true)} />
+            <Button grow kind="soft" title="Clear" onPress={() => selection.setAll(false)} />
           </ButtonRow>
           <Footnote>
             {countOf(rows.length, 'empty folder')}. Ticking one also ticks those inside it.

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Chip, ChipRow, ChipWrap } from '@/components/ui/Chip';
-import type { ListChoices, ListView } from '@/hooks/useListView';
+import type { ListView } from '@/hooks/useList';
+import type { ListChoices } from '@/services/selection/listChoices';
 import { useTextRoom } from '@/hooks/useTextRoom';
 import { labelOf } from '@/services/categories/fileClass';
 import { ownLimitsOf } from '@/services/query/suggestions';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { useTotalsWith } from '@/hooks/useFileList';
-import type { ListChoices } from '@/hooks/useListView';
+import type { ListChoices } from '@/services/selection/listChoices';
 import { labelOf } from '@/services/categories/fileClass';
 import { ageBands } from '@/services/query/age';
 import type { FileFilter } from '@/services/query/fileFilter';

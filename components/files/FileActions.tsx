@@ -6,10 +6,8 @@ import { Button, ButtonRow } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useFileViewer } from '@/hooks/useFileViewer';
 import { openFolderList } from '@/hooks/useFolderTrail';
-import { openReview } from '@/hooks/useReview';
 import { usePathFormat } from '@/hooks/useVolume';
 import { canBeOpened } from '@/services/categories/previews';
-import { planForFiles } from '@/services/cleanup/plan';
 import { parentOf } from '@/services/device/paths';
 import { space } from '@/theme/layout';
 import type { FileEntry } from '@/types/storage';
@@ -17,11 +15,11 @@ import type { FileEntry } from '@/types/storage';
 export function FileActions({
   file,
   isInItsFolder,
-  canDelete,
+  onDelete,
 }: {
   file: FileEntry;
   isInItsFolder: boolean;
-  canDelete: boolean;
+  onDelete: (() => void) | null;
 }): ReactElement {
   const viewer = useFileViewer();
   const formatPath = usePathFormat();
@@ -40,14 +38,7 @@ export function FileActions({
             onPress={() => openFolderList(parentOf(file.path))}
           />
         )}
-        {canDelete && (
-          <Button
-            grow
-            kind="softDanger"
-            title="Delete"
-            onPress={() => openReview(planForFiles('dashboard', [file]))}
-          />
-        )}
+        {onDelete && <Button grow kind="softDanger" title="Delete" onPress={onDelete} />}
       </ButtonRow>
       <Banner message={viewer.problemWith(file.path)} />
     </View>

@@ -8,15 +8,15 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListScreen } from '@/components/ui/Screen';
-import { useFileList, useParts } from '@/hooks/useFileList';
-import { useFileSelection } from '@/hooks/useFileSelection';
+import { useParts } from '@/hooks/useFileList';
 import type { FolderTrail } from '@/hooks/useFolderTrail';
-import { useListView } from '@/hooks/useListView';
+import { useList } from '@/hooks/useList';
 import { usePalette } from '@/hooks/usePalette';
 import { isFolder } from '@/services/fileIndex/folderNode';
 import { countOf, formatBytes } from '@/services/format/format';
 import type { FileFilter } from '@/services/query/fileFilter';
 import type { Sort } from '@/services/query/firstRows';
+import { hasTicks } from '@/services/selection/listTicks';
 import type { Tone } from '@/theme/colors';
 
 import { ActiveFilters } from './ActiveFilters';
@@ -54,13 +54,13 @@ interface Props {
 export function FileListScreen(props: Props): ReactElement {
   const { title, rules = [], tone = 'green', trail, whenEmpty } = props;
   const { solid } = usePalette().tones[tone];
-  const view = useListView(props.filter, props.sort);
+  const { view, list, isBehind, selection, showMore } = useList(
+    { filter: props.filter, folder: trail?.path },
+    props.sort
+  );
   const { filter, sort, isGrid, isNarrowed } = view;
-  const browsing = sort === 'largest' && !isGrid && !isNarrowed ? trail?.path : undefined;
-  const { data: list, isBehind, showMore } = useFileList({ filter, sort, browsing });
+  const { ticked } = selection;
   const parts = useParts(list);
-  const scope = JSON.stringify([filter, browsing]);
-  const selection = useFileSelection(list, scope);
   const [showsBreakdown, setShowsBreakdown] = useState(false);
   const tiles = useTileLayout();
   const columns = isGrid ? tiles.columns : 1;
@@ -110,11 +110,12 @@ export function FileListScreen(props: Props): ReactElement {
       }
       pinned={<ActiveFilters view={view} rules={rules} />}
       footer={
-        (selection.selected || selection.clearedBy) && (
-          <SelectionFooter selection={selection} isBehind={isBehind} />
+        ticked &&
+        (hasTicks(ticked) || ticked.note) && (
+          <SelectionFooter selection={selection} ticked={ticked} />
         )
       }
-      listKey={`${scope}${sort}${showsBreakdown}`}
+      listKey={JSON.stringify([filter, sort, showsBreakdown, Boolean(list?.browsed)])}
       isBare={isGrid}
       items={items}
       keyOf={item => item.key}

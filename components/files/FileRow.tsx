@@ -8,7 +8,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { BESIDE_TICK, WithTick } from '@/components/ui/WithTick';
-import type { FileSelection } from '@/hooks/useFileSelection';
+import type { FileSelection } from '@/hooks/useList';
 import { useBarrierAt } from '@/hooks/useProtection';
 import { usePathFormat } from '@/hooks/useVolume';
 import { originalNameOf, visibilityOf } from '@/services/categories/visibility';
@@ -40,7 +40,7 @@ export function FileRow({ file, selection, isInItsFolder = false, children }: Pr
     <View>
       <WithTick
         label={`Select ${name}`}
-        isTicked={selection.has(file)}
+        isTicked={selection.tickOf(file)}
         onToggle={() => selection.toggle(file)}
         instead={barrier && <Icon name={BARRIER_ICONS[barrier]} />}
       >
@@ -65,7 +65,13 @@ export function FileRow({ file, selection, isInItsFolder = false, children }: Pr
           {children}
         </Row>
       </WithTick>
-      {isOpen && <FileActions file={file} isInItsFolder={isInItsFolder} canDelete={!barrier} />}
+      {isOpen && (
+        <FileActions
+          file={file}
+          isInItsFolder={isInItsFolder}
+          onDelete={barrier ? null : () => selection.review(file)}
+        />
+      )}
     </View>
   );
 }

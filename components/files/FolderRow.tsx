@@ -5,7 +5,7 @@ import { ProtectedBadge } from '@/components/protection/ProtectedBadge';
 import { Icon, IconSquare } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { BESIDE_TICK, WithTick } from '@/components/ui/WithTick';
-import type { FileSelection } from '@/hooks/useFileSelection';
+import type { FileSelection } from '@/hooks/useList';
 import { useBarrierAt } from '@/hooks/useProtection';
 import { nameOf } from '@/services/device/paths';
 import type { FolderNode } from '@/services/fileIndex/folderNode';
@@ -32,7 +32,7 @@ export function FolderRow({ folder, selection, onOpen, children }: Props): React
   return (
     <WithTick
       label={`Select the folder ${nameOf(path)}`}
-      isTicked={selection.has(folder)}
+      isTicked={selection.tickOf(folder)}
       onToggle={() => selection.toggle(folder)}
       instead={
         (barrier || unread) && <Icon name={barrier ? BARRIER_ICONS[barrier] : 'remove-outline'} />

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
 import { SearchField } from '@/components/ui/SearchField';
 import { useSearchWarmUp } from '@/hooks/useFileList';
-import type { ListView } from '@/hooks/useListView';
+import type { ListView } from '@/hooks/useList';
 import { PICTURE_KINDS } from '@/services/categories/fileKinds';
 import type { FileList } from '@/services/query/fileList';
 import type { Parts } from '@/services/query/parts';
@@ -25,7 +25,7 @@ interface Props {
 export function ListHeader({ view, list, parts, isSearching, onSelectAll }: Props): ReactElement {
   const [hasHadFocus, setHasHadFocus] = useState(false);
   useSearchWarmUp(hasHadFocus);
-  const { isGrid, search, change } = view;
+  const { isGrid, search = '', change } = view;
   const hasPictures = parts?.types.some(({ value }) => PICTURE_KINDS.includes(value));
   return (
     <View style={styles.header}>

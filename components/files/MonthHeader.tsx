@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { CheckRow } from '@/components/ui/CheckRow';
-import { usePeriod, type FileSelection, type Period } from '@/hooks/useFileSelection';
+import { usePeriod, type FileSelection } from '@/hooks/useList';
+import type { Period } from '@/services/selection/listTicks';
 import { useVolume } from '@/hooks/useVolume';
 import { formatMonth, formatTotal } from '@/services/format/format';
 import { space } from '@/theme/layout';
@@ -23,9 +24,9 @@ export function MonthHeader({ period, selection, isOverTiles }: Props): ReactEle
       title={title}
       lines={[total ?? ' ']}
       isLocked={isReadOnly}
-      isTicked={month?.isTicked ?? false}
+      isTicked={month?.tick ?? false}
       control={{ label: `Select all of ${title}` }}
-      onPress={() => selection.setPeriod(period, !month?.isTicked)}
+      onPress={() => selection.setPeriod(period, month?.tick !== true)}
       style={{
         paddingVertical: space.small,
         paddingLeft: isOverTiles ? space.small : space.screen - 1,

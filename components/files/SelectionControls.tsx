@@ -5,16 +5,17 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { SelectionBar } from '@/components/ui/SelectionBar';
 import { Text } from '@/components/ui/Text';
-import type { FileSelection } from '@/hooks/useFileSelection';
+import type { FileSelection } from '@/hooks/useList';
 import { useVolume } from '@/hooks/useVolume';
 import { countOf, formatCount, formatTotal } from '@/services/format/format';
 import type { FileList } from '@/services/query/fileList';
+import { folderTickOf, hasTicks, type TickedList } from '@/services/selection/listTicks';
 import { space } from '@/theme/layout';
 
-const WHY_CLEARED = {
-  filter: 'The list changed, so your selection was cleared.',
-  change: 'Some files had changed, so your selection was cleared.',
-  scan: 'A new scan ended, so your selection was cleared.',
+const NOTES = {
+  filtered: 'The list changed, so your selection was cleared.',
+  changed: 'The new scan found some of your files changed or gone. Those are no longer ticked.',
+  nothingToRemove: 'That folder must stay, and holds nothing that can be removed here.',
 };
 
 /** The list's count and total, and the way to tick all of it. */
@@ -49,27 +50,30 @@ export function ListTotal({
   );
 }
 
-/** The screen's footer. While `isBehind`, the rows are still those of the filter before. */
 export function SelectionFooter({
   selection,
-  isBehind,
+  ticked,
 }: {
   selection: FileSelection;
-  isBehind: boolean;
+  ticked: TickedList;
 }): ReactElement {
-  const { selected, clearedBy, review, clear } = selection;
-  if (!selected) return <Banner message={clearedBy && WHY_CLEARED[clearedBy]} onDismiss={clear} />;
-  const folderCount = selected.folderIds.length;
+  const { list, files, note } = ticked;
+  const folderCount = list.browsed?.subfolderIds.filter(
+    id => folderTickOf(ticked, id) === true
+  ).length;
   return (
-    <SelectionBar
-      summary={
-        (folderCount > 0 ? `${countOf(folderCount, 'folder')}, ` : '') + formatTotal(selected.files)
-      }
-      actionTitle="Delete selected"
-      isEmpty={isBehind}
-      onAction={review}
-      onClear={clear}
-    />
+    <>
+      <Banner message={note && NOTES[note]} onDismiss={selection.dismissNote} />
+      {hasTicks(ticked) && (
+        <SelectionBar
+          summary={(folderCount ? `${countOf(folderCount, 'folder')}, ` : '') + formatTotal(files)}
+          actionTitle="Delete selected"
+          isEmpty={false}
+          onAction={selection.review}
+          onClear={selection.clear}
+        />
+      )}
+    </>
   );
 }
 

@@ -8,7 +8,7 @@ import { TickBox } from '@/components/ui/CheckRow';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import type { FileSelection } from '@/hooks/useFileSelection';
+import type { FileSelection } from '@/hooks/useList';
 import { useFileViewer } from '@/hooks/useFileViewer';
 import { usePalette } from '@/hooks/usePalette';
 import { useBarrierAt } from '@/hooks/useProtection';
@@ -45,7 +45,7 @@ interface TileProps {
 function Tile({ file, selection, size, onOpen }: TileProps): ReactElement {
   const { card, text, ticked } = usePalette();
   const barrier = useBarrierAt(file.path);
-  const isTicked = !barrier && selection.has(file);
+  const isTicked = !barrier && selection.tickOf(file);
   const name = originalNameOf(nameOf(file.path));
   const kind = kindOf(name);
   const plate = [styles.plate, { backgroundColor: card }];

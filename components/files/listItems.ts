@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import type { Period } from '@/hooks/useFileSelection';
+import type { Period } from '@/services/selection/listTicks';
 import { isFolder, type FolderChild } from '@/services/fileIndex/folderNode';
 import type { FileEntry } from '@/types/storage';
 

@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { closeSheet, useCleanupProgress } from '@/hooks/useReview';
 import { usePathFormat } from '@/hooks/useVolume';
 import type { CleanupSummary } from '@/services/cleanup/cleanup';
+import type { StayingFolder } from '@/services/cleanup/plan';
 import { countOf, formatBytes, formatCount } from '@/services/format/format';
 import { REASONS, type ReasonCode } from '@/services/tasks/errors';
 
@@ -45,27 +46,36 @@ export function whyStopped(reason: ReasonCode): string {
   return reason === 'CANCELLED' ? 'You stopped it' : REASONS[reason];
 }
 
+const WHY_IT_STAYED: Record<StayingFolder['reason'], string> = {
+  standard: 'This folder stays, since Android or a sync app expects it',
+  protected: 'This folder stays, since you protected it',
+  hidden: 'This folder stays, since it holds hidden items',
+  unscanned: 'This folder stays, since the scan could not see all of it',
+  filled: 'This folder stays, since something was added after the scan',
+};
+
 function titleOf({
   stoppedBy,
   failures,
   removedCount,
-  hasLeftovers,
+  stayedFolders,
   alreadyGone,
 }: CleanupSummary): string {
   if (stoppedBy) return 'Stopped';
   if (failures.length > 0)
     return removedCount === 0 ? 'Nothing was removed' : 'Some were not removed';
   if (removedCount === 0 && alreadyGone.length > 0) return 'Already gone';
-  return hasLeftovers ? 'Removed what was listed' : 'All removed';
+  return stayedFolders.length > 0 ? 'Removed what was listed' : 'All removed';
 }
 
 export function ResultPage({ summary }: { summary: CleanupSummary }): ReactElement {
   const formatPath = usePathFormat();
-  const { itemCount, removedCount, freedBytes, failures, alreadyGone, hasLeftovers, stoppedBy } =
+  const { itemCount, removedCount, freedBytes, failures, alreadyGone, stayedFolders, stoppedBy } =
     summary;
   const untriedCount = itemCount - removedCount - failures.length - alreadyGone.length;
   const lines = [
     ...failures.map(({ path, reason }) => ({ path, note: REASONS[reason] })),
+    ...stayedFolders.map(({ path, reason }) => ({ path, note: WHY_IT_STAYED[reason] })),
     ...alreadyGone.map(path => ({ path, note: 'already gone' })),
   ];
   return (
@@ -87,14 +97,7 @@ export function ResultPage({ summary }: { summary: CleanupSummary }): ReactEleme
           stoppedBy && `${whyStopped(stoppedBy)}, so ${countOf(untriedCount, 'item')} stayed.`
         }
       />
-      <Banner
-        message={
-          hasLeftovers &&
-          !stoppedBy &&
-          'A folder stayed, because it holds hidden, protected or new items that were not in the list.'
-        }
-      />
-      {!stoppedBy && !hasLeftovers && failures.length === 0 && (
+      {!stoppedBy && failures.length + stayedFolders.length === 0 && (
         <Banner kind="success" message="Your storage figures are up to date." />
       )}
     </SheetPage>

@@ -10,14 +10,13 @@ import { Figures } from '@/components/ui/Figures';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/hooks/usePalette';
 import { useProtection } from '@/hooks/useProtection';
-import { closeSheet, useIsLockHeld, useReviewed } from '@/hooks/useReview';
-import { useSelection } from '@/hooks/useSelection';
+import { closeSheet, useIsLockHeld, useReviewState } from '@/hooks/useReview';
 import { usePathFormat } from '@/hooks/useVolume';
-import { itemCountOf, type PlannedFile, type RemovalPlan } from '@/services/cleanup/plan';
-import { relativeTo } from '@/services/device/paths';
+import { itemCountOf } from '@/services/cleanup/plan';
 import { countOf, formatBytes, formatCount, quoteName } from '@/services/format/format';
 import type { FolderTotal } from '@/services/records/schemas';
-import { EVERYTHING } from '@/services/selection/selection';
+import { canConfirm, type Review } from '@/services/selection/review';
+import { isFile, type Item } from '@/services/selection/selection';
 import { sumOf } from '@/services/sums';
 import { BUSY } from '@/services/tasks/destructiveLock';
 import { corners, space } from '@/theme/layout';
@@ -25,17 +24,8 @@ import { corners, space } from '@/theme/layout';
 import { folderLineOf } from './folderLines';
 import { SheetPage } from './Sheet';
 
-type Item = PlannedFile | { path: string };
-
 const PATHS_AT_FIRST = 50;
 const NAMED_FOLDERS = 5;
-
-/** Who leaves out a folder means all that is in it. */
-function itemsAtOrUnder({ files, folders }: RemovalPlan, folder: string): Item[] {
-  return [...files, ...folders.map(path => ({ path }))].filter(
-    ({ path }) => relativeTo(folder, path) !== null
-  );
-}
 
 function FolderTotals({ folders }: { folders: FolderTotal[] }): ReactElement {
   const formatPath = usePathFormat();
@@ -53,19 +43,19 @@ function FolderTotals({ folders }: { folders: FolderTotal[] }): ReactElement {
 }
 
 interface Props {
-  plan: RemovalPlan;
+  review: Review;
   error: string | null;
-  onConfirm(plan: RemovalPlan): void;
+  onConfirm(): void;
 }
 
-export function ReviewPage({ plan, error, onConfirm }: Props): ReactElement {
+export function ReviewPage({ review, error, onConfirm }: Props): ReactElement {
   const { tint } = usePalette().tones.red;
   const formatPath = usePathFormat();
   const isLockHeld = useIsLockHeld();
   const { problem } = useProtection();
-  const selection = useSelection<Item>(EVERYTHING);
-  const { chosen, overview, isBehind } = useReviewed(plan, selection.exceptions);
-  const [isCameraMeant, setIsCameraMeant] = useState(false);
+  const state = useReviewState(review);
+  const { chosen, overview, isCameraMeant, isConfirming } = state;
+  const plan = review.offered;
   const [shownCount, setShownCount] = useState(PATHS_AT_FIRST);
   const items = useMemo(
     (): Item[] => [
@@ -76,28 +66,23 @@ export function ReviewPage({ plan, error, onConfirm }: Props): ReactElement {
   );
   const count = itemCountOf(chosen);
   const cameraCount = overview?.cameraCount;
-  const isHeldBack =
-    isLockHeld ||
-    problem === 'unreadable' ||
-    isBehind ||
-    count === 0 ||
-    (Boolean(cameraCount) && !isCameraMeant);
+  const isHeldBack = isLockHeld || problem === 'unreadable' || isConfirming || !canConfirm(state);
 
   function renderItem(item: Item): ReactElement {
-    const file = 'sizeBytes' in item ? item : undefined;
+    const file = isFile(item) ? item : undefined;
+    // A folder that is only partly ticked does not go.
+    const isTicked = review.selection.tickOf(item) === true;
     const kept = file?.twinOf?.keptCopies[0];
     return (
       <CheckRow
-        isTicked={selection.has(item)}
-        onPress={() =>
-          selection.set(file ? [file] : itemsAtOrUnder(plan, item.path), !selection.has(item))
-        }
+        isTicked={isTicked}
+        onPress={() => review.set(item, !isTicked)}
         picture={file && <Thumbnail file={file} />}
         title={formatPath(item.path)}
         lines={[
           file
             ? formatBytes(file.sizeBytes)
-            : plan.wholeFolders
+            : plan.stayingFolders
               ? 'Folder, once it is empty'
               : 'Empty folder',
           kept && `Stays: ${quoteName(formatPath(kept.path))}`,
@@ -125,7 +110,7 @@ export function ReviewPage({ plan, error, onConfirm }: Props): ReactElement {
         cameraCount ? (
           <CheckRow
             isTicked={isCameraMeant}
-            onPress={() => setIsCameraMeant(!isCameraMeant)}
+            onPress={() => review.setCameraMeant(!isCameraMeant)}
             title={`Delete ${formatCount(cameraCount)} of the camera's files`}
             style={{ ...styles.row, backgroundColor: tint, borderRadius: corners.card }}
           />
@@ -134,13 +119,7 @@ export function ReviewPage({ plan, error, onConfirm }: Props): ReactElement {
       buttons={
         <>
           <Button grow kind="soft" title="Cancel" onPress={closeSheet} />
-          <Button
-            grow
-            kind="danger"
-            title="Confirm"
-            disabled={isHeldBack}
-            onPress={() => onConfirm(chosen)}
-          />
+          <Button grow kind="danger" title="Confirm" disabled={isHeldBack} onPress={onConfirm} />
         </>
       }
     >

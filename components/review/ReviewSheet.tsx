@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { closeSheet, useCleanup, useSheetSubject } from '@/hooks/useReview';
+import { TapShield } from '@/components/ui/TapShield';
+import { closeSheet, useCleanup, useSheetClosedCount, useSheetSubject } from '@/hooks/useReview';
 import { itemCountOf } from '@/services/cleanup/plan';
 
 import { ProgressPage, ResultPage } from './CleanupPages';
@@ -10,11 +11,14 @@ import { Sheet } from './Sheet';
 export function ReviewSheet(): ReactElement | null {
   const subject = useSheetSubject();
   const { result, error, start, cancel } = useCleanup();
-  if (!subject) return null;
+  const closedCount = useSheetClosedCount();
+  if (!subject) return closedCount > 0 ? <TapShield key={closedCount} /> : null;
   const isReview = subject !== 'cleanup';
   const rowCount = isReview
-    ? itemCountOf(subject)
-    : (result?.failures.length ?? 0) + (result?.alreadyGone.length ?? 0);
+    ? itemCountOf(subject.offered) + (subject.offered.stayingFolders?.length ?? 0)
+    : result
+      ? result.failures.length + result.alreadyGone.length + result.stayedFolders.length
+      : 0;
   return (
     <Sheet
       label={isReview ? 'Review' : 'Cleanup'}
@@ -22,7 +26,7 @@ export function ReviewSheet(): ReactElement | null {
       closesOnOutsideTap={isReview}
       onClose={closeSheet}
     >
-      {isReview && <ReviewPage plan={subject} error={error} onConfirm={start} />}
+      {isReview && <ReviewPage review={subject} error={error} onConfirm={() => start(subject)} />}
       {!isReview && (result ? <ResultPage summary={result} /> : <ProgressPage onStop={cancel} />)}
     </Sheet>
   );

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
+import type { Tick } from '@/services/selection/selection';
 
 import { Row, type RowProps } from './Row';
 
@@ -15,16 +16,18 @@ export function Inert({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export function TickBox({ isTicked }: { isTicked: boolean }): ReactElement {
+export function TickBox({ isTicked }: { isTicked: Tick }): ReactElement {
   const { ticked, muted } = usePalette();
   return (
     <Inert>
       {/* In a browser an unticked box is always white, so the outline is drawn here. */}
-      <View style={[styles.box, styles.outline, { borderColor: muted }]} />
+      <View style={[styles.box, styles.outline, { borderColor: isTicked ? ticked : muted }]}>
+        {isTicked === 'mixed' && <View style={[styles.dash, { backgroundColor: ticked }]} />}
+      </View>
       <Checkbox
-        value={isTicked}
+        value={isTicked === true}
         color={ticked}
-        style={[styles.box, { opacity: isTicked ? 1 : 0 }]}
+        style={[styles.box, { opacity: isTicked === true ? 1 : 0 }]}
       />
     </Inert>
   );
@@ -35,7 +38,7 @@ export function CheckRow({
   isLocked,
   control,
   ...row
-}: RowProps & { isTicked: boolean; isLocked?: boolean }): ReactElement {
+}: RowProps & { isTicked: Tick; isLocked?: boolean }): ReactElement {
   if (isLocked) return <Row {...row} onPress={undefined} />;
   return (
     <Row
@@ -50,5 +53,6 @@ export function CheckRow({
 const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
   box: { width: 22, height: 22, borderRadius: 2 },
-  outline: { position: 'absolute', borderWidth: 2 },
+  outline: { position: 'absolute', borderWidth: 2, alignItems: 'center', justifyContent: 'center' },
+  dash: { width: 12, height: 3 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Tick } from '@/services/selection/selection';
 import { space, TOUCH_TARGET } from '@/theme/layout';
 
 import { TickBox } from './CheckRow';
@@ -8,7 +9,7 @@ import { Tappable } from './Tappable';
 
 interface Props {
   label: string;
-  isTicked: boolean;
+  isTicked: Tick;
   onToggle(): void;
   /** Stands where the box would, on a row that cannot be ticked. */
   instead?: ReactNode;

@@ -1,18 +1,25 @@
 import type { StorageChanges } from '@/services/changes/changeFeed';
 import type { Core } from '@/services/core';
 import { errorCodeOf } from '@/services/device/errors';
-import { relativeTo } from '@/services/device/paths';
+import { parentOf } from '@/services/device/paths';
 import type { Outcome } from '@/services/guard/guard';
 import type { Failure } from '@/services/records/schemas';
 import type { ReasonCode } from '@/services/tasks/errors';
 import { inParallel } from '@/services/tasks/inParallel';
+import { LargeMap } from '@/services/tasks/largeMap';
 import { eachInSteps, type Steps } from '@/services/tasks/steps';
 import type { TaskContext } from '@/services/tasks/task';
 import type { FileEntry } from '@/types/storage';
 
 import { tellMediaStore } from './mediaStore';
 import { FolderTotals } from './overview';
-import { itemCountOf, needsKeptCopy, type PlannedFile, type RemovalPlan } from './plan';
+import {
+  itemCountOf,
+  needsKeptCopy,
+  type PlannedFile,
+  type RemovalPlan,
+  type StayingFolder,
+} from './plan';
 
 export interface CleanupProgress {
   done: number;
@@ -26,8 +33,7 @@ export interface CleanupSummary {
   failures: Failure[];
   /** Something else had removed these first. */
   alreadyGone: string[];
-  /** A folder that was ticked whole still holds something that the Review sheet did not show. */
-  hasLeftovers: boolean;
+  stayedFolders: StayingFolder[];
   /** Why the rest was not tried. */
   stoppedBy: ReasonCode | null;
 }
@@ -50,6 +56,8 @@ function* deepestFirst(folders: string[]): Steps<string[][]> {
 export class Cleanup {
   readonly summary: CleanupSummary;
   readonly removedByFolder = new FolderTotals();
+  /** The folders above something that stayed, whose own row says why. */
+  private readonly explainedFolders = new LargeMap<true>();
   private doneCount = 0;
 
   constructor(
@@ -58,14 +66,13 @@ export class Cleanup {
     private readonly changes: StorageChanges,
     private readonly context: TaskContext<CleanupProgress>
   ) {
-    const hasLeftovers = plan.wholeFolders?.leavesUnseen ?? false;
     this.summary = {
       itemCount: itemCountOf(plan),
       removedCount: 0,
       freedBytes: 0,
       failures: [],
       alreadyGone: [],
-      hasLeftovers,
+      stayedFolders: [...(plan.stayingFolders ?? [])],
       stoppedBy: null,
     };
   }
@@ -140,7 +147,7 @@ export class Cleanup {
       if (!outcome || outcome === 'CANCELLED') return;
       const reason = outcome === 'WRONG_KIND' ? 'CHANGED' : outcome;
       if (reason === 'NOT_FOUND') summary.alreadyGone.push(file.path);
-      else summary.failures.push({ path: file.path, reason });
+      else this.noteFailure({ path: file.path, reason });
       if (reason === 'NOT_FOUND' || reason === 'CHANGED') doubtful.push(file);
       if (reason === 'KEPT_COPY_CHANGED') doubtful.push(...(file.twinOf?.keptCopies ?? []));
     });
@@ -166,10 +173,20 @@ export class Cleanup {
     }
     const hasChanged = outcome === 'NOT_EMPTY' || outcome === 'WRONG_KIND';
     if (hasChanged) changes.filledFolders.push(path);
-    if (!hasChanged || !this.plan.wholeFolders)
-      summary.failures.push({ path, reason: hasChanged ? 'CHANGED' : outcome });
-    // A failure inside it has its own row, and says why the folder stays.
-    else summary.hasLeftovers ||= !summary.failures.some(failure => relativeTo(path, failure.path));
+    if (!hasChanged || !this.plan.stayingFolders)
+      return this.noteFailure({ path, reason: hasChanged ? 'CHANGED' : outcome });
+    if (!this.explainedFolders.has(path)) summary.stayedFolders.push({ path, reason: 'filled' });
+    this.explainFoldersAbove(path);
+  }
+
+  private noteFailure(failure: Failure): void {
+    this.summary.failures.push(failure);
+    this.explainFoldersAbove(failure.path);
+  }
+
+  private explainFoldersAbove(path: string): void {
+    for (let above = parentOf(path); !this.explainedFolders.has(above); above = parentOf(above))
+      this.explainedFolders.set(above, true);
   }
 
   /** Without access, or on a pulled card, every item would merely look gone. */

@@ -6,11 +6,13 @@ import type { Scanner } from '@/services/scan/scanner';
 import { runToEnd } from '@/services/tasks/steps';
 import { Task } from '@/services/tasks/task';
 
+import { EmptyFolderSelection } from './emptyFolderSelection';
 import { findEmptyFolders, type EmptyFolder } from './findEmptyFolders';
 
 export class EmptyFolderFinder {
   readonly task: Task<'scan' | 'search', EmptyFolder[]>;
   readonly state = createStore<{ rows: EmptyFolder[] | null }>(() => ({ rows: null }));
+  readonly selection = new EmptyFolderSelection(this.state);
 
   constructor(
     private readonly core: Core,

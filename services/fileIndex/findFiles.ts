@@ -18,14 +18,34 @@ export function isSameVersion(index: FileIndex, id: number, file: FileEntry): bo
   );
 }
 
+function isAt(index: FileIndex, id: number, path: string): boolean {
+  return index.locate(id) !== undefined && index.entryOf(id).path === path;
+}
+
+/** As `findByPath`, for one file and at once, such as for a row that is being drawn. */
+export function findOne(index: FileIndex, { path, indexId = NONE }: FileEntry): number {
+  if (isAt(index, indexId, path)) return indexId;
+  const folder = index.folders.finder()(parentOf(path));
+  const name = nameOf(path);
+  let id = NONE;
+  if (folder === NONE) return id;
+  index.forEachSpan(folder, (page, start, end) => {
+    if (!page.names.includes(`/${name}`)) return;
+    for (let slot = start; slot < end; slot++) {
+      if (nameAt(page, slot) === name && page.sizes[slot] !== REMOVED_SIZE)
+        id = page.firstId + slot;
+    }
+  });
+  return id;
+}
+
 /** The ids under which the index holds files at these paths. One that it lacks is left out. */
 export function* findByPath(index: FileIndex, files: FileEntry[]): Steps<LargeMap<number>> {
   const findFolder = index.folders.finder();
   const ids = new LargeMap<number>();
   const wantedByFolder = new Map<number, LargeMap<string>>();
   yield* eachInSteps(files, FILES_PER_STEP, ({ path, indexId = NONE }) => {
-    if (index.locate(indexId) && index.entryOf(indexId).path === path)
-      return ids.set(path, indexId);
+    if (isAt(index, indexId, path)) return ids.set(path, indexId);
     const folder = findFolder(parentOf(path));
     if (folder === NONE) return;
     const wanted = wantedByFolder.get(folder) ?? new LargeMap<string>();

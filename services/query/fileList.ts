@@ -21,6 +21,7 @@ export interface FileList {
   matches: Matches;
   /** The matches outside protected folders. */
   removable: Matches;
+  protectedPaths: string[];
   rows: FolderChild[];
   sort: Sort;
   hasMore: boolean;
@@ -45,5 +46,13 @@ export function* fileListOf(
   const allRows = browsed
     ? browsed.files.fileCount + browsed.subfolderIds.length
     : matches.fileCount;
-  return { matches, removable, rows, sort, hasMore: rows.length < allRows, browsed };
+  return {
+    matches,
+    removable,
+    protectedPaths: context.protectedPaths,
+    rows,
+    sort,
+    hasMore: rows.length < allRows,
+    browsed,
+  };
 }

@@ -71,6 +71,18 @@ export function* filterInSteps<Item>(
   return accepted;
 }
 
+/** Undefined if the result is no longer wanted after one of the steps. */
+export function* whileWanted<Result>(
+  steps: Steps<Result>,
+  isWanted: () => boolean
+): Steps<Result | undefined> {
+  while (isWanted()) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    yield;
+  }
+}
+
 /** For work that must end whatever happens, because half of it would leave a wrong result. */
 export function runToEnd<Result>(
   steps: Steps<Result>,
