@@ -33,7 +33,10 @@ export function isAscii(text: string): boolean {
 /** Equal for two spellings that shared storage takes for one name. */
 export function foldCase(text: string): string {
   // On Hermes `normalize` is a call into Java.
-  return (isAscii(text) ? text : text.normalize()).toUpperCase();
+  if (isAscii(text)) return text.toUpperCase();
+  // Some letters have two capitals (ß: ẞ, SS) and some two small forms (Σ: σ, ς), hence both ways.
+  // Accents are split off first, since not every accented letter exists in both cases.
+  return text.normalize('NFD').toLowerCase().toUpperCase();
 }
 
 /** False for a path with `.`, `..` or an empty name, which may lead anywhere. */
