@@ -19,6 +19,7 @@ const PATH_ARGUMENTS: Record<keyof Disk, number[]> = {
   cancel: [],
   hashFiles: [1],
   inspectFile: [0],
+  inspectFolders: [0],
   isWritable: [0],
   unlinkFiles: [1],
   removeEmptyFolder: [0],

@@ -113,6 +113,16 @@ export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async ()
 
     inspectFile: async path => factsOf(nodeAt(path, 'file')),
 
+    inspectFolders: async paths =>
+      paths.map(path => {
+        try {
+          const { device, inode, modifiedAt } = nodeAt(path, 'folder');
+          return { device, inode: String(inode), modifiedAt };
+        } catch (error) {
+          return { error: errorCodeOf(error) };
+        }
+      }),
+
     async isWritable(path) {
       const node = tree.find(path);
       return node !== undefined && node.kind !== 'link' && node.refuses !== 'writing';

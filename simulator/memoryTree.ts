@@ -13,6 +13,9 @@ export interface MemoryFile {
 
 export interface MemoryFolder {
   kind: 'folder';
+  device: string;
+  inode: number;
+  modifiedAt: number;
   children: Map<string, MemoryNode>;
   refuses?: 'reading' | 'writing';
 }
@@ -40,10 +43,20 @@ export function readContent(file: MemoryFile, position: number, length: number):
   return bytes;
 }
 
+function emptyFolder(inode: number): MemoryFolder {
+  return { kind: 'folder', device: 'memory', inode, modifiedAt: Date.now(), children: new Map() };
+}
+
+/** Its time moves on with every change, also under a test's stopped clock. */
+function touch(folder: MemoryFolder): MemoryFolder {
+  folder.modifiedAt = Math.max(Date.now(), folder.modifiedAt + 1);
+  return folder;
+}
+
 /** The stand-in's files, by absolute path. */
 export class MemoryTree {
-  private readonly top: MemoryFolder = { kind: 'folder', children: new Map() };
   private inodeCount = 0;
+  private readonly top = emptyFolder(0);
 
   find(path: string): MemoryNode | undefined {
     let node: MemoryNode | undefined = this.top;
@@ -64,7 +77,7 @@ export class MemoryTree {
     const found = this.find(path);
     if (found?.kind === 'folder') return found;
     if (found) throw new DeviceError('WRONG_KIND');
-    return this.put(path, { kind: 'folder', children: new Map() });
+    return this.put(path, emptyFolder(++this.inodeCount));
   }
 
   addFile(path: string, { sizeBytes, modifiedAt, content = path }: FileOptions = {}): MemoryFile {
@@ -80,13 +93,13 @@ export class MemoryTree {
 
   /** Putting a file that is already in the tree makes a hard link. */
   put<Node extends MemoryNode>(path: string, node: Node): Node {
-    this.addFolder(parentOf(path)).children.set(nameOf(path), node);
+    touch(this.addFolder(parentOf(path))).children.set(nameOf(path), node);
     return node;
   }
 
   remove(path: string): void {
     const parent = this.find(parentOf(path));
-    if (parent?.kind === 'folder') parent.children.delete(nameOf(path));
+    if (parent?.kind === 'folder') touch(parent).children.delete(nameOf(path));
   }
 
   bytesUnder(node: MemoryNode | undefined): number {

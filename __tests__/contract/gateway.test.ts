@@ -22,6 +22,10 @@ function standIn() {
         phone.add(path, typeof content === 'number' ? content : { content }),
       mkdir: path => phone.add(`${path}/`),
       symlink: (_target, path) => phone.tree.put(phone.at(path), { kind: 'link' }),
+      rename(from, to) {
+        phone.tree.put(phone.at(to), phone.node(from));
+        phone.tree.remove(phone.at(from));
+      },
       hardLink: (target, path) => phone.tree.put(phone.at(path), phone.node(target)),
     });
   });
@@ -40,6 +44,7 @@ function host() {
     },
     mkdir: path => real.folder.mkdir(path),
     symlink: (target, path) => fs.symlinkSync(real.folder.at(target), real.folder.at(path)),
+    rename: (from, to) => fs.renameSync(real.folder.at(from), real.folder.at(to)),
     hardLink: (target, path) => fs.linkSync(real.folder.at(target), real.folder.at(path)),
   };
 }
@@ -85,6 +90,29 @@ describe.each([
   beforeEach(() => {
     ({ device, at } = world.phone);
     ({ engine } = device);
+  });
+
+  test('a folder keeps its number and time through a move, and what is no folder says why', async () => {
+    world.write('a/file', 'x');
+    world.mkdir('b');
+    world.symlink('b', 'link');
+    const [a, b, ...others] = await engine.inspectFolders(
+      ['a', 'b', 'a/file', 'link', 'none', 'a/file/x'].map(at)
+    );
+    expect(a).toEqual({
+      device: b.device,
+      inode: expect.stringMatching(/^\d+$/),
+      modifiedAt: expect.any(Number),
+    });
+    expect([a.device, a.inode === b.inode]).toEqual([expect.stringMatching(/^\w+$/), false]);
+    expect(others.map(({ error }) => error)).toEqual([
+      'WRONG_KIND',
+      'WRONG_KIND',
+      'NOT_FOUND',
+      'NOT_FOUND',
+    ]);
+    world.rename('a', 'b/🐊');
+    expect(await engine.inspectFolders([at('b/🐊')])).toEqual([a]);
   });
 
   test('a walk gives every file with its size and time, and every folder', async () => {

@@ -21,7 +21,7 @@ private val replies = DataOutputStream(FileOutputStream(FileDescriptor.out).buff
 private fun texts(value: Any?): List<String> = (value as List<*>).map { it as String }
 
 private fun dispatch(method: String, args: List<*>): Any? {
-  val first = args[0] as String
+  val first by lazy { args[0] as String }
   return when (method) {
     "startWalk" ->
       engine.startWalk(first, args[1] as String, (args[2] as Double).toInt(), texts(args[3]))
@@ -33,6 +33,8 @@ private fun dispatch(method: String, args: List<*>): Any? {
     "hashFiles" -> engine.hashFiles(first, texts(args[1]))
 
     "inspectFile" -> engine.inspectFile(first)
+
+    "inspectFolders" -> engine.inspectFolders(texts(args[0]))
 
     "isWritable" -> engine.isWritable(first)
 

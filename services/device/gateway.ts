@@ -6,6 +6,8 @@ export type {
   EngineErrorCode,
   FileDigest,
   FileFacts,
+  FolderFacts,
+  FolderOutcome,
   HashOutcome,
 } from '@/modules/storage-bridge/src/types';
 
