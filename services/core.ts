@@ -34,13 +34,14 @@ export function createCore(device: Device): Core {
   const records = new RecordStore(device.store, notices);
   const errorLog = new ErrorLog(records);
   const volumes = new Volumes(device, notices);
-  const protectedFolders = new ProtectedFolders(records, volumes);
+  const access = new Access(device, records);
+  const protectedFolders = new ProtectedFolders(device, records, volumes, access);
   return {
     device,
     notices,
     records,
     errorLog,
-    access: new Access(device, records),
+    access,
     preferences: new Preferences(records),
     volumes,
     protectedFolders,

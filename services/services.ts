@@ -41,6 +41,7 @@ export function createServices(device: Device): Services {
   const shredHistory = new ShredHistory(core, cleaner);
   core.records.makeRoom = bytes => makeRoom(bytes, core, cleaner.jobs, shredHistory.jobs);
   core.changes.subscribe({ apply: () => core.protectedFolders.saveIfUnsaved() });
+  core.changes.subscribe(core.protectedFolders.tracker);
 
   function toolsFor(volume: Volume): VolumeTools {
     const key = `${volume.id}:${volume.root}`;
@@ -65,6 +66,12 @@ export function createServices(device: Device): Services {
     for (const volume of core.volumes.mounted) void toolsFor(volume).shown.markSeen();
   }
 
+  /** Other apps rename folders while this one is closed, behind them or without access. */
+  function followProtectedFolders(): void {
+    if (core.access.state.getState().status !== 'granted') return;
+    for (const volume of core.volumes.mounted) toolsFor(volume).shown.followProtectedFolders();
+  }
+
   return {
     ...core,
     cleaner,
@@ -87,10 +94,13 @@ export function createServices(device: Device): Services {
       if (core.access.state.getState().status === 'granted') await core.guard.restoreNames();
       core.volumes.state.subscribe(greetVolumes);
       greetVolumes();
+      core.access.state.subscribe(followProtectedFolders);
+      followProtectedFolders();
     },
 
     async resume() {
       await Promise.all([core.access.recheck(), core.volumes.refresh()]);
+      followProtectedFolders();
     },
   };
 }

@@ -6,6 +6,13 @@ import { planForFiles } from '@/services/cleanup/plan';
 
 import { groupsOf } from '../support/duplicates';
 import { LONG_AGO, withInodesByPath } from '../support/phone';
+import {
+  listed,
+  protect,
+  refusalOf,
+  removable,
+  withFolderNumbersByPath,
+} from '../support/protection';
 import { onRealFiles } from '../support/realPhone';
 import { TempFolder } from '../support/tempFolder';
 
@@ -43,6 +50,39 @@ function canMount() {
 
   describe.each([
     ['the same', device => device],
+    ['different', withFolderNumbersByPath],
+  ])('and protected, with %s folder numbers', (_numbers, renumber) => {
+    beforeEach(async () => {
+      fs.cpSync(real.folder.at('DCIM'), real.folder.at('Copy'), {
+        recursive: true,
+        preserveTimestamps: true,
+      });
+      await real.phone.launch(null, renumber(real.phone.device));
+    });
+
+    test('View is refused before any scan, and a copy is not', async () => {
+      const { folder, phone } = real;
+      await protect(phone, 'DCIM');
+      expect(await refusalOf(phone, 'View/only.jpg')).toBe('PROTECTED');
+      expect(await refusalOf(phone, 'Copy/only.jpg')).toBeUndefined();
+      expect(folder.has('DCIM/only.jpg')).toBe(true);
+    });
+
+    test.each(['DCIM', 'View'])(
+      'protecting %s takes both out of the lists, at once and after a scan',
+      async name => {
+        const { phone } = real;
+        await phone.scan();
+        await protect(phone, name);
+        expect(removable(phone)).toEqual(['Copy/only.jpg']);
+        await phone.scan();
+        expect([removable(phone), listed(phone)]).toEqual([['Copy/only.jpg'], [name]]);
+      }
+    );
+  });
+
+  describe.each([
+    ['the same', device => device],
     ['different', withInodesByPath],
   ])('and %s inode numbers', (_inodes, renumber) => {
     test.each([
@@ -62,6 +102,37 @@ function canMount() {
       expect(failures).toEqual([{ path, reason: 'KEPT_COPY_IS_SAME_FILE' }]);
       expect(fs.readdirSync(folder.at('DCIM'))).toEqual(['only.jpg']);
     });
+  });
+});
+
+describe('a protected folder on real files', () => {
+  beforeEach(async () => {
+    real.folder.write('Download/Tax/2024/return.pdf');
+    real.folder.write('Download/junk.zip');
+    await protect(real.phone, 'Download/Tax');
+  });
+
+  test.each([
+    ['renamed', (from, to) => fs.renameSync(from, to)],
+    [
+      'copied and deleted',
+      (from, to) => {
+        fs.cpSync(from, to, { recursive: true });
+        fs.rmSync(from, { recursive: true });
+      },
+    ],
+  ])('%s, with a new folder under its name: both are protected', async (_how, move) => {
+    const { folder, phone } = real;
+    move(folder.at('Download/Tax'), folder.at('Download/Tax 2024'));
+    folder.write('Download/Tax/new.pdf');
+    expect(await refusalOf(phone, 'Download/Tax 2024/2024/return.pdf')).toBe('PROTECTED');
+    await (await phone.launch()).scan();
+    expect(listed(phone)).toEqual(['Download/Tax', 'Download/Tax 2024']);
+    expect(removable(phone)).toEqual(['Download/junk.zip']);
+    expect(fs.readdirSync(folder.at('Download/Tax 2024'), { recursive: true })).toEqual([
+      '2024',
+      '2024/return.pdf',
+    ]);
   });
 });
 

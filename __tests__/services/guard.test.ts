@@ -2,6 +2,7 @@ import { planForFiles } from '@/services/cleanup/plan';
 
 import { copy, groupsOf, planOf, removeSelected, searched } from '../support/duplicates';
 import { launchWith, LONG_AGO, MemoryPhone, withInodesByPath } from '../support/phone';
+import { withFolderNumbersByPath } from '../support/protection';
 
 const PAIR = { 'kept.jpg': copy(1), 'spare.jpg': copy() };
 const reasonsOf = ({ failures }) => failures.map(({ reason }) => reason);
@@ -314,7 +315,7 @@ test.each([false, true])(
       'Family/a.jpg': copy(5),
     });
     phone.node('').children.set('View', phone.node('Family'));
-    await phone.launch(null, withInodesByPath(phone.device));
+    await phone.launch(null, withFolderNumbersByPath(withInodesByPath(phone.device)));
     for (const folder of isProtected ? ['DCIM', 'Family'] : [])
       await phone.app.protectedFolders.protect(phone.at(folder));
     await phone.tools.duplicates.find();

@@ -46,12 +46,14 @@ export class CacheFinder {
   }
 
   find(): Promise<CacheItem[]> {
-    const { changes, access, volumes } = this.core;
+    const { changes, access, volumes, protectedFolders } = this.core;
     return this.task.start({ folderCount: 0 }, context =>
       changes.during(async missed => {
         this.state.setState({ items: null });
         const found: Omit<CacheItem, 'sizeBytes'>[] = [];
-        for (const location of await this.locations(context)) {
+        const locations = await this.locations(context);
+        await protectedFolders.tracker.followBeforeTouching(locations.map(({ path }) => path));
+        for (const location of locations) {
           found.push({ ...location, files: await this.clearableFilesIn(location.path, context) });
           context.report(() => ({ folderCount: found.length }));
         }

@@ -107,20 +107,23 @@ export class FolderTable {
     return this.lastPath.path;
   }
 
+  /** The folders at this relative path. Only a disk that heeds letter case has more than one. */
+  *findInAnyCase(relativePath: string): Steps<number[]> {
+    let matches = [ROOT];
+    for (const name of foldCase(relativePath).split('/').filter(Boolean)) {
+      const children = matches.flatMap(id => this.childrenOf(id));
+      matches = [];
+      yield* eachInSteps(children, NAMES_PER_STEP, id => {
+        if (foldCase(this.names[id]) === name) matches.push(id);
+      });
+    }
+    return matches;
+  }
+
   /** As `maskBeneath`, for the folders at these relative paths in any letter case. */
   *maskBeneathPaths(relativePaths: string[]): Steps<Uint8Array> {
     const found: number[] = [];
-    for (const path of relativePaths) {
-      let matches = [ROOT];
-      for (const name of foldCase(path).split('/').filter(Boolean)) {
-        const children = matches.flatMap(id => this.childrenOf(id));
-        matches = [];
-        yield* eachInSteps(children, NAMES_PER_STEP, id => {
-          if (foldCase(this.names[id]) === name) matches.push(id);
-        });
-      }
-      found.push(...matches);
-    }
+    for (const path of relativePaths) found.push(...(yield* this.findInAnyCase(path)));
     return yield* this.maskBeneath(found);
   }
 

@@ -131,6 +131,7 @@ export class Guard {
   private async refusalsFor(paths: string[]): Promise<Outcome[]> {
     const { device, volumes, protectedFolders } = this;
     await protectedFolders.requireKnown();
+    await protectedFolders.tracker.followBeforeTouching(paths);
     const holders = paths.map(path => volumeHolding(volumes.mounted, path));
     const ownCaches = holders.includes(undefined) ? await device.listCacheDirs() : [];
     return paths.map((path, position) => {

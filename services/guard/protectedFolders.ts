@@ -1,19 +1,33 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { Access } from '@/services/access/access';
+import type { Device } from '@/services/device/gateway';
 import { foldCase, relativeTo } from '@/services/device/paths';
 import type { RecordStore } from '@/services/records/recordStore';
-import { protectedFoldersSchema, type ProtectedFolder } from '@/services/records/schemas';
+import type { ProtectedFolder, Protection } from '@/services/records/schemas';
 import { Refusal } from '@/services/tasks/errors';
 import { volumeHolding, type Volumes } from '@/services/volumes/volumes';
 import type { Volume } from '@/types/storage';
 
+import { FolderTracker } from './following/folderTracker';
+import {
+  isSamePlace,
+  oneForEachPlace,
+  placeKeyOf,
+  placesCoveredBy,
+  protectionAt,
+} from './protection';
+import { StoredProtections } from './storedProtections';
+
 export interface ProtectionState {
+  /** Every place that a protection covers. The array is replaced only when they change. */
   folders: ProtectedFolder[];
+  protections: Protection[];
+  /** Those that the user ended and can still bring back. They are not stored. */
+  ended: Protection[];
   /** `unsaved`: the list holds until the app closes. `unreadable`: nothing may be removed. */
   problem: 'unsaved' | 'unreadable' | null;
 }
-
-const KEY = 'protectedFolders';
 
 function locate(path: string, volumes: Volume[]): ProtectedFolder | undefined {
   const volume = volumeHolding(volumes, path);
@@ -39,17 +53,33 @@ export function protectorOf(
 
 /** The folders in which the user allows no removal. */
 export class ProtectedFolders {
-  readonly state = createStore<ProtectionState>(() => ({ folders: [], problem: null }));
+  readonly state = createStore<ProtectionState>(() => ({
+    folders: [],
+    protections: [],
+    ended: [],
+    problem: null,
+  }));
+  readonly tracker: FolderTracker;
+  private readonly stored: StoredProtections;
 
   constructor(
-    private readonly records: RecordStore,
-    private readonly volumes: Volumes
-  ) {}
+    device: Device,
+    records: RecordStore,
+    private readonly volumes: Volumes,
+    access: Access
+  ) {
+    this.stored = new StoredProtections(records);
+    this.tracker = new FolderTracker(device, volumes, access, {
+      all: () => this.protections,
+      covers: path => this.covers(path),
+      update: successorsOf => this.update(successorsOf),
+    });
+  }
 
   async load(): Promise<void> {
-    const stored = await this.records.readVital(KEY, protectedFoldersSchema);
+    const stored = await this.stored.read();
     if (stored === 'unreadable') this.state.setState({ problem: stored });
-    else this.state.setState({ folders: stored === 'absent' ? [] : stored, problem: null });
+    else this.state.setState({ ...this.stateFor(stored), problem: null });
   }
 
   covers(path: string, volumes: Volume[] = this.volumes.mounted): boolean {
@@ -77,11 +107,34 @@ export class ProtectedFolders {
     await this.requireKnown();
     const folder = locate(path, this.volumes.mounted);
     if (!folder) throw new Refusal('OUTSIDE_STORAGE');
-    if (!this.covers(path)) await this.save([...this.state.getState().folders, folder]);
+    if (!this.covers(path)) await this.add(protectionAt(folder));
   }
 
-  unprotect(folder: ProtectedFolder): Promise<void> {
-    return this.save(this.state.getState().folders.filter(other => other !== folder));
+  async unprotect(folder: ProtectedFolder): Promise<void> {
+    const protection = this.protections.find(other => isSamePlace(other, folder));
+    if (!protection) return;
+    await this.save(
+      this.protections.filter(other => other !== protection),
+      [...this.state.getState().ended, protection]
+    );
+  }
+
+  async undoUnprotect(folder: ProtectedFolder): Promise<void> {
+    const protection = this.state.getState().ended.find(other => isSamePlace(other, folder));
+    if (protection) await this.add(protection);
+  }
+
+  forgetEnded(): void {
+    if (this.state.getState().ended.length > 0) this.state.setState({ ended: [] });
+  }
+
+  /** The user's answer that a folder which was not found stays protected. */
+  acceptLost(folder: ProtectedFolder): Promise<void> {
+    return this.update(protection =>
+      protection.lost && isSamePlace(protection, folder)
+        ? [{ ...protection, lost: 'accepted' }]
+        : [protection]
+    );
   }
 
   /** The user's way on from a list that cannot be read. */
@@ -91,12 +144,38 @@ export class ProtectedFolders {
 
   /** For when space has been freed. */
   async saveIfUnsaved(): Promise<void> {
-    const { folders, problem } = this.state.getState();
-    if (problem === 'unsaved') await this.save(folders);
+    if (this.stored.isBehind) await this.save(this.protections);
   }
 
-  private async save(folders: ProtectedFolder[]): Promise<void> {
-    this.state.setState({ folders });
-    this.state.setState({ problem: (await this.records.write(KEY, folders)) ? null : 'unsaved' });
+  private get protections(): Protection[] {
+    return this.state.getState().protections;
+  }
+
+  private async add(protection: Protection): Promise<void> {
+    await this.save([...this.protections, protection]);
+    const volume = this.volumes.mounted.find(({ id }) => id === protection.volumeId);
+    // It holds by its path already, and each scan and removal looks again.
+    if (volume) await this.tracker.followAdded(volume).catch(() => {});
+  }
+
+  private update(successorsOf: (protection: Protection) => Protection[]): Promise<void> {
+    return this.save(this.protections.flatMap(successorsOf));
+  }
+
+  private async save(list: Protection[], ended = this.state.getState().ended): Promise<void> {
+    const protections = oneForEachPlace(list);
+    this.state.setState({
+      ...this.stateFor(protections),
+      ended: ended.filter(folder => !protections.some(other => isSamePlace(other, folder))),
+    });
+    this.state.setState({ problem: (await this.stored.write(protections)) ? null : 'unsaved' });
+  }
+
+  private stateFor(protections: Protection[]): Pick<ProtectionState, 'folders' | 'protections'> {
+    const before = this.state.getState().folders;
+    const now = placesCoveredBy(protections);
+    const known = new Set(before.map(placeKeyOf));
+    const isSame = now.length === known.size && now.every(place => known.has(placeKeyOf(place)));
+    return { protections, folders: isSame ? before : now };
   }
 }

@@ -39,6 +39,35 @@ export const accessSchema = z.object({ hadAccess: z.boolean() });
 export const protectedFoldersSchema = z.array(z.object({ volumeId: z.string(), path: z.string() }));
 export type ProtectedFolder = z.infer<typeof protectedFoldersSchema>[number];
 
+/** `depth` counts the folders between the file and the protected folder. */
+const sampledFile = z.object({ nameHash: z.number(), sizeBytes: amount, depth: amount });
+export type SampledFile = z.infer<typeof sampledFile>;
+
+/** What a folder is known by, as it was last seen. */
+const folderIdentity = z.object({
+  inode: z.string(),
+  modifiedAt: time,
+  fileCount: amount,
+  sample: z.array(sampledFile),
+});
+export type FolderIdentity = z.infer<typeof folderIdentity>;
+
+/** All that is known of each protected folder. Protection by path works without it. */
+export const protectionDetailsSchema = z.array(
+  z.object({
+    volumeId: z.string(),
+    path: z.string(),
+    identity: z.nullable(folderIdentity),
+    /** Covered too: a saved scan may still list them, and an app may make them again. */
+    formerPaths: z.array(z.string()),
+    /** Other paths that lead to the folder, or to one inside it. */
+    secondMounts: z.array(z.string()),
+    /** `accepted`: the user knows that it was not found, and keeps the protection. */
+    lost: z.nullable(z.enum(['unanswered', 'accepted'])),
+  })
+);
+export type Protection = z.infer<typeof protectionDetailsSchema>[number];
+
 /** A duplicate that has another name for a moment, while its kept copy is proved. */
 export const movedAsideSchema = z.object({ id: z.string(), path: z.string(), aside: z.string() });
 

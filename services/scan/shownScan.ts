@@ -67,12 +67,19 @@ export class ShownScan implements ChangeListener {
     return this.queue.add(() => indexStore.markSeen(this.volume.id));
   }
 
+  /** Waits for the saved index, in which second mounts are looked for. */
+  followProtectedFolders(): void {
+    const { tracker } = this.core.protectedFolders;
+    // Each scan and each removal looks again, so a failure here costs nothing.
+    this.queue.add(() => tracker.follow(this.volume)).catch(() => {});
+  }
+
   /**
    * Shows a new scan, and saves it afterwards. A cancelled one shows only while there is nothing
    * better. `missed` are the changes that the app made while it ran.
    */
   offer(index: FileIndex, finished: ScanSnapshot, missed: StorageChanges[]): Promise<ScanSnapshot> {
-    const { device, scans } = this.core;
+    const { device, scans, protectedFolders } = this.core;
     return this.queue.add(async () => {
       const before = this.state.getState();
       if (!isUsable(finished) && before.snapshot && isUsable(before.snapshot)) {
@@ -82,6 +89,8 @@ export class ShownScan implements ChangeListener {
       await runToEnd(index.folders.rollUp(), device);
       for (const changes of missed)
         await runToEnd(applyChanges(index, await this.ownPartOf(changes)), device);
+      // First, or a renamed folder's files would be on offer for a moment.
+      await protectedFolders.tracker.follow(this.volume, index);
       const snapshot = summaryOf(
         index,
         finished,
@@ -170,6 +179,7 @@ export class ShownScan implements ChangeListener {
 
   private show(snapshot: ScanSnapshot, index: FileIndex): void {
     this.core.scans.markShown(snapshot);
+    this.core.protectedFolders.tracker.noteShown(this.volume, index);
     this.state.setState(({ revision }) => ({ snapshot, index, revision: revision + 1 }));
   }
 
