@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
@@ -26,6 +27,8 @@ export function useBarrierAt(path: string): Barrier | null {
 export interface ProtectionControls extends ProtectionState {
   protect(path: string): void;
   unprotect(folder: ProtectedFolder): void;
+  undoUnprotect(folder: ProtectedFolder): void;
+  acceptLost(folder: ProtectedFolder): void;
   readAgain(): void;
   startAgain(): void;
 }
@@ -38,7 +41,14 @@ export function useProtection(): ProtectionControls {
     ...useStore(protectedFolders.state),
     protect: path => mutate(() => protectedFolders.protect(path)),
     unprotect: folder => mutate(() => protectedFolders.unprotect(folder)),
+    undoUnprotect: folder => mutate(() => protectedFolders.undoUnprotect(folder)),
+    acceptLost: folder => mutate(() => protectedFolders.acceptLost(folder)),
     readAgain: () => mutate(() => protectedFolders.load()),
     startAgain: () => mutate(() => protectedFolders.startAgain()),
   };
+}
+
+/** Undo is on offer until the user leaves the screen that offers it. */
+export function useForgetEndedOnLeaving(): void {
+  useFocusEffect(useCallback(() => () => services.protectedFolders.forgetEnded(), []));
 }

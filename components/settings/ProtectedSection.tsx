@@ -2,39 +2,29 @@ import type { ReactElement } from 'react';
 
 import { PROTECTED_ICON } from '@/components/icons';
 import { ProtectionProblem } from '@/components/protection/ProtectionProblem';
-import { IconButton } from '@/components/ui/Button';
 import { RowGroup, Section } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { openFolderList } from '@/hooks/useFolderTrail';
-import { useProtection } from '@/hooks/useProtection';
+import { useForgetEndedOnLeaving, useProtection } from '@/hooks/useProtection';
 import { useVolume } from '@/hooks/useVolume';
+import { comparePaths } from '@/services/device/paths';
+import { placeKeyOf } from '@/services/guard/protection';
+
+import { ProtectedRow } from './ProtectedRow';
 
 export function ProtectedSection(): ReactElement {
-  const { folders, unprotect } = useProtection();
-  const { volume, mounted } = useVolume();
+  const { protections, ended } = useProtection();
+  const { volume } = useVolume();
+  useForgetEndedOnLeaving();
+  const rows = [...protections, ...ended].sort((a, b) =>
+    comparePaths(placeKeyOf(a), placeKeyOf(b))
+  );
   return (
     <Section label="Protected folders">
-      <ProtectionProblem />
       <RowGroup>
-        {folders.map(folder => {
-          const where = mounted.find(({ id }) => id === folder.volumeId)?.label;
-          const name = folder.path || 'Everything';
-          return (
-            <Row
-              key={`${folder.volumeId}/${folder.path}`}
-              icon={PROTECTED_ICON}
-              title={name}
-              lines={[where ? `On ${where}` : 'On a card or drive that is not here now']}
-              trailing={
-                <IconButton
-                  icon="close"
-                  label={`Stop protecting ${name}`}
-                  onPress={() => unprotect(folder)}
-                />
-              }
-            />
-          );
-        })}
+        {rows.map(row => (
+          <ProtectedRow key={placeKeyOf(row)} protection={row} isEnded={ended.includes(row)} />
+        ))}
         <Row
           icon={{ icon: 'add-outline', tone: PROTECTED_ICON.tone }}
           title="Protect a folder"
@@ -42,6 +32,8 @@ export function ProtectedSection(): ReactElement {
           onPress={() => openFolderList(volume.root)}
         />
       </RowGroup>
+      {/* Below the rows, so that they do not move under a finger when it comes or goes. */}
+      <ProtectionProblem />
     </Section>
   );
 }
