@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import type { AppCacheOutcome } from '@/services/cache/appCaches';
 import type { CacheItem, CacheProgress } from '@/services/cache/cacheFinder';
-import { CacheSelection } from '@/services/cache/cacheSelection';
+import type { CacheSelection } from '@/services/cache/cacheSelection';
 import { reasonCodeOf, type ReasonCode } from '@/services/tasks/errors';
 
 import { services } from './appServices';
@@ -24,7 +24,7 @@ export function useCache(): CacheSearch {
   const search = useTask(cache.task, () => cache.find());
   const { start } = search;
   useEffect(() => start(), [start]);
-  const selection = useMemo(() => new CacheSelection(cache.state), [cache]);
+  const { selection } = cache;
   useTicksOf(selection);
   return { ...search, selection, ...useStore(cache.state), progress: useProgress(cache.task) };
 }

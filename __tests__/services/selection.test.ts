@@ -1,4 +1,3 @@
-import { CacheSelection } from '@/services/cache/cacheSelection';
 import { duplicateSelection } from '@/services/duplicates/duplicateSelection';
 import { selectionOfOne } from '@/services/selection/oneFile';
 
@@ -64,7 +63,7 @@ describe('what is spared on the Review sheet is unticked', () => {
 
   test('in Cache, whose row then shows that it is partly ticked', async () => {
     const phone = await launchWith({ '.thumbnails/a': 1, '.thumbnails/b': 2 });
-    const selection = new CacheSelection(phone.tools.cache.state);
+    const { selection } = phone.tools.cache;
     const [folder] = await phone.tools.cache.find();
     selection.set([folder], true);
     const sheet = await openSheet(phone, selection);
@@ -94,9 +93,8 @@ describe('what is spared on the Review sheet is unticked', () => {
 test("a tool's new search starts with nothing ticked", async () => {
   const phone = await launchWith({ '.thumbnails/a': 1, 'A/': 0 });
   const { cache, emptyFolders } = phone.tools;
-  const selections = [new CacheSelection(cache.state), emptyFolders.selection];
-  for (const [position, tool] of [cache, emptyFolders].entries()) {
-    const selection = selections[position];
+  for (const tool of [cache, emptyFolders]) {
+    const { selection } = tool;
     selection.set(await tool.find(), true);
     expect(await tickedIn(phone, selection)).toHaveLength(1);
     await tool.find();

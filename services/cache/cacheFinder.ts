@@ -13,6 +13,7 @@ import { volumeHolding } from '@/services/volumes/volumes';
 import type { FileEntry, Volume } from '@/types/storage';
 
 import { findCacheLocations, isClearable, type CacheLocation } from './cacheRule';
+import { CacheSelection } from './cacheSelection';
 
 export interface CacheItem extends CacheLocation {
   sizeBytes: number;
@@ -36,6 +37,7 @@ function itemsOf(found: Omit<CacheItem, 'sizeBytes'>[]): CacheItem[] {
 export class CacheFinder {
   readonly task: Task<CacheProgress, CacheItem[]>;
   readonly state = createStore<{ items: CacheItem[] | null }>(() => ({ items: null }));
+  readonly selection = new CacheSelection(this.state);
 
   constructor(
     private readonly core: Core,
