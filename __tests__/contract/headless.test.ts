@@ -77,6 +77,12 @@ test('--keep and --protect change what is offered', () => {
   expect(kept('--keep', 'original', '--protect', 'download/', '--protect', 'Trips')).toEqual([
     'Trips/a.jpg',
     'Download/a.jpg',
+    'DCIM/Camera/a.jpg',
+  ]);
+  expect(report('duplicates', folder.root).groups[0].members.map(m => m.reasons)).toEqual([
+    ['newest'],
+    [],
+    ['camera', 'original'],
   ]);
   expect(report('empty', folder.root, '--protect', 'Download').folders).toEqual([]);
 });

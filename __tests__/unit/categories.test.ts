@@ -61,6 +61,36 @@ test.each([
 });
 
 test.each([
+  ['DCIM', 'camera', 'Camera'],
+  ['dcim/Expert RAW/2026', 'camera', 'Camera'],
+  ['DCIM/Snapchat', 'camera', 'Camera'],
+  ['DCIM/Temp', 'camera', 'Camera'],
+  ['DCIM/Camera/Screenshots', 'camera', 'Camera'],
+  ['DCIM/.thumbnails', 'temporary', 'Camera'],
+  ['DCIM/Screen recordings', 'own', 'Screen recordings'],
+  ['DCIM/ScreenRecorder', 'own', 'Screen recordings'],
+  ['Movies/Screen recordings', 'own', 'Screen recordings'],
+  ['Screenshots', 'own', 'Screenshots'],
+  ['PICTURES/截屏', 'own', 'Screenshots'],
+  ['Pictures/Trip/Screenshots', 'own', null],
+  ['Documents/Screenshots', 'own', null],
+  ['Old phone/DCIM/Camera', 'own', null],
+  ['Download/deep/er', 'download', null],
+  ['Bluetooth', 'download', null],
+  ['Work/Bluetooth', 'own', null],
+  ['Download/Telegram', 'chat', 'Telegram'],
+  ['Download/Albums/Signal', 'download', null],
+  ['Pictures/Signal', 'chat', 'Signal'],
+  ['Music/Signal', 'own', null],
+  ['Android/media/com.whatsapp/WhatsApp/Media/WhatsApp Images/Sent', 'chat', 'WhatsApp'],
+  ['Android/media/com.whatsapp/WhatsApp/Media/WhatsApp Stickers', 'app', 'WhatsApp'],
+  ['Android/media/com.example.notes', 'app', null],
+  ['Scanner/Temp/1', 'temporary', null],
+])('the files in %s have the origin %s and the source %s', (path, origin, source) =>
+  expect(folderInfoOf(path.split('/'))).toMatchObject({ origin, source })
+);
+
+test.each([
   ['photo', 'hif nrw pef srw insp jxl dng HEIC 3fr gpr'],
   ['video', 'insv lrv divx mp4 MTS vob 360 3gpp'],
   ['audio', '3ga m4r aax dsf opus amr m4b silk'],

@@ -85,8 +85,8 @@ export function DuplicatesScreen(): ReactElement {
         <Section label="Keep">
           <Choice label="Keep" options={rules} value={keepRule} onChange={setKeepRule} />
           <Footnote>
-            {countOf(groups.length, 'group')}. Copies that an app may need stay too, and a group
-            that you changed keeps your marks.
+            {countOf(groups.length, 'group')}. Only plainly spare copies are chosen for you, and a
+            group that you changed keeps your marks.
           </Footnote>
           <ButtonRow>
             <Button grow kind="soft" title="Select all" onPress={() => setLeftOut(false)} />

@@ -1,13 +1,9 @@
-import {
-  reasonsToKeep,
-  type Copy,
-  type KeepReason,
-  type KeepRule,
-} from '@/services/duplicates/groups';
-import { Standing } from '@/services/duplicates/originals';
+import { reasonsToKeep, type Copy, type KeepRule } from '@/services/duplicates/groups';
+import type { KeepReason } from '@/services/duplicates/plainlySpare';
 
 const WORDS: Record<KeepReason, string> = {
   protected: 'in a protected folder',
+  camera: "the camera's copy",
   original: 'the original',
   newest: 'the newest',
   hiddenFolder: 'in a hidden folder',
@@ -19,13 +15,16 @@ const WORDS: Record<KeepReason, string> = {
   albumArt: 'album art',
   sidecar: 'beside a file that belongs with it',
   appFile: 'a file that an app may need',
+  backup: 'part of a backup',
+  pair: 'one of a pair with the same name',
+  album: 'part of an album or a set of recordings',
+  filed: 'put away in a folder of yours',
+  noTwin: 'no other copy is sure to take its place',
+  keptBefore: 'kept before another copy went',
 };
 
 export function wordsForKeeping(copy: Copy, rule: KeepRule): string[] {
-  const isCameras = copy.standing === Standing.camera || copy.standing === Standing.otherCamera;
-  const words = reasonsToKeep(copy, rule).map(reason =>
-    reason === 'original' && isCameras ? "the camera's copy" : WORDS[reason]
-  );
+  const words = reasonsToKeep(copy, rule).map(reason => WORDS[reason]);
   return words.length === 0 && copy.chosenKeep ? ['your choice'] : words;
 }
 

@@ -1,7 +1,7 @@
 import type { Category } from '@/types/storage';
 
 import type { FileKind } from './fileKinds';
-import { isCameraFolder, type FolderInfo } from './folderInfo';
+import type { FolderInfo } from './folderInfo';
 import { KINDS } from './kindTable';
 import type { Visibility } from './visibility';
 
@@ -13,7 +13,7 @@ export interface FileClass {
 }
 
 export function categoryOf({ folderInfo, kind }: FileClass): Category {
-  if (folderInfo.area === 'download') return 'downloads';
+  if (folderInfo.area === 'download' || folderInfo.area === 'underDownload') return 'downloads';
   if (folderInfo.area === 'appPrivate') return 'apps';
   const { category } = KINDS[kind];
   const isOfAnApp = folderInfo.area === 'appMedia' || folderInfo.area === 'messenger';
@@ -44,5 +44,5 @@ export function isMedia({ kind }: FileClass): boolean {
 
 /** A picture in the trash has left the camera's roll, wherever it still lies. */
 export function isFromCamera(fileClass: Omit<FileClass, 'kind'>): boolean {
-  return isCameraFolder(fileClass.folderInfo) && !isInTrash(fileClass);
+  return fileClass.folderInfo.origin === 'camera' && !isInTrash(fileClass);
 }

@@ -1,13 +1,23 @@
 import { appNameOf } from './appNames';
 import { MESSENGER_NAMES, MESSENGERS_BY_FOLDER, MESSENGERS_BY_PACKAGE } from './messengers';
+import type { Origin } from './origins';
+import {
+  MESSENGERS_OWN_FOLDER,
+  SCREEN_RECORDING_FOLDER,
+  SCREENSHOT_FOLDER,
+  TEMPORARY_FOLDERS,
+} from './tellingNames';
 
 export type Area =
   | 'root'
+  /** `Download` itself. */
   | 'download'
+  | 'underDownload'
   /** `DCIM` itself. */
   | 'dcim'
-  /** `Pictures`, `Movies` and the like themselves, in which apps make folders of their own. */
-  | 'shared'
+  /** `Pictures` and `Movies` themselves, in which apps make folders of their own. */
+  | 'pictures'
+  | 'movies'
   /** `tencent` itself, which holds a folder for each of that maker's apps. */
   | 'vendor'
   /** A messenger's folder from before Android 11, and all beneath it. */
@@ -25,15 +35,23 @@ export interface FolderInfo {
   area: Area;
   /** The app whose folder under `Android` this is in. */
   app: string | null;
-  /** Where files here came from: the camera, screenshots or a messenger. */
+  /** What made the files here: the camera, a screen capture or a messenger. */
   source: string | null;
+  origin: Origin;
   inRecycleBin: boolean;
 }
 
-export const ROOT_INFO: FolderInfo = { area: 'root', app: null, source: null, inRecycleBin: false };
+export const ROOT_INFO: FolderInfo = {
+  area: 'root',
+  app: null,
+  source: null,
+  origin: 'own',
+  inRecycleBin: false,
+};
 
 const CAMERA = 'Camera';
 export const SCREENSHOTS = 'Screenshots';
+const SCREEN_RECORDINGS = 'Screen recordings';
 /** A hidden folder with one of these in its name is a recycle bin, and a scan always enters it. */
 export const BIN_WORDS = ['trash', 'recycle'] as const;
 
@@ -42,12 +60,13 @@ const TOP_AREAS = new Map<string, Area>([
   ['dcim', 'dcim'],
   ['android', 'android'],
   ['tencent', 'vendor'],
-  ...['pictures', 'movies', 'music', 'documents', 'recordings'].map(
-    name => [name, 'shared'] as const
-  ),
+  ['pictures', 'pictures'],
+  ['movies', 'movies'],
 ]);
-const SCREENSHOT_FOLDERS = new Set(['screenshots', 'screenshot', 'screencapture', '截屏', '截图']);
-const CAMERA_FOLDER = /^((open)?camera\d*|\d{3}\w{5})$/;
+// Where each kind of source makes its folder. Anywhere else, such a name is an album's or a project's.
+const SCREENSHOT_AREAS: Area[] = ['root', 'dcim', 'pictures'];
+const SCREEN_RECORDING_AREAS: Area[] = [...SCREENSHOT_AREAS, 'movies'];
+const MESSENGER_AREAS: Area[] = ['root', 'vendor', 'download', 'pictures', 'movies'];
 /** What Windows leaves on a card. */
 const ROOT_BINS = ['$recycle.bin', 'recycler'];
 const APP_BIN = /(trash|recycler?)(e?d|es|[ ._-]?(bin|can|box))?$/;
@@ -71,35 +90,70 @@ function areaIn({ area }: FolderInfo, name: string): Area {
     if (name === 'data' || name === 'obb') return 'appPrivate';
     return name === 'media' ? 'appMedia' : 'androidOther';
   }
-  return area === 'dcim' || area === 'shared' ? 'plain' : area;
+  if (area === 'download') return 'underDownload';
+  return area === 'dcim' || area === 'pictures' || area === 'movies' ? 'plain' : area;
 }
 
-function sourceIn(parent: FolderInfo, name: string): string | undefined {
-  if (SCREENSHOT_FOLDERS.has(name)) return SCREENSHOTS;
-  if (parent.area === 'dcim' && CAMERA_FOLDER.test(name)) return CAMERA;
-  if (isUnderAndroid(parent)) return parent.app ? undefined : MESSENGERS_BY_PACKAGE.get(name);
-  // Deeper down, Signal or Line is more likely an album or a project.
-  return parent.area === 'plain' ? undefined : MESSENGERS_BY_FOLDER.get(name);
+/** The source whose own folder this is, if it is one. */
+function sourceAt({ area, app }: FolderInfo, name: string): string | undefined {
+  if (area === 'appPrivate' || area === 'appMedia')
+    return app ? undefined : MESSENGERS_BY_PACKAGE.get(name);
+  if (area === 'root' && name === 'dcim') return CAMERA;
+  if (SCREENSHOT_AREAS.includes(area) && SCREENSHOT_FOLDER.test(name)) return SCREENSHOTS;
+  if (SCREEN_RECORDING_AREAS.includes(area) && SCREEN_RECORDING_FOLDER.test(name))
+    return SCREEN_RECORDINGS;
+  return MESSENGER_AREAS.includes(area) ? MESSENGERS_BY_FOLDER.get(name) : undefined;
+}
+
+function originIn(
+  { area, origin }: FolderInfo,
+  name: string,
+  newSource: string | undefined
+): Origin {
+  if (newSource === CAMERA) return 'camera';
+  if (newSource) return MESSENGER_NAMES.has(newSource) ? 'chat' : 'own';
+  // A gallery shows `DCIM/Temp` as an album like any other.
+  if (TEMPORARY_FOLDERS.has(name) && (origin !== 'camera' || name[0] === '.')) return 'temporary';
+  if (area === 'root' && (name === 'download' || name === 'bluetooth')) return 'download';
+  if (area === 'root' && name === 'android') return 'app';
+  return origin === 'chat' && MESSENGERS_OWN_FOLDER.test(name) ? 'app' : origin;
 }
 
 /** The info of a subfolder. For most it is the parent's own object, which the scan relies on. */
 export function enterFolder(parent: FolderInfo, folderName: string): FolderInfo {
   const name = folderName.toLowerCase();
   // The quick way out, for the many folders whose name cannot matter.
-  const isOrdinary = name[0] !== '.' && !SCREENSHOT_FOLDERS.has(name);
-  if (isOrdinary && (parent.app ? !saysBin(name) : parent.area === 'plain')) return parent;
+  const isOrdinary = name[0] !== '.' && !TEMPORARY_FOLDERS.has(name) && parent.origin !== 'chat';
+  if (
+    isOrdinary &&
+    (parent.app ? !saysBin(name) : parent.area === 'plain' || parent.area === 'underDownload')
+  )
+    return parent;
 
   const isAppFolder = !parent.app && (parent.area === 'appPrivate' || parent.area === 'appMedia');
   const area = areaIn(parent, name);
   const app = isAppFolder ? appNameOf(folderName) : parent.app;
-  const source = parent.source ?? sourceIn(parent, name) ?? null;
+  const newSource = sourceAt(parent, name);
+  const source = newSource ?? parent.source;
+  const origin = originIn(parent, name, newSource);
   const inRecycleBin = parent.inRecycleBin || isRecycleBin(parent, name);
   const isSame =
     area === parent.area &&
     app === parent.app &&
     source === parent.source &&
+    origin === parent.origin &&
     inRecycleBin === parent.inRecycleBin;
-  return isSame ? parent : { area, app, source, inRecycleBin };
+  return isSame ? parent : { area, app, source, origin, inRecycleBin };
+}
+
+/**
+ * Some phones give screenshots no folder. This is the info of one that lies loose in this folder, or
+ * null where only the user would have put it.
+ */
+export function looseScreenshotInfoIn(folder: FolderInfo): FolderInfo | null {
+  return SCREENSHOT_AREAS.includes(folder.area) && folder.source !== SCREENSHOTS
+    ? { ...folder, source: SCREENSHOTS, origin: 'own' }
+    : null;
 }
 
 export function folderInfoOf(folderNames: string[]): FolderInfo {
@@ -108,11 +162,6 @@ export function folderInfoOf(folderNames: string[]): FolderInfo {
 
 export function isUnderAndroid({ area }: FolderInfo): boolean {
   return area.startsWith('android') || area === 'appPrivate' || area === 'appMedia';
-}
-
-/** Some cameras save straight into `DCIM`. */
-export function isCameraFolder({ area, source }: FolderInfo): boolean {
-  return source === CAMERA || area === 'dcim';
 }
 
 export function isFromMessenger({ source }: FolderInfo): boolean {

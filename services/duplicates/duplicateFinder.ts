@@ -13,7 +13,7 @@ import { Task, type TaskContext } from '@/services/tasks/task';
 import { describeCopies } from './describeCopies';
 import { DuplicateSearch, type DuplicateProgress } from './duplicateSearch';
 import { GroupMarker } from './groupMarker';
-import { planForGroups, withMark, type DuplicateGroup, type KeepRule } from './groups';
+import { isProtected, planForGroups, withMark, type DuplicateGroup, type KeepRule } from './groups';
 
 export interface DuplicateResult {
   /** In the order that the search gave them, whatever is marked later. */
@@ -78,18 +78,21 @@ export class DuplicateFinder {
   /** It takes the wanted mark, so that a second tap before the row is drawn again changes nothing. */
   async setMark(groupId: string, path: string, keeps: boolean): Promise<string | null> {
     if (this.isCleaning()) return BUSY;
-    if (this.isProtected(path)) return 'This copy is in a protected folder, so it stays.';
     const { marker } = this;
     const { keepRule } = this.state.getState();
-    let isMarked = false;
+    let refusal: string | null = 'At least one copy must stay. Mark another one Keep first.';
     await this.change(function* (groups) {
       const group = groups.find(({ id }) => id === groupId);
+      if (group?.copies.some(copy => copy.path === path && isProtected(copy))) {
+        refusal = 'This copy is in a protected folder, so it stays.';
+        return groups;
+      }
       const marked = group && (yield* withMark(group, { path, keeps }, keepRule));
       if (!marked) return groups;
-      isMarked = true;
+      refusal = null;
       return groups.map(other => (other === group ? marker.remember(marked) : other));
     });
-    return isMarked ? null : 'At least one copy must stay. Mark another one Keep first.';
+    return refusal;
   }
 
   /** Without an id, for every group. */
@@ -134,9 +137,7 @@ export class DuplicateFinder {
     // Without access, or without the card, every file would merely count as skipped.
     await access.require();
     await volumes.require(this.scanner.volume);
-    const found = await context.runSteps(
-      describeCopies(index, matches, path => this.isProtected(path))
-    );
+    const found = await context.runSteps(describeCopies(index, matches));
     return this.queue.add(async () => {
       const groups = await context.runSteps(
         this.marker.markAll(found, this.state.getState().keepRule)

@@ -3,21 +3,22 @@ import { LargeMap, type PathSet } from '@/services/tasks/largeMap';
 import { sortInSteps } from '@/services/tasks/sortInSteps';
 import { filterInSteps, type Steps } from '@/services/tasks/steps';
 
+import type { FoundGroup } from './copyFacts';
 import {
   COPIES_PER_STEP,
   markGroup,
   reclaimableBytesOf,
   type DuplicateGroup,
-  type FoundGroup,
   type KeepRule,
 } from './groups';
 import { OriginalPicker } from './originals';
+import { judge, judgeAgain, type JudgedGroup } from './plainlySpare';
 
 /** Marks the groups of the latest search, and remembers the user's choices beyond it. */
 export class GroupMarker {
   private picker = new OriginalPicker();
-  /** The groups as found, less the copies that have gone since. */
-  private found = new LargeMap<FoundGroup | null>();
+  /** The groups with their default marks, less the copies that have gone since the search. */
+  private judged = new LargeMap<JudgedGroup | null>();
   /** Each group that the user changed, as they left it. */
   private readonly chosen = new LargeMap<DuplicateGroup>();
 
@@ -26,13 +27,14 @@ export class GroupMarker {
   /** Those that free the most come first, and then those that could. */
   *markAll(found: FoundGroup[], rule: KeepRule): Steps<DuplicateGroup[]> {
     this.picker = new OriginalPicker();
-    this.found = new LargeMap();
-    for (const group of found) {
-      this.found.set(group.id, group);
-      yield* this.picker.add(group.id, group.copies);
-    }
+    this.judged = new LargeMap();
+    for (const group of found) yield* this.picker.add(group.id, group.copies);
     const groups: DuplicateGroup[] = [];
-    for (const group of found) groups.push(yield* this.mark(group));
+    for (const { id, copies } of found) {
+      const judged = { id, copies: yield* judge(copies, this.picker) };
+      this.judged.set(id, judged);
+      groups.push(yield* this.mark(judged));
+    }
     return yield* sortInSteps(
       groups,
       (a, b) =>
@@ -44,20 +46,23 @@ export class GroupMarker {
   }
 
   *markAgain({ id }: DuplicateGroup): Steps<DuplicateGroup | null> {
-    const found = this.found.get(id);
-    return found ? yield* this.mark(found) : null;
+    const judged = this.judged.get(id);
+    return judged ? yield* this.mark(judged) : null;
   }
 
   /** Null when fewer than two copies are left. */
   *withoutPaths(group: DuplicateGroup, paths: PathSet): Steps<DuplicateGroup | null> {
     const { id } = group;
     const copies = yield* filterInSteps(
-      this.found.get(id)?.copies ?? [],
+      this.judged.get(id)?.copies ?? [],
       COPIES_PER_STEP,
       ({ path }) => !paths.has(path)
     );
     if (copies.length === group.copies.length) return group;
-    this.found.set(id, copies.length > 1 ? { id, copies } : null);
+    this.judged.set(
+      id,
+      copies.length > 1 ? { id, copies: yield* judgeAgain(copies, this.picker) } : null
+    );
     return yield* this.markAgain(group);
   }
 
@@ -66,7 +71,7 @@ export class GroupMarker {
     return group;
   }
 
-  private mark(found: FoundGroup): Steps<DuplicateGroup> {
-    return markGroup(found, this.picker, this.isProtected, this.chosen.get(found.id));
+  private mark(judged: JudgedGroup): Steps<DuplicateGroup> {
+    return markGroup(judged, this.isProtected, this.chosen.get(judged.id));
   }
 }

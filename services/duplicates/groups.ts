@@ -2,30 +2,14 @@ import { planForFiles, type PlannedFile, type RemovalPlan } from '@/services/cle
 import { LargeMap } from '@/services/tasks/largeMap';
 import { eachInSteps, mapInSteps, type Steps } from '@/services/tasks/steps';
 
-import type { Need } from './neededCopies';
-import { Standing, type OriginalPicker, type RankedFile } from './originals';
+import { compareHomes } from './copyFacts';
+import { withReasons, type JudgedCopy, type JudgedGroup, type KeepReason } from './plainlySpare';
 
 /** The choice above the list: keep the newest copy beside the original, or the original alone. */
 export const KEEP_RULES = ['newest', 'original'] as const;
 export type KeepRule = (typeof KEEP_RULES)[number];
 
-export type KeepReason = 'protected' | 'original' | 'newest' | Need;
-
-/** A copy as the search found it. */
-export interface FoundCopy extends RankedFile {
-  need: Need | null;
-}
-
-export interface FoundGroup {
-  /** The content's SHA-256. */
-  id: string;
-  /** Newest first. */
-  copies: FoundCopy[];
-}
-
-export interface Copy extends FoundCopy {
-  /** All that speaks for keeping it, under either rule. */
-  reasons: KeepReason[];
+export interface Copy extends JudgedCopy {
   /** The user's own mark. Once they change one, every copy in the group has one. */
   chosenKeep?: boolean;
 }
@@ -33,7 +17,10 @@ export interface Copy extends FoundCopy {
 /** What becomes of a group's copies under one rule. */
 export interface Fates {
   spare: Copy[];
-  /** The kept copies in the best place. If they are gone by then, a worse one does not stand in. */
+  /**
+   * The kept copies that are easiest to find and open, which the guard proves. If they are gone by
+   * then, no other stands in.
+   */
   bestKept: Copy[];
   otherKept: Copy[];
 }
@@ -53,8 +40,8 @@ export function reasonsToKeep({ reasons }: Copy, rule: KeepRule): KeepReason[] {
   return rule === 'newest' ? reasons : reasons.filter(reason => reason !== 'newest');
 }
 
-function isProtected({ standing }: Copy): boolean {
-  return standing === Standing.protected;
+export function isProtected({ reasons }: Copy): boolean {
+  return reasons[0] === 'protected';
 }
 
 export function isKept(copy: Copy, rule: KeepRule): boolean {
@@ -68,15 +55,20 @@ export function reclaimableBytesOf({ sizeBytes, fates }: DuplicateGroup, rule: K
 function* fatesOf(copies: Copy[], rule: KeepRule): Steps<Fates> {
   const fates: Fates = { spare: [], bestKept: [], otherKept: [] };
   const kept: Copy[] = [];
-  let best = Infinity;
+  let best: Copy | undefined;
   yield* eachInSteps(copies, COPIES_PER_STEP, copy => {
     if (!isKept(copy, rule)) return fates.spare.push(copy);
     kept.push(copy);
-    best = Math.min(best, copy.standing);
+    const order = best ? compareHomes(copy.facts, best.facts) : -1;
+    if (order < 0 || (order === 0 && copy.reasons.includes('original'))) best = copy;
   });
-  yield* eachInSteps(kept, COPIES_PER_STEP, copy =>
-    (copy.standing === best ? fates.bestKept : fates.otherKept).push(copy)
-  );
+  if (!best) return fates;
+  const home = best.facts;
+  fates.bestKept.push(best);
+  yield* eachInSteps(kept, COPIES_PER_STEP, copy => {
+    const isAsGood = copy.facts.type === home.type && compareHomes(copy.facts, home) === 0;
+    if (copy !== best) (isAsGood ? fates.bestKept : fates.otherKept).push(copy);
+  });
   return fates;
 }
 
@@ -88,35 +80,18 @@ function* groupOf(id: string, copies: Copy[], isLeftOut: boolean): Steps<Duplica
   return { id, sizeBytes: copies[0].sizeBytes, copies, fates, isLeftOut };
 }
 
-/** `earlier` is the group as the user last left it, if they changed it. */
+/**
+ * Lays protection and the user's choices over the default marks. `earlier` is the group as the user
+ * last left it, if they changed it.
+ */
 export function* markGroup(
-  { id, copies }: FoundGroup,
-  picker: OriginalPicker,
+  { id, copies }: JudgedGroup,
   isInProtectedFolder: (path: string) => boolean,
   earlier: DuplicateGroup | undefined
 ): Steps<DuplicateGroup> {
-  const marked = yield* mapInSteps(
-    copies,
-    COPIES_PER_STEP,
-    ({ path, sizeBytes, modifiedAt, indexId, need, standing }): Copy => ({
-      path,
-      sizeBytes,
-      modifiedAt,
-      indexId,
-      need,
-      standing: isInProtectedFolder(path) ? Standing.protected : standing,
-      reasons: [],
-      chosenKeep: undefined,
-    })
-  );
-  const original = yield* picker.pick(marked);
-  // At equal dates the original counts as the newest, so no second copy is kept for nothing.
-  const newest = original.modifiedAt === marked[0].modifiedAt ? original : marked[0];
-  yield* eachInSteps(marked, COPIES_PER_STEP, copy => {
-    if (isProtected(copy)) copy.reasons.push('protected');
-    if (copy === original) copy.reasons.push('original');
-    if (copy.need) copy.reasons.push(copy.need);
-    if (copy === newest) copy.reasons.push('newest');
+  const marked = yield* mapInSteps(copies, COPIES_PER_STEP, (copy): Copy => {
+    const isCovered = copy.facts.paths.some(path => isInProtectedFolder(path));
+    return withReasons(copy, isCovered ? ['protected', ...copy.reasons] : copy.reasons);
   });
   if (earlier) yield* carryChoices(earlier.copies, marked);
   return yield* groupOf(id, marked, earlier?.isLeftOut ?? false);
@@ -140,8 +115,8 @@ function* carryChoices(earlier: Copy[], marked: Copy[]): Steps {
     isUnchanged &&= copy?.modifiedAt === modifiedAt;
   });
   yield* eachInSteps(marked, COPIES_PER_STEP, copy => {
-    const { chosenKeep, need } = before.get(copy.path) ?? {};
-    if (chosenKeep || (isUnchanged && missingKeeps === 0 && copy.need === need))
+    const { chosenKeep, facts } = before.get(copy.path) ?? {};
+    if (chosenKeep || (isUnchanged && missingKeeps === 0 && copy.facts.need === facts?.need))
       copy.chosenKeep = chosenKeep;
   });
 }

@@ -9,26 +9,24 @@ import {
 import { isStandardFolder } from '@/services/guard/standardFolders';
 
 /** Why something may need a copy where it lies, however many others there are. */
-export type Need = FolderUse | 'appData' | 'albumArt' | 'sidecar' | 'appFile';
+export type Need = FolderUse | 'appData' | 'backup' | 'albumArt' | 'sidecar' | 'pair' | 'appFile';
 
-/** What people open themselves, wherever it is. A program finds anything else by its path. */
-const STANDS_ALONE: FileKind[] = [
+export const PICTURES_AND_DOCUMENTS: FileKind[] = [
   'photo',
   'video',
-  'audio',
   'pdf',
   'writing',
   'spreadsheet',
   'presentation',
   'ebook',
-  'archive',
-  'installer',
 ];
+/** What people open themselves, wherever it is. A program finds anything else by its path. */
+const STANDS_ALONE: FileKind[] = [...PICTURES_AND_DOCUMENTS, 'audio', 'archive', 'installer'];
 /** Video to a phone, and source code to a programmer. */
 const AMBIGUOUS_NAME = /\.m?ts$/;
 const ART_NAME = /^((album)?art(work)?(small|_.*)?|album|cover|folder|front|back|poster|fanart)$/;
 
-/** `folderPath` is relative to the volume's root. */
+/** The need that a copy's name and folder show. `folderPath` is relative to the volume's root. */
 export function needOf(
   fileName: string,
   folderPath: string,

@@ -1,9 +1,3 @@
-import {
-  isCameraFolder,
-  isFromMessenger,
-  isUnderAndroid,
-  type FolderInfo,
-} from '@/services/categories/folderInfo';
 import { comparePaths, nameOf, parentOf } from '@/services/device/paths';
 import { stemOf } from '@/services/fileIndex/folderSurvey';
 import { LargeMap } from '@/services/tasks/largeMap';
@@ -11,54 +5,15 @@ import { sortInSteps } from '@/services/tasks/sortInSteps';
 import { eachInSteps, type Steps } from '@/services/tasks/steps';
 import type { FileEntry } from '@/types/storage';
 
-/** How good a home a place is for the one copy that stays. Lower is better. */
-export const Standing = {
-  protected: 0,
-  /** `DCIM/Camera` itself. */
-  camera: 1,
-  /** Such as `DCIM/100CANON`. */
-  otherCamera: 2,
-  /** `DCIM` itself, a folder inside a camera's, or what may be an album named after its year. */
-  nearCamera: 3,
-  own: 4,
-  received: 5,
-  /** An uninstall wipes it. */
-  underAndroid: 6,
-  fleeting: 7,
-} as const;
-
-export interface RankedFile extends FileEntry {
-  standing: number;
-}
+import { compareHomes, type FoundCopy } from './copyFacts';
+import { plainNameFirst } from './copyNames';
 
 const COPIES_PER_STEP = 100;
-const FLEETING_NAME = /(^|\/)(\.[^/]*|caches?|lost\.dir)(\/|$)/i;
-const OTHER_CAMERA = /^dcim\/(?!(19|20)\d\d)[^/]+$/;
-const COPY_NAME = /^copy (\(\d+\) )?of | ?\(\d+\)$|[ _-]\(?copy( \d+)?\)?$/i;
-
-/** By the file's path from its volume's root, protection aside. */
-export function standingOf(relativePath: string, folderInfo: FolderInfo): number {
-  if (FLEETING_NAME.test(relativePath)) return Standing.fleeting;
-  if (isUnderAndroid(folderInfo)) return Standing.underAndroid;
-  if (isCameraFolder(folderInfo)) {
-    const folder = parentOf(relativePath).toLowerCase();
-    if (folder === 'dcim/camera') return Standing.camera;
-    return OTHER_CAMERA.test(folder) ? Standing.otherCamera : Standing.nearCamera;
-  }
-  const isReceived =
-    folderInfo.area === 'download' ||
-    isFromMessenger(folderInfo) ||
-    /^bluetooth\//i.test(relativePath);
-  return isReceived ? Standing.received : Standing.own;
-}
-
-const isNamedAsCopy = (name: string): number => Number(COPY_NAME.test(name));
 
 /** Negative when `a` is newer or, at equal dates, has the plainer name. */
 function byDateAndName(a: FileEntry, b: FileEntry): number {
   return (
-    b.modifiedAt - a.modifiedAt ||
-    isNamedAsCopy(stemOf(nameOf(a.path))) - isNamedAsCopy(stemOf(nameOf(b.path)))
+    b.modifiedAt - a.modifiedAt || plainNameFirst(stemOf(nameOf(a.path)), stemOf(nameOf(b.path)))
   );
 }
 
@@ -67,7 +22,7 @@ function isBetterInFolder(a: FileEntry, b: FileEntry): boolean {
 }
 
 /** The best copy under each key. It is a list too, so that it can be gone through in steps. */
-class BestCopies<File extends FileEntry> {
+export class BestCopies<File extends FileEntry> {
   readonly keys: string[] = [];
   readonly byKey = new LargeMap<File>();
 
@@ -94,12 +49,13 @@ export class OriginalPicker {
     );
   }
 
-  *pick<File extends RankedFile>(copies: File[]): Steps<File> {
-    let best = new BestCopies<File>();
-    let standing = Infinity;
+  *pick(copies: FoundCopy[]): Steps<FoundCopy> {
+    let best = new BestCopies<FoundCopy>();
+    let home = copies[0].facts;
     yield* eachInSteps(copies, COPIES_PER_STEP, copy => {
-      if (copy.standing < standing) [standing, best] = [copy.standing, new BestCopies()];
-      if (copy.standing === standing) best.offer(parentOf(copy.path), copy);
+      const order = compareHomes(copy.facts, home);
+      if (order < 0) [home, best] = [copy.facts, new BestCopies()];
+      if (order <= 0) best.offer(parentOf(copy.path), copy);
     });
     // In a fixed order, so that groups with the same folders get the same winner.
     const folders = yield* sortInSteps(best.keys, comparePaths);
@@ -132,6 +88,6 @@ export class OriginalPicker {
         if (inA && inB) votes += Math.sign(byDateAndName(inA, inB));
       }
     );
-    return votes || isNamedAsCopy(nameOf(a)) - isNamedAsCopy(nameOf(b)) || a.length - b.length;
+    return votes || plainNameFirst(nameOf(a), nameOf(b)) || a.length - b.length;
   }
 }

@@ -1,6 +1,10 @@
 import type { FileClass } from '@/services/categories/fileClass';
 import { FILE_KINDS } from '@/services/categories/fileKinds';
-import { ROOT_INFO, type FolderInfo } from '@/services/categories/folderInfo';
+import {
+  looseScreenshotInfoIn,
+  ROOT_INFO,
+  type FolderInfo,
+} from '@/services/categories/folderInfo';
 import { VISIBILITIES } from '@/services/categories/visibility';
 import type { Total } from '@/types/storage';
 
@@ -18,6 +22,8 @@ export interface ClassTotal extends Total {
  */
 export class ClassTable {
   readonly folderInfos: FolderInfo[] = [];
+  /** By a folder's info id, that of a screenshot lying loose in it. 0 where none would. */
+  readonly screenshotInfoIds: number[] = [];
   readonly totals: ClassTotal[] = [];
   private readonly infoIds = new Map<string, number>();
   private readonly totalsById = new Map<number, ClassTotal>();
@@ -34,11 +40,14 @@ export class ClassTable {
   }
 
   infoId(folderInfo: FolderInfo): number {
-    const key = `${folderInfo.area}/${folderInfo.app}/${folderInfo.source}/${folderInfo.inRecycleBin}`;
+    const { area, app, source, origin, inRecycleBin } = folderInfo;
+    const key = `${area}/${app}/${source}/${origin}/${inRecycleBin}`;
     let id = this.infoIds.get(key);
     if (id === undefined) {
       id = this.folderInfos.push(folderInfo) - 1;
       this.infoIds.set(key, id);
+      const ofScreenshot = looseScreenshotInfoIn(folderInfo);
+      this.screenshotInfoIds[id] = ofScreenshot ? this.infoId(ofScreenshot) : 0;
     }
     return id;
   }

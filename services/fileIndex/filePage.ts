@@ -1,4 +1,5 @@
 import { kindCodeOf } from '@/services/categories/fileKinds';
+import { SCREENSHOT_FILE } from '@/services/categories/tellingNames';
 import { VISIBILITIES, visibilityOf } from '@/services/categories/visibility';
 import type { BatchColumns } from '@/services/device/walkBatch';
 
@@ -42,6 +43,19 @@ export function sizeBoundOf(page: FilePage, mask: Uint8Array): number {
   return bound;
 }
 
+/** Moves the files in these slots that are named as screenshots on by `shift` classes. */
+function tagScreenshots(
+  names: string[],
+  classIds: Int32Array,
+  start: number,
+  end: number,
+  shift: number
+): void {
+  for (let slot = start; slot < end; slot++) {
+    if (SCREENSHOT_FILE.test(names[slot + 1])) classIds[slot] += shift;
+  }
+}
+
 /** Tags the batch's files and adds them to the totals. This is the scan's hot loop. */
 export function buildPage(
   batch: BatchColumns,
@@ -55,6 +69,7 @@ export function buildPage(
   const folders = new Int32Array(sizes.length);
   const classIds = new Int32Array(sizes.length);
   const { infoIds, bytes, fileCounts } = folderTable;
+  const { screenshotInfoIds } = classTable;
   // Locals, because Hermes reads anything else from its scope each time.
   const kindCode = kindCodeOf;
   const classesPerKind = CLASSES_PER_KIND;
@@ -62,7 +77,8 @@ export function buildPage(
   for (let span = 0, slot = 0, nameStart = 0; span < spans.length; span += 2) {
     const folder = spans[span];
     const end = slot + spans[span + 1];
-    const firstClassId = infoIds[folder] * CLASSES_PER_FOLDER_INFO;
+    const infoId = infoIds[folder];
+    const firstClassId = infoId * CLASSES_PER_FOLDER_INFO;
     let spanBytes = 0;
     for (; slot < end; slot++) {
       const name = names[slot + 1];
@@ -70,6 +86,10 @@ export function buildPage(
       folders[slot] = folder;
       nameStarts[slot + 1] = nameStart += name.length + 1;
       spanBytes += sizes[slot];
+    }
+    if (screenshotInfoIds[infoId] !== 0) {
+      const shift = (screenshotInfoIds[infoId] - infoId) * CLASSES_PER_FOLDER_INFO;
+      tagScreenshots(names, classIds, end - spans[span + 1], end, shift);
     }
     bytes[folder] += spanBytes;
     fileCounts[folder] += spans[span + 1];

@@ -1,10 +1,11 @@
 import { isMedia } from '@/services/categories/fileClass';
-import { isStandardFolder, SYNC_MARKERS } from '@/services/guard/standardFolders';
+import { isStandardFolder } from '@/services/guard/standardFolders';
 import { eachInSteps, type Steps } from '@/services/tasks/steps';
 
 import type { FileIndex } from './fileIndex';
 import { nameAt, REMOVED_SIZE, type FilePage } from './filePage';
 import { NONE } from './folderTable';
+import { SIGNS_OF_SYNC } from './managedTrees';
 
 /** A tree in which some program expects each thing to stay where it is. */
 export type FolderUse = 'repository' | 'synced' | 'gameSave' | 'website' | 'hiddenFolder';
@@ -23,9 +24,7 @@ export interface SurveyedFolder {
 /** A file or folder of this name, in lower case, shows what its parent is used for. */
 const MARKERS = new Map<string, FolderUse>([
   ...['.git', '.hg', '.svn', '.jj', '.bzr'].map(name => [name, 'repository'] as const),
-  ...[...SYNC_MARKERS, '.stignore', '.megaignore', '.nextcloudsync.log', '.tresorit'].map(
-    name => [name, 'synced'] as const
-  ),
+  ...SIGNS_OF_SYNC.map(name => [name, 'synced'] as const),
   ['level.dat', 'gameSave'],
 ]);
 /** A bare repository has no marker, but has all of these. */
