@@ -23,5 +23,5 @@ export const BACKUP_WORDS = [
   ...['резервн', 'бэкап', 'احتياطي', '备份', '備份', 'バックアップ', '백업'],
 ];
 
-/** What Android calls an installed app's package, and so what a backup of that app calls it. */
-export const APP_BACKUP_FILE = 'base.apk';
+/** What Android calls the parts of an installed app, and so what a backup of that app calls them. */
+export const APP_BACKUP_FILE = /^(base|split_.+)\.apk$/;

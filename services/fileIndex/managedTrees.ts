@@ -53,7 +53,7 @@ function markByFileNames(
     const name = nameAt(page, slot).toLowerCase();
     const folder = folders[slot];
     if (name[0] === '.' && SIGNS_OF_SYNC.includes(name)) trees[folder] |= Managed.synced;
-    if (name === APP_BACKUP_FILE && !isStandardFolder(index.folders.relativePathOf(folder)))
+    if (APP_BACKUP_FILE.test(name) && !isStandardFolder(index.folders.relativePathOf(folder)))
       trees[folder] |= Managed.backup;
   }
 }

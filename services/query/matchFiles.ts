@@ -2,6 +2,7 @@ import { isListed } from '@/services/categories/visibility';
 import type { FileIndex } from '@/services/fileIndex/fileIndex';
 import { REMOVED_SIZE, sizeBoundOf, type FilePage } from '@/services/fileIndex/filePage';
 import { NONE } from '@/services/fileIndex/folderTable';
+import { managedTreesOf } from '@/services/fileIndex/managedTrees';
 import { eachInSteps, inRanges, type Steps } from '@/services/tasks/steps';
 
 import { timeOf } from './age';
@@ -15,6 +16,8 @@ interface Predicate {
   classMask: Uint8Array;
   /** Null lets every folder through. */
   folderMask: Uint8Array | null;
+  /** Not 0 at each folder that is left out, whatever `folderMask` says. */
+  barredFolders: Uint8Array | null;
   largerThan: number;
   modifiedFrom: number;
   modifiedBefore: number;
@@ -64,6 +67,7 @@ function* predicateOf(
         (!rule || rule.accepts(fileClass))
     ),
     folderMask: yield* folderMaskOf(index, filter, context),
+    barredFolders: rule && !rule.entersManagedTrees ? yield* managedTreesOf(index) : null,
     largerThan: Math.max(
       REMOVED_SIZE,
       filter.largerThan ?? REMOVED_SIZE,
@@ -109,12 +113,17 @@ function matchPage(page: FilePage, ranges: number[], predicate: Predicate): Page
   return { page, slots: slots.slice(0, count), bytes, sizeBound: sizeBoundOf(page, classMask) };
 }
 
-function rangesInFolders({ batch, sizes }: FilePage, folderMask: Uint8Array | null): number[] {
-  if (!folderMask) return [0, sizes.length];
+function rangesInFolders(
+  { batch, sizes }: FilePage,
+  { folderMask, barredFolders }: Predicate
+): number[] {
+  if (!folderMask && !barredFolders) return [0, sizes.length];
   const { spans } = batch;
   const ranges: number[] = [];
   for (let span = 0, start = 0; span < spans.length; start += spans[span + 1], span += 2) {
-    if (folderMask[spans[span]]) ranges.push(start, start + spans[span + 1]);
+    const folder = spans[span];
+    if (folderMask?.[folder] !== 0 && !barredFolders?.[folder])
+      ranges.push(start, start + spans[span + 1]);
   }
   return ranges;
 }
@@ -125,7 +134,7 @@ function* matchPages(index: FileIndex, predicate: Predicate): Steps<Matches> {
   const pages = predicate.search.includes('/') ? [] : index.pages;
   yield* eachInSteps(pages, 1, page => {
     if (sizeBoundOf(page, predicate.classMask) <= predicate.largerThan) return;
-    const ranges = rangesInFolders(page, predicate.folderMask);
+    const ranges = rangesInFolders(page, predicate);
     if (ranges.length > 0) found.push(matchPage(page, ranges, predicate));
   });
   return matchesOf(index, found);

@@ -15,6 +15,8 @@ export interface SuggestionRule {
   accepts(fileClass: FileClass): boolean;
   before?: Moment;
   largerThan?: number;
+  /** Other rules leave synced folders and backups' trees alone. */
+  entersManagedTrees?: true;
   /** For a rule that must see its few candidates side by side. */
   pick?(candidates: FileEntry[]): FileEntry[];
 }
@@ -28,7 +30,7 @@ export const SUGGESTION_RULES: Record<Suggestion, SuggestionRule> = {
   },
   largeVideos: { accepts: ({ kind }) => kind === 'video', largerThan: 500_000_000 },
   oldChatMedia: {
-    accepts: fileClass => isMedia(fileClass) && isFromMessenger(fileClass.folderInfo),
+    accepts: fileClass => isMedia(fileClass) && fileClass.folderInfo.origin === 'chat',
     before: monthsAgo(12),
   },
   oldScreenshots: {
@@ -37,6 +39,7 @@ export const SUGGESTION_RULES: Record<Suggestion, SuggestionRule> = {
   },
   oldChatBackups: {
     accepts: ({ kind, folderInfo }) => kind === 'backup' && isFromMessenger(folderInfo),
+    entersManagedTrees: true,
     pick: supersededBackups,
   },
   // One in an app's own folder may be that app's way to store a file.
