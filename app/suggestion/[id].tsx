@@ -7,12 +7,12 @@ import { SuggestionScreen } from '@/components/suggestions/SuggestionScreen';
 import { SUGGESTIONS } from '@/types/storage';
 
 export default function SuggestionRoute(): ReactElement {
-  const { id } = useLocalSearchParams();
+  const { id, from } = useLocalSearchParams();
   const suggestion = SUGGESTIONS.find(known => known === id);
   if (!suggestion) return <Redirect href="/" />;
   return (
     <RequireAccess title={LIST_ICONS[suggestion].title}>
-      <SuggestionScreen suggestion={suggestion} />
+      <SuggestionScreen suggestion={suggestion} fromCamera={from === 'camera'} />
     </RequireAccess>
   );
 }

@@ -13,7 +13,7 @@ import { space } from '@/theme/layout';
 export function WorthALookRow(): ReactElement | null {
   const totals = useSuggestionTotals();
   const { isCramped } = useTextRoom();
-  if (!totals || Object.values(totals.each).every(({ fileCount }) => fileCount === 0)) return null;
+  if (!totals || totals.lists.length === 0) return null;
   const { bytes, fileCount } = totals.overall;
   const pill = (
     <Button
@@ -28,7 +28,7 @@ export function WorthALookRow(): ReactElement | null {
       <Row
         icon={{ icon: 'bulb-outline', tone: 'amber' }}
         title={fileCount > 0 ? `${formatBytes(bytes)} worth a look` : 'Worth a look'}
-        lines={[fileCount > 0 ? countOf(fileCount, 'file') : "Only the camera's large videos"]}
+        lines={[fileCount > 0 ? countOf(fileCount, 'file') : 'Only files from your camera']}
         trailing={!isCramped && pill}
         style={styles.row}
       >

@@ -16,7 +16,7 @@ export const SUGGESTION_WORDS: Record<Suggestion, { rules: string[]; advice: str
   },
   largeVideos: {
     rules: ['Videos'],
-    advice: 'Before you delete one, check that you have a copy if you want to keep it.',
+    advice: "Your camera's videos are not in this list. Keep any that you could not get again.",
   },
   oldChatMedia: {
     rules: ['From messengers'],
@@ -28,10 +28,17 @@ export const SUGGESTION_WORDS: Record<Suggestion, { rules: string[]; advice: str
   },
   oldChatBackups: {
     rules: ['Chat backups', 'Not the newest'],
-    advice: "A messenger's current backup, and its newest dated one, are never listed.",
+    advice:
+      'A later backup has replaced each of these. The current and newest ones are never listed.',
   },
   unfinishedDownloads: {
     rules: ['Unfinished'],
     advice: 'A download cannot go on once its file is deleted.',
   },
+};
+
+/** For the list of the camera's files in any suggestion. */
+export const CAMERA_WORDS = {
+  rule: 'From your camera',
+  advice: 'These may be your only copies. Save any that you want somewhere else first.',
 };
