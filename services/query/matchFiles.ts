@@ -120,11 +120,19 @@ function rangesInFolders(
   if (!folderMask && !barredFolders) return [0, sizes.length];
   const { spans } = batch;
   const ranges: number[] = [];
-  for (let span = 0, start = 0; span < spans.length; start += spans[span + 1], span += 2) {
+  // Neighbouring folders share a range, so an edge is noted only where the answer changes.
+  let isInRange = false;
+  for (
+    let span = 0, start = 0, end = spans.length;
+    span < end;
+    start += spans[span + 1], span += 2
+  ) {
     const folder = spans[span];
-    if (folderMask?.[folder] !== 0 && !barredFolders?.[folder])
-      ranges.push(start, start + spans[span + 1]);
+    const isWanted = folderMask?.[folder] !== 0 && !barredFolders?.[folder];
+    if (isWanted !== isInRange) ranges.push(start);
+    isInRange = isWanted;
   }
+  if (isInRange) ranges.push(sizes.length);
   return ranges;
 }
 
