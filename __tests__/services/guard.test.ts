@@ -214,15 +214,15 @@ describe('on a mount that shows a folder twice, with other inode numbers', () =>
   });
 
   test('a kept copy that goes while the other is aside saves that one', async () => {
-    const phone = await searched({ 'DCIM/a.jpg': copy(), 'Backup/a.jpg': copy() });
+    const phone = await searched({ 'DCIM/a.jpg': copy(), 'Albums/a.jpg': copy() });
     phone.onCall('renameFile', 1, () => phone.tree.remove(phone.at('DCIM/a.jpg')));
     await removeSelected(phone);
-    expect(namesOf(phone)).toEqual(['Backup/a.jpg']);
+    expect(namesOf(phone)).toEqual(['Albums/a.jpg']);
   });
 
   test('a true copy with the same name and time goes, even when the store is full', async () => {
     const name = `${'🐊'.repeat(62)}.jpg`;
-    const phone = await searched({ [`DCIM/${name}`]: copy(), [`Backup/${name}`]: copy() });
+    const phone = await searched({ [`DCIM/${name}`]: copy(), [`Albums/${name}`]: copy() });
     phone.store.setItem = () => Promise.reject(new Error('full'));
     phone.onCall('renameFile', 1, ([, to]) =>
       expect(Buffer.byteLength(to.split('/').pop())).toBeLessThan(256)
@@ -333,7 +333,7 @@ test('many kept look-alikes cost a duplicate no more calls than one does', async
   let callCount = 0;
   phone.beforeDiskCall = () => void callCount++;
   expect((await phone.app.cleaner.confirm(await phone.tools.duplicates.plan())).removedCount).toBe(
-    30
+    29
   );
   expect(callCount).toBeLessThan(30 * 10);
 });

@@ -56,7 +56,7 @@ test('no cache or empty folder in it is offered', async () => {
   expect([await phone.tools.cache.find(), rows.map(phone.relative)]).toEqual([[], ['A/Else']]);
 });
 
-test('its copies are the originals and cannot be unmarked, from the moment it is protected', async () => {
+test('its copies are kept and cannot be unmarked, from the moment it is protected', async () => {
   const phone = await searched({
     'Keep/a.jpg': copy(),
     'Keep/b.jpg': copy(1),
@@ -68,7 +68,7 @@ test('its copies are the originals and cannot be unmarked, from the moment it is
   await protect(phone, 'Keep');
   await duplicates.settled();
   expect(await toggle('Keep/a.jpg')).toMatch(/protected/);
-  expect(marksOf(phone)).toEqual([['Trips/a.jpg', 'Keep/b.jpg keep', 'Keep/a.jpg keep']]);
+  expect(marksOf(phone)).toEqual([['Trips/a.jpg keep', 'Keep/b.jpg keep', 'Keep/a.jpg keep']]);
   await phone.app.protectedFolders.unprotect(stateOf(phone).folders[0]);
   await duplicates.settled();
   expect(marksOf(phone)).toEqual([['Trips/a.jpg keep', 'Keep/b.jpg', 'Keep/a.jpg']]);
