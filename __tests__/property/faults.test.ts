@@ -5,6 +5,7 @@ import { createServices } from '@/services/services';
 import { runAtOnce } from '@/services/tasks/steps';
 import { seededRandom } from '@/simulator/seededRandom';
 
+import { planOf } from '../support/duplicates';
 import { MemoryPhone } from '../support/phone';
 
 const SYNCHRONOUS = ['newId', 'fillRandom', 'cancel'];
@@ -49,8 +50,7 @@ async function runEveryJob(phone, confirmed) {
     () => phone.settled(),
     () => phone.scan(),
     () => confirm(phone.planFor('Download/junk.zip')),
-    async () =>
-      confirm(await phone.tools.duplicates.find().then(() => phone.tools.duplicates.plan())),
+    async () => confirm(await phone.tools.duplicates.find().then(() => planOf(phone))),
     () =>
       confirm({
         tool: 'emptyFolders',

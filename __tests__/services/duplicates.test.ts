@@ -1,3 +1,5 @@
+import { duplicateSelection } from '@/services/duplicates/duplicateSelection';
+import { planOnceStill } from '@/services/selection/selection';
 import { reclaimableBytesOf } from '@/services/duplicates/groups';
 
 import {
@@ -191,7 +193,7 @@ test('a plan holds a Keep that is tapped, even twice, while it is being made', a
   let now = Date.now();
   jest.spyOn(Date, 'now').mockImplementation(() => (now += 10));
   jest.spyOn(phone.device, 'pause').mockImplementationOnce(async () => [tap(), tap()]);
-  const { files } = await duplicates.plan();
+  const { files } = (await planOnceStill(duplicateSelection(duplicates), phone.device)).plan;
   jest.restoreAllMocks();
   expect(files.map(phone.relative)).toEqual(['c.jpg']);
 });

@@ -332,8 +332,7 @@ test('many kept look-alikes cost a duplicate no more calls than one does', async
   await phone.app.protectedFolders.protect(phone.at('Keep'));
   let callCount = 0;
   phone.beforeDiskCall = () => void callCount++;
-  expect((await phone.app.cleaner.confirm(await phone.tools.duplicates.plan())).removedCount).toBe(
-    29
-  );
+  await phone.settled();
+  expect((await removeSelected(phone)).removedCount).toBe(29);
   expect(callCount).toBeLessThan(30 * 10);
 });

@@ -1,4 +1,5 @@
-import { isKept, planForGroups } from '@/services/duplicates/groups';
+import { duplicateSelection } from '@/services/duplicates/duplicateSelection';
+import { isKept } from '@/services/duplicates/groups';
 import { runAtOnce } from '@/services/tasks/steps';
 
 import { launchWith, LONG_AGO } from './phone';
@@ -18,13 +19,7 @@ export const marksOf = phone =>
     copies.map(c => phone.relative(c) + (isKept(c, stateOf(phone).keepRule) ? ' keep' : ''))
   );
 
-export const planOf = phone =>
-  runAtOnce(
-    planForGroups(
-      groupsOf(phone).filter(group => !group.isLeftOut),
-      stateOf(phone).keepRule
-    )
-  );
+export const planOf = phone => runAtOnce(duplicateSelection(phone.tools.duplicates).plan());
 
 export const selectedOf = phone => planOf(phone).files.map(phone.relative).sort();
 export const removeSelected = phone => phone.app.cleaner.confirm(planOf(phone));

@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
 import { stalePathsOf, type StorageChanges } from '@/services/changes/changeFeed';
-import type { RemovalPlan } from '@/services/cleanup/plan';
 import type { Core } from '@/services/core';
 import type { ScanSnapshot } from '@/services/records/schemas';
 import type { Scanner } from '@/services/scan/scanner';
@@ -13,7 +12,7 @@ import { Task, type TaskContext } from '@/services/tasks/task';
 import { describeCopies } from './describeCopies';
 import { DuplicateSearch, type DuplicateProgress } from './duplicateSearch';
 import { GroupMarker } from './groupMarker';
-import { isProtected, planForGroups, withMark, type DuplicateGroup, type KeepRule } from './groups';
+import { isProtected, withMark, type DuplicateGroup, type KeepRule } from './groups';
 
 export interface DuplicateResult {
   /** In the order that the search gave them, whatever is marked later. */
@@ -104,21 +103,6 @@ export class DuplicateFinder {
       )
     );
     return null;
-  }
-
-  /** The spare copies of one group or, without an id, of all that are not left out. */
-  async plan(groupId?: string): Promise<RemovalPlan> {
-    // The screen stays live while the plan is made, and a choice in that time must count.
-    for (;;) {
-      await this.settled();
-      const state = this.state.getState();
-      const groups = state.result?.groups.filter(({ id, isLeftOut }) =>
-        groupId ? id === groupId : !isLeftOut
-      );
-      const plan = await runToEnd(planForGroups(groups ?? [], state.keepRule), this.core.device);
-      await this.settled();
-      if (state === this.state.getState()) return plan;
-    }
   }
 
   apply(changes: StorageChanges): Promise<void> {
