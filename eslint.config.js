@@ -4,7 +4,9 @@ const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
 // Each layer may import only from those after it.
-const LAYERS = ['app', 'components', 'hooks', 'services', 'modules'];
+const LAYERS = ['app', 'components', 'hooks', 'locales', 'services', 'modules'];
+// So may each wing of the services.
+const WINGS = ['tools', 'operations', 'storage', 'platform'];
 const NATIVE_ENDS = [
   '@react-native-async-storage/*',
   '@react-native-community/*',
@@ -44,12 +46,20 @@ const SYNTAX_RULES = [
 ];
 const ONE_GUARD = {
   selector: 'Identifier[name=/^(unlinkFiles|removeEmptyFolder|renameFile|openForOverwrite)$/]',
-  message: 'Only services/guard/ removes, renames or opens a file for writing.',
+  message: 'Only services/operations/guard/ removes, renames or opens a file for writing.',
 };
 
 function upward(layer) {
   const above = LAYERS.slice(0, LAYERS.indexOf(layer)).map(name => `@/${name}/*`);
   return { group: [...above, '../../*'], message: `Imports point down: ${LAYERS.join(', ')}.` };
+}
+
+function aboveWing(wing) {
+  const allowed = WINGS.slice(WINGS.indexOf(wing)).join('|');
+  return {
+    regex: `^(@/services/(?!(${allowed})/)|\\.\\./)`,
+    message: `Imports point down: ${WINGS.join(', ')}.`,
+  };
 }
 
 function restrictImports(files, ...patterns) {
@@ -80,16 +90,27 @@ module.exports = defineConfig([
     rules: { 'no-restricted-syntax': ['error', ...SYNTAX_RULES, ONE_GUARD] },
   },
   {
-    files: ['services/guard/**'],
+    files: ['services/operations/guard/**'],
     rules: { 'no-restricted-syntax': ['error', ...SYNTAX_RULES] },
   },
   ...['app', 'components'].map(layer =>
     restrictImports([`${layer}/**`], upward(layer), ONE_GATEWAY, THROUGH_HOOKS)
   ),
-  restrictImports(['hooks/**'], upward('hooks'), ONE_GATEWAY),
+  ...['hooks', 'locales'].map(layer =>
+    restrictImports([`${layer}/**`], upward(layer), ONE_GATEWAY)
+  ),
   restrictImports(['services/**'], upward('services'), ONE_GATEWAY, NO_REACT),
-  restrictImports(['services/device/**'], upward('services'), {
-    regex: '^@/services/(?!device/)',
+  ...WINGS.map(wing =>
+    restrictImports(
+      [`services/${wing}/**`],
+      upward('services'),
+      aboveWing(wing),
+      ONE_GATEWAY,
+      NO_REACT
+    )
+  ),
+  restrictImports(['services/platform/device/**'], upward('services'), {
+    regex: '^@/services/(?!platform/device/)',
     message: 'The gateway lies below the other services.',
   }),
   restrictImports(['{modules,theme,types}/**'], upward('modules')),

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { RequireAccess } from '@/components/access/RequireAccess';
 import { FolderScreen } from '@/components/folders/FolderScreen';
 import { pathOfFolderParam } from '@/hooks/useFolderTrail';
-import { SORTS } from '@/services/query/firstRows';
+import { SORTS } from '@/services/storage/query/firstRows';
 
 export default function FolderRoute(): ReactElement {
   const { at, sort } = useLocalSearchParams();

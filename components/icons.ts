@@ -1,4 +1,4 @@
-import type { FileKind } from '@/services/categories/fileKinds';
+import type { FileKind } from '@/services/storage/categories/fileKinds';
 import type { Category, Suggestion } from '@/types/storage';
 
 import type { TintedIcon } from './ui/Icon';

@@ -1,4 +1,4 @@
-import { connectDevice } from '@/services/device/connect';
+import { connectDevice } from '@/services/platform/device/connect';
 import { createServices } from '@/services/services';
 
 /** They live as long as the process: Android may rebuild the React tree while a job runs. */

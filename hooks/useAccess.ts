@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import type { AccessState } from '@/services/access/access';
+import type { AccessState } from '@/services/platform/access';
 
 import { services } from './appServices';
 

@@ -1,7 +1,11 @@
 import { useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 
-import { breakdownOf, type Breakdown, type CategoryTotals } from '@/services/categories/breakdown';
+import {
+  breakdownOf,
+  type Breakdown,
+  type CategoryTotals,
+} from '@/services/storage/categories/breakdown';
 
 import { useAccess } from './useAccess';
 import { useShownScan } from './useScan';

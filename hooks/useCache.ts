@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import type { AppCacheOutcome } from '@/services/cache/appCaches';
-import type { CacheItem, CacheProgress } from '@/services/cache/cacheFinder';
-import type { CacheSelection } from '@/services/cache/cacheSelection';
-import { reasonCodeOf, type ReasonCode } from '@/services/tasks/errors';
+import { reasonCodeOf, type ReasonCode } from '@/services/platform/errors/reasons';
+import type { AppCacheOutcome } from '@/services/tools/cache/appCaches';
+import type { CacheItem, CacheProgress } from '@/services/tools/cache/cacheFinder';
+import type { CacheSelection } from '@/services/tools/cache/cacheSelection';
 
 import { services } from './appServices';
 import { useTicksOf } from './useReview';

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import type { DuplicateResult, DuplicateState } from '@/services/duplicates/duplicateFinder';
-import type { DuplicateProgress } from '@/services/duplicates/duplicateSearch';
-import { duplicateSelection } from '@/services/duplicates/duplicateSelection';
-import type { KeepRule } from '@/services/duplicates/groups';
+import type { DuplicateResult, DuplicateState } from '@/services/tools/duplicates/duplicateFinder';
+import type { DuplicateProgress } from '@/services/tools/duplicates/duplicateSearch';
+import { duplicateSelection } from '@/services/tools/duplicates/duplicateSelection';
+import type { KeepRule } from '@/services/tools/duplicates/groups';
 
 import { openReview } from './useReview';
 import { useProgress, useTask, type TaskControls } from './useTask';

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import type { EmptyFolderSelection } from '@/services/emptyFolders/emptyFolderSelection';
-import type { EmptyFolder } from '@/services/emptyFolders/findEmptyFolders';
+import type { EmptyFolderSelection } from '@/services/tools/emptyFolders/emptyFolderSelection';
+import type { EmptyFolder } from '@/services/tools/emptyFolders/findEmptyFolders';
 
 import { useProgress, useTask, type TaskControls } from './useTask';
 import { useVolume } from './useVolume';

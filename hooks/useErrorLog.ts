@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { reportOf } from '@/services/errorLog/errorLog';
+import { reportOf } from '@/services/platform/errors/errorLog';
 
 import { services } from './appServices';
 import { closeSheet } from './useReview';

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 
-import { folderNodeOf, type FolderNode } from '@/services/fileIndex/folderNode';
-import { NONE } from '@/services/fileIndex/folderTable';
-import type { FileFilter } from '@/services/query/fileFilter';
-import type { FileList } from '@/services/query/fileList';
-import { foldAllNames } from '@/services/query/foldedNames';
-import { matchFiles } from '@/services/query/matchFiles';
-import { partsOf, type Parts } from '@/services/query/parts';
-import { suggestionTotals, type SuggestionTotals } from '@/services/query/suggestionTotals';
+import { folderNodeOf, type FolderNode } from '@/services/storage/fileIndex/folderNode';
+import { NONE } from '@/services/storage/fileIndex/folderTable';
+import type { FileFilter } from '@/services/storage/query/fileFilter';
+import type { FileList } from '@/services/storage/query/fileList';
+import { foldAllNames } from '@/services/storage/query/foldedNames';
+import { matchFiles } from '@/services/storage/query/matchFiles';
+import { partsOf, type Parts } from '@/services/storage/query/parts';
+import { suggestionTotals, type SuggestionTotals } from '@/services/storage/query/suggestionTotals';
 import type { Total } from '@/types/storage';
 
 import { identityKeyOf, useIndexQuery } from './useIndexQuery';

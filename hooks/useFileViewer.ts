@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { mimeTypeOf } from '@/services/categories/fileKinds';
-import { hasCheapThumbnail } from '@/services/categories/previews';
-import { nameOf } from '@/services/device/paths';
+import { nameOf } from '@/services/platform/device/paths';
+import { mimeTypeOf } from '@/services/storage/categories/fileKinds';
+import { hasCheapThumbnail } from '@/services/storage/categories/previews';
 import type { FileEntry } from '@/types/storage';
 
 import { services } from './appServices';

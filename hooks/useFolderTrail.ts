@@ -2,7 +2,7 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import type { Sort } from '@/services/query/firstRows';
+import type { Sort } from '@/services/storage/query/firstRows';
 
 export interface FolderTrail {
   path: string;

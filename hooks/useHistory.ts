@@ -3,8 +3,8 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
-import type { CleanupJob, ShredJob } from '@/services/records/schemas';
-import { reasonOf } from '@/services/tasks/errors';
+import { reasonOf } from '@/services/platform/errors/reasons';
+import type { CleanupJob, ShredJob } from '@/services/platform/records/schemas';
 
 import { services } from './appServices';
 

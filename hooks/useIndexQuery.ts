@@ -2,11 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { FileIndex } from '@/services/fileIndex/fileIndex';
-import type { Growth } from '@/services/growth/findGrowth';
-import type { QueryContext } from '@/services/query/fileFilter';
-import { CancelledError } from '@/services/tasks/errors';
-import { runSteps, type Steps } from '@/services/tasks/steps';
+import { CancelledError } from '@/services/platform/errors/reasons';
+import { runSteps, type Steps } from '@/services/platform/steps/steps';
+import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
+import type { Growth } from '@/services/storage/growth/findGrowth';
+import type { QueryContext } from '@/services/storage/query/fileFilter';
 
 import { services } from './appServices';
 import { useShownScan } from './useScan';

@@ -2,22 +2,22 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { dayOf, type AgeRange } from '@/services/query/age';
-import type { FileFilter } from '@/services/query/fileFilter';
-import type { FileList } from '@/services/query/fileList';
-import type { Sort } from '@/services/query/firstRows';
-import { modifiedBetween, narrow } from '@/services/query/matches';
 import {
   isNarrowed,
   NO_NARROWING,
   queryOf,
   type ListChoices,
   type ListScope,
-} from '@/services/selection/listChoices';
-import { ListStore } from '@/services/selection/listStore';
-import type { Period, TickedList } from '@/services/selection/listTicks';
-import { selectionOfOne } from '@/services/selection/oneFile';
-import type { Item, Tick } from '@/services/selection/selection';
+} from '@/services/operations/selection/listChoices';
+import { ListStore } from '@/services/operations/selection/listStore';
+import type { Period, TickedList } from '@/services/operations/selection/listTicks';
+import { selectionOfOne } from '@/services/operations/selection/oneFile';
+import type { Item, Tick } from '@/services/operations/selection/selection';
+import { dayOf, type AgeRange } from '@/services/storage/query/age';
+import type { FileFilter } from '@/services/storage/query/fileFilter';
+import type { FileList } from '@/services/storage/query/fileList';
+import type { Sort } from '@/services/storage/query/firstRows';
+import { modifiedBetween, narrow } from '@/services/storage/query/matches';
 import type { FileEntry, Total } from '@/types/storage';
 
 import { services } from './appServices';

@@ -3,8 +3,8 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
-import { protectorOf, type ProtectionState } from '@/services/guard/protectedFolders';
-import type { ProtectedFolder } from '@/services/records/schemas';
+import type { ProtectedFolder } from '@/services/platform/records/schemas';
+import { protectorOf, type ProtectionState } from '@/services/storage/protection/protectedFolders';
 
 import { services } from './appServices';
 import { useVolume } from './useVolume';

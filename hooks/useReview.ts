@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { create, useStore } from 'zustand';
 
-import type { CleanupProgress, CleanupSummary } from '@/services/cleanup/cleanup';
-import { Review, type ReviewState } from '@/services/selection/review';
-import type { Selection } from '@/services/selection/selection';
+import type { CleanupProgress, CleanupSummary } from '@/services/operations/runner/account';
+import { Review, type ReviewState } from '@/services/operations/selection/review';
+import type { Selection } from '@/services/operations/selection/selection';
 
 import { services } from './appServices';
 import { useProgress, useTask, type TaskControls } from './useTask';

@@ -3,10 +3,10 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { ScanSnapshot } from '@/services/records/schemas';
-import type { ScanProgress, Waiter } from '@/services/scan/scanner';
-import type { ShownState } from '@/services/scan/shownScan';
-import { baselineOf } from '@/services/scan/snapshots';
+import type { ScanSnapshot } from '@/services/platform/records/schemas';
+import type { ScanProgress, Waiter } from '@/services/storage/scan/scanner';
+import type { ShownState } from '@/services/storage/scan/shownScan';
+import { baselineOf } from '@/services/storage/scan/snapshots';
 
 import { services } from './appServices';
 import { useAccess } from './useAccess';

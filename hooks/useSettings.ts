@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
-import { COULD_NOT_SAVE } from '@/services/records/recordStore';
-import type { Settings } from '@/services/records/schemas';
+import { COULD_NOT_SAVE } from '@/services/platform/records/recordStore';
+import type { Settings } from '@/services/platform/records/schemas';
 
 import { services } from './appServices';
 

@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import type { ShredTarget } from '@/services/guard/shreddedFile';
-import type { ShredJob } from '@/services/records/schemas';
-import type { ShredOrder } from '@/services/shred/shredder';
-import { reasonOf } from '@/services/tasks/errors';
+import type { ShredTarget } from '@/services/operations/guard/shreddedFile';
+import { reasonOf } from '@/services/platform/errors/reasons';
+import type { ShredJob } from '@/services/platform/records/schemas';
+import type { ShredOrder } from '@/services/tools/shred/shredder';
 
 import { services } from './appServices';
 import { useProgress, useTask } from './useTask';

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import { AccessRemovedError, CancelledError, reasonOf } from '@/services/tasks/errors';
-import type { Task } from '@/services/tasks/task';
+import { AccessRemovedError, CancelledError, reasonOf } from '@/services/platform/errors/reasons';
+import type { Task } from '@/services/platform/task';
 
 export interface TaskControls<Input, Result> {
   isRunning: boolean;

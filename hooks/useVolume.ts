@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { formatPath } from '@/services/format/format';
+import { formatPath } from '@/locales/format';
+import type { MountedVolume } from '@/services/platform/volumes';
 import type { VolumeTools } from '@/services/services';
-import type { MountedVolume } from '@/services/volumes/volumes';
 
 import { services } from './appServices';
 

@@ -1,17 +1,20 @@
-import { clearAppCaches, type AppCacheOutcome } from '@/services/cache/appCaches';
-import { CacheFinder } from '@/services/cache/cacheFinder';
-import { Cleaner } from '@/services/cleanup/cleaner';
-import { createCore, type Core } from '@/services/core';
-import type { Device } from '@/services/device/gateway';
-import { DuplicateFinder } from '@/services/duplicates/duplicateFinder';
-import { EmptyFolderFinder } from '@/services/emptyFolders/emptyFolderFinder';
-import { makeRoom } from '@/services/records/makeRoom';
-import { openSavedScans } from '@/services/scan/openSavedScans';
-import { Scanner } from '@/services/scan/scanner';
-import { ShownScan } from '@/services/scan/shownScan';
-import { Shredder } from '@/services/shred/shredder';
-import { ShredHistory } from '@/services/shred/shredHistory';
+import { createOperations, type OperationServices } from '@/services/operations/operations';
+import { Cleaner } from '@/services/operations/runner/runner';
+import type { Device } from '@/services/platform/device/gateway';
+import { createPlatform } from '@/services/platform/platform';
+import { openSavedScans } from '@/services/storage/scan/openSavedScans';
+import { Scanner } from '@/services/storage/scan/scanner';
+import { ShownScan } from '@/services/storage/scan/shownScan';
+import { createStorage } from '@/services/storage/storage';
+import { clearAppCaches, type AppCacheOutcome } from '@/services/tools/cache/appCaches';
+import { CacheFinder } from '@/services/tools/cache/cacheFinder';
+import { DuplicateFinder } from '@/services/tools/duplicates/duplicateFinder';
+import { EmptyFolderFinder } from '@/services/tools/emptyFolders/emptyFolderFinder';
+import { Shredder } from '@/services/tools/shred/shredder';
+import { ShredHistory } from '@/services/tools/shred/shredHistory';
 import type { Volume } from '@/types/storage';
+
+import { makeRoom } from './makeRoom';
 
 /** The services that belong to one volume. */
 export interface VolumeTools {
@@ -22,7 +25,7 @@ export interface VolumeTools {
   cache: CacheFinder;
 }
 
-export interface Services extends Core {
+export interface Services extends OperationServices {
   cleaner: Cleaner;
   shredder: Shredder;
   shredHistory: ShredHistory;
@@ -35,13 +38,11 @@ export interface Services extends Core {
 }
 
 export function createServices(device: Device): Services {
-  const core = createCore(device);
+  const core = createOperations(createStorage(createPlatform(device)));
   const toolsByVolume = new Map<string, VolumeTools>();
   const cleaner = new Cleaner(core);
   const shredHistory = new ShredHistory(core, cleaner);
   core.records.makeRoom = bytes => makeRoom(bytes, core, cleaner.jobs, shredHistory.jobs);
-  core.changes.subscribe({ apply: () => core.protectedFolders.saveIfUnsaved() });
-  core.changes.subscribe(core.protectedFolders.tracker);
 
   function toolsFor(volume: Volume): VolumeTools {
     const key = `${volume.id}:${volume.root}`;

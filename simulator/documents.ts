@@ -1,6 +1,6 @@
 import type { AndroidGlue } from '@/modules/storage-bridge/src/types';
-import type { PickerResult } from '@/services/device/natives';
-import { nameOf, relativeTo } from '@/services/device/paths';
+import type { PickerResult } from '@/services/platform/device/natives';
+import { nameOf, relativeTo } from '@/services/platform/device/paths';
 
 import type { Disk } from './disk';
 

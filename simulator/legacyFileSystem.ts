@@ -1,5 +1,5 @@
-import { READABLE_BYTES } from '@/services/device/gateway';
-import type { LegacyFileSystem } from '@/services/device/natives';
+import { READABLE_BYTES } from '@/services/platform/device/gateway';
+import type { LegacyFileSystem } from '@/services/platform/device/natives';
 
 import type { Disk } from './disk';
 

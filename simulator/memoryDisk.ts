@@ -9,9 +9,9 @@ import {
   type NativeVolume,
   type WalkBatch,
 } from '@/modules/storage-bridge/src/types';
-import { DeviceError, errorCodeOf } from '@/services/device/errors';
-import { parentOf } from '@/services/device/paths';
-import { numbersIn } from '@/services/device/walkBatch';
+import { DeviceError, errorCodeOf } from '@/services/platform/device/errors';
+import { parentOf } from '@/services/platform/device/paths';
+import { numbersIn } from '@/services/platform/device/walkBatch';
 
 import type { Disk } from './disk';
 import { readContent, type MemoryFile, type MemoryNode, type MemoryTree } from './memoryTree';

@@ -1,5 +1,5 @@
-import { DeviceError } from '@/services/device/errors';
-import { nameOf, parentOf } from '@/services/device/paths';
+import { DeviceError } from '@/services/platform/device/errors';
+import { nameOf, parentOf } from '@/services/platform/device/paths';
 
 export interface MemoryFile {
   kind: 'file';

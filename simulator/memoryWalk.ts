@@ -1,5 +1,5 @@
 import { FolderMark, type WalkBatch } from '@/modules/storage-bridge/src/types';
-import { writeBatch } from '@/services/device/walkBatch';
+import { writeBatch } from '@/services/platform/device/walkBatch';
 
 import type { MemoryFile, MemoryFolder } from './memoryTree';
 

@@ -1,8 +1,8 @@
 import { md5 } from '@noble/hashes/legacy.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 
-import { DeviceError } from '@/services/device/errors';
-import type { PrivateFiles } from '@/services/device/gateway';
+import { DeviceError } from '@/services/platform/device/errors';
+import type { PrivateFiles } from '@/services/platform/device/gateway';
 
 type MaybeLater<Value> = Value | Promise<Value>;
 

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { nameOf } from '@/services/device/paths';
+import { nameOf } from '@/services/platform/device/paths';
 
 import type { MemoryPhone } from './memoryDisk';
 import { MemoryTree } from './memoryTree';

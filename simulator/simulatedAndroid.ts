@@ -3,10 +3,10 @@ import {
   createSettingsPages,
   type StartActivity,
 } from '@/modules/storage-bridge/src/settingsPages';
-import { DeviceError } from '@/services/device/errors';
-import type { KeyValueStore, PrivateFiles } from '@/services/device/gateway';
-import type { Natives, PermissionAnswer } from '@/services/device/natives';
-import { nameOf, relativeTo } from '@/services/device/paths';
+import { DeviceError } from '@/services/platform/device/errors';
+import type { KeyValueStore, PrivateFiles } from '@/services/platform/device/gateway';
+import type { Natives, PermissionAnswer } from '@/services/platform/device/natives';
+import { nameOf, relativeTo } from '@/services/platform/device/paths';
 
 import { callDisk, forwardingDisk, pathsInCall, type Disk } from './disk';
 import { simulateDocuments, type PickedFile } from './documents';

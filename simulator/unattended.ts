@@ -1,5 +1,5 @@
 import { ActivityResult } from '@/modules/storage-bridge/src/settingsPages';
-import type { KeyValueStore } from '@/services/device/gateway';
+import type { KeyValueStore } from '@/services/platform/device/gateway';
 
 import type { SystemUi } from './simulatedAndroid';
 

@@ -9,7 +9,10 @@ test('the Android bundle holds no stand-in, sample phone or host code', () => {
   const { sources } = JSON.parse(fs.readFileSync(path.join(folder, map), 'utf8'));
   const own = sources.filter(source => !source.includes('node_modules'));
   expect(own).toEqual(
-    expect.arrayContaining(['/services/device/connect.ts', '/modules/storage-bridge/src/index.ts'])
+    expect.arrayContaining([
+      '/services/platform/device/connect.ts',
+      '/modules/storage-bridge/src/index.ts',
+    ])
   );
   expect(own.filter(source => /simulator|browser|scripts|__tests__|\.web\./.test(source))).toEqual(
     []

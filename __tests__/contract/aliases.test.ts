@@ -2,7 +2,7 @@ import { execFileSync, spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 
 import { programPath } from '@/scripts/lib/programs';
-import { planForFiles } from '@/services/cleanup/plan';
+import { planForFiles } from '@/services/operations/plan/plan';
 
 import { groupsOf } from '../support/duplicates';
 import { LONG_AGO, withInodesByPath } from '../support/phone';

@@ -3,11 +3,11 @@ import fs from 'node:fs';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 
-import { READABLE_BYTES } from '@/services/device/gateway';
-import { FolderMark, readBatch } from '@/services/device/walkBatch';
-import { hashInSteps } from '@/services/duplicates/partialHash';
-import { unlinkIfUnchanged, unlinkOne } from '@/services/guard/recheck';
-import { runAtOnce } from '@/services/tasks/steps';
+import { unlinkIfUnchanged, unlinkOne } from '@/services/operations/guard/recheck';
+import { READABLE_BYTES } from '@/services/platform/device/gateway';
+import { FolderMark, readBatch } from '@/services/platform/device/walkBatch';
+import { runAtOnce } from '@/services/platform/steps/steps';
+import { hashInSteps } from '@/services/tools/duplicates/partialHash';
 
 import { LONG_AGO, MemoryPhone } from '../support/phone';
 import { onRealFiles } from '../support/realPhone';

@@ -2,8 +2,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import { buildEngine } from '@/scripts/host/buildEngine';
-import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
-import { runAtOnce } from '@/services/tasks/steps';
+import { runAtOnce } from '@/services/platform/steps/steps';
+import { findEmptyFolders } from '@/services/tools/emptyFolders/findEmptyFolders';
 
 import { onRealFiles } from '../support/realPhone';
 import { TempFolder } from '../support/tempFolder';

@@ -4,7 +4,7 @@ import { getInfoAsync, writeAsStringAsync } from 'expo-file-system/legacy';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { PermissionsAndroid, Platform } from 'react-native';
 
-import { connectDevice } from '@/services/device/connect';
+import { connectDevice } from '@/services/platform/device/connect';
 
 // The phone's own wiring, with Expo's libraries and the native module mocked.
 

@@ -1,8 +1,8 @@
-import { planForFiles } from '@/services/cleanup/plan';
-import { DeviceError } from '@/services/device/errors';
-import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
+import { planForFiles } from '@/services/operations/plan/plan';
+import { DeviceError } from '@/services/platform/device/errors';
+import { runAtOnce } from '@/services/platform/steps/steps';
 import { createServices } from '@/services/services';
-import { runAtOnce } from '@/services/tasks/steps';
+import { findEmptyFolders } from '@/services/tools/emptyFolders/findEmptyFolders';
 import { seededRandom } from '@/simulator/seededRandom';
 
 import { planOf } from '../support/duplicates';

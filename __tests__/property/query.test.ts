@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
-import { fileListOf } from '@/services/query/fileList';
-import { partsOf } from '@/services/query/parts';
-import { planOf } from '@/services/selection/listPlan';
-import { nothingTickedIn, reduceTicks } from '@/services/selection/listTicks';
-import { runAtOnce } from '@/services/tasks/steps';
+import { planOf } from '@/services/operations/selection/listPlan';
+import { nothingTickedIn, reduceTicks } from '@/services/operations/selection/listTicks';
+import { runAtOnce } from '@/services/platform/steps/steps';
+import { fileListOf } from '@/services/storage/query/fileList';
+import { partsOf } from '@/services/storage/query/parts';
 import { seededRandom } from '@/simulator/seededRandom';
 
 import { DAY, launchWith } from '../support/phone';

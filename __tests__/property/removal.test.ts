@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 
-import { planForFiles } from '@/services/cleanup/plan';
-import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
-import { isFolder } from '@/services/fileIndex/folderNode';
-import { listFolder } from '@/services/query/listFolder';
-import { partsOf } from '@/services/query/parts';
-import { suggestionTotals } from '@/services/query/suggestionTotals';
-import { runAtOnce } from '@/services/tasks/steps';
+import { planForFiles } from '@/services/operations/plan/plan';
+import { runAtOnce } from '@/services/platform/steps/steps';
+import { isFolder } from '@/services/storage/fileIndex/folderNode';
+import { listFolder } from '@/services/storage/query/listFolder';
+import { partsOf } from '@/services/storage/query/parts';
+import { suggestionTotals } from '@/services/storage/query/suggestionTotals';
+import { findEmptyFolders } from '@/services/tools/emptyFolders/findEmptyFolders';
 import { CATEGORIES } from '@/types/storage';
 
 import { manyFiles, MemoryPhone, scanned } from '../support/phone';

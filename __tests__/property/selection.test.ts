@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { NO_NARROWING } from '@/services/selection/listChoices';
+import { NO_NARROWING } from '@/services/operations/selection/listChoices';
 
 import { DAY, scanned } from '../support/phone';
 import { openList, openSheet, rowsOf } from '../support/selection';

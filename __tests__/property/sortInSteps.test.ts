@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { sortInSteps } from '@/services/tasks/sortInSteps';
-import { runAtOnce } from '@/services/tasks/steps';
+import { sortInSteps } from '@/services/platform/steps/sortInSteps';
+import { runAtOnce } from '@/services/platform/steps/steps';
 
 test('it sorts as Array.sort does, ties included', () => {
   const byKey = (a, b) => a.key - b.key;

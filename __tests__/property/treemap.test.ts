@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { layOutLevel, MOST_TILES } from '@/services/heatmap/heatmapLevel';
-import { squarify } from '@/services/heatmap/treemap';
-import { listFolder } from '@/services/query/listFolder';
-import { runAtOnce } from '@/services/tasks/steps';
+import { runAtOnce } from '@/services/platform/steps/steps';
+import { listFolder } from '@/services/storage/query/listFolder';
+import { layOutLevel, MOST_TILES } from '@/services/tools/heatmap/heatmapLevel';
+import { squarify } from '@/services/tools/heatmap/treemap';
 
 import { manyFiles, MB, scanned } from '../support/phone';
 import { SEEDED } from './trees';

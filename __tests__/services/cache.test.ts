@@ -1,4 +1,4 @@
-import { planForFiles } from '@/services/cleanup/plan';
+import { planForFiles } from '@/services/operations/plan/plan';
 
 import { launchWith, scanned } from '../support/phone';
 

@@ -1,4 +1,4 @@
-import { baselineOf, changesBetween } from '@/services/scan/snapshots';
+import { baselineOf, changesBetween } from '@/services/storage/scan/snapshots';
 
 import { DAY, GB, LONG_AGO, manyFiles, MB, scanned, travelTo } from '../support/phone';
 

@@ -1,8 +1,8 @@
-import { overviewOf } from '@/services/cleanup/overview';
-import { folderNodeOf } from '@/services/fileIndex/folderNode';
-import { allFiles } from '@/services/query/matches';
-import { matchFiles } from '@/services/query/matchFiles';
-import { runAtOnce } from '@/services/tasks/steps';
+import { overviewOf } from '@/services/operations/plan/overview';
+import { runAtOnce } from '@/services/platform/steps/steps';
+import { folderNodeOf } from '@/services/storage/fileIndex/folderNode';
+import { allFiles } from '@/services/storage/query/matches';
+import { matchFiles } from '@/services/storage/query/matchFiles';
 
 import { CARD, GB, LONG_AGO, manyFiles, MB, scanned } from '../support/phone';
 

@@ -1,6 +1,6 @@
-import { duplicateSelection } from '@/services/duplicates/duplicateSelection';
-import { planOnceStill } from '@/services/selection/selection';
-import { reclaimableBytesOf } from '@/services/duplicates/groups';
+import { planOnceStill } from '@/services/operations/selection/selection';
+import { duplicateSelection } from '@/services/tools/duplicates/duplicateSelection';
+import { reclaimableBytesOf } from '@/services/tools/duplicates/groups';
 
 import {
   copy as copyOf,

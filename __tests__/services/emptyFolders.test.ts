@@ -1,5 +1,5 @@
-import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
-import { runAtOnce } from '@/services/tasks/steps';
+import { runAtOnce } from '@/services/platform/steps/steps';
+import { findEmptyFolders } from '@/services/tools/emptyFolders/findEmptyFolders';
 
 import { launchWith, scanned } from '../support/phone';
 import { emptyFoldersOf, tickedIn } from '../support/selection';

@@ -1,4 +1,4 @@
-import { hasTicks } from '@/services/selection/listTicks';
+import { hasTicks } from '@/services/operations/selection/listTicks';
 
 import { scanned } from '../support/phone';
 import {

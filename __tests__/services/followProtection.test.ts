@@ -1,5 +1,5 @@
-import { DeviceError } from '@/services/device/errors';
-import { REASONS } from '@/services/tasks/errors';
+import { DeviceError } from '@/services/platform/device/errors';
+import { REASONS } from '@/services/platform/errors/reasons';
 
 import { CARD, launchWith, LONG_AGO, manyFiles, MB, MemoryPhone } from '../support/phone';
 import { listed, protect, refusalOf, removable, stateOf } from '../support/protection';

@@ -1,4 +1,4 @@
-import { planForFiles } from '@/services/cleanup/plan';
+import { planForFiles } from '@/services/operations/plan/plan';
 
 import { copy, groupsOf, planOf, removeSelected, searched } from '../support/duplicates';
 import { launchWith, LONG_AGO, MemoryPhone, withInodesByPath } from '../support/phone';

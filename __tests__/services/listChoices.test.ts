@@ -1,5 +1,5 @@
-import { ageBands, monthsAgo } from '@/services/query/age';
-import { NO_NARROWING } from '@/services/selection/listChoices';
+import { NO_NARROWING } from '@/services/operations/selection/listChoices';
+import { ageBands, monthsAgo } from '@/services/storage/query/age';
 
 import { manyFiles, scanned, travelTo } from '../support/phone';
 import { noteOf, openList, rowsOf, tickedIn } from '../support/selection';

@@ -1,7 +1,7 @@
-import { planForFiles } from '@/services/cleanup/plan';
-import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
-import { REASONS } from '@/services/tasks/errors';
-import { runAtOnce } from '@/services/tasks/steps';
+import { planForFiles } from '@/services/operations/plan/plan';
+import { REASONS } from '@/services/platform/errors/reasons';
+import { runAtOnce } from '@/services/platform/steps/steps';
+import { findEmptyFolders } from '@/services/tools/emptyFolders/findEmptyFolders';
 
 import { copy, groupsOf, marksOf, searched, toggleMark } from '../support/duplicates';
 import { CARD, launchWith, LONG_AGO, scanned } from '../support/phone';

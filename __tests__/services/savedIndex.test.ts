@@ -1,4 +1,4 @@
-import { DeviceError } from '@/services/device/errors';
+import { DeviceError } from '@/services/platform/device/errors';
 
 import { CARD, DAY, dieAt, launchWith, manyFiles, scanned, travelTo } from '../support/phone';
 

@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
-import { listFolder } from '@/services/query/listFolder';
-import { runAtOnce } from '@/services/tasks/steps';
+import { runAtOnce } from '@/services/platform/steps/steps';
+import { listFolder } from '@/services/storage/query/listFolder';
+import { findEmptyFolders } from '@/services/tools/emptyFolders/findEmptyFolders';
 import { BatchWriter } from '@/simulator/memoryWalk';
 
 import { CARD, dieAt, GB, launchWith, LONG_AGO, manyFiles, MB, scanned } from '../support/phone';

@@ -1,5 +1,5 @@
-import { duplicateSelection } from '@/services/duplicates/duplicateSelection';
-import { selectionOfOne } from '@/services/selection/oneFile';
+import { selectionOfOne } from '@/services/operations/selection/oneFile';
+import { duplicateSelection } from '@/services/tools/duplicates/duplicateSelection';
 
 import { copy, searched } from '../support/duplicates';
 import { DAY, launchWith, manyFiles, scanned, travelTo } from '../support/phone';

@@ -1,6 +1,6 @@
-import { DeviceError } from '@/services/device/errors';
-import { CHUNK_BYTES, isConfirmation, progressOf } from '@/services/shred/passPlan';
-import { failureOf } from '@/services/shred/shredHistory';
+import { DeviceError } from '@/services/platform/device/errors';
+import { CHUNK_BYTES, isConfirmation, progressOf } from '@/services/tools/shred/passPlan';
+import { failureOf } from '@/services/tools/shred/shredHistory';
 
 import { CARD, launchWith, scanned } from '../support/phone';
 

@@ -1,4 +1,4 @@
-import { resolveTarget } from '@/services/shred/shredTarget';
+import { resolveTarget } from '@/services/tools/shred/shredTarget';
 
 import { CARD, MemoryPhone, ROOT } from '../support/phone';
 

@@ -1,4 +1,4 @@
-import { failureOf } from '@/services/shred/shredHistory';
+import { failureOf } from '@/services/tools/shred/shredHistory';
 
 import formatOne from '../fixtures/storedFormat1.json';
 import formatTwo from '../fixtures/storedFormat2.json';

@@ -1,5 +1,5 @@
-import { suggestionTotals } from '@/services/query/suggestionTotals';
-import { runAtOnce } from '@/services/tasks/steps';
+import { runAtOnce } from '@/services/platform/steps/steps';
+import { suggestionTotals } from '@/services/storage/query/suggestionTotals';
 import { SUGGESTIONS } from '@/types/storage';
 
 import { DAY, MB, scanned } from '../support/phone';

@@ -1,6 +1,6 @@
-import { duplicateSelection } from '@/services/duplicates/duplicateSelection';
-import { isKept } from '@/services/duplicates/groups';
-import { runAtOnce } from '@/services/tasks/steps';
+import { runAtOnce } from '@/services/platform/steps/steps';
+import { duplicateSelection } from '@/services/tools/duplicates/duplicateSelection';
+import { isKept } from '@/services/tools/duplicates/groups';
 
 import { launchWith, LONG_AGO } from './phone';
 

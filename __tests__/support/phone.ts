@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
-import { planForFiles } from '@/services/cleanup/plan';
-import { createDevice } from '@/services/device/createDevice';
-import { firstFiles } from '@/services/query/firstRows';
-import { matchFiles } from '@/services/query/matchFiles';
+import { planForFiles } from '@/services/operations/plan/plan';
+import { createDevice } from '@/services/platform/device/createDevice';
+import { runAtOnce } from '@/services/platform/steps/steps';
 import { createServices } from '@/services/services';
-import { runAtOnce } from '@/services/tasks/steps';
+import { firstFiles } from '@/services/storage/query/firstRows';
+import { matchFiles } from '@/services/storage/query/matchFiles';
 import { callDisk, forwardingDisk } from '@/simulator/disk';
 import { createMemoryDisk } from '@/simulator/memoryDisk';
 import { MemoryTree, readContent } from '@/simulator/memoryTree';

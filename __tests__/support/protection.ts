@@ -1,4 +1,4 @@
-import { planForFiles } from '@/services/cleanup/plan';
+import { planForFiles } from '@/services/operations/plan/plan';
 
 export const protect = (phone, relative) => phone.app.protectedFolders.protect(phone.at(relative));
 export const stateOf = phone => phone.app.protectedFolders.state.getState();

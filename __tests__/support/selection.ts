@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 
-import { EmptyFolderSelection } from '@/services/emptyFolders/emptyFolderSelection';
-import { findEmptyFolders } from '@/services/emptyFolders/findEmptyFolders';
-import { ListStore } from '@/services/selection/listStore';
-import { Review } from '@/services/selection/review';
-import { runAtOnce } from '@/services/tasks/steps';
+import { ListStore } from '@/services/operations/selection/listStore';
+import { Review } from '@/services/operations/selection/review';
+import { runAtOnce } from '@/services/platform/steps/steps';
+import { EmptyFolderSelection } from '@/services/tools/emptyFolders/emptyFolderSelection';
+import { findEmptyFolders } from '@/services/tools/emptyFolders/findEmptyFolders';
 
 /** A list as its screen holds it. Without a filter, it browses `folder`. */
 export async function openList(phone, filter = null, folder = phone.root) {

@@ -1,9 +1,9 @@
-import { breakdownOf, emptyTotals, isLowOnSpace } from '@/services/categories/breakdown';
-import { categoryOf, labelOf, sourceOf } from '@/services/categories/fileClass';
-import { kindOf, mimeTypeOf } from '@/services/categories/fileKinds';
-import { folderInfoOf } from '@/services/categories/folderInfo';
-import { KINDS } from '@/services/categories/kindTable';
-import { visibilityOf } from '@/services/categories/visibility';
+import { breakdownOf, emptyTotals, isLowOnSpace } from '@/services/storage/categories/breakdown';
+import { categoryOf, labelOf, sourceOf } from '@/services/storage/categories/fileClass';
+import { kindOf, mimeTypeOf } from '@/services/storage/categories/fileKinds';
+import { folderInfoOf } from '@/services/storage/categories/folderInfo';
+import { KINDS } from '@/services/storage/categories/kindTable';
+import { visibilityOf } from '@/services/storage/categories/visibility';
 
 import { GB } from '../support/phone';
 

@@ -1,4 +1,4 @@
-import { foldCase } from '@/services/device/paths';
+import { foldCase } from '@/services/platform/device/paths';
 
 test('every character folds as its other cases and its other spellings do', () => {
   const apart = [];

@@ -6,7 +6,7 @@ import {
   formatPath,
   quoteName,
   shortenFolderPath,
-} from '@/services/format/format';
+} from '@/locales/format';
 
 test.each([
   [0, '0 B'],

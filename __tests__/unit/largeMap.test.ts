@@ -1,4 +1,4 @@
-import { LargeMap } from '@/services/tasks/largeMap';
+import { LargeMap } from '@/services/platform/steps/largeMap';
 
 test('it holds what a Map would, before and after its first part is full', () => {
   const keys = Array.from({ length: 6000 }, (_, i) => `/storage/${i}/é.jpg`);

@@ -1,4 +1,4 @@
-import { canBeOpened, hasCheapThumbnail } from '@/services/categories/previews';
+import { canBeOpened, hasCheapThumbnail } from '@/services/storage/categories/previews';
 
 test.each([
   ['a.jpg', 30e6, true],

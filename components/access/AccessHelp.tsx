@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { useAccess } from '@/hooks/useAccess';
-import type { AccessStatus } from '@/services/access/access';
+import type { AccessStatus } from '@/services/platform/access';
 
 export const LIMITED_MODE =
   'Limited mode: without storage access, scans and all five tools stay locked.';

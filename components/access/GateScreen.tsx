@@ -10,7 +10,7 @@ import { ScrollingContent } from '@/components/ui/Screen';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { Text } from '@/components/ui/Text';
 import { useAccess } from '@/hooks/useAccess';
-import { REASONS } from '@/services/tasks/errors';
+import { REASONS } from '@/services/platform/errors/reasons';
 import { space } from '@/theme/layout';
 
 import { AccessHelp, LIMITED_MODE } from './AccessHelp';

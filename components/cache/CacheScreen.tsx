@@ -14,7 +14,7 @@ import { useAccess } from '@/hooks/useAccess';
 import { useCache } from '@/hooks/useCache';
 import { openReview } from '@/hooks/useReview';
 import { usePathFormat, useVolume } from '@/hooks/useVolume';
-import { countOf, formatBytes } from '@/services/format/format';
+import { countOf, formatBytes } from '@/locales/format';
 
 import { OtherAppsCaches } from './OtherAppsCaches';
 

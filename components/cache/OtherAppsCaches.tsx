@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useAppCacheDialog } from '@/hooks/useCache';
-import type { AppCacheOutcome } from '@/services/cache/appCaches';
-import { formatBytes } from '@/services/format/format';
-import { REASONS } from '@/services/tasks/errors';
+import { formatBytes } from '@/locales/format';
+import { REASONS } from '@/services/platform/errors/reasons';
+import type { AppCacheOutcome } from '@/services/tools/cache/appCaches';
 
 const PROTECTED = 'These caches lie in Android/data, and you protected that or a folder in it.';
 

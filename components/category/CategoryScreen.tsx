@@ -7,9 +7,9 @@ import { Figures } from '@/components/ui/Figures';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useBaseline, useShownScan } from '@/hooks/useScan';
-import { breakdownOf } from '@/services/categories/breakdown';
-import { formatBytes, formatChange, formatCount } from '@/services/format/format';
-import { changesBetween } from '@/services/scan/snapshots';
+import { formatBytes, formatChange, formatCount } from '@/locales/format';
+import { breakdownOf } from '@/services/storage/categories/breakdown';
+import { changesBetween } from '@/services/storage/scan/snapshots';
 import type { Category } from '@/types/storage';
 
 import { NotScannedSection } from './NotScannedSection';

@@ -9,8 +9,8 @@ import { useScan } from '@/hooks/useScan';
 import { useSettings } from '@/hooks/useSettings';
 import { useSystemPage } from '@/hooks/useSystemPage';
 import { usePathFormat, useVolume } from '@/hooks/useVolume';
-import { countOf } from '@/services/format/format';
-import type { ScanSnapshot, Settings } from '@/services/records/schemas';
+import { countOf } from '@/locales/format';
+import type { ScanSnapshot, Settings } from '@/services/platform/records/schemas';
 
 interface Props {
   snapshot: ScanSnapshot;

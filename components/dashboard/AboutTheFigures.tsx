@@ -4,8 +4,8 @@ import { Text } from '@/components/ui/Text';
 import { useAccess } from '@/hooks/useAccess';
 import { useShownScan } from '@/hooks/useScan';
 import { useVolume } from '@/hooks/useVolume';
-import { countOf } from '@/services/format/format';
-import type { ScanSnapshot } from '@/services/records/schemas';
+import { countOf } from '@/locales/format';
+import type { ScanSnapshot } from '@/services/platform/records/schemas';
 
 function coverageOf({
   fileCount,

@@ -11,8 +11,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { useBreakdown, type ShownBreakdown } from '@/hooks/useBreakdown';
 import { useBaseline, useScanHistory, useShownScan } from '@/hooks/useScan';
-import { countOf, formatBytes, formatChange, formatDay } from '@/services/format/format';
-import { changesBetween, isUsable } from '@/services/scan/snapshots';
+import { countOf, formatBytes, formatChange, formatDay } from '@/locales/format';
+import { changesBetween, isUsable } from '@/services/storage/scan/snapshots';
 import { space } from '@/theme/layout';
 import type { Category } from '@/types/storage';
 

@@ -6,9 +6,9 @@ import { openFolderList } from '@/hooks/useFolderTrail';
 import { useGrowth } from '@/hooks/useIndexQuery';
 import { useBaseline, useScanHistory, useShownScan } from '@/hooks/useScan';
 import { usePathFormat } from '@/hooks/useVolume';
-import { nameOf, parentOf } from '@/services/device/paths';
-import { formatChange, formatDateTime } from '@/services/format/format';
-import { isUsable } from '@/services/scan/snapshots';
+import { formatChange, formatDateTime } from '@/locales/format';
+import { nameOf, parentOf } from '@/services/platform/device/paths';
+import { isUsable } from '@/services/storage/scan/snapshots';
 
 import { UsageChart } from './UsageChart';
 

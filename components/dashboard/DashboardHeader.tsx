@@ -8,7 +8,7 @@ import { useAccess } from '@/hooks/useAccess';
 import { useNow } from '@/hooks/useNow';
 import { useRefreshWhenStale, useScan, useShownScan } from '@/hooks/useScan';
 import { selectVolume, useVolume } from '@/hooks/useVolume';
-import { formatAge } from '@/services/format/format';
+import { formatAge } from '@/locales/format';
 
 export function DashboardHeader(): ReactElement {
   const { isGranted } = useAccess();

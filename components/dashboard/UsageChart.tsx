@@ -5,9 +5,9 @@ import Svg, { Circle, Polyline } from 'react-native-svg';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/hooks/usePalette';
-import { formatBytes, formatDateTime } from '@/services/format/format';
-import type { ScanSnapshot } from '@/services/records/schemas';
-import { KEPT_SNAPSHOTS } from '@/services/scan/scanHistory';
+import { formatBytes, formatDateTime } from '@/locales/format';
+import type { ScanSnapshot } from '@/services/platform/records/schemas';
+import { KEPT_SNAPSHOTS } from '@/services/storage/scan/scanHistory';
 import { space } from '@/theme/layout';
 
 const HEIGHT = 72;

@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { useSuggestionTotals } from '@/hooks/useFileList';
 import { useTextRoom } from '@/hooks/useTextRoom';
-import { countOf, formatBytes } from '@/services/format/format';
+import { countOf, formatBytes } from '@/locales/format';
 import { space } from '@/theme/layout';
 
 export function WorthALookRow(): ReactElement | null {

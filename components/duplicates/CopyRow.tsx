@@ -8,9 +8,9 @@ import { Choice } from '@/components/ui/Choice';
 import { Row } from '@/components/ui/Row';
 import { useFileViewer } from '@/hooks/useFileViewer';
 import { usePathFormat } from '@/hooks/useVolume';
-import { canBeOpened } from '@/services/categories/previews';
-import { isKept, type Copy, type KeepRule } from '@/services/duplicates/groups';
-import { formatDateTime } from '@/services/format/format';
+import { formatDateTime } from '@/locales/format';
+import { canBeOpened } from '@/services/storage/categories/previews';
+import { isKept, type Copy, type KeepRule } from '@/services/tools/duplicates/groups';
 import { space } from '@/theme/layout';
 
 import { listOf, wordsForKeeping } from './keepReasons';

@@ -9,8 +9,8 @@ import { Figures } from '@/components/ui/Figures';
 import { ListScreen, Screen } from '@/components/ui/Screen';
 import { useDuplicates } from '@/hooks/useDuplicates';
 import { useVolume } from '@/hooks/useVolume';
-import { reclaimableBytesOf } from '@/services/duplicates/groups';
-import { formatBytes, formatCount } from '@/services/format/format';
+import { formatBytes, formatCount } from '@/locales/format';
+import { reclaimableBytesOf } from '@/services/tools/duplicates/groups';
 
 import { CopyRow } from './CopyRow';
 import { DuplicateSelectionBar } from './DuplicateSelectionBar';

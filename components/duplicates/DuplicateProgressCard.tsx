@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ScanProgressCard } from '@/components/scan/ScanStatus';
 import { ProgressCard } from '@/components/ui/ProgressCard';
 import { useDuplicateProgress, useDuplicateSearch } from '@/hooks/useDuplicates';
-import { countOf, formatCount } from '@/services/format/format';
+import { countOf, formatCount } from '@/locales/format';
 
 const PHASE_TITLES = { size: 'Size grouping', partial: 'Partial hash', full: 'Full hash' };
 

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import { SelectionBar } from '@/components/ui/SelectionBar';
 import { useDuplicateReview } from '@/hooks/useDuplicates';
+import { countOf, formatBytes } from '@/locales/format';
+import { sumOf } from '@/services/platform/sums';
 import {
   reclaimableBytesOf,
   type DuplicateGroup,
   type KeepRule,
-} from '@/services/duplicates/groups';
-import { countOf, formatBytes } from '@/services/format/format';
-import { sumOf } from '@/services/sums';
+} from '@/services/tools/duplicates/groups';
 
 interface Props {
   groups: DuplicateGroup[];

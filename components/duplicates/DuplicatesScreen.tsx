@@ -11,9 +11,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListScreen } from '@/components/ui/Screen';
 import { useDuplicates, useDuplicateSearch } from '@/hooks/useDuplicates';
 import { useVolume } from '@/hooks/useVolume';
-import { KEEP_RULES, reclaimableBytesOf } from '@/services/duplicates/groups';
-import { countOf, formatBytes } from '@/services/format/format';
-import { sumOf } from '@/services/sums';
+import { countOf, formatBytes } from '@/locales/format';
+import { sumOf } from '@/services/platform/sums';
+import { KEEP_RULES, reclaimableBytesOf } from '@/services/tools/duplicates/groups';
 
 import { DuplicateProgressCard } from './DuplicateProgressCard';
 import { DuplicateSelectionBar } from './DuplicateSelectionBar';

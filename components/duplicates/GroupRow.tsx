@@ -8,9 +8,9 @@ import { Text } from '@/components/ui/Text';
 import { BESIDE_TICK, WithTick } from '@/components/ui/WithTick';
 import { usePalette } from '@/hooks/usePalette';
 import { usePathFormat, useVolume } from '@/hooks/useVolume';
-import { nameOf, parentOf } from '@/services/device/paths';
-import type { Copy, DuplicateGroup, KeepRule } from '@/services/duplicates/groups';
-import { countOf, formatBytes, formatCount } from '@/services/format/format';
+import { countOf, formatBytes, formatCount } from '@/locales/format';
+import { nameOf, parentOf } from '@/services/platform/device/paths';
+import type { Copy, DuplicateGroup, KeepRule } from '@/services/tools/duplicates/groups';
 
 import { listOf, wordsForKeeping } from './keepReasons';
 

@@ -1,5 +1,5 @@
-import { reasonsToKeep, type Copy, type KeepRule } from '@/services/duplicates/groups';
-import type { KeepReason } from '@/services/duplicates/plainlySpare';
+import { reasonsToKeep, type Copy, type KeepRule } from '@/services/tools/duplicates/groups';
+import type { KeepReason } from '@/services/tools/duplicates/plainlySpare';
 
 const WORDS: Record<KeepReason, string> = {
   protected: 'in a protected folder',

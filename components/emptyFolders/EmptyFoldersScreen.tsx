@@ -15,7 +15,7 @@ import { SelectionBar } from '@/components/ui/SelectionBar';
 import { useEmptyFolders } from '@/hooks/useEmptyFolders';
 import { openReview } from '@/hooks/useReview';
 import { usePathFormat, useVolume } from '@/hooks/useVolume';
-import { countOf } from '@/services/format/format';
+import { countOf } from '@/locales/format';
 import { space } from '@/theme/layout';
 
 const TOOL = TOOL_ICONS['empty-folders'];

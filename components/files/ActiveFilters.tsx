@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { Chip, ChipRow, ChipWrap } from '@/components/ui/Chip';
 import type { ListView } from '@/hooks/useList';
-import type { ListChoices } from '@/services/selection/listChoices';
 import { useTextRoom } from '@/hooks/useTextRoom';
-import { labelOf } from '@/services/categories/fileClass';
-import { ownLimitsOf } from '@/services/query/suggestions';
+import type { ListChoices } from '@/services/operations/selection/listChoices';
+import { labelOf } from '@/services/storage/categories/fileClass';
+import { ownLimitsOf } from '@/services/storage/query/suggestions';
 
 import { ageLabelOf, sizeLabelOf, sourceLabelOf } from './filterWords';
 

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
 import { useTotalsWith } from '@/hooks/useFileList';
-import type { ListChoices } from '@/services/selection/listChoices';
-import { labelOf } from '@/services/categories/fileClass';
-import { ageBands } from '@/services/query/age';
-import type { FileFilter } from '@/services/query/fileFilter';
-import type { Parts } from '@/services/query/parts';
-import { ownLimitsOf } from '@/services/query/suggestions';
+import type { ListChoices } from '@/services/operations/selection/listChoices';
+import { labelOf } from '@/services/storage/categories/fileClass';
+import { ageBands } from '@/services/storage/query/age';
+import type { FileFilter } from '@/services/storage/query/fileFilter';
+import type { Parts } from '@/services/storage/query/parts';
+import { ownLimitsOf } from '@/services/storage/query/suggestions';
 import type { Tone } from '@/theme/colors';
 
 import { ageLabelOf, sourceLabelOf } from './filterWords';

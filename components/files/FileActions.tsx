@@ -7,8 +7,8 @@ import { Text } from '@/components/ui/Text';
 import { useFileViewer } from '@/hooks/useFileViewer';
 import { openFolderList } from '@/hooks/useFolderTrail';
 import { usePathFormat } from '@/hooks/useVolume';
-import { canBeOpened } from '@/services/categories/previews';
-import { parentOf } from '@/services/device/paths';
+import { parentOf } from '@/services/platform/device/paths';
+import { canBeOpened } from '@/services/storage/categories/previews';
 import { space } from '@/theme/layout';
 import type { FileEntry } from '@/types/storage';
 

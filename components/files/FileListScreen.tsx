@@ -12,11 +12,11 @@ import { useParts } from '@/hooks/useFileList';
 import type { FolderTrail } from '@/hooks/useFolderTrail';
 import { useList } from '@/hooks/useList';
 import { usePalette } from '@/hooks/usePalette';
-import { isFolder } from '@/services/fileIndex/folderNode';
-import { countOf, formatBytes } from '@/services/format/format';
-import type { FileFilter } from '@/services/query/fileFilter';
-import type { Sort } from '@/services/query/firstRows';
-import { hasTicks } from '@/services/selection/listTicks';
+import { countOf, formatBytes } from '@/locales/format';
+import { hasTicks } from '@/services/operations/selection/listTicks';
+import { isFolder } from '@/services/storage/fileIndex/folderNode';
+import type { FileFilter } from '@/services/storage/query/fileFilter';
+import type { Sort } from '@/services/storage/query/firstRows';
 import type { Tone } from '@/theme/colors';
 
 import { ActiveFilters } from './ActiveFilters';

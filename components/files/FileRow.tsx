@@ -11,9 +11,9 @@ import { BESIDE_TICK, WithTick } from '@/components/ui/WithTick';
 import type { FileSelection } from '@/hooks/useList';
 import { useBarrierAt } from '@/hooks/useProtection';
 import { usePathFormat } from '@/hooks/useVolume';
-import { originalNameOf, visibilityOf } from '@/services/categories/visibility';
-import { nameOf, parentOf } from '@/services/device/paths';
-import { formatBytes, formatDate } from '@/services/format/format';
+import { formatBytes, formatDate } from '@/locales/format';
+import { nameOf, parentOf } from '@/services/platform/device/paths';
+import { originalNameOf, visibilityOf } from '@/services/storage/categories/visibility';
 import type { FileEntry } from '@/types/storage';
 
 import { FileActions } from './FileActions';

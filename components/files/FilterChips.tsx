@@ -5,14 +5,14 @@ import { Footnote } from '@/components/ui/Card';
 import { Chip, ChipRow, ChipWrap } from '@/components/ui/Chip';
 import { useTotalsWith } from '@/hooks/useFileList';
 import type { ListView } from '@/hooks/useList';
-import type { ListChoices } from '@/services/selection/listChoices';
-import { labelOf } from '@/services/categories/fileClass';
-import { formatBytes } from '@/services/format/format';
-import { AGE_LIMITS } from '@/services/query/age';
-import type { FileFilter } from '@/services/query/fileFilter';
-import { SORTS, type Sort } from '@/services/query/firstRows';
-import type { Part, Parts } from '@/services/query/parts';
-import { ownLimitsOf } from '@/services/query/suggestions';
+import { formatBytes } from '@/locales/format';
+import type { ListChoices } from '@/services/operations/selection/listChoices';
+import { labelOf } from '@/services/storage/categories/fileClass';
+import { AGE_LIMITS } from '@/services/storage/query/age';
+import type { FileFilter } from '@/services/storage/query/fileFilter';
+import { SORTS, type Sort } from '@/services/storage/query/firstRows';
+import type { Part, Parts } from '@/services/storage/query/parts';
+import { ownLimitsOf } from '@/services/storage/query/suggestions';
 
 import { ageLabelOf, momentLabelOf, sizeLabelOf, sourceLabelOf } from './filterWords';
 

@@ -7,9 +7,9 @@ import { Row } from '@/components/ui/Row';
 import { BESIDE_TICK, WithTick } from '@/components/ui/WithTick';
 import type { FileSelection } from '@/hooks/useList';
 import { useBarrierAt } from '@/hooks/useProtection';
-import { nameOf } from '@/services/device/paths';
-import type { FolderNode } from '@/services/fileIndex/folderNode';
-import { countOf, formatBytes } from '@/services/format/format';
+import { countOf, formatBytes } from '@/locales/format';
+import { nameOf } from '@/services/platform/device/paths';
+import type { FolderNode } from '@/services/storage/fileIndex/folderNode';
 
 import { ROW_PICTURE_SIZE } from './Thumbnail';
 

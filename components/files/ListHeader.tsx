@@ -5,9 +5,9 @@ import { IconButton } from '@/components/ui/Button';
 import { SearchField } from '@/components/ui/SearchField';
 import { useSearchWarmUp } from '@/hooks/useFileList';
 import type { ListView } from '@/hooks/useList';
-import { PICTURE_KINDS } from '@/services/categories/fileKinds';
-import type { FileList } from '@/services/query/fileList';
-import type { Parts } from '@/services/query/parts';
+import { PICTURE_KINDS } from '@/services/storage/categories/fileKinds';
+import type { FileList } from '@/services/storage/query/fileList';
+import type { Parts } from '@/services/storage/query/parts';
 import { space } from '@/theme/layout';
 
 import { FilterChips } from './FilterChips';

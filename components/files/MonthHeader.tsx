@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { CheckRow } from '@/components/ui/CheckRow';
 import { usePeriod, type FileSelection } from '@/hooks/useList';
-import type { Period } from '@/services/selection/listTicks';
 import { useVolume } from '@/hooks/useVolume';
-import { formatMonth, formatTotal } from '@/services/format/format';
+import { formatMonth, formatTotal } from '@/locales/format';
+import type { Period } from '@/services/operations/selection/listTicks';
 import { space } from '@/theme/layout';
 
 interface Props {

@@ -7,9 +7,9 @@ import { SelectionBar } from '@/components/ui/SelectionBar';
 import { Text } from '@/components/ui/Text';
 import type { FileSelection } from '@/hooks/useList';
 import { useVolume } from '@/hooks/useVolume';
-import { countOf, formatCount, formatTotal } from '@/services/format/format';
-import type { FileList } from '@/services/query/fileList';
-import { folderTickOf, hasTicks, type TickedList } from '@/services/selection/listTicks';
+import { countOf, formatCount, formatTotal } from '@/locales/format';
+import { folderTickOf, hasTicks, type TickedList } from '@/services/operations/selection/listTicks';
+import type { FileList } from '@/services/storage/query/fileList';
 import { space } from '@/theme/layout';
 
 const NOTES = {

@@ -5,8 +5,8 @@ import { KIND_ICONS } from '@/components/icons';
 import { Icon } from '@/components/ui/Icon';
 import { useThumbnail } from '@/hooks/useFileViewer';
 import { usePalette } from '@/hooks/usePalette';
-import { kindOf } from '@/services/categories/fileKinds';
-import { nameOf } from '@/services/device/paths';
+import { nameOf } from '@/services/platform/device/paths';
+import { kindOf } from '@/services/storage/categories/fileKinds';
 import { corners } from '@/theme/layout';
 import type { FileEntry } from '@/types/storage';
 

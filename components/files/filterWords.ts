@@ -1,5 +1,5 @@
-import { countOf, formatBytes, formatDate } from '@/services/format/format';
-import { timeOf, type AgeRange, type Moment } from '@/services/query/age';
+import { countOf, formatBytes, formatDate } from '@/locales/format';
+import { timeOf, type AgeRange, type Moment } from '@/services/storage/query/age';
 
 export const sourceLabelOf = (source: string | null): string => source ?? 'Elsewhere';
 export const sizeLabelOf = (largerThan: number): string => `Over ${formatBytes(largerThan)}`;

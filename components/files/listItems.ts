@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
-import type { Period } from '@/services/selection/listTicks';
-import { isFolder, type FolderChild } from '@/services/fileIndex/folderNode';
+import type { Period } from '@/services/operations/selection/listTicks';
+import { isFolder, type FolderChild } from '@/services/storage/fileIndex/folderNode';
 import type { FileEntry } from '@/types/storage';
 
 export type ListItem =

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import type { FolderTrail } from '@/hooks/useFolderTrail';
 import { usePalette } from '@/hooks/usePalette';
 import { useVolume } from '@/hooks/useVolume';
-import { joinPath, segmentsUnder } from '@/services/device/paths';
+import { joinPath, segmentsUnder } from '@/services/platform/device/paths';
 import { space } from '@/theme/layout';
 
 export function Breadcrumb({ trail }: { trail: FolderTrail }): ReactElement {

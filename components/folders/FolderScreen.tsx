@@ -6,8 +6,8 @@ import { ProtectButton, ProtectionNote } from '@/components/protection/ProtectFo
 import { useFolderNode } from '@/hooks/useFileList';
 import { useFolderTrail } from '@/hooks/useFolderTrail';
 import { useVolume } from '@/hooks/useVolume';
-import { nameOf } from '@/services/device/paths';
-import type { Sort } from '@/services/query/firstRows';
+import { nameOf } from '@/services/platform/device/paths';
+import type { Sort } from '@/services/storage/query/firstRows';
 
 import { Breadcrumb } from './Breadcrumb';
 

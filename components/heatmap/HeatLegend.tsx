@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Legend } from '@/components/ui/Legend';
 import { usePalette } from '@/hooks/usePalette';
-import { formatBytes } from '@/services/format/format';
-import { SIZE_BANDS } from '@/services/heatmap/heatmapLevel';
+import { formatBytes } from '@/locales/format';
+import { SIZE_BANDS } from '@/services/tools/heatmap/heatmapLevel';
 
 export function HeatLegend(): ReactElement {
   const { heat } = usePalette();

@@ -10,9 +10,9 @@ import { openFolderList, useFolderTrail } from '@/hooks/useFolderTrail';
 import { useIndexQuery } from '@/hooks/useIndexQuery';
 import { useScan } from '@/hooks/useScan';
 import { useVolume } from '@/hooks/useVolume';
-import { isFolder } from '@/services/fileIndex/folderNode';
-import { MOST_TILES, type HeatmapTile } from '@/services/heatmap/heatmapLevel';
-import { listFolder } from '@/services/query/listFolder';
+import { isFolder } from '@/services/storage/fileIndex/folderNode';
+import { listFolder } from '@/services/storage/query/listFolder';
+import { MOST_TILES, type HeatmapTile } from '@/services/tools/heatmap/heatmapLevel';
 
 import { HeatLegend } from './HeatLegend';
 import { MapCaption } from './MapCaption';

@@ -6,9 +6,9 @@ import { Text } from '@/components/ui/Text';
 import { useScan, useScanProgress } from '@/hooks/useScan';
 import { useTextRoom } from '@/hooks/useTextRoom';
 import { usePathFormat } from '@/hooks/useVolume';
-import { isFolder } from '@/services/fileIndex/folderNode';
-import { countOf, formatBytes } from '@/services/format/format';
-import type { HeatmapTile } from '@/services/heatmap/heatmapLevel';
+import { countOf, formatBytes } from '@/locales/format';
+import { isFolder } from '@/services/storage/fileIndex/folderNode';
+import type { HeatmapTile } from '@/services/tools/heatmap/heatmapLevel';
 import { space } from '@/theme/layout';
 import { typography } from '@/theme/typography';
 

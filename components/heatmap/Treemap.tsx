@@ -5,11 +5,11 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/hooks/usePalette';
 import { useTextRoom } from '@/hooks/useTextRoom';
-import { originalNameOf } from '@/services/categories/visibility';
-import { nameOf } from '@/services/device/paths';
-import { countOf, formatBytes } from '@/services/format/format';
-import { layOutLevel, type HeatmapTile } from '@/services/heatmap/heatmapLevel';
-import type { FolderListing } from '@/services/query/listFolder';
+import { countOf, formatBytes } from '@/locales/format';
+import { nameOf } from '@/services/platform/device/paths';
+import { originalNameOf } from '@/services/storage/categories/visibility';
+import type { FolderListing } from '@/services/storage/query/listFolder';
+import { layOutLevel, type HeatmapTile } from '@/services/tools/heatmap/heatmapLevel';
 import { space } from '@/theme/layout';
 
 const LARGEST_LABEL_SCALE = 1.3;

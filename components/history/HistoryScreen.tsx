@@ -7,9 +7,9 @@ import { Choice } from '@/components/ui/Choice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListScreen } from '@/components/ui/Screen';
 import { isShred, useHistory, type HistoryEntry } from '@/hooks/useHistory';
-import { countOf, formatCount } from '@/services/format/format';
-import { KEPT_JOBS } from '@/services/records/collection';
-import { flagsDamage } from '@/services/shred/shredHistory';
+import { countOf, formatCount } from '@/locales/format';
+import { KEPT_JOBS } from '@/services/platform/records/collection';
+import { flagsDamage } from '@/services/tools/shred/shredHistory';
 
 import { HistoryRow } from './HistoryRow';
 

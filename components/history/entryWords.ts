@@ -2,18 +2,12 @@ import { TOOL_ICONS } from '@/components/icons';
 import { whyStopped } from '@/components/review/CleanupPages';
 import { folderLineOf } from '@/components/review/folderLines';
 import type { TintedIcon } from '@/components/ui/Icon';
-import { isRunning } from '@/services/cleanup/cleaner';
-import { parentOf } from '@/services/device/paths';
-import {
-  countOf,
-  formatBytes,
-  formatCount,
-  formatDateTime,
-  quoteName,
-} from '@/services/format/format';
-import type { CleanupJob, ShredJob } from '@/services/records/schemas';
-import { failureOf, flagsDamage, isUnfinished } from '@/services/shred/shredHistory';
-import { REASONS } from '@/services/tasks/errors';
+import { countOf, formatBytes, formatCount, formatDateTime, quoteName } from '@/locales/format';
+import { isRunning } from '@/services/operations/runner/runner';
+import { parentOf } from '@/services/platform/device/paths';
+import { REASONS } from '@/services/platform/errors/reasons';
+import type { CleanupJob, ShredJob } from '@/services/platform/records/schemas';
+import { failureOf, flagsDamage, isUnfinished } from '@/services/tools/shred/shredHistory';
 
 export interface EntryWords {
   icon: TintedIcon;

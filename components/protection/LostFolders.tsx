@@ -5,8 +5,8 @@ import { Button, ButtonRow } from '@/components/ui/Button';
 import { useHasSettled } from '@/hooks/useHasSettled';
 import { useProtection } from '@/hooks/useProtection';
 import { useVolume } from '@/hooks/useVolume';
-import { quoteName } from '@/services/format/format';
-import type { ProtectedFolder } from '@/services/records/schemas';
+import { quoteName } from '@/locales/format';
+import type { ProtectedFolder } from '@/services/platform/records/schemas';
 
 interface QuestionProps {
   folder: ProtectedFolder;

@@ -5,8 +5,8 @@ import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/Button';
 import { useProtection, useProtectorOf } from '@/hooks/useProtection';
 import { useVolume } from '@/hooks/useVolume';
-import { foldCase, joinPath } from '@/services/device/paths';
-import { quoteName } from '@/services/format/format';
+import { quoteName } from '@/locales/format';
+import { foldCase, joinPath } from '@/services/platform/device/paths';
 
 import { ProtectionProblem } from './ProtectionProblem';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { useVolume } from '@/hooks/useVolume';
-import { REASONS } from '@/services/tasks/errors';
+import { REASONS } from '@/services/platform/errors/reasons';
 
 /** For every screen that would offer a removal. */
 export function ReadOnlyNote(): ReactElement {

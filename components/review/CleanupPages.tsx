@@ -7,10 +7,10 @@ import { ProgressCard } from '@/components/ui/ProgressCard';
 import { Row } from '@/components/ui/Row';
 import { closeSheet, useCleanupProgress } from '@/hooks/useReview';
 import { usePathFormat } from '@/hooks/useVolume';
-import type { CleanupSummary } from '@/services/cleanup/cleanup';
-import type { StayingFolder } from '@/services/cleanup/plan';
-import { countOf, formatBytes, formatCount } from '@/services/format/format';
-import { REASONS, type ReasonCode } from '@/services/tasks/errors';
+import { countOf, formatBytes, formatCount } from '@/locales/format';
+import type { StayingFolder } from '@/services/operations/plan/plan';
+import type { CleanupSummary } from '@/services/operations/runner/account';
+import { REASONS, type ReasonCode } from '@/services/platform/errors/reasons';
 
 import { SheetPage } from './Sheet';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { TapShield } from '@/components/ui/TapShield';
 import { closeSheet, useCleanup, useSheetClosedCount, useSheetSubject } from '@/hooks/useReview';
-import { itemCountOf } from '@/services/cleanup/plan';
+import { itemCountOf } from '@/services/operations/plan/plan';
 
 import { ProgressPage, ResultPage } from './CleanupPages';
 import { ReviewPage } from './ReviewPage';

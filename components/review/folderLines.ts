@@ -1,5 +1,5 @@
-import { formatBytes, formatCount, quoteName, shortenFolderPath } from '@/services/format/format';
-import type { FolderTotal } from '@/services/records/schemas';
+import { formatBytes, formatCount, quoteName, shortenFolderPath } from '@/locales/format';
+import type { FolderTotal } from '@/services/platform/records/schemas';
 
 export function folderLineOf(
   { path, fileCount, bytes }: FolderTotal,

@@ -4,9 +4,9 @@ import { Banner } from '@/components/ui/Banner';
 import { Footnote } from '@/components/ui/Card';
 import { useNow } from '@/hooks/useNow';
 import { useShownScan } from '@/hooks/useScan';
-import { ENTRY_LIMIT_MESSAGE } from '@/services/fileIndex/walkInto';
-import { formatAge } from '@/services/format/format';
-import type { ScanSnapshot } from '@/services/records/schemas';
+import { formatAge } from '@/locales/format';
+import type { ScanSnapshot } from '@/services/platform/records/schemas';
+import { ENTRY_LIMIT_MESSAGE } from '@/services/storage/fileIndex/walkInto';
 
 const FRESH_MS = 3_600_000;
 

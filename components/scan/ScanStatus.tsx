@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressCard } from '@/components/ui/ProgressCard';
 import { useScan, useScanProgress, useShownScan } from '@/hooks/useScan';
 import { useVolume } from '@/hooks/useVolume';
-import { countOf } from '@/services/format/format';
+import { countOf } from '@/locales/format';
 
 import { IncompleteScanNote, ScanAgeNote } from './ScanNote';
 

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
 import { Text } from '@/components/ui/Text';
-import { countOf } from '@/services/format/format';
-import { MAX_DEPTH } from '@/services/records/schemas';
+import { countOf } from '@/locales/format';
+import { MAX_DEPTH } from '@/services/platform/records/schemas';
 
 const FIRST_LIMIT = 5;
 

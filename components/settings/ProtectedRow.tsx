@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useProtection } from '@/hooks/useProtection';
 import { useVolume } from '@/hooks/useVolume';
-import type { Protection } from '@/services/records/schemas';
+import type { Protection } from '@/services/platform/records/schemas';
 import { space, TOUCH_TARGET } from '@/theme/layout';
 
 interface Props {

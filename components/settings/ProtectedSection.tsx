@@ -7,8 +7,8 @@ import { Row } from '@/components/ui/Row';
 import { openFolderList } from '@/hooks/useFolderTrail';
 import { useForgetEndedOnLeaving, useProtection } from '@/hooks/useProtection';
 import { useVolume } from '@/hooks/useVolume';
-import { comparePaths } from '@/services/device/paths';
-import { placeKeyOf } from '@/services/guard/protection';
+import { comparePaths } from '@/services/platform/device/paths';
+import { placeKeyOf } from '@/services/storage/protection/protection';
 
 import { ProtectedRow } from './ProtectedRow';
 

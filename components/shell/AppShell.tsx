@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { queryClient } from '@/hooks/queryClient';
 import { useLaunch } from '@/hooks/useLaunch';
 import { usePalette } from '@/hooks/usePalette';
-import { reasonOf } from '@/services/tasks/errors';
+import { reasonOf } from '@/services/platform/errors/reasons';
 
 import { AppStack } from './AppStack';
 

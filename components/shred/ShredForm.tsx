@@ -12,12 +12,12 @@ import { usePalette } from '@/hooks/usePalette';
 import { useIsLockHeld } from '@/hooks/useReview';
 import { useSettings } from '@/hooks/useSettings';
 import { usePathFormat } from '@/hooks/useVolume';
-import { nameOf, parentOf } from '@/services/device/paths';
-import { formatBytes, quoteName } from '@/services/format/format';
-import type { ShredTarget } from '@/services/guard/shreddedFile';
-import { CONFIRMATION_WORD, isConfirmation } from '@/services/shred/passPlan';
-import type { ShredOrder } from '@/services/shred/shredder';
-import { BUSY } from '@/services/tasks/destructiveLock';
+import { formatBytes, quoteName } from '@/locales/format';
+import type { ShredTarget } from '@/services/operations/guard/shreddedFile';
+import { BUSY } from '@/services/operations/runner/destructiveLock';
+import { nameOf, parentOf } from '@/services/platform/device/paths';
+import { CONFIRMATION_WORD, isConfirmation } from '@/services/tools/shred/passPlan';
+import type { ShredOrder } from '@/services/tools/shred/shredder';
 import { corners, space, TOUCH_TARGET } from '@/theme/layout';
 
 import { PASS_OPTIONS } from './passOptions';

@@ -10,9 +10,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressCard } from '@/components/ui/ProgressCard';
 import { Screen } from '@/components/ui/Screen';
 import { useShredder, useShredProgress } from '@/hooks/useShredder';
-import { quoteName } from '@/services/format/format';
-import type { ShredJob } from '@/services/records/schemas';
-import { failureOf } from '@/services/shred/shredHistory';
+import { quoteName } from '@/locales/format';
+import type { ShredJob } from '@/services/platform/records/schemas';
+import { failureOf } from '@/services/tools/shred/shredHistory';
 
 import { ShredForm } from './ShredForm';
 

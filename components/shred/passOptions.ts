@@ -1,5 +1,5 @@
-import { countOf } from '@/services/format/format';
-import { PASS_COUNTS } from '@/services/records/schemas';
+import { countOf } from '@/locales/format';
+import { PASS_COUNTS } from '@/services/platform/records/schemas';
 
 export const PASS_OPTIONS = PASS_COUNTS.map(value => ({
   value,

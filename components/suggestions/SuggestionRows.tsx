@@ -5,9 +5,9 @@ import { ageLabelOf } from '@/components/files/filterWords';
 import { LIST_ICONS } from '@/components/icons';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { countOf, formatBytes } from '@/services/format/format';
-import { SUGGESTION_RULES } from '@/services/query/suggestions';
-import type { SuggestionList } from '@/services/query/suggestionTotals';
+import { countOf, formatBytes } from '@/locales/format';
+import { SUGGESTION_RULES } from '@/services/storage/query/suggestions';
+import type { SuggestionList } from '@/services/storage/query/suggestionTotals';
 
 function lineOf({ suggestion, fileCount, fromCamera }: SuggestionList): string {
   const { before } = SUGGESTION_RULES[suggestion];

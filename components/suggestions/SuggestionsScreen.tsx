@@ -6,8 +6,8 @@ import { Footnote, Section } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useSuggestionTotals } from '@/hooks/useFileList';
-import { formatBytes } from '@/services/format/format';
-import type { SuggestionTotals } from '@/services/query/suggestionTotals';
+import { formatBytes } from '@/locales/format';
+import type { SuggestionTotals } from '@/services/storage/query/suggestionTotals';
 
 import { SuggestionRows } from './SuggestionRows';
 

@@ -6,7 +6,7 @@ import { useNotices } from '@/hooks/useNotices';
 import { usePalette } from '@/hooks/usePalette';
 import { showCleanup, useCleanupProgress } from '@/hooks/useReview';
 import { useShredProgress } from '@/hooks/useShredder';
-import { formatCount } from '@/services/format/format';
+import { formatCount } from '@/locales/format';
 import { space } from '@/theme/layout';
 
 import { Banner } from './Banner';

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
-import type { Tick } from '@/services/selection/selection';
+import type { Tick } from '@/services/operations/selection/selection';
 
 import { Row, type RowProps } from './Row';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Tick } from '@/services/selection/selection';
+import type { Tick } from '@/services/operations/selection/selection';
 import { space, TOUCH_TARGET } from '@/theme/layout';
 
 import { TickBox } from './CheckRow';

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { foldCase, relativeTo } from '@/services/device/paths';
+import { foldCase, relativeTo } from '@/services/platform/device/paths';
 
 export function wholeNumber(option: string, text: string, min: number, max: number): number {
   if (!/^\d+$/.test(text) || Number(text) < min || Number(text) > max) {

@@ -2,11 +2,16 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { FILE_KINDS } from '@/services/categories/fileKinds';
-import { KEEP_RULES, type KeepRule } from '@/services/duplicates/groups';
-import type { FileFilter } from '@/services/query/fileFilter';
-import { FIRST_ROW_COUNT, SORTS, type Sort } from '@/services/query/firstRows';
-import { MAX_DEPTH, PASS_COUNTS, type PassCount, type Settings } from '@/services/records/schemas';
+import {
+  MAX_DEPTH,
+  PASS_COUNTS,
+  type PassCount,
+  type Settings,
+} from '@/services/platform/records/schemas';
+import { FILE_KINDS } from '@/services/storage/categories/fileKinds';
+import type { FileFilter } from '@/services/storage/query/fileFilter';
+import { FIRST_ROW_COUNT, SORTS, type Sort } from '@/services/storage/query/firstRows';
+import { KEEP_RULES, type KeepRule } from '@/services/tools/duplicates/groups';
 import { CATEGORIES, SUGGESTIONS } from '@/types/storage';
 
 import { resolveFolder } from '../host/hostDisk';

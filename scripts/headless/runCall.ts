@@ -1,6 +1,6 @@
-import type { ShredJob } from '@/services/records/schemas';
-import { failureOf } from '@/services/shred/shredHistory';
-import { reasonOf } from '@/services/tasks/errors';
+import { reasonOf } from '@/services/platform/errors/reasons';
+import type { ShredJob } from '@/services/platform/records/schemas';
+import { failureOf } from '@/services/tools/shred/shredHistory';
 import { unattendedSystem } from '@/simulator/unattended';
 
 import { startEngineProcess, type EngineProcess } from '../host/engineProcess';

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { errorCodeOf } from '@/services/device/errors';
+import { errorCodeOf } from '@/services/platform/device/errors';
 import { HOST_BINDING, type HostReply } from '@/simulator/browser/hostBinding';
 import { callDisk, type Disk } from '@/simulator/disk';
 

@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 
-import { DeviceError, errorCodeOf } from '@/services/device/errors';
+import { DeviceError, errorCodeOf } from '@/services/platform/device/errors';
 
 import { programPath } from '../lib/programs';
 import { buildEngine } from './buildEngine';

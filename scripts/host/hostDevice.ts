@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { createDevice } from '@/services/device/createDevice';
-import type { Device } from '@/services/device/gateway';
-import type { Settings } from '@/services/records/schemas';
+import { createDevice } from '@/services/platform/device/createDevice';
+import type { Device } from '@/services/platform/device/gateway';
+import type { Settings } from '@/services/platform/records/schemas';
 import { createServices, type Services, type VolumeTools } from '@/services/services';
 import { simulateAndroid, type SystemUi } from '@/simulator/simulatedAndroid';
 import { unattendedSystem } from '@/simulator/unattended';

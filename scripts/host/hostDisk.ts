@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import mime from 'mime';
 
-import { DeviceError } from '@/services/device/errors';
-import { relativeTo } from '@/services/device/paths';
+import { DeviceError } from '@/services/platform/device/errors';
+import { relativeTo } from '@/services/platform/device/paths';
 import { callDisk, forwardingDisk, pathsInCall, type Disk } from '@/simulator/disk';
 
 import { callerFolder } from '../lib/command';

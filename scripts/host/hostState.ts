@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 
-import type { KeyValueStore, PrivateFiles } from '@/services/device/gateway';
+import type { KeyValueStore, PrivateFiles } from '@/services/platform/device/gateway';
 import { privateFilesIn, type ByteStore } from '@/simulator/privateFiles';
 import { memoryStore } from '@/simulator/unattended';
 

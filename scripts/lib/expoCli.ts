@@ -7,6 +7,7 @@ const APP_SOURCES = [
   'assets',
   'components',
   'hooks',
+  'locales',
   'services',
   'simulator',
   'theme',

@@ -1,6 +1,6 @@
 import { ActivityResult } from '@/modules/storage-bridge/src/settingsPages';
-import type { PermissionAnswer } from '@/services/device/natives';
-import { nameOf } from '@/services/device/paths';
+import type { PermissionAnswer } from '@/services/platform/device/natives';
+import { nameOf } from '@/services/platform/device/paths';
 
 import type { Disk } from '../disk';
 import type { SystemUi } from '../simulatedAndroid';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { createDevice } from '@/services/device/createDevice';
-import type { Device } from '@/services/device/gateway';
+import { createDevice } from '@/services/platform/device/createDevice';
+import type { Device } from '@/services/platform/device/gateway';
 
 import type { Disk } from '../disk';
 import { privateFilesIn } from '../privateFiles';

@@ -1,4 +1,4 @@
-import { DeviceError, errorCodeOf } from '@/services/device/errors';
+import { DeviceError, errorCodeOf } from '@/services/platform/device/errors';
 
 import { forwardingDisk, type Disk } from '../disk';
 

@@ -1,5 +1,5 @@
-import { comparePaths, joinPath, parentOf } from '@/services/device/paths';
-import { readBatch } from '@/services/device/walkBatch';
+import { comparePaths, joinPath, parentOf } from '@/services/platform/device/paths';
+import { readBatch } from '@/services/platform/device/walkBatch';
 
 import type { Disk } from '../disk';
 import type { PickedFile, Shelf } from '../documents';

@@ -14,7 +14,7 @@ jest.mock('@shopify/flash-list', () => ({
   ...jest.requireActual('@shopify/flash-list'),
   FlashList: jest.requireActual('react-native').FlatList,
 }));
-jest.mock('@/services/device/connect', () => {
+jest.mock('@/services/platform/device/connect', () => {
   const { phone } = jest.requireActual('./phone');
   return { connectDevice: () => phone.device };
 });

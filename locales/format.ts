@@ -1,0 +1,89 @@
+import dayjs from 'dayjs';
+import relativeTime from 'dayjs/plugin/relativeTime';
+import prettyBytes from 'pretty-bytes';
+
+import { isAscii, joinPath, relativeTo } from '@/services/platform/device/paths';
+import { volumeHolding } from '@/services/platform/volumes';
+import type { Total, Volume } from '@/types/storage';
+
+dayjs.extend(relativeTime);
+
+/** SI, as in Android's Settings. */
+export function formatBytes(bytes: number): string {
+  // Rounded first, or 999,999 bytes would read "1000 kB".
+  return prettyBytes(Number(bytes.toPrecision(3)));
+}
+
+export function formatChange(bytes: number): string {
+  return `${bytes < 0 ? '−' : '+'}${formatBytes(Math.abs(bytes))}`;
+}
+
+/** Not `toLocaleString`, which on Hermes is a slow call into Java. */
+export function formatCount(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+export function countOf(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatCount(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function formatTotal({ fileCount, bytes }: Total): string {
+  return `${countOf(fileCount, 'file')}, ${formatBytes(bytes)}`;
+}
+
+export function formatMonth(time: number): string {
+  return dayjs(time).format('MMMM YYYY');
+}
+
+export function formatDate(time: number): string {
+  return dayjs(time).format('D MMM YYYY');
+}
+
+/** The time for a moment of today, and else the date. */
+export function formatDay(time: number): string {
+  return dayjs(time).format(dayjs(time).isSame(Date.now(), 'day') ? 'HH:mm' : 'D MMM');
+}
+
+export function formatDateTime(time: number): string {
+  return dayjs(time).format('D MMM YYYY, HH:mm');
+}
+
+export function formatAge(time: number, now: number): string {
+  // A time that lies ahead has no age: the clock has been set back since.
+  if (time - now > 60_000) return `on ${formatDateTime(time)}`;
+  return now - time < 60_000 ? 'just now' : dayjs(time).from(now);
+}
+
+const LONGEST_QUOTED_NAME = 60;
+
+/** For a name within a sentence: not too long, and unable to turn the words around it right to left. */
+export function quoteName(name: string): string {
+  const letters = Array.from(name);
+  const half = LONGEST_QUOTED_NAME / 2;
+  const short =
+    letters.length > LONGEST_QUOTED_NAME
+      ? `${letters.slice(0, half).join('')}…${letters.slice(-half).join('')}`
+      : name;
+  return isAscii(name) ? short : `\u200E\u2068${short}\u2069`;
+}
+
+const LONGEST_FOLDER_PATH = 36;
+
+/** A long path without its middle folders. The first says where it lies, and the last what it holds. */
+export function shortenFolderPath(path: string): string {
+  const [first, ...rest] = path.split('/');
+  let short = path;
+  while (short.length > LONGEST_FOLDER_PATH && rest.length > 1) {
+    rest.shift();
+    short = [first, '…', ...rest].join('/');
+  }
+  return short;
+}
+
+/** A path as its owner knows it: from the volume's root, after the name of a card or drive. */
+export function formatPath(path: string, volumes: Volume[]): string {
+  const volume = volumeHolding(volumes, path);
+  if (!volume) return path;
+  const relative = relativeTo(volume.root, path) ?? '';
+  return volume.isPrimary && relative !== '' ? relative : joinPath(volume.label, relative);
+}

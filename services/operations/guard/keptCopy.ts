@@ -1,0 +1,113 @@
+import type { PlannedFile, RemovalPlan } from '@/services/operations/plan/plan';
+import { DeviceError } from '@/services/platform/device/errors';
+import type { Device, FileDigest, HashOutcome } from '@/services/platform/device/gateway';
+import { foldCase, joinPath, nameOf, parentOf } from '@/services/platform/device/paths';
+import { CancelledError, Refusal } from '@/services/platform/errors/reasons';
+import { LargeMap, pathSetOf, type PathSet } from '@/services/platform/steps/largeMap';
+import { eachInSteps, runToEnd, type Steps } from '@/services/platform/steps/steps';
+import type { FileEntry } from '@/types/storage';
+
+import { digestIfUnchanged, identityOf } from './recheck';
+
+export interface ProvedCopy extends FileEntry, FileDigest {}
+
+const COPIES_PER_STEP = 500;
+
+const nameAndTimeOf = ({ path, modifiedAt }: FileEntry): string =>
+  `${modifiedAt}/${foldCase(nameOf(path))}`;
+
+function* foldersByNameAndTime(copies: FileEntry[]): Steps<LargeMap<string[]>> {
+  const byKey = new LargeMap<string[]>();
+  yield* eachInSteps(copies, COPIES_PER_STEP, copy => {
+    const folders = byKey.get(nameAndTimeOf(copy)) ?? [];
+    if (folders.push(parentOf(copy.path)) === 1) byKey.set(nameAndTimeOf(copy), folders);
+  });
+  return byKey;
+}
+
+/**
+ * Proves kept copies for one plan. A duplicate and a kept copy are both read again, because an edit
+ * can keep a file's size and time, and the copy about to go would then be the last of its content.
+ */
+export class KeptCopies {
+  private plannedPaths: PathSet | undefined;
+  /** A group's twins follow one another, so its kept copies are read once for all of them. */
+  private group = { sha256: '', digests: new Map<string, HashOutcome>() };
+
+  private lookAlikes: { twinOf: PlannedFile['twinOf']; folders: LargeMap<string[]> } | undefined;
+
+  /** `id` cancels the reading. */
+  constructor(
+    private readonly device: Device,
+    private readonly plan: RemovalPlan,
+    private readonly id: string
+  ) {}
+
+  /** A kept copy with the file's bytes, which the plan does not go on to remove. */
+  async proveFor(file: PlannedFile): Promise<ProvedCopy> {
+    if (!file.twinOf) throw new Refusal('KEPT_COPY_CHANGED');
+    const { sha256, keptCopies } = file.twinOf;
+    const own = await this.hash(file);
+    if ('error' in own) throw new DeviceError(own.error);
+    if (own.sha256 !== sha256) throw new Refusal('CHANGED');
+
+    this.plannedPaths ??= await runToEnd(pathSetOf(this.plan.files), this.device);
+    if (this.group.sha256 !== sha256) this.group = { sha256, digests: new Map() };
+    let isSameFile = false;
+    for (const copy of keptCopies) {
+      if (this.plannedPaths.has(copy.path)) continue;
+      const outcome = this.group.digests.get(copy.path) ?? (await this.hash(copy));
+      this.group.digests.set(copy.path, outcome);
+      const kept = digestIfUnchanged(copy, outcome);
+      if (kept?.sha256 !== sha256) continue;
+      if (identityOf(kept) !== identityOf(own)) return { ...kept, path: copy.path };
+      isSameFile = true;
+    }
+    throw new Refusal(isSameFile ? 'KEPT_COPY_IS_SAME_FILE' : 'KEPT_COPY_CHANGED');
+  }
+
+  /** Some mounts number their inodes afresh, so a kept copy with the file's name and time may be the file. */
+  async foldersOfLookAlikes(file: PlannedFile): Promise<string[]> {
+    const { keptCopies = [], otherKeptCopies = [] } = file.twinOf ?? {};
+    if (this.lookAlikes?.twinOf !== file.twinOf) {
+      const folders = await runToEnd(
+        foldersByNameAndTime(keptCopies.concat(otherKeptCopies)),
+        this.device
+      );
+      this.lookAlikes = { twinOf: file.twinOf, folders };
+    }
+    return this.lookAlikes?.folders.get(nameAndTimeOf(file)) ?? [];
+  }
+
+  private async hash({ path }: FileEntry): Promise<HashOutcome> {
+    const [outcome] = await this.device.engine.hashFiles(this.id, [path]);
+    if ('error' in outcome && outcome.error === 'CANCELLED') throw new CancelledError();
+    return outcome;
+  }
+}
+
+/** Throws unless the path still leads to the very file that was read. */
+export async function requireStillKept({ engine }: Device, kept: ProvedCopy): Promise<void> {
+  const now = await engine.inspectFile(kept.path).catch(() => null);
+  if (!now || identityOf(now) !== identityOf(kept)) throw new Refusal('KEPT_COPY_CHANGED');
+}
+
+/**
+ * With the file renamed to `aside`, throws if one of the kept copies was renamed with it. A mount may
+ * answer for the old name from its cache, but it cannot have cached the new one.
+ */
+export async function requireNotFollowed(
+  { engine }: Device,
+  id: string,
+  keptFolders: string[],
+  aside: string
+): Promise<void> {
+  const besideKept = keptFolders
+    .map(folder => joinPath(folder, nameOf(aside)))
+    .filter(path => path !== aside);
+  // Hashing asks after many paths in one call that Stop reaches, and reads nothing where none is.
+  for (const outcome of await engine.hashFiles(id, besideKept)) {
+    if (!('error' in outcome)) throw new Refusal('KEPT_COPY_IS_SAME_FILE');
+    if (outcome.error !== 'NOT_FOUND') throw new DeviceError(outcome.error);
+  }
+}

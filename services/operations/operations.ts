@@ -1,0 +1,19 @@
+import type { StorageServices } from '@/services/storage/storage';
+
+import { Guard } from './guard/guard';
+import { DestructiveLock } from './runner/destructiveLock';
+
+/** What it takes to change a file. */
+export interface OperationServices extends StorageServices {
+  guard: Guard;
+  lock: DestructiveLock;
+}
+
+export function createOperations(storage: StorageServices): OperationServices {
+  const { device, volumes, protectedFolders, records, errorLog } = storage;
+  return {
+    ...storage,
+    guard: new Guard(device, volumes, protectedFolders, records, errorLog),
+    lock: new DestructiveLock(),
+  };
+}

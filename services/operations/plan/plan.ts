@@ -1,0 +1,42 @@
+import type { CleanupJob } from '@/services/platform/records/schemas';
+import type { FileEntry } from '@/types/storage';
+
+export interface PlannedFile extends FileEntry {
+  /** A duplicate goes only while it, and one of the kept copies, still has this hash. */
+  twinOf?: {
+    sha256: string;
+    keptCopies: FileEntry[];
+    /** They are in worse places, and prove nothing. But the duplicate may be a second path to one. */
+    otherKeptCopies?: FileEntry[];
+  };
+}
+
+/** A folder that was ticked whole, and does not go. `filled`: it gained something after the scan. */
+export interface StayingFolder {
+  path: string;
+  reason: 'standard' | 'protected' | 'hidden' | 'unscanned' | 'filled';
+}
+
+/** What the Review sheet shows, and all that a cleanup may touch. */
+export interface RemovalPlan {
+  tool: CleanupJob['tool'];
+  files: PlannedFile[];
+  folders: string[];
+  /**
+   * Set where folders are ticked with their files: those that are known to stay. One of `folders`
+   * that is not empty by its turn is then no failure.
+   */
+  stayingFolders?: StayingFolder[];
+}
+
+export function planForFiles(tool: RemovalPlan['tool'], files: PlannedFile[]): RemovalPlan {
+  return { tool, files, folders: [] };
+}
+
+export function itemCountOf({ files, folders }: Omit<RemovalPlan, 'tool'>): number {
+  return files.length + folders.length;
+}
+
+export function needsKeptCopy({ tool }: RemovalPlan, file: PlannedFile): boolean {
+  return file.twinOf !== undefined || tool === 'duplicates';
+}

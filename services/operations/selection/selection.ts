@@ -1,0 +1,39 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { PlannedFile, RemovalPlan } from '@/services/operations/plan/plan';
+import type { Device } from '@/services/platform/device/gateway';
+import { runToEnd, type Steps } from '@/services/platform/steps/steps';
+
+/** A file, or a folder. */
+export type Item = PlannedFile | { path: string };
+
+/** `mixed`: only some of what a row stands for is ticked. */
+export type Tick = boolean | 'mixed';
+
+export const isFile = (item: Item): item is PlannedFile => 'modifiedAt' in item;
+
+/** What is ticked in a list or a tool. Its own screen and the Review sheet read and write the same one. */
+export interface Selection {
+  /** It has a new value whenever the ticks may have changed. */
+  readonly state: Pick<StoreApi<object>, 'getState' | 'getInitialState' | 'subscribe'>;
+  /** Resolves once every tap so far has taken effect. */
+  settled(): Promise<void>;
+  tickOf(item: Item): Tick;
+  /** A folder takes along all that is in it. */
+  set(items: Item[], isTicked: boolean): void;
+  plan(): Steps<RemovalPlan>;
+}
+
+/** The plan for what is ticked when this resolves. Taps made meanwhile count too. */
+export async function planOnceStill(
+  selection: Selection,
+  device: Pick<Device, 'pause'>
+): Promise<{ plan: RemovalPlan; state: object }> {
+  for (;;) {
+    await selection.settled();
+    const state = selection.state.getState();
+    const plan = await runToEnd(selection.plan(), device);
+    await selection.settled();
+    if (state === selection.state.getState()) return { plan, state };
+  }
+}

@@ -1,0 +1,68 @@
+import { DeviceError } from '@/services/platform/device/errors';
+import type { Device } from '@/services/platform/device/gateway';
+import { numbersIn } from '@/services/platform/device/walkBatch';
+
+import type { Bundle } from './schemas';
+
+/** Text and numbers lie apart, so that each is decoded natively and not by Hermes. */
+export interface BundleContent {
+  text: string;
+  numbers: Float64Array;
+}
+
+export function fileNamesOf({ name }: Pick<Bundle, 'name'>): [text: string, numbers: string] {
+  return [`${name}.txt`, `${name}.bin`];
+}
+
+/** Always under a new name, so a save that stops halfway harms nothing that was saved before. */
+export async function writeBundle(
+  device: Device,
+  prefix: string,
+  { text, numbers }: BundleContent
+): Promise<Bundle> {
+  const { privateFiles } = device;
+  const name = prefix + device.newId();
+  const [textFile, numbersFile] = fileNamesOf({ name });
+  await privateFiles.write(textFile, text);
+  await privateFiles.write(
+    numbersFile,
+    new Uint8Array(numbers.buffer, numbers.byteOffset, numbers.byteLength)
+  );
+  const [textMd5, numbersMd5] = await Promise.all(
+    [textFile, numbersFile].map(file => privateFiles.md5Of(file))
+  );
+  return { name, textMd5, numbersMd5 };
+}
+
+/** Throws unless both files are as they were written. */
+export async function readBundle({ privateFiles }: Device, bundle: Bundle): Promise<BundleContent> {
+  const [textFile, numbersFile] = fileNamesOf(bundle);
+  const [text, bytes, textMd5, numbersMd5] = await Promise.all([
+    privateFiles.readText(textFile),
+    privateFiles.readBytes(numbersFile),
+    privateFiles.md5Of(textFile),
+    privateFiles.md5Of(numbersFile),
+  ]);
+  if (textMd5 !== bundle.textMd5 || numbersMd5 !== bundle.numbersMd5) throw new DeviceError('IO');
+  return { text, numbers: numbersIn(bytes) };
+}
+
+/** Deletes the files with this prefix that belong to none of the bundles. Returns those that stay. */
+export async function removeOtherBundles(
+  { privateFiles }: Device,
+  prefix: string,
+  kept: Bundle[]
+): Promise<Set<string>> {
+  const keptNames = new Set(kept.flatMap(fileNamesOf));
+  const names = (await privateFiles.list().catch(() => [])).filter(name => name.startsWith(prefix));
+  // What cannot be deleted now is tried again at the next save or launch.
+  await Promise.allSettled(
+    names.filter(name => !keptNames.has(name)).map(name => privateFiles.remove(name))
+  );
+  return new Set(names.filter(name => keptNames.has(name)));
+}
+
+/** The start of the names of one volume's files of one kind. */
+export function prefixOf(kind: 'index' | 'sizes', volumeId: string): string {
+  return `${kind}-${volumeId.replace(/\W/g, '_')}-`;
+}

@@ -1,0 +1,154 @@
+import * as z from 'zod/mini';
+
+import { REASONS, type ReasonCode } from '@/services/platform/errors/reasons';
+import { CATEGORIES } from '@/types/storage';
+
+// Stored format 2. A released shape changes only with a new version and a migration.
+
+const amount = z.number().check(z.nonnegative());
+const time = z.number();
+const total = { bytes: amount, fileCount: amount };
+/** `order` sorts records even when the phone's clock has been set back. */
+const listed = { id: z.string(), order: z.number() };
+
+/** A pair of private files, one of text and one of numbers. */
+const bundle = z.object({ name: z.string(), textMd5: z.string(), numbersMd5: z.string() });
+export type Bundle = z.infer<typeof bundle>;
+
+const reasonCode = z.enum(Object.keys(REASONS) as ReasonCode[]);
+
+export const MAX_DEPTH = 20;
+export const PASS_COUNTS = [1, 3, 7] as const;
+export type PassCount = (typeof PASS_COUNTS)[number];
+
+const depth = z.nullable(z.int().check(z.gte(1), z.lte(MAX_DEPTH)));
+
+/** A bad value falls back to its default and leaves the others alone. */
+export const settingsSchema = z.object({
+  hashMode: z.catch(z.enum(['partial', 'full']), 'partial'),
+  scanDepth: z.catch(depth, null),
+  defaultPasses: z.catch(z.literal(PASS_COUNTS), 1),
+  showHidden: z.catch(z.boolean(), false),
+  appearance: z.catch(z.enum(['auto', 'light', 'dark']), 'auto'),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const accessSchema = z.object({ hadAccess: z.boolean() });
+
+/** By volume and relative path, so that it holds wherever a card is mounted next. */
+export const protectedFoldersSchema = z.array(z.object({ volumeId: z.string(), path: z.string() }));
+export type ProtectedFolder = z.infer<typeof protectedFoldersSchema>[number];
+
+/** `depth` counts the folders between the file and the protected folder. */
+const sampledFile = z.object({ nameHash: z.number(), sizeBytes: amount, depth: amount });
+export type SampledFile = z.infer<typeof sampledFile>;
+
+/** What a folder is known by, as it was last seen. */
+const folderIdentity = z.object({
+  inode: z.string(),
+  modifiedAt: time,
+  fileCount: amount,
+  sample: z.array(sampledFile),
+});
+export type FolderIdentity = z.infer<typeof folderIdentity>;
+
+/** All that is known of each protected folder. Protection by path works without it. */
+export const protectionDetailsSchema = z.array(
+  z.object({
+    volumeId: z.string(),
+    path: z.string(),
+    identity: z.nullable(folderIdentity),
+    /** Covered too: a saved scan may still list them, and an app may make them again. */
+    formerPaths: z.array(z.string()),
+    /** Other paths that lead to the folder, or to one inside it. */
+    secondMounts: z.array(z.string()),
+    /** `accepted`: the user knows that it was not found, and keeps the protection. */
+    lost: z.nullable(z.enum(['unanswered', 'accepted'])),
+  })
+);
+export type Protection = z.infer<typeof protectionDetailsSchema>[number];
+
+/** A duplicate that has another name for a moment, while its kept copy is proved. */
+export const movedAsideSchema = z.object({ id: z.string(), path: z.string(), aside: z.string() });
+
+/** `text` is a description from `describeError`, which holds no file's name. */
+export const loggedErrorSchema = z.object({ ...listed, at: time, text: z.string() });
+export type LoggedError = z.infer<typeof loggedErrorSchema>;
+
+export const snapshotSchema = z.object({
+  ...listed,
+  volumeId: z.string(),
+  startedAt: time,
+  finishedAt: z.nullable(time),
+  status: z.enum(['running', 'done', 'cancelled', 'failed']),
+  /** With `cancelled`: the entry limit stopped it, not the user. */
+  reachedLimit: z.boolean(),
+  depthUsed: z.nullable(amount),
+  showHidden: z.boolean(),
+  totalBytes: amount,
+  /** The figures are those of the scan's index as last saved. Only `measuredUsedBytes` is fixed. */
+  usedBytes: amount,
+  measuredUsedBytes: amount,
+  freeBytes: amount,
+  fileCount: amount,
+  folderCount: amount,
+  skippedCount: amount,
+  hiddenFolderCount: amount,
+  tooDeepCount: amount,
+  totals: z.record(z.enum(CATEGORIES), z.object(total)),
+  /** Kept while the scan is, or may become, the baseline of What changed. */
+  folderSizes: z.nullable(bundle),
+});
+export type ScanSnapshot = z.infer<typeof snapshotSchema>;
+
+/** Names a volume's saved index. Writing it is what makes a save count. */
+export const savedIndexSchema = z.object({
+  volumeId: z.string(),
+  snapshotId: z.string(),
+  lastSeenAt: time,
+  /** Null for a scan of format 1, which had no index. */
+  segments: z.nullable(z.array(bundle)),
+  /** Holds the ids of removed folders. Deleting it withdraws the index, also on a full disk. */
+  seal: bundle,
+});
+export type SavedIndexRecord = z.infer<typeof savedIndexSchema>;
+
+const failure = z.object({ path: z.string(), reason: reasonCode });
+export type Failure = z.infer<typeof failure>;
+const folderTotal = z.object({ path: z.string(), ...total });
+export type FolderTotal = z.infer<typeof folderTotal>;
+
+export const cleanupJobSchema = z.object({
+  ...listed,
+  tool: z.enum(['dashboard', 'duplicates', 'emptyFolders', 'cache']),
+  createdAt: time,
+  itemCount: amount,
+  freedBytes: amount,
+  failedCount: amount,
+  /** Null where format 1 cannot tell. */
+  removedCount: z.nullable(amount),
+  stoppedBy: z.nullable(reasonCode),
+  /** The few that lost the most, and the first few failures. */
+  folders: z.array(folderTotal),
+  failures: z.array(failure),
+  status: z.enum(['confirmed', 'running', 'done', 'partial', 'failed']),
+});
+export type CleanupJob = z.infer<typeof cleanupJobSchema>;
+
+export const shredJobSchema = z.object({
+  ...listed,
+  /** In an entry of format 1, both may be empty. */
+  fileName: z.string(),
+  originalPath: z.string(),
+  sizeBytes: amount,
+  passes: z.literal(PASS_COUNTS),
+  status: z.enum(['queued', 'overwriting', 'deleting', 'done', 'cancelled', 'failed']),
+  currentPass: amount,
+  progress: amount,
+  /** The file still exists, and some of it may have been overwritten. */
+  partlyOverwritten: z.boolean(),
+  error: z.nullable(reasonCode),
+  startedAt: time,
+  finishedAt: z.nullable(time),
+});
+export type ShredJob = z.infer<typeof shredJobSchema>;

@@ -1,0 +1,84 @@
+import { nameOf, parentOf } from '@/services/platform/device/paths';
+import { LargeMap } from '@/services/platform/steps/largeMap';
+import { eachInSteps, type Steps } from '@/services/platform/steps/steps';
+import type { FileEntry } from '@/types/storage';
+
+import type { FileIndex } from './fileIndex';
+import { nameAt, REMOVED_SIZE, type FilePage } from './filePage';
+import { NONE } from './folderTable';
+
+const FILES_PER_STEP = 100;
+
+/** Whether the index still holds that id, with this size and time. */
+export function isSameVersion(index: FileIndex, id: number, file: FileEntry): boolean {
+  const found = index.locate(id);
+  return (
+    found?.page.sizes[found.slot] === file.sizeBytes &&
+    found.page.modifiedTimes[found.slot] === file.modifiedAt
+  );
+}
+
+function isAt(index: FileIndex, id: number, path: string): boolean {
+  return index.locate(id) !== undefined && index.entryOf(id).path === path;
+}
+
+/** As `findByPath`, for one file and at once, such as for a row that is being drawn. */
+export function findOne(index: FileIndex, { path, indexId = NONE }: FileEntry): number {
+  if (isAt(index, indexId, path)) return indexId;
+  const folder = index.folders.finder()(parentOf(path));
+  const name = nameOf(path);
+  let id = NONE;
+  if (folder === NONE) return id;
+  index.forEachSpan(folder, (page, start, end) => {
+    if (!page.names.includes(`/${name}`)) return;
+    for (let slot = start; slot < end; slot++) {
+      if (nameAt(page, slot) === name && page.sizes[slot] !== REMOVED_SIZE)
+        id = page.firstId + slot;
+    }
+  });
+  return id;
+}
+
+/** The ids under which the index holds files at these paths. One that it lacks is left out. */
+export function* findByPath(index: FileIndex, files: FileEntry[]): Steps<LargeMap<number>> {
+  const findFolder = index.folders.finder();
+  const ids = new LargeMap<number>();
+  const wantedByFolder = new Map<number, LargeMap<string>>();
+  yield* eachInSteps(files, FILES_PER_STEP, ({ path, indexId = NONE }) => {
+    if (isAt(index, indexId, path)) return ids.set(path, indexId);
+    const folder = findFolder(parentOf(path));
+    if (folder === NONE) return;
+    const wanted = wantedByFolder.get(folder) ?? new LargeMap<string>();
+    wanted.set(nameOf(path), path);
+    wantedByFolder.set(folder, wanted);
+  });
+
+  for (const [folder, wanted] of wantedByFolder) {
+    const spans: [FilePage, number, number][] = [];
+    index.forEachSpan(folder, (...span) => spans.push(span));
+    yield* eachInSteps(spans, 1, ([page, start, end]) => {
+      for (let slot = start; slot < end; slot++) {
+        const path = wanted.get(nameAt(page, slot));
+        if (path && page.sizes[slot] !== REMOVED_SIZE) ids.set(path, page.firstId + slot);
+      }
+    });
+  }
+  return ids;
+}
+
+/** Every file with one of these names, in any letter case. */
+export function* findByName(index: FileIndex, names: string[]): Steps<FileEntry[]> {
+  const wanted = new Set(names.map(name => name.toLowerCase()));
+  const files: FileEntry[] = [];
+  if (wanted.size === 0) return files;
+  yield* eachInSteps(index.pages, 1, page =>
+    page.names
+      .toLowerCase()
+      .split('/')
+      .forEach((name, position) => {
+        const fileId = page.firstId + position - 1;
+        if (wanted.has(name) && index.locate(fileId)) files.push(index.entryOf(fileId));
+      })
+  );
+  return files;
+}

@@ -1,0 +1,53 @@
+import type { Device } from '@/services/platform/device/gateway';
+import { readBatch } from '@/services/platform/device/walkBatch';
+import type { TaskContext } from '@/services/platform/task';
+import { BIN_WORDS } from '@/services/storage/categories/folderInfo';
+
+import type { FileIndex } from './fileIndex';
+
+const ENTRY_LIMIT = 2_000_000;
+export const ENTRY_LIMIT_MESSAGE =
+  'The scan stopped at its limit of 2,000,000 files and folders, and kept what it had found.';
+
+export type WalkEnd = 'complete' | 'stopped' | 'limit';
+
+/** Streams a walk of the index's root into it. What was found stays, however the walk ends. */
+export async function walkInto(
+  index: FileIndex,
+  device: Device,
+  context: Pick<TaskContext<never>, 'isStopped' | 'onStop'>,
+  onBatch: () => void = () => {}
+): Promise<WalkEnd> {
+  const { engine } = device;
+  const id = device.newId();
+  await engine.startWalk(
+    id,
+    index.root,
+    index.scope.depth ?? 0,
+    index.scope.showHidden ? [''] : [...BIN_WORDS]
+  );
+  let isOpen = true;
+  const close = (): void => {
+    if (isOpen) engine.cancel(id);
+    isOpen = false;
+  };
+  context.onStop(close);
+  try {
+    for (let batch = await engine.nextBatch(id); batch && !context.isStopped;) {
+      // The next batch travels while this one is indexed.
+      const next = engine.nextBatch(id);
+      next.catch(() => {});
+      const columns = readBatch(batch);
+      if (index.entryCount + columns.sizes.length + columns.folderNames.length > ENTRY_LIMIT) {
+        return 'limit';
+      }
+      index.add(columns);
+      onBatch();
+      batch = await next;
+    }
+  } finally {
+    close();
+  }
+  index.isComplete = !context.isStopped;
+  return index.isComplete ? 'complete' : 'stopped';
+}

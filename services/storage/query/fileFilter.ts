@@ -1,0 +1,51 @@
+import {
+  categoryOf,
+  isFromCamera,
+  sourceOf,
+  type FileClass,
+} from '@/services/storage/categories/fileClass';
+import type { FileKind } from '@/services/storage/categories/fileKinds';
+import type { Category, Suggestion } from '@/types/storage';
+
+import type { AgeRange } from './age';
+
+/**
+ * Which files a list holds. A file must pass every part that is given, and `before` takes the place
+ * of a suggestion's own. It is plain data, which means the same after it has been stored.
+ */
+export interface FileFilter extends AgeRange {
+  category?: Category;
+  suggestion?: Suggestion;
+  type?: FileKind;
+  /** Null is the files that have none. */
+  source?: string | null;
+  /** Only the camera's files, or only the others. */
+  fromCamera?: boolean;
+  largerThan?: number;
+  /** Plain text in the name, whatever its case and accents. */
+  search?: string;
+  /** A folder's own files. */
+  inFolder?: string;
+  /** The files at any depth in one of these folders. */
+  beneath?: string[];
+  /** Leaves out protected folders, as every suggestion does. */
+  isRemovable?: boolean;
+}
+
+export interface QueryContext {
+  now: number;
+  /** Relative to the volume's root. */
+  protectedPaths: string[];
+}
+
+export function acceptsClass(
+  { category, type, source, fromCamera }: FileFilter,
+  fileClass: FileClass
+): boolean {
+  return (
+    (category === undefined || categoryOf(fileClass) === category) &&
+    (type === undefined || fileClass.kind === type) &&
+    (source === undefined || sourceOf(fileClass) === source) &&
+    (fromCamera === undefined || isFromCamera(fileClass) === fromCamera)
+  );
+}

@@ -1,0 +1,58 @@
+import type { Steps } from '@/services/platform/steps/steps';
+import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
+import type { FolderChild } from '@/services/storage/fileIndex/folderNode';
+import type { Total } from '@/types/storage';
+
+import type { FileFilter, QueryContext } from './fileFilter';
+import { firstFiles, type Sort } from './firstRows';
+import { listFolder } from './listFolder';
+import type { Matches } from './matches';
+import { matchFiles } from './matchFiles';
+
+export interface ListQuery {
+  filter: FileFilter;
+  sort: Sort;
+  /** Lists this folder's subfolders and own files, which stand for all that the filter matches. */
+  browsing?: string;
+  rowCount: number;
+}
+
+export interface FileList {
+  matches: Matches;
+  /** The matches outside protected folders. */
+  removable: Matches;
+  protectedPaths: string[];
+  rows: FolderChild[];
+  sort: Sort;
+  hasMore: boolean;
+  /** Null unless a folder is browsed. */
+  browsed: { subfolderIds: number[]; unnamed: Total } | null;
+}
+
+export function* fileListOf(
+  index: FileIndex,
+  query: ListQuery,
+  context: QueryContext
+): Steps<FileList> {
+  const { filter, sort, browsing, rowCount } = query;
+  const matches = yield* matchFiles(index, filter, context);
+  const isAllRemovable = context.protectedPaths.length === 0 || filter.suggestion !== undefined;
+  const removable = isAllRemovable
+    ? matches
+    : yield* matchFiles(index, { ...filter, isRemovable: true }, context);
+  const browsed =
+    browsing === undefined ? null : yield* listFolder(index, browsing, rowCount, context, matches);
+  const rows = browsed?.children ?? (yield* firstFiles(matches, sort, rowCount));
+  const allRows = browsed
+    ? browsed.files.fileCount + browsed.subfolderIds.length
+    : matches.fileCount;
+  return {
+    matches,
+    removable,
+    protectedPaths: context.protectedPaths,
+    rows,
+    sort,
+    hasMore: rows.length < allRows,
+    browsed,
+  };
+}

@@ -1,0 +1,85 @@
+import { comparePaths } from '@/services/platform/device/paths';
+import { sortInSteps } from '@/services/platform/steps/sortInSteps';
+import { inRanges, mapInSteps, type Steps } from '@/services/platform/steps/steps';
+import { nameAt } from '@/services/storage/fileIndex/filePage';
+import { folderNodeOf, type FolderChild } from '@/services/storage/fileIndex/folderNode';
+import type { FileEntry } from '@/types/storage';
+
+import { Leaders } from './leaders';
+import type { Matches, PageMatches } from './matches';
+
+export const SORTS = ['largest', 'newest', 'oldest'] as const;
+export type Sort = (typeof SORTS)[number];
+
+/** How many rows a list opens on. */
+export const FIRST_ROW_COUNT = 100;
+const PAGES_PER_STEP = 20;
+const ROWS_PER_STEP = 200;
+const FOLDERS_PER_STEP = 2000;
+
+/** Each sort puts the greatest of its keys first. No match on the page has a greater one. */
+function boundOf({ page, sizeBound }: PageMatches, sort: Sort): number {
+  if (sort === 'largest') return sizeBound;
+  page.timeRange ??= [Math.min, Math.max].map(
+    extreme => Reflect.apply(extreme, null, page.modifiedTimes) as number
+  );
+  return sort === 'newest' ? page.timeRange[1] : -page.timeRange[0];
+}
+
+function offerPage({ page, slots }: PageMatches, sort: Sort, leaders: Leaders): void {
+  leaders.offer({
+    firstId: page.firstId,
+    slots,
+    values: sort === 'largest' ? page.sizes : page.modifiedTimes,
+    parents: page.folders,
+    nameAt: slot => nameAt(page, slot),
+  });
+}
+
+/** The first few matches in order, equal ones by path. Only they become objects. */
+export function* firstFiles(
+  { index, pages }: Matches,
+  sort: Sort,
+  count: number
+): Steps<FileEntry[]> {
+  const leaders = new Leaders(index.folders, count, sort === 'oldest' ? -1 : 1);
+  const bounded = yield* mapInSteps(pages, PAGES_PER_STEP, page => ({
+    page,
+    bound: boundOf(page, sort),
+  }));
+  // With the most promising pages first, most of the others are never opened.
+  for (const { page, bound } of bounded.sort((a, b) => b.bound - a.bound)) {
+    if (bound < leaders.floor) break;
+    yield offerPage(page, sort, leaders);
+  }
+  return yield* mapInSteps(yield* leaders.ids(), ROWS_PER_STEP, id => index.entryOf(id));
+}
+
+/** The largest of the matches and of these folders, as one list. */
+export function* largestChildren(
+  matches: Matches,
+  folderIds: number[],
+  count: number
+): Steps<FolderChild[]> {
+  const { index } = matches;
+  const { bytes, parents, names } = index.folders;
+  const leaders = new Leaders(index.folders, count, 1);
+  yield* inRanges(folderIds.length, FOLDERS_PER_STEP, (start, end) =>
+    leaders.offer({
+      firstId: 0,
+      slots: folderIds.slice(start, end),
+      values: bytes,
+      parents,
+      nameAt: id => names[id],
+    })
+  );
+  const files: FolderChild[] = yield* firstFiles(matches, 'largest', count);
+  const folders = yield* mapInSteps(yield* leaders.ids(), ROWS_PER_STEP, id =>
+    folderNodeOf(index, id)
+  );
+  const children = yield* sortInSteps(
+    files.concat(folders),
+    (a, b) => b.sizeBytes - a.sizeBytes || comparePaths(a.path, b.path)
+  );
+  return children.slice(0, count);
+}

@@ -1,0 +1,170 @@
+import { eachInSteps, inRanges, type Steps } from '@/services/platform/steps/steps';
+import { isListed } from '@/services/storage/categories/visibility';
+import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
+import { REMOVED_SIZE, sizeBoundOf, type FilePage } from '@/services/storage/fileIndex/filePage';
+import { NONE } from '@/services/storage/fileIndex/folderTable';
+import { managedTreesOf } from '@/services/storage/fileIndex/managedTrees';
+
+import { timeOf } from './age';
+import { acceptsClass, type FileFilter, type QueryContext } from './fileFilter';
+import { foldedNamesOf, foldForSearch } from './foldedNames';
+import { allFiles, matchesOf, narrow, type Matches, type PageMatches } from './matches';
+import { SUGGESTION_RULES } from './suggestions';
+
+/** A filter in the form that the loop over files takes. */
+interface Predicate {
+  classMask: Uint8Array;
+  /** Null lets every folder through. */
+  folderMask: Uint8Array | null;
+  /** Not 0 at each folder that is left out, whatever `folderMask` says. */
+  barredFolders: Uint8Array | null;
+  largerThan: number;
+  modifiedFrom: number;
+  modifiedBefore: number;
+  /** Folded. Empty lets every name through. */
+  search: string;
+}
+
+const FOLDERS_PER_STEP = 20_000;
+
+function* folderMaskOf(
+  index: FileIndex,
+  filter: FileFilter,
+  { protectedPaths }: QueryContext
+): Steps<Uint8Array | null> {
+  const { folders } = index;
+  let mask: Uint8Array | null = null;
+  if (filter.inFolder !== undefined) {
+    mask = new Uint8Array(folders.length);
+    const id = folders.finder()(filter.inFolder);
+    if (id !== NONE) mask[id] = 1;
+  } else if (filter.beneath) {
+    mask = yield* folders.maskBeneath(
+      filter.beneath.map(folders.finder()).filter(id => id !== NONE)
+    );
+  }
+  if (protectedPaths.length === 0 || !(filter.isRemovable || filter.suggestion)) return mask;
+  const isProtected = yield* folders.maskBeneathPaths(protectedPaths);
+  const allowed = mask ?? new Uint8Array(folders.length).fill(1);
+  yield* inRanges(folders.length, FOLDERS_PER_STEP, (start, end) => {
+    for (let id = start; id < end; id++) if (isProtected[id]) allowed[id] = 0;
+  });
+  return allowed;
+}
+
+function* predicateOf(
+  index: FileIndex,
+  filter: FileFilter,
+  context: QueryContext
+): Steps<Predicate> {
+  const rule = filter.suggestion && SUGGESTION_RULES[filter.suggestion];
+  const { since, before = rule?.before } = filter;
+  return {
+    classMask: index.classes.maskOf(
+      fileClass =>
+        isListed(fileClass.visibility, index.scope.showHidden) &&
+        acceptsClass(filter, fileClass) &&
+        (!rule || rule.accepts(fileClass))
+    ),
+    folderMask: yield* folderMaskOf(index, filter, context),
+    barredFolders: rule && !rule.entersManagedTrees ? yield* managedTreesOf(index) : null,
+    largerThan: Math.max(
+      REMOVED_SIZE,
+      filter.largerThan ?? REMOVED_SIZE,
+      rule?.largerThan ?? REMOVED_SIZE
+    ),
+    search: foldForSearch(filter.search?.trim() ?? ''),
+    modifiedFrom: since ? timeOf(since, context.now) : -Infinity,
+    modifiedBefore: before ? timeOf(before, context.now) : Infinity,
+  };
+}
+
+/** The one test of whether a file is in a list. `ranges` are pairs of a first slot and an end. */
+function matchPage(page: FilePage, ranges: number[], predicate: Predicate): PageMatches {
+  const { sizes, classIds, modifiedTimes } = page;
+  const { classMask, largerThan, modifiedFrom, modifiedBefore, search } = predicate;
+  const { text, starts } = search ? foldedNamesOf(page) : { text: '', starts: page.nameStarts };
+  // One search of the joined names finds the next hit, so the names before it cost little.
+  let hit = text.indexOf(search);
+  // On Hermes each read of a typed array counts, and these spare three of them.
+  const isDated = modifiedFrom > -Infinity || modifiedBefore < Infinity;
+  const isEveryClassIn = [...page.largestByClass.keys()].every(classId => classMask[classId]);
+  const slots = new Uint16Array(sizes.length);
+  let count = 0;
+  let bytes = 0;
+  for (let range = 0; range < ranges.length && hit >= 0; range += 2) {
+    for (let slot = ranges[range], end = ranges[range + 1]; slot < end; slot++) {
+      if (!isEveryClassIn && !classMask[classIds[slot]]) continue;
+      const size = sizes[slot];
+      if (size <= largerThan) continue;
+      if (isDated) {
+        const time = modifiedTimes[slot];
+        if (time >= modifiedBefore || time < modifiedFrom) continue;
+      }
+      if (search) {
+        const start = starts[slot];
+        if (hit < start && (hit = text.indexOf(search, start)) < 0) break;
+        if (hit >= starts[slot + 1]) continue;
+      }
+      slots[count++] = slot;
+      bytes += size;
+    }
+  }
+  return { page, slots: slots.slice(0, count), bytes, sizeBound: sizeBoundOf(page, classMask) };
+}
+
+function rangesInFolders(
+  { batch, sizes }: FilePage,
+  { folderMask, barredFolders }: Predicate
+): number[] {
+  if (!folderMask && !barredFolders) return [0, sizes.length];
+  const { spans } = batch;
+  const ranges: number[] = [];
+  // Neighbouring folders share a range, so an edge is noted only where the answer changes.
+  let isInRange = false;
+  for (
+    let span = 0, start = 0, end = spans.length;
+    span < end;
+    start += spans[span + 1], span += 2
+  ) {
+    const folder = spans[span];
+    const isWanted = folderMask?.[folder] !== 0 && !barredFolders?.[folder];
+    if (isWanted !== isInRange) ranges.push(start);
+    isInRange = isWanted;
+  }
+  if (isInRange) ranges.push(sizes.length);
+  return ranges;
+}
+
+function* matchPages(index: FileIndex, predicate: Predicate): Steps<Matches> {
+  const found: PageMatches[] = [];
+  // No name holds a slash, and one would match across two names.
+  const pages = predicate.search.includes('/') ? [] : index.pages;
+  yield* eachInSteps(pages, 1, page => {
+    if (sizeBoundOf(page, predicate.classMask) <= predicate.largerThan) return;
+    const ranges = rangesInFolders(page, predicate);
+    if (ranges.length > 0) found.push(matchPage(page, ranges, predicate));
+  });
+  return matchesOf(index, found);
+}
+
+/** The one query: every list, total and suggestion is some use of what this returns. */
+export function* matchFiles(
+  index: FileIndex,
+  filter: FileFilter,
+  context: QueryContext
+): Steps<Matches> {
+  const matches = yield* matchPages(index, yield* predicateOf(index, filter, context));
+  const { suggestion } = filter;
+  const pick = suggestion && SUGGESTION_RULES[suggestion].pick;
+  if (!pick) return matches;
+  // It sees every candidate, so that no other filter can change which is the newest.
+  const candidates = yield* matchPages(index, yield* predicateOf(index, { suggestion }, context));
+  const picked = new Set(pick(yield* allFiles(candidates)).map(({ indexId }) => indexId));
+  return yield* narrow(
+    matches,
+    ({ firstId }) =>
+      slot =>
+        picked.has(firstId + slot)
+  );
+}

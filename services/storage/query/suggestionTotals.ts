@@ -1,0 +1,64 @@
+import { eachInSteps, type Steps } from '@/services/platform/steps/steps';
+import { isFromCamera } from '@/services/storage/categories/fileClass';
+import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
+import type { FilePage } from '@/services/storage/fileIndex/filePage';
+import { SUGGESTIONS, type Suggestion, type Total } from '@/types/storage';
+
+import type { QueryContext } from './fileFilter';
+import { matchFiles } from './matchFiles';
+
+/** The camera's files in one suggestion, or all its others. Each is a list of its own. */
+export interface SuggestionList extends Total {
+  suggestion: Suggestion;
+  fromCamera: boolean;
+}
+
+export interface SuggestionTotals {
+  each: Record<Suggestion, Total>;
+  /** Those that hold a file, largest first. */
+  lists: SuggestionList[];
+  /** Counts no file twice, and none of the camera's. */
+  overall: Total;
+  /** What the lists that make up `overall` come to beyond it, by holding the same files. */
+  repeatedBytes: number;
+}
+
+export function* suggestionTotals(
+  index: FileIndex,
+  context: QueryContext
+): Steps<SuggestionTotals> {
+  const each: Partial<Record<Suggestion, Total>> = {};
+  const lists: SuggestionList[] = [];
+  const overall = { bytes: 0, fileCount: 0 };
+  const repeated = { bytes: 0, fileCount: 0 };
+  const isCameras = index.classes.maskOf(isFromCamera);
+  const countedByPage = new Map<FilePage, Uint8Array>();
+  for (const suggestion of SUGGESTIONS) {
+    const { bytes, fileCount, pages } = yield* matchFiles(index, { suggestion }, context);
+    const cameras = { bytes: 0, fileCount: 0 };
+    yield* eachInSteps(pages, 1, ({ page, slots }) => {
+      const { sizes, classIds } = page;
+      const isCounted = countedByPage.get(page) ?? new Uint8Array(sizes.length);
+      countedByPage.set(page, isCounted);
+      for (let position = 0; position < slots.length; position++) {
+        const slot = slots[position];
+        const total = isCameras[classIds[slot]] ? cameras : isCounted[slot] ? repeated : overall;
+        isCounted[slot] = 1;
+        total.bytes += sizes[slot];
+        total.fileCount++;
+      }
+    });
+    each[suggestion] = { bytes, fileCount };
+    const others = { bytes: bytes - cameras.bytes, fileCount: fileCount - cameras.fileCount };
+    lists.push(
+      { suggestion, fromCamera: false, ...others },
+      { suggestion, fromCamera: true, ...cameras }
+    );
+  }
+  return {
+    each: each as Record<Suggestion, Total>,
+    lists: lists.filter(({ fileCount }) => fileCount > 0).sort((a, b) => b.bytes - a.bytes),
+    overall,
+    repeatedBytes: repeated.bytes,
+  };
+}

@@ -1,0 +1,172 @@
+import type { Device } from '@/services/platform/device/gateway';
+import {
+  fileNamesOf,
+  prefixOf,
+  readBundle,
+  removeOtherBundles,
+  writeBundle,
+  type BundleContent,
+} from '@/services/platform/records/bundles';
+import type { RecordStore } from '@/services/platform/records/recordStore';
+import {
+  savedIndexSchema,
+  type Bundle,
+  type SavedIndexRecord,
+} from '@/services/platform/records/schemas';
+import { runToEnd } from '@/services/platform/steps/steps';
+import { sumOf } from '@/services/platform/sums';
+import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
+import type { FilePage } from '@/services/storage/fileIndex/filePage';
+
+import { decodeSegment, encodeSegment, splitIntoSegments } from './segments';
+
+interface Segment {
+  pages: FilePage[];
+  bundle?: Bundle;
+}
+
+const PREFIX = 'index:';
+
+function bundlesOf(record: SavedIndexRecord | undefined): Bundle[] {
+  return record ? [record.seal, ...(record.segments ?? [])] : [];
+}
+
+/**
+ * Each volume's index in the app's private files. An index counts only while its record and all
+ * its files are there. A volume's calls must not overlap.
+ */
+export class IndexStore {
+  private readonly saved = new Map<string, SavedIndexRecord>();
+  /** By volume, the index whose segments are in files, so that only changed ones are written. */
+  private readonly written = new Map<string, { index: FileIndex; segments: Segment[] }>();
+
+  constructor(
+    private readonly device: Device,
+    private readonly records: RecordStore
+  ) {}
+
+  get all(): SavedIndexRecord[] {
+    return [...this.saved.values()];
+  }
+
+  recordOf(volumeId: string): SavedIndexRecord | undefined {
+    return this.saved.get(volumeId);
+  }
+
+  /** Reads the records, and deletes whatever a save or a withdrawal left half done. */
+  async open(): Promise<void> {
+    const stored = await this.records.read(await this.records.keysWith(PREFIX), savedIndexSchema);
+    const present = await removeOtherBundles(this.device, 'index-', stored.flatMap(bundlesOf));
+    for (const record of stored) {
+      this.saved.set(record.volumeId, record);
+      const isWhole = bundlesOf(record)
+        .flatMap(fileNamesOf)
+        .every(name => present.has(name));
+      if (!isWhole) await this.drop(record.volumeId);
+    }
+  }
+
+  /** Fills an empty index. Throws if a file is damaged. */
+  async load(
+    { volumeId, segments: bundles, seal }: SavedIndexRecord,
+    index: FileIndex
+  ): Promise<void> {
+    const { device } = this;
+    const read = (bundle: Bundle): Promise<BundleContent> => readBundle(device, bundle);
+    const queue = [...(bundles ?? []), seal];
+    const segments: Segment[] = [];
+    let content = await read(queue[0]);
+    for (let position = 1; position < queue.length; position++) {
+      const firstPage = index.pages.length;
+      // The next segment travels while this one is indexed.
+      [content] = await Promise.all([
+        read(queue[position]),
+        runToEnd(
+          decodeSegment(content, batch => index.add(batch)),
+          device
+        ),
+      ]);
+      segments.push({ pages: index.pages.slice(firstPage), bundle: queue[position - 1] });
+    }
+    await runToEnd(index.folders.rollUp(), device);
+    content.numbers.forEach(folder => index.removeFolder(folder));
+    for (const page of index.pages) page.isUnsaved = false;
+    this.written.set(volumeId, { index, segments });
+  }
+
+  /** Writes the segments that changed. If that fails, what was saved before stays as it is. */
+  async save(volumeId: string, snapshotId: string, index: FileIndex | null): Promise<boolean> {
+    const prefix = prefixOf('index', volumeId);
+    const isSaved = await this.write(volumeId, index).then(
+      files => this.commit({ volumeId, snapshotId, lastSeenAt: Date.now(), ...files }),
+      () => false
+    );
+    if (!isSaved) this.written.delete(volumeId);
+    await removeOtherBundles(this.device, prefix, bundlesOf(this.saved.get(volumeId)));
+    return isSaved;
+  }
+
+  async markSeen(volumeId: string): Promise<void> {
+    const record = this.saved.get(volumeId);
+    if (record) await this.commit({ ...record, lastSeenAt: Date.now() });
+  }
+
+  /**
+   * Until the next save, a launch finds no index. This only deletes, so it works on a full disk,
+   * and either deletion is enough. The segments stay for that save to use.
+   */
+  async withdraw(volumeId: string): Promise<void> {
+    const record = this.saved.get(volumeId);
+    if (!record) return;
+    this.saved.delete(volumeId);
+    const sealFiles = fileNamesOf(record.seal).map(name => this.device.privateFiles.remove(name));
+    await Promise.allSettled([this.records.remove([PREFIX + volumeId]), ...sealFiles]);
+  }
+
+  async drop(volumeId: string): Promise<void> {
+    await this.withdraw(volumeId);
+    this.written.delete(volumeId);
+    await removeOtherBundles(this.device, prefixOf('index', volumeId), []);
+  }
+
+  private async write(
+    volumeId: string,
+    index: FileIndex | null
+  ): Promise<Pick<SavedIndexRecord, 'segments' | 'seal'>> {
+    const { device } = this;
+    const segments = index && (await this.writeSegments(volumeId, index));
+    const numbers = new Float64Array(index?.removedFolders ?? []);
+    return {
+      segments,
+      seal: await writeBundle(device, prefixOf('index', volumeId), { text: '', numbers }),
+    };
+  }
+
+  private async writeSegments(volumeId: string, index: FileIndex): Promise<Bundle[]> {
+    const known = this.written.get(volumeId);
+    const earlier = known?.index === index ? known.segments : [];
+    // Added pages fill up the last segment, so that each small change does not make a file.
+    const closed = earlier.slice(0, -1);
+    const rest = splitIntoSegments(index.pages.slice(sumOf(closed, ({ pages }) => pages.length)));
+    const segments = closed.concat(
+      rest.map((pages, position) => ({ pages, bundle: earlier[closed.length + position]?.bundle }))
+    );
+    this.written.set(volumeId, { index, segments });
+    const bundles: Bundle[] = [];
+    for (const segment of segments) {
+      if (!segment.bundle || segment.pages.some(page => page.isUnsaved)) {
+        const content = await runToEnd(encodeSegment(segment.pages), this.device);
+        segment.bundle = await writeBundle(this.device, prefixOf('index', volumeId), content);
+        for (const page of segment.pages) page.isUnsaved = false;
+      }
+      bundles.push(segment.bundle);
+    }
+    return bundles;
+  }
+
+  private async commit(record: SavedIndexRecord): Promise<boolean> {
+    const isSaved = await this.records.write(PREFIX + record.volumeId, record);
+    if (isSaved) this.saved.set(record.volumeId, record);
+    return isSaved;
+  }
+}

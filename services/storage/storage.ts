@@ -1,0 +1,29 @@
+import type { PlatformServices } from '@/services/platform/platform';
+
+import { ChangeFeed } from './changes/changeFeed';
+import { ProtectedFolders } from './protection/protectedFolders';
+import { IndexStore } from './savedIndex/indexStore';
+import { ScanHistory } from './scan/scanHistory';
+
+/** What the app knows of the files. Nothing here changes one. */
+export interface StorageServices extends PlatformServices {
+  protectedFolders: ProtectedFolders;
+  scans: ScanHistory;
+  indexStore: IndexStore;
+  changes: ChangeFeed;
+}
+
+export function createStorage(platform: PlatformServices): StorageServices {
+  const { device, records, volumes, access, notices } = platform;
+  const protectedFolders = new ProtectedFolders(device, records, volumes, access);
+  const changes = new ChangeFeed(() => volumes.refresh());
+  changes.subscribe({ apply: () => protectedFolders.saveIfUnsaved() });
+  changes.subscribe(protectedFolders.tracker);
+  return {
+    ...platform,
+    protectedFolders,
+    scans: new ScanHistory(device, records, notices),
+    indexStore: new IndexStore(device, records),
+    changes,
+  };
+}
