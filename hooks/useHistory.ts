@@ -21,7 +21,7 @@ export interface History {
 }
 
 async function remove(entries: HistoryEntry[]): Promise<void> {
-  await services.cleaner.deleteEntries(entries.filter(isCleanup));
+  await services.history.deleteEntries(entries.filter(isCleanup));
   if (!entries.some(isShred)) return;
   await services.shredHistory.deleteEntries(entries.filter(isShred));
   // The Shredder's last result names a file too.
@@ -35,7 +35,7 @@ export function useHistory(onFailure: () => void): History {
   useFocusEffect(useCallback(() => void services.shredHistory.recheckFlags().catch(() => {}), []));
   return {
     shreds: useStore(services.shredHistory.jobs.state, ({ items }) => items),
-    cleanups: useStore(services.cleaner.jobs.state, ({ items }) => items),
+    cleanups: useStore(services.history.jobs.state, ({ items }) => items),
     remove: mutate,
     error: error && reasonOf(error),
   };

@@ -1,15 +1,15 @@
 import { useEffect } from 'react';
 import { create, useStore } from 'zustand';
 
-import type { CleanupProgress, CleanupSummary } from '@/services/operations/runner/account';
+import type { OperationProgress, OperationResult } from '@/services/operations/runner/account';
 import { Review, type ReviewState } from '@/services/operations/selection/review';
 import type { Selection } from '@/services/operations/selection/selection';
 
 import { services } from './appServices';
 import { useProgress, useTask, type TaskControls } from './useTask';
 
-/** The one sheet shows a review, or the latest cleanup: its progress, then its result. */
-export type SheetSubject = Review | 'cleanup' | null;
+/** The one sheet shows a review, or the latest operation: its progress, then its result. */
+export type SheetSubject = Review | 'operation' | null;
 
 const useSheet = create(() => ({
   subject: null as SheetSubject,
@@ -37,11 +37,11 @@ async function review(selection: Selection): Promise<void> {
 
 /** Opens the Review sheet, the only way to a removal. */
 export function openReview(selection: Selection): void {
-  services.cleaner.task.reset();
+  services.runner.task.reset();
   review(selection).catch((error: unknown) => useSheet.setState({ error }));
 }
 
-export const showCleanup = (): void => show('cleanup');
+export const showOperation = (): void => show('operation');
 export const closeSheet = (): void => show(null);
 
 /** Goes up each time that the sheet closes. */
@@ -53,8 +53,8 @@ export function useSheetSubject(): SheetSubject {
   // A result always takes the sheet, also from a review whose files that cleanup may have removed.
   useEffect(
     () =>
-      services.cleaner.task.state.subscribe(
-        ({ result }, before) => result && result !== before.result && showCleanup()
+      services.runner.task.state.subscribe(
+        ({ result }, before) => result && result !== before.result && showOperation()
       ),
     []
   );
@@ -67,20 +67,20 @@ export function useIsLockHeld(): boolean {
   return useStore(services.lock.state, ({ isHeld }) => isHeld);
 }
 
-export function useCleanup(): TaskControls<Review, CleanupSummary> {
-  return useTask(services.cleaner.task, (confirmed: Review) =>
+export function useOperation(): TaskControls<Review, OperationResult> {
+  return useTask(services.runner.task, (confirmed: Review) =>
     confirmed
       .confirm(plan => {
-        showCleanup();
-        return services.cleaner.confirm(plan);
+        showOperation();
+        return services.runner.confirm(plan);
       })
       // Nothing was tried, so what was confirmed comes back for review, with the reason.
       .catch(() => useSheet.getState().subject && review(confirmed.selection))
   );
 }
 
-export function useCleanupProgress(): CleanupProgress | null {
-  return useProgress(services.cleaner.task);
+export function useOperationProgress(): OperationProgress | null {
+  return useProgress(services.runner.task);
 }
 
 /** Draws again whenever a tick changes. */

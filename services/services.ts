@@ -1,5 +1,5 @@
 import { createOperations, type OperationServices } from '@/services/operations/operations';
-import { Cleaner } from '@/services/operations/runner/runner';
+import { Runner } from '@/services/operations/runner/runner';
 import type { Device } from '@/services/platform/device/gateway';
 import { createPlatform } from '@/services/platform/platform';
 import { openSavedScans } from '@/services/storage/scan/openSavedScans';
@@ -26,7 +26,7 @@ export interface VolumeTools {
 }
 
 export interface Services extends OperationServices {
-  cleaner: Cleaner;
+  runner: Runner;
   shredder: Shredder;
   shredHistory: ShredHistory;
   toolsFor(volume: Volume): VolumeTools;
@@ -38,24 +38,25 @@ export interface Services extends OperationServices {
 }
 
 export function createServices(device: Device): Services {
-  const core = createOperations(createStorage(createPlatform(device)));
+  const shared = createOperations(createStorage(createPlatform(device)));
   const toolsByVolume = new Map<string, VolumeTools>();
-  const cleaner = new Cleaner(core);
-  const shredHistory = new ShredHistory(core, cleaner);
-  core.records.makeRoom = bytes => makeRoom(bytes, core, cleaner.jobs, shredHistory.jobs);
+  const runner = new Runner(shared);
+  const shredHistory = new ShredHistory(shared);
+  shared.records.makeRoom = bytes =>
+    makeRoom(bytes, shared, shared.history.jobs, shredHistory.jobs);
 
   function toolsFor(volume: Volume): VolumeTools {
     const key = `${volume.id}:${volume.root}`;
     let tools = toolsByVolume.get(key);
     if (!tools) {
-      const shown = new ShownScan(core, volume);
-      const scanner = new Scanner(core, shown);
+      const shown = new ShownScan(shared, volume);
+      const scanner = new Scanner(shared, shown);
       tools = {
         shown,
         scanner,
-        duplicates: new DuplicateFinder(core, scanner),
-        emptyFolders: new EmptyFolderFinder(core, scanner),
-        cache: new CacheFinder(core, volume),
+        duplicates: new DuplicateFinder(shared, scanner),
+        emptyFolders: new EmptyFolderFinder(shared, scanner),
+        cache: new CacheFinder(shared, volume),
       };
       toolsByVolume.set(key, tools);
     }
@@ -64,43 +65,43 @@ export function createServices(device: Device): Services {
 
   /** A card keeps its tools after it is pulled, so a job that it cut short is still accounted for. */
   function greetVolumes(): void {
-    for (const volume of core.volumes.mounted) void toolsFor(volume).shown.markSeen();
+    for (const volume of shared.volumes.mounted) void toolsFor(volume).shown.markSeen();
   }
 
   /** Other apps rename folders while this one is closed, behind them or without access. */
   function followProtectedFolders(): void {
-    if (core.access.state.getState().status !== 'granted') return;
-    for (const volume of core.volumes.mounted) toolsFor(volume).shown.followProtectedFolders();
+    if (shared.access.state.getState().status !== 'granted') return;
+    for (const volume of shared.volumes.mounted) toolsFor(volume).shown.followProtectedFolders();
   }
 
   return {
-    ...core,
-    cleaner,
+    ...shared,
+    runner,
     shredHistory,
-    shredder: new Shredder(core, shredHistory.jobs),
+    shredder: new Shredder(shared, shredHistory.jobs),
     toolsFor,
-    clearAppCaches: () => clearAppCaches(core),
+    clearAppCaches: () => clearAppCaches(shared),
 
     async launch() {
       // Only these can fail, so they come first, and a failed launch can be tried again.
-      await Promise.all([core.volumes.refresh(), core.access.load()]);
+      await Promise.all([shared.volumes.refresh(), shared.access.load()]);
       const stored = [
-        core.preferences,
-        core.protectedFolders,
-        core.errorLog.entries,
-        cleaner,
+        shared.preferences,
+        shared.protectedFolders,
+        shared.errorLog.entries,
+        shared.history,
         shredHistory,
       ];
-      await Promise.all([...stored.map(service => service.load()), openSavedScans(core)]);
-      if (core.access.state.getState().status === 'granted') await core.guard.restoreNames();
-      core.volumes.state.subscribe(greetVolumes);
+      await Promise.all([...stored.map(service => service.load()), openSavedScans(shared)]);
+      if (shared.access.state.getState().status === 'granted') await shared.guard.restoreNames();
+      shared.volumes.state.subscribe(greetVolumes);
       greetVolumes();
-      core.access.state.subscribe(followProtectedFolders);
+      shared.access.state.subscribe(followProtectedFolders);
       followProtectedFolders();
     },
 
     async resume() {
-      await Promise.all([core.access.recheck(), core.volumes.refresh()]);
+      await Promise.all([shared.access.recheck(), shared.volumes.refresh()]);
       followProtectedFolders();
     },
   };

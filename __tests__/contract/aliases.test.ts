@@ -2,7 +2,7 @@ import { execFileSync, spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 
 import { programPath } from '@/scripts/lib/programs';
-import { planForFiles } from '@/services/operations/plan/plan';
+import { planToDelete } from '@/services/operations/plan/plan';
 
 import { groupsOf } from '../support/duplicates';
 import { LONG_AGO, withInodesByPath } from '../support/phone';
@@ -96,8 +96,8 @@ function canMount() {
       const [{ sha256, ...facts }] = await engine.hashFiles('plan', [path]);
       const twinOf = { sha256, keptCopies: [{ ...facts, path: keptPath }] };
 
-      const { failures } = await phone.app.cleaner.confirm(
-        planForFiles('duplicates', [{ ...facts, path, twinOf }])
+      const { failures } = await phone.app.runner.confirm(
+        planToDelete('duplicates', [{ ...facts, path, twinOf }])
       );
       expect(failures).toEqual([{ path, reason: 'KEPT_COPY_IS_SAME_FILE' }]);
       expect(fs.readdirSync(folder.at('DCIM'))).toEqual(['only.jpg']);
@@ -162,7 +162,7 @@ describe('when a folder becomes a link to DCIM', () => {
     const { folder, phone } = real;
     const [{ files }] = await phone.tools.cache.find();
     phone.onCall('unlinkFiles', 1, swapInLink);
-    const { failures } = await phone.app.cleaner.confirm(planForFiles('cache', files));
+    const { failures } = await phone.app.runner.confirm(planToDelete('cache', files));
     expect([failures[0].reason, folder.has('DCIM/a.jpg')]).toEqual(['LINKED', true]);
   });
 

@@ -44,7 +44,7 @@ test('a name that is not UTF-8 is counted, and no other file is removed in its p
   expect(summary.failures[0].reason).toBe('GARBLED_NAME');
   expect([fs.existsSync(garbled), folder.has('a\uFFFD.jpg')]).toEqual([true, true]);
 
-  expect((await phone.remove('a\uFFFD.jpg')).removedCount).toBe(1);
+  expect((await phone.remove('a\uFFFD.jpg')).doneCount).toBe(1);
   expect(fs.existsSync(garbled)).toBe(true);
 });
 
@@ -53,7 +53,7 @@ test('an unchanged file dated 2046 is removed', async () => {
   folder.write('future.txt');
   folder.setModified('future.txt', Date.UTC(2046, 5, 1, 12, 0, 0, 999));
   await phone.scan();
-  expect((await phone.remove('future.txt')).removedCount).toBe(1);
+  expect((await phone.remove('future.txt')).doneCount).toBe(1);
 });
 
 test('an edit of the same size within the same second is a change', async () => {
@@ -73,11 +73,11 @@ test('Stop in the middle of reading a 50 GB duplicate ends the cleanup, and the 
       .map(name => folder.write(name, 50e9))
       .map(async path => ({ path, ...(await phone.device.engine.inspectFile(path)) }))
   );
-  phone.onCall('hashFiles', 1, () => void setTimeout(() => phone.app.cleaner.task.cancel(), 50));
+  phone.onCall('hashFiles', 1, () => void setTimeout(() => phone.app.runner.task.cancel(), 50));
   const files = [{ ...spare, twinOf: { sha256: 'never reached', keptCopies: [kept] } }];
-  expect(await phone.app.cleaner.confirm({ tool: 'duplicates', files, folders: [] })).toMatchObject(
-    { stoppedBy: 'CANCELLED', failures: [] }
-  );
+  expect(
+    await phone.app.runner.confirm({ action: 'delete', tool: 'duplicates', files, folders: [] })
+  ).toMatchObject({ stoppedBy: 'CANCELLED', failures: [] });
   expect(folder.has('spare.mkv')).toBe(true);
 });
 

@@ -48,7 +48,7 @@ test('a file that refuses removal is a failure with its reason', async () => {
   setMode('locked', 0o555);
   await phone.scan();
   expect(await phone.remove('a.txt', 'locked/c.txt', 'b.txt')).toMatchObject({
-    removedCount: 2,
+    doneCount: 2,
     freedBytes: 8,
     failures: [{ path: folder.at('locked/c.txt'), reason: 'DENIED' }],
   });

@@ -66,7 +66,7 @@ describe('after Android has frozen the app for an hour', () => {
     await phone.scan();
     freezeAt('unlinkFiles', 5, () => folder.write('1499.pdf', 'a new draft'));
     expect(await phone.remove(...names)).toMatchObject({
-      removedCount: 1499,
+      doneCount: 1499,
       failures: [{ reason: 'CHANGED' }],
       stoppedBy: null,
     });

@@ -56,9 +56,9 @@ test('a copy of every content survives any sequence of choices, stale plans incl
           if (kind === 'rule') duplicates.setKeepRule(first % 2 ? 'newest' : 'original');
           if (kind === 'search') await duplicates.find();
           if (kind === 'confirm' && plans.length > 0)
-            await phone.app.cleaner.confirm(plans[first % plans.length]);
+            await phone.app.runner.confirm(plans[first % plans.length]);
         }
-        for (const plan of plans) await phone.app.cleaner.confirm(plan);
+        for (const plan of plans) await phone.app.runner.confirm(plan);
         expect(contents()).toEqual(before);
       }
     ),

@@ -1,4 +1,4 @@
-import { planForFiles } from '@/services/operations/plan/plan';
+import { planToDelete } from '@/services/operations/plan/plan';
 import { DeviceError } from '@/services/platform/device/errors';
 import { runAtOnce } from '@/services/platform/steps/steps';
 import { createServices } from '@/services/services';
@@ -43,7 +43,7 @@ async function runEveryJob(phone, confirmed) {
   const { app } = phone;
   const confirm = plan => {
     plan.files.forEach(file => confirmed.add(phone.relative(file)));
-    return app.cleaner.confirm(plan);
+    return app.runner.confirm(plan);
   };
   const steps = [
     () => app.launch().catch(() => app.launch()),
@@ -53,13 +53,14 @@ async function runEveryJob(phone, confirmed) {
     async () => confirm(await phone.tools.duplicates.find().then(() => planOf(phone))),
     () =>
       confirm({
+        action: 'delete',
         tool: 'emptyFolders',
         files: [],
         folders: runAtOnce(findEmptyFolders(phone.index, [])).map(row => row.path),
       }),
     async () =>
       confirm(
-        planForFiles(
+        planToDelete(
           'cache',
           (await phone.tools.cache.find()).flatMap(item => item.files)
         )
@@ -111,7 +112,7 @@ async function runWithFault(kind, faultAt) {
 }
 
 function expectAtRest({ app }) {
-  const jobs = [app.scans.snapshots, app.cleaner.jobs, app.shredHistory.jobs].flatMap(
+  const jobs = [app.scans.snapshots, app.history.jobs, app.shredHistory.jobs].flatMap(
     ({ items }) => items
   );
   expect(
@@ -121,7 +122,7 @@ function expectAtRest({ app }) {
     .flatMap(volume => Object.values(app.toolsFor(volume)))
     .filter(({ task }) => task);
   expect(
-    [app.cleaner, app.shredder, ...tools].filter(({ task }) => task.state.getState().progress)
+    [app.runner, app.shredder, ...tools].filter(({ task }) => task.state.getState().progress)
   ).toEqual([]);
   expect(app.lock.state.getState().isHeld).toBe(false);
 }

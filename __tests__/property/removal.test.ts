@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { planForFiles } from '@/services/operations/plan/plan';
+import { planToDelete } from '@/services/operations/plan/plan';
 import { runAtOnce } from '@/services/platform/steps/steps';
 import { isFolder } from '@/services/storage/fileIndex/folderNode';
 import { listFolder } from '@/services/storage/query/listFolder';
@@ -65,15 +65,13 @@ const ACTIONS = {
     const files = picked(phone.find(), numbers).map((file, i) =>
       i % 2 ? file : { ...file, indexId: 0 }
     );
-    expect((await phone.app.cleaner.confirm(planForFiles('dashboard', files))).failures).toEqual(
-      []
-    );
+    expect((await phone.app.runner.confirm(planToDelete('dashboard', files))).failures).toEqual([]);
     return files.map(phone.relative);
   },
   async removeFolders(phone, numbers) {
     const { rows, selection } = emptyFoldersOf(phone);
     selection.set(picked(rows, numbers), true);
-    expect((await phone.app.cleaner.confirm(runAtOnce(selection.plan()))).failures).toEqual([]);
+    expect((await phone.app.runner.confirm(runAtOnce(selection.plan()))).failures).toEqual([]);
   },
   // Also files that the scan did not see.
   async shred(phone, numbers) {
@@ -89,8 +87,8 @@ const ACTIONS = {
     return paths;
   },
   async removeDuringScan(phone, numbers) {
-    const plan = planForFiles('dashboard', picked(phone.find(), numbers));
-    phone.onCall('nextBatch', 2, () => phone.app.cleaner.confirm(plan));
+    const plan = planToDelete('dashboard', picked(phone.find(), numbers));
+    phone.onCall('nextBatch', 2, () => phone.app.runner.confirm(plan));
     await phone.scan();
     return plan.files.map(phone.relative);
   },
@@ -126,7 +124,8 @@ test('removing empty folders never loses a file, even one that arrives after the
       if (rows.length > 0)
         latePicks.forEach(pick => phone.add(`${phone.relative(rows[pick % rows.length])}/late`));
       const before = phone.contents();
-      await phone.app.cleaner.confirm({
+      await phone.app.runner.confirm({
+        action: 'delete',
         tool: 'emptyFolders',
         files: [],
         folders: rows.map(({ path }) => path),

@@ -141,7 +141,7 @@ const STEPS = {
         const summary = await sheet.review.confirm(plan => {
           carriedOut = plan.files.map(phone.relative);
           plans.push(plan);
-          return phone.app.cleaner.confirm(plan);
+          return phone.app.runner.confirm(plan);
         });
         expect(carriedOut.sort()).toEqual([...model.ticked].sort());
         for (const path of carriedOut)

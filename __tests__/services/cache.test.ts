@@ -1,4 +1,4 @@
-import { planForFiles } from '@/services/operations/plan/plan';
+import { planToDelete } from '@/services/operations/plan/plan';
 
 import { launchWith, scanned } from '../support/phone';
 
@@ -22,8 +22,8 @@ const TREE = {
 };
 const FILES = Object.fromEntries(Object.keys(TREE).map(path => [path, 10]));
 const clear = (phone, items) =>
-  phone.app.cleaner.confirm(
-    planForFiles(
+  phone.app.runner.confirm(
+    planToDelete(
       'cache',
       items.flatMap(item => item.files)
     )

@@ -7,14 +7,14 @@ import { matchFiles } from '@/services/storage/query/matchFiles';
 import { CARD, GB, LONG_AGO, manyFiles, MB, scanned } from '../support/phone';
 
 const THREE = { 'a.pdf': 1, 'locked/b.pdf': 2, 'c.pdf': 4 };
-const jobOf = phone => phone.app.cleaner.jobs.items[0];
+const jobOf = phone => phone.app.history.jobs.items[0];
 
 test('category, folder, list, free space and MediaStore update with no rescan', async () => {
   const phone = await scanned({ 'DCIM/a.jpg': 5 * MB, 'DCIM/b.jpg': MB });
   const freeBefore = phone.snapshot.freeBytes;
   phone.onCall('startWalk', 1, () => Promise.reject(new Error('No rescan is expected')));
   expect(await phone.remove('DCIM/a.jpg')).toMatchObject({
-    removedCount: 1,
+    doneCount: 1,
     freedBytes: 5 * MB,
     failures: [],
   });
@@ -49,7 +49,7 @@ test('of three files, one that refuses is a failure with its reason', async () =
   const phone = await scanned(THREE);
   phone.node('locked').refuses = 'writing';
   expect(await phone.remove(...Object.keys(THREE))).toMatchObject({
-    removedCount: 2,
+    doneCount: 2,
     freedBytes: 5,
     failures: [{ path: phone.at('locked/b.pdf'), reason: 'DENIED' }],
   });
@@ -83,7 +83,7 @@ test('a full disk blocks neither a scan nor a cleanup', async () => {
     Promise.reject(new Error('database or disk is full'));
   phone.add('a.pdf', 7);
   await phone.scan();
-  expect(await phone.remove('a.pdf')).toMatchObject({ removedCount: 1, freedBytes: 7 });
+  expect(await phone.remove('a.pdf')).toMatchObject({ doneCount: 1, freedBytes: 7 });
   expect([phone.listed('documents'), phone.notices]).toEqual([
     [],
     [expect.stringMatching(/could not be saved/)],
@@ -92,24 +92,24 @@ test('a full disk blocks neither a scan nor a cleanup', async () => {
 
 test('a double tap runs once, and a second job is refused while one runs', async () => {
   const phone = await scanned(THREE);
-  const { cleaner, shredder } = phone.app;
+  const { runner, shredder } = phone.app;
   const target = await phone.choose('c.pdf');
   const plan = phone.planFor('a.pdf');
   const outcomes = await Promise.allSettled([
-    cleaner.confirm(plan),
-    cleaner.confirm(plan),
+    runner.confirm(plan),
+    runner.confirm(plan),
     phone.remove('c.pdf'),
     shredder.shred({ target, passes: 1, typed: 'SHRED' }),
   ]);
   const busy = expect.stringMatching(/^Another removal/);
-  expect(outcomes.map(({ value, reason }) => value?.removedCount ?? reason.message)).toEqual([
+  expect(outcomes.map(({ value, reason }) => value?.doneCount ?? reason.message)).toEqual([
     1,
     1,
     busy,
     busy,
   ]);
-  expect([cleaner.jobs.items.length, phone.has('c.pdf')]).toEqual([1, true]);
-  expect((await phone.remove('c.pdf')).removedCount).toBe(1);
+  expect([phone.app.history.jobs.items.length, phone.has('c.pdf')]).toEqual([1, true]);
+  expect((await phone.remove('c.pdf')).doneCount).toBe(1);
 });
 
 /** Calls `act` just after the first call that unlinks, before its answer arrives. */
@@ -131,11 +131,11 @@ async function afterFirstUnlink(phone, act) {
 
 test.each([
   ['ACCESS_REMOVED', phone => (phone.system.granted = false)],
-  ['CANCELLED', phone => phone.app.cleaner.task.cancel()],
+  ['CANCELLED', phone => phone.app.runner.task.cancel()],
 ])('after %s no further file goes, and what went is accounted for', async (stoppedBy, stop) => {
   const phone = await scanned(THREE);
   await afterFirstUnlink(phone, () => stop(phone));
-  const result = { stoppedBy, removedCount: 1, freedBytes: 1, failures: [] };
+  const result = { stoppedBy, doneCount: 1, freedBytes: 1, failures: [] };
   expect(await phone.remove(...Object.keys(THREE))).toMatchObject({ ...result, alreadyGone: [] });
   expect(jobOf(await phone.launch())).toMatchObject({ ...result, status: 'partial' });
   expect([phone.listed('documents'), Object.keys(phone.contents())]).toEqual([
@@ -168,7 +168,7 @@ test('History keeps the main folders and the first failures of a cleanup', async
   const job = jobOf(await phone.launch());
   expect(job).toMatchObject({
     itemCount: 18,
-    removedCount: 10,
+    doneCount: 10,
     failedCount: 8,
     failures: { length: 5 },
     folders: { length: 3 },
@@ -182,8 +182,8 @@ test('History keeps the main folders and the first failures of a cleanup', async
   phone.node('locked').refuses = undefined;
   await phone.app.shredHistory.deleteEntries([await phone.shred('locked/0.pdf')]);
   expect(phone.storedText).not.toContain('/0.pdf');
-  await phone.app.cleaner.deleteEntries([job]);
-  expect((await phone.launch()).app.cleaner.jobs.items).toEqual([]);
+  await phone.app.history.deleteEntries([job]);
+  expect((await phone.launch()).app.history.jobs.items).toEqual([]);
 });
 
 test.each([
@@ -197,7 +197,10 @@ test.each([
     'DCIM/Screenshots/a.png': 1,
   });
   const overview = runAtOnce(
-    overviewOf({ tool, files: phone.find(), folders: [] }, phone.app.volumes.mounted)
+    overviewOf(
+      { action: 'delete', tool, files: phone.find(), folders: [] },
+      phone.app.volumes.mounted
+    )
   );
   expect([overview.cameraCount, overview.folders.map(({ fileCount }) => fileCount)]).toEqual([
     cameraCount,
@@ -208,7 +211,7 @@ test.each([
 test('a file removed while a scan runs is not in that scan’s results', async () => {
   const phone = await scanned(THREE);
   const plan = phone.planFor('a.pdf');
-  phone.onCall('nextBatch', 2, () => phone.app.cleaner.confirm(plan));
+  phone.onCall('nextBatch', 2, () => phone.app.runner.confirm(plan));
   expect(await phone.scan()).toMatchObject({ fileCount: 2, usedBytes: 6 });
   expect(phone.listed('documents')).toEqual(['c.pdf', 'locked/b.pdf']);
 });
@@ -217,7 +220,7 @@ test('MediaStore hears of removals in batches', async () => {
   const phone = await scanned(manyFiles(450, i => `.thumbnails/${i}.jpg`));
   const notify = jest.spyOn(phone.device, 'notifyMediaStore');
   const [{ files }] = await phone.tools.cache.find();
-  await phone.app.cleaner.confirm({ tool: 'cache', files, folders: [] });
+  await phone.app.runner.confirm({ action: 'delete', tool: 'cache', files, folders: [] });
   expect(notify.mock.calls.map(([paths]) => paths.length)).toEqual([200, 200, 50]);
 });
 
@@ -267,7 +270,7 @@ describe('figures stay true', () => {
     });
     await phone.launch();
     const [{ files }] = await phone.tools.cache.find();
-    await phone.app.cleaner.confirm({ tool: 'cache', files, folders: [] });
+    await phone.app.runner.confirm({ action: 'delete', tool: 'cache', files, folders: [] });
     expect((await phone.launch()).snapshot).toMatchObject({ fileCount: 1, usedBytes: 7 });
   });
 
@@ -292,9 +295,9 @@ describe('figures stay true', () => {
       runAtOnce(allFiles(runAtOnce(matchFiles(shown.state.getState().index, {}, phone.context))));
     const files = listed();
     expect(
-      await phone.app.cleaner.confirm({ tool: 'dashboard', files, folders: [] })
+      await phone.app.runner.confirm({ action: 'delete', tool: 'dashboard', files, folders: [] })
     ).toMatchObject({
-      removedCount: 1,
+      doneCount: 1,
       stoppedBy: 'VOLUME_REMOVED',
       alreadyGone: [],
     });
@@ -310,7 +313,7 @@ test('used space is measured after a cleanup, and not worked out from what went'
   const phone = await scanned({ 'Movies/a.mp4': 5 * GB, 'DCIM/.thumbnails/old': 1 });
   phone.add('DCIM/.thumbnails/new', 2 * GB);
   const files = (await phone.tools.cache.find()).flatMap(item => item.files);
-  await phone.app.cleaner.confirm({ tool: 'cache', files, folders: [] });
+  await phone.app.runner.confirm({ action: 'delete', tool: 'cache', files, folders: [] });
   expect(phone.snapshot.usedBytes).toBe(5 * GB);
 
   phone.tree.put(phone.at('Films/a.mp4'), phone.node('Movies/a.mp4'));
@@ -326,7 +329,9 @@ test('a card that was pulled before Confirm stops the cleanup with that reason',
   phone.pullCard();
   await phone.app.resume();
   const files = [{ path: `${CARD}/a.txt`, sizeBytes: 6, modifiedAt: LONG_AGO }];
-  expect(await phone.app.cleaner.confirm({ tool: 'dashboard', files, folders: [] })).toMatchObject({
+  expect(
+    await phone.app.runner.confirm({ action: 'delete', tool: 'dashboard', files, folders: [] })
+  ).toMatchObject({
     stoppedBy: 'VOLUME_REMOVED',
     failures: [],
   });
@@ -340,7 +345,7 @@ test('a folder that stays for a changed file is not said to hold unseen items', 
     stayingFolders: [],
   };
   phone.node('Trip/a.jpg').modifiedAt += 5000;
-  expect(await phone.app.cleaner.confirm(plan)).toMatchObject({
+  expect(await phone.app.runner.confirm(plan)).toMatchObject({
     stayedFolders: [],
     failures: [{ path: phone.at('Trip/a.jpg'), reason: 'CHANGED' }],
   });
@@ -348,10 +353,15 @@ test('a folder that stays for a changed file is not said to hold unseen items', 
 
 test('after Stop no further folder is begun', async () => {
   const phone = await scanned({ 'a/b/': 0 });
-  phone.onCall('removeEmptyFolder', 1, () => phone.app.cleaner.task.cancel());
-  const plan = { tool: 'emptyFolders', files: [], folders: ['a', 'a/b'].map(phone.at) };
-  expect(await phone.app.cleaner.confirm(plan)).toMatchObject({
-    removedCount: 1,
+  phone.onCall('removeEmptyFolder', 1, () => phone.app.runner.task.cancel());
+  const plan = {
+    action: 'delete',
+    tool: 'emptyFolders',
+    files: [],
+    folders: ['a', 'a/b'].map(phone.at),
+  };
+  expect(await phone.app.runner.confirm(plan)).toMatchObject({
+    doneCount: 1,
     stoppedBy: 'CANCELLED',
   });
   expect(phone.has('a')).toBe(true);

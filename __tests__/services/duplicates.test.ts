@@ -181,7 +181,7 @@ test.each([
   const phone = await searched({ 'a.jpg': copy(2), 'b.jpg': copy(1), 'c.jpg': copy() });
   const plan = planOf(phone);
   change(phone);
-  await phone.app.cleaner.confirm({ ...plan, files: plan.files.slice(1) });
+  await phone.app.runner.confirm({ ...plan, files: plan.files.slice(1) });
   expect(marksOf(phone)).toEqual(marks);
 });
 

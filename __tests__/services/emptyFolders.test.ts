@@ -12,7 +12,12 @@ function tiedTo(phone, position) {
   return selection.state.getState().paths;
 }
 const removeTicked = (phone, ticked) =>
-  phone.app.cleaner.confirm({ tool: 'emptyFolders', files: [], folders: [...ticked] });
+  phone.app.runner.confirm({
+    action: 'delete',
+    tool: 'emptyFolders',
+    files: [],
+    folders: [...ticked],
+  });
 
 test.each([
   [['Test/Empty/Inner/'], {}, ['Test', 'Test/Empty', 'Test/Empty/Inner']],
@@ -60,7 +65,7 @@ test('an unreadable folder or a link counts as content', async () => {
 
 test('ticking a folder removes what is beneath it, and updates the index', async () => {
   const phone = await scanned(treeOf(['Test/Empty/Inner/', 'Test/Other/']));
-  expect((await removeTicked(phone, tiedTo(phone, 1))).removedCount).toBe(2);
+  expect((await removeTicked(phone, tiedTo(phone, 1))).doneCount).toBe(2);
   expect([phone.has('Test/Empty'), phone.snapshot.folderCount]).toEqual([false, 2]);
   expect(rowsOf(phone).map(phone.relative)).toEqual(['Test', 'Test/Other']);
 });

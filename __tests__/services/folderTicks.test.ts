@@ -31,7 +31,7 @@ test('a whole folder goes file by file, and then its folders', async () => {
   const list = await openList(phone);
   tap(list, 'Trip');
   expect(await removeTicked(phone, list)).toMatchObject({
-    removedCount: 5,
+    doneCount: 5,
     freedBytes: 3,
     failures: [],
     stayedFolders: [],
@@ -65,7 +65,7 @@ test.each([
   const list = await openList(phone);
   tap(list, 'Trip');
   const summary = await removeTicked(phone, list);
-  expect(summary).toMatchObject({ removedCount: 3, freedBytes: 7, failures: [] });
+  expect(summary).toMatchObject({ doneCount: 3, freedBytes: 7, failures: [] });
   expect([stayedOf(phone, summary), await showsBar(list)]).toEqual([[stayed], false]);
   expect([Object.keys(phone.contents()).length, phone.has('Trip/other')]).toEqual([1, false]);
 });
@@ -77,7 +77,7 @@ test('Select all less one folder takes the rest, and a standard folder is only e
   await list.settled();
   tap(list, 'Stay');
   const summary = await removeTicked(phone, list);
-  expect(summary).toMatchObject({ removedCount: 3, freedBytes: 5, failures: [] });
+  expect(summary).toMatchObject({ doneCount: 3, freedBytes: 5, failures: [] });
   expect([stayedOf(phone, summary), await showsBar(list)]).toEqual([
     ['Recordings: standard'],
     false,

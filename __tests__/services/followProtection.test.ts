@@ -330,7 +330,7 @@ describe('what is stored', () => {
 
   test('is the list in its released shape, and details that name no file', async () => {
     const { stored } = await withTaxProtected(manyFiles(5000, i => `${TAX}/${i % 7}/${i}.pdf`));
-    expect(JSON.parse(stored.get('protectedFolders'))).toEqual({ v: 2, data: LIST });
+    expect(JSON.parse(stored.get('protectedFolders'))).toEqual({ v: 3, data: LIST });
     expect(stored.get('protectionDetails')).not.toMatch(/pdf|return|Receipts/i);
     expect(stored.get('protectionDetails').length).toBeLessThan(2000);
   });
@@ -376,7 +376,7 @@ describe('the cost', () => {
   const scanAndRemove = phone =>
     diskCallsOf(phone, async () => {
       await phone.scan();
-      expect((await phone.remove(...Object.keys(MANY))).removedCount).toBe(1000);
+      expect((await phone.remove(...Object.keys(MANY))).doneCount).toBe(1000);
     });
 
   test('is nothing with no protected folder', async () => {

@@ -1,4 +1,4 @@
-import { planForFiles } from '@/services/operations/plan/plan';
+import { planToDelete } from '@/services/operations/plan/plan';
 
 import { copy, groupsOf, planOf, removeSelected, searched } from '../support/duplicates';
 import { launchWith, LONG_AGO, MemoryPhone, withInodesByPath } from '../support/phone';
@@ -8,7 +8,7 @@ const PAIR = { 'kept.jpg': copy(1), 'spare.jpg': copy() };
 const reasonsOf = ({ failures }) => failures.map(({ reason }) => reason);
 const namesOf = phone => Object.keys(phone.contents()).sort();
 const removeFolders = (phone, folders) =>
-  phone.app.cleaner.confirm({ tool: 'dashboard', files: [], folders });
+  phone.app.runner.confirm({ action: 'delete', tool: 'dashboard', files: [], folders });
 
 test.each([
   '',
@@ -40,7 +40,7 @@ test("this app's own cache, which lies on no volume, can be cleared", async () =
   phone.tree.addFile('/data/own/cache/z');
   phone.cacheDirs.push('/data/own/cache');
   const [{ files }] = await phone.tools.cache.find();
-  expect((await phone.app.cleaner.confirm(planForFiles('cache', files))).removedCount).toBe(1);
+  expect((await phone.app.runner.confirm(planToDelete('cache', files))).doneCount).toBe(1);
 });
 
 describe('a duplicate stays', () => {
@@ -64,21 +64,21 @@ describe('a duplicate stays', () => {
     async tool => {
       const phone = await searched(PAIR);
       gone(phone);
-      const summary = await phone.app.cleaner.confirm({ ...planOf(phone), tool });
+      const summary = await phone.app.runner.confirm({ ...planOf(phone), tool });
       expect([reasonsOf(summary), phone.has('spare.jpg')]).toEqual([['KEPT_COPY_CHANGED'], true]);
     }
   );
 
   test('when the plan names no kept copy', async () => {
     const phone = await searched(PAIR);
-    await phone.app.cleaner.confirm(planForFiles('duplicates', groupsOf(phone)[0].copies));
+    await phone.app.runner.confirm(planToDelete('duplicates', groupsOf(phone)[0].copies));
     expect(namesOf(phone)).toEqual(['kept.jpg', 'spare.jpg']);
   });
 
   test('when the same plan goes on to remove its kept copy', async () => {
     const phone = await searched(PAIR);
     const files = [...planOf(phone).files, groupsOf(phone)[0].copies[0]];
-    await phone.app.cleaner.confirm(planForFiles('dashboard', files));
+    await phone.app.runner.confirm(planToDelete('dashboard', files));
     expect(namesOf(phone)).toEqual(['spare.jpg']);
   });
 
@@ -156,10 +156,7 @@ describe('a duplicate stays', () => {
       'Android/media/x/a.jpg': copy(2),
     });
     phone.tree.remove(phone.at('DCIM/a.jpg'));
-    expect([(await removeSelected(phone)).removedCount, phone.has('Trips/a.jpg')]).toEqual([
-      0,
-      true,
-    ]);
+    expect([(await removeSelected(phone)).doneCount, phone.has('Trips/a.jpg')]).toEqual([0, true]);
   });
 });
 
@@ -196,7 +193,7 @@ describe('on a mount that shows a folder twice, with other inode numbers', () =>
     for (const name of ['a.pdf', 'b.pdf']) phone.add(name, copy(0, 'larger', 9000));
     await phone.tools.duplicates.find();
     expect(await removeSelected(phone)).toMatchObject({
-      removedCount: 1,
+      doneCount: 1,
       failures: [{ reason: 'KEPT_COPY_IS_SAME_FILE' }],
     });
   });
@@ -227,7 +224,7 @@ describe('on a mount that shows a folder twice, with other inode numbers', () =>
     phone.onCall('renameFile', 1, ([, to]) =>
       expect(Buffer.byteLength(to.split('/').pop())).toBeLessThan(256)
     );
-    expect([(await removeSelected(phone)).removedCount, namesOf(phone)]).toEqual([
+    expect([(await removeSelected(phone)).doneCount, namesOf(phone)]).toEqual([
       1,
       [`DCIM/${name}`],
     ]);
@@ -333,6 +330,6 @@ test('many kept look-alikes cost a duplicate no more calls than one does', async
   let callCount = 0;
   phone.beforeDiskCall = () => void callCount++;
   await phone.settled();
-  expect((await removeSelected(phone)).removedCount).toBe(29);
+  expect((await removeSelected(phone)).doneCount).toBe(29);
   expect(callCount).toBeLessThan(30 * 10);
 });

@@ -1,4 +1,4 @@
-import { planForFiles } from '@/services/operations/plan/plan';
+import { planToDelete } from '@/services/operations/plan/plan';
 import { REASONS } from '@/services/platform/errors/reasons';
 import { runAtOnce } from '@/services/platform/steps/steps';
 import { findEmptyFolders } from '@/services/tools/emptyFolders/findEmptyFolders';
@@ -8,8 +8,8 @@ import { CARD, launchWith, LONG_AGO, scanned } from '../support/phone';
 import { protect, stateOf } from '../support/protection';
 
 const removePaths = (phone, ...paths) =>
-  phone.app.cleaner.confirm(
-    planForFiles(
+  phone.app.runner.confirm(
+    planToDelete(
       'dashboard',
       paths.map(path => ({ path, sizeBytes: 1, modifiedAt: LONG_AGO }))
     )
@@ -26,7 +26,12 @@ test('nothing in it goes, in any letter case and after a restart, and its bytes 
   expect((await phone.scan()).totals.media.bytes).toBe(2);
   const { failures } = await removePaths(phone, ...Object.keys(phone.contents()).map(phone.at));
   const folders = [phone.at('Éte\u0301/empty')];
-  const summary = await phone.app.cleaner.confirm({ tool: 'emptyFolders', files: [], folders });
+  const summary = await phone.app.runner.confirm({
+    action: 'delete',
+    tool: 'emptyFolders',
+    files: [],
+    folders,
+  });
   expect([...failures, ...summary.failures].map(({ reason }) => reason)).toEqual([
     'PROTECTED',
     'PROTECTED',
@@ -92,7 +97,7 @@ test('it holds for a card that comes back elsewhere, and only for that card', as
   phone.tree.addFile('/mnt/card/DCIM/a.jpg', { sizeBytes: 1, modifiedAt: LONG_AGO });
   await phone.app.resume();
   expect(await removePaths(phone, '/mnt/card/DCIM/a.jpg', phone.at('DCIM/a.jpg'))).toMatchObject({
-    removedCount: 1,
+    doneCount: 1,
     failures: [{ path: '/mnt/card/DCIM/a.jpg', reason: 'PROTECTED' }],
   });
 });
@@ -104,9 +109,7 @@ test('a list that cannot be saved says so, holds, and is saved once there is roo
   await protect(phone, 'Keep');
   expect(stateOf(phone).problem).toBe('unsaved');
   phone.store.setItem = setItem;
-  expect((await removePaths(phone, phone.at('Keep/a.jpg'), phone.at('b.jpg'))).removedCount).toBe(
-    1
-  );
+  expect((await removePaths(phone, phone.at('Keep/a.jpg'), phone.at('b.jpg'))).doneCount).toBe(1);
   expect(stateOf(await phone.launch())).toMatchObject({
     folders: [{ volumeId: 'primary', path: 'Keep' }],
     problem: null,
@@ -119,11 +122,11 @@ test.each(['{"v":1,"da', '{"v":1,"data":[5]}', '{"v":99,"data":[]}'])(
     const phone = await launchWith({ 'a.jpg': 1 });
     phone.stored.set('protectedFolders', text);
     await (await phone.launch()).launch();
-    const plan = planForFiles('dashboard', [
+    const plan = planToDelete('dashboard', [
       { path: phone.at('a.jpg'), sizeBytes: 1, modifiedAt: LONG_AGO },
     ]);
     for (const act of [
-      () => phone.app.cleaner.confirm(plan),
+      () => phone.app.runner.confirm(plan),
       () => phone.shred('a.jpg'),
       () => protect(phone, 'x'),
     ]) {
@@ -131,7 +134,7 @@ test.each(['{"v":1,"da', '{"v":1,"data":[5]}', '{"v":99,"data":[]}'])(
     }
     expect([phone.has('a.jpg'), phone.stored.get('protectedFolders')]).toEqual([true, text]);
     await phone.app.protectedFolders.startAgain();
-    expect((await phone.app.cleaner.confirm(plan)).removedCount).toBe(1);
+    expect((await phone.app.runner.confirm(plan)).doneCount).toBe(1);
   }
 );
 

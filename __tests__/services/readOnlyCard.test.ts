@@ -12,7 +12,12 @@ function withCard(apiLevel) {
 }
 
 const removeAll = phone =>
-  phone.app.cleaner.confirm({ tool: 'dashboard', files: [FILE], folders: [`${CARD}/Empty`] });
+  phone.app.runner.confirm({
+    action: 'delete',
+    tool: 'dashboard',
+    files: [FILE],
+    folders: [`${CARD}/Empty`],
+  });
 
 test('on Android 10 a card is scanned, and nothing on it is removed or shredded', async () => {
   const phone = await withCard(29);
@@ -35,5 +40,5 @@ test('the simulated Android 10 refuses to write there too', async () => {
 });
 
 test('from Android 11 the same removal goes through', async () => {
-  expect((await removeAll(await withCard(30))).removedCount).toBe(2);
+  expect((await removeAll(await withCard(30))).doneCount).toBe(2);
 });

@@ -45,7 +45,8 @@ test('it takes under 70 bytes a file, and one removal writes a small part of it'
   const whole = bytesOf(before);
   expect(whole / 60_000).toBeLessThan(70);
   await phone.launch();
-  await phone.app.cleaner.confirm({
+  await phone.app.runner.confirm({
+    action: 'delete',
     tool: 'dashboard',
     files: phone.find({}, 'largest', 1),
     folders: [],

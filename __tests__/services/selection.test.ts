@@ -85,7 +85,7 @@ describe('what is spared on the Review sheet is unticked', () => {
     selection.setAll(true);
     const sheet = await openSheet(phone, selection);
     sheet.set('A/B', false);
-    expect(await sheet.confirm()).toMatchObject({ removedCount: 1, failures: [] });
+    expect(await sheet.confirm()).toMatchObject({ doneCount: 1, failures: [] });
     expect([phone.has('A/B'), await tickedIn(phone, selection)]).toEqual([true, []]);
   });
 });
@@ -126,7 +126,7 @@ describe('on a slow phone with 20,000 files ticked', () => {
     sheet.set('Trip/7.jpg', false);
     const confirmations = [sheet.confirm(), sheet.confirm()];
     sheet.set('Trip/7.jpg', true);
-    expect(await Promise.all(confirmations)).toMatchObject([{ removedCount: 19_999 }, null]);
+    expect(await Promise.all(confirmations)).toMatchObject([{ doneCount: 19_999 }, null]);
     expect(left(phone)).toEqual(['Trip/7.jpg']);
   });
 

@@ -213,7 +213,7 @@ test('after a cancelled shred the file can be deleted from its list', async () =
   const phone = await scanned(FILES);
   phone.onCall('writeAt', 1, () => phone.app.shredder.task.cancel());
   await phone.shred(SECRET);
-  expect((await (await phone.launch()).remove(SECRET)).removedCount).toBe(1);
+  expect((await (await phone.launch()).remove(SECRET)).doneCount).toBe(1);
 });
 
 test('a refused first write leaves the file untouched', async () => {

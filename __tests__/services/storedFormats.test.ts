@@ -20,7 +20,13 @@ const dataOf = (records, prefix) =>
 function expectOpenedWhole({ app, notices }, records) {
   expect([app.preferences.state.getState()]).toEqual(dataOf(records, 'settings'));
   expect(app.scans.snapshots.items).toMatchObject(dataOf(records, 'snapshot:'));
-  expect(app.cleaner.jobs.items).toMatchObject(dataOf(records, 'cleanup:'));
+  expect(app.history.jobs.items).toMatchObject(
+    dataOf(records, 'cleanup:').map(({ removedCount, ...job }) => ({
+      ...job,
+      action: 'delete',
+      ...(removedCount && { doneCount: removedCount }),
+    }))
+  );
   expect(app.shredHistory.jobs.items).toMatchObject(dataOf(records, 'shred:'));
   expect(notices).toEqual([]);
 }
@@ -44,7 +50,7 @@ describe('format 1', () => {
         null,
       ]);
     }
-    expect(phone.app.cleaner.jobs.items[0].removedCount).toBe(1);
+    expect(phone.app.history.jobs.items[0].doneCount).toBe(1);
     expect([...phone.stored.keys()].filter(key => /^(details|folders):/.test(key))).toEqual([]);
   });
 

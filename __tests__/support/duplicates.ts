@@ -22,7 +22,7 @@ export const marksOf = phone =>
 export const planOf = phone => runAtOnce(duplicateSelection(phone.tools.duplicates).plan());
 
 export const selectedOf = phone => planOf(phone).files.map(phone.relative).sort();
-export const removeSelected = phone => phone.app.cleaner.confirm(planOf(phone));
+export const removeSelected = phone => phone.app.runner.confirm(planOf(phone));
 
 export async function searched(files, settings = null) {
   const phone = await launchWith(files, settings);

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
-import { planForFiles } from '@/services/operations/plan/plan';
+import { planToDelete } from '@/services/operations/plan/plan';
 import { createDevice } from '@/services/platform/device/createDevice';
 import { runAtOnce } from '@/services/platform/steps/steps';
 import { createServices } from '@/services/services';
@@ -130,14 +130,14 @@ export class Phone {
   /** A plan for these files as the dashboard's lists have them. */
   planFor(...relatives) {
     const files = this.find({}, 'largest', Infinity);
-    return planForFiles(
+    return planToDelete(
       'dashboard',
       relatives.map(name => files.find(file => this.relative(file) === name))
     );
   }
 
   remove(...relatives) {
-    return this.app.cleaner.confirm(this.planFor(...relatives));
+    return this.app.runner.confirm(this.planFor(...relatives));
   }
 
   choose(relative, shelf) {

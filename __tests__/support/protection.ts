@@ -1,4 +1,4 @@
-import { planForFiles } from '@/services/operations/plan/plan';
+import { planToDelete } from '@/services/operations/plan/plan';
 
 export const protect = (phone, relative) => phone.app.protectedFolders.protect(phone.at(relative));
 export const stateOf = phone => phone.app.protectedFolders.state.getState();
@@ -19,7 +19,7 @@ export function removable(phone) {
 export async function refusalOf(phone, relative) {
   const path = phone.at(relative);
   const file = { path, ...(await phone.device.engine.inspectFile(path)) };
-  const { failures } = await phone.app.cleaner.confirm(planForFiles('dashboard', [file]));
+  const { failures } = await phone.app.runner.confirm(planToDelete('dashboard', [file]));
   return failures[0]?.reason;
 }
 

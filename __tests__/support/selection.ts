@@ -46,7 +46,7 @@ export async function openSheet(phone, selection) {
           rows.find(row => phone.relative(row) === name),
           isTicked
         ),
-      confirm: () => review.confirm(plan => phone.app.cleaner.confirm(plan)),
+      confirm: () => review.confirm(plan => phone.app.runner.confirm(plan)),
     }
   );
 }

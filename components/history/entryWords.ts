@@ -1,9 +1,9 @@
 import { TOOL_ICONS } from '@/components/icons';
-import { whyStopped } from '@/components/review/CleanupPages';
 import { folderLineOf } from '@/components/review/folderLines';
+import { whyStopped } from '@/components/review/OperationPages';
 import type { TintedIcon } from '@/components/ui/Icon';
 import { countOf, formatBytes, formatCount, formatDateTime, quoteName } from '@/locales/format';
-import { isRunning } from '@/services/operations/runner/runner';
+import { isRunning } from '@/services/operations/history';
 import { parentOf } from '@/services/platform/device/paths';
 import { REASONS } from '@/services/platform/errors/reasons';
 import type { CleanupJob, ShredJob } from '@/services/platform/records/schemas';
@@ -57,15 +57,15 @@ export function shredWordsOf(job: ShredJob, formatPath: PathFormat): EntryWords 
 }
 
 export function cleanupWordsOf(job: CleanupJob, formatPath: PathFormat): EntryWords {
-  const { itemCount, removedCount, freedBytes, failedCount, failures, stoppedBy } = job;
+  const { itemCount, doneCount, freedBytes, failedCount, failures, stoppedBy } = job;
   const status = STATUSES[stoppedBy === 'CANCELLED' ? 'cancelled' : job.status];
   // A job that died had last been recorded up to a second before.
   const atLeast = stoppedBy === 'APP_CLOSED' ? 'at least ' : '';
   const items = countOf(itemCount, 'item');
   const count =
-    removedCount === null || removedCount === itemCount
+    doneCount === null || doneCount === itemCount
       ? items
-      : `${atLeast}${formatCount(removedCount)} of ${items}`;
+      : `${atLeast}${formatCount(doneCount)} of ${items}`;
   return {
     icon: status,
     title: TOOL_TITLES[job.tool],

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 
 import { TapShield } from '@/components/ui/TapShield';
-import { closeSheet, useCleanup, useSheetClosedCount, useSheetSubject } from '@/hooks/useReview';
+import { closeSheet, useOperation, useSheetClosedCount, useSheetSubject } from '@/hooks/useReview';
 import { itemCountOf } from '@/services/operations/plan/plan';
 
-import { ProgressPage, ResultPage } from './CleanupPages';
+import { ProgressPage, ResultPage } from './OperationPages';
 import { ReviewPage } from './ReviewPage';
 import { Sheet } from './Sheet';
 
 export function ReviewSheet(): ReactElement | null {
   const subject = useSheetSubject();
-  const { result, error, start, cancel } = useCleanup();
+  const { result, error, start, cancel } = useOperation();
   const closedCount = useSheetClosedCount();
   if (!subject) return closedCount > 0 ? <TapShield key={closedCount} /> : null;
-  const isReview = subject !== 'cleanup';
+  const isReview = subject !== 'operation';
   const rowCount = isReview
     ? itemCountOf(subject.offered) + (subject.offered.stayingFolders?.length ?? 0)
     : result

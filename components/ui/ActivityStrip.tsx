@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useNotices } from '@/hooks/useNotices';
 import { usePalette } from '@/hooks/usePalette';
-import { showCleanup, useCleanupProgress } from '@/hooks/useReview';
+import { showOperation, useOperationProgress } from '@/hooks/useReview';
 import { useShredProgress } from '@/hooks/useShredder';
 import { formatCount } from '@/locales/format';
 import { space } from '@/theme/layout';
@@ -38,7 +38,7 @@ function JobRow({
 /** What goes on, or has happened, with no screen of its own open. It is at the foot of every screen. */
 export function ActivityStrip(): ReactElement | null {
   const { messages, dismiss } = useNotices();
-  const cleanup = useCleanupProgress();
+  const cleanup = useOperationProgress();
   const isOnShredder = usePathname() === '/shredder';
   const running = useShredProgress();
   const shred = isOnShredder ? null : running;
@@ -52,7 +52,7 @@ export function ActivityStrip(): ReactElement | null {
           title="Removing"
           value={`${formatCount(cleanup.done)} of ${formatCount(cleanup.total)}`}
           share={cleanup.done / cleanup.total}
-          onPress={showCleanup}
+          onPress={showOperation}
         />
       )}
       {shred && (

@@ -1,12 +1,14 @@
 import type { StorageServices } from '@/services/storage/storage';
 
 import { Guard } from './guard/guard';
+import { OperationHistory } from './history';
 import { DestructiveLock } from './runner/destructiveLock';
 
 /** What it takes to change a file. */
 export interface OperationServices extends StorageServices {
   guard: Guard;
   lock: DestructiveLock;
+  history: OperationHistory;
 }
 
 export function createOperations(storage: StorageServices): OperationServices {
@@ -14,6 +16,7 @@ export function createOperations(storage: StorageServices): OperationServices {
   return {
     ...storage,
     guard: new Guard(device, volumes, protectedFolders, records, errorLog),
+    history: new OperationHistory(storage),
     lock: new DestructiveLock(),
   };
 }

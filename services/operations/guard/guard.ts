@@ -1,4 +1,4 @@
-import { needsKeptCopy, type PlannedFile, type RemovalPlan } from '@/services/operations/plan/plan';
+import { needsKeptCopy, type PlannedFile, type Plan } from '@/services/operations/plan/plan';
 import { DeviceError, errorCodeOf } from '@/services/platform/device/errors';
 import type { Device } from '@/services/platform/device/gateway';
 import { isPlainPath, parentOf, relativeTo } from '@/services/platform/device/paths';
@@ -55,7 +55,7 @@ export class Guard {
    * Returns the function that removes some of the plan's files, and says what became of each.
    * Once `id` is cancelled in the engine, no further file goes.
    */
-  fileRemoverFor(plan: RemovalPlan, id: string): (files: PlannedFile[]) => Promise<Outcome[]> {
+  fileRemoverFor(plan: Plan, id: string): (files: PlannedFile[]) => Promise<Outcome[]> {
     const keptCopies = new KeptCopies(this.device, plan, id);
     return async files => {
       const outcomes = await this.refusalsFor(files.map(({ path }) => path));

@@ -1,4 +1,4 @@
-import type { PlannedFile, RemovalPlan } from '@/services/operations/plan/plan';
+import type { PlannedFile, Plan } from '@/services/operations/plan/plan';
 import { DeviceError } from '@/services/platform/device/errors';
 import type { Device, FileDigest, HashOutcome } from '@/services/platform/device/gateway';
 import { foldCase, joinPath, nameOf, parentOf } from '@/services/platform/device/paths';
@@ -39,7 +39,7 @@ export class KeptCopies {
   /** `id` cancels the reading. */
   constructor(
     private readonly device: Device,
-    private readonly plan: RemovalPlan,
+    private readonly plan: Plan,
     private readonly id: string
   ) {}
 

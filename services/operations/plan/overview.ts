@@ -7,7 +7,7 @@ import { folderInfoOf, type FolderInfo } from '@/services/storage/categories/fol
 import { visibilityOf } from '@/services/storage/categories/visibility';
 import type { FileEntry, Total, Volume } from '@/types/storage';
 
-import type { RemovalPlan } from './plan';
+import type { Plan } from './plan';
 
 export interface Overview extends Total {
   /** The largest first. */
@@ -37,7 +37,7 @@ export class FolderTotals {
 }
 
 /** What the Review sheet says above its paths. */
-export function* overviewOf({ files, tool }: RemovalPlan, volumes: Volume[]): Steps<Overview> {
+export function* overviewOf({ files, tool }: Plan, volumes: Volume[]): Steps<Overview> {
   const totals = new FolderTotals();
   const infos = new Map<FolderTotal, FolderInfo>();
   let bytes = 0;

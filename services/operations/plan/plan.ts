@@ -1,6 +1,7 @@
 import type { CleanupJob } from '@/services/platform/records/schemas';
 import type { FileEntry } from '@/types/storage';
 
+/** A file with its precondition: it is touched only while it has this size and time. */
 export interface PlannedFile extends FileEntry {
   /** A duplicate goes only while it, and one of the kept copies, still has this hash. */
   twinOf?: {
@@ -17,8 +18,10 @@ export interface StayingFolder {
   reason: 'standard' | 'protected' | 'hidden' | 'unscanned' | 'filled';
 }
 
-/** What the Review sheet shows, and all that a cleanup may touch. */
-export interface RemovalPlan {
+/** What the Review sheet shows, and all that an operation may touch. */
+export interface Plan {
+  action: CleanupJob['action'];
+  /** Only for History. No check depends on it. */
   tool: CleanupJob['tool'];
   files: PlannedFile[];
   folders: string[];
@@ -29,14 +32,18 @@ export interface RemovalPlan {
   stayingFolders?: StayingFolder[];
 }
 
-export function planForFiles(tool: RemovalPlan['tool'], files: PlannedFile[]): RemovalPlan {
-  return { tool, files, folders: [] };
+export function planToDelete(
+  tool: Plan['tool'],
+  files: PlannedFile[],
+  folders: string[] = []
+): Plan {
+  return { action: 'delete', tool, files, folders };
 }
 
-export function itemCountOf({ files, folders }: Omit<RemovalPlan, 'tool'>): number {
+export function itemCountOf({ files, folders }: Omit<Plan, 'tool'>): number {
   return files.length + folders.length;
 }
 
-export function needsKeptCopy({ tool }: RemovalPlan, file: PlannedFile): boolean {
+export function needsKeptCopy({ tool }: Plan, file: PlannedFile): boolean {
   return file.twinOf !== undefined || tool === 'duplicates';
 }

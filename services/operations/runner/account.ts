@@ -5,7 +5,7 @@ import {
   itemCountOf,
   needsKeptCopy,
   type PlannedFile,
-  type RemovalPlan,
+  type Plan,
   type StayingFolder,
 } from '@/services/operations/plan/plan';
 import { errorCodeOf } from '@/services/platform/device/errors';
@@ -21,14 +21,14 @@ import type { FileEntry } from '@/types/storage';
 
 import { tellMediaStore } from './mediaStore';
 
-export interface CleanupProgress {
+export interface OperationProgress {
   done: number;
   total: number;
 }
 
-export interface CleanupSummary {
+export interface OperationResult {
   itemCount: number;
-  removedCount: number;
+  doneCount: number;
   freedBytes: number;
   failures: Failure[];
   /** Something else had removed these first. */
@@ -54,7 +54,7 @@ function* deepestFirst(folders: string[]): Steps<string[][]> {
 
 /** Carries out one plan, and keeps the account of it. */
 export class Cleanup {
-  readonly summary: CleanupSummary;
+  readonly summary: OperationResult;
   readonly removedByFolder = new FolderTotals();
   /** The folders above something that stayed, whose own row says why. */
   private readonly explainedFolders = new LargeMap<true>();
@@ -62,13 +62,13 @@ export class Cleanup {
 
   constructor(
     private readonly services: OperationServices,
-    private readonly plan: RemovalPlan,
+    private readonly plan: Plan,
     private readonly changes: StorageChanges,
-    private readonly context: TaskContext<CleanupProgress>
+    private readonly context: TaskContext<OperationProgress>
   ) {
     this.summary = {
       itemCount: itemCountOf(plan),
-      removedCount: 0,
+      doneCount: 0,
       freedBytes: 0,
       failures: [],
       alreadyGone: [],
@@ -134,7 +134,7 @@ export class Cleanup {
       this.removedByFolder.add(file);
       summary.freedBytes += file.sizeBytes;
     }
-    summary.removedCount += removed.length;
+    summary.doneCount += removed.length;
     await tellMediaStore(
       this.services.device,
       removed.map(({ path }) => path)
@@ -171,7 +171,7 @@ export class Cleanup {
     if (!outcome || outcome === 'NOT_FOUND') {
       changes.removedFolders.push(path);
       if (outcome) summary.alreadyGone.push(path);
-      else summary.removedCount++;
+      else summary.doneCount++;
       return tellMediaStore(this.services.device, [path]);
     }
     const hasChanged = outcome === 'NOT_EMPTY' || outcome === 'WRONG_KIND';

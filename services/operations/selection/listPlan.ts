@@ -1,8 +1,4 @@
-import {
-  planForFiles,
-  type RemovalPlan,
-  type StayingFolder,
-} from '@/services/operations/plan/plan';
+import { planToDelete, type Plan, type StayingFolder } from '@/services/operations/plan/plan';
 import { eachInSteps, filterInSteps, inRanges, type Steps } from '@/services/platform/steps/steps';
 import { FIRST_ROW_COUNT, firstFiles } from '@/services/storage/query/firstRows';
 import { allFiles, type Matches } from '@/services/storage/query/matches';
@@ -23,8 +19,8 @@ function* largestFirst(files: Matches): Steps<FileEntry[]> {
 }
 
 /** The ticked files one by one, then the ticked folders that this empties. */
-export function* planOf(state: TickedList): Steps<RemovalPlan> {
-  const plan = planForFiles('dashboard', yield* largestFirst(state.files));
+export function* planOf(state: TickedList): Steps<Plan> {
+  const plan = planToDelete('dashboard', yield* largestFirst(state.files));
   if (!state.folders) return plan;
   const { goes, offer } = state.folders;
   const { folders } = state.files.index;

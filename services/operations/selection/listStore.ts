@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { OperationServices } from '@/services/operations/operations';
-import { planForFiles, type RemovalPlan } from '@/services/operations/plan/plan';
+import { planToDelete, type Plan } from '@/services/operations/plan/plan';
 import { SerialQueue } from '@/services/platform/steps/serialQueue';
 import { runToEnd, whileWanted, type Steps } from '@/services/platform/steps/steps';
 import { fileListOf } from '@/services/storage/query/fileList';
@@ -103,9 +103,9 @@ export class ListStore implements Selection {
     this.dispatch({ type: 'items', items, isTicked });
   }
 
-  *plan(): Steps<RemovalPlan> {
+  *plan(): Steps<Plan> {
     const { ticked } = this.state.getState();
-    return ticked ? yield* planOf(ticked) : planForFiles('dashboard', []);
+    return ticked ? yield* planOf(ticked) : planToDelete('dashboard', []);
   }
 
   private show(scope: ListScope, choices: ListChoices): void {

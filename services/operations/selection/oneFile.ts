@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { planForFiles } from '@/services/operations/plan/plan';
+import { planToDelete } from '@/services/operations/plan/plan';
 import type { FileEntry } from '@/types/storage';
 
 import type { Selection } from './selection';
@@ -17,7 +17,7 @@ export function selectionOfOne(file: FileEntry, list: Selection): Selection {
       if (!isTicked) list.set([file], false);
     },
     *plan() {
-      return planForFiles('dashboard', state.getState().isTicked ? [file] : []);
+      return planToDelete('dashboard', state.getState().isTicked ? [file] : []);
     },
   };
 }

@@ -2,8 +2,8 @@ import { createStore } from 'zustand/vanilla';
 
 import type { OperationServices } from '@/services/operations/operations';
 import { overviewOf, type Overview } from '@/services/operations/plan/overview';
-import { itemCountOf, type RemovalPlan } from '@/services/operations/plan/plan';
-import type { CleanupSummary } from '@/services/operations/runner/account';
+import { itemCountOf, type Plan } from '@/services/operations/plan/plan';
+import type { OperationResult } from '@/services/operations/runner/account';
 import { pathSetOf, type PathSet } from '@/services/platform/steps/largeMap';
 import { SerialQueue } from '@/services/platform/steps/serialQueue';
 import { filterInSteps, runToEnd, type Steps } from '@/services/platform/steps/steps';
@@ -12,7 +12,7 @@ import { planOnceStill, type Item, type Selection } from './selection';
 
 export interface ReviewState {
   /** What was ticked a moment ago. It is for showing: `confirm` asks the selection again. */
-  chosen: RemovalPlan;
+  chosen: Plan;
   overview: Overview | null;
   isCameraMeant: boolean;
   isConfirming: boolean;
@@ -29,7 +29,7 @@ export class Review {
   private readonly stopFollowing: () => void;
   private offeredPaths: PathSet | undefined;
   /** The plan that the overview is of. */
-  private summarized: RemovalPlan | undefined;
+  private summarized: Plan | undefined;
   private isClosed = false;
 
   /** Null when nothing is ticked. */
@@ -42,7 +42,7 @@ export class Review {
   private constructor(
     private readonly services: Needs,
     readonly selection: Selection,
-    readonly offered: RemovalPlan,
+    readonly offered: Plan,
     private chosenFrom: object
   ) {
     this.state = createStore<ReviewState>(() => ({
@@ -67,8 +67,8 @@ export class Review {
 
   /** Hands `carryOut` what is ticked, with every tap so far. Null when that may not go, or is nothing. */
   async confirm(
-    carryOut: (plan: RemovalPlan) => Promise<CleanupSummary>
-  ): Promise<CleanupSummary | null> {
+    carryOut: (plan: Plan) => Promise<OperationResult>
+  ): Promise<OperationResult | null> {
     if (this.state.getState().isConfirming) return null;
     this.state.setState({ isConfirming: true });
     try {
@@ -109,7 +109,7 @@ export class Review {
     });
   }
 
-  private *offeredPartOf(plan: RemovalPlan): Steps<RemovalPlan> {
+  private *offeredPartOf(plan: Plan): Steps<Plan> {
     const { files, folders } = this.offered;
     const paths = (this.offeredPaths ??= yield* pathSetOf(
       Array<Item | string>().concat(files, folders)

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { PlannedFile, RemovalPlan } from '@/services/operations/plan/plan';
+import type { PlannedFile, Plan } from '@/services/operations/plan/plan';
 import type { Device } from '@/services/platform/device/gateway';
 import { runToEnd, type Steps } from '@/services/platform/steps/steps';
 
@@ -21,14 +21,14 @@ export interface Selection {
   tickOf(item: Item): Tick;
   /** A folder takes along all that is in it. */
   set(items: Item[], isTicked: boolean): void;
-  plan(): Steps<RemovalPlan>;
+  plan(): Steps<Plan>;
 }
 
 /** The plan for what is ticked when this resolves. Taps made meanwhile count too. */
 export async function planOnceStill(
   selection: Selection,
   device: Pick<Device, 'pause'>
-): Promise<{ plan: RemovalPlan; state: object }> {
+): Promise<{ plan: Plan; state: object }> {
   for (;;) {
     await selection.settled();
     const state = selection.state.getState();

@@ -28,7 +28,6 @@ const endedCleanupSchema = z.object({
   failedCount: z.number(),
 });
 
-/** Done on each read, so that it needs no room in the store. */
 export function upgradeFromFormatOne(key: string, data: unknown): unknown {
   if (!(data instanceof Object)) return data;
   if (key.startsWith('snapshot:')) return { ...data, folderSizes: null };

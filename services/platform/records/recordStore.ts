@@ -3,9 +3,8 @@ import * as z from 'zod/mini';
 import type { KeyValueStore } from '@/services/platform/device/gateway';
 import type { Notices } from '@/services/platform/notices';
 
-import { upgradeFromFormatOne } from './formatOne';
+import { FORMAT_VERSION, inTodaysFormat } from './migrations';
 
-const FORMAT_VERSION = 2;
 const SET_ASIDE = 'damaged:';
 
 export const COULD_NOT_SAVE =
@@ -26,7 +25,7 @@ const envelopeSchema = z.object({ v: z.int().check(z.positive()), data: z.unknow
 function envelopeOf(key: string, text: string): z.infer<typeof envelopeSchema> | null {
   try {
     const { v, data } = envelopeSchema.parse(JSON.parse(text));
-    return { v, data: v === 1 ? upgradeFromFormatOne(key, data) : data };
+    return { v, data: inTodaysFormat(key, v, data) };
   } catch {
     return null;
   }

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { REASONS, type ReasonCode } from '@/services/platform/errors/reasons';
 import { CATEGORIES } from '@/types/storage';
 
-// Stored format 2. A released shape changes only with a new version and a migration.
+// Stored format 3. A released shape changes only with a new version and a migration.
 
 const amount = z.number().check(z.nonnegative());
 const time = z.number();
@@ -120,13 +120,15 @@ export type FolderTotal = z.infer<typeof folderTotal>;
 
 export const cleanupJobSchema = z.object({
   ...listed,
+  action: z.enum(['delete']),
   tool: z.enum(['dashboard', 'duplicates', 'emptyFolders', 'cache']),
   createdAt: time,
   itemCount: amount,
   freedBytes: amount,
   failedCount: amount,
-  /** Null where format 1 cannot tell. */
-  removedCount: z.nullable(amount),
+  /** Each is null where an earlier format cannot tell. */
+  doneCount: z.nullable(amount),
+  alreadyGoneCount: z.nullable(amount),
   stoppedBy: z.nullable(reasonCode),
   /** The few that lost the most, and the first few failures. */
   folders: z.array(folderTotal),

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { planForFiles, type RemovalPlan } from '@/services/operations/plan/plan';
+import { planToDelete, type Plan } from '@/services/operations/plan/plan';
 import {
   isFile,
   type Item,
@@ -61,7 +61,7 @@ export class CacheSelection implements Selection {
     this.show(sparedByFolder);
   }
 
-  *plan(): Steps<RemovalPlan> {
+  *plan(): Steps<Plan> {
     const files: FileEntry[] = [];
     for (const [folder, spared] of this.ticked())
       yield* eachInSteps(
@@ -69,7 +69,7 @@ export class CacheSelection implements Selection {
         FILES_PER_STEP,
         file => spared.has(file.path) || files.push(file)
       );
-    return planForFiles('cache', files);
+    return planToDelete('cache', files);
   }
 
   private folderOf(item: Item): CacheItem | undefined {

@@ -1,4 +1,4 @@
-import { planForFiles, type PlannedFile, type RemovalPlan } from '@/services/operations/plan/plan';
+import { planToDelete, type PlannedFile, type Plan } from '@/services/operations/plan/plan';
 import { LargeMap } from '@/services/platform/steps/largeMap';
 import { eachInSteps, mapInSteps, type Steps } from '@/services/platform/steps/steps';
 
@@ -135,7 +135,7 @@ export function* withMark(
   return group.fates[rule].bestKept.length > 0 ? group : null;
 }
 
-export function* planForGroups(groups: DuplicateGroup[], rule: KeepRule): Steps<RemovalPlan> {
+export function* planForGroups(groups: DuplicateGroup[], rule: KeepRule): Steps<Plan> {
   const files: PlannedFile[] = [];
   for (const { id, fates } of groups) {
     const { spare, bestKept, otherKept } = fates[rule];
@@ -145,5 +145,5 @@ export function* planForGroups(groups: DuplicateGroup[], rule: KeepRule): Steps<
     );
     if (spare.length === 0) yield;
   }
-  return planForFiles('duplicates', files);
+  return planToDelete('duplicates', files);
 }

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { RemovalPlan } from '@/services/operations/plan/plan';
+import { planToDelete, type Plan } from '@/services/operations/plan/plan';
 import type { Item, Selection } from '@/services/operations/selection/selection';
 import { parentOf, relativeTo } from '@/services/platform/device/paths';
 import type { Steps } from '@/services/platform/steps/steps';
@@ -36,8 +36,8 @@ export class EmptyFolderSelection implements Selection {
     this.keep(() => isTicked);
   }
 
-  *plan(): Steps<RemovalPlan> {
-    return { tool: 'emptyFolders', files: [], folders: [...this.state.getState().paths] };
+  *plan(): Steps<Plan> {
+    return planToDelete('emptyFolders', [], [...this.state.getState().paths]);
   }
 
   private keep(isTicked: (path: string) => boolean): void {

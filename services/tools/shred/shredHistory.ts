@@ -1,5 +1,4 @@
 import type { OperationServices } from '@/services/operations/operations';
-import type { Cleaner } from '@/services/operations/runner/runner';
 import { AppError, HISTORY_UNCHANGED, REASONS } from '@/services/platform/errors/reasons';
 import { Collection } from '@/services/platform/records/collection';
 import { shredJobSchema, type ShredJob } from '@/services/platform/records/schemas';
@@ -28,10 +27,7 @@ export function flagsDamage(job: ShredJob): boolean {
 export class ShredHistory {
   readonly jobs: Collection<ShredJob>;
 
-  constructor(
-    private readonly services: OperationServices,
-    private readonly cleaner: Cleaner
-  ) {
+  constructor(private readonly services: OperationServices) {
     this.jobs = new Collection(services.records, 'shred:', shredJobSchema);
     services.changes.subscribe({
       apply: ({ removedFiles }) => (removedFiles.length > 0 ? this.recheckFlags() : undefined),
@@ -60,13 +56,13 @@ export class ShredHistory {
 
   /** Deletes the entries, and their files' names from all records but other entries. A running job stays. */
   async deleteEntries(entries: ShredJob[]): Promise<void> {
-    const { changes, records } = this.services;
+    const { changes, records, history } = this.services;
     const finished = entries.filter(entry => !isUnfinished(entry));
     const names = finished.map(({ fileName }) => fileName).filter(Boolean);
     await changes.track([], async ({ forgottenNames }) => forgottenNames.push(...names));
     const outcomes = await Promise.all([
       records.removeSetAsideNaming(names),
-      this.cleaner.forgetNames(names),
+      history.forgetNames(names),
     ]);
     // The entry goes last: while it shows, the user can try again.
     if (!outcomes.every(Boolean) || !(await this.jobs.remove(finished)))

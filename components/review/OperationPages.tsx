@@ -5,17 +5,17 @@ import { Button } from '@/components/ui/Button';
 import { Figures } from '@/components/ui/Figures';
 import { ProgressCard } from '@/components/ui/ProgressCard';
 import { Row } from '@/components/ui/Row';
-import { closeSheet, useCleanupProgress } from '@/hooks/useReview';
+import { closeSheet, useOperationProgress } from '@/hooks/useReview';
 import { usePathFormat } from '@/hooks/useVolume';
 import { countOf, formatBytes, formatCount } from '@/locales/format';
 import type { StayingFolder } from '@/services/operations/plan/plan';
-import type { CleanupSummary } from '@/services/operations/runner/account';
+import type { OperationResult } from '@/services/operations/runner/account';
 import { REASONS, type ReasonCode } from '@/services/platform/errors/reasons';
 
 import { SheetPage } from './Sheet';
 
 export function ProgressPage({ onStop }: { onStop(): void }): ReactElement {
-  const { done, total } = useCleanupProgress() ?? { done: 0, total: 0 };
+  const { done, total } = useOperationProgress() ?? { done: 0, total: 0 };
   const [isStopping, setIsStopping] = useState(false);
   const stop = (): void => {
     setIsStopping(true);
@@ -57,22 +57,21 @@ const WHY_IT_STAYED: Record<StayingFolder['reason'], string> = {
 function titleOf({
   stoppedBy,
   failures,
-  removedCount,
+  doneCount,
   stayedFolders,
   alreadyGone,
-}: CleanupSummary): string {
+}: OperationResult): string {
   if (stoppedBy) return 'Stopped';
-  if (failures.length > 0)
-    return removedCount === 0 ? 'Nothing was removed' : 'Some were not removed';
-  if (removedCount === 0 && alreadyGone.length > 0) return 'Already gone';
+  if (failures.length > 0) return doneCount === 0 ? 'Nothing was removed' : 'Some were not removed';
+  if (doneCount === 0 && alreadyGone.length > 0) return 'Already gone';
   return stayedFolders.length > 0 ? 'Removed what was listed' : 'All removed';
 }
 
-export function ResultPage({ summary }: { summary: CleanupSummary }): ReactElement {
+export function ResultPage({ summary }: { summary: OperationResult }): ReactElement {
   const formatPath = usePathFormat();
-  const { itemCount, removedCount, freedBytes, failures, alreadyGone, stayedFolders, stoppedBy } =
+  const { itemCount, doneCount, freedBytes, failures, alreadyGone, stayedFolders, stoppedBy } =
     summary;
-  const untriedCount = itemCount - removedCount - failures.length - alreadyGone.length;
+  const untriedCount = itemCount - doneCount - failures.length - alreadyGone.length;
   const lines = [
     ...failures.map(({ path, reason }) => ({ path, note: REASONS[reason] })),
     ...stayedFolders.map(({ path, reason }) => ({ path, note: WHY_IT_STAYED[reason] })),
@@ -87,7 +86,7 @@ export function ResultPage({ summary }: { summary: CleanupSummary }): ReactEleme
     >
       <Figures
         figures={[
-          ['Removed', formatCount(removedCount)],
+          ['Removed', formatCount(doneCount)],
           ['Freed', formatBytes(freedBytes)],
           ['Failed', formatCount(failures.length)],
         ]}

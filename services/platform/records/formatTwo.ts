@@ -1,0 +1,8 @@
+// How the records of stored format 2 become those of format 3.
+
+export function upgradeFromFormatTwo(key: string, data: unknown): unknown {
+  if (!key.startsWith('cleanup:') || !(data instanceof Object && 'removedCount' in data))
+    return data;
+  const { removedCount, ...rest } = data;
+  return { ...rest, action: 'delete', doneCount: removedCount, alreadyGoneCount: null };
+}
