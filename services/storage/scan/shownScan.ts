@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
 import { relativeTo } from '@/services/platform/device/paths';
-import { COULD_NOT_SAVE } from '@/services/platform/records/recordStore';
 import type { ScanSnapshot } from '@/services/platform/records/schemas';
 import { SerialQueue } from '@/services/platform/steps/serialQueue';
 import { filterInSteps, runToEnd } from '@/services/platform/steps/steps';
@@ -12,29 +11,26 @@ import type {
 } from '@/services/storage/changes/changeFeed';
 import { goneAmong } from '@/services/storage/changes/goneAmong';
 import { applyChanges } from '@/services/storage/fileIndex/applyChanges';
-import { FileIndex } from '@/services/storage/fileIndex/fileIndex';
+import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import { findByName } from '@/services/storage/fileIndex/findFiles';
-import { findGrowth, type Growth } from '@/services/storage/growth/findGrowth';
-import { measureFolders } from '@/services/storage/growth/folderSizes';
+import type { Growth } from '@/services/storage/growth/findGrowth';
 import type { StorageServices } from '@/services/storage/storage';
 import type { FileEntry, Volume } from '@/types/storage';
 
-import { baselineOf, isUsable, scopeOf } from './snapshots';
+import { growthOf, keepAsBaseline } from './baseline';
+import { SavedScan, type Scan } from './savedScan';
+import { isUsable } from './snapshots';
 import { summaryOf } from './summary';
 
-export interface ShownState {
-  /** The index's summary. It shows while the index loads, and for a scan of format 1. */
-  snapshot: ScanSnapshot | null;
-  index: FileIndex | null;
+export interface ShownState extends Scan {
   isLoading: boolean;
   /** Goes up whenever the index is replaced or changed. */
   revision: number;
 }
 
 const PATHS_PER_STEP = 2000;
-const SEEN_EVERY_MS = 3_600_000;
 
-/** The one index of a volume, from which all its figures come. It keeps it true, and saved. */
+/** The one index of a volume, from which all its figures come. */
 export class ShownScan implements ChangeListener {
   readonly state = createStore<ShownState>(() => ({
     snapshot: null,
@@ -44,6 +40,7 @@ export class ShownScan implements ChangeListener {
   }));
   /** Loads, changes and saves read and write the same things, so they must not overlap. */
   private readonly queue = new SerialQueue();
+  private readonly saved: SavedScan;
   /** While any is under way here, the index may hold files that are gone, and must not be saved. */
   private readonly jobsUnderWay = new Set<StorageChanges>();
 
@@ -52,10 +49,11 @@ export class ShownScan implements ChangeListener {
     readonly volume: Volume
   ) {
     services.changes.subscribe(this);
-    const snapshot = services.scans.find(services.indexStore.recordOf(volume.id)?.snapshotId);
+    this.saved = new SavedScan(services, volume);
+    const { snapshot } = this.saved;
     if (!snapshot) return;
     this.state.setState({ snapshot, isLoading: true });
-    void this.queue.add(() => this.load(snapshot));
+    void this.queue.add(() => this.load());
   }
 
   /** Resolves once the index is loaded, and all that there is to save has been. */
@@ -63,12 +61,8 @@ export class ShownScan implements ChangeListener {
     return this.queue.drained();
   }
 
-  /** Notes that the volume is here, so that its saved index is not dropped. */
   markSeen(): Promise<void> {
-    const { indexStore } = this.services;
-    const lastSeenAt = indexStore.recordOf(this.volume.id)?.lastSeenAt ?? Date.now();
-    if (Math.abs(Date.now() - lastSeenAt) < SEEN_EVERY_MS) return Promise.resolve();
-    return this.queue.add(() => indexStore.markSeen(this.volume.id));
+    return this.queue.add(() => this.saved.markSeen());
   }
 
   /** Waits for the saved index, in which second mounts are looked for. */
@@ -103,8 +97,8 @@ export class ShownScan implements ChangeListener {
       this.show(snapshot, index);
       void this.queue.add(async () => {
         await this.save();
-        await this.keepFolderSizes(before);
-        await this.keepFolderSizes({ snapshot, index });
+        await keepAsBaseline(this.services, before);
+        await keepAsBaseline(this.services, { snapshot, index });
       });
       return snapshot;
     });
@@ -112,34 +106,24 @@ export class ShownScan implements ChangeListener {
 
   /** After each scan, however it ended. */
   prune(): void {
-    const { scans, indexStore } = this.services;
-    const { id } = this.volume;
-    void this.queue.add(() => scans.prune(id, indexStore.recordOf(id)?.snapshotId));
+    void this.queue.add(() => this.saved.prune());
   }
 
-  /** The folders that grew since the baseline. Null when there is nothing to compare with. */
   async growth(): Promise<Growth[] | null> {
-    const { device, scans } = this.services;
-    if (!scans.snapshotsOf(this.volume.id).some(isUsable)) return null;
     await this.settled();
-    const { snapshot, index } = this.state.getState();
-    const baseline = snapshot && baselineOf(scans.snapshots.items, snapshot);
-    const before = index && baseline && (await scans.folderSizesOf(baseline));
-    if (!before) return null;
-    const after = await runToEnd(measureFolders(index), device);
-    return runToEnd(findGrowth(index.root, before, after), device);
+    return growthOf(this.services, this.state.getState());
   }
 
   async prepare(paths: string[], changes: StorageChanges): Promise<void> {
     if ((await this.ownAmong(paths, path => path)).length === 0) return;
     await this.queue.add(() => {
       this.jobsUnderWay.add(changes);
-      return this.services.indexStore.withdraw(this.volume.id);
+      return this.saved.withdraw();
     });
   }
 
   apply(allChanges: StorageChanges): Promise<void> {
-    const { device, indexStore } = this.services;
+    const { device } = this.services;
     return this.queue.add(async () => {
       const { snapshot, index } = this.state.getState();
       const changes = await this.ownPartOf(allChanges);
@@ -152,7 +136,7 @@ export class ShownScan implements ChangeListener {
         0;
       const wasWithdrawn = this.jobsUnderWay.delete(allChanges);
       if (!snapshot || !(hasChanged || wasWithdrawn)) return;
-      await indexStore.withdraw(this.volume.id);
+      await this.saved.withdraw();
       if (index) {
         await runToEnd(applyChanges(index, changes), device);
         this.show(summaryOf(index, snapshot, this.usedBytesNow()), index);
@@ -164,21 +148,10 @@ export class ShownScan implements ChangeListener {
     });
   }
 
-  private async load(snapshot: ScanSnapshot): Promise<void> {
-    const { indexStore } = this.services;
-    const record = indexStore.recordOf(this.volume.id);
-    try {
-      if (!record?.segments) return;
-      const index = new FileIndex(this.volume.root, scopeOf(snapshot));
-      await indexStore.load(record, index);
-      index.isComplete = snapshot.status === 'done';
-      this.show(summaryOf(index, snapshot), index);
-    } catch {
-      this.state.setState({ snapshot: null });
-      await indexStore.drop(this.volume.id);
-    } finally {
-      this.state.setState({ isLoading: false });
-    }
+  private async load(): Promise<void> {
+    const { snapshot, index } = await this.saved.load();
+    if (snapshot && index) this.show(summaryOf(index, snapshot), index);
+    this.state.setState({ isLoading: false, ...(!snapshot && { snapshot }) });
   }
 
   private show(snapshot: ScanSnapshot, index: FileIndex): void {
@@ -188,25 +161,9 @@ export class ShownScan implements ChangeListener {
   }
 
   private async save(): Promise<void> {
-    const { scans, indexStore, notices } = this.services;
-    const { id } = this.volume;
-    const { snapshot, index } = this.state.getState();
-    const hasSummary = snapshot !== null && (await scans.putSummary(snapshot));
-    if (this.jobsUnderWay.size > 0) return;
-    if (hasSummary && (await indexStore.save(id, snapshot.id, index))) return;
-    // Segments that a withdrawal left behind may name removed files.
-    if (!indexStore.recordOf(id)) await indexStore.drop(id);
-    if (snapshot) notices.post(COULD_NOT_SAVE);
-  }
-
-  /** A scan's sizes are kept when it ends, and again when it is replaced, with its removals. */
-  private async keepFolderSizes({
-    snapshot,
-    index,
-  }: Pick<ShownState, 'snapshot' | 'index'>): Promise<void> {
-    const { device, scans } = this.services;
-    if (!index || snapshot?.status !== 'done') return;
-    await scans.keepFolderSizes(snapshot, await runToEnd(measureFolders(index), device));
+    const scan = this.state.getState();
+    if (this.jobsUnderWay.size === 0) await this.saved.save(scan);
+    else if (scan.snapshot) await this.services.scans.putSummary(scan.snapshot);
   }
 
   /** By name, because a shredded file may have been scanned somewhere else. */
