@@ -26,7 +26,12 @@ export function useCache(): CacheSearch {
   useEffect(() => start(), [start]);
   const { selection } = cache;
   useTicksOf(selection);
-  return { ...search, selection, ...useStore(cache.state), progress: useProgress(cache.task) };
+  return {
+    ...search,
+    selection,
+    items: useStore(cache.state).result,
+    progress: useProgress(cache.task),
+  };
 }
 
 export interface AppCacheDialog {

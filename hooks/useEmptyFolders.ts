@@ -25,7 +25,7 @@ export function useEmptyFolders(): EmptyFolderSearch {
     ...search,
     selection,
     tickedCount: useStore(selection.state).paths.size,
-    ...useStore(emptyFolders.state),
+    rows: useStore(emptyFolders.state).result,
     phase: useProgress(emptyFolders.task),
   };
 }

@@ -33,7 +33,7 @@ test('clearing takes exactly the cache files, whatever the scan settings, and le
   const phone = await launchWith(FILES, { scanDepth: 1, showHidden: false });
   await clear(phone, await phone.tools.cache.find());
   expect(Object.fromEntries(Object.keys(TREE).map(path => [path, !phone.has(path)]))).toEqual(TREE);
-  expect([phone.has('.thumbnails'), phone.tools.cache.state.getState().items]).toEqual([true, []]);
+  expect([phone.has('.thumbnails'), phone.tools.cache.state.getState().result]).toEqual([true, []]);
 });
 
 test('what Android names for this app is listed once, and what is out of reach is not', async () => {

@@ -96,5 +96,5 @@ test('each search looks at storage afresh, and its rows follow a removal', async
   const { emptyFolders } = phone.tools;
   expect((await emptyFolders.find()).map(phone.relative)).toEqual(['A', 'B']);
   await removeTicked(phone, [phone.at('A')]);
-  expect(emptyFolders.state.getState().rows.map(phone.relative)).toEqual(['B']);
+  expect(emptyFolders.state.getState().result.map(phone.relative)).toEqual(['B']);
 });

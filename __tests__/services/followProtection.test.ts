@@ -81,7 +81,9 @@ describe.each([
     await expect((await moved()).choose('Pictures/return.pdf')).rejects.toThrow(REASONS.PROTECTED);
     const phone = await moved();
     phone.add('DCIM/.thumbnails/2.jpg');
-    expect((await phone.tools.cache.find()).map(phone.relative)).toEqual(['DCIM/.thumbnails']);
+    expect(
+      (await phone.tools.cache.find()).flatMap(({ files }) => files.map(phone.relative))
+    ).toEqual(['DCIM/.thumbnails/2.jpg']);
   });
 
   test.each(['before', 'after'])(

@@ -58,7 +58,10 @@ test('no cache or empty folder in it is offered', async () => {
   const rows = runAtOnce(
     findEmptyFolders(phone.index, phone.app.protectedFolders.pathsOn('primary'))
   );
-  expect([await phone.tools.cache.find(), rows.map(phone.relative)]).toEqual([[], ['A/Else']]);
+  expect([await phone.tools.cache.find(), rows.map(phone.relative)]).toMatchObject([
+    [{ files: [], protectedCount: 1 }],
+    ['A/Else'],
+  ]);
 });
 
 test('its copies are kept and cannot be unmarked, from the moment it is protected', async () => {

@@ -57,7 +57,7 @@ test.each(['{"v":1,"da', 'null', '{"v":1,"data":{"id":5}}'])(
 
 test('a record of a later release is left as it is', async () => {
   const phone = new MemoryPhone();
-  phone.stored.set('shred:later', '{"v":3,"data":{}}');
+  phone.stored.set('shred:later', '{"v":99,"data":{}}');
   await phone.launch();
   expect([keysOf(phone, 'shred:'), phone.notices]).toEqual([['shred:later'], []]);
 });

@@ -58,5 +58,5 @@ export async function removeTicked(phone, selection) {
 /** The Empty folders screen on the shown scan, with no new one. */
 export function emptyFoldersOf(phone) {
   const rows = runAtOnce(findEmptyFolders(phone.index, []));
-  return { rows, selection: new EmptyFolderSelection(createStore(() => ({ rows }))) };
+  return { rows, selection: new EmptyFolderSelection(createStore(() => ({ result: rows }))) };
 }

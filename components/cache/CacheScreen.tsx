@@ -45,9 +45,13 @@ export function CacheScreen(): ReactElement {
       renderRow={item => (
         <CheckRow
           title={item.label}
-          lines={[formatPath(item.path)]}
-          value={formatBytes(item.sizeBytes)}
-          isLocked={isReadOnly}
+          lines={[
+            formatPath(item.path),
+            item.protectedCount > 0 &&
+              `${countOf(item.protectedCount, 'file')} in a folder that you protected`,
+          ]}
+          value={item.files.length > 0 ? formatBytes(item.sizeBytes) : undefined}
+          isLocked={isReadOnly || item.files.length === 0}
           isTicked={selection.tickOf(item)}
           onPress={() => selection.set([item], selection.tickOf(item) !== true)}
         />

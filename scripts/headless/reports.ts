@@ -112,7 +112,7 @@ async function empty(app: HostApp): Promise<object> {
 }
 
 async function cache(app: HostApp): Promise<object> {
-  const items = await app.cache.find();
+  const items = (await app.cache.find()).filter(({ files }) => files.length > 0);
   return {
     folders: items.map(({ path, sizeBytes }) => ({ path: relative(app, path), sizeBytes })),
   };

@@ -1,15 +1,15 @@
-import { createStore } from 'zustand/vanilla';
-
-import type { OperationServices } from '@/services/operations/operations';
 import { errorCodeOf } from '@/services/platform/device/errors';
 import { comparePaths, relativeTo } from '@/services/platform/device/paths';
-import { eachInSteps, filterInSteps, runToEnd } from '@/services/platform/steps/steps';
+import { LargeMap } from '@/services/platform/steps/largeMap';
+import { eachInSteps, filterInSteps, type Steps } from '@/services/platform/steps/steps';
 import { bytesOf } from '@/services/platform/sums';
-import { Task, type TaskContext } from '@/services/platform/task';
+import type { TaskContext } from '@/services/platform/task';
 import { volumeHolding } from '@/services/platform/volumes';
 import { stalePathsOf, type StorageChanges } from '@/services/storage/changes/changeFeed';
 import { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import { walkInto } from '@/services/storage/fileIndex/walkInto';
+import type { StorageServices } from '@/services/storage/storage';
+import { Finder } from '@/services/tools/finder';
 import type { FileEntry, Volume } from '@/types/storage';
 
 import { findCacheLocations, isClearable, type CacheLocation } from './cacheRule';
@@ -18,69 +18,67 @@ import { CacheSelection } from './cacheSelection';
 export interface CacheItem extends CacheLocation {
   sizeBytes: number;
   files: FileEntry[];
+  /** Its files that lie in a protected folder, and so are not among `files`. */
+  protectedCount: number;
 }
 
 export interface CacheProgress {
   folderCount: number;
 }
 
-const FILES_PER_STEP = 1000;
+const FILES_PER_STEP = 500;
 
 function itemsOf(found: Omit<CacheItem, 'sizeBytes'>[]): CacheItem[] {
   return found
-    .filter(({ files }) => files.length > 0)
+    .filter(({ files, protectedCount }) => files.length + protectedCount > 0)
     .map(item => ({ ...item, sizeBytes: bytesOf(item.files) }))
     .sort((a, b) => b.sizeBytes - a.sizeBytes || comparePaths(a.path, b.path));
 }
 
 /** Finds one volume's cache folders with short walks of its own, whatever the scan settings say. */
-export class CacheFinder {
-  readonly task: Task<CacheProgress, CacheItem[]>;
-  readonly state = createStore<{ items: CacheItem[] | null }>(() => ({ items: null }));
+export class CacheFinder extends Finder<CacheProgress, CacheItem[]> {
   readonly selection = new CacheSelection(this.state);
 
   constructor(
-    private readonly services: OperationServices,
+    services: StorageServices,
     private readonly volume: Volume
   ) {
-    this.task = new Task(`cache:${volume.id}`, services);
-    services.changes.subscribe(this);
+    super(services, `cache:${volume.id}`, { folderCount: 0 }, {});
   }
 
-  find(): Promise<CacheItem[]> {
-    const { changes, access, volumes, protectedFolders } = this.services;
-    return this.task.start({ folderCount: 0 }, context =>
-      changes.during(async missed => {
-        this.state.setState({ items: null });
-        const found: Omit<CacheItem, 'sizeBytes'>[] = [];
-        const locations = await this.locations(context);
-        await protectedFolders.tracker.followBeforeTouching(locations.map(({ path }) => path));
-        for (const location of locations) {
-          found.push({ ...location, files: await this.clearableFilesIn(location.path, context) });
-          context.report(() => ({ folderCount: found.length }));
-        }
-        await access.require();
-        await volumes.require(this.volume);
-        this.state.setState({ items: itemsOf(found) });
-        await Promise.all(missed.map(change => this.apply(change)));
-        return this.state.getState().items ?? [];
-      })
-    );
+  protected async search(context: TaskContext<CacheProgress>): Promise<CacheItem[]> {
+    const { access, volumes, protectedFolders } = this.services;
+    const found: Omit<CacheItem, 'sizeBytes'>[] = [];
+    const locations = await this.locations(context);
+    await protectedFolders.tracker.followBeforeTouching(locations.map(({ path }) => path));
+    for (const location of locations) {
+      const all = await this.clearableFilesIn(location.path, context);
+      const files = await context.runSteps(
+        filterInSteps(all, FILES_PER_STEP, ({ path }) => !protectedFolders.covers(path))
+      );
+      found.push({ ...location, files, protectedCount: all.length - files.length });
+      context.report(() => ({ folderCount: found.length }));
+    }
+    await access.require();
+    await volumes.require(this.volume);
+    return itemsOf(found);
   }
 
-  async apply(changes: StorageChanges): Promise<void> {
-    const { device } = this.services;
-    const { items } = this.state.getState();
-    if (!items) return;
-    const stale = await runToEnd(stalePathsOf(changes), device);
+  /** A file that was found changed is still cache, so it stays listed as it is now. */
+  protected *afterChanges(items: CacheItem[], changes: StorageChanges): Steps<CacheItem[]> {
+    const stale = yield* stalePathsOf(changes);
+    const written = new LargeMap<FileEntry>();
+    yield* eachInSteps(changes.editedFiles, FILES_PER_STEP, file => written.set(file.path, file));
     const left: CacheItem[] = [];
     for (const item of items) {
-      const files = filterInSteps(item.files, FILES_PER_STEP, ({ path }) => !stale.has(path));
-      left.push({ ...item, files: await runToEnd(files, device) });
+      const files: FileEntry[] = [];
+      yield* eachInSteps(item.files, FILES_PER_STEP, file => {
+        const now = stale.has(file.path) ? written.get(file.path) : file;
+        if (now) files.push(now);
+      });
+      left.push({ ...item, files });
     }
-    // Another change, or a new search, may have come in between.
-    if (items !== this.state.getState().items) return this.apply(changes);
-    this.state.setState({ items: itemsOf(left) });
+    return itemsOf(left);
   }
 
   private async locations(context: TaskContext<CacheProgress>): Promise<CacheLocation[]> {
@@ -106,17 +104,13 @@ export class CacheFinder {
     context: TaskContext<CacheProgress>
   ): Promise<FileEntry[]> {
     const index = await this.walk(folder, null, context);
-    const { protectedFolders } = this.services;
     const files: FileEntry[] = [];
     await context.runSteps(
       eachInSteps(index.pages, 1, ({ classIds, firstId }) =>
         classIds.forEach((classId, slot) => {
           // The id is of this walk's index, and would be no hint to the scan's.
           const { path, sizeBytes, modifiedAt } = index.entryOf(firstId + slot);
-          if (
-            isClearable(path, index.classes.totalOf(classId).fileClass) &&
-            !protectedFolders.covers(path)
-          )
+          if (isClearable(path, index.classes.totalOf(classId).fileClass))
             files.push({ path, sizeBytes, modifiedAt });
         })
       )

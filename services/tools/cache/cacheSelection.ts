@@ -10,6 +10,7 @@ import {
 import { relativeTo } from '@/services/platform/device/paths';
 import { eachInSteps, type Steps } from '@/services/platform/steps/steps';
 import { bytesOf, sumOf } from '@/services/platform/sums';
+import type { Found } from '@/services/tools/finder';
 import type { FileEntry } from '@/types/storage';
 
 import type { CacheItem } from './cacheFinder';
@@ -23,7 +24,7 @@ const FILES_PER_STEP = 2000;
 export class CacheSelection implements Selection {
   readonly state = createStore(() => ({ sparedByFolder: new Map<string, Spared>() }));
 
-  constructor(private readonly found: StoreApi<{ items: CacheItem[] | null }>) {
+  constructor(private readonly found: StoreApi<Found<CacheItem[]>>) {
     found.subscribe(() => this.show(this.state.getState().sparedByFolder));
   }
 
@@ -73,11 +74,11 @@ export class CacheSelection implements Selection {
   }
 
   private folderOf(item: Item): CacheItem | undefined {
-    return this.found.getState().items?.find(({ path }) => relativeTo(path, item.path) !== null);
+    return this.found.getState().result?.find(({ path }) => relativeTo(path, item.path) !== null);
   }
 
   private ticked(byFolder = this.state.getState().sparedByFolder): [CacheItem, Spared][] {
-    return (this.found.getState().items ?? []).flatMap(folder => {
+    return (this.found.getState().result ?? []).flatMap(folder => {
       const spared = byFolder.get(folder.path);
       return spared ? [[folder, spared]] : [];
     });

@@ -1,13 +1,11 @@
-import { createStore } from 'zustand/vanilla';
-
 import type { OperationServices } from '@/services/operations/operations';
 import { BUSY } from '@/services/operations/runner/destructiveLock';
 import type { ScanSnapshot } from '@/services/platform/records/schemas';
-import { SerialQueue } from '@/services/platform/steps/serialQueue';
-import { mapInSteps, runToEnd, type Steps } from '@/services/platform/steps/steps';
-import { Task, type TaskContext } from '@/services/platform/task';
+import { mapInSteps, type Steps } from '@/services/platform/steps/steps';
+import type { TaskContext } from '@/services/platform/task';
 import { stalePathsOf, type StorageChanges } from '@/services/storage/changes/changeFeed';
 import type { Scanner } from '@/services/storage/scan/scanner';
+import { Finder } from '@/services/tools/finder';
 
 import { describeCopies } from './describeCopies';
 import { DuplicateSearch, type DuplicateProgress } from './duplicateSearch';
@@ -30,40 +28,27 @@ export interface DuplicateState {
 const GROUPS_PER_STEP = 500;
 
 /** Finds one volume's duplicates, and holds the user's choice of which copies to keep. */
-export class DuplicateFinder {
-  readonly task: Task<DuplicateProgress, DuplicateResult>;
-  readonly state = createStore<DuplicateState>(() => ({ result: null, keepRule: 'newest' }));
+export class DuplicateFinder extends Finder<
+  DuplicateProgress,
+  DuplicateResult,
+  { keepRule: KeepRule }
+> {
   private readonly marker = new GroupMarker(path => this.isProtected(path));
-  /** Marking takes many steps, and each change must start from the result of the one before. */
-  private readonly queue = new SerialQueue();
 
   constructor(
-    private readonly services: OperationServices,
+    protected override readonly services: OperationServices,
     private readonly scanner: Scanner
   ) {
-    this.task = new Task(`duplicates:${scanner.volume.id}`, services);
-    services.changes.subscribe(this);
+    super(
+      services,
+      `duplicates:${scanner.volume.id}`,
+      { phase: 'scan', done: 0, total: 0 },
+      { keepRule: 'newest' }
+    );
     services.protectedFolders.state.subscribe((now, before) => {
       if (now.folders !== before.folders)
-        void this.change(groups => eachGroup(groups, group => this.marker.markAgain(group)));
+        void this.changeGroups(groups => eachGroup(groups, group => this.marker.markAgain(group)));
     });
-  }
-
-  /** Looks at storage afresh. */
-  find(): Promise<DuplicateResult> {
-    return this.task.start({ phase: 'scan', done: 0, total: 0 }, context =>
-      this.services.changes.during(async missed => {
-        await this.queue.add(async () => this.state.setState({ result: null }));
-        const result = await this.search(context);
-        await Promise.all(missed.map(changes => this.apply(changes)));
-        return this.state.getState().result ?? result;
-      })
-    );
-  }
-
-  /** Resolves once the groups show every change so far. */
-  settled(): Promise<void> {
-    return this.queue.drained();
   }
 
   // Each choice resolves to why it cannot be made, or to null when it has been.
@@ -80,7 +65,7 @@ export class DuplicateFinder {
     const { marker } = this;
     const { keepRule } = this.state.getState();
     let refusal: string | null = 'At least one copy must stay. Mark another one Keep first.';
-    await this.change(function* (groups) {
+    await this.changeGroups(function* (groups) {
       const group = groups.find(({ id }) => id === groupId);
       if (group?.copies.some(copy => copy.path === path && isProtected(copy))) {
         refusal = 'This copy is in a protected folder, so it stays.';
@@ -97,7 +82,7 @@ export class DuplicateFinder {
   /** Without an id, for every group. */
   async setLeftOut(isLeftOut: boolean, groupId?: string): Promise<string | null> {
     if (this.isCleaning()) return BUSY;
-    await this.change(groups =>
+    await this.changeGroups(groups =>
       mapInSteps(groups, GROUPS_PER_STEP, group =>
         group.id === (groupId ?? group.id) ? this.marker.remember({ ...group, isLeftOut }) : group
       )
@@ -105,16 +90,17 @@ export class DuplicateFinder {
     return null;
   }
 
-  apply(changes: StorageChanges): Promise<void> {
-    const { marker } = this;
-    return this.change(function* (groups) {
-      const paths = yield* stalePathsOf(changes);
-      return yield* eachGroup(groups, group => marker.withoutPaths(group, paths));
-    });
+  protected *afterChanges(
+    result: DuplicateResult,
+    changes: StorageChanges
+  ): Steps<DuplicateResult> {
+    const paths = yield* stalePathsOf(changes);
+    const groups = yield* eachGroup(result.groups, group => this.marker.withoutPaths(group, paths));
+    return { ...result, groups };
   }
 
-  private async search(context: TaskContext<DuplicateProgress>): Promise<DuplicateResult> {
-    const { device, access, preferences, volumes } = this.services;
+  protected async search(context: TaskContext<DuplicateProgress>): Promise<DuplicateResult> {
+    const { device, access, preferences, volumes, protectedFolders } = this.services;
     const { index, snapshot } = await this.scanner.freshIndex('duplicates', context);
     const search = new DuplicateSearch(device, index, context);
     const matches = await search.find(preferences.state.getState().hashMode === 'partial');
@@ -122,14 +108,15 @@ export class DuplicateFinder {
     await access.require();
     await volumes.require(this.scanner.volume);
     const found = await context.runSteps(describeCopies(index, matches));
-    return this.queue.add(async () => {
+    // A folder that is protected meanwhile must count for the groups that are marked already.
+    for (;;) {
+      const { folders } = protectedFolders.state.getState();
       const groups = await context.runSteps(
         this.marker.markAll(found, this.state.getState().keepRule)
       );
-      const result = { groups, skippedCount: search.skippedCount, scan: snapshot };
-      this.state.setState({ result });
-      return result;
-    });
+      if (folders === protectedFolders.state.getState().folders)
+        return { groups, skippedCount: search.skippedCount, scan: snapshot };
+    }
   }
 
   /** Also while this volume's card is out. */
@@ -142,12 +129,11 @@ export class DuplicateFinder {
     return this.services.lock.state.getState().isHeld;
   }
 
-  private change(steps: (groups: DuplicateGroup[]) => Steps<DuplicateGroup[]>): Promise<void> {
-    return this.queue.add(async () => {
-      const { result } = this.state.getState();
-      if (!result) return;
-      const groups = await runToEnd(steps(result.groups), this.services.device);
-      this.state.setState({ result: { ...result, groups } });
+  private changeGroups(
+    steps: (groups: DuplicateGroup[]) => Steps<DuplicateGroup[]>
+  ): Promise<void> {
+    return this.change(function* (result) {
+      return { ...result, groups: yield* steps(result.groups) };
     });
   }
 }

@@ -1,50 +1,35 @@
-import { createStore } from 'zustand/vanilla';
-
-import type { OperationServices } from '@/services/operations/operations';
-import { runToEnd } from '@/services/platform/steps/steps';
-import { Task } from '@/services/platform/task';
+import { filterInSteps, type Steps } from '@/services/platform/steps/steps';
+import type { TaskContext } from '@/services/platform/task';
 import { stalePathsOf, type StorageChanges } from '@/services/storage/changes/changeFeed';
 import type { Scanner } from '@/services/storage/scan/scanner';
+import type { StorageServices } from '@/services/storage/storage';
+import { Finder } from '@/services/tools/finder';
 
 import { EmptyFolderSelection } from './emptyFolderSelection';
 import { findEmptyFolders, type EmptyFolder } from './findEmptyFolders';
 
-export class EmptyFolderFinder {
-  readonly task: Task<'scan' | 'search', EmptyFolder[]>;
-  readonly state = createStore<{ rows: EmptyFolder[] | null }>(() => ({ rows: null }));
+const ROWS_PER_STEP = 500;
+
+export class EmptyFolderFinder extends Finder<'scan' | 'search', EmptyFolder[]> {
   readonly selection = new EmptyFolderSelection(this.state);
 
   constructor(
-    private readonly services: OperationServices,
+    services: StorageServices,
     private readonly scanner: Scanner
   ) {
-    this.task = new Task(`emptyFolders:${scanner.volume.id}`, services);
-    services.changes.subscribe(this);
+    super(services, `emptyFolders:${scanner.volume.id}`, 'scan', {});
   }
 
-  /** Looks at storage afresh. */
-  find(): Promise<EmptyFolder[]> {
-    const { changes, protectedFolders } = this.services;
-    return this.task.start('scan', context =>
-      changes.during(async missed => {
-        this.state.setState({ rows: null });
-        const { index } = await this.scanner.freshIndex('emptyFolders', context);
-        context.report(() => 'search', true);
-        const protectedPaths = protectedFolders.pathsOn(this.scanner.volume.id);
-        this.state.setState({
-          rows: await context.runSteps(findEmptyFolders(index, protectedPaths)),
-        });
-        await Promise.all(missed.map(change => this.apply(change)));
-        return this.state.getState().rows ?? [];
-      })
-    );
+  protected async search(context: TaskContext<'scan' | 'search'>): Promise<EmptyFolder[]> {
+    const { index } = await this.scanner.freshIndex('emptyFolders', context);
+    context.report(() => 'search', true);
+    const protectedPaths = this.services.protectedFolders.pathsOn(this.scanner.volume.id);
+    return context.runSteps(findEmptyFolders(index, protectedPaths));
   }
 
-  async apply(changes: StorageChanges): Promise<void> {
-    if (changes.removedFolders.length + changes.filledFolders.length === 0) return;
-    const stale = await runToEnd(stalePathsOf(changes), this.services.device);
-    this.state.setState(({ rows }) => ({
-      rows: rows && rows.filter(({ path }) => !stale.has(path)),
-    }));
+  protected *afterChanges(rows: EmptyFolder[], changes: StorageChanges): Steps<EmptyFolder[]> {
+    if (changes.removedFolders.length + changes.filledFolders.length === 0) return rows;
+    const stale = yield* stalePathsOf(changes);
+    return yield* filterInSteps(rows, ROWS_PER_STEP, ({ path }) => !stale.has(path));
   }
 }

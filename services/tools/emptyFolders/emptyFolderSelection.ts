@@ -4,6 +4,7 @@ import { planToDelete, type Plan } from '@/services/operations/plan/plan';
 import type { Item, Selection } from '@/services/operations/selection/selection';
 import { parentOf, relativeTo } from '@/services/platform/device/paths';
 import type { Steps } from '@/services/platform/steps/steps';
+import type { Found } from '@/services/tools/finder';
 
 import type { EmptyFolder } from './findEmptyFolders';
 
@@ -11,7 +12,7 @@ import type { EmptyFolder } from './findEmptyFolders';
 export class EmptyFolderSelection implements Selection {
   readonly state = createStore(() => ({ paths: new Set<string>() }));
 
-  constructor(private readonly found: StoreApi<{ rows: EmptyFolder[] | null }>) {
+  constructor(private readonly found: StoreApi<Found<EmptyFolder[]>>) {
     found.subscribe(() => this.keep(path => this.tickOf({ path })));
   }
 
@@ -41,7 +42,7 @@ export class EmptyFolderSelection implements Selection {
   }
 
   private keep(isTicked: (path: string) => boolean): void {
-    const paths = this.found.getState().rows?.map(({ path }) => path);
+    const paths = this.found.getState().result?.map(({ path }) => path);
     this.state.setState({ paths: new Set(paths?.filter(isTicked)) });
   }
 }
