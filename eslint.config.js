@@ -45,7 +45,7 @@ const SYNTAX_RULES = [
   },
 ];
 const ONE_GUARD = {
-  selector: 'Identifier[name=/^(unlinkFiles|removeEmptyFolder|renameFile|openForOverwrite)$/]',
+  selector: 'Identifier[name=/^(unlinkFiles|removeEmptyFolder|renameFiles|openForOverwrite)$/]',
   message: 'Only services/operations/guard/ removes, renames or opens a file for writing.',
 };
 

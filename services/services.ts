@@ -50,7 +50,7 @@ export function createServices(device: Device): Services {
     let tools = toolsByVolume.get(key);
     if (!tools) {
       const shown = new ShownScan(shared, volume);
-      const scanner = new Scanner(shared, shown);
+      const scanner = new Scanner(shared, shown, index => shared.guard.tidyUp(index));
       tools = {
         shown,
         scanner,
@@ -68,10 +68,11 @@ export function createServices(device: Device): Services {
     for (const volume of shared.volumes.mounted) void toolsFor(volume).shown.markSeen();
   }
 
-  /** Other apps rename folders while this one is closed, behind them or without access. */
-  function followProtectedFolders(): void {
+  /** For what happened while the app was closed, behind others or without access. */
+  async function catchUp(): Promise<void> {
     if (shared.access.state.getState().status !== 'granted') return;
     for (const volume of shared.volumes.mounted) toolsFor(volume).shown.followProtectedFolders();
+    await shared.guard.tidyUp();
   }
 
   return {
@@ -93,16 +94,15 @@ export function createServices(device: Device): Services {
         shredHistory,
       ];
       await Promise.all([...stored.map(service => service.load()), openSavedScans(shared)]);
-      if (shared.access.state.getState().status === 'granted') await shared.guard.restoreNames();
       shared.volumes.state.subscribe(greetVolumes);
       greetVolumes();
-      shared.access.state.subscribe(followProtectedFolders);
-      followProtectedFolders();
+      shared.access.state.subscribe(() => void catchUp());
+      await catchUp();
     },
 
     async resume() {
       await Promise.all([shared.access.recheck(), shared.volumes.refresh()]);
-      followProtectedFolders();
+      await catchUp();
     },
   };
 }

@@ -4,13 +4,15 @@ import { fromByteArray } from 'base64-js';
 
 import {
   GARBLED_NAME_MARK,
+  type BatchOutcome,
+  type EngineErrorCode,
   type FileFacts,
   type HashOutcome,
   type NativeVolume,
   type WalkBatch,
 } from '@/modules/storage-bridge/src/types';
 import { DeviceError, errorCodeOf } from '@/services/platform/device/errors';
-import { parentOf } from '@/services/platform/device/paths';
+import { fitsAName, parentOf, withName } from '@/services/platform/device/paths';
 import { numbersIn } from '@/services/platform/device/walkBatch';
 
 import type { Disk } from './disk';
@@ -33,11 +35,19 @@ export interface MemoryPhone {
 export type Latency = (work: 'listing' | 'hashing' | 'writing') => Promise<void>;
 
 const HASH_STEP = 1_048_576;
-/** A larger file does not keep what is written to it: the last write becomes its pattern. */
+/** A larger file does not keep what is written to it: what is written at its start becomes its pattern. */
 const KEPT_WRITE_BYTES = 64 * 1_048_576;
 
 function factsOf({ inode, sizeBytes, modifiedAt }: MemoryFile): FileFacts {
   return { inode: String(inode), sizeBytes, modifiedAt };
+}
+
+function orError<Facts>(look: () => Facts): Facts | { error: EngineErrorCode } {
+  try {
+    return look();
+  } catch (error) {
+    return { error: errorCodeOf(error) };
+  }
 }
 
 export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async () => {}): Disk {
@@ -92,6 +102,37 @@ export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async ()
     }
   }
 
+  function changeEach(
+    id: string,
+    paths: string[],
+    expected: Uint8Array,
+    change: (path: string, position: number) => void
+  ): BatchOutcome[] {
+    const numbers = numbersIn(expected);
+    return paths.map((path, position) => {
+      try {
+        if (cancelled.has(id)) return 'CANCELLED';
+        const { sizeBytes, modifiedAt } = nodeAt(path, 'file');
+        if (sizeBytes !== numbers[2 * position] || modifiedAt !== numbers[2 * position + 1])
+          return 'CHANGED';
+        change(path, position);
+        return '';
+      } catch (error) {
+        return errorCodeOf(error);
+      }
+    });
+  }
+
+  function rename(path: string, name: string): void {
+    const target = withName(path, name);
+    if (name.includes('/')) throw new DeviceError('DENIED');
+    if (!fitsAName(name)) throw new DeviceError('NAME_TOO_LONG');
+    if (tree.find(target)) throw new DeviceError('NAME_TAKEN');
+    const file = nodeAt(path, 'file');
+    detach(path);
+    tree.put(target, file);
+  }
+
   return {
     async startWalk(id, root, maxDepth, hiddenWords) {
       const folder = allowing('reading', nodeAt(root, 'folder'));
@@ -111,50 +152,30 @@ export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async ()
       return outcomes;
     },
 
-    inspectFile: async path => factsOf(nodeAt(path, 'file')),
+    inspectFiles: async paths => paths.map(path => orError(() => factsOf(nodeAt(path, 'file')))),
 
     inspectFolders: async paths =>
-      paths.map(path => {
-        try {
+      paths.map(path =>
+        orError(() => {
           const { device, inode, modifiedAt } = nodeAt(path, 'folder');
-          return { device, inode: String(inode), modifiedAt };
-        } catch (error) {
-          return { error: errorCodeOf(error) };
-        }
-      }),
+          return { device: String(device), inode: String(inode), modifiedAt };
+        })
+      ),
 
     async isWritable(path) {
       const node = tree.find(path);
       return node !== undefined && node.kind !== 'link' && node.refuses !== 'writing';
     },
 
-    async unlinkFiles(id, paths, expected) {
-      const numbers = numbersIn(expected);
-      return paths.map((path, position) => {
-        try {
-          if (cancelled.has(id)) return 'CANCELLED';
-          const { sizeBytes, modifiedAt } = nodeAt(path, 'file');
-          if (sizeBytes !== numbers[2 * position] || modifiedAt !== numbers[2 * position + 1])
-            return 'CHANGED';
-          detach(path);
-          return '';
-        } catch (error) {
-          return errorCodeOf(error);
-        }
-      });
-    },
+    unlinkFiles: async (id, paths, expected) => changeEach(id, paths, expected, detach),
 
     async removeEmptyFolder(path) {
       if (nodeAt(path, 'folder').children.size > 0) throw new DeviceError('NOT_EMPTY');
       detach(path);
     },
 
-    async renameFile(from, to) {
-      const file = nodeAt(from, 'file');
-      if (tree.find(to)) throw new DeviceError('IO');
-      detach(from);
-      tree.put(to, file);
-    },
+    renameFiles: async (id, paths, expected, names) =>
+      changeEach(id, paths, expected, (path, position) => rename(path, names[position])),
 
     openForOverwrite: async (id, path) =>
       void openFiles.set(id, allowing('writing', nodeAt(path, 'file'))),
@@ -162,8 +183,9 @@ export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async ()
     async writeAt(id, position, bytes) {
       const file = openFile(id);
       file.modifiedAt = Date.now();
-      if (file.sizeBytes > KEPT_WRITE_BYTES) file.pattern = bytes.slice();
-      else {
+      if (file.sizeBytes > KEPT_WRITE_BYTES) {
+        if (position === 0) file.pattern = bytes.slice();
+      } else {
         if (position === 0 || file.pattern.length !== file.sizeBytes) {
           file.pattern = readContent(file, 0, file.sizeBytes);
         }

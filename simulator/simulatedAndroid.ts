@@ -61,7 +61,7 @@ const WRITE_CALLS: (keyof Disk)[] = [
   'isWritable',
   'unlinkFiles',
   'removeEmptyFolder',
-  'renameFile',
+  'renameFiles',
   'openForOverwrite',
 ];
 
@@ -76,7 +76,7 @@ function withReadOnlyCards(disk: Disk): Disk {
       );
       if (!isOnCard) return callDisk(disk, method, args);
       if (method === 'isWritable') return false;
-      if (method === 'unlinkFiles') return paths.map(() => 'DENIED');
+      if (method === 'unlinkFiles' || method === 'renameFiles') return paths.map(() => 'DENIED');
       throw new DeviceError('DENIED');
     });
   });

@@ -3,8 +3,9 @@ import fs from 'node:fs';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 
-import { unlinkIfUnchanged, unlinkOne } from '@/services/operations/guard/recheck';
+import { renameOne, unlinkIfUnchanged, unlinkOne } from '@/services/operations/guard/recheck';
 import { READABLE_BYTES } from '@/services/platform/device/gateway';
+import { inspectFile } from '@/services/platform/device/inspectFile';
 import { FolderMark, readBatch } from '@/services/platform/device/walkBatch';
 import { runAtOnce } from '@/services/platform/steps/steps';
 import { hashInSteps } from '@/services/tools/duplicates/partialHash';
@@ -161,7 +162,7 @@ describe.each([
     async name => {
       ['a', 'a b'].forEach(decoy => world.write(decoy, 'decoy'));
       world.write(name, '0123456789');
-      expect(await engine.inspectFile(at(name))).toMatchObject({
+      expect(await inspectFile(device, at(name))).toMatchObject({
         sizeBytes: 10,
         modifiedAt: LONG_AGO,
       });
@@ -174,8 +175,8 @@ describe.each([
 
   test('a folder or a missing path has no facts, and reads stop at 2 GiB', async () => {
     world.write('d/big', 3e9);
-    await failsWith(engine.inspectFile(at('d')), 'WRONG_KIND');
-    await failsWith(engine.inspectFile(at('x')), 'NOT_FOUND');
+    await failsWith(inspectFile(device, at('d')), 'WRONG_KIND');
+    await failsWith(inspectFile(device, at('x')), 'NOT_FOUND');
     await expect(device.readRange(at('d/big'), READABLE_BYTES + 1, 1)).rejects.toThrow('32-bit');
   });
 
@@ -206,7 +207,7 @@ describe.each([
     ['a', 'twin'].forEach(name => world.write(name, 'same'));
     world.hardLink('a', 'link');
     const [a, link, twin] = await Promise.all(
-      ['a', 'link', 'twin'].map(async name => (await engine.inspectFile(at(name))).inode)
+      ['a', 'link', 'twin'].map(async name => (await inspectFile(device, at(name))).inode)
     );
     expect([a, link]).toEqual([expect.stringMatching(/^\d+$/), a]);
     expect(twin).not.toBe(a);
@@ -259,19 +260,39 @@ describe.each([
     world.symlink('real', 'door');
     await failsWith(engine.startWalk('door', at('door'), 0, ['']), 'WRONG_KIND');
     await failsWith(engine.startWalk('beyond', at('door/empty'), 0, ['']), 'LINKED');
-    await failsWith(engine.inspectFile(at('door/f')), 'LINKED');
+    await failsWith(inspectFile(device, at('door/f')), 'LINKED');
     await failsWith(unlink('door/f'), 'LINKED');
     await failsWith(engine.removeEmptyFolder(at('door/empty')), 'LINKED');
-    await failsWith(engine.renameFile(at('door/f'), at('g')), 'LINKED');
+    await failsWith(renameOne(device, fileAt('door/f'), 'g'), 'LINKED');
     await failsWith(engine.openForOverwrite('x', at('door/f')), 'LINKED');
     expect(await engine.isWritable(at('real'))).toBe(true);
   });
 
-  test('a rename never replaces a file', async () => {
-    ['a', 'b'].forEach(name => world.write(name, name));
-    await failsWith(engine.renameFile(at('a'), at('b')), 'IO');
-    await engine.renameFile(at('a'), at('c'));
-    expect(Object.keys((await walk(world.phone)).files).sort()).toEqual(['b', 'c']);
+  test.each([
+    ['b', 'NAME_TAKEN'],
+    ['dangling', 'NAME_TAKEN'],
+    ['d/a', 'DENIED'],
+    ['é'.repeat(128), 'NAME_TOO_LONG'],
+  ])('a rename to %s fails with %s, and changes nothing', async (name, code) => {
+    ['a', 'b', 'd/x'].forEach(path => world.write(path, 'x'));
+    world.symlink('nowhere', 'dangling');
+    await failsWith(renameOne(device, fileAt('a'), name), code);
+    expect(Object.keys((await walk(world.phone)).files).sort()).toEqual(['a', 'b', 'd/x']);
+  });
+
+  test('a rename keeps the very file and its time, and takes only one that is as expected', async () => {
+    world.write('a', 'x');
+    const before = await inspectFile(device, at('a'));
+    await failsWith(renameOne(device, fileAt('a', 2), 'b'), 'CHANGED');
+    await renameOne(device, fileAt('a'), 'b');
+    expect(await inspectFile(device, at('b'))).toEqual(before);
+  });
+
+  test('of many renames to one name at once, one succeeds', async () => {
+    const names = Array.from({ length: 40 }, (_, i) => `f${i}`);
+    names.forEach(name => world.write(name, 'x'));
+    await Promise.allSettled(names.map(name => renameOne(device, fileAt(name), 'same')));
+    expect(Object.keys((await walk(world.phone)).files)).toHaveLength(40);
   });
 
   test('an overwrite is in place, and never creates a file or follows a link', async () => {

@@ -1,3 +1,5 @@
+import { inspectFile } from '@/services/platform/device/inspectFile';
+
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 
@@ -71,7 +73,7 @@ test('Stop in the middle of reading a 50 GB duplicate ends the cleanup, and the 
   const [spare, kept] = await Promise.all(
     ['spare.mkv', 'kept.mkv']
       .map(name => folder.write(name, 50e9))
-      .map(async path => ({ path, ...(await phone.device.engine.inspectFile(path)) }))
+      .map(async path => ({ path, ...(await inspectFile(phone.device, path)) }))
   );
   phone.onCall('hashFiles', 1, () => void setTimeout(() => phone.app.runner.task.cancel(), 50));
   const files = [{ ...spare, twinOf: { sha256: 'never reached', keptCopies: [kept] } }];
@@ -153,7 +155,9 @@ test('the host reaches nothing outside its folder', async () => {
       });
     }
   }
-  await expect(engine.renameFile(folder.write('in'), folder.at('door/new'))).rejects.toMatchObject({
+  await expect(
+    engine.renameFiles('x', [folder.at('door/keep')], new Uint8Array(16), ['new'])
+  ).rejects.toMatchObject({
     code: 'DENIED',
   });
   expect(fs.readdirSync(outside.root)).toEqual(['keep']);

@@ -1,56 +1,16 @@
 import * as fc from 'fast-check';
 
+import { renameOne } from '@/services/operations/guard/recheck';
 import { planToDelete } from '@/services/operations/plan/plan';
+import { withName } from '@/services/platform/device/paths';
 import { runAtOnce } from '@/services/platform/steps/steps';
-import { isFolder } from '@/services/storage/fileIndex/folderNode';
-import { listFolder } from '@/services/storage/query/listFolder';
-import { partsOf } from '@/services/storage/query/parts';
-import { suggestionTotals } from '@/services/storage/query/suggestionTotals';
 import { findEmptyFolders } from '@/services/tools/emptyFolders/findEmptyFolders';
-import { CATEGORIES } from '@/types/storage';
 
-import { manyFiles, MemoryPhone, scanned } from '../support/phone';
+import { copy, planOf } from '../support/duplicates';
+import { LONG_AGO, manyFiles, scanned } from '../support/phone';
 import { emptyFoldersOf } from '../support/selection';
+import { expectAsFreshScan } from '../support/views';
 import { scanSettings, SEEDED, sizedFiles, trees } from './trees';
-
-const withoutIds = rows => rows.map(({ indexId: _, ...row }) => row);
-
-/** Every figure and list that the app would show. */
-function viewOf(phone) {
-  const { index, snapshot, context } = phone;
-  const folders = {};
-  for (const waiting = [phone.root]; waiting.length > 0;) {
-    const { folder, children, unnamed } = runAtOnce(listFolder(index, waiting.pop(), 100, context));
-    folders[folder.path] = { ...folder, unnamed, children: withoutIds(children) };
-    waiting.push(...children.filter(isFolder).map(({ path }) => path));
-  }
-  const { totals, fileCount, folderCount, usedBytes, freeBytes, skippedCount, hiddenFolderCount } =
-    snapshot;
-  return {
-    folders,
-    figures: {
-      totals,
-      fileCount,
-      folderCount,
-      usedBytes,
-      freeBytes,
-      skippedCount,
-      hiddenFolderCount,
-    },
-    lists: CATEGORIES.map(category => withoutIds(phone.find({ category }))),
-    parts: CATEGORIES.map(category => runAtOnce(partsOf(phone.match({ category })))),
-    suggestions: runAtOnce(suggestionTotals(index, context)),
-    empty: runAtOnce(findEmptyFolders(index, [])),
-  };
-}
-
-/** The same storage as another phone, with nothing saved, sees it. */
-async function freshViewOf(phone, settings) {
-  const other = new MemoryPhone();
-  other.tree.put(other.root, phone.tree.find(phone.root));
-  await (await other.launch(settings)).scan();
-  return viewOf(other);
-}
 
 const picks = fc.array(fc.nat(), { maxLength: 5 });
 const picked = (items, numbers) =>
@@ -86,6 +46,44 @@ const ACTIONS = {
     phone.beforeDiskCall = () => {};
     return paths;
   },
+  async add(phone, numbers) {
+    const folders = ['', 'a/', 'new/deep/er/', 'Download/.h/', '.trash/x/', 'b #1/.h/.trash/'];
+    const files = numbers.map(n => ({
+      path: phone.at(`${folders[n % folders.length]}added${n % 4}.jpg`),
+      sizeBytes: 7,
+      modifiedAt: LONG_AGO,
+    }));
+    await phone.app.changes.track(
+      files.map(({ path }) => path),
+      async ({ writtenFiles }) => {
+        for (const file of files) phone.add(phone.relative(file), file);
+        writtenFiles.push(...files);
+      }
+    );
+  },
+  async rename(phone, numbers) {
+    const files = picked(phone.find(), numbers);
+    await phone.app.changes.track(
+      files.map(({ path }) => path),
+      async ({ removedFiles, writtenFiles }) => {
+        for (const file of files) {
+          const name = `${phone.device.newId()}.pdf`;
+          await renameOne(phone.device, file, name);
+          removedFiles.push(file);
+          writtenFiles.push({ ...file, path: withName(file.path, name) });
+        }
+      }
+    );
+    return files.map(phone.relative);
+  },
+  // They have one name and time, so each is renamed before it goes.
+  async removeLookAlikes(phone) {
+    ['Twin/a.jpg', 'Twin2/a.jpg'].forEach(path => phone.add(path, copy()));
+    await phone.tools.duplicates.find();
+    const plan = planOf(phone);
+    await phone.app.runner.confirm(plan);
+    return plan.files.map(phone.relative);
+  },
   async removeDuringScan(phone, numbers) {
     const plan = planToDelete('dashboard', picked(phone.find(), numbers));
     phone.onCall('nextBatch', 2, () => phone.app.runner.confirm(plan));
@@ -94,26 +92,60 @@ const ACTIONS = {
   },
 };
 
-test("after any mix of scans, removals, shreds and restarts, every figure equals a fresh scan's", () =>
+/** A scan reads all of storage just before the job's nth write, and ends before or after the job. */
+async function withScanBehind(phone, behind, job) {
+  if (!behind) return job();
+  const [nth, endsFirst] = behind;
+  let [writes, batches] = [0, 0];
+  let scan, hasRead, endJob;
+  const jobEnd = new Promise(resolve => (endJob = resolve));
+  phone.beforeDiskCall = async method => {
+    if (scan && method === 'nextBatch' && ++batches === 2 && !endsFirst) {
+      hasRead();
+      await jobEnd;
+    }
+    if (!/^(unlink|rename|remove)/.test(method) || writes++ !== nth) return;
+    scan = phone.tools.scanner.scan();
+    await Promise.race([scan, new Promise(resolve => (hasRead = resolve))]);
+  };
+  const result = await job();
+  endJob();
+  await scan;
+  phone.beforeDiskCall = () => {};
+  await phone.settled();
+  return result;
+}
+
+test("after any mix of scans, removals, additions, renames, shreds and restarts, every figure equals a fresh scan's", () =>
   fc.assert(
     fc.asyncProperty(
       trees(sizedFiles),
       scanSettings,
-      fc.array(fc.tuple(fc.constantFrom(...Object.keys(ACTIONS)), picks), {
-        maxLength: 8,
-        size: 'max',
-      }),
+      fc.array(
+        fc.tuple(
+          fc.constantFrom(...Object.keys(ACTIONS)),
+          picks,
+          fc.option(fc.tuple(fc.nat(2), fc.boolean()), { freq: 2 })
+        ),
+        {
+          maxLength: 8,
+          size: 'max',
+        }
+      ),
       async (tree, settings, actions) => {
         const phone = await scanned(tree, settings);
         const untouched = phone.contents();
-        for (const [action, numbers] of [...actions, ['restart']]) {
-          for (const path of (await ACTIONS[action](phone, numbers)) ?? []) delete untouched[path];
-          expect(viewOf(phone)).toEqual(await freshViewOf(phone, settings));
+        for (const [action, numbers, behind] of [...actions, ['restart']]) {
+          for (const path of (await withScanBehind(phone, behind, () =>
+            ACTIONS[action](phone, numbers)
+          )) ?? [])
+            delete untouched[path];
+          await expectAsFreshScan(phone);
         }
         expect(phone.contents()).toMatchObject(untouched);
       }
     ),
-    SEEDED
+    { ...SEEDED, numRuns: 150 }
   ));
 
 test('removing empty folders never loses a file, even one that arrives after the scan', () =>

@@ -253,12 +253,13 @@ export function dieAt(phone, method, start) {
 
 /** The device as it is on a mount that numbers its inodes by path. */
 export function withInodesByPath(device) {
-  const { hashFiles, inspectFile } = device.engine;
+  const { hashFiles, inspectFiles } = device.engine;
   const engine = {
     ...device.engine,
     hashFiles: async (id, paths) =>
       (await hashFiles(id, paths)).map((digest, i) => ({ ...digest, inode: paths[i] })),
-    inspectFile: async path => ({ ...(await inspectFile(path)), inode: path }),
+    inspectFiles: async paths =>
+      (await inspectFiles(paths)).map((facts, i) => ({ ...facts, inode: paths[i] })),
   };
   return { ...device, engine };
 }

@@ -1,4 +1,5 @@
 import { planToDelete } from '@/services/operations/plan/plan';
+import { inspectFile } from '@/services/platform/device/inspectFile';
 
 export const protect = (phone, relative) => phone.app.protectedFolders.protect(phone.at(relative));
 export const stateOf = phone => phone.app.protectedFolders.state.getState();
@@ -18,7 +19,7 @@ export function removable(phone) {
 /** Tries to remove the file as it is now, with no scan. Gives the reason if it stays. */
 export async function refusalOf(phone, relative) {
   const path = phone.at(relative);
-  const file = { path, ...(await phone.device.engine.inspectFile(path)) };
+  const file = { path, ...(await inspectFile(phone.device, path)) };
   const { failures } = await phone.app.runner.confirm(planToDelete('dashboard', [file]));
   return failures[0]?.reason;
 }

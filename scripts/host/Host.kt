@@ -32,7 +32,7 @@ private fun dispatch(method: String, args: List<*>): Any? {
 
     "hashFiles" -> engine.hashFiles(first, texts(args[1]))
 
-    "inspectFile" -> engine.inspectFile(first)
+    "inspectFiles" -> engine.inspectFiles(texts(args[0]))
 
     "inspectFolders" -> engine.inspectFolders(texts(args[0]))
 
@@ -42,7 +42,7 @@ private fun dispatch(method: String, args: List<*>): Any? {
 
     "removeEmptyFolder" -> engine.removeEmptyFolder(first)
 
-    "renameFile" -> engine.renameFile(first, args[1] as String)
+    "renameFiles" -> engine.renameFiles(first, texts(args[1]), args[2] as ByteArray, texts(args[3]))
 
     "openForOverwrite" -> engine.openForOverwrite(first, args[1] as String)
 

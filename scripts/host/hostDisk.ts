@@ -74,10 +74,7 @@ export function createHostDisk(root: string, engine: EngineProcess): Disk {
   return forwardingDisk(async (method, args) => {
     const targets = pathsInCall(method, args);
     // The engine follows no file's own link, so for a batch it is enough to ask of each folder once.
-    const asked =
-      targets.length > 1 && method !== 'renameFile'
-        ? [...new Set(targets.map(path.dirname))]
-        : targets;
+    const asked = targets.length > 1 ? [...new Set(targets.map(path.dirname))] : targets;
     if (asked.some(isOutside)) throw new DeviceError('DENIED');
     if (method in fromNode) return callDisk(fromNode, method, args);
     const reply = engine.call(method, args as WireValue[]);

@@ -12,10 +12,9 @@ export interface OperationServices extends StorageServices {
 }
 
 export function createOperations(storage: StorageServices): OperationServices {
-  const { device, volumes, protectedFolders, records, errorLog } = storage;
   return {
     ...storage,
-    guard: new Guard(device, volumes, protectedFolders, records, errorLog),
+    guard: new Guard(storage),
     history: new OperationHistory(storage),
     lock: new DestructiveLock(),
   };

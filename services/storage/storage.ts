@@ -16,7 +16,7 @@ export interface StorageServices extends PlatformServices {
 export function createStorage(platform: PlatformServices): StorageServices {
   const { device, records, volumes, access, notices } = platform;
   const protectedFolders = new ProtectedFolders(device, records, volumes, access);
-  const changes = new ChangeFeed(() => volumes.refresh());
+  const changes = new ChangeFeed(platform);
   changes.subscribe({ apply: () => protectedFolders.saveIfUnsaved() });
   changes.subscribe(protectedFolders.tracker);
   return {

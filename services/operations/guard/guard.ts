@@ -1,21 +1,28 @@
-import { needsKeptCopy, type PlannedFile, type Plan } from '@/services/operations/plan/plan';
-import { DeviceError, errorCodeOf } from '@/services/platform/device/errors';
-import type { Device } from '@/services/platform/device/gateway';
+import type { Plan, PlannedFile } from '@/services/operations/plan/plan';
+import { errorCodeOf } from '@/services/platform/device/errors';
+import { inspectFile } from '@/services/platform/device/inspectFile';
 import { isPlainPath, parentOf, relativeTo } from '@/services/platform/device/paths';
-import type { ErrorLog } from '@/services/platform/errors/errorLog';
-import { Refusal, type ReasonCode } from '@/services/platform/errors/reasons';
-import type { RecordStore } from '@/services/platform/records/recordStore';
-import { volumeHolding, type Volumes } from '@/services/platform/volumes';
+import { Refusal } from '@/services/platform/errors/reasons';
+import { volumeHolding } from '@/services/platform/volumes';
 import { isStandardFolder } from '@/services/storage/categories/standardFolders';
-import type { ProtectedFolders } from '@/services/storage/protection/protectedFolders';
+import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
+import type { StorageServices } from '@/services/storage/storage';
 
-import { KeptCopies, requireNotFollowed, requireStillKept } from './keptCopy';
+import { deleteExecutor } from './deleteExecutor';
+import type { Execution, Executor, Job, Outcome } from './executor';
+import { tellMediaStore } from './mediaStore';
 import { MovedAside } from './movedAside';
-import { isUnchanged, unlinkIfUnchanged, unlinkOne } from './recheck';
+import { isUnchanged } from './recheck';
 import type { ShredTarget } from './shreddedFile';
 
-/** Why an item stays, or '' when it went. */
-export type Outcome = ReasonCode | '';
+const EXECUTORS: Record<Plan['action'], (execution: Execution) => Executor> = {
+  delete: deleteExecutor,
+};
+
+export interface GuardedExecutor extends Pick<Executor, 'filesPerCall' | 'callsAtOnce'> {
+  /** Undefined for a file that there was no time for. It is to be passed again. */
+  run(files: PlannedFile[]): Promise<(Outcome | undefined)[]>;
+}
 
 /**
  * Decides what may go, at the moment it goes and whoever offered it. Only this folder may call the
@@ -24,19 +31,14 @@ export type Outcome = ReasonCode | '';
 export class Guard {
   private readonly movedAside: MovedAside;
 
-  constructor(
-    private readonly device: Device,
-    private readonly volumes: Volumes,
-    private readonly protectedFolders: ProtectedFolders,
-    records: RecordStore,
-    private readonly errorLog: ErrorLog
-  ) {
-    this.movedAside = new MovedAside(device, records);
+  constructor(private readonly services: StorageServices) {
+    this.movedAside = new MovedAside(services);
   }
 
-  /** Gives back their names to files that a removal renamed and did not finish with. */
-  restoreNames(): Promise<void> {
-    return this.movedAside.restore(path => volumeHolding(this.volumes.mounted, path) !== undefined);
+  /** Puts right what an operation left half done: that which it noted, and that which this scan found. */
+  async tidyUp(index?: FileIndex): Promise<void> {
+    await this.movedAside.restoreNoted();
+    if (index) await this.movedAside.restoreFoundIn(index);
   }
 
   /** Throws for a path at which nothing may be removed or overwritten. */
@@ -48,88 +50,64 @@ export class Guard {
   /** For a folder in which something else than this app is about to remove files. */
   async requireAllowedThroughout(folder: string): Promise<void> {
     await this.requireAllowed(folder);
-    if (this.protectedFolders.isAnyInside(folder)) throw new Refusal('PROTECTED');
+    if (this.services.protectedFolders.isAnyInside(folder)) throw new Refusal('PROTECTED');
   }
 
-  /**
-   * Returns the function that removes some of the plan's files, and says what became of each.
-   * Once `id` is cancelled in the engine, no further file goes.
-   */
-  fileRemoverFor(plan: Plan, id: string): (files: PlannedFile[]) => Promise<Outcome[]> {
-    const keptCopies = new KeptCopies(this.device, plan, id);
-    return async files => {
-      const outcomes = await this.refusalsFor(files.map(({ path }) => path));
-      const allowed = [...files.keys()].filter(position => !outcomes[position]);
-      const plain = allowed.filter(position => !needsKeptCopy(plan, files[position]));
-      const unlinked =
-        plain.length > 0
-          ? await unlinkIfUnchanged(
-              this.device,
-              id,
-              plain.map(position => files[position])
-            )
-          : [];
-      if (unlinked.includes('IO')) void this.errorLog.record(new DeviceError('IO'));
-      plain.forEach((position, i) => (outcomes[position] = unlinked[i]));
-      for (const position of allowed.filter(other => needsKeptCopy(plan, files[other]))) {
-        outcomes[position] = await this.removeDuplicate(files[position], keptCopies, id).then(
-          () => '',
-          this.errorLog.reasonCodeOf
+  /** The executor of the plan's action, behind a check of each file's place and its target. */
+  executorFor(job: Job): GuardedExecutor {
+    const { services, movedAside } = this;
+    const { targetOf, run, ...pace } = EXECUTORS[job.plan.action]({
+      ...job,
+      services,
+      movedAside,
+      requireAllowed: path => this.requireAllowed(path),
+    });
+    return {
+      ...pace,
+      run: async files => {
+        const paths = files.map(({ path }) => path).concat(targetOf ? files.map(targetOf) : []);
+        const all = await this.refusalsFor(paths).catch((error: unknown) =>
+          Array<Outcome>(paths.length).fill(services.errorLog.reasonCodeOf(error))
         );
-      }
-      return outcomes;
+        const refusals = files.map((_, position) => all[position] || all[files.length + position]);
+        const allowed = files.filter((_, position) => !refusals[position]);
+        const outcomes = allowed.length > 0 ? await run(allowed) : [];
+        let next = 0;
+        return refusals.map(refusal => refusal || outcomes[next++]);
+      },
     };
   }
 
   /** The system's own refusal to remove a folder that holds anything is the last check. */
   async removeFolder(path: string): Promise<void> {
     await this.requireAllowed(path);
-    const volume = volumeHolding(this.volumes.mounted, path);
+    const volume = volumeHolding(this.services.volumes.mounted, path);
     if (isStandardFolder((volume && relativeTo(volume.root, path)) ?? '')) {
       throw new Refusal('STANDARD_FOLDER');
     }
-    await this.device.engine.removeEmptyFolder(path);
+    await this.services.device.engine.removeEmptyFolder(path);
+    await tellMediaStore(this.services.device, [{ path }]);
   }
 
   /** Opens the chosen file under `handle`, unless it could not be shredded to the end. */
   async openToShred(handle: string, target: ShredTarget): Promise<void> {
-    const { engine } = this.device;
+    const { device } = this.services;
+    const { engine } = device;
     await this.requireAllowed(target.path);
     await engine.openForOverwrite(handle, target.path).catch((error: unknown) => {
-      throw new Refusal(errorCodeOf(error) === 'LINKED' ? 'LINKED' : 'CANNOT_WRITE');
+      const code = errorCodeOf(error);
+      throw new Refusal(code === 'LINKED' || code === 'NOT_FOUND' ? code : 'CANNOT_WRITE');
     });
     // In a read-only folder the file would be destroyed, and then left there.
     if (!(await engine.isWritable(parentOf(target.path)))) throw new Refusal('CANNOT_WRITE');
-    const now = await engine.inspectFile(target.path);
+    const now = await inspectFile(device, target.path);
     if (now.inode !== target.inode || !isUnchanged(target, now)) {
       throw new Refusal('NOT_THE_CHOSEN_FILE');
     }
   }
 
-  private async removeDuplicate(
-    file: PlannedFile,
-    keptCopies: KeptCopies,
-    id: string
-  ): Promise<void> {
-    const { device } = this;
-    // Spares reading a file that has plainly changed.
-    if (!isUnchanged(file, await device.engine.inspectFile(file.path)))
-      throw new Refusal('CHANGED');
-    const kept = await keptCopies.proveFor(file);
-    const lookAlikeFolders = await keptCopies.foldersOfLookAlikes(file);
-    // Reading took time.
-    await this.requireAllowed(file.path);
-    await requireStillKept(device, kept);
-    if (lookAlikeFolders.length === 0) return unlinkOne(device, id, file);
-    return this.movedAside.removeAside(file.path, async aside => {
-      await requireNotFollowed(device, id, lookAlikeFolders, aside);
-      await requireStillKept(device, kept);
-      await unlinkOne(device, id, { ...file, path: aside });
-    });
-  }
-
   private async refusalsFor(paths: string[]): Promise<Outcome[]> {
-    const { device, volumes, protectedFolders } = this;
+    const { device, volumes, protectedFolders } = this.services;
     await protectedFolders.requireKnown();
     await protectedFolders.tracker.followBeforeTouching(paths);
     const holders = paths.map(path => volumeHolding(volumes.mounted, path));

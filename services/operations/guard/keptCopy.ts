@@ -1,6 +1,7 @@
 import type { PlannedFile, Plan } from '@/services/operations/plan/plan';
 import { DeviceError } from '@/services/platform/device/errors';
 import type { Device, FileDigest, HashOutcome } from '@/services/platform/device/gateway';
+import { inspectFile } from '@/services/platform/device/inspectFile';
 import { foldCase, joinPath, nameOf, parentOf } from '@/services/platform/device/paths';
 import { CancelledError, Refusal } from '@/services/platform/errors/reasons';
 import { LargeMap, pathSetOf, type PathSet } from '@/services/platform/steps/largeMap';
@@ -87,8 +88,8 @@ export class KeptCopies {
 }
 
 /** Throws unless the path still leads to the very file that was read. */
-export async function requireStillKept({ engine }: Device, kept: ProvedCopy): Promise<void> {
-  const now = await engine.inspectFile(kept.path).catch(() => null);
+export async function requireStillKept(device: Device, kept: ProvedCopy): Promise<void> {
+  const now = await inspectFile(device, kept.path).catch(() => null);
   if (!now || identityOf(now) !== identityOf(kept)) throw new Refusal('KEPT_COPY_CHANGED');
 }
 

@@ -1,60 +1,103 @@
 import { errorCodeOf } from '@/services/platform/device/errors';
 import type { Device } from '@/services/platform/device/gateway';
-import { joinPath, nameOf, parentOf } from '@/services/platform/device/paths';
-import type { RecordStore } from '@/services/platform/records/recordStore';
+import { inspectFile } from '@/services/platform/device/inspectFile';
+import { fitsAName, nameOf, withName } from '@/services/platform/device/paths';
+import { Refusal } from '@/services/platform/errors/reasons';
 import { movedAsideSchema } from '@/services/platform/records/schemas';
+import { runToEnd } from '@/services/platform/steps/steps';
+import { volumeHolding } from '@/services/platform/volumes';
+import type { StorageChanges } from '@/services/storage/changes/changeFeed';
+import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
+import { findByNamePart } from '@/services/storage/fileIndex/findFiles';
+import type { StorageServices } from '@/services/storage/storage';
+import type { FileEntry } from '@/types/storage';
+
+import { ASIDE_MARK, asideNameOf, nameBeforeAside, shortAsideNameOf } from './passingNames';
+import { renameOne } from './recheck';
 
 const PREFIX = 'movedAside:';
-/** Leaves room for the id and the extension within 255 bytes. */
-const STEM_CHARACTERS = 50;
 
-/** Still visible and of the same type, so the file is in no danger under this name either. */
-function asideOf(path: string, id: string): string {
-  const [, stem, extension] = /^([^]*?)(\.\w{1,10})?$/.exec(nameOf(path)) ?? [];
-  const start = Array.from(stem).slice(0, STEM_CHARACTERS).join('');
-  return joinPath(parentOf(path), `${start} ${id}${extension ?? ''}`);
-}
-
-/** Runs the removal of a renamed file. If that throws, the file gets its name back. */
-export async function whileRenamed(
-  { engine }: Device,
-  path: string,
-  renamed: string,
-  remove: () => Promise<void>
-): Promise<void> {
+/** Gives a renamed file its name back, whatever has become of it. Resolves to whether that name is gone. */
+export async function renameBack(
+  device: Device,
+  { path, aside }: { path: string; aside: string },
+  changes: StorageChanges
+): Promise<boolean> {
+  changes.doubtfulFiles.push({ path }, { path: aside });
+  changes.hasUnknownOutcome = true;
   try {
-    await remove();
+    await renameOne(device, { ...(await inspectFile(device, aside)), path: aside }, nameOf(path));
+    return true;
   } catch (error) {
-    if (renamed !== path) await engine.renameFile(renamed, path).catch(() => {});
-    throw error;
+    return errorCodeOf(error) === 'NOT_FOUND';
   }
 }
 
-/** Removals that rename the file first. Each is noted, so that a launch can undo half of one. */
+/**
+ * Removals that rename the file first. If the app dies halfway, the next scan finds the file by its
+ * name. A note in the store, where there is room for one, lets the next launch do it sooner.
+ */
 export class MovedAside {
-  constructor(
-    private readonly device: Device,
-    private readonly records: RecordStore
-  ) {}
+  /** A scan may meet these, and must leave them to their removal. */
+  private readonly inUse = new Set<string>();
 
-  async removeAside(path: string, remove: (aside: string) => Promise<void>): Promise<void> {
-    const id = this.device.newId();
-    const aside = asideOf(path, id);
-    await this.records.write(PREFIX + id, { id, path, aside });
-    await this.device.engine.renameFile(path, aside);
-    await whileRenamed(this.device, path, aside, () => remove(aside));
-    await this.records.remove([PREFIX + id]);
+  constructor(private readonly services: StorageServices) {}
+
+  async removeAside(
+    file: FileEntry,
+    changes: StorageChanges,
+    remove: (aside: FileEntry) => Promise<void>
+  ): Promise<void> {
+    const { device, records } = this.services;
+    const id = device.newId();
+    const telling = asideNameOf(nameOf(file.path), id);
+    const name = fitsAName(telling) ? telling : shortAsideNameOf(nameOf(file.path), id);
+    const note = { id, path: file.path, aside: withName(file.path, name) };
+    let isSettled = true;
+    // A shortened name does not say what it was, so only the note could undo it.
+    if (!(await records.write(PREFIX + id, note)) && name !== telling)
+      throw new Refusal('NAME_TOO_LONG');
+    this.inUse.add(name);
+    try {
+      await renameOne(device, file, name);
+      await remove({ ...file, path: note.aside });
+      changes.removedFiles.push({ path: note.aside });
+    } catch (error) {
+      isSettled = (await renameBack(device, note, changes)) && (await this.isInReach(note.path));
+      throw error;
+    } finally {
+      this.inUse.delete(name);
+      if (isSettled) await records.remove([PREFIX + id]);
+    }
   }
 
-  /** Needs access. `isReachable` is false on a card that is out, whose notes then wait. */
-  async restore(isReachable: (path: string) => boolean): Promise<void> {
-    const notes = await this.records.read(await this.records.keysWith(PREFIX), movedAsideSchema);
-    for (const { id, path, aside } of notes.filter(note => isReachable(note.path))) {
-      const isSettled = await this.device.engine.renameFile(aside, path).then(
-        () => true,
-        (error: unknown) => errorCodeOf(error) === 'NOT_FOUND'
-      );
-      if (isSettled) await this.records.remove([PREFIX + id]);
+  async restoreNoted(): Promise<void> {
+    const { device, records, changes } = this.services;
+    for (const note of await records.read(await records.keysWith(PREFIX), movedAsideSchema)) {
+      if (this.inUse.has(nameOf(note.aside)) || !(await this.isInReach(note.path))) continue;
+      if (await changes.track([note.path], noted => renameBack(device, note, noted)))
+        await records.remove([PREFIX + note.id]);
     }
+  }
+
+  async restoreFoundIn(index: FileIndex): Promise<void> {
+    const { device, changes } = this.services;
+    for (const { path: aside } of await runToEnd(findByNamePart(index, ASIDE_MARK), device)) {
+      const name = nameBeforeAside(nameOf(aside));
+      if (name === null || this.inUse.has(nameOf(aside))) continue;
+      await changes.track([aside], noted =>
+        renameBack(device, { path: withName(aside, name), aside }, noted)
+      );
+    }
+  }
+
+  /** Without access, or without its card, a renamed file would merely look gone. */
+  private async isInReach(path: string): Promise<boolean> {
+    const { access, volumes } = this.services;
+    const hasAccess = await volumes
+      .refresh()
+      .then(() => access.recheck())
+      .catch(() => false);
+    return hasAccess && volumeHolding(volumes.mounted, path) !== undefined;
   }
 }

@@ -1,10 +1,13 @@
 import type { Device } from '@/services/platform/device/gateway';
-import { joinPath, parentOf } from '@/services/platform/device/paths';
+import { inspectFile } from '@/services/platform/device/inspectFile';
+import { withName } from '@/services/platform/device/paths';
 import { Refusal } from '@/services/platform/errors/reasons';
+import type { StorageChanges } from '@/services/storage/changes/changeFeed';
 import type { FileEntry } from '@/types/storage';
 
-import { whileRenamed } from './movedAside';
-import { unlinkOne } from './recheck';
+import { tellMediaStore } from './mediaStore';
+import { renameBack } from './movedAside';
+import { renameOne, unlinkOne } from './recheck';
 
 export interface ShredTarget extends FileEntry {
   /** Tells this file from another that is later put at its path. */
@@ -18,7 +21,7 @@ async function requireAsOverwritten(
   { sizeBytes, inode }: ShredTarget,
   firstBytes: Uint8Array
 ): Promise<FileEntry> {
-  const now = await device.engine.inspectFile(path);
+  const now = await inspectFile(device, path);
   const isAsLeft =
     now.sizeBytes === sizeBytes &&
     (sizeBytes === 0 ||
@@ -32,20 +35,30 @@ export async function deleteShredded(
   device: Device,
   target: ShredTarget,
   firstBytes: Uint8Array,
-  randomName: string
+  randomName: string,
+  changes: StorageChanges
 ): Promise<void> {
-  const { engine } = device;
   const { path } = target;
-  if ((await engine.inspectFile(path)).inode !== target.inode) throw new Refusal('REPLACED');
-  const randomPath = joinPath(parentOf(path), randomName);
+  const now = await inspectFile(device, path);
+  if (now.inode !== target.inode) throw new Refusal('REPLACED');
+  const aside = withName(path, randomName);
   // A failed rename must not stop the deletion.
-  const current = await engine.renameFile(path, randomPath).then(
-    () => randomPath,
+  const current = await renameOne(device, { ...now, path }, randomName).then(
+    () => aside,
     () => path
   );
-  // Checked under the random name, where no other app will save anything.
-  await whileRenamed(device, path, current, async () =>
-    unlinkOne(device, randomName, await requireAsOverwritten(device, current, target, firstBytes))
-  );
-  if (await device.exists(current)) throw new Refusal('STILL_THERE');
+  try {
+    // Checked under the random name, where no other app will save anything.
+    await unlinkOne(
+      device,
+      randomName,
+      await requireAsOverwritten(device, current, target, firstBytes)
+    );
+    if (await device.exists(current)) throw new Refusal('STILL_THERE');
+  } catch (error) {
+    await renameBack(device, { path, aside }, changes);
+    throw error;
+  }
+  changes.removedFiles.push(target, { path: aside });
+  await tellMediaStore(device, [target]);
 }

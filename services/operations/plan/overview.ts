@@ -37,7 +37,7 @@ export class FolderTotals {
 }
 
 /** What the Review sheet says above its paths. */
-export function* overviewOf({ files, tool }: Plan, volumes: Volume[]): Steps<Overview> {
+export function* overviewOf({ files }: Plan, volumes: Volume[]): Steps<Overview> {
   const totals = new FolderTotals();
   const infos = new Map<FolderTotal, FolderInfo>();
   let bytes = 0;
@@ -51,10 +51,11 @@ export function* overviewOf({ files, tool }: Plan, volumes: Volume[]): Steps<Ove
         segmentsUnder(volumeHolding(volumes, folder.path)?.root ?? '/', folder.path) ?? []
       );
     if (folder.fileCount === 1) infos.set(folder, folderInfo);
-    if (isFromCamera({ folderInfo, visibility: visibilityOf(nameOf(file.path)) })) cameraCount++;
+    // A duplicate leaves a copy behind.
+    if (!file.twinOf && isFromCamera({ folderInfo, visibility: visibilityOf(nameOf(file.path)) }))
+      cameraCount++;
   });
-  // In Duplicates each of them leaves a copy behind.
-  const mustAsk = tool !== 'duplicates' && cameraCount > MOST_CAMERA_FILES_UNASKED;
+  const mustAsk = cameraCount > MOST_CAMERA_FILES_UNASKED;
   return {
     bytes,
     fileCount: files.length,

@@ -40,10 +40,6 @@ export function planToDelete(
   return { action: 'delete', tool, files, folders };
 }
 
-export function itemCountOf({ files, folders }: Omit<Plan, 'tool'>): number {
+export function itemCountOf({ files, folders }: Plan): number {
   return files.length + folders.length;
-}
-
-export function needsKeptCopy({ tool }: Plan, file: PlannedFile): boolean {
-  return file.twinOf !== undefined || tool === 'duplicates';
 }

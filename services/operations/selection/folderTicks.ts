@@ -2,7 +2,7 @@ import type { StayingFolder } from '@/services/operations/plan/plan';
 import { FolderMark } from '@/services/platform/device/walkBatch';
 import { eachInSteps, type Steps } from '@/services/platform/steps/steps';
 import { isStandardFolder } from '@/services/storage/categories/standardFolders';
-import { REMOVED_MARK } from '@/services/storage/fileIndex/folderTable';
+import { FILLED_MARK, REMOVED_MARK } from '@/services/storage/fileIndex/folderTable';
 import type { Matches } from '@/services/storage/query/matches';
 
 // Nothing is removed recursively. Ticking a folder ticks each file in it that the list holds, and
@@ -52,7 +52,7 @@ export function* folderOfferOf(
 
   function obstacleAt(id: number): StayingFolder['reason'] | null {
     if (isProtected[id]) return 'protected';
-    if (marks[id]) return 'unscanned';
+    if (marks[id]) return marks[id] & FILLED_MARK ? 'filled' : 'unscanned';
     if (isStandardFolder(folders.relativePathOf(id))) return 'standard';
     const holdsHiddenFile = ownCounts[id] < fileCounts[id] - inSubfolders[id];
     return holdsHiddenFile || holdsHiddenFolder[id] ? 'hidden' : null;

@@ -75,11 +75,7 @@ export class Review {
       await this.catchUp();
       const state = this.state.getState();
       if (this.isClosed || !canConfirm(state)) return null;
-      const summary = await carryOut(state.chosen);
-      // The index does not know what such a folder has gained, and would go on offering it.
-      const filled = summary.stayedFolders.filter(({ reason }) => reason === 'filled');
-      if (filled.length > 0) this.selection.set(filled, false);
-      return summary;
+      return await carryOut(state.chosen);
     } finally {
       this.state.setState({ isConfirming: false });
     }

@@ -8,6 +8,7 @@ import type { Natives } from './natives';
 import { fileUriOf } from './paths';
 
 const ANDROID_11 = 30;
+const ANDROID_12 = 31;
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 const ID_BYTES = 8;
 const CACHE_DIALOG_ANSWERS: Partial<Record<number, CacheDialogAnswer>> = {
@@ -25,6 +26,7 @@ export function createDevice(natives: Natives): Device {
     store: natives.store,
     privateFiles: natives.privateFiles,
     usesAllFilesAccess,
+    mediaStoreFollows: natives.apiLevel >= ANDROID_12,
     versions: {
       app: natives.appVersion,
       android: `${natives.androidVersion} (API ${natives.apiLevel})`,

@@ -3,9 +3,11 @@ import type { StorageEngine } from '@/modules/storage-bridge/src/types';
 import type { Capacity, Volume } from '@/types/storage';
 
 export type {
+  BatchOutcome,
   EngineErrorCode,
   FileDigest,
   FileFacts,
+  FileOutcome,
   FolderFacts,
   FolderOutcome,
   HashOutcome,
@@ -51,6 +53,8 @@ export interface Device {
   readonly privateFiles: PrivateFiles;
   /** Android 11 and later: access is a system setting, and other apps' folders are closed. */
   readonly usesAllFilesAccess: boolean;
+  /** From Android 12, MediaStore learns of an unlink or a rename by itself. */
+  readonly mediaStoreFollows: boolean;
   readonly versions: { app: string; android: string };
 
   hasAccess(): Promise<boolean>;

@@ -12,6 +12,11 @@ export function parentOf(path: string): string {
   return slash === 0 ? '/' : path.slice(0, Math.max(slash, 0));
 }
 
+/** The path of a neighbour in the same folder. */
+export function withName(path: string, name: string): string {
+  return path.slice(0, path.lastIndexOf('/') + 1) + name;
+}
+
 /** Empty for the root itself, and null for a path outside it. */
 export function relativeTo(root: string, path: string): string | null {
   if (path === root) return '';
@@ -51,4 +56,10 @@ export function comparePaths(a: string, b: string): number {
 /** Android parses a URI and never encodes it for us: a raw `a#1.jpg` would address `a`. */
 export function fileUriOf(path: string): string {
   return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+}
+
+const LONGEST_NAME_BYTES = 255;
+
+export function fitsAName(name: string): boolean {
+  return new TextEncoder().encode(name).length <= LONGEST_NAME_BYTES;
 }

@@ -14,3 +14,14 @@ export async function inParallel<Item>(
   await Promise.all(Array.from({ length: limit }, work));
   if (failures.length > 0) throw failures[0];
 }
+
+/** As `inParallel`, for neighbouring items in batches of `size`. */
+export function inBatches<Item>(
+  items: readonly Item[],
+  size: number,
+  limit: number,
+  visit: (batch: Item[]) => Promise<void>
+): Promise<void> {
+  const starts = Array.from({ length: Math.ceil(items.length / size) }, (_, i) => i * size);
+  return inParallel(starts, limit, start => visit(items.slice(start, start + size)));
+}

@@ -1,20 +1,45 @@
+import { parentOf } from '@/services/platform/device/paths';
+import type { PlatformServices } from '@/services/platform/platform';
 import { pathSetOf, type PathSet } from '@/services/platform/steps/largeMap';
 import type { Steps } from '@/services/platform/steps/steps';
+import type { FilePlace } from '@/services/storage/fileIndex/findFiles';
 import type { FileEntry } from '@/types/storage';
 
-/** What one job did to storage, or found to be so. */
+import { lookUp } from './lookUp';
+
+/** How one job left storage, or found it. A rename is a removal and a written file. */
 export interface StorageChanges {
-  removedFiles: FileEntry[];
+  removedFiles: FilePlace[];
+  /** Files that are there, new or not, with their size and time now. They count after the removals. */
+  writtenFiles: FileEntry[];
+  /** Each after those inside it. */
   removedFolders: string[];
-  /** Folders that were taken for empty, and are not. */
+  /** Folders that were taken for empty, and hold something unknown. */
   filledFolders: string[];
-  /** Files that are still there, with their size and time now. */
-  editedFiles: FileEntry[];
+  /** Files that may be otherwise than is known. The feed looks them up when the job ends. */
+  doubtfulFiles: FilePlace[];
+  /** The job itself may have changed a doubtful file, and no look has yet shown whether it did. */
+  hasUnknownOutcome: boolean;
   /** Names that nothing saved may hold any longer, except for a file that still exists. */
   forgottenNames: string[];
 }
 
-export type IndexChanges = Pick<StorageChanges, 'removedFiles' | 'removedFolders' | 'editedFiles'>;
+export type IndexChanges = Pick<
+  StorageChanges,
+  'removedFiles' | 'writtenFiles' | 'removedFolders' | 'filledFolders'
+>;
+
+export function noChanges(): StorageChanges {
+  return {
+    removedFiles: [],
+    writtenFiles: [],
+    removedFolders: [],
+    filledFolders: [],
+    doubtfulFiles: [],
+    hasUnknownOutcome: false,
+    forgottenNames: [],
+  };
+}
 
 export interface ChangeListener {
   /** Awaited before a job touches any of these paths. `apply` then gets the same `changes`. */
@@ -26,8 +51,7 @@ export interface ChangeListener {
 export class ChangeFeed {
   private readonly listeners = new Set<ChangeListener>();
 
-  /** `measure` reads the volumes' free space again. */
-  constructor(private readonly measure: () => Promise<void>) {}
+  constructor(private readonly platform: PlatformServices) {}
 
   subscribe(listener: ChangeListener): void {
     this.listeners.add(listener);
@@ -38,20 +62,12 @@ export class ChangeFeed {
     paths: string[],
     job: (changes: StorageChanges) => Promise<Result>
   ): Promise<Result> {
-    const changes = {
-      removedFiles: [],
-      removedFolders: [],
-      filledFolders: [],
-      editedFiles: [],
-      forgottenNames: [],
-    };
-    await Promise.all([...this.listeners].map(listener => listener.prepare?.(paths, changes)));
+    const changes = noChanges();
     try {
+      await Promise.all([...this.listeners].map(listener => listener.prepare?.(paths, changes)));
       return await job(changes);
     } finally {
-      // The changes have happened whether or not the new figures can be read.
-      await this.measure().catch(() => {});
-      await Promise.all([...this.listeners].map(listener => listener.apply(changes)));
+      await this.passOn(changes);
     }
   }
 
@@ -66,12 +82,34 @@ export class ChangeFeed {
       this.listeners.delete(listener);
     }
   }
+
+  /** Never throws: the changes have happened, and the job's result must say so. */
+  private async passOn(changes: StorageChanges): Promise<void> {
+    const { volumes, errorLog } = this.platform;
+    const { gone, present, unknown } = await lookUp(this.platform, changes.doubtfulFiles);
+    changes.removedFiles = changes.removedFiles.concat(gone);
+    changes.writtenFiles = changes.writtenFiles.concat(present);
+    changes.hasUnknownOutcome &&= unknown.length > 0;
+    await volumes.refresh().catch(() => {});
+    await Promise.all(
+      [...this.listeners].map(async listener => {
+        try {
+          await listener.apply(changes);
+        } catch (error) {
+          await errorLog.record(error);
+        }
+      })
+    );
+  }
 }
 
 /** The paths at which an earlier look at storage no longer holds. */
 export function stalePathsOf(changes: StorageChanges): Steps<PathSet> {
-  const { removedFiles, editedFiles, removedFolders, filledFolders } = changes;
+  const { removedFiles, writtenFiles, removedFolders, filledFolders } = changes;
+  const notEmpty = new Set(filledFolders);
+  // A set's loop also visits what is added meanwhile.
+  notEmpty.forEach(folder => notEmpty.add(parentOf(folder)));
   return pathSetOf(
-    Array<string | FileEntry>().concat(removedFiles, editedFiles, removedFolders, filledFolders)
+    Array<string | FilePlace>().concat(removedFiles, writtenFiles, removedFolders, [...notEmpty])
   );
 }

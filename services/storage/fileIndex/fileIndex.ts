@@ -80,14 +80,21 @@ export class FileIndex {
     }
   }
 
-  /** After `rollUp`, for a batch of files in folders that the index holds. */
+  /** As `add`, after `rollUp`. */
   addLater(batch: BatchColumns): void {
     this.add(batch);
     const { folders } = this;
-    const page = this.pages[this.pages.length - 1];
-    page.sizes.forEach((size, slot) =>
-      folders.subtract(folders.parents[page.folders[slot]], -size, -1, 0)
-    );
+    const { spans, sizes, folderParents } = batch;
+    folderParents.forEach(parent => folders.grow(parent, 0, 0, 1));
+    for (let span = 0, start = 0; span < spans.length; span += 2) {
+      const own = sizes.subarray(start, (start += spans[span + 1]));
+      folders.grow(
+        folders.parents[spans[span]],
+        own.reduce((sum, size) => sum + size),
+        own.length,
+        0
+      );
+    }
   }
 
   /** After `rollUp`. Its id is never used again, so an id always means one version of a file. */
@@ -99,7 +106,7 @@ export class FileIndex {
     total.bytes -= page.sizes[slot];
     total.fileCount--;
     this.fileCount--;
-    this.folders.subtract(page.folders[slot], page.sizes[slot], 1, 0);
+    this.folders.grow(page.folders[slot], -page.sizes[slot], -1, 0);
     page.sizes[slot] = REMOVED_SIZE;
     page.isUnsaved = true;
   }
@@ -109,7 +116,7 @@ export class FileIndex {
     const { folders } = this;
     if (folder === ROOT || folders.marks[folder] & REMOVED_MARK) return;
     folders.marks[folder] |= REMOVED_MARK;
-    folders.subtract(folders.parents[folder], 0, 0, 1);
+    folders.grow(folders.parents[folder], 0, 0, -1);
     this.removedFolders.push(folder);
   }
 

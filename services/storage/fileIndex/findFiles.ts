@@ -7,6 +7,8 @@ import type { FileIndex } from './fileIndex';
 import { nameAt, REMOVED_SIZE, type FilePage } from './filePage';
 import { NONE } from './folderTable';
 
+export type FilePlace = Pick<FileEntry, 'path' | 'indexId'>;
+
 const FILES_PER_STEP = 100;
 
 /** Whether the index still holds that id, with this size and time. */
@@ -40,7 +42,7 @@ export function findOne(index: FileIndex, { path, indexId = NONE }: FileEntry): 
 }
 
 /** The ids under which the index holds files at these paths. One that it lacks is left out. */
-export function* findByPath(index: FileIndex, files: FileEntry[]): Steps<LargeMap<number>> {
+export function* findByPath(index: FileIndex, files: FilePlace[]): Steps<LargeMap<number>> {
   const findFolder = index.folders.finder();
   const ids = new LargeMap<number>();
   const wantedByFolder = new Map<number, LargeMap<string>>();
@@ -80,5 +82,18 @@ export function* findByName(index: FileIndex, names: string[]): Steps<FileEntry[
         if (wanted.has(name) && index.locate(fileId)) files.push(index.entryOf(fileId));
       })
   );
+  return files;
+}
+
+/** Every file whose name holds exactly this text. It is quick while few do. */
+export function* findByNamePart(index: FileIndex, part: string): Steps<FileEntry[]> {
+  const files: FileEntry[] = [];
+  yield* eachInSteps(index.pages, 1, page => {
+    if (!page.names.includes(part)) return;
+    page.sizes.forEach((size, slot) => {
+      if (size !== REMOVED_SIZE && nameAt(page, slot).includes(part))
+        files.push(index.entryOf(page.firstId + slot));
+    });
+  });
   return files;
 }

@@ -8,6 +8,8 @@ export const ROOT = 0;
 export const NONE = -1;
 /** Beside the engine's marks: the app removed this folder after the scan. */
 export const REMOVED_MARK = 128;
+/** A removal found something in this folder that the scan had not seen. */
+export const FILLED_MARK = 64;
 
 const FOLDERS_PER_STEP = 4096;
 const NAMES_PER_STEP = 500;
@@ -71,11 +73,12 @@ export class FolderTable {
     });
   }
 
-  subtract(folder: number, bytes: number, fileCount: number, folderCount: number): void {
+  /** Adds to the folder's totals, and to those of all above it. */
+  grow(folder: number, bytes: number, fileCount: number, folderCount: number): void {
     for (let id = folder; id !== NONE; id = this.parents[id]) {
-      this.bytes[id] -= bytes;
-      this.fileCounts[id] -= fileCount;
-      this.folderCounts[id] -= folderCount;
+      this.bytes[id] += bytes;
+      this.fileCounts[id] += fileCount;
+      this.folderCounts[id] += folderCount;
     }
   }
 

@@ -2,6 +2,7 @@ import type { Device } from '@/services/platform/device/gateway';
 import { readBatch } from '@/services/platform/device/walkBatch';
 import type { TaskContext } from '@/services/platform/task';
 import { BIN_WORDS } from '@/services/storage/categories/folderInfo';
+import type { ScanScope } from '@/types/storage';
 
 import type { FileIndex } from './fileIndex';
 
@@ -10,6 +11,11 @@ export const ENTRY_LIMIT_MESSAGE =
   'The scan stopped at its limit of 2,000,000 files and folders, and kept what it had found.';
 
 export type WalkEnd = 'complete' | 'stopped' | 'limit';
+
+/** A walk enters the hidden folders whose names hold one of these. */
+export function hiddenWordsOf({ showHidden }: ScanScope): string[] {
+  return showHidden ? [''] : [...BIN_WORDS];
+}
 
 /** Streams a walk of the index's root into it. What was found stays, however the walk ends. */
 export async function walkInto(
@@ -20,12 +26,7 @@ export async function walkInto(
 ): Promise<WalkEnd> {
   const { engine } = device;
   const id = device.newId();
-  await engine.startWalk(
-    id,
-    index.root,
-    index.scope.depth ?? 0,
-    index.scope.showHidden ? [''] : [...BIN_WORDS]
-  );
+  await engine.startWalk(id, index.root, index.scope.depth ?? 0, hiddenWordsOf(index.scope));
   let isOpen = true;
   const close = (): void => {
     if (isOpen) engine.cancel(id);

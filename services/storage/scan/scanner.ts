@@ -53,7 +53,9 @@ export class Scanner {
 
   constructor(
     private readonly services: StorageServices,
-    private readonly shown: ShownScan
+    private readonly shown: ShownScan,
+    /** Awaited once the scan shows, before anyone is told that it has ended. */
+    private readonly afterScan: (index: FileIndex) => Promise<void>
   ) {
     this.volume = shown.volume;
     this.task = new Task(`scan:${this.volume.id}`, services);
@@ -129,7 +131,13 @@ export class Scanner {
       // Without access, or without the card, a walk finds nothing and reports no error.
       await access.require();
       const { capacity } = await volumes.require(this.volume);
-      return await this.shown.offer(index, finishedSnapshot(running, index, end, capacity), missed);
+      const snapshot = await this.shown.offer(
+        index,
+        finishedSnapshot(running, index, end, capacity),
+        missed
+      );
+      await this.afterScan(index);
+      return snapshot;
     } catch (error) {
       await scans.snapshots.put({ ...running, status: 'failed', finishedAt: Date.now() });
       await volumes.require(this.volume);

@@ -1,21 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 
-import { relativeTo } from '@/services/platform/device/paths';
 import type { ScanSnapshot } from '@/services/platform/records/schemas';
 import { SerialQueue } from '@/services/platform/steps/serialQueue';
-import { filterInSteps, runToEnd } from '@/services/platform/steps/steps';
-import type {
-  ChangeListener,
-  IndexChanges,
-  StorageChanges,
-} from '@/services/storage/changes/changeFeed';
-import { goneAmong } from '@/services/storage/changes/goneAmong';
+import { runToEnd } from '@/services/platform/steps/steps';
+import type { ChangeListener, StorageChanges } from '@/services/storage/changes/changeFeed';
+import { VolumeChanges } from '@/services/storage/changes/volumeChanges';
 import { applyChanges } from '@/services/storage/fileIndex/applyChanges';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
-import { findByName } from '@/services/storage/fileIndex/findFiles';
 import type { Growth } from '@/services/storage/growth/findGrowth';
 import type { StorageServices } from '@/services/storage/storage';
-import type { FileEntry, Volume } from '@/types/storage';
+import type { Volume } from '@/types/storage';
 
 import { growthOf, keepAsBaseline } from './baseline';
 import { SavedScan, type Scan } from './savedScan';
@@ -28,8 +22,6 @@ export interface ShownState extends Scan {
   revision: number;
 }
 
-const PATHS_PER_STEP = 2000;
-
 /** The one index of a volume, from which all its figures come. */
 export class ShownScan implements ChangeListener {
   readonly state = createStore<ShownState>(() => ({
@@ -41,14 +33,16 @@ export class ShownScan implements ChangeListener {
   /** Loads, changes and saves read and write the same things, so they must not overlap. */
   private readonly queue = new SerialQueue();
   private readonly saved: SavedScan;
-  /** While any is under way here, the index may hold files that are gone, and must not be saved. */
-  private readonly jobsUnderWay = new Set<StorageChanges>();
+  private readonly changes: VolumeChanges;
+  /** Each with the index that it began on. Until they end, that may list files that are gone, and is not saved. */
+  private readonly jobsUnderWay = new Map<StorageChanges, FileIndex | null>();
 
   constructor(
     private readonly services: StorageServices,
     readonly volume: Volume
   ) {
     services.changes.subscribe(this);
+    this.changes = new VolumeChanges(services, volume);
     this.saved = new SavedScan(services, volume);
     const { snapshot } = this.saved;
     if (!snapshot) return;
@@ -86,7 +80,7 @@ export class ShownScan implements ChangeListener {
       }
       await runToEnd(index.folders.rollUp(), device);
       for (const changes of missed)
-        await runToEnd(applyChanges(index, await this.ownPartOf(changes)), device);
+        await runToEnd(applyChanges(index, await this.changes.besideScan(changes, index)), device);
       // First, or a renamed folder's files would be on offer for a moment.
       await protectedFolders.tracker.follow(this.volume, index);
       const snapshot = summaryOf(
@@ -114,38 +108,55 @@ export class ShownScan implements ChangeListener {
     return growthOf(this.services, this.state.getState());
   }
 
-  async prepare(paths: string[], changes: StorageChanges): Promise<void> {
-    if ((await this.ownAmong(paths, path => path)).length === 0) return;
-    await this.queue.add(() => {
-      this.jobsUnderWay.add(changes);
-      return this.saved.withdraw();
+  prepare(paths: string[], changes: StorageChanges): Promise<void> {
+    return this.queue.add(async () => {
+      if (!(await this.changes.touchesAny(paths))) return;
+      this.jobsUnderWay.set(changes, this.state.getState().index);
+      await this.saved.withdraw();
     });
   }
 
-  apply(allChanges: StorageChanges): Promise<void> {
-    const { device } = this.services;
+  apply(changes: StorageChanges): Promise<void> {
     return this.queue.add(async () => {
-      const { snapshot, index } = this.state.getState();
-      const changes = await this.ownPartOf(allChanges);
-      if (index)
-        changes.removedFiles = changes.removedFiles.concat(
-          await this.goneFilesNamed(index, allChanges)
-        );
-      const hasChanged =
-        changes.removedFiles.length + changes.editedFiles.length + changes.removedFolders.length >
-        0;
-      const wasWithdrawn = this.jobsUnderWay.delete(allChanges);
-      if (!snapshot || !(hasChanged || wasWithdrawn)) return;
-      await this.saved.withdraw();
-      if (index) {
-        await runToEnd(applyChanges(index, changes), device);
-        this.show(summaryOf(index, snapshot, this.usedBytesNow()), index);
-      } else if (hasChanged) {
-        // Figures with no index behind them cannot follow a change.
-        this.state.setState({ snapshot: null });
+      let mustSave = true;
+      try {
+        mustSave = await this.follow(changes);
+      } catch (error) {
+        this.forget();
+        throw error;
+      } finally {
+        this.jobsUnderWay.delete(changes);
+        if (mustSave) await this.save();
       }
-      await this.save();
     });
+  }
+
+  /** Resolves to whether the job concerned this volume. */
+  private async follow(all: StorageChanges): Promise<boolean> {
+    const { snapshot, index } = this.state.getState();
+    const wasPrepared = this.jobsUnderWay.has(all);
+    const changes = await (index && wasPrepared && this.jobsUnderWay.get(all) !== index
+      ? this.changes.besideScan(all, index)
+      : this.changes.ownPartOf(all, index));
+    const hasChanged = Object.values(changes).some(({ length }) => length > 0);
+    if (!snapshot || !(hasChanged || wasPrepared)) return false;
+    await this.saved.withdraw();
+    // Figures with no index behind them cannot follow a change.
+    if ((wasPrepared && all.hasUnknownOutcome) || (hasChanged && !index)) this.forget();
+    else if (index) {
+      await runToEnd(applyChanges(index, changes), this.services.device);
+      this.show(summaryOf(index, snapshot, this.usedBytesNow()), index);
+    }
+    return true;
+  }
+
+  /** The screens then ask for a scan. */
+  private forget(): void {
+    this.state.setState(({ revision }) => ({
+      snapshot: null,
+      index: null,
+      revision: revision + 1,
+    }));
   }
 
   private async load(): Promise<void> {
@@ -164,40 +175,6 @@ export class ShownScan implements ChangeListener {
     const scan = this.state.getState();
     if (this.jobsUnderWay.size === 0) await this.saved.save(scan);
     else if (scan.snapshot) await this.services.scans.putSummary(scan.snapshot);
-  }
-
-  /** By name, because a shredded file may have been scanned somewhere else. */
-  private async goneFilesNamed(
-    index: FileIndex,
-    { forgottenNames }: StorageChanges
-  ): Promise<FileEntry[]> {
-    const named = await runToEnd(findByName(index, forgottenNames), this.services.device);
-    return goneAmong(this.services, named, ({ path }) => path);
-  }
-
-  /** The app's private cache lies on no volume, and takes its space from the primary one. */
-  private holds(path: string): boolean {
-    if (relativeTo(this.volume.root, path) !== null) return true;
-    return this.volume.isPrimary && !this.services.volumes.wasOnAVolume(path);
-  }
-
-  private async ownPartOf({
-    removedFiles,
-    editedFiles,
-    removedFolders,
-  }: StorageChanges): Promise<IndexChanges> {
-    return {
-      removedFiles: await this.ownAmong(removedFiles, ({ path }) => path),
-      editedFiles: await this.ownAmong(editedFiles, ({ path }) => path),
-      removedFolders: await this.ownAmong(removedFolders, path => path),
-    };
-  }
-
-  private ownAmong<Item>(items: Item[], pathOf: (item: Item) => string): Promise<Item[]> {
-    return runToEnd(
-      filterInSteps(items, PATHS_PER_STEP, item => this.holds(pathOf(item))),
-      this.services.device
-    );
   }
 
   private usedBytesNow(): number | undefined {

@@ -68,7 +68,7 @@ export class CacheFinder extends Finder<CacheProgress, CacheItem[]> {
   protected *afterChanges(items: CacheItem[], changes: StorageChanges): Steps<CacheItem[]> {
     const stale = yield* stalePathsOf(changes);
     const written = new LargeMap<FileEntry>();
-    yield* eachInSteps(changes.editedFiles, FILES_PER_STEP, file => written.set(file.path, file));
+    yield* eachInSteps(changes.writtenFiles, FILES_PER_STEP, file => written.set(file.path, file));
     const left: CacheItem[] = [];
     for (const item of items) {
       const files: FileEntry[] = [];

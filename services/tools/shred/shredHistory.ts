@@ -2,7 +2,7 @@ import type { OperationServices } from '@/services/operations/operations';
 import { AppError, HISTORY_UNCHANGED, REASONS } from '@/services/platform/errors/reasons';
 import { Collection } from '@/services/platform/records/collection';
 import { shredJobSchema, type ShredJob } from '@/services/platform/records/schemas';
-import { goneAmong } from '@/services/storage/changes/goneAmong';
+import { lookUp } from '@/services/storage/changes/lookUp';
 
 function interruptionOf({ status }: ShredJob): Partial<ShredJob> {
   return {
@@ -49,7 +49,11 @@ export class ShredHistory {
     const flagged = this.jobs.items.filter(
       job => flagsDamage(job) && job.error !== 'APP_CLOSED_WHILE_DELETING'
     );
-    for (const job of await goneAmong(this.services, flagged, ({ originalPath }) => originalPath)) {
+    const { gone } = await lookUp(
+      this.services,
+      flagged.map(job => ({ job, path: job.originalPath }))
+    );
+    for (const { job } of gone) {
       if (this.jobs.items.includes(job)) await this.jobs.put({ ...job, partlyOverwritten: false });
     }
   }

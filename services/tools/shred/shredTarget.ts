@@ -1,5 +1,6 @@
 import type { ShredTarget } from '@/services/operations/guard/shreddedFile';
 import type { Device, PickedDocument } from '@/services/platform/device/gateway';
+import { inspectFile } from '@/services/platform/device/inspectFile';
 import { isPlainPath, nameOf } from '@/services/platform/device/paths';
 import { Refusal } from '@/services/platform/errors/reasons';
 import { volumeHolding } from '@/services/platform/volumes';
@@ -29,7 +30,7 @@ async function match(
   const volume = volumeHolding(volumes, path);
   if (!volume || volume.isReadOnly) return null;
   if (nameOf(path) !== picked.name) return null;
-  const facts = await device.engine.inspectFile(path);
+  const facts = await inspectFile(device, path);
   return facts.sizeBytes === picked.sizeBytes ? { path, ...facts } : null;
 }
 

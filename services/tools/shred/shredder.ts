@@ -1,6 +1,5 @@
 import { deleteShredded, type ShredTarget } from '@/services/operations/guard/shreddedFile';
 import type { OperationServices } from '@/services/operations/operations';
-import { tellMediaStore } from '@/services/operations/runner/mediaStore';
 import { errorCodeOf } from '@/services/platform/device/errors';
 import { nameOf } from '@/services/platform/device/paths';
 import { AppError, CancelledError, Refusal } from '@/services/platform/errors/reasons';
@@ -104,31 +103,14 @@ export class Shredder {
       });
       context.throwIfStopped();
       await advance({ status: 'deleting', progress: 1 });
+      changes.forgottenNames.push(queued.fileName);
       // The job's id is random, and says where the file is if the process dies here.
-      await deleteShredded(device, target, firstBytes, queued.id);
+      await deleteShredded(device, target, firstBytes, queued.id, changes);
     } catch (error) {
-      if (record.currentPass > 0) await this.noteWhatIsLeft(target, record, changes);
+      if (record.currentPass > 0) changes.doubtfulFiles.push(target);
       return advance(await this.endingFor(error, record, hasWritten));
     }
-    changes.removedFiles.push(target);
-    changes.forgottenNames.push(queued.fileName);
-    await tellMediaStore(device, [target.path]);
     return advance({ status: 'done', partlyOverwritten: false, finishedAt: Date.now() });
-  }
-
-  /** A list that still had the file's old time could not delete it. */
-  private async noteWhatIsLeft(
-    target: ShredTarget,
-    { status, fileName }: ShredJob,
-    changes: StorageChanges
-  ): Promise<void> {
-    const now = await this.services.device.engine.inspectFile(target.path).catch(() => null);
-    if (now) changes.editedFiles.push({ ...target, ...now });
-    // Also when it cannot be looked at: it may be gone, or lie under its random name.
-    else if (status === 'deleting') {
-      changes.removedFiles.push(target);
-      changes.forgottenNames.push(fileName);
-    }
   }
 
   private async endingFor(

@@ -1,0 +1,58 @@
+import type { PlannedFile } from '@/services/operations/plan/plan';
+import { inspectFile } from '@/services/platform/device/inspectFile';
+import { Refusal } from '@/services/platform/errors/reasons';
+
+import { checkedCall } from './checkedCall';
+import { IN_BATCHES, type Execution, type Executor } from './executor';
+import { KeptCopies, requireNotFollowed, requireStillKept } from './keptCopy';
+import { tellMediaStore } from './mediaStore';
+import { isUnchanged, unlinkIfUnchanged, unlinkOne } from './recheck';
+
+async function deleteDuplicate(
+  execution: Execution,
+  keptCopies: KeptCopies,
+  file: PlannedFile
+): Promise<void> {
+  const { id, changes, movedAside } = execution;
+  const { device } = execution.services;
+  // Spares reading a file that has plainly changed.
+  if (!isUnchanged(file, await inspectFile(device, file.path))) throw new Refusal('CHANGED');
+  const kept = await keptCopies.proveFor(file);
+  const lookAlikeFolders = await keptCopies.foldersOfLookAlikes(file);
+  // While the two were read, the folder may have been protected, or the kept copy removed.
+  await execution.requireAllowed(file.path);
+  await requireStillKept(device, kept);
+  if (lookAlikeFolders.length === 0) return unlinkOne(device, id, file);
+  return movedAside.removeAside(file, changes, async aside => {
+    await requireNotFollowed(device, id, lookAlikeFolders, aside.path);
+    await requireStillKept(device, kept);
+    await unlinkOne(device, id, aside);
+    if (await device.exists(aside.path)) throw new Refusal('STILL_THERE');
+  });
+}
+
+export function deleteExecutor(execution: Execution): Executor {
+  const { plan, id, changes } = execution;
+  const { device } = execution.services;
+  const keptCopies = new KeptCopies(device, plan, id);
+  // Duplicates go one at a time, since each is proved against what is there at that moment.
+  const isOneByOne = plan.files.some(({ twinOf }) => twinOf);
+  return {
+    ...(isOneByOne ? { filesPerCall: 1, callsAtOnce: 1 } : IN_BATCHES),
+
+    async run(files) {
+      const { twinOf } = files[0];
+      const outcomes = await checkedCall(execution, files, () =>
+        twinOf
+          ? deleteDuplicate(execution, keptCopies, files[0]).then(() => [''])
+          : unlinkIfUnchanged(device, id, files)
+      );
+      if (outcomes[0] === 'KEPT_COPY_CHANGED')
+        twinOf?.keptCopies.forEach(copy => changes.doubtfulFiles.push(copy));
+      const removed = files.filter((_, position) => outcomes[position] === '');
+      changes.removedFiles.push(...removed);
+      await tellMediaStore(device, removed);
+      return outcomes;
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import type { Plan, PlannedFile } from '@/services/operations/plan/plan';
+import type { ReasonCode } from '@/services/platform/errors/reasons';
+import type { StorageChanges } from '@/services/storage/changes/changeFeed';
+import type { StorageServices } from '@/services/storage/storage';
+
+import type { MovedAside } from './movedAside';
+
+/** Why an item stays as it is, or '' when the action was done to it. */
+export type Outcome = ReasonCode | '';
+
+/** One plan on its way. */
+export interface Job {
+  plan: Plan;
+  /** Once the engine is told to cancel this, no further file is touched. */
+  id: string;
+  changes: StorageChanges;
+}
+
+/** What the guard gives an executor. */
+export interface Execution extends Job {
+  services: StorageServices;
+  movedAside: MovedAside;
+  /** For a check right before a step that follows a long one. */
+  requireAllowed(path: string): Promise<void>;
+}
+
+/** Does one action to files that the guard has let through, and notes what that changes. */
+export interface Executor {
+  filesPerCall: number;
+  callsAtOnce: number;
+  /** Where the file will lie. The guard checks that place too. */
+  targetOf?(file: PlannedFile): string;
+  /** The outcomes of the first few, at least one. It throws when nothing more can be done to any file. */
+  run(files: PlannedFile[]): Promise<Outcome[]>;
+}
+
+/** For one system call a file. Through FUSE each call mostly waits, so several run at once. */
+export const IN_BATCHES = { filesPerCall: 200, callsAtOnce: 4 };

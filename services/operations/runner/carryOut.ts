@@ -1,0 +1,72 @@
+import type { Job, Outcome } from '@/services/operations/guard/executor';
+import type { OperationServices } from '@/services/operations/operations';
+import type { PlannedFile } from '@/services/operations/plan/plan';
+import { Refusal } from '@/services/platform/errors/reasons';
+import { inBatches, inParallel } from '@/services/platform/steps/inParallel';
+import { eachInSteps, type Steps } from '@/services/platform/steps/steps';
+import type { TaskContext } from '@/services/platform/task';
+
+import type { Account } from './account';
+
+const FOLDERS_AT_ONCE = 4;
+const FOLDERS_PER_STEP = 1000;
+
+/** The folders level by level. None holds another of its own level, so those can go together. */
+function* deepestFirst(folders: string[]): Steps<string[][]> {
+  const levels: string[][] = [];
+  yield* eachInSteps(folders, FOLDERS_PER_STEP, path =>
+    (levels[path.split('/').length] ??= []).push(path)
+  );
+  return levels.filter(Boolean).reverse();
+}
+
+/** Takes a plan through the guard: its files in batches, then its folders. Throws why it had to stop. */
+export async function carryOut(
+  { guard, device, access, volumes, errorLog }: OperationServices,
+  job: Job,
+  account: Account,
+  context: Omit<TaskContext<never>, 'report'>,
+  onProgress: () => Promise<void>
+): Promise<void> {
+  const executor = guard.executorFor(job);
+  context.onStop(() => device.engine.cancel(job.id));
+
+  /** Without access, or on a pulled card, every item would merely look gone. */
+  async function requireStorage(paths: string[]): Promise<void> {
+    await access.require();
+    await volumes.requireMounted(paths);
+  }
+
+  /** Returns the files that there was no time for. */
+  async function tryFiles(files: PlannedFile[]): Promise<PlannedFile[]> {
+    context.throwIfStopped();
+    const outcomes = await executor.run(files);
+    const left: PlannedFile[] = [];
+    const failed: [PlannedFile, Outcome][] = [];
+    files.forEach((file, position) => {
+      const outcome = outcomes[position];
+      if (outcome === '') account.noteFile(file, outcome);
+      else if (outcome === undefined || (outcome === 'CANCELLED' && context.isStopped))
+        left.push(file);
+      else failed.push([file, outcome]);
+    });
+    if (failed.length > 0) await requireStorage(failed.map(([{ path }]) => path));
+    for (const [file, outcome] of failed) account.noteFile(file, outcome);
+    await onProgress();
+    if (outcomes.includes('OUTCOME_UNKNOWN')) throw new Refusal('OUTCOME_UNKNOWN');
+    return left;
+  }
+
+  await inBatches(job.plan.files, executor.filesPerCall, executor.callsAtOnce, async batch => {
+    for (let files = batch; files.length > 0;) files = await tryFiles(files);
+  });
+  for (const level of await context.runSteps(deepestFirst(job.plan.folders))) {
+    await inParallel(level, FOLDERS_AT_ONCE, async path => {
+      context.throwIfStopped();
+      const outcome = await guard.removeFolder(path).then((): Outcome => '', errorLog.reasonCodeOf);
+      if (outcome) await requireStorage([path]);
+      account.noteFolder(path, outcome);
+      await onProgress();
+    });
+  }
+}

@@ -1,0 +1,87 @@
+import { nameOf, parentOf, relativeTo } from '@/services/platform/device/paths';
+import { FolderMark, type BatchColumns } from '@/services/platform/device/walkBatch';
+import { LargeMap } from '@/services/platform/steps/largeMap';
+import { inRanges, type Steps } from '@/services/platform/steps/steps';
+import type { FileEntry } from '@/types/storage';
+
+import type { FileIndex } from './fileIndex';
+import { NONE } from './folderTable';
+import { hiddenWordsOf } from './walkInto';
+
+const FILES_PER_PAGE = 500;
+const NOT_ENTERED = FolderMark.hidden | FolderMark.tooDeep | FolderMark.refused;
+
+/** Writes the batches that a walk would have given for some more files, and for their new folders. */
+class LateWalk {
+  private readonly findFolder: (path: string) => number;
+  /** `NONE` for a folder that a walk would not enter. */
+  private readonly entered = new LargeMap<number>();
+  private folderNames: string[] = [];
+  private folderParents: number[] = [];
+  private marks: number[] = [];
+
+  constructor(private readonly index: FileIndex) {
+    this.findFolder = index.folders.finder();
+  }
+
+  batchOf(files: FileEntry[]): BatchColumns {
+    [this.folderNames, this.folderParents, this.marks] = [[], [], []];
+    const spans: number[] = [];
+    const seen = files.filter(({ path }) => {
+      const folder = this.enter(parentOf(path));
+      if (folder === NONE) return false;
+      if (spans[spans.length - 2] !== folder) spans.push(folder, 0);
+      return ++spans[spans.length - 1];
+    });
+    return {
+      joinedFileNames: seen.map(({ path }) => `/${nameOf(path)}`).join(''),
+      sizes: new Float64Array(seen.map(({ sizeBytes }) => sizeBytes)),
+      modifiedTimes: new Float64Array(seen.map(({ modifiedAt }) => modifiedAt)),
+      spans: new Float64Array(spans),
+      folderNames: this.folderNames,
+      folderParents: new Float64Array(this.folderParents),
+      marks: new Float64Array(this.marks),
+    };
+  }
+
+  private enter(path: string): number {
+    let id = this.entered.get(path);
+    if (id !== undefined) return id;
+    id = this.findFolder(path);
+    if (id === NONE) id = this.addFolder(path);
+    else if (this.index.folders.marks[id] & NOT_ENTERED) id = NONE;
+    this.entered.set(path, id);
+    return id;
+  }
+
+  private addFolder(path: string): number {
+    const relative = relativeTo(this.index.root, path);
+    const parent = relative === null ? NONE : this.enter(parentOf(path));
+    if (relative === null || parent === NONE) return NONE;
+    const id = this.index.folders.length + this.folderNames.length;
+    this.folderNames.push(nameOf(path));
+    this.folderParents.push(parent);
+    const mark = this.markOf(relative);
+    if (mark) this.marks.push(id, mark);
+    return mark ? NONE : id;
+  }
+
+  /** As `startWalk` documents it. */
+  private markOf(relativePath: string): number {
+    const { scope } = this.index;
+    const names = relativePath.toLowerCase().split('/');
+    const hidden = names.find(name => name.startsWith('.'));
+    if (hidden && !hiddenWordsOf(scope).some(word => hidden.includes(word)))
+      return FolderMark.hidden;
+    return names.length === scope.depth ? FolderMark.tooDeep : 0;
+  }
+}
+
+/** For files that the index lacks. Those beyond the scan's depth, or in a folder that it left out, stay out. */
+export function addFiles(index: FileIndex, files: FileEntry[]): Steps {
+  const walk = new LateWalk(index);
+  return inRanges(files.length, FILES_PER_PAGE, (start, end) => {
+    const batch = walk.batchOf(files.slice(start, end));
+    if (batch.sizes.length + batch.folderNames.length > 0) index.addLater(batch);
+  });
+}
