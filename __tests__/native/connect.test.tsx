@@ -128,3 +128,44 @@ test('an uncaught error is saved before it ends the process', async () => {
   expect(crash).toHaveBeenCalledWith(error, true);
   ErrorUtils.setGlobalHandler(original);
 });
+
+describe('a rejection that nothing handles', () => {
+  // Hermes's promises and their tracker are built from this package.
+  const HermesPromise = jest.requireActual('promise/setimmediate/es6-extensions');
+  const tracker = jest.requireActual('promise/setimmediate/rejection-tracking');
+  const original = ErrorUtils.getGlobalHandler();
+  const error = new Error('lost');
+
+  function savedWhen({ isDevelopment }) {
+    const save = jest.fn(async () => {});
+    const build = jest.replaceProperty(global, '__DEV__', isDevelopment);
+    deviceOn(35).beforeCrash(save);
+    build.restore();
+    HermesPromise.reject(error);
+    HermesPromise.reject(new Error('handled')).catch(() => {});
+    jest.runAllTimers();
+    return save.mock.calls;
+  }
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    global.HermesInternal = { enablePromiseRejectionTracker: tracker.enable };
+  });
+
+  afterEach(() => {
+    tracker.disable();
+    delete global.HermesInternal;
+    ErrorUtils.setGlobalHandler(original);
+    jest.useRealTimers();
+  });
+
+  test('is saved in a release', () =>
+    expect(savedWhen({ isDevelopment: false })).toEqual([[error]]));
+
+  test("is left to React Native's tracker in development", () => {
+    const onUnhandled = jest.fn();
+    tracker.enable({ allRejections: true, onUnhandled });
+    expect(savedWhen({ isDevelopment: true })).toEqual([]);
+    expect(onUnhandled.mock.calls).toEqual([[expect.any(Number), error]]);
+  });
+});

@@ -12,6 +12,7 @@ import { cacheBytes } from './cacheBytes';
 import { keepCoveredScreensLaidOut } from './coveredScreens';
 import { boundHostDisk } from './hostBinding';
 import { createSampleDisk } from './sampleDisk';
+import { watchUncaught } from './uncaught';
 
 function nextTask(): Promise<void> {
   return new Promise(resolve => {
@@ -42,14 +43,15 @@ export function connectDevice(): Device {
   const query = new URLSearchParams(location.search);
   const apiLevel = Number(query.get('api')) || undefined;
   const { disk, clearCaches } = storageFor(apiLevel, query.has('filling'));
-  return createDevice(
-    simulateAndroid({
+  return createDevice({
+    ...simulateAndroid({
       disk,
       system: createBrowserSystem(disk, clearCaches),
       store: AsyncStorage,
       privateFiles: privateFilesIn(cacheBytes),
       pause: nextTask,
       apiLevel,
-    })
-  );
+    }),
+    beforeCrash: watchUncaught,
+  });
 }

@@ -14,6 +14,7 @@ import { createDevice } from './createDevice';
 import { expoPrivateFiles } from './expoPrivateFiles';
 import type { Device } from './gateway';
 import { fileUriOf } from './paths';
+import { watchUncaught } from './uncaught';
 
 const READ_WRITE = [
   'android.permission.READ_EXTERNAL_STORAGE',
@@ -39,13 +40,7 @@ export function connectDevice(): Device {
     thumbnailUri: async path => fileUriOf(path),
     setAwake: (tag, awake) => (awake ? activateKeepAwakeAsync(tag) : deactivateKeepAwake(tag)),
     shareText: async message => void (await Share.share({ message })),
-
-    beforeCrash(save) {
-      const crash = ErrorUtils.getGlobalHandler();
-      ErrorUtils.setGlobalHandler(
-        (error, isFatal) => void save(error).finally(() => crash(error, isFatal))
-      );
-    },
+    beforeCrash: watchUncaught,
 
     pickDate: () =>
       new Promise((resolve, reject) =>
