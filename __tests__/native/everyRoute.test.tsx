@@ -33,21 +33,21 @@ const ROUTES = {
   'suggestion/[id]': ['/suggestion/installers', 'game.apk'],
 };
 
+beforeAll(() => services.launch());
+
+// The services outlive each case, so each starts from a new scan of the same files.
+beforeEach(async () => {
+  if (!phone.has('b.pdf')) phone.add('b.pdf', 20e6);
+  await tools().duplicates.find();
+  await Promise.all([tools().shown.settled(), tools().duplicates.settled()]);
+});
+
 test('no route is missing here', () => {
   const routes = filesUnder('app')
     .map(file => file.slice(projectPath('app/').length, -'.tsx'.length))
     .filter(route => !route.endsWith('_layout'));
+  // The gate needs an app that has never run, so firstRun.test.tsx has it.
   expect(routes.sort()).toEqual(['gate', ...Object.keys(ROUTES)].sort());
-});
-
-test('the gate leads to the dashboard, and that to a scan', async () => {
-  phone.system.granted = false;
-  phone.system.startActivity = async () => void (phone.system.granted = true);
-  openAt('/gate');
-  fireEvent.press(await screen.findByText('Grant access', {}, PATIENT));
-  fireEvent.press(await screen.findByText('Scan now', {}, PATIENT));
-  await sees(/^Last scan/);
-  await act(() => tools().duplicates.find());
 });
 
 test.each(Object.entries(ROUTES))('%s renders', async (_route, [url, text]) => {
