@@ -123,6 +123,37 @@ describe('a removed file never comes back', () => {
   });
 });
 
+describe.each([
+  ['its record', 'store', 'getAllKeys'],
+  ['its files', 'privateFiles', 'readBytes'],
+])('after a launch that could not read %s', (_what, part, method) => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await scanned(FILES);
+    const failing = jest.spyOn(phone[part], method).mockRejectedValue(new DeviceError('IO'));
+    expect((await phone.launch()).index).toBeNull();
+    failing.mockRestore();
+  });
+
+  test('a shred still withdraws it', async () => {
+    await phone.shred('DCIM/a.jpg');
+    expect(indexFilesOf(phone)).toEqual([]);
+    needsAScan(await phone.launch());
+  });
+
+  test('a scan that cannot be saved leaves it in place', async () => {
+    const before = [...phone.files.keys()];
+    phone.privateFiles.write = full;
+    phone.add('c.jpg');
+    await phone.scan();
+    expect([(await phone.launch()).snapshot.fileCount, [...phone.files.keys()]]).toEqual([
+      3,
+      before,
+    ]);
+  });
+});
+
 test('a scan that a full disk could not take is saved once a cleanup has made room', async () => {
   const phone = await launchWith(FILES);
   const { write } = phone.privateFiles;

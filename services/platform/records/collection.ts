@@ -10,6 +10,9 @@ const KEPT_BYTES = 2_000_000;
 /** Records of one kind, newest first. Memory leads, so the app works when the store does not. */
 export class Collection<Item extends { id: string; order: number }> {
   readonly state = createStore<{ items: Item[] }>(() => ({ items: [] }));
+  /** Whether `load` read every record of this kind. */
+  isComplete = false;
+  private storedById = new Map<string, Item>();
   private readonly storedBytes = new WeakMap<Item, number>();
 
   constructor(
@@ -22,35 +25,48 @@ export class Collection<Item extends { id: string; order: number }> {
     return this.state.getState().items;
   }
 
+  /** The items as the next launch will find them. They lag behind `items` after a failed write. */
+  get stored(): Item[] {
+    return this.items.flatMap(({ id }) => this.storedById.get(id) ?? []);
+  }
+
   nextOrder(): number {
     return Math.max(Date.now(), (this.items[0]?.order ?? 0) + 1);
   }
 
   async load(): Promise<void> {
-    this.show(await this.records.read(await this.records.keysWith(this.prefix), this.schema));
+    const { records, isComplete } = await this.records.readAll(this.prefix, this.schema);
+    this.isComplete = isComplete;
+    this.storedById = new Map(records.map(item => [item.id, item]));
+    this.show(records);
   }
 
   /** Adds or replaces. Resolves to whether it was stored too. */
-  put(item: Item): Promise<boolean> {
+  async put(item: Item): Promise<boolean> {
     this.show([item, ...this.items.filter(({ id }) => id !== item.id)]);
-    return this.records.write(this.prefix + item.id, item);
+    const isStored = await this.records.write(this.prefix + item.id, item);
+    if (isStored) this.storedById.set(item.id, item);
+    return isStored;
   }
 
   /** Items stay in the list unless they have really left the store. */
   async remove(items: Item[]): Promise<boolean> {
     const ids = new Set(items.map(({ id }) => id));
     const isRemoved = await this.records.remove([...ids].map(id => this.prefix + id));
+    if (isRemoved) for (const id of ids) this.storedById.delete(id);
     if (isRemoved && ids.size > 0) this.show(this.items.filter(({ id }) => !ids.has(id)));
     return isRemoved;
   }
 
   /** Drops the oldest items beyond `KEPT_JOBS`, or beyond their share of the store. */
   async trim(): Promise<void> {
+    // An item that could not be stored pushes out none that was.
+    const { stored } = this;
     let room = KEPT_BYTES;
-    const count = this.items.findIndex(
+    const count = stored.findIndex(
       (item, position) => position === KEPT_JOBS || (room -= this.storedBytesOf(item)) < 0
     );
-    if (count > 0) await this.remove(this.items.slice(count));
+    if (count > 0) await this.remove(stored.slice(count));
   }
 
   /** Removes the oldest of the spare items until this many bytes are free. Returns how many are. */

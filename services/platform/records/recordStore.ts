@@ -4,16 +4,17 @@ import type { KeyValueStore } from '@/services/platform/device/gateway';
 import type { Notices } from '@/services/platform/notices';
 
 import { FORMAT_VERSION, inTodaysFormat } from './migrations';
+import { tryTwice } from './tryTwice';
 
 const SET_ASIDE = 'damaged:';
 
 export const COULD_NOT_SAVE =
   'Something could not be saved, most likely because the phone is full. Scanning and cleaning still work.';
-const COULD_NOT_READ = 'Some saved data could not be read. Your files are not affected.';
+export const COULD_NOT_READ = 'Some saved data could not be read. Your files are not affected.';
 const WAS_DAMAGED = 'A damaged record was set aside. Your files are not affected.';
 
-/** SQLite's and a browser's words for it. Neither gives a code. */
-const FULL = /full|quota|NO_SPACE/i;
+/** SQLite's and a browser's words for a store at its limit. Neither gives a code. */
+const FULL = /full|quota/i;
 
 export function byteLengthOf(text: string): number {
   return new TextEncoder().encode(text).length;
@@ -31,6 +32,12 @@ function envelopeOf(key: string, text: string): z.infer<typeof envelopeSchema> |
   }
 }
 
+interface Reading<Data> {
+  records: Data[];
+  /** False when the store may hold more. Nothing may then be deleted for lack of a record. */
+  isComplete: boolean;
+}
+
 /**
  * Versioned, validated records, one to a key, so that a damaged one costs only itself. Nothing
  * here throws: a full disk is when the app is needed most.
@@ -46,21 +53,16 @@ export class RecordStore {
   ) {}
 
   async keysWith(...prefixes: string[]): Promise<string[]> {
-    const keys = await this.attempt(this.store.getAllKeys(), COULD_NOT_READ);
-    return keys?.value.filter(key => prefixes.some(prefix => key.startsWith(prefix))) ?? [];
+    return (await this.listKeys(prefixes)) ?? [];
   }
 
   async read<Data>(keys: string[], schema: z.ZodMiniType<Data>): Promise<Data[]> {
-    const records: Data[] = [];
-    for (const [key, text] of await this.readTexts(keys)) {
-      const envelope = envelopeOf(key, text);
-      // A later release's record is not damaged. It stays for that release.
-      if (envelope && envelope.v > FORMAT_VERSION) continue;
-      const parsed = envelope && schema.safeParse(envelope.data);
-      if (parsed?.success) records.push(parsed.data);
-      else await this.setAside(key, text);
-    }
-    return records;
+    return (await this.readKeys(keys, schema)).records;
+  }
+
+  async readAll<Data>(prefix: string, schema: z.ZodMiniType<Data>): Promise<Reading<Data>> {
+    const keys = await this.listKeys([prefix]);
+    return keys ? this.readKeys(keys, schema) : { records: [], isComplete: false };
   }
 
   /**
@@ -116,10 +118,39 @@ export class RecordStore {
     return keys.length > 0 && this.remove(keys);
   }
 
+  private async listKeys(prefixes: string[]): Promise<string[] | undefined> {
+    const keys = await this.attempt(
+      tryTwice(() => this.store.getAllKeys()),
+      COULD_NOT_READ
+    );
+    return keys?.value.filter(key => prefixes.some(prefix => key.startsWith(prefix)));
+  }
+
+  private async readKeys<Data>(
+    keys: string[],
+    schema: z.ZodMiniType<Data>
+  ): Promise<Reading<Data>> {
+    const texts = await this.readTexts(keys);
+    const records: Data[] = [];
+    let isComplete = texts.length === keys.length;
+    for (const [key, text] of texts) {
+      const envelope = envelopeOf(key, text);
+      // A later release's record is not damaged. It stays for that release.
+      if (envelope && envelope.v > FORMAT_VERSION) {
+        isComplete = false;
+        continue;
+      }
+      const parsed = envelope && schema.safeParse(envelope.data);
+      if (parsed?.success) records.push(parsed.data);
+      else await this.setAside(key, text);
+    }
+    return { records, isComplete };
+  }
+
   private async readTexts(keys: string[]): Promise<[key: string, text: string][]> {
     if (keys.length === 0) return [];
     try {
-      const pairs = await this.store.multiGet(keys);
+      const pairs = await tryTwice(() => this.store.multiGet(keys));
       return pairs.flatMap(([key, text]) =>
         text === null ? [] : [[key, text] as [string, string]]
       );

@@ -3,6 +3,7 @@ import {
   fileNamesOf,
   prefixOf,
   readBundle,
+  removeBundle,
   removeOtherBundles,
   writeBundle,
   type BundleContent,
@@ -39,6 +40,13 @@ export class IndexStore {
   private readonly saved = new Map<string, SavedIndexRecord>();
   /** By volume, the index whose segments are in files, so that only changed ones are written. */
   private readonly written = new Map<string, { index: FileIndex; segments: Segment[] }>();
+  /** By volume, the scan of format 1 that counts as saved while it has no record of today's kind. */
+  private readonly adoptedIds = new Map<string, string>();
+  /** By volume, the key of format 1 that would bring that scan back at the next launch. */
+  private readonly adoptedKeys = new Map<string, string>();
+  private hasReadAll = false;
+  /** The volumes whose record has been read, written or withdrawn. */
+  private readonly known = new Set<string>();
 
   constructor(
     private readonly device: Device,
@@ -53,12 +61,25 @@ export class IndexStore {
     return this.saved.get(volumeId);
   }
 
+  /** The scan that the next launch will show. */
+  snapshotIdOf(volumeId: string): string | undefined {
+    return this.saved.get(volumeId)?.snapshotId ?? this.adoptedIds.get(volumeId);
+  }
+
+  /** Whether the store may hold a record for this volume that has not been read. */
+  mayHaveUnread(volumeId: string): boolean {
+    return !this.hasReadAll && !this.known.has(volumeId);
+  }
+
   /** Reads the records, and deletes whatever a save or a withdrawal left half done. */
   async open(): Promise<void> {
-    const stored = await this.records.read(await this.records.keysWith(PREFIX), savedIndexSchema);
-    const present = await removeOtherBundles(this.device, 'index-', stored.flatMap(bundlesOf));
-    for (const record of stored) {
-      this.saved.set(record.volumeId, record);
+    const { records, isComplete } = await this.records.readAll(PREFIX, savedIndexSchema);
+    for (const record of records) this.remember(record);
+    this.hasReadAll = isComplete;
+    if (!isComplete) return;
+    const present = await removeOtherBundles(this.device, 'index-', records.flatMap(bundlesOf));
+    if (!present) return;
+    for (const record of records) {
       const isWhole = bundlesOf(record)
         .flatMap(fileNamesOf)
         .every(name => present.has(name));
@@ -66,7 +87,16 @@ export class IndexStore {
     }
   }
 
-  /** Fills an empty index. Throws if a file is damaged. */
+  /** Takes over a scan that format 1 marked with `key`. It counts even if nothing can be written. */
+  async adopt(volumeId: string, snapshotId: string, key: string): Promise<void> {
+    this.adoptedKeys.set(volumeId, key);
+    if (this.saved.has(volumeId)) return this.releaseAdopted(volumeId);
+    if (this.mayHaveUnread(volumeId)) return;
+    this.adoptedIds.set(volumeId, snapshotId);
+    await this.save(volumeId, snapshotId, null);
+  }
+
+  /** Fills an empty index. Throws if a file is damaged or cannot be read. */
   async load(
     { volumeId, segments: bundles, seal }: SavedIndexRecord,
     index: FileIndex
@@ -96,13 +126,13 @@ export class IndexStore {
 
   /** Writes the segments that changed. If that fails, what was saved before stays as it is. */
   async save(volumeId: string, snapshotId: string, index: FileIndex | null): Promise<boolean> {
-    const prefix = prefixOf('index', volumeId);
     const isSaved = await this.write(volumeId, index).then(
       files => this.commit({ volumeId, snapshotId, lastSeenAt: Date.now(), ...files }),
       () => false
     );
-    if (!isSaved) this.written.delete(volumeId);
-    await removeOtherBundles(this.device, prefix, bundlesOf(this.saved.get(volumeId)));
+    if (isSaved) await this.releaseAdopted(volumeId);
+    else this.written.delete(volumeId);
+    await this.removeStrayFiles(volumeId);
     return isSaved;
   }
 
@@ -113,20 +143,43 @@ export class IndexStore {
 
   /**
    * Until the next save, a launch finds no index. This only deletes, so it works on a full disk,
-   * and either deletion is enough. The segments stay for that save to use.
+   * and either deletion is enough. The segments of a loaded index stay for that save to use.
    */
   async withdraw(volumeId: string): Promise<void> {
+    await this.releaseAdopted(volumeId);
     const record = this.saved.get(volumeId);
-    if (!record) return;
+    if (!record && !this.mayHaveUnread(volumeId)) return;
     this.saved.delete(volumeId);
-    const sealFiles = fileNamesOf(record.seal).map(name => this.device.privateFiles.remove(name));
-    await Promise.allSettled([this.records.remove([PREFIX + volumeId]), ...sealFiles]);
+    this.known.add(volumeId);
+    await Promise.all([
+      this.records.remove([PREFIX + volumeId]),
+      record && removeBundle(this.device, record.seal),
+    ]);
+    if (!this.written.has(volumeId)) await this.removeStrayFiles(volumeId);
   }
 
   async drop(volumeId: string): Promise<void> {
     await this.withdraw(volumeId);
-    this.written.delete(volumeId);
-    await removeOtherBundles(this.device, prefixOf('index', volumeId), []);
+    await this.removeStrayFiles(volumeId);
+  }
+
+  /** Deletes the volume's files that no record names, such as the segments of a withdrawn index. */
+  async removeStrayFiles(volumeId: string): Promise<void> {
+    const record = this.saved.get(volumeId);
+    if (!record) this.written.delete(volumeId);
+    if (this.mayHaveUnread(volumeId)) return;
+    await removeOtherBundles(this.device, prefixOf('index', volumeId), bundlesOf(record));
+  }
+
+  private async releaseAdopted(volumeId: string): Promise<void> {
+    this.adoptedIds.delete(volumeId);
+    const key = this.adoptedKeys.get(volumeId);
+    if (key && (await this.records.remove([key]))) this.adoptedKeys.delete(volumeId);
+  }
+
+  private remember(record: SavedIndexRecord): void {
+    this.saved.set(record.volumeId, record);
+    this.known.add(record.volumeId);
   }
 
   private async write(
@@ -166,7 +219,7 @@ export class IndexStore {
 
   private async commit(record: SavedIndexRecord): Promise<boolean> {
     const isSaved = await this.records.write(PREFIX + record.volumeId, record);
-    if (isSaved) this.saved.set(record.volumeId, record);
+    if (isSaved) this.remember(record);
     return isSaved;
   }
 }

@@ -1,4 +1,5 @@
-import { COULD_NOT_SAVE } from '@/services/platform/records/recordStore';
+import { UnreadableBundleError } from '@/services/platform/records/bundles';
+import { COULD_NOT_READ, COULD_NOT_SAVE } from '@/services/platform/records/recordStore';
 import type { ScanSnapshot } from '@/services/platform/records/schemas';
 import { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import type { StorageServices } from '@/services/storage/storage';
@@ -23,12 +24,12 @@ export class SavedScan {
 
   get snapshot(): ScanSnapshot | undefined {
     const { scans, indexStore } = this.services;
-    return scans.find(indexStore.recordOf(this.volume.id)?.snapshotId);
+    return scans.find(indexStore.snapshotIdOf(this.volume.id));
   }
 
-  /** A scan that is damaged is dropped, and comes back empty. */
+  /** A scan that cannot be loaded comes back empty. Only a damaged one is dropped. */
   async load(): Promise<Scan> {
-    const { indexStore } = this.services;
+    const { indexStore, notices } = this.services;
     const { snapshot = null } = this;
     const record = indexStore.recordOf(this.volume.id);
     if (!snapshot || !record?.segments) return { snapshot, index: null };
@@ -37,8 +38,9 @@ export class SavedScan {
       await indexStore.load(record, index);
       index.isComplete = snapshot.status === 'done';
       return { snapshot, index };
-    } catch {
-      await indexStore.drop(this.volume.id);
+    } catch (error) {
+      if (error instanceof UnreadableBundleError) notices.post(COULD_NOT_READ);
+      else await indexStore.drop(this.volume.id);
       return { snapshot: null, index: null };
     }
   }
@@ -53,7 +55,7 @@ export class SavedScan {
     )
       return;
     // Segments that a withdrawal left behind may name removed files.
-    if (!indexStore.recordOf(id)) await indexStore.drop(id);
+    if (!indexStore.recordOf(id)) await indexStore.removeStrayFiles(id);
     if (snapshot) notices.post(COULD_NOT_SAVE);
   }
 
