@@ -27,7 +27,11 @@ export class ErrorLog {
     // One fault that strikes for each of a thousand files must not push out all the others.
     const id = entries.items.find(entry => entry.text === text)?.id ?? String(order);
     await entries.put({ id, order, at: Date.now(), text });
-    await entries.remove(entries.items.slice(KEPT_ERRORS));
+    // An error that could not be stored pushes out none that was.
+    const keptIds = entries.stored.slice(0, KEPT_ERRORS).map(entry => entry.id);
+    await entries.remove(
+      entries.items.slice(KEPT_ERRORS).filter(entry => !keptIds.includes(entry.id))
+    );
   }
 
   /** For a failure that goes no further than a job's result. */
