@@ -4,4 +4,4 @@ import { createServices } from '@/services/services';
 /** They live as long as the process: Android may rebuild the React tree while a job runs. */
 export const services = createServices(connectDevice());
 
-services.device.beforeCrash(error => services.errorLog.record(error));
+services.device.onUncaught(error => services.errorLog.record(error));

@@ -94,7 +94,7 @@ async function dieWithADuplicateRenamed({ duplicates, shown }: VolumeTools): Pro
   await Promise.all([duplicates.settled(), shown.settled()]);
   const plan = runAtOnce(duplicateSelection(duplicates).plan());
   await new Promise<void>((died, fail) => {
-    faults.renameFile = () => new Promise(() => died());
+    faults.renameFiles = () => new Promise(() => died());
     app.runner.confirm(plan).then(() => fail(new Error('No duplicate was renamed')), fail);
   });
 }

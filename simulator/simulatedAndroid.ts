@@ -106,7 +106,7 @@ export function simulateAndroid(parts: SimulatorParts): SimulatedAndroid {
     pickDate: () => system.pickDate(),
     shareText: text => system.shareText(text),
     // An uncaught error does not end a page, and Node prints it.
-    beforeCrash: () => {},
+    onUncaught: () => {},
     hasReadWrite: async () => system.granted,
     requestReadWrite: () => system.promptForReadWrite(),
 

@@ -120,7 +120,7 @@ test('an uncaught error is saved before it ends the process', async () => {
   const original = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler(crash);
   let finishSaving;
-  deviceOn(35).beforeCrash(() => new Promise(resolve => (finishSaving = resolve)));
+  deviceOn(35).onUncaught(() => new Promise(resolve => (finishSaving = resolve)));
   const error = new TypeError();
   ErrorUtils.getGlobalHandler()(error, true);
   expect(crash).not.toHaveBeenCalled();
@@ -139,7 +139,7 @@ describe('a rejection that nothing handles', () => {
   function savedWhen({ isDevelopment }) {
     const save = jest.fn(async () => {});
     const build = jest.replaceProperty(global, '__DEV__', isDevelopment);
-    deviceOn(35).beforeCrash(save);
+    deviceOn(35).onUncaught(save);
     build.restore();
     HermesPromise.reject(error);
     HermesPromise.reject(new Error('handled')).catch(() => {});

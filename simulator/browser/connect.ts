@@ -52,6 +52,6 @@ export function connectDevice(): Device {
       pause: nextTask,
       apiLevel,
     }),
-    beforeCrash: watchUncaught,
+    onUncaught: watchUncaught,
   });
 }

@@ -40,7 +40,7 @@ export function connectDevice(): Device {
     thumbnailUri: async path => fileUriOf(path),
     setAwake: (tag, awake) => (awake ? activateKeepAwakeAsync(tag) : deactivateKeepAwake(tag)),
     shareText: async message => void (await Share.share({ message })),
-    beforeCrash: watchUncaught,
+    onUncaught: watchUncaught,
 
     pickDate: () =>
       new Promise((resolve, reject) =>

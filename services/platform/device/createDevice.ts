@@ -102,7 +102,7 @@ export function createDevice(natives: Natives): Device {
     pathOfDescriptor: uri => glue.pathOfDescriptor(uri),
 
     shareText: text => natives.shareText(text),
-    beforeCrash: natives.beforeCrash,
+    onUncaught: natives.onUncaught,
 
     fillRandom: bytes => natives.getRandomValues(bytes),
 

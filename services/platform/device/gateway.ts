@@ -87,8 +87,8 @@ export interface Device {
 
   /** Opens Android's share sheet, where the user chooses who gets the text. */
   shareText(text: string): Promise<void>;
-  /** An error that nothing caught ends the process only once `save` has resolved. */
-  beforeCrash(save: (error: unknown) => Promise<void>): void;
+  /** For errors and rejections that nothing caught. Such an error ends the process only once `save` has resolved. */
+  onUncaught(save: (error: unknown) => Promise<void>): void;
 
   fillRandom(bytes: Uint8Array): void;
   newId(): string;

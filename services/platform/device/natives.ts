@@ -38,7 +38,7 @@ export interface Natives {
   pickDate(): Promise<number | null>;
   thumbnailUri(path: string): Promise<string | null>;
   shareText: Device['shareText'];
-  beforeCrash: Device['beforeCrash'];
+  onUncaught: Device['onUncaught'];
   getRandomValues(bytes: Uint8Array): void;
   setAwake(tag: string, awake: boolean): Promise<void>;
 }
