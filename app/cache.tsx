@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 
 import { RequireAccess } from '@/components/access/RequireAccess';
 import { CacheScreen } from '@/components/cache/CacheScreen';
-import { TOOL_ICONS } from '@/components/icons';
+import { useWords } from '@/hooks/useWords';
 
 export default function CacheRoute(): ReactElement {
+  const t = useWords();
   return (
-    <RequireAccess title={TOOL_ICONS.cache.title}>
+    <RequireAccess title={t('shell.tools.cache')}>
       <CacheScreen />
     </RequireAccess>
   );

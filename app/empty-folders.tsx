@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 
 import { RequireAccess } from '@/components/access/RequireAccess';
 import { EmptyFoldersScreen } from '@/components/emptyFolders/EmptyFoldersScreen';
-import { TOOL_ICONS } from '@/components/icons';
+import { useWords } from '@/hooks/useWords';
 
 export default function EmptyFoldersRoute(): ReactElement {
+  const t = useWords();
   return (
-    <RequireAccess title={TOOL_ICONS['empty-folders'].title}>
+    <RequireAccess title={t('shell.tools.emptyFolders')}>
       <EmptyFoldersScreen />
     </RequireAccess>
   );

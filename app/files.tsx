@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 
 import { RequireAccess } from '@/components/access/RequireAccess';
 import { FileListScreen } from '@/components/files/FileListScreen';
-
-const TITLE = 'All files';
+import { useWords } from '@/hooks/useWords';
 
 export default function FilesRoute(): ReactElement {
+  const t = useWords();
   return (
-    <RequireAccess title={TITLE}>
+    <RequireAccess title={t('files.allFiles')}>
       <FileListScreen
         isSearching
-        title={TITLE}
+        title={t('files.allFiles')}
         filter={{}}
-        whenEmpty={{ title: 'No files here', body: 'There is nothing to list on this storage.' }}
+        whenEmpty={{ title: t('files.emptyTitle'), body: t('files.emptyStorage') }}
       />
     </RequireAccess>
   );

@@ -4,12 +4,14 @@ import type { ReactElement } from 'react';
 import { RequireAccess } from '@/components/access/RequireAccess';
 import { FolderScreen } from '@/components/folders/FolderScreen';
 import { pathOfFolderParam } from '@/hooks/useFolderTrail';
+import { useWords } from '@/hooks/useWords';
 import { SORTS } from '@/services/storage/query/firstRows';
 
 export default function FolderRoute(): ReactElement {
+  const t = useWords();
   const { at, sort } = useLocalSearchParams();
   return (
-    <RequireAccess title="Folder">
+    <RequireAccess title={t('files.folder')}>
       <FolderScreen
         path={pathOfFolderParam(at)}
         sort={SORTS.find(known => known === sort) ?? 'largest'}

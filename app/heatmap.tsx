@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 
 import { RequireAccess } from '@/components/access/RequireAccess';
 import { HeatmapScreen } from '@/components/heatmap/HeatmapScreen';
-import { TOOL_ICONS } from '@/components/icons';
+import { useWords } from '@/hooks/useWords';
 
 export default function HeatmapRoute(): ReactElement {
+  const t = useWords();
   return (
-    <RequireAccess title={TOOL_ICONS.heatmap.title}>
+    <RequireAccess title={t('shell.tools.heatmap')}>
       <HeatmapScreen />
     </RequireAccess>
   );

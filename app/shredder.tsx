@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { RequireAccess } from '@/components/access/RequireAccess';
-import { TOOL_ICONS } from '@/components/icons';
 import { ShredderScreen } from '@/components/shred/ShredderScreen';
+import { useWords } from '@/hooks/useWords';
 
 export default function ShredderRoute(): ReactElement {
+  const t = useWords();
   return (
-    <RequireAccess title={TOOL_ICONS.shredder.title}>
+    <RequireAccess title={t('shell.tools.shredder')}>
       <ShredderScreen />
     </RequireAccess>
   );

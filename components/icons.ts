@@ -3,31 +3,29 @@ import type { Category, Suggestion } from '@/types/storage';
 
 import type { TintedIcon } from './ui/Icon';
 
-type Titled = TintedIcon & { title: string };
-
-export const LIST_ICONS: Record<Category | Suggestion, Titled> = {
-  media: { title: 'Media', icon: 'images-outline', tone: 'green' },
-  documents: { title: 'Documents', icon: 'document-text-outline', tone: 'blue' },
-  downloads: { title: 'Downloads', icon: 'download-outline', tone: 'amber' },
-  apps: { title: 'Apps', icon: 'apps-outline', tone: 'purple' },
-  other: { title: 'Other', icon: 'cube-outline', tone: 'teal' },
-  installers: { title: 'Installers', icon: 'logo-android', tone: 'purple' },
-  trash: { title: 'Files in the trash', icon: 'trash-outline', tone: 'grey' },
-  oldDownloads: { title: 'Old downloads', icon: 'time-outline', tone: 'amber' },
-  largeVideos: { title: 'Videos over 500 MB', icon: 'videocam-outline', tone: 'green' },
-  oldChatMedia: { title: 'Old chat media', icon: 'chatbubbles-outline', tone: 'green' },
-  oldScreenshots: { title: 'Old screenshots', icon: 'phone-portrait-outline', tone: 'blue' },
-  oldChatBackups: { title: 'Older chat backups', icon: 'save-outline', tone: 'purple' },
-  unfinishedDownloads: { title: 'Unfinished downloads', icon: 'hourglass-outline', tone: 'amber' },
+export const LIST_ICONS: Record<Category | Suggestion, TintedIcon> = {
+  media: { icon: 'images-outline', tone: 'green' },
+  documents: { icon: 'document-text-outline', tone: 'blue' },
+  downloads: { icon: 'download-outline', tone: 'amber' },
+  apps: { icon: 'apps-outline', tone: 'purple' },
+  other: { icon: 'cube-outline', tone: 'teal' },
+  installers: { icon: 'logo-android', tone: 'purple' },
+  trash: { icon: 'trash-outline', tone: 'grey' },
+  oldDownloads: { icon: 'time-outline', tone: 'amber' },
+  largeVideos: { icon: 'videocam-outline', tone: 'green' },
+  oldChatMedia: { icon: 'chatbubbles-outline', tone: 'green' },
+  oldScreenshots: { icon: 'phone-portrait-outline', tone: 'blue' },
+  oldChatBackups: { icon: 'save-outline', tone: 'purple' },
+  unfinishedDownloads: { icon: 'hourglass-outline', tone: 'amber' },
 };
 
 export const TOOL_ICONS = {
-  duplicates: { title: 'Duplicates', icon: 'copy-outline', tone: 'blue' },
-  heatmap: { title: 'Heatmap', icon: 'grid-outline', tone: 'amber' },
-  'empty-folders': { title: 'Empty folders', icon: 'folder-open-outline', tone: 'teal' },
-  cache: { title: 'Cache', icon: 'layers-outline', tone: 'purple' },
-  shredder: { title: 'Shredder', icon: 'cut-outline', tone: 'red' },
-} satisfies Record<string, Titled>;
+  duplicates: { icon: 'copy-outline', tone: 'blue' },
+  heatmap: { icon: 'grid-outline', tone: 'amber' },
+  emptyFolders: { icon: 'folder-open-outline', tone: 'teal' },
+  cache: { icon: 'layers-outline', tone: 'purple' },
+  shredder: { icon: 'cut-outline', tone: 'red' },
+} satisfies Record<string, TintedIcon>;
 
 export const KIND_ICONS: Record<FileKind, TintedIcon> = {
   photo: { icon: 'image-outline', tone: 'green' },

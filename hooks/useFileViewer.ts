@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+import { useWords } from '@/hooks/useWords';
 import { nameOf } from '@/services/platform/device/paths';
 import { mimeTypeOf } from '@/services/storage/categories/fileKinds';
 import { hasCheapThumbnail } from '@/services/storage/categories/previews';
@@ -32,12 +33,12 @@ export interface FileViewer {
 }
 
 export function useFileViewer(): FileViewer {
+  const t = useWords();
   const { mutate, data, variables } = useMutation({
     mutationFn: (path: string) => services.device.openInViewer(path, mimeTypeOf(nameOf(path))),
   });
   return {
     open: mutate,
-    problemWith: path =>
-      data === false && variables === path ? 'No app on this phone can open this file.' : null,
+    problemWith: path => (data === false && variables === path ? t('files.noViewer') : null),
   };
 }

@@ -1,5 +1,7 @@
+import type { TFunction } from 'i18next';
 import { useStore } from 'zustand';
 
+import { useWords } from '@/hooks/useWords';
 import { COULD_NOT_SAVE } from '@/services/platform/records/recordStore';
 import type { Settings } from '@/services/platform/records/schemas';
 
@@ -10,12 +12,13 @@ export interface SettingsControls extends Settings {
   update(change: Partial<Settings>): void;
 }
 
-async function update(change: Partial<Settings>): Promise<void> {
+async function update(t: TFunction, change: Partial<Settings>): Promise<void> {
   if (await services.preferences.update(change)) return;
   services.notices.dismiss(COULD_NOT_SAVE);
-  services.notices.post('That setting could not be saved, so it lasts only until the app closes.');
+  services.notices.post(t('settings.unsaved'));
 }
 
 export function useSettings(): SettingsControls {
-  return { ...useStore(services.preferences.state), update };
+  const t = useWords();
+  return { ...useStore(services.preferences.state), update: change => update(t, change) };
 }

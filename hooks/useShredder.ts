@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 
+import { useWords } from '@/hooks/useWords';
 import type { ShredTarget } from '@/services/operations/guard/shreddedFile';
 import { reasonOf } from '@/services/platform/errors/reasons';
 import type { ShredJob } from '@/services/platform/records/schemas';
@@ -58,23 +59,20 @@ export function useShredProgress(): ShredJob | null {
   return useProgress(services.shredder.task);
 }
 
-const ENDINGS: Partial<Record<ShredJob['status'], string>> = {
-  done: 'The shred is done.',
-  cancelled: 'The shred was cancelled. History says what became of the file.',
-  failed: 'A shred failed. History says why.',
-};
+const ENDINGS = ['done', 'cancelled', 'failed'] as const;
 
 /** Says how a shred ended, wherever the user has gone meanwhile. */
 export function useShredNotice(): void {
+  const t = useWords();
   const isOnItsScreen = usePathname() === '/shredder';
   useEffect(
     () =>
       services.shredder.task.state.subscribe(({ result }) => {
-        const ending = result && ENDINGS[result.status];
+        const ending = ENDINGS.find(status => status === result?.status);
         if (!ending || isOnItsScreen) return;
-        services.notices.post(ending);
+        services.notices.post(t(`shred.endings.${ending}`));
         services.shredder.task.reset();
       }),
-    [isOnItsScreen]
+    [isOnItsScreen, t]
   );
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { formatPath } from '@/locales/format';
+import { formatPath } from '@/locales/phrases';
 import type { MountedVolume } from '@/services/platform/volumes';
 import type { VolumeTools } from '@/services/services';
 

@@ -1,12 +1,7 @@
 import dayjs from 'dayjs';
-import relativeTime from 'dayjs/plugin/relativeTime';
 import prettyBytes from 'pretty-bytes';
 
-import { isAscii, joinPath, relativeTo } from '@/services/platform/device/paths';
-import { volumeHolding } from '@/services/platform/volumes';
-import type { Total, Volume } from '@/types/storage';
-
-dayjs.extend(relativeTime);
+import { isAscii } from '@/services/platform/device/paths';
 
 /** SI, as in Android's Settings. */
 export function formatBytes(bytes: number): string {
@@ -23,12 +18,9 @@ export function formatCount(count: number): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
-export function countOf(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatCount(count)} ${count === 1 ? singular : plural}`;
-}
-
-export function formatTotal({ fileCount, bytes }: Total): string {
-  return `${countOf(fileCount, 'file')}, ${formatBytes(bytes)}`;
+/** Rounded down, so that nothing reads 100% before its end. */
+export function formatPercent(percent: number): string {
+  return `${Math.floor(percent)}%`;
 }
 
 export function formatMonth(time: number): string {
@@ -46,12 +38,6 @@ export function formatDay(time: number): string {
 
 export function formatDateTime(time: number): string {
   return dayjs(time).format('D MMM YYYY, HH:mm');
-}
-
-export function formatAge(time: number, now: number): string {
-  // A time that lies ahead has no age: the clock has been set back since.
-  if (time - now > 60_000) return `on ${formatDateTime(time)}`;
-  return now - time < 60_000 ? 'just now' : dayjs(time).from(now);
 }
 
 const LONGEST_QUOTED_NAME = 60;
@@ -78,12 +64,4 @@ export function shortenFolderPath(path: string): string {
     short = [first, '…', ...rest].join('/');
   }
   return short;
-}
-
-/** A path as its owner knows it: from the volume's root, after the name of a card or drive. */
-export function formatPath(path: string, volumes: Volume[]): string {
-  const volume = volumeHolding(volumes, path);
-  if (!volume) return path;
-  const relative = relativeTo(volume.root, path) ?? '';
-  return volume.isPrimary && relative !== '' ? relative : joinPath(volume.label, relative);
 }

@@ -231,3 +231,15 @@ test('a folder that is left out on the Review sheet keeps its files', async ({
   await app.confirm({ Removed: '2' });
   expect([folder.has('Trip/a.jpg'), folder.has('Else')]).toEqual([true, false]);
 });
+
+test('a name that looks like a placeholder or markup shows as it is', async ({ app, folder }) => {
+  const name = '{{count}} $t(x) <b>&.jpg';
+  folder.write(`${name}/${name}`, 2e6);
+  await app.open({ folder });
+  await app.scan();
+  await app.tap(/^Media,/);
+  await app.sees(name);
+  await app.tap(`Select ${name}`, 'checkbox');
+  await app.tap('Delete selected');
+  await app.sees(`1 from ${name}, 2 MB`);
+});

@@ -23,7 +23,7 @@ test("one tap keeps the camera's copy in every group, and marks survive Scan aga
   }
   await app.open({ folder, path: '/duplicates' });
   await app.tap('Scan');
-  await app.sees("Nothing to remove. The newest, the camera's copy.", '0 copies, 0 B');
+  await app.sees("Nothing to remove. The newest · The camera's copy", '0 copies, 0 B');
   await expect(app.control('Original and newest, frees 0 B', 'radio')).toBeChecked();
   await app.tap('Only the original, frees 465 kB', 'radio');
   await app.sees(/^Stays: in DCIM\/Camera\s+Goes: in Pictures\/To print$/);

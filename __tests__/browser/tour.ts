@@ -90,7 +90,7 @@ export async function tour(app, query, look) {
   await expect(app.control('Remove selected')).toBeVisible({ timeout: 120_000 });
   await look('duplicates');
   await tapFar(/^School play/);
-  await lookAt('duplicate-group', 'The original, the newest');
+  await lookAt('duplicate-group', 'The original · The newest');
   await app.tap('Back');
   await app.tap('Back');
 

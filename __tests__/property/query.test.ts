@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { planOf } from '@/services/operations/selection/listPlan';
 import { nothingTickedIn, reduceTicks } from '@/services/operations/selection/listTicks';
 import { runAtOnce } from '@/services/platform/steps/steps';
+import { CAMERA, SCREENSHOTS } from '@/services/storage/categories/sources';
 import { fileListOf } from '@/services/storage/query/fileList';
 import { partsOf } from '@/services/storage/query/parts';
 import { seededRandom } from '@/simulator/seededRandom';
@@ -12,8 +13,8 @@ import { SEEDED } from './trees';
 
 // The plain model: each folder and extension says for itself what it is.
 const FOLDERS = {
-  'DCIM/Camera': { source: 'Camera' },
-  'Pictures/Screenshots': { source: 'Screenshots' },
+  'DCIM/Camera': { source: CAMERA },
+  'Pictures/Screenshots': { source: SCREENSHOTS },
   'Android/media/com.whatsapp/Média': { source: 'WhatsApp', isOfApp: true },
   Download: { source: null, isDownload: true },
   'Download/deep': { source: null, isDownload: true },
@@ -56,7 +57,7 @@ const SUGGESTIONS = {
   installers: file => file.type === 'installer',
   oldDownloads: file => file.category === 'downloads',
   oldChatMedia: file => file.source === 'WhatsApp' && file.category === 'media',
-  oldScreenshots: file => file.source === 'Screenshots' && file.type === 'photo',
+  oldScreenshots: file => file.source === SCREENSHOTS && file.type === 'photo',
   unfinishedDownloads: file => file.type === 'unfinished',
 };
 const DAYS_UNTIL_OLD = {
@@ -102,7 +103,7 @@ const filters = fc.record({
   category: oneOf(['media', 'documents', 'downloads', 'apps', 'other']),
   suggestion: oneOf(Object.keys(SUGGESTIONS)),
   type: oneOf(['photo', 'video', 'pdf']),
-  source: oneOf(['Camera', 'WhatsApp', null]),
+  source: oneOf([CAMERA, 'WhatsApp', null]),
   before: optional(fc.nat(800).map(ago => ({ ago, unit: 'day' }))),
   since: optional(fc.nat(800).map(ago => ({ ago, unit: 'day' }))),
   largerThan: optional(fc.nat(1000)),

@@ -36,6 +36,19 @@ test('clearing takes exactly the cache files, whatever the scan settings, and le
   expect([phone.has('.thumbnails'), phone.tools.cache.state.getState().result]).toEqual([true, []]);
 });
 
+test('each folder says whose cache it is', async () => {
+  const phone = await launchWith({
+    '.thumbnails/a': 3,
+    'DCIM/.thumbnails/b': 2,
+    'Android/media/com.whatsapp/cache/c': 1,
+  });
+  expect((await phone.tools.cache.find()).map(({ owner }) => owner)).toEqual([
+    { kind: 'thumbnails' },
+    { kind: 'thumbnails', folder: 'DCIM' },
+    { kind: 'otherApp', name: 'WhatsApp' },
+  ]);
+});
+
 test('what Android names for this app is listed once, and what is out of reach is not', async () => {
   const phone = await launchWith({
     'Android/data/app.storagecleaner/cache/x': 5,
@@ -49,10 +62,10 @@ test('what Android names for this app is listed once, and what is out of reach i
   );
   phone.node('Android/media').refuses = 'reading';
   expect(
-    (await phone.tools.cache.find()).map(({ label, sizeBytes }) => [label, sizeBytes])
+    (await phone.tools.cache.find()).map(({ owner, sizeBytes }) => [owner.kind, sizeBytes])
   ).toEqual([
-    ['Storage Cleaner', 5],
-    ['Storage Cleaner', 3],
+    ['thisApp', 5],
+    ['thisApp', 3],
   ]);
 });
 

@@ -1,18 +1,20 @@
+import { en } from '@/locales/en';
 import { breakdownOf, emptyTotals, isLowOnSpace } from '@/services/storage/categories/breakdown';
-import { categoryOf, labelOf, sourceOf } from '@/services/storage/categories/fileClass';
+import { categoryOf, sourceOf } from '@/services/storage/categories/fileClass';
 import { kindOf, mimeTypeOf } from '@/services/storage/categories/fileKinds';
 import { folderInfoOf } from '@/services/storage/categories/folderInfo';
 import { KINDS } from '@/services/storage/categories/kindTable';
+import { CAMERA, SCREEN_RECORDINGS, SCREENSHOTS } from '@/services/storage/categories/sources';
 import { visibilityOf } from '@/services/storage/categories/visibility';
 
 import { GB } from '../support/phone';
 
 test.each([
   ['IMG_1.JPG', 'media', 'Photos', null],
-  ['DCIM/Camera/a.CR3', 'media', 'Photos', 'Camera'],
-  ['dcim/100CANON/a.nef', 'media', 'Photos', 'Camera'],
-  ['DCIM/Screenshots/a.png', 'media', 'Photos', 'Screenshots'],
-  ['DCIM/Camera/.trashed-1700000000-a.mp4', 'media', 'Videos', 'Camera'],
+  ['DCIM/Camera/a.CR3', 'media', 'Photos', CAMERA],
+  ['dcim/100CANON/a.nef', 'media', 'Photos', CAMERA],
+  ['DCIM/Screenshots/a.png', 'media', 'Photos', SCREENSHOTS],
+  ['DCIM/Camera/.trashed-1700000000-a.mp4', 'media', 'Videos', CAMERA],
   ['Movies/Telegram/a.mkv', 'media', 'Videos', 'Telegram'],
   ['Android/media/com.whatsapp/WhatsApp/Media/a.opus', 'media', 'Audio', 'WhatsApp'],
   ['Recordings/a.awb', 'media', 'Audio', null],
@@ -57,21 +59,23 @@ test.each([
     kind: kindOf(name),
     visibility: visibilityOf(name),
   };
-  expect([categoryOf(fileClass), labelOf(fileClass.kind), sourceOf(fileClass)]).toEqual(expected);
+  expect([categoryOf(fileClass), en.filters.kinds[fileClass.kind], sourceOf(fileClass)]).toEqual(
+    expected
+  );
 });
 
 test.each([
-  ['DCIM', 'camera', 'Camera'],
-  ['dcim/Expert RAW/2026', 'camera', 'Camera'],
-  ['DCIM/Snapchat', 'camera', 'Camera'],
-  ['DCIM/Temp', 'camera', 'Camera'],
-  ['DCIM/Camera/Screenshots', 'camera', 'Camera'],
-  ['DCIM/.thumbnails', 'temporary', 'Camera'],
-  ['DCIM/Screen recordings', 'own', 'Screen recordings'],
-  ['DCIM/ScreenRecorder', 'own', 'Screen recordings'],
-  ['Movies/Screen recordings', 'own', 'Screen recordings'],
-  ['Screenshots', 'own', 'Screenshots'],
-  ['PICTURES/截屏', 'own', 'Screenshots'],
+  ['DCIM', 'camera', CAMERA],
+  ['dcim/Expert RAW/2026', 'camera', CAMERA],
+  ['DCIM/Snapchat', 'camera', CAMERA],
+  ['DCIM/Temp', 'camera', CAMERA],
+  ['DCIM/Camera/Screenshots', 'camera', CAMERA],
+  ['DCIM/.thumbnails', 'temporary', CAMERA],
+  ['DCIM/Screen recordings', 'own', SCREEN_RECORDINGS],
+  ['DCIM/ScreenRecorder', 'own', SCREEN_RECORDINGS],
+  ['Movies/Screen recordings', 'own', SCREEN_RECORDINGS],
+  ['Screenshots', 'own', SCREENSHOTS],
+  ['PICTURES/截屏', 'own', SCREENSHOTS],
   ['Pictures/Trip/Screenshots', 'own', null],
   ['Documents/Screenshots', 'own', null],
   ['Old phone/DCIM/Camera', 'own', null],

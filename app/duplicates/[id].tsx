@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 
 import { RequireAccess } from '@/components/access/RequireAccess';
 import { DuplicateGroupScreen } from '@/components/duplicates/DuplicateGroupScreen';
-import { TOOL_ICONS } from '@/components/icons';
+import { useWords } from '@/hooks/useWords';
 
 export default function DuplicateGroupRoute(): ReactElement {
+  const t = useWords();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <RequireAccess title={TOOL_ICONS.duplicates.title}>
+    <RequireAccess title={t('shell.tools.duplicates')}>
       <DuplicateGroupScreen groupId={id} />
     </RequireAccess>
   );

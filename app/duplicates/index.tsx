@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 
 import { RequireAccess } from '@/components/access/RequireAccess';
 import { DuplicatesScreen } from '@/components/duplicates/DuplicatesScreen';
-import { TOOL_ICONS } from '@/components/icons';
+import { useWords } from '@/hooks/useWords';
 
 export default function DuplicatesRoute(): ReactElement {
+  const t = useWords();
   return (
-    <RequireAccess title={TOOL_ICONS.duplicates.title}>
+    <RequireAccess title={t('shell.tools.duplicates')}>
       <DuplicatesScreen />
     </RequireAccess>
   );

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { RequireAccess } from '@/components/access/RequireAccess';
-import { SuggestionsScreen, WORTH_A_LOOK } from '@/components/suggestions/SuggestionsScreen';
+import { SuggestionsScreen } from '@/components/suggestions/SuggestionsScreen';
+import { useWords } from '@/hooks/useWords';
 
 export default function SuggestionsRoute(): ReactElement {
+  const t = useWords();
   return (
-    <RequireAccess title={WORTH_A_LOOK}>
+    <RequireAccess title={t('suggestions.title')}>
       <SuggestionsScreen />
     </RequireAccess>
   );

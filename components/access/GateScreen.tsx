@@ -10,59 +10,59 @@ import { ScrollingContent } from '@/components/ui/Screen';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { Text } from '@/components/ui/Text';
 import { useAccess } from '@/hooks/useAccess';
-import { REASONS } from '@/services/platform/errors/reasons';
+import { useWords } from '@/hooks/useWords';
 import { space } from '@/theme/layout';
 
-import { AccessHelp, LIMITED_MODE } from './AccessHelp';
+import { AccessHelp } from './AccessHelp';
 
 export function GateScreen(): ReactElement {
+  const t = useWords();
   const { status, request, continueLimited, usesAllFilesAccess } = useAccess();
   const wasRefused = status !== 'notAsked' && status !== 'removed';
   const footer = (
     <ButtonRow>
-      <Button grow title={wasRefused ? 'Try again' : 'Grant access'} onPress={request} />
-      <Button grow kind="soft" title="Continue without access" onPress={continueLimited} />
+      <Button
+        grow
+        title={wasRefused ? t('common.tryAgain') : t('access.grant')}
+        onPress={request}
+      />
+      <Button grow kind="soft" title={t('access.continueWithout')} onPress={continueLimited} />
     </ButtonRow>
   );
 
   return (
-    <ScreenFrame isTab title="Storage Cleaner" footer={footer}>
+    <ScreenFrame isTab title={t('common.appName')} footer={footer}>
       <ScrollingContent>
-        <Banner kind="error" message={status === 'removed' && REASONS.ACCESS_REMOVED} />
-        <Banner message={wasRefused && LIMITED_MODE} />
+        <Banner kind="error" message={status === 'removed' && t('reasons.ACCESS_REMOVED')} />
+        <Banner message={wasRefused && t('access.limitedMode')} />
         <AccessHelp status={status} />
         <View style={styles.welcome}>
           <IconSquare icon="pie-chart" tone="green" size={72} />
           <Text variant="title" role="heading" maxFontSizeMultiplier={1.5}>
-            See what fills your phone
+            {t('access.welcome')}
           </Text>
-          <Text>
-            To measure your files and remove the ones you choose, Storage Cleaner needs access to
-            your storage.
-          </Text>
+          <Text>{t('access.why')}</Text>
         </View>
-        <Section label="Our promise">
+        <Section label={t('access.promise.title')}>
           <RowGroup>
             <Row
               icon={{ icon: 'cloud-offline-outline', tone: 'blue' }}
-              title="Nothing leaves your phone"
-              lines={['The app has no internet permission.']}
+              title={t('access.promise.offline')}
+              lines={[t('access.promise.offlineDetail')]}
             />
             <Row
               icon={{ icon: 'eye-off-outline', tone: 'purple' }}
-              title="No account, no analytics"
-              lines={['It does not ask which apps you have.']}
+              title={t('access.promise.anonymous')}
+              lines={[t('access.promise.anonymousDetail')]}
             />
             <Row
               icon={{ icon: 'shield-checkmark-outline', tone: 'green' }}
-              title="You decide what goes"
-              lines={['Nothing is removed until you confirm it.']}
+              title={t('access.promise.control')}
+              lines={[t('access.promise.controlDetail')]}
             />
           </RowGroup>
           <Footnote>
-            {usesAllFilesAccess
-              ? 'Android will open a settings page. Turn on the switch there, then come back.'
-              : 'Android will ask whether to allow access to your files.'}
+            {usesAllFilesAccess ? t('access.opensSettings') : t('access.opensPrompt')}
           </Footnote>
         </Section>
       </ScrollingContent>

@@ -5,15 +5,17 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useAccess } from '@/hooks/useAccess';
+import { useWords } from '@/hooks/useWords';
 
 import { AccessHelp } from './AccessHelp';
 
 export function LockedState({ title, body }: { title: string; body: string }): ReactElement {
+  const t = useWords();
   const { status, request } = useAccess();
   return (
     <>
       <EmptyState icon={LOCKED_ICON} title={title} body={body}>
-        <Button title="Grant access" onPress={request} />
+        <Button title={t('access.grant')} onPress={request} />
       </EmptyState>
       <AccessHelp status={status} />
     </>
@@ -28,13 +30,11 @@ export function RequireAccess({
   title: string;
   children: ReactNode;
 }): ReactNode {
+  const t = useWords();
   if (useAccess().isGranted) return children;
   return (
     <Screen title={title}>
-      <LockedState
-        title="Locked"
-        body="This needs access to your storage. Nothing is read until you grant it."
-      />
+      <LockedState title={t('access.lockedTitle')} body={t('access.lockedBody')} />
     </Screen>
   );
 }

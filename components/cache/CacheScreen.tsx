@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 
 import { ALL_CLEAR_ICON, TOOL_ICONS } from '@/components/icons';
@@ -14,11 +15,21 @@ import { useAccess } from '@/hooks/useAccess';
 import { useCache } from '@/hooks/useCache';
 import { openReview } from '@/hooks/useReview';
 import { usePathFormat, useVolume } from '@/hooks/useVolume';
-import { countOf, formatBytes } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
+import { formatBytes } from '@/locales/format';
+import { joinFacts } from '@/locales/phrases';
+import type { CacheOwner } from '@/services/tools/cache/cacheRule';
 
 import { OtherAppsCaches } from './OtherAppsCaches';
 
+function titleOf(t: TFunction, owner: CacheOwner): string {
+  if (owner.kind === 'thisApp') return t('common.appName');
+  if (owner.kind === 'otherApp') return owner.name;
+  return owner.folder ? t('cache.thumbnailsOf', { folder: owner.folder }) : t('cache.thumbnails');
+}
+
 export function CacheScreen(): ReactElement {
+  const t = useWords();
   const { items, selection, progress, start, cancel, error, isRunning } = useCache();
   const { usesAllFilesAccess } = useAccess();
   const { isReadOnly } = useVolume().volume;
@@ -27,14 +38,16 @@ export function CacheScreen(): ReactElement {
 
   return (
     <ListScreen
-      title={TOOL_ICONS.cache.title}
-      action={<IconButton icon="refresh" label="Scan again" disabled={isRunning} onPress={start} />}
+      title={t('shell.tools.cache')}
+      action={
+        <IconButton icon="refresh" label={t('scan.again')} disabled={isRunning} onPress={start} />
+      }
       footer={
         Boolean(items?.length) &&
         !isReadOnly && (
           <SelectionBar
-            summary={`${countOf(folderCount, 'folder')}, ${formatBytes(bytes)}`}
-            actionTitle="Clear selected"
+            summary={joinFacts([t('common.folders', { count: folderCount }), formatBytes(bytes)])}
+            actionTitle={t('cache.clearSelected')}
             isEmpty={folderCount === 0}
             onAction={() => openReview(selection)}
           />
@@ -44,11 +57,10 @@ export function CacheScreen(): ReactElement {
       keyOf={item => item.path}
       renderRow={item => (
         <CheckRow
-          title={item.label}
+          title={titleOf(t, item.owner)}
           lines={[
             formatPath(item.path),
-            item.protectedCount > 0 &&
-              `${countOf(item.protectedCount, 'file')} in a folder that you protected`,
+            item.protectedCount > 0 && t('cache.protectedFiles', { count: item.protectedCount }),
           ]}
           value={item.files.length > 0 ? formatBytes(item.sizeBytes) : undefined}
           isLocked={isReadOnly || item.files.length === 0}
@@ -56,20 +68,14 @@ export function CacheScreen(): ReactElement {
           onPress={() => selection.set([item], selection.tickOf(item) !== true)}
         />
       )}
-      below={
-        usesAllFilesAccess && (
-          <Footnote>
-            Only an app itself, or Android’s Settings, can clear its private cache.
-          </Footnote>
-        )
-      }
+      below={usesAllFilesAccess && <Footnote>{t('cache.privateCaches')}</Footnote>}
     >
       <ReadOnlyNote />
       {usesAllFilesAccess && <OtherAppsCaches onCleared={start} />}
       {progress && (
         <ProgressCard
-          title="Looking for caches"
-          lines={[`${countOf(progress.folderCount, 'folder')} found`]}
+          title={t('cache.searching')}
+          lines={[t('cache.found', { count: progress.folderCount })]}
           onCancel={cancel}
         />
       )}
@@ -77,17 +83,17 @@ export function CacheScreen(): ReactElement {
       {!items && !isRunning && (
         <EmptyState
           icon={TOOL_ICONS.cache}
-          title="Find cache folders"
-          body="Apps make these files again when they need them."
+          title={t('cache.introTitle')}
+          body={t('cache.introBody')}
         >
-          <Button title="Scan" onPress={start} />
+          <Button title={t('scan.start')} onPress={start} />
         </EmptyState>
       )}
       {items?.length === 0 && (
         <EmptyState
           icon={ALL_CLEAR_ICON}
-          title="No reachable cache"
-          body="The cache folders that this app can reach are empty."
+          title={t('cache.emptyTitle')}
+          body={t('cache.emptyBody')}
         />
       )}
     </ListScreen>

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
@@ -5,41 +6,42 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useAppCacheDialog } from '@/hooks/useCache';
+import { useWords } from '@/hooks/useWords';
 import { formatBytes } from '@/locales/format';
-import { REASONS } from '@/services/platform/errors/reasons';
+import { joinSentences } from '@/locales/phrases';
 import type { AppCacheOutcome } from '@/services/tools/cache/appCaches';
 
-const PROTECTED = 'These caches lie in Android/data, and you protected that or a folder in it.';
-
-function wordsFor({ answer, freeBytesChange }: AppCacheOutcome): string {
-  const change =
+function wordsFor(t: TFunction, { answer, freeBytesChange }: AppCacheOutcome): string {
+  const outcome = t(`cache.otherApps.answers.${answer}`);
+  if (answer === 'cancelled' || answer === 'unavailable') return outcome;
+  return joinSentences([
+    outcome,
     freeBytesChange > 0
-      ? `Free space grew by ${formatBytes(freeBytesChange)}.`
-      : 'Free space did not grow.';
-  return {
-    cleared: `Android cleared the caches. ${change}`,
-    failed: `Android could not clear them all. ${change}`,
-    cancelled: 'Nothing was cleared.',
-    unavailable:
-      'This phone has no such dialog. Clear each app’s cache in Android’s Settings, under Apps.',
-  }[answer];
+      ? t('cache.otherApps.grew', { size: formatBytes(freeBytesChange) })
+      : t('cache.otherApps.didNotGrow'),
+  ]);
 }
 
 /** For Android 11 and later, where these caches are closed to this app. */
 export function OtherAppsCaches({ onCleared }: { onCleared(): void }): ReactElement {
+  const t = useWords();
   const { open, isOpen, outcome, refusal } = useAppCacheDialog(onCleared);
   return (
     <Card>
-      <Text variant="caption">
-        Android keeps most apps’ caches closed to this app, but can clear those on shared storage
-        itself. It asks you first.
-      </Text>
-      <Button kind="soft" title="Clear other apps’ caches" disabled={isOpen} onPress={open} />
+      <Text variant="caption">{t('cache.otherApps.intro')}</Text>
+      <Button kind="soft" title={t('cache.otherApps.clear')} disabled={isOpen} onPress={open} />
       <Banner
         kind={outcome?.answer === 'cleared' ? 'success' : 'note'}
-        message={outcome && wordsFor(outcome)}
+        message={outcome && wordsFor(t, outcome)}
       />
-      <Banner message={refusal && (refusal === 'PROTECTED' ? PROTECTED : `${REASONS[refusal]}.`)} />
+      <Banner
+        message={
+          refusal &&
+          (refusal === 'PROTECTED'
+            ? t('cache.otherApps.protected')
+            : t('common.reasonAlone', { reason: t(`reasons.${refusal}`) }))
+        }
+      />
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import { Figures } from '@/components/ui/Figures';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useBaseline, useShownScan } from '@/hooks/useScan';
+import { useWords } from '@/hooks/useWords';
 import { formatBytes, formatChange, formatCount } from '@/locales/format';
 import { breakdownOf } from '@/services/storage/categories/breakdown';
 import { changesBetween } from '@/services/storage/scan/snapshots';
@@ -15,6 +16,7 @@ import type { Category } from '@/types/storage';
 import { NotScannedSection } from './NotScannedSection';
 
 function CategoryFigures({ category }: { category: Category }): ReactElement | null {
+  const t = useWords();
   const { snapshot } = useShownScan();
   const previous = useBaseline();
   if (!snapshot) return null;
@@ -22,52 +24,49 @@ function CategoryFigures({ category }: { category: Category }): ReactElement | n
   const figures: [string, string][] =
     category === 'other'
       ? [
-          ['Other files', formatBytes(bytes)],
-          ['Not scanned', formatBytes(breakdownOf(snapshot).unscannedBytes)],
+          [t('category.otherFiles'), formatBytes(bytes)],
+          [t('category.notScanned'), formatBytes(breakdownOf(snapshot).unscannedBytes)],
         ]
       : [
-          ['Size', formatBytes(bytes)],
-          [fileCount === 1 ? 'File' : 'Files', formatCount(fileCount)],
+          [t('common.size'), formatBytes(bytes)],
+          [t('category.fileCaption', { count: fileCount }), formatCount(fileCount)],
         ];
   if (previous) {
     const change = changesBetween(previous, snapshot)[category];
-    figures.push(['Change', change === 0 ? 'None' : formatChange(change)]);
+    figures.push([
+      t('category.change'),
+      change === 0 ? t('category.noChange') : formatChange(change),
+    ]);
   }
   return (
     <Card>
       <Figures figures={figures} />
-      {category === 'apps' && (
-        <Text variant="caption">
-          Installers, and the app folders that Android lets this app read. Installed apps are
-          counted under Other.
-        </Text>
-      )}
+      {category === 'apps' && <Text variant="caption">{t('category.aboutApps')}</Text>}
     </Card>
   );
 }
 
 export function CategoryScreen({ category }: { category: Category }): ReactElement {
+  const t = useWords();
   const { snapshot, index } = useShownScan();
-  const { title, tone } = LIST_ICONS[category];
+  const { tone } = LIST_ICONS[category];
   const ofOther = category === 'other' && snapshot;
   const refusedFolders = index?.refusedFolders.map(id => index.folders.pathOf(id)) ?? [];
 
   return (
     <FileListScreen
-      title={title}
+      title={t(`category.names.${category}`)}
       tone={tone}
       filter={{ category }}
       whenEmpty={{
-        title: 'No files here',
-        body: snapshot?.showHidden
-          ? 'This category is empty.'
-          : 'Hidden files are listed only with Show hidden files on.',
+        title: t('files.emptyTitle'),
+        body: snapshot?.showHidden ? t('category.empty') : t('category.emptyUnlessHidden'),
       }}
       renderIntro={showBreakdown =>
         ofOther && (
           <RowGroup>
             <Row
-              title="Not scanned"
+              title={t('category.notScanned')}
               value={formatBytes(breakdownOf(ofOther).unscannedBytes)}
               onPress={showBreakdown}
             />

@@ -9,7 +9,8 @@ import { useScan } from '@/hooks/useScan';
 import { useSettings } from '@/hooks/useSettings';
 import { useSystemPage } from '@/hooks/useSystemPage';
 import { usePathFormat, useVolume } from '@/hooks/useVolume';
-import { countOf } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
+import { joinSentences } from '@/locales/phrases';
 import type { ScanSnapshot, Settings } from '@/services/platform/records/schemas';
 
 interface Props {
@@ -19,6 +20,7 @@ interface Props {
 
 /** Says what Other's unscanned part is, and what this scan left out. */
 export function NotScannedSection({ snapshot, refusedFolders }: Props): ReactElement {
+  const t = useWords();
   const { skippedCount, hiddenFolderCount, tooDeepCount, depthUsed } = snapshot;
   const { volume } = useVolume();
   const scan = useScan();
@@ -36,55 +38,49 @@ export function NotScannedSection({ snapshot, refusedFolders }: Props): ReactEle
 
   return (
     <>
-      <Section label="Not scanned">
+      <Section label={t('category.notScanned')}>
         <Card>
           <Text>
-            {volume.isPrimary
-              ? "This is your installed apps, their private data and Android's own files. No scan can see inside them, and they are not for cleaning here."
-              : "This is the data that apps keep to themselves here, and the file system's own records. No scan can see inside them."}
-            {hiddenFolderCount + tooDeepCount > 0 &&
-              ' It also holds the folders below, which this scan left out.'}
+            {joinSentences([
+              t(volume.isPrimary ? 'category.unscannedOnPhone' : 'category.unscannedOnCard'),
+              hiddenFolderCount + tooDeepCount > 0 && t('category.alsoLeftOut'),
+            ])}
           </Text>
           <Button
             kind="soft"
             icon="open-outline"
-            title="Android's storage settings"
+            title={t('category.storageSettings')}
             onPress={settingsPage.open}
           />
-          <Banner
-            message={
-              settingsPage.isMissing &&
-              "This phone would not open the page. Look for Storage in Android's Settings."
-            }
-          />
+          <Banner message={settingsPage.isMissing && t('category.noStorageSettings')} />
         </Card>
       </Section>
       {skippedCount + hiddenFolderCount + tooDeepCount > 0 && (
-        <Section label="Left out of this scan">
+        <Section label={t('category.leftOut')}>
           <RowGroup>
             {skippedCount > 0 && (
               <Row
                 icon={{ icon: 'lock-closed-outline', tone: 'grey' }}
-                title={countOf(skippedCount, 'closed path')}
+                title={t('category.closedPaths', { count: skippedCount })}
                 lines={refusedFolders.map(formatPath)}
               />
             )}
             {hiddenFolderCount > 0 && (
               <Row
                 icon={{ icon: 'eye-off-outline', tone: 'grey' }}
-                title={countOf(hiddenFolderCount, 'hidden folder')}
-                lines={['Scanning them turns on Show hidden files.']}
+                title={t('category.hiddenFolders', { count: hiddenFolderCount })}
+                lines={[t('category.turnsOnHidden')]}
               >
-                {rescanWith({ showHidden: true }, 'Scan with hidden folders')}
+                {rescanWith({ showHidden: true }, t('category.scanHidden'))}
               </Row>
             )}
-            {tooDeepCount > 0 && (
+            {tooDeepCount > 0 && depthUsed !== null && (
               <Row
                 icon={{ icon: 'git-branch-outline', tone: 'grey' }}
-                title={`${countOf(tooDeepCount, 'folder')} past depth ${depthUsed}`}
-                lines={['Scanning them sets Scan depth to unlimited.']}
+                title={t('category.tooDeep', { count: tooDeepCount, depth: depthUsed })}
+                lines={[t('category.liftsDepth')]}
               >
-                {rescanWith({ scanDepth: null }, 'Scan at full depth')}
+                {rescanWith({ scanDepth: null }, t('category.scanDeep'))}
               </Row>
             )}
           </RowGroup>

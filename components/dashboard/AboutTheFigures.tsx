@@ -1,38 +1,34 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 
 import { Text } from '@/components/ui/Text';
 import { useAccess } from '@/hooks/useAccess';
 import { useShownScan } from '@/hooks/useScan';
 import { useVolume } from '@/hooks/useVolume';
-import { countOf } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
+import { joinSentences } from '@/locales/phrases';
 import type { ScanSnapshot } from '@/services/platform/records/schemas';
 
-function coverageOf({
-  fileCount,
-  folderCount,
-  skippedCount,
-  hiddenFolderCount,
-}: ScanSnapshot): string {
-  return [
-    `Scanned ${countOf(fileCount, 'file')} in ${countOf(folderCount, 'folder')}.`,
-    skippedCount > 0 && `Skipped ${countOf(skippedCount, 'path')} that Android keeps closed.`,
-    hiddenFolderCount > 0 && `Left out ${countOf(hiddenFolderCount, 'hidden folder')}.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+function coverageOf(t: TFunction, snapshot: ScanSnapshot): string {
+  const { fileCount, folderCount, skippedCount, hiddenFolderCount } = snapshot;
+  const folders = t('common.folders', { count: folderCount });
+  return joinSentences([
+    t('dashboard.scanned', { count: fileCount, folders }),
+    skippedCount > 0 && t('dashboard.skipped', { count: skippedCount }),
+    hiddenFolderCount > 0 && t('dashboard.hiddenLeftOut', { count: hiddenFolderCount }),
+  ]);
 }
 
 export function AboutTheFigures(): ReactElement {
+  const t = useWords();
   const { isPrimary } = useVolume().volume;
   const { isGranted } = useAccess();
   const { snapshot } = useShownScan();
   return (
     <>
-      {snapshot && isGranted && <Text variant="caption">{coverageOf(snapshot)}</Text>}
+      {snapshot && isGranted && <Text variant="caption">{coverageOf(t, snapshot)}</Text>}
       <Text variant="caption">
-        {isPrimary
-          ? 'Installed apps and Android itself cannot be scanned, and count under Other. The total is below the size on the box because Android keeps a part for itself.'
-          : 'The total is below the size on the box because formatting takes a part.'}
+        {isPrimary ? t('dashboard.aboutPhone') : t('dashboard.aboutCard')}
       </Text>
     </>
   );

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { useBreakdown, type ShownBreakdown } from '@/hooks/useBreakdown';
 import { usePalette } from '@/hooks/usePalette';
 import { useVolume } from '@/hooks/useVolume';
+import { useWords } from '@/hooks/useWords';
 import { formatBytes, formatChange } from '@/locales/format';
 import { sumOf } from '@/services/platform/sums';
 import { isLowOnSpace } from '@/services/storage/categories/breakdown';
@@ -29,46 +31,49 @@ interface BarPart {
 }
 
 function usedPartsOf(
+  t: TFunction,
   breakdown: ShownBreakdown | null,
   usedBytes: number,
   palette: Palette
 ): BarPart[] {
-  if (!breakdown) return [{ label: 'Used', bytes: usedBytes, color: palette.unscanned }];
+  if (!breakdown)
+    return [{ label: t('dashboard.used'), bytes: usedBytes, color: palette.unscanned }];
   return [
     ...CATEGORIES.map(category => ({
-      label: category === 'other' ? 'Other files' : LIST_ICONS[category].title,
+      label: category === 'other' ? t('category.otherFiles') : t(`category.names.${category}`),
       bytes: breakdown.totals[category].bytes,
       color: palette.tones[LIST_ICONS[category].tone].solid,
     })),
-    { label: 'Not scanned', bytes: breakdown.unscannedBytes, color: palette.unscanned },
+    { label: t('category.notScanned'), bytes: breakdown.unscannedBytes, color: palette.unscanned },
   ].filter(({ bytes }) => bytes > 0);
 }
 
 export function CapacityCard(): ReactElement {
+  const t = useWords();
   const palette = usePalette();
   const { capacity } = useVolume().volume;
   const breakdown = useBreakdown();
   const [isExplained, setIsExplained] = useState(false);
   const { usedBytes, freeBytes, totalBytes } = capacity;
   const sinceScan = breakdown ? usedBytes - breakdown.usedBytes : 0;
-  const parts = usedPartsOf(breakdown, usedBytes, palette);
+  const parts = usedPartsOf(t, breakdown, usedBytes, palette);
   // The parts always fill the used share, even when a scan found more than is used.
   const sharePerByte = usedBytes / totalBytes / sumOf(parts, part => part.bytes);
-  const legend = [...parts, { label: 'Free', bytes: freeBytes, color: palette.track }];
+  const legend = [...parts, { label: t('dashboard.free'), bytes: freeBytes, color: palette.track }];
 
   return (
     <Card style={styles.card}>
       <Figures
         figures={[
-          ['Used', formatBytes(usedBytes)],
+          [t('dashboard.used'), formatBytes(usedBytes)],
           isLowOnSpace(capacity)
-            ? ['Free, low', formatBytes(freeBytes), 'amber']
-            : ['Free', formatBytes(freeBytes)],
-          ['Total', formatBytes(totalBytes)],
+            ? [t('dashboard.freeLow'), formatBytes(freeBytes), 'amber']
+            : [t('dashboard.free'), formatBytes(freeBytes)],
+          [t('dashboard.total'), formatBytes(totalBytes)],
         ]}
       />
       <Tappable
-        label="About these figures"
+        label={t('dashboard.about')}
         aria-expanded={isExplained}
         onPress={() => setIsExplained(!isExplained)}
         style={styles.bar}
@@ -81,7 +86,9 @@ export function CapacityCard(): ReactElement {
           <Legend
             entries={legend.map(({ label, bytes, color }) => ({
               color,
-              label: isExplained ? `${label} ${formatBytes(bytes)}` : label,
+              label: isExplained
+                ? t('dashboard.legendEntry', { label, size: formatBytes(bytes) })
+                : label,
             }))}
           />
           <Icon name={isExplained ? 'chevron-up' : 'information-circle-outline'} size={18} />
@@ -89,7 +96,7 @@ export function CapacityCard(): ReactElement {
       </Tappable>
       {Math.abs(sinceScan) >= NOTABLE_CHANGE_BYTES && (
         <Text variant="caption" color={palette.text}>
-          {formatChange(sinceScan)} used since this scan
+          {t('dashboard.usedSinceScan', { change: formatChange(sinceScan) })}
         </Text>
       )}
       {isExplained && <AboutTheFigures />}

@@ -1,28 +1,35 @@
 import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { LIST_ICONS } from '@/components/icons';
 import { IncompleteScanNote } from '@/components/scan/ScanNote';
-import { SCAN_IS_HARMLESS } from '@/components/scan/ScanStatus';
 import { Banner } from '@/components/ui/Banner';
 import { RowGroup } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { useBreakdown, type ShownBreakdown } from '@/hooks/useBreakdown';
 import { useBaseline, useScanHistory, useShownScan } from '@/hooks/useScan';
-import { countOf, formatBytes, formatChange, formatDay } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
+import { formatBytes, formatChange, formatDay, formatPercent } from '@/locales/format';
+import { joinSentences } from '@/locales/phrases';
 import { changesBetween, isUsable } from '@/services/storage/scan/snapshots';
 import { space } from '@/theme/layout';
 import type { Category } from '@/types/storage';
 
-function describe(category: Category, { totals, unscannedBytes }: ShownBreakdown): string {
+function describe(
+  t: TFunction,
+  category: Category,
+  { totals, unscannedBytes }: ShownBreakdown
+): string {
   if (category === 'other' && unscannedBytes > 0)
-    return `${formatBytes(unscannedBytes)} not scanned`;
-  return countOf(totals[category].fileCount, 'file');
+    return t('dashboard.notScanned', { size: formatBytes(unscannedBytes) });
+  return t('common.files', { count: totals[category].fileCount });
 }
 
 export function CategoryRows(): ReactElement {
+  const t = useWords();
   const breakdown = useBreakdown();
   const { snapshot: stored, index, isLoading } = useShownScan();
   const history = useScanHistory();
@@ -32,8 +39,8 @@ export function CategoryRows(): ReactElement {
     return (
       <EmptyState
         icon={{ icon: 'pie-chart-outline', tone: 'green' }}
-        title={wasLost ? 'This needs a new scan' : 'Run a scan to see storage'}
-        body={wasLost ? `The last one could not be kept. ${SCAN_IS_HARMLESS}` : SCAN_IS_HARMLESS}
+        title={wasLost ? t('dashboard.lostScanTitle') : t('dashboard.firstScan')}
+        body={joinSentences([wasLost && t('dashboard.lostScanBody'), t('scan.harmless')])}
       />
     );
   }
@@ -48,28 +55,27 @@ export function CategoryRows(): ReactElement {
           latest?.status === 'cancelled' &&
           stored &&
           latest.order > stored.order &&
-          'The last scan was cancelled, so these figures are from an earlier one.'
+          t('dashboard.cancelledScan')
         }
       />
-      <Banner
-        message={
-          stored && !index && !isLoading && 'Scan once to list the files behind these figures.'
-        }
-      />
+      <Banner message={stored && !index && !isLoading && t('dashboard.figuresOnly')} />
       <RowGroup>
         {breakdown.rows.map(({ category, bytes, percent }) => (
           <Row
             key={category}
             icon={LIST_ICONS[category]}
-            title={LIST_ICONS[category].title}
+            title={t(`category.names.${category}`)}
             lines={[
-              describe(category, breakdown),
+              describe(t, category, breakdown),
               changes &&
                 changes[category] !== 0 &&
-                `${formatChange(changes[category])} since ${formatDay(baseline.startedAt)}`,
+                t('dashboard.changeSince', {
+                  change: formatChange(changes[category]),
+                  day: formatDay(baseline.startedAt),
+                }),
             ]}
             value={formatBytes(bytes)}
-            valueNote={`${percent}%`}
+            valueNote={formatPercent(percent)}
             style={styles.row}
             onPress={() => router.push(`/category/${category}`)}
           />

@@ -6,6 +6,7 @@ import { openFolderList } from '@/hooks/useFolderTrail';
 import { useGrowth } from '@/hooks/useIndexQuery';
 import { useBaseline, useScanHistory, useShownScan } from '@/hooks/useScan';
 import { usePathFormat } from '@/hooks/useVolume';
+import { useWords } from '@/hooks/useWords';
 import { formatChange, formatDateTime } from '@/locales/format';
 import { nameOf, parentOf } from '@/services/platform/device/paths';
 import { isUsable } from '@/services/storage/scan/snapshots';
@@ -13,17 +14,18 @@ import { isUsable } from '@/services/storage/scan/snapshots';
 import { UsageChart } from './UsageChart';
 
 export function ChangesSection(): ReactElement | null {
+  const t = useWords();
   const { snapshot } = useShownScan();
   const history = useScanHistory().filter(isUsable);
   const baseline = useBaseline();
   const found = useGrowth();
   const formatPath = usePathFormat();
   if (!snapshot || history.length < 2) return null;
-  const since = baseline && `since the scan of ${formatDateTime(baseline.startedAt)}`;
+  const since = baseline && { time: formatDateTime(baseline.startedAt) };
   const growth = found ?? [];
 
   return (
-    <Section label="What changed">
+    <Section label={t('dashboard.changes.title')}>
       {growth.length > 0 && (
         <RowGroup>
           {growth.map(({ path, bytes }) => (
@@ -42,8 +44,8 @@ export function ChangesSection(): ReactElement | null {
       {since && found && (
         <Footnote>
           {growth.length > 0
-            ? `The folders that grew most ${since}.`
-            : `No folder stands out ${since}.`}
+            ? t('dashboard.changes.grewMost', since)
+            : t('dashboard.changes.noneGrew', since)}
         </Footnote>
       )}
       <UsageChart scans={history} />

@@ -8,9 +8,11 @@ import { useAccess } from '@/hooks/useAccess';
 import { useNow } from '@/hooks/useNow';
 import { useRefreshWhenStale, useScan, useShownScan } from '@/hooks/useScan';
 import { selectVolume, useVolume } from '@/hooks/useVolume';
-import { formatAge } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
+import { formatAge, volumeNameOf } from '@/locales/phrases';
 
 export function DashboardHeader(): ReactElement {
+  const t = useWords();
   const { isGranted } = useAccess();
   const { volume, mounted } = useVolume();
   const { snapshot, index } = useShownScan();
@@ -18,26 +20,28 @@ export function DashboardHeader(): ReactElement {
   const scan = useScan();
   useRefreshWhenStale();
   const now = useNow();
-  const lastScan = finishedAt ? `Last scan ${formatAge(finishedAt, now)}` : 'Not scanned yet';
+  const lastScan = finishedAt
+    ? t('dashboard.lastScan', { age: formatAge(finishedAt, now) })
+    : t('dashboard.neverScanned');
 
   return (
     <>
       <LargeTitle
-        title="Storage"
-        eyebrow={isGranted ? lastScan : 'No storage access'}
+        title={t('shell.tabs.index')}
+        eyebrow={isGranted ? lastScan : t('dashboard.noAccess')}
         action={
           isGranted && (
             <ButtonRow>
               {index && (
                 <IconButton
                   icon="search"
-                  label="Search all files"
+                  label={t('dashboard.search')}
                   onPress={() => router.push('/files')}
                 />
               )}
               <Button
                 icon="refresh"
-                title="Scan now"
+                title={t('dashboard.scanNow')}
                 disabled={scan.isRunning}
                 onPress={scan.start}
               />
@@ -47,8 +51,8 @@ export function DashboardHeader(): ReactElement {
       />
       {mounted.length > 1 && (
         <Choice
-          label="Volume"
-          options={mounted.map(({ id, label }) => ({ value: id, title: label }))}
+          label={t('dashboard.volume')}
+          options={mounted.map(each => ({ value: each.id, title: volumeNameOf(each) }))}
           value={volume.id}
           onChange={selectVolume}
         />

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { LIMITED_MODE } from '@/components/access/AccessHelp';
 import { LockedState } from '@/components/access/RequireAccess';
 import { ProtectionProblem } from '@/components/protection/ProtectionProblem';
 import { ScanActivity } from '@/components/scan/ScanStatus';
 import { ScrollingContent } from '@/components/ui/Screen';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useAccess } from '@/hooks/useAccess';
+import { useWords } from '@/hooks/useWords';
 
 import { CapacityCard } from './CapacityCard';
 import { CategoryRows } from './CategoryRows';
@@ -17,9 +17,10 @@ import { WorthALookRow } from './WorthALookRow';
 
 /** Each part subscribes for itself, so that a scan draws only what it changes. */
 export function DashboardScreen(): ReactElement {
+  const t = useWords();
   const { isGranted } = useAccess();
   return (
-    <ScreenFrame isTab title="Storage">
+    <ScreenFrame isTab title={t('shell.tabs.index')}>
       <ScrollingContent>
         <DashboardHeader />
         <ProtectionProblem />
@@ -29,7 +30,7 @@ export function DashboardScreen(): ReactElement {
         {isGranted ? (
           <CategoryRows />
         ) : (
-          <LockedState title="Storage access is off" body={LIMITED_MODE} />
+          <LockedState title={t('access.isOff')} body={t('access.limitedMode')} />
         )}
         <ToolTiles />
         {isGranted && <ChangesSection />}

@@ -10,29 +10,43 @@ import { Text } from '@/components/ui/Text';
 import { useAccess } from '@/hooks/useAccess';
 import { usePalette } from '@/hooks/usePalette';
 import { useTextRoom } from '@/hooks/useTextRoom';
+import { useWords } from '@/hooks/useWords';
 import { corners, space } from '@/theme/layout';
 
+const TOOLS = [
+  { tool: 'duplicates', route: '/duplicates' },
+  { tool: 'heatmap', route: '/heatmap' },
+  { tool: 'emptyFolders', route: '/empty-folders' },
+  { tool: 'cache', route: '/cache' },
+  { tool: 'shredder', route: '/shredder' },
+] as const;
+
 export function ToolTiles(): ReactElement {
+  const t = useWords();
   const { card, tones } = usePalette();
   const { isGranted } = useAccess();
   const { isCramped } = useTextRoom();
   return (
-    <Section label="Tools">
+    <Section label={t('dashboard.tools')}>
       <View style={styles.grid}>
-        {Object.entries(TOOL_ICONS).map(([route, { title, ...icon }]) => (
+        {TOOLS.map(({ tool, route }) => (
           <Tappable
-            key={route}
-            label={isGranted ? title : `${title}, locked, Grant access`}
-            onPress={() => router.push(`/${route}`)}
+            key={tool}
+            label={
+              isGranted
+                ? t(`shell.tools.${tool}`)
+                : t('dashboard.lockedTool', { tool: t(`shell.tools.${tool}`) })
+            }
+            onPress={() => router.push(route)}
             style={[styles.tile, { backgroundColor: card, flexBasis: isCramped ? '100%' : '30%' }]}
           >
-            <IconSquare {...(isGranted ? icon : LOCKED_ICON)} />
+            <IconSquare {...(isGranted ? TOOL_ICONS[tool] : LOCKED_ICON)} />
             <Text variant="strong" align="center">
-              {title}
+              {t(`shell.tools.${tool}`)}
             </Text>
             {!isGranted && (
               <Text variant="badge" color={tones.green.ink} align="center">
-                Grant access
+                {t('access.grant')}
               </Text>
             )}
           </Tappable>

@@ -5,6 +5,7 @@ import Svg, { Circle, Polyline } from 'react-native-svg';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/hooks/usePalette';
+import { useWords } from '@/hooks/useWords';
 import { formatBytes, formatDateTime } from '@/locales/format';
 import type { ScanSnapshot } from '@/services/platform/records/schemas';
 import { KEPT_SNAPSHOTS } from '@/services/storage/scan/scanHistory';
@@ -17,6 +18,7 @@ const LEAST_SPAN = 0.02;
 
 /** Used space at each scan, spaced by time. */
 export function UsageChart({ scans }: { scans: ScanSnapshot[] }): ReactElement {
+  const t = useWords();
   const history = [...scans].sort((a, b) => a.startedAt - b.startedAt);
   const { green } = usePalette().tones;
   const [width, setWidth] = useState(0);
@@ -32,11 +34,15 @@ export function UsageChart({ scans }: { scans: ScanSnapshot[] }): ReactElement {
 
   return (
     <Card>
-      <Text variant="strong">Used space at each scan</Text>
+      <Text variant="strong">{t('dashboard.chart.title')}</Text>
       <View
         accessible
         role="img"
-        aria-label={`Used space went from ${formatBytes(ends[0].measuredUsedBytes)} to ${formatBytes(ends[1].measuredUsedBytes)} over ${used.length} scans`}
+        aria-label={t('dashboard.chart.summary', {
+          first: formatBytes(ends[0].measuredUsedBytes),
+          last: formatBytes(ends[1].measuredUsedBytes),
+          count: used.length,
+        })}
         style={styles.plot}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
@@ -54,7 +60,7 @@ export function UsageChart({ scans }: { scans: ScanSnapshot[] }): ReactElement {
           </Text>
         ))}
       </View>
-      <Text variant="caption">The last {KEPT_SNAPSHOTS} scans of a volume are kept.</Text>
+      <Text variant="caption">{t('dashboard.chart.kept', { count: KEPT_SNAPSHOTS })}</Text>
     </Card>
   );
 }

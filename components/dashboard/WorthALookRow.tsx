@@ -7,10 +7,12 @@ import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { useSuggestionTotals } from '@/hooks/useFileList';
 import { useTextRoom } from '@/hooks/useTextRoom';
-import { countOf, formatBytes } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
+import { formatBytes } from '@/locales/format';
 import { space } from '@/theme/layout';
 
 export function WorthALookRow(): ReactElement | null {
+  const t = useWords();
   const totals = useSuggestionTotals();
   const { isCramped } = useTextRoom();
   if (!totals || totals.lists.length === 0) return null;
@@ -18,8 +20,8 @@ export function WorthALookRow(): ReactElement | null {
   const pill = (
     <Button
       kind="outlined"
-      title="Look"
-      label="Look at the suggestions"
+      title={t('dashboard.look')}
+      label={t('dashboard.lookLabel')}
       onPress={() => router.push('/suggestion')}
     />
   );
@@ -27,8 +29,14 @@ export function WorthALookRow(): ReactElement | null {
     <RowGroup>
       <Row
         icon={{ icon: 'bulb-outline', tone: 'amber' }}
-        title={fileCount > 0 ? `${formatBytes(bytes)} worth a look` : 'Worth a look'}
-        lines={[fileCount > 0 ? countOf(fileCount, 'file') : 'Only files from your camera']}
+        title={
+          fileCount > 0
+            ? t('dashboard.worthALook', { size: formatBytes(bytes) })
+            : t('suggestions.title')
+        }
+        lines={[
+          fileCount > 0 ? t('common.files', { count: fileCount }) : t('dashboard.onlyCamera'),
+        ]}
         trailing={!isCramped && pill}
         style={styles.row}
       >

@@ -8,17 +8,13 @@ import { Choice } from '@/components/ui/Choice';
 import { Row } from '@/components/ui/Row';
 import { useFileViewer } from '@/hooks/useFileViewer';
 import { usePathFormat } from '@/hooks/useVolume';
+import { useWords } from '@/hooks/useWords';
 import { formatDateTime } from '@/locales/format';
 import { canBeOpened } from '@/services/storage/categories/previews';
 import { isKept, type Copy, type KeepRule } from '@/services/tools/duplicates/groups';
 import { space } from '@/theme/layout';
 
 import { listOf, wordsForKeeping } from './keepReasons';
-
-const MARKS = [
-  { value: true, title: 'Keep' },
-  { value: false, title: 'Remove', tone: 'red' },
-] as const;
 
 interface Props {
   copy: Copy;
@@ -29,6 +25,7 @@ interface Props {
 }
 
 export function CopyRow({ copy, rule, refusal, onMark }: Props): ReactElement {
+  const t = useWords();
   const viewer = useFileViewer();
   const path = usePathFormat()(copy.path);
   const keeps = isKept(copy, rule);
@@ -45,14 +42,17 @@ export function CopyRow({ copy, rule, refusal, onMark }: Props): ReactElement {
             <View style={styles.marks}>
               <Choice
                 label={path}
-                options={MARKS}
+                options={[
+                  { value: true, title: t('duplicates.keep') },
+                  { value: false, title: t('duplicates.remove'), tone: 'red' },
+                ]}
                 value={keeps}
                 onChange={mark => mark !== keeps && onMark(mark)}
               />
             </View>
           )}
           {canBeOpened(copy) && (
-            <Button kind="soft" title="Open" onPress={() => viewer.open(copy.path)} />
+            <Button kind="soft" title={t('common.open')} onPress={() => viewer.open(copy.path)} />
           )}
         </ButtonRow>
         <Banner message={refusal || viewer.problemWith(copy.path)} />

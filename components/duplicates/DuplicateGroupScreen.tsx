@@ -9,33 +9,33 @@ import { Figures } from '@/components/ui/Figures';
 import { ListScreen, Screen } from '@/components/ui/Screen';
 import { useDuplicates } from '@/hooks/useDuplicates';
 import { useVolume } from '@/hooks/useVolume';
+import { useWords } from '@/hooks/useWords';
 import { formatBytes, formatCount } from '@/locales/format';
 import { reclaimableBytesOf } from '@/services/tools/duplicates/groups';
 
 import { CopyRow } from './CopyRow';
 import { DuplicateSelectionBar } from './DuplicateSelectionBar';
 
-const TITLE = 'Identical copies';
-
 export function DuplicateGroupScreen({ groupId }: { groupId: string }): ReactElement {
+  const t = useWords();
   const { result, keepRule, refusal, setMark } = useDuplicates();
   const { isReadOnly } = useVolume().volume;
   const group = result?.groups.find(({ id }) => id === groupId);
 
   if (!group) {
     return (
-      <Screen title={TITLE}>
+      <Screen title={t('duplicates.group.title')}>
         <EmptyState
           icon={ALL_CLEAR_ICON}
-          title="No extra copies left"
-          body="Go back to see the other groups."
+          title={t('duplicates.group.emptyTitle')}
+          body={t('duplicates.group.emptyBody')}
         />
       </Screen>
     );
   }
   return (
     <ListScreen
-      title={TITLE}
+      title={t('duplicates.group.title')}
       footer={
         !isReadOnly && <DuplicateSelectionBar groups={[group]} groupId={groupId} rule={keepRule} />
       }
@@ -54,18 +54,13 @@ export function DuplicateGroupScreen({ groupId }: { groupId: string }): ReactEle
       <Card>
         <Figures
           figures={[
-            ['Copies', formatCount(group.copies.length)],
-            ['Each', formatBytes(group.sizeBytes)],
-            ['Reclaimable', formatBytes(reclaimableBytesOf(group, keepRule))],
+            [t('duplicates.group.copies'), formatCount(group.copies.length)],
+            [t('duplicates.group.each'), formatBytes(group.sizeBytes)],
+            [t('duplicates.group.reclaimable'), formatBytes(reclaimableBytesOf(group, keepRule))],
           ]}
         />
       </Card>
-      <Banner
-        message={
-          group.isLeftOut &&
-          "You left this group out of the list's selection. Only the button here removes from it."
-        }
-      />
+      <Banner message={group.isLeftOut && t('duplicates.group.leftOut')} />
     </ListScreen>
   );
 }

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { ScanProgressCard } from '@/components/scan/ScanStatus';
 import { ProgressCard } from '@/components/ui/ProgressCard';
 import { useDuplicateProgress, useDuplicateSearch } from '@/hooks/useDuplicates';
-import { countOf, formatCount } from '@/locales/format';
-
-const PHASE_TITLES = { size: 'Size grouping', partial: 'Partial hash', full: 'Full hash' };
+import { useWords } from '@/hooks/useWords';
 
 export function DuplicateProgressCard(): ReactElement | null {
+  const t = useWords();
   const { cancel } = useDuplicateSearch();
   const progress = useDuplicateProgress();
   if (!progress) return null;
@@ -15,8 +14,8 @@ export function DuplicateProgressCard(): ReactElement | null {
   if (phase === 'scan') return <ScanProgressCard onCancel={cancel} />;
   return (
     <ProgressCard
-      title={PHASE_TITLES[phase]}
-      lines={total > 0 ? [`${formatCount(done)} of ${countOf(total, 'file')}`] : []}
+      title={t(`duplicates.phases.${phase}`)}
+      lines={total > 0 ? [t('duplicates.progress', { done, count: total })] : []}
       share={total > 0 ? done / total : undefined}
       onCancel={cancel}
     />

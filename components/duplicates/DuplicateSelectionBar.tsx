@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 
 import { SelectionBar } from '@/components/ui/SelectionBar';
 import { useDuplicateReview } from '@/hooks/useDuplicates';
-import { countOf, formatBytes } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
+import { formatBytes } from '@/locales/format';
+import { joinFacts } from '@/locales/phrases';
 import { sumOf } from '@/services/platform/sums';
 import {
   reclaimableBytesOf,
@@ -19,13 +21,14 @@ interface Props {
 
 /** Leads to the removal of every copy in these groups that is not marked Keep. */
 export function DuplicateSelectionBar({ groups, rule, groupId }: Props): ReactElement {
+  const t = useWords();
   const review = useDuplicateReview(groupId);
   const count = sumOf(groups, ({ fates }) => fates[rule].spare.length);
   const bytes = sumOf(groups, group => reclaimableBytesOf(group, rule));
   return (
     <SelectionBar
-      summary={`${countOf(count, 'copy', 'copies')}, ${formatBytes(bytes)}`}
-      actionTitle="Remove selected"
+      summary={joinFacts([t('duplicates.copies', { count }), formatBytes(bytes)])}
+      actionTitle={t('common.removeSelected')}
       isEmpty={count === 0}
       onAction={review}
     />

@@ -11,7 +11,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListScreen } from '@/components/ui/Screen';
 import { useDuplicates, useDuplicateSearch } from '@/hooks/useDuplicates';
 import { useVolume } from '@/hooks/useVolume';
-import { countOf, formatBytes } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
+import { formatBytes } from '@/locales/format';
+import { joinSentences } from '@/locales/phrases';
 import { sumOf } from '@/services/platform/sums';
 import { KEEP_RULES, reclaimableBytesOf } from '@/services/tools/duplicates/groups';
 
@@ -19,9 +21,8 @@ import { DuplicateProgressCard } from './DuplicateProgressCard';
 import { DuplicateSelectionBar } from './DuplicateSelectionBar';
 import { GroupRow } from './GroupRow';
 
-const RULE_TITLES = { newest: 'Original and newest', original: 'Only the original' };
-
 export function DuplicatesScreen(): ReactElement {
+  const t = useWords();
   const { result, keepRule, refusal, setKeepRule, setLeftOut } = useDuplicates();
   const search = useDuplicateSearch();
   const groups = result?.groups ?? [];
@@ -30,14 +31,18 @@ export function DuplicatesScreen(): ReactElement {
   const selected = groups.filter(group => !group.isLeftOut);
   const rules = KEEP_RULES.map(rule => ({
     value: rule,
-    title: RULE_TITLES[rule],
-    note: `frees ${formatBytes(sumOf(selected, group => reclaimableBytesOf(group, rule)))}`,
+    title: t(`duplicates.rules.${rule}`),
+    note: t('duplicates.frees', {
+      size: formatBytes(sumOf(selected, group => reclaimableBytesOf(group, rule))),
+    }),
   }));
 
   return (
     <ListScreen
-      title={TOOL_ICONS.duplicates.title}
-      action={result && <IconButton icon="refresh" label="Scan again" onPress={search.start} />}
+      title={t('shell.tools.duplicates')}
+      action={
+        result && <IconButton icon="refresh" label={t('scan.again')} onPress={search.start} />
+      }
       footer={
         canSelect && (
           <>
@@ -63,34 +68,49 @@ export function DuplicatesScreen(): ReactElement {
       {!result && !search.isRunning && (
         <EmptyState
           icon={TOOL_ICONS.duplicates}
-          title="Find identical files"
-          body="Files are compared by their contents, not their names. One copy of each always stays."
+          title={t('duplicates.introTitle')}
+          body={t('duplicates.introBody')}
         >
-          <Button title="Scan" onPress={search.start} />
+          <Button title={t('scan.start')} onPress={search.start} />
         </EmptyState>
       )}
       {result && result.skippedCount > 0 && (
-        <Banner
-          message={`Skipped ${countOf(result.skippedCount, 'file')} that could not be read or had changed.`}
-        />
+        <Banner message={t('duplicates.skipped', { count: result.skippedCount })} />
       )}
       {result?.groups.length === 0 && (
         <EmptyState
           icon={ALL_CLEAR_ICON}
-          title="No duplicates"
-          body="No two scanned files have the same contents."
+          title={t('duplicates.emptyTitle')}
+          body={t('duplicates.emptyBody')}
         />
       )}
       {canSelect && (
-        <Section label="Keep">
-          <Choice label="Keep" options={rules} value={keepRule} onChange={setKeepRule} />
+        <Section label={t('duplicates.keep')}>
+          <Choice
+            label={t('duplicates.keep')}
+            options={rules}
+            value={keepRule}
+            onChange={setKeepRule}
+          />
           <Footnote>
-            {countOf(groups.length, 'group')}. Only plainly spare copies are chosen for you, and a
-            group that you changed keeps your marks.
+            {joinSentences([
+              t('duplicates.groups', { count: groups.length }),
+              t('duplicates.howChosen'),
+            ])}
           </Footnote>
           <ButtonRow>
-            <Button grow kind="soft" title="Select all" onPress={() => setLeftOut(false)} />
-            <Button grow kind="soft" title="Leave all out" onPress={() => setLeftOut(true)} />
+            <Button
+              grow
+              kind="soft"
+              title={t('common.selectAll')}
+              onPress={() => setLeftOut(false)}
+            />
+            <Button
+              grow
+              kind="soft"
+              title={t('duplicates.leaveAllOut')}
+              onPress={() => setLeftOut(true)}
+            />
           </ButtonRow>
         </Section>
       )}

@@ -8,7 +8,9 @@ import { Text } from '@/components/ui/Text';
 import { BESIDE_TICK, WithTick } from '@/components/ui/WithTick';
 import { usePalette } from '@/hooks/usePalette';
 import { usePathFormat, useVolume } from '@/hooks/useVolume';
-import { countOf, formatBytes, formatCount } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
+import { formatBytes } from '@/locales/format';
+import { joinFacts } from '@/locales/phrases';
 import { nameOf, parentOf } from '@/services/platform/device/paths';
 import type { Copy, DuplicateGroup, KeepRule } from '@/services/tools/duplicates/groups';
 
@@ -24,6 +26,7 @@ interface Props {
 }
 
 export function GroupRow({ group, rule, onLeaveOut }: Props): ReactElement {
+  const t = useWords();
   const { tones } = usePalette();
   const { isReadOnly } = useVolume().volume;
   const formatPath = usePathFormat();
@@ -32,29 +35,35 @@ export function GroupRow({ group, rule, onLeaveOut }: Props): ReactElement {
   const [kept] = bestKept;
   const name = nameOf(kept.path);
 
-  function describe({ path }: Copy, count: number): string {
-    const where = nameOf(path) === name ? `in ${formatPath(parentOf(path))}` : formatPath(path);
-    return count > 1 ? `${where}, and ${formatCount(count - 1)} more` : where;
+  function describe(fate: 'lies' | 'stays' | 'goes', { path }: Copy, count: number): string {
+    const isNamedOtherwise = fate === 'goes' && nameOf(path) !== name;
+    const line = isNamedOtherwise ? 'goes.path' : (`${fate}.folder` as const);
+    const place = formatPath(isNamedOtherwise ? path : parentOf(path));
+    return count > 1
+      ? t(`duplicates.places.${line}.andMore`, { place, count: count - 1 })
+      : t(`duplicates.places.${line}.alone`, { place });
   }
 
-  const size = `${countOf(copies.length, 'copy', 'copies')}, ${formatBytes(sizeBytes)} each`;
-  const reclaimable = `${formatBytes(sizeBytes * spare.length)} reclaimable`;
+  const size = t('duplicates.row.size', { count: copies.length, size: formatBytes(sizeBytes) });
+  const reclaimable = t('duplicates.row.reclaimable', {
+    size: formatBytes(sizeBytes * spare.length),
+  });
   const why = copies.slice(0, EXPLAINED_COPIES).map(copy => wordsForKeeping(copy, rule)[0]);
   const fates = isReadOnly
-    ? [listOf([describe(kept, copies.length)])]
+    ? [describe('lies', kept, copies.length)]
     : spare.length === 0
-      ? [`Nothing to remove. ${listOf(why)}.`]
+      ? [t('duplicates.row.nothingToRemove', { reasons: listOf(why) })]
       : isLeftOut
-        ? ['Left out, so every copy stays.']
+        ? [t('duplicates.row.leftOut')]
         : [
-            `Stays: ${describe(kept, copies.length - spare.length)}`,
-            `Goes: ${describe(spare[0], spare.length)}`,
+            describe('stays', kept, copies.length - spare.length),
+            describe('goes', spare[0], spare.length),
           ];
   const lines = [size, spare.length > 0 && reclaimable];
 
   return (
     <WithTick
-      label={`Remove the spare copies of ${name}`}
+      label={t('duplicates.row.tick', { name })}
       isTicked={!isLeftOut}
       onToggle={() => onLeaveOut(!isLeftOut)}
       instead={(isReadOnly || spare.length === 0) && <Icon name="remove-outline" />}
@@ -64,7 +73,7 @@ export function GroupRow({ group, rule, onLeaveOut }: Props): ReactElement {
         picture={<Thumbnail file={kept} />}
         title={name}
         lines={lines}
-        control={{ label: [name, ...lines, ...fates].filter(Boolean).join(', ') }}
+        control={{ label: joinFacts([name, ...lines, ...fates]) }}
         onPress={() => router.push(`/duplicates/${id}`)}
         style={BESIDE_TICK}
       >

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ALL_CLEAR_ICON, TOOL_ICONS } from '@/components/icons';
 import { ReadOnlyNote } from '@/components/protection/ReadOnlyNote';
 import { IncompleteScanNote } from '@/components/scan/ScanNote';
-import { SCAN_IS_HARMLESS, ScanProgressCard } from '@/components/scan/ScanStatus';
+import { ScanProgressCard } from '@/components/scan/ScanStatus';
 import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow, IconButton } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Card';
@@ -15,13 +15,13 @@ import { SelectionBar } from '@/components/ui/SelectionBar';
 import { useEmptyFolders } from '@/hooks/useEmptyFolders';
 import { openReview } from '@/hooks/useReview';
 import { usePathFormat, useVolume } from '@/hooks/useVolume';
-import { countOf } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
 import { space } from '@/theme/layout';
 
-const TOOL = TOOL_ICONS['empty-folders'];
 const DEEPEST_INDENT = 4;
 
 export function EmptyFoldersScreen(): ReactElement {
+  const t = useWords();
   const {
     rows: found,
     selection,
@@ -39,13 +39,15 @@ export function EmptyFoldersScreen(): ReactElement {
 
   return (
     <ListScreen
-      title={TOOL.title}
-      action={<IconButton icon="refresh" label="Scan again" disabled={isRunning} onPress={start} />}
+      title={t('shell.tools.emptyFolders')}
+      action={
+        <IconButton icon="refresh" label={t('scan.again')} disabled={isRunning} onPress={start} />
+      }
       footer={
         canSelect && (
           <SelectionBar
-            summary={countOf(tickedCount, 'folder')}
-            actionTitle="Remove selected"
+            summary={t('common.folders', { count: tickedCount })}
+            actionTitle={t('common.removeSelected')}
             isEmpty={tickedCount === 0}
             onAction={() => openReview(selection)}
           />
@@ -65,30 +67,42 @@ export function EmptyFoldersScreen(): ReactElement {
     >
       <ReadOnlyNote />
       {phase === 'scan' && <ScanProgressCard onCancel={cancel} />}
-      {phase === 'search' && <ProgressCard title="Looking for empty folders" onCancel={cancel} />}
+      {phase === 'search' && <ProgressCard title={t('emptyFolders.searching')} onCancel={cancel} />}
       <Banner kind="error" message={error} />
       {found && <IncompleteScanNote />}
       {!found && !isRunning && (
-        <EmptyState icon={TOOL} title="Find empty folders" body={SCAN_IS_HARMLESS}>
-          <Button title="Scan" onPress={start} />
+        <EmptyState
+          icon={TOOL_ICONS.emptyFolders}
+          title={t('emptyFolders.introTitle')}
+          body={t('scan.harmless')}
+        >
+          <Button title={t('scan.start')} onPress={start} />
         </EmptyState>
       )}
       {found?.length === 0 && (
         <EmptyState
           icon={ALL_CLEAR_ICON}
-          title="No empty folders"
-          body="None in what was scanned. Standard folders such as DCIM and Download are never offered."
+          title={t('emptyFolders.emptyTitle')}
+          body={t('emptyFolders.emptyBody')}
         />
       )}
       {canSelect && (
         <>
           <ButtonRow>
-            <Button grow kind="soft" title="Select all" onPress={() => selection.setAll(true)} />
-            <Button grow kind="soft" title="Clear" onPress={() => selection.setAll(false)} />
+            <Button
+              grow
+              kind="soft"
+              title={t('common.selectAll')}
+              onPress={() => selection.setAll(true)}
+            />
+            <Button
+              grow
+              kind="soft"
+              title={t('common.clear')}
+              onPress={() => selection.setAll(false)}
+            />
           </ButtonRow>
-          <Footnote>
-            {countOf(rows.length, 'empty folder')}. Ticking one also ticks those inside it.
-          </Footnote>
+          <Footnote>{t('emptyFolders.found', { count: rows.length })}</Footnote>
         </>
       )}
     </ListScreen>

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { Chip, ChipRow, ChipWrap } from '@/components/ui/Chip';
 import type { ListView } from '@/hooks/useList';
 import { useTextRoom } from '@/hooks/useTextRoom';
+import { useWords } from '@/hooks/useWords';
 import type { ListChoices } from '@/services/operations/selection/listChoices';
-import { labelOf } from '@/services/storage/categories/fileClass';
 import { ownLimitsOf } from '@/services/storage/query/suggestions';
 
-import { ageLabelOf, sizeLabelOf, sourceLabelOf } from './filterWords';
+import { ageLabelOf, kindLabelOf, sizeLabelOf, sourceLabelOf } from './filterWords';
 
 /** `rules` are the list's own filters, which cannot be taken off. */
 export function ActiveFilters({
@@ -17,6 +17,7 @@ export function ActiveFilters({
   view: ListView;
   rules: string[];
 }): ReactElement | null {
+  const t = useWords();
   const { isCramped } = useTextRoom();
   const { type, source, since, before, largerThan } = view;
   const own = ownLimitsOf(view.filter);
@@ -26,7 +27,7 @@ export function ActiveFilters({
     ...(own.largerThan ? [sizeLabelOf(own.largerThan)] : []),
   ];
   const chips: [title: string | false | undefined, without: Partial<ListChoices>][] = [
-    [type && labelOf(type), { type: undefined }],
+    [type && kindLabelOf(type), { type: undefined }],
     [source !== undefined && sourceLabelOf(source), { source: undefined }],
     [since && ageLabelOf({ since }), { since: undefined }],
     [before && ageLabelOf({ before }), { before: undefined }],
@@ -47,7 +48,7 @@ export function ActiveFilters({
             isActive
             title={title}
             icon="close"
-            label={`Remove the filter ${title}`}
+            label={t('filters.remove', { filter: title })}
             onPress={() => view.change(without)}
           />
         ) : null

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 
 import { useTotalsWith } from '@/hooks/useFileList';
+import { useWords } from '@/hooks/useWords';
 import type { ListChoices } from '@/services/operations/selection/listChoices';
-import { labelOf } from '@/services/storage/categories/fileClass';
 import { ageBands } from '@/services/storage/query/age';
 import type { FileFilter } from '@/services/storage/query/fileFilter';
 import type { Parts } from '@/services/storage/query/parts';
 import { ownLimitsOf } from '@/services/storage/query/suggestions';
 import type { Tone } from '@/theme/colors';
 
-import { ageLabelOf, sourceLabelOf } from './filterWords';
+import { ageLabelOf, kindLabelOf, sourceLabelOf } from './filterWords';
 import { PartBars } from './PartBars';
 
 interface Props {
@@ -21,6 +21,7 @@ interface Props {
 
 /** What a list is made of: by type, by source and by age. */
 export function Breakdown({ filter, parts, tone, onPick }: Props): ReactElement {
+  const t = useWords();
   const [bands] = useState(() => ageBands(ownLimitsOf(filter).before, Date.now()));
   const ages = (useTotalsWith(filter, bands) ?? []).map((total, position) => ({
     ...total,
@@ -31,17 +32,17 @@ export function Breakdown({ filter, parts, tone, onPick }: Props): ReactElement 
   return (
     <>
       <PartBars
-        label="What it is made of"
+        label={t('filters.byKind')}
         tone={tone}
         bars={types.map(part => ({
           ...part,
-          label: labelOf(part.value),
+          label: kindLabelOf(part.value),
           onPress: () => onPick({ type: part.value }),
         }))}
       />
       {sources.some(({ value }) => value !== null) && (
         <PartBars
-          label="Where it came from"
+          label={t('filters.bySource')}
           tone={tone}
           bars={sources.map(part => ({
             ...part,
@@ -51,7 +52,7 @@ export function Breakdown({ filter, parts, tone, onPick }: Props): ReactElement 
         />
       )}
       <PartBars
-        label="How old it is"
+        label={t('filters.byAge')}
         tone={tone}
         bars={ages.filter(({ fileCount }) => fileCount > 0)}
       />

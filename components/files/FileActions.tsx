@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useFileViewer } from '@/hooks/useFileViewer';
 import { openFolderList } from '@/hooks/useFolderTrail';
 import { usePathFormat } from '@/hooks/useVolume';
+import { useWords } from '@/hooks/useWords';
 import { parentOf } from '@/services/platform/device/paths';
 import { canBeOpened } from '@/services/storage/categories/previews';
 import { space } from '@/theme/layout';
@@ -21,6 +22,7 @@ export function FileActions({
   isInItsFolder: boolean;
   onDelete: (() => void) | null;
 }): ReactElement {
+  const t = useWords();
   const viewer = useFileViewer();
   const formatPath = usePathFormat();
   return (
@@ -28,17 +30,22 @@ export function FileActions({
       <Text variant="caption">{formatPath(file.path)}</Text>
       <ButtonRow>
         {canBeOpened(file) && (
-          <Button grow kind="soft" title="Open" onPress={() => viewer.open(file.path)} />
+          <Button
+            grow
+            kind="soft"
+            title={t('common.open')}
+            onPress={() => viewer.open(file.path)}
+          />
         )}
         {!isInItsFolder && (
           <Button
             grow
             kind="soft"
-            title="Open folder"
+            title={t('files.openFolder')}
             onPress={() => openFolderList(parentOf(file.path))}
           />
         )}
-        {onDelete && <Button grow kind="softDanger" title="Delete" onPress={onDelete} />}
+        {onDelete && <Button grow kind="softDanger" title={t('files.delete')} onPress={onDelete} />}
       </ButtonRow>
       <Banner message={viewer.problemWith(file.path)} />
     </View>

@@ -12,7 +12,8 @@ import { useParts } from '@/hooks/useFileList';
 import type { FolderTrail } from '@/hooks/useFolderTrail';
 import { useList } from '@/hooks/useList';
 import { usePalette } from '@/hooks/usePalette';
-import { countOf, formatBytes } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
+import { formatBytes } from '@/locales/format';
 import { hasTicks } from '@/services/operations/selection/listTicks';
 import { isFolder } from '@/services/storage/fileIndex/folderNode';
 import type { FileFilter } from '@/services/storage/query/fileFilter';
@@ -52,6 +53,7 @@ interface Props {
 
 /** The one list of files: for a category, a suggestion, a search and a folder. */
 export function FileListScreen(props: Props): ReactElement {
+  const t = useWords();
   const { title, rules = [], tone = 'green', trail, whenEmpty } = props;
   const { solid } = usePalette().tones[tone];
   const { view, list, isBehind, selection, showMore } = useList(
@@ -101,7 +103,7 @@ export function FileListScreen(props: Props): ReactElement {
           {props.action ?? (
             <IconButton
               icon={showsBreakdown ? 'pie-chart' : 'pie-chart-outline'}
-              label={showsBreakdown ? 'Hide the breakdown' : 'Show the breakdown'}
+              label={showsBreakdown ? t('filters.hideBreakdown') : t('filters.showBreakdown')}
               onPress={() => setShowsBreakdown(!showsBreakdown)}
             />
           )}
@@ -126,7 +128,7 @@ export function FileListScreen(props: Props): ReactElement {
         unnamed &&
         unnamed.fileCount > 0 && (
           <Footnote>
-            Also here: {countOf(unnamed.fileCount, 'hidden file')}, {formatBytes(unnamed.bytes)}.
+            {t('files.alsoHidden', { count: unnamed.fileCount, size: formatBytes(unnamed.bytes) })}
           </Footnote>
         )
       }
@@ -159,10 +161,10 @@ export function FileListScreen(props: Props): ReactElement {
       {isEmpty && isNarrowed && (
         <EmptyState
           icon={{ icon: 'funnel-outline', tone: 'grey' }}
-          title="No files match"
-          body="Nothing here passes all of these filters."
+          title={t('filters.noMatchTitle')}
+          body={t('filters.noMatchBody')}
         >
-          <Button kind="soft" title="Clear filters" onPress={view.clearFilters} />
+          <Button kind="soft" title={t('filters.clear')} onPress={view.clearFilters} />
         </EmptyState>
       )}
     </ListScreen>

@@ -11,7 +11,9 @@ import { BESIDE_TICK, WithTick } from '@/components/ui/WithTick';
 import type { FileSelection } from '@/hooks/useList';
 import { useBarrierAt } from '@/hooks/useProtection';
 import { usePathFormat } from '@/hooks/useVolume';
+import { useWords } from '@/hooks/useWords';
 import { formatBytes, formatDate } from '@/locales/format';
+import { joinFacts } from '@/locales/phrases';
 import { nameOf, parentOf } from '@/services/platform/device/paths';
 import { originalNameOf, visibilityOf } from '@/services/storage/categories/visibility';
 import type { FileEntry } from '@/types/storage';
@@ -29,6 +31,7 @@ interface Props {
 
 /** A tick box, and a row that unfolds the file's actions. */
 export function FileRow({ file, selection, isInItsFolder = false, children }: Props): ReactElement {
+  const t = useWords();
   const [isOpen, setIsOpen] = useRecyclingState(false, [file.path]);
   const formatPath = usePathFormat();
   const name = originalNameOf(nameOf(file.path));
@@ -39,7 +42,7 @@ export function FileRow({ file, selection, isInItsFolder = false, children }: Pr
   return (
     <View>
       <WithTick
-        label={`Select ${name}`}
+        label={t('files.select', { name })}
         isTicked={selection.tickOf(file)}
         onToggle={() => selection.toggle(file)}
         instead={barrier && <Icon name={BARRIER_ICONS[barrier]} />}
@@ -48,7 +51,7 @@ export function FileRow({ file, selection, isInItsFolder = false, children }: Pr
           clamp
           title={name}
           lines={[
-            `${formatBytes(file.sizeBytes)} · ${formatDate(file.modifiedAt)}`,
+            joinFacts([formatBytes(file.sizeBytes), formatDate(file.modifiedAt)], 'dot'),
             !isInItsFolder && formatPath(parentOf(file.path)),
           ]}
           picture={<Thumbnail file={file} />}
@@ -56,11 +59,15 @@ export function FileRow({ file, selection, isInItsFolder = false, children }: Pr
           onPress={() => setIsOpen(!isOpen)}
           control={{
             'aria-expanded': isOpen,
-            accessibilityHint: isProtected ? 'Protected' : isTrashed ? 'In trash' : undefined,
+            accessibilityHint: isProtected
+              ? t('common.protected')
+              : isTrashed
+                ? t('files.inTrash')
+                : undefined,
           }}
           style={BESIDE_TICK}
         >
-          {isTrashed && <Badge tone="grey" title="In trash" />}
+          {isTrashed && <Badge tone="grey" title={t('files.inTrash')} />}
           {isProtected && <ProtectedBadge />}
           {children}
         </Row>

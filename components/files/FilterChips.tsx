@@ -5,24 +5,20 @@ import { Footnote } from '@/components/ui/Card';
 import { Chip, ChipRow, ChipWrap } from '@/components/ui/Chip';
 import { useTotalsWith } from '@/hooks/useFileList';
 import type { ListView } from '@/hooks/useList';
+import { useWords } from '@/hooks/useWords';
 import { formatBytes } from '@/locales/format';
+import { joinFacts } from '@/locales/phrases';
 import type { ListChoices } from '@/services/operations/selection/listChoices';
-import { labelOf } from '@/services/storage/categories/fileClass';
 import { AGE_LIMITS } from '@/services/storage/query/age';
 import type { FileFilter } from '@/services/storage/query/fileFilter';
-import { SORTS, type Sort } from '@/services/storage/query/firstRows';
+import { SORTS } from '@/services/storage/query/firstRows';
 import type { Part, Parts } from '@/services/storage/query/parts';
 import { ownLimitsOf } from '@/services/storage/query/suggestions';
 
-import { ageLabelOf, momentLabelOf, sizeLabelOf, sourceLabelOf } from './filterWords';
+import { ageLabelOf, kindLabelOf, momentLabelOf, sizeLabelOf, sourceLabelOf } from './filterWords';
 
 type Menu = 'age' | 'size' | 'sort';
 
-const SORT_TITLES: Record<Sort, string> = {
-  largest: 'Largest',
-  newest: 'Newest',
-  oldest: 'Oldest',
-};
 const SIZE_LIMITS = [1e6, 1e7, 1e8, 1e9];
 /** The breakdown has the rest. */
 const MOST_CHIPS = 20;
@@ -68,9 +64,9 @@ function LimitChips({ filter, limits, onPick }: LimitChipsProps): ReactElement[]
   );
   return limits.map(({ choice, title, label = title }, position) => (
     <Chip
-      key={title}
+      key={position}
       title={title}
-      label={totals ? `${label}, ${formatBytes(totals[position].bytes)}` : label}
+      label={joinFacts([label, totals && formatBytes(totals[position].bytes)])}
       note={totals && formatBytes(totals[position].bytes)}
       onPress={() => onPick(choice)}
     />
@@ -84,6 +80,7 @@ export function FilterChips({
   view: ListView;
   parts: Parts | undefined;
 }): ReactElement {
+  const t = useWords();
   const [menu, setMenu] = useState<Menu | null>(null);
   const { filter, sort } = view;
   const ages = AGE_LIMITS.map(before => ({
@@ -110,18 +107,18 @@ export function FilterChips({
 
   return (
     <View>
-      <PartChips parts={parts?.types} titleOf={labelOf} onPick={type => choose({ type })} />
+      <PartChips parts={parts?.types} titleOf={kindLabelOf} onPick={type => choose({ type })} />
       <PartChips
         parts={parts?.sources}
         titleOf={sourceLabelOf}
         onPick={source => choose({ source })}
       />
       <ChipRow>
-        {menuChip('age', 'Age')}
-        {menuChip('size', 'Size')}
-        {menuChip('sort', `${SORT_TITLES[sort]} first`, `Sort: ${sort} first`)}
+        {menuChip('age', t('filters.age'))}
+        {menuChip('size', t('common.size'))}
+        {menuChip('sort', t(`filters.sorts.${sort}.chip`), t(`filters.sorts.${sort}.label`))}
       </ChipRow>
-      {menu === 'age' && <Footnote>Older than</Footnote>}
+      {menu === 'age' && <Footnote>{t('filters.olderThanHeading')}</Footnote>}
       <ChipWrap>
         {menu === 'age' && (
           <>
@@ -129,7 +126,7 @@ export function FilterChips({
             {(['before', 'since'] as const).map(side => (
               <Chip
                 key={side}
-                title={side === 'before' ? 'Before a date' : 'Since a date'}
+                title={t(`filters.pickDate.${side}`)}
                 icon="calendar-outline"
                 onPress={() => {
                   setMenu(null);
@@ -144,7 +141,7 @@ export function FilterChips({
           SORTS.map(option => (
             <Chip
               key={option}
-              title={SORT_TITLES[option]}
+              title={t(`filters.sorts.${option}.option`)}
               isActive={option === sort}
               onPress={() => choose({ sort: option })}
             />

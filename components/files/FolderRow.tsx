@@ -7,16 +7,13 @@ import { Row } from '@/components/ui/Row';
 import { BESIDE_TICK, WithTick } from '@/components/ui/WithTick';
 import type { FileSelection } from '@/hooks/useList';
 import { useBarrierAt } from '@/hooks/useProtection';
-import { countOf, formatBytes } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
+import { formatBytes } from '@/locales/format';
+import { joinFacts } from '@/locales/phrases';
 import { nameOf } from '@/services/platform/device/paths';
 import type { FolderNode } from '@/services/storage/fileIndex/folderNode';
 
 import { ROW_PICTURE_SIZE } from './Thumbnail';
-
-export const WHY_UNREAD = {
-  refused: 'Closed by Android, so not scanned',
-  tooDeep: 'Past the scan depth',
-};
 
 interface Props {
   folder: FolderNode;
@@ -26,12 +23,13 @@ interface Props {
 }
 
 export function FolderRow({ folder, selection, onOpen, children }: Props): ReactElement {
+  const t = useWords();
   const { path, unread, sizeBytes, itemCount } = folder;
   const barrier = useBarrierAt(path);
   const isProtected = barrier === 'protected';
   return (
     <WithTick
-      label={`Select the folder ${nameOf(path)}`}
+      label={t('files.selectFolder', { name: nameOf(path) })}
       isTicked={selection.tickOf(folder)}
       onToggle={() => selection.toggle(folder)}
       instead={
@@ -43,9 +41,11 @@ export function FolderRow({ folder, selection, onOpen, children }: Props): React
         picture={<IconSquare {...FOLDER_ICON} size={ROW_PICTURE_SIZE} />}
         title={nameOf(path)}
         lines={[
-          unread ? WHY_UNREAD[unread] : `${formatBytes(sizeBytes)} · ${countOf(itemCount, 'item')}`,
+          unread
+            ? t(`files.unread.${unread}`)
+            : joinFacts([formatBytes(sizeBytes), t('common.items', { count: itemCount })], 'dot'),
         ]}
-        control={{ accessibilityHint: isProtected ? 'Protected' : undefined }}
+        control={{ accessibilityHint: isProtected ? t('common.protected') : undefined }}
         onPress={onOpen}
         style={BESIDE_TICK}
       >

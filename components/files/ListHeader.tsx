@@ -5,6 +5,7 @@ import { IconButton } from '@/components/ui/Button';
 import { SearchField } from '@/components/ui/SearchField';
 import { useSearchWarmUp } from '@/hooks/useFileList';
 import type { ListView } from '@/hooks/useList';
+import { useWords } from '@/hooks/useWords';
 import { PICTURE_KINDS } from '@/services/storage/categories/fileKinds';
 import type { FileList } from '@/services/storage/query/fileList';
 import type { Parts } from '@/services/storage/query/parts';
@@ -23,6 +24,7 @@ interface Props {
 
 /** Search, chips and the count, in as little height as leaves the files on the first screen. */
 export function ListHeader({ view, list, parts, isSearching, onSelectAll }: Props): ReactElement {
+  const t = useWords();
   const [hasHadFocus, setHasHadFocus] = useState(false);
   useSearchWarmUp(hasHadFocus);
   const { isGrid, search = '', change } = view;
@@ -39,7 +41,7 @@ export function ListHeader({ view, list, parts, isSearching, onSelectAll }: Prop
         {(hasPictures || isGrid) && (
           <IconButton
             icon={isGrid ? 'list-outline' : 'grid-outline'}
-            label={isGrid ? 'Show as a list' : 'Show as a grid'}
+            label={isGrid ? t('files.showAsList') : t('files.showAsGrid')}
             onPress={() => change({ isGrid: !isGrid })}
           />
         )}

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { CheckRow } from '@/components/ui/CheckRow';
 import { usePeriod, type FileSelection } from '@/hooks/useList';
 import { useVolume } from '@/hooks/useVolume';
-import { formatMonth, formatTotal } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
+import { formatMonth } from '@/locales/format';
+import { formatTotal } from '@/locales/phrases';
 import type { Period } from '@/services/operations/selection/listTicks';
 import { space } from '@/theme/layout';
 
@@ -15,17 +17,18 @@ interface Props {
 
 /** Its tick takes the whole month, drawn or not. */
 export function MonthHeader({ period, selection, isOverTiles }: Props): ReactElement {
+  const t = useWords();
   const { isReadOnly } = useVolume().volume;
   const month = usePeriod(selection, period);
   const title = formatMonth(period.from);
-  const total = month && (month.fileCount > 0 ? formatTotal(month) : 'All protected');
+  const total = month && (month.fileCount > 0 ? formatTotal(month) : t('files.allProtected'));
   return (
     <CheckRow
       title={title}
       lines={[total ?? ' ']}
       isLocked={isReadOnly}
       isTicked={month?.tick ?? false}
-      control={{ label: `Select all of ${title}` }}
+      control={{ label: t('files.selectMonth', { month: title }) }}
       onPress={() => selection.setPeriod(period, month?.tick !== true)}
       style={{
         paddingVertical: space.small,

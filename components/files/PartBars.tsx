@@ -6,7 +6,8 @@ import { RowGroup, Section } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { usePalette } from '@/hooks/usePalette';
-import { countOf, formatBytes, formatCount } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
+import { formatBytes } from '@/locales/format';
 import { sumOf } from '@/services/platform/sums';
 import type { Tone } from '@/theme/colors';
 import { space } from '@/theme/layout';
@@ -22,6 +23,7 @@ interface Props {
 
 /** One way to split a list. A tap shows only that part's files. */
 export function PartBars({ label, tone, bars }: Props): ReactElement | null {
+  const t = useWords();
   const { solid } = usePalette().tones[tone];
   const [showsAll, setShowsAll] = useState(false);
   if (bars.length === 0) return null;
@@ -32,15 +34,19 @@ export function PartBars({ label, tone, bars }: Props): ReactElement | null {
   return (
     <Section label={label}>
       <RowGroup>
-        {shown.map(bar => (
+        {shown.map((bar, position) => (
           <Row
-            key={bar.label}
+            key={position}
             clamp
             title={bar.label}
             value={formatBytes(bar.bytes)}
             onPress={bar.onPress}
             control={{
-              label: `Show only ${bar.label}, ${formatBytes(bar.bytes)}, ${countOf(bar.fileCount, 'file')}`,
+              label: t('filters.showOnly', {
+                part: bar.label,
+                size: formatBytes(bar.bytes),
+                count: bar.fileCount,
+              }),
             }}
             style={styles.row}
           >
@@ -49,7 +55,7 @@ export function PartBars({ label, tone, bars }: Props): ReactElement | null {
         ))}
         {shown.length < bars.length && (
           <Row
-            title={`Show all ${formatCount(bars.length)}`}
+            title={t('common.showAll', { total: bars.length })}
             trailing={<Icon name="chevron-down" size={16} />}
             onPress={() => setShowsAll(true)}
           />

@@ -7,16 +7,11 @@ import { SelectionBar } from '@/components/ui/SelectionBar';
 import { Text } from '@/components/ui/Text';
 import type { FileSelection } from '@/hooks/useList';
 import { useVolume } from '@/hooks/useVolume';
-import { countOf, formatCount, formatTotal } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
+import { formatTotal, joinFacts } from '@/locales/phrases';
 import { folderTickOf, hasTicks, type TickedList } from '@/services/operations/selection/listTicks';
 import type { FileList } from '@/services/storage/query/fileList';
 import { space } from '@/theme/layout';
-
-const NOTES = {
-  filtered: 'The list changed, so your selection was cleared.',
-  changed: 'The new scan found some of your files changed or gone. Those are no longer ticked.',
-  nothingToRemove: 'That folder must stay, and holds nothing that can be removed here.',
-};
 
 /** The list's count and total, and the way to tick all of it. */
 export function ListTotal({
@@ -26,6 +21,7 @@ export function ListTotal({
   list: FileList;
   onSelectAll(): void;
 }): ReactElement {
+  const t = useWords();
   const { isReadOnly } = useVolume().volume;
   const { matches, removable } = list;
   const protectedCount = matches.fileCount - removable.fileCount;
@@ -36,13 +32,13 @@ export function ListTotal({
           {formatTotal(matches)}
         </Text>
         {protectedCount > 0 && (
-          <Text variant="caption">{formatCount(protectedCount)} protected</Text>
+          <Text variant="caption">{t('files.protectedCount', { count: protectedCount })}</Text>
         )}
       </View>
       {removable.fileCount > 1 && !isReadOnly && (
         <Button
           kind="soft"
-          title={`Select all ${formatCount(removable.fileCount)}`}
+          title={t('files.selectAll', { total: removable.fileCount })}
           onPress={onSelectAll}
         />
       )}
@@ -57,17 +53,21 @@ export function SelectionFooter({
   selection: FileSelection;
   ticked: TickedList;
 }): ReactElement {
+  const t = useWords();
   const { list, files, note } = ticked;
   const folderCount = list.browsed?.subfolderIds.filter(
     id => folderTickOf(ticked, id) === true
   ).length;
   return (
     <>
-      <Banner message={note && NOTES[note]} onDismiss={selection.dismissNote} />
+      <Banner message={note && t(`files.notes.${note}`)} onDismiss={selection.dismissNote} />
       {hasTicks(ticked) && (
         <SelectionBar
-          summary={(folderCount ? `${countOf(folderCount, 'folder')}, ` : '') + formatTotal(files)}
-          actionTitle="Delete selected"
+          summary={joinFacts([
+            folderCount ? t('common.folders', { count: folderCount }) : null,
+            formatTotal(files),
+          ])}
+          actionTitle={t('files.deleteSelected')}
           isEmpty={false}
           onAction={selection.review}
           onClear={selection.clear}

@@ -12,6 +12,7 @@ import { useFileViewer } from '@/hooks/useFileViewer';
 import type { FileSelection } from '@/hooks/useList';
 import { usePalette } from '@/hooks/usePalette';
 import { useBarrierAt } from '@/hooks/useProtection';
+import { useWords } from '@/hooks/useWords';
 import { formatBytes } from '@/locales/format';
 import { nameOf } from '@/services/platform/device/paths';
 import { kindOf } from '@/services/storage/categories/fileKinds';
@@ -43,6 +44,7 @@ interface TileProps {
 
 /** A tap ticks it, and its corner opens it. */
 function Tile({ file, selection, size, onOpen }: TileProps): ReactElement {
+  const t = useWords();
   const { card, text, ticked } = usePalette();
   const barrier = useBarrierAt(file.path);
   const isTicked = !barrier && selection.tickOf(file);
@@ -53,9 +55,7 @@ function Tile({ file, selection, size, onOpen }: TileProps): ReactElement {
     <View>
       <Tappable
         {...(!barrier && { role: 'checkbox', 'aria-checked': isTicked })}
-        label={
-          barrier ? `${name}, ${barrier === 'protected' ? barrier : 'read only'}` : `Select ${name}`
-        }
+        label={barrier ? t(`files.barriers.${barrier}`, { name }) : t('files.select', { name })}
         onPress={() => (barrier ? canBeOpened(file) && onOpen() : selection.toggle(file))}
       >
         <Thumbnail file={file} size={size} />
@@ -71,7 +71,7 @@ function Tile({ file, selection, size, onOpen }: TileProps): ReactElement {
         </View>
       </Tappable>
       {canBeOpened(file) && (
-        <Tappable label={`Open ${name}`} onPress={onOpen} style={styles.corner}>
+        <Tappable label={t('files.openFile', { name })} onPress={onOpen} style={styles.corner}>
           <View style={[styles.round, { backgroundColor: card }]}>
             <Icon name="expand-outline" color={text} size={14} />
           </View>

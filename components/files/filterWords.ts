@@ -1,21 +1,40 @@
-import { countOf, formatBytes, formatDate } from '@/locales/format';
+import { formatBytes, formatDate } from '@/locales/format';
+import { t } from '@/locales/i18n';
+import type { FileKind } from '@/services/storage/categories/fileKinds';
+import { isSourceId, type Source } from '@/services/storage/categories/sources';
 import { timeOf, type AgeRange, type Moment } from '@/services/storage/query/age';
 
-export const sourceLabelOf = (source: string | null): string => source ?? 'Elsewhere';
-export const sizeLabelOf = (largerThan: number): string => `Over ${formatBytes(largerThan)}`;
+export const kindLabelOf = (kind: FileKind): string => t(`filters.kinds.${kind}`);
+export const sizeLabelOf = (largerThan: number): string =>
+  t('filters.over', { size: formatBytes(largerThan) });
+
+export function sourceLabelOf(source: Source | null): string {
+  if (source === null) return t('filters.noSource');
+  return isSourceId(source) ? t(`filters.sources.${source}`) : source;
+}
+
+type Span = Exclude<Moment, { day: string }>;
+
+function inLargestUnit({ ago, unit }: Span): { count: number; unit: Span['unit'] | 'year' } {
+  return unit === 'month' && ago % 12 === 0
+    ? { count: ago / 12, unit: 'year' }
+    : { count: ago, unit };
+}
 
 /** Such as "3 months", "1 year" or "1 Jun 2024". */
 export function momentLabelOf(moment: Moment): string {
   if ('day' in moment) return formatDate(timeOf(moment, 0));
-  const { ago, unit } = moment;
-  return unit === 'month' && ago % 12 === 0 ? countOf(ago / 12, 'year') : countOf(ago, unit);
+  const { count, unit } = inLargestUnit(moment);
+  return t(`filters.span.${unit}`, { count });
 }
 
 export function ageLabelOf({ since, before }: AgeRange): string {
-  if (since && before) return `${momentLabelOf(before)} to ${momentLabelOf(since)} old`;
+  if (since && before)
+    return t('filters.between', { least: momentLabelOf(before), most: momentLabelOf(since) });
   const moment = since ?? before;
-  if (!moment) return 'Any age';
-  const label = momentLabelOf(moment);
-  if ('day' in moment) return `${since ? 'Since' : 'Before'} ${label}`;
-  return `${since ? 'Newer' : 'Older'} than ${label.replace(/^1 /, 'a ')}`;
+  if (!moment) return t('filters.anyAge');
+  const side = since ? 'since' : 'before';
+  if ('day' in moment) return t(`filters.date.${side}`, { date: momentLabelOf(moment) });
+  const { count, unit } = inLargestUnit(moment);
+  return t(`filters.ages.${side}.${unit}`, { count });
 }

@@ -26,7 +26,7 @@ export function listItemsOf(rows: FolderChild[], columns: number, isByMonth: boo
       !(period && row.modifiedAt >= period.from && row.modifiedAt < period.before)
     ) {
       period = monthOf(row.modifiedAt);
-      items.push({ type: 'month', key: `month of ${key}`, period });
+      items.push({ type: 'month', key: `month:${key}`, period });
     }
     const last = items[items.length - 1];
     if (columns === 1 || isFolder(row)) items.push({ type: 'row', key, row });

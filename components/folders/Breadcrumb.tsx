@@ -7,12 +7,16 @@ import { Text } from '@/components/ui/Text';
 import type { FolderTrail } from '@/hooks/useFolderTrail';
 import { usePalette } from '@/hooks/usePalette';
 import { useVolume } from '@/hooks/useVolume';
+import { useWords } from '@/hooks/useWords';
+import { volumeNameOf } from '@/locales/phrases';
 import { joinPath, segmentsUnder } from '@/services/platform/device/paths';
 import { space } from '@/theme/layout';
 
 export function Breadcrumb({ trail }: { trail: FolderTrail }): ReactElement {
+  const t = useWords();
   const { text, tones } = usePalette();
-  const { root, label } = useVolume().volume;
+  const { volume } = useVolume();
+  const { root } = volume;
   const scroller = useRef<ScrollView>(null);
   const names = segmentsUnder(root, trail.path) ?? [];
 
@@ -26,11 +30,11 @@ export function Breadcrumb({ trail }: { trail: FolderTrail }): ReactElement {
       style={styles.strip}
       contentContainerStyle={styles.crumbs}
     >
-      {[label, ...names].map((name, depth) => (
+      {[volumeNameOf(volume), ...names].map((name, depth) => (
         <Fragment key={depth}>
           {depth > 0 && <Icon name="chevron-forward" size={14} />}
           <Tappable
-            label={`Go to ${name}`}
+            label={t('files.goTo', { name })}
             onPress={() => trail.open(joinPath(root, names.slice(0, depth).join('/')))}
             style={styles.crumb}
           >

@@ -10,6 +10,7 @@ import { openFolderList, useFolderTrail } from '@/hooks/useFolderTrail';
 import { useIndexQuery } from '@/hooks/useIndexQuery';
 import { useScan } from '@/hooks/useScan';
 import { useVolume } from '@/hooks/useVolume';
+import { useWords } from '@/hooks/useWords';
 import { isFolder } from '@/services/storage/fileIndex/folderNode';
 import { listFolder } from '@/services/storage/query/listFolder';
 import { MOST_TILES, type HeatmapTile } from '@/services/tools/heatmap/heatmapLevel';
@@ -19,6 +20,7 @@ import { MapCaption } from './MapCaption';
 import { Treemap } from './Treemap';
 
 export function HeatmapScreen(): ReactElement {
+  const t = useWords();
   const trail = useFolderTrail(useVolume().volume.root);
   const { data: listing } = useIndexQuery(['heatmap', trail.path], (index, context) =>
     listFolder(index, trail.path, MOST_TILES, context)
@@ -43,7 +45,7 @@ export function HeatmapScreen(): ReactElement {
       <Button
         kind="soft"
         icon="list"
-        title="Open in list"
+        title={t('heatmap.openInList')}
         onPress={() => openFolderList(trail.path)}
       />
     </>
@@ -51,7 +53,7 @@ export function HeatmapScreen(): ReactElement {
 
   return (
     <Screen
-      title={TOOL_ICONS.heatmap.title}
+      title={t('shell.tools.heatmap')}
       onBack={trail.back}
       action={<RescanButton />}
       footer={footer}
@@ -67,8 +69,8 @@ export function HeatmapScreen(): ReactElement {
         listing !== undefined && (
           <EmptyState
             icon={TOOL_ICONS.heatmap}
-            title="Nothing to draw"
-            body="The scan found nothing here that takes up space."
+            title={t('heatmap.emptyTitle')}
+            body={t('heatmap.emptyBody')}
           />
         )
       )}

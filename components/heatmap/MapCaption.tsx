@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +7,9 @@ import { Text } from '@/components/ui/Text';
 import { useScan, useScanProgress } from '@/hooks/useScan';
 import { useTextRoom } from '@/hooks/useTextRoom';
 import { usePathFormat } from '@/hooks/useVolume';
-import { countOf, formatBytes } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
+import { formatBytes } from '@/locales/format';
+import { joinFacts } from '@/locales/phrases';
 import { isFolder } from '@/services/storage/fileIndex/folderNode';
 import type { HeatmapTile } from '@/services/tools/heatmap/heatmapLevel';
 import { space } from '@/theme/layout';
@@ -17,26 +20,31 @@ import { titleOf } from './Treemap';
 const LINE_COUNT = 3;
 const LARGEST_SCALE = 1.3;
 
-function detailsOf(tile: HeatmapTile, formatPath: (path: string) => string): [string, string] {
+function detailsOf(
+  t: TFunction,
+  tile: HeatmapTile,
+  formatPath: (path: string) => string
+): [string, string] {
   const { child, sizeBytes, mergedCount } = tile;
   const itemCount = !child ? mergedCount : isFolder(child) ? child.itemCount : 1;
   return [
-    child ? formatPath(child.path) : titleOf(tile),
-    `${formatBytes(sizeBytes)}, ${countOf(itemCount, 'item')}`,
+    child ? formatPath(child.path) : titleOf(t, tile),
+    joinFacts([formatBytes(sizeBytes), t('common.items', { count: itemCount })]),
   ];
 }
 
 /** A held tile's details, the scan behind the map, or a hint. Its height never changes, so the map stays still. */
 export function MapCaption({ tile }: { tile: HeatmapTile | undefined }): ReactElement {
+  const t = useWords();
   const formatPath = usePathFormat();
   const progress = useScanProgress();
   const { waiters, cancel } = useScan();
   const height =
     LINE_COUNT * typography.caption.lineHeight * Math.min(useTextRoom().fontScale, LARGEST_SCALE);
   const idle = progress
-    ? ['Scanning. Keep the app open.', countOf(progress.fileCount, 'file')]
-    : ['Tap a folder to look inside.', 'Hold anything for its details.'];
-  const [first, second] = tile ? detailsOf(tile, formatPath) : idle;
+    ? [t('heatmap.scanning'), t('common.files', { count: progress.fileCount })]
+    : [t('heatmap.tapHint'), t('heatmap.holdHint')];
+  const [first, second] = tile ? detailsOf(t, tile, formatPath) : idle;
   const text = { variant: 'caption', maxFontSizeMultiplier: LARGEST_SCALE } as const;
   return (
     <View style={[styles.caption, { height }]}>
@@ -48,7 +56,9 @@ export function MapCaption({ tile }: { tile: HeatmapTile | undefined }): ReactEl
           {second}
         </Text>
       </View>
-      {waiters.includes('screens') && <Button kind="soft" title="Cancel" onPress={cancel} />}
+      {waiters.includes('screens') && (
+        <Button kind="soft" title={t('common.cancel')} onPress={cancel} />
+      )}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,7 +6,9 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/hooks/usePalette';
 import { useTextRoom } from '@/hooks/useTextRoom';
-import { countOf, formatBytes } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
+import { formatBytes } from '@/locales/format';
+import { joinFacts } from '@/locales/phrases';
 import { nameOf } from '@/services/platform/device/paths';
 import { originalNameOf } from '@/services/storage/categories/visibility';
 import type { FolderListing } from '@/services/storage/query/listFolder';
@@ -25,12 +28,15 @@ interface Props {
   onLongPress(tile: HeatmapTile): void;
 }
 
-export function titleOf({ child, mergedCount }: HeatmapTile): string {
-  return child ? originalNameOf(nameOf(child.path)) : countOf(mergedCount, 'other item');
+export function titleOf(t: TFunction, { child, mergedCount }: HeatmapTile): string {
+  return child
+    ? originalNameOf(nameOf(child.path))
+    : t('heatmap.otherItems', { count: mergedCount });
 }
 
 /** In a tall, narrow tile it runs upwards. */
 function TileLabel({ tile, ink }: { tile: HeatmapTile; ink: string }): ReactElement | null {
+  const t = useWords();
   const scale = Math.min(useTextRoom().fontScale, LARGEST_LABEL_SCALE);
   const [width, height] = [tile.width - 2 * BORDER, tile.height - 2 * BORDER];
   const isTurned = width < SIZE_LENGTH * scale && height > 1.5 * width;
@@ -53,7 +59,7 @@ function TileLabel({ tile, ink }: { tile: HeatmapTile; ink: string }): ReactElem
       ]}
     >
       <Text variant="badge" {...text}>
-        {titleOf(tile)}
+        {titleOf(t, tile)}
       </Text>
       {lineCount >= 2 && length >= SIZE_LENGTH * scale && (
         <Text variant="caption" {...text}>
@@ -65,6 +71,7 @@ function TileLabel({ tile, ink }: { tile: HeatmapTile; ink: string }): ReactElem
 }
 
 export function Treemap({ listing, onPress, onLongPress }: Props): ReactElement {
+  const t = useWords();
   const { heat, background } = usePalette();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const tiles = useMemo(
@@ -81,7 +88,7 @@ export function Treemap({ listing, onPress, onLongPress }: Props): ReactElement 
       {tiles.map(tile => (
         <Tappable
           key={tile.child?.path ?? ''}
-          label={`${titleOf(tile)}, ${formatBytes(tile.sizeBytes)}`}
+          label={joinFacts([titleOf(t, tile), formatBytes(tile.sizeBytes)])}
           onPress={() => onPress(tile)}
           onLongPress={() => onLongPress(tile)}
           style={[

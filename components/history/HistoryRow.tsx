@@ -8,6 +8,8 @@ import { Row } from '@/components/ui/Row';
 import { isShred, type HistoryEntry } from '@/hooks/useHistory';
 import { usePalette } from '@/hooks/usePalette';
 import { usePathFormat } from '@/hooks/useVolume';
+import { useWords } from '@/hooks/useWords';
+import { joinFacts } from '@/locales/phrases';
 
 import { cleanupWordsOf, shredWordsOf } from './entryWords';
 
@@ -18,6 +20,7 @@ export function HistoryRow({
   entry: HistoryEntry;
   onDelete(): void;
 }): ReactElement {
+  const t = useWords();
   const { card, tones } = usePalette();
   const formatPath = usePathFormat();
   const { icon, title, lines, flag, isFinished } = isShred(entry)
@@ -39,8 +42,10 @@ export function HistoryRow({
       <View
         accessible
         role="group"
-        aria-label={[title, ...lines, flag].filter(Boolean).join(', ')}
-        accessibilityActions={isFinished ? [{ name: 'delete', label: 'Delete entry' }] : []}
+        aria-label={joinFacts([title, ...lines, flag])}
+        accessibilityActions={
+          isFinished ? [{ name: 'delete', label: t('history.deleteEntry') }] : []
+        }
         onAccessibilityAction={onDelete}
         style={{ backgroundColor: card }}
       >

@@ -7,31 +7,19 @@ import { Choice } from '@/components/ui/Choice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListScreen } from '@/components/ui/Screen';
 import { isShred, useHistory, type HistoryEntry } from '@/hooks/useHistory';
-import { countOf, formatCount } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
 import { KEPT_JOBS } from '@/services/platform/records/collection';
 import { flagsDamage } from '@/services/tools/shred/shredHistory';
 
 import { HistoryRow } from './HistoryRow';
 
-const VIEWS = [
-  { value: 'shreds', title: 'Shreds' },
-  { value: 'cleanups', title: 'Cleanups' },
-] as const;
-const WHEN_EMPTY = {
-  shreds: {
-    title: 'No shred jobs yet',
-    body: 'Files that you destroy with the Shredder are listed here.',
-  },
-  cleanups: {
-    title: 'No cleanups yet',
-    body: 'Each removal that you confirm is listed here, with its result.',
-  },
-};
+const VIEWS = ['shreds', 'cleanups'] as const;
 
 const isFlagged = (entry: HistoryEntry): boolean => isShred(entry) && flagsDamage(entry);
 
 export function HistoryScreen(): ReactElement {
-  const [view, setView] = useState<keyof typeof WHEN_EMPTY>('shreds');
+  const t = useWords();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('shreds');
   // A new key closes a row that was swiped open and then not deleted.
   const [rowsKey, closeRows] = useReducer((key: number) => key + 1, 0);
   const { remove, error, ...history } = useHistory(closeRows);
@@ -50,11 +38,16 @@ export function HistoryScreen(): ReactElement {
     <>
       <Banner
         kind="error"
-        message={`History is the only record of ${countOf(inQuestion.filter(isFlagged).length, 'partly overwritten file')} still on this phone. Delete that record?`}
+        message={t('history.onlyRecord', { count: inQuestion.filter(isFlagged).length })}
       />
       <ButtonRow>
-        <Button grow kind="soft" title="Cancel" onPress={() => answer([])} />
-        <Button grow kind="danger" title="Delete anyway" onPress={() => answer(inQuestion)} />
+        <Button grow kind="soft" title={t('common.cancel')} onPress={() => answer([])} />
+        <Button
+          grow
+          kind="danger"
+          title={t('history.deleteAnyway')}
+          onPress={() => answer(inQuestion)}
+        />
       </ButtonRow>
     </>
   );
@@ -62,11 +55,11 @@ export function HistoryScreen(): ReactElement {
   return (
     <ListScreen
       isTab
-      title="History"
-      eyebrow="Kept only on this phone"
+      title={t('shell.tabs.history')}
+      eyebrow={t('history.eyebrow')}
       action={
         entries.length > 0 && (
-          <Button kind="softDanger" title="Clear history" onPress={() => request(entries)} />
+          <Button kind="softDanger" title={t('history.clear')} onPress={() => request(entries)} />
         )
       }
       footer={question ?? (error && <Banner kind="error" message={error} />)}
@@ -80,16 +73,21 @@ export function HistoryScreen(): ReactElement {
         />
       )}
       below={
-        entries.length > 0 && (
-          <Footnote>
-            Swipe an entry to delete it. The last {formatCount(KEPT_JOBS)} are kept.
-          </Footnote>
-        )
+        entries.length > 0 && <Footnote>{t('history.swipeHint', { count: KEPT_JOBS })}</Footnote>
       }
     >
-      <Choice label="Kind of job" options={VIEWS} value={view} onChange={setView} />
+      <Choice
+        label={t('history.kind')}
+        options={VIEWS.map(value => ({ value, title: t(`history.views.${value}.title`) }))}
+        value={view}
+        onChange={setView}
+      />
       {entries.length === 0 && (
-        <EmptyState icon={{ icon: 'time-outline', tone: 'green' }} {...WHEN_EMPTY[view]} />
+        <EmptyState
+          icon={{ icon: 'time-outline', tone: 'green' }}
+          title={t(`history.views.${view}.emptyTitle`)}
+          body={t(`history.views.${view}.emptyBody`)}
+        />
       )}
     </ListScreen>
   );

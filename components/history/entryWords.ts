@@ -1,13 +1,13 @@
-import { TOOL_ICONS } from '@/components/icons';
+import { whyShredFailed, whyStopped } from '@/components/failureWords';
 import { folderLineOf } from '@/components/review/folderLines';
-import { whyStopped } from '@/components/review/OperationPages';
 import type { TintedIcon } from '@/components/ui/Icon';
-import { countOf, formatBytes, formatCount, formatDateTime, quoteName } from '@/locales/format';
+import { formatBytes, formatDateTime, quoteName } from '@/locales/format';
+import { t } from '@/locales/i18n';
+import { joinFacts } from '@/locales/phrases';
 import { isRunning } from '@/services/operations/history';
 import { parentOf } from '@/services/platform/device/paths';
-import { REASONS } from '@/services/platform/errors/reasons';
 import type { CleanupJob, ShredJob } from '@/services/platform/records/schemas';
-import { failureOf, flagsDamage, isUnfinished } from '@/services/tools/shred/shredHistory';
+import { flagsDamage, isUnfinished } from '@/services/tools/shred/shredHistory';
 
 export interface EntryWords {
   icon: TintedIcon;
@@ -19,63 +19,78 @@ export interface EntryWords {
 
 type PathFormat = (path: string) => string;
 
-const RUNNING = { title: 'Running', icon: 'hourglass-outline', tone: 'blue' } as const;
-const STATUSES: Record<ShredJob['status'] | CleanupJob['status'], TintedIcon & { title: string }> =
-  {
-    queued: RUNNING,
-    confirmed: RUNNING,
-    running: RUNNING,
-    overwriting: RUNNING,
-    deleting: RUNNING,
-    done: { title: 'Done', icon: 'checkmark-outline', tone: 'green' },
-    partial: { title: 'Partly done', icon: 'remove-outline', tone: 'amber' },
-    cancelled: { title: 'Cancelled', icon: 'stop-outline', tone: 'amber' },
-    failed: { title: 'Failed', icon: 'alert-outline', tone: 'red' },
-  };
+const STATUS_ICONS = {
+  running: { icon: 'hourglass-outline', tone: 'blue' },
+  done: { icon: 'checkmark-outline', tone: 'green' },
+  partial: { icon: 'remove-outline', tone: 'amber' },
+  cancelled: { icon: 'stop-outline', tone: 'amber' },
+  failed: { icon: 'alert-outline', tone: 'red' },
+} satisfies Record<string, TintedIcon>;
 
-const TOOL_TITLES: Record<CleanupJob['tool'], string> = {
-  dashboard: 'Files',
-  duplicates: TOOL_ICONS.duplicates.title,
-  emptyFolders: TOOL_ICONS['empty-folders'].title,
-  cache: TOOL_ICONS.cache.title,
-};
+const SHOWN_STATUSES = {
+  queued: 'running',
+  confirmed: 'running',
+  running: 'running',
+  overwriting: 'running',
+  deleting: 'running',
+  done: 'done',
+  partial: 'partial',
+  cancelled: 'cancelled',
+  failed: 'failed',
+} as const;
 
 export function shredWordsOf(job: ShredJob, formatPath: PathFormat): EntryWords {
-  const status = STATUSES[job.status];
+  const status = SHOWN_STATUSES[job.status];
   return {
-    icon: status,
-    title: job.fileName || 'Name removed',
+    icon: STATUS_ICONS[status],
+    title: job.fileName || t('history.nameRemoved'),
     lines: [
-      `${status.title} · ${countOf(job.passes, 'pass', 'passes')} · ${formatBytes(job.sizeBytes)}`,
-      job.originalPath !== '' && `In ${quoteName(formatPath(parentOf(job.originalPath)))}`,
+      joinFacts(
+        [
+          t(`history.statuses.${status}`),
+          t('shred.passes', { count: job.passes }),
+          formatBytes(job.sizeBytes),
+        ],
+        'dot'
+      ),
+      job.originalPath !== '' &&
+        t('common.inFolder', { folder: quoteName(formatPath(parentOf(job.originalPath))) }),
       formatDateTime(job.startedAt),
-      failureOf(job),
+      whyShredFailed(job),
     ],
-    flag: flagsDamage(job) && 'Partly overwritten',
+    flag: flagsDamage(job) && t('history.partlyOverwritten'),
     isFinished: !isUnfinished(job),
   };
 }
 
 export function cleanupWordsOf(job: CleanupJob, formatPath: PathFormat): EntryWords {
   const { itemCount, doneCount, freedBytes, failedCount, failures, stoppedBy } = job;
-  const status = STATUSES[stoppedBy === 'CANCELLED' ? 'cancelled' : job.status];
+  const status = SHOWN_STATUSES[stoppedBy === 'CANCELLED' ? 'cancelled' : job.status];
   // A job that died had last been recorded up to a second before.
-  const atLeast = stoppedBy === 'APP_CLOSED' ? 'at least ' : '';
-  const items = countOf(itemCount, 'item');
+  const isAtLeast = stoppedBy === 'APP_CLOSED';
   const count =
     doneCount === null || doneCount === itemCount
-      ? items
-      : `${atLeast}${formatCount(doneCount)} of ${items}`;
+      ? t('common.items', { count: itemCount })
+      : t(isAtLeast ? 'history.someItemsAtLeast' : 'history.someItems', {
+          done: doneCount,
+          count: itemCount,
+        });
+  const freed = t(isAtLeast ? 'history.freedAtLeast' : 'history.freed', {
+    size: formatBytes(freedBytes),
+  });
   return {
-    icon: status,
-    title: TOOL_TITLES[job.tool],
+    icon: STATUS_ICONS[status],
+    title: job.tool === 'dashboard' ? t('history.fromLists') : t(`shell.tools.${job.tool}`),
     lines: [
-      `${status.title} · ${count} · ${atLeast}${formatBytes(freedBytes)} freed`,
+      joinFacts([t(`history.statuses.${status}`), count, freed], 'dot'),
       formatDateTime(job.createdAt),
       ...job.folders.map(folder => folderLineOf(folder, formatPath)),
       stoppedBy && whyStopped(stoppedBy),
-      failedCount > 0 && `${formatCount(failedCount)} failed${failures.length > 0 ? ':' : ''}`,
-      ...failures.map(({ path, reason }) => `${quoteName(formatPath(path))}: ${REASONS[reason]}`),
+      failedCount > 0 &&
+        t(failures.length > 0 ? 'history.failedHeading' : 'history.failed', { count: failedCount }),
+      ...failures.map(({ path, reason }) =>
+        t('history.failure', { path: quoteName(formatPath(path)), reason: t(`reasons.${reason}`) })
+      ),
     ],
     isFinished: !isRunning(job),
   };

@@ -5,7 +5,9 @@ import { Button, ButtonRow } from '@/components/ui/Button';
 import { useHasSettled } from '@/hooks/useHasSettled';
 import { useProtection } from '@/hooks/useProtection';
 import { useVolume } from '@/hooks/useVolume';
+import { useWords } from '@/hooks/useWords';
 import { quoteName } from '@/locales/format';
+import { joinSentences, volumeNameOf } from '@/locales/phrases';
 import type { ProtectedFolder } from '@/services/platform/records/schemas';
 
 interface QuestionProps {
@@ -15,31 +17,29 @@ interface QuestionProps {
 }
 
 function Question({ folder, where, lostCount }: QuestionProps): ReactElement {
+  const t = useWords();
   const { acceptLost, unprotect } = useProtection();
   const hasSettled = useHasSettled(`${folder.volumeId}/${folder.path}`);
   const name = quoteName(folder.path);
   const problem =
     lostCount > 1
-      ? `${lostCount} protected folders cannot be found. The first is ${name} on ${where}.`
-      : `The protected folder ${name} cannot be found on ${where}.`;
+      ? t('protection.severalLost', { count: lostCount, name, volume: where })
+      : t('protection.lost', { name, volume: where });
   return (
     <>
-      <Banner
-        kind="error"
-        message={`${problem} If you moved it, protect it again where it is now.`}
-      />
+      <Banner kind="error" message={joinSentences([problem, t('protection.ifMoved')])} />
       <ButtonRow>
         <Button
           grow
           kind="soft"
-          title="Keep protection"
+          title={t('protection.keep')}
           disabled={!hasSettled}
           onPress={() => acceptLost(folder)}
         />
         <Button
           grow
           kind="softDanger"
-          title="End protection"
+          title={t('protection.end')}
           disabled={!hasSettled}
           onPress={() => unprotect(folder)}
         />
@@ -51,10 +51,10 @@ function Question({ folder, where, lostCount }: QuestionProps): ReactElement {
 /** Asks about one folder at a time, so that several cannot fill the screen. */
 export function LostFolders(): ReactElement | null {
   const { protections } = useProtection();
-  const questions = useVolume().mounted.flatMap(({ id, label }) =>
+  const questions = useVolume().mounted.flatMap(volume =>
     protections
-      .filter(({ volumeId, lost }) => volumeId === id && lost === 'unanswered')
-      .map(folder => ({ folder, where: label }))
+      .filter(({ volumeId, lost }) => volumeId === volume.id && lost === 'unanswered')
+      .map(folder => ({ folder, where: volumeNameOf(volume) }))
   );
   return questions.length > 0 ? <Question {...questions[0]} lostCount={questions.length} /> : null;
 }

@@ -12,9 +12,10 @@ import { usePalette } from '@/hooks/usePalette';
 import { useProtection } from '@/hooks/useProtection';
 import { closeSheet, useIsLockHeld, useReviewState } from '@/hooks/useReview';
 import { usePathFormat } from '@/hooks/useVolume';
-import { countOf, formatBytes, formatCount, quoteName } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
+import { formatBytes, formatCount, quoteName } from '@/locales/format';
+import { joinSentences } from '@/locales/phrases';
 import { itemCountOf } from '@/services/operations/plan/plan';
-import { BUSY } from '@/services/operations/runner/destructiveLock';
 import { canConfirm, type Review } from '@/services/operations/selection/review';
 import { isFile, type Item } from '@/services/operations/selection/selection';
 import type { FolderTotal } from '@/services/platform/records/schemas';
@@ -28,6 +29,7 @@ const PATHS_AT_FIRST = 50;
 const NAMED_FOLDERS = 5;
 
 function FolderTotals({ folders }: { folders: FolderTotal[] }): ReactElement {
+  const t = useWords();
   const formatPath = usePathFormat();
   const rest = folders.slice(NAMED_FOLDERS);
   return (
@@ -36,7 +38,13 @@ function FolderTotals({ folders }: { folders: FolderTotal[] }): ReactElement {
         <Text key={folder.path}>{folderLineOf(folder, formatPath)}</Text>
       ))}
       {rest.length > 0 && (
-        <Text>{`${formatCount(sumOf(rest, folder => folder.fileCount))} from ${countOf(rest.length, 'other folder')}, ${formatBytes(sumOf(rest, folder => folder.bytes))}`}</Text>
+        <Text>
+          {t('review.fromOtherFolders', {
+            files: sumOf(rest, folder => folder.fileCount),
+            count: rest.length,
+            size: formatBytes(sumOf(rest, folder => folder.bytes)),
+          })}
+        </Text>
       )}
     </View>
   );
@@ -49,6 +57,7 @@ interface Props {
 }
 
 export function ReviewPage({ review, error, onConfirm }: Props): ReactElement {
+  const t = useWords();
   const { tint } = usePalette().tones.red;
   const formatPath = usePathFormat();
   const isLockHeld = useIsLockHeld();
@@ -83,9 +92,9 @@ export function ReviewPage({ review, error, onConfirm }: Props): ReactElement {
           file
             ? formatBytes(file.sizeBytes)
             : plan.stayingFolders
-              ? 'Folder, once it is empty'
-              : 'Empty folder',
-          kept && `Stays: ${quoteName(formatPath(kept.path))}`,
+              ? t('review.folderOnceEmpty')
+              : t('review.emptyFolder'),
+          kept && t('review.stays', { path: quoteName(formatPath(kept.path)) }),
         ]}
         style={styles.row}
       />
@@ -94,14 +103,14 @@ export function ReviewPage({ review, error, onConfirm }: Props): ReactElement {
 
   return (
     <SheetPage
-      title="Review"
+      title={t('review.title')}
       items={items}
       renderRow={renderItem}
       below={
         items.length < itemCountOf(plan) && (
           <Button
             kind="soft"
-            title={`Show all ${formatCount(itemCountOf(plan))}`}
+            title={t('common.showAll', { total: itemCountOf(plan) })}
             onPress={() => setShownCount(Infinity)}
           />
         )
@@ -111,29 +120,38 @@ export function ReviewPage({ review, error, onConfirm }: Props): ReactElement {
           <CheckRow
             isTicked={isCameraMeant}
             onPress={() => review.setCameraMeant(!isCameraMeant)}
-            title={`Delete ${formatCount(cameraCount)} of the camera's files`}
+            title={t('review.cameraConsent', { count: cameraCount })}
             style={{ ...styles.row, backgroundColor: tint, borderRadius: corners.card }}
           />
         ) : null
       }
       buttons={
         <>
-          <Button grow kind="soft" title="Cancel" onPress={closeSheet} />
-          <Button grow kind="danger" title="Confirm" disabled={isHeldBack} onPress={onConfirm} />
+          <Button grow kind="soft" title={t('common.cancel')} onPress={closeSheet} />
+          <Button
+            grow
+            kind="danger"
+            title={t('review.confirm')}
+            disabled={isHeldBack}
+            onPress={onConfirm}
+          />
         </>
       }
     >
       <Figures
         figures={[
-          [count === 1 ? 'Item' : 'Items', formatCount(count)],
-          ['Size', overview ? formatBytes(overview.bytes) : '…'],
+          [t('review.itemCaption', { count }), formatCount(count)],
+          [t('common.size'), overview ? formatBytes(overview.bytes) : '…'],
         ]}
       />
       <Banner
-        message={`Removal is permanent. Nothing goes to a trash, and it cannot be undone.${cameraCount ? " The camera's files may be your only copies." : ''}`}
+        message={joinSentences([
+          t('review.permanent'),
+          Boolean(cameraCount) && t('review.cameraWarning'),
+        ])}
       />
       <ProtectionProblem />
-      <Banner kind="error" message={error ?? (isLockHeld && BUSY)} />
+      <Banner kind="error" message={error ?? (isLockHeld && t('common.busy'))} />
       {overview && overview.folders.length > 0 && <FolderTotals folders={overview.folders} />}
     </SheetPage>
   );

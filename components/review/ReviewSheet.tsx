@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { TapShield } from '@/components/ui/TapShield';
 import { closeSheet, useOperation, useSheetClosedCount, useSheetSubject } from '@/hooks/useReview';
+import { useWords } from '@/hooks/useWords';
 import { itemCountOf } from '@/services/operations/plan/plan';
 
 import { ProgressPage, ResultPage } from './OperationPages';
@@ -9,6 +10,7 @@ import { ReviewPage } from './ReviewPage';
 import { Sheet } from './Sheet';
 
 export function ReviewSheet(): ReactElement | null {
+  const t = useWords();
   const subject = useSheetSubject();
   const { result, error, start, cancel } = useOperation();
   const closedCount = useSheetClosedCount();
@@ -21,7 +23,7 @@ export function ReviewSheet(): ReactElement | null {
       : 0;
   return (
     <Sheet
-      label={isReview ? 'Review' : 'Cleanup'}
+      label={isReview ? t('review.title') : t('review.cleanup')}
       rowCount={rowCount}
       closesOnOutsideTap={isReview}
       onClose={closeSheet}

@@ -12,6 +12,7 @@ import { useHasSettled } from '@/hooks/useHasSettled';
 import { usePalette } from '@/hooks/usePalette';
 import { useSheetPlacement } from '@/hooks/useSheetPlacement';
 import { useTextRoom } from '@/hooks/useTextRoom';
+import { useWords } from '@/hooks/useWords';
 import { corners, MAX_CONTENT_WIDTH, space } from '@/theme/layout';
 
 // The sheet is as tall as this estimate, up to nearly the whole screen, and scrolls beyond it.
@@ -35,6 +36,7 @@ export function Sheet({
   onClose,
   children,
 }: SheetProps): ReactElement {
+  const t = useWords();
   const palette = usePalette();
   const window = useWindowDimensions();
   const { fontScale } = useTextRoom();
@@ -56,7 +58,7 @@ export function Sheet({
     >
       <GestureHandlerRootView style={styles.fill}>
         {closesOnOutsideTap ? (
-          <Pressable role="button" aria-label="Close" onPress={onClose} style={scrim} />
+          <Pressable role="button" aria-label={t('common.close')} onPress={onClose} style={scrim} />
         ) : (
           <View style={scrim} />
         )}
@@ -102,7 +104,7 @@ export function SheetPage<Item>({
   buttons,
 }: PageProps<Item>): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  const pointerEvents = useHasSettled(title) ? 'auto' : 'none';
+  const pointerEvents = useHasSettled('shown') ? 'auto' : 'none';
   return (
     <>
       <BottomSheetFlatList

@@ -1,9 +1,14 @@
-import { formatBytes, formatCount, quoteName, shortenFolderPath } from '@/locales/format';
+import { formatBytes, quoteName, shortenFolderPath } from '@/locales/format';
+import { t } from '@/locales/i18n';
 import type { FolderTotal } from '@/services/platform/records/schemas';
 
 export function folderLineOf(
   { path, fileCount, bytes }: FolderTotal,
   formatPath: (path: string) => string
 ): string {
-  return `${formatCount(fileCount)} from ${quoteName(shortenFolderPath(formatPath(path)))}, ${formatBytes(bytes)}`;
+  return t('review.fromFolder', {
+    count: fileCount,
+    folder: quoteName(shortenFolderPath(formatPath(path))),
+    size: formatBytes(bytes),
+  });
 }

@@ -1,39 +1,35 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { Footnote } from '@/components/ui/Card';
 import { useNow } from '@/hooks/useNow';
 import { useShownScan } from '@/hooks/useScan';
-import { formatAge } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
+import { formatAge } from '@/locales/phrases';
 import type { ScanSnapshot } from '@/services/platform/records/schemas';
-import { ENTRY_LIMIT_MESSAGE } from '@/services/storage/fileIndex/walkInto';
 
 const FRESH_MS = 3_600_000;
 
-function whyIncomplete({
-  reachedLimit,
-  status,
-  tooDeepCount,
-  depthUsed,
-}: ScanSnapshot): string | null {
-  if (reachedLimit) return ENTRY_LIMIT_MESSAGE;
-  if (status === 'cancelled')
-    return 'This scan was cancelled before it ended, so files are missing here.';
-  return tooDeepCount > 0
-    ? `This scan stopped at depth ${depthUsed}, so all that lies deeper is missing here.`
-    : null;
+function whyIncomplete(t: TFunction, snapshot: ScanSnapshot): string | null {
+  const { reachedLimit, status, tooDeepCount, depthUsed } = snapshot;
+  if (reachedLimit) return t('scan.reachedLimit');
+  if (status === 'cancelled') return t('scan.cancelled');
+  return tooDeepCount > 0 && depthUsed !== null ? t('scan.tooDeep', { depth: depthUsed }) : null;
 }
 
 /** For every screen that shows something of a scan: the shown one, unless another is given. */
 export function IncompleteScanNote({ scan }: { scan?: ScanSnapshot }): ReactElement {
+  const t = useWords();
   const shown = useShownScan().snapshot;
   const snapshot = scan ?? shown;
-  return <Banner message={snapshot && whyIncomplete(snapshot)} />;
+  return <Banner message={snapshot && whyIncomplete(t, snapshot)} />;
 }
 
 export function ScanAgeNote(): ReactElement | null {
+  const t = useWords();
   const finishedAt = useShownScan().snapshot?.finishedAt;
   const now = useNow();
   if (!finishedAt || Math.abs(now - finishedAt) <= FRESH_MS) return null;
-  return <Footnote>Scanned {formatAge(finishedAt, now)}.</Footnote>;
+  return <Footnote>{t('scan.scanned', { age: formatAge(finishedAt, now) })}</Footnote>;
 }

@@ -6,29 +6,32 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressCard } from '@/components/ui/ProgressCard';
 import { useScan, useScanProgress, useShownScan } from '@/hooks/useScan';
 import { useVolume } from '@/hooks/useVolume';
-import { countOf } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
+import { joinFacts, volumeNameOf } from '@/locales/phrases';
 
 import { IncompleteScanNote, ScanAgeNote } from './ScanNote';
 
-export const SCAN_IS_HARMLESS = 'A scan only reads names and sizes. It changes nothing.';
-
 export function ScanProgressCard({
-  title = 'Scanning',
+  title,
   onCancel,
 }: {
   title?: string;
   onCancel?(): void;
 }): ReactElement | null {
+  const t = useWords();
   const { volume } = useVolume();
   const progress = useScanProgress();
   if (!progress) return null;
   const { fileCount, folderCount, folder } = progress;
   return (
     <ProgressCard
-      title={title}
+      title={title ?? t('scan.running')}
       lines={[
-        `${countOf(fileCount, 'file')}, ${countOf(folderCount, 'folder')}`,
-        folder || volume.label,
+        joinFacts([
+          t('common.files', { count: fileCount }),
+          t('common.folders', { count: folderCount }),
+        ]),
+        folder || volumeNameOf(volume),
       ]}
       onCancel={onCancel}
     />
@@ -42,14 +45,15 @@ interface ActivityProps {
 
 /** The running scan, or why the last one failed. */
 export function ScanActivity({ hidesProgress }: ActivityProps): ReactElement {
+  const t = useWords();
   const { waiters, cancel, error, reset } = useScan();
-  const tool = waiters.includes('duplicates') ? 'Duplicates' : 'Empty folders';
+  const tool = waiters.includes('duplicates') ? 'duplicates' : 'emptyFolders';
   const isForToolAlone = waiters.length > 0 && !waiters.includes('screens');
   return (
     <>
       {!hidesProgress && (
         <ScanProgressCard
-          {...(isForToolAlone ? { title: `Scanning for ${tool}` } : { onCancel: cancel })}
+          {...(isForToolAlone ? { title: t(`scan.runningFor.${tool}`) } : { onCancel: cancel })}
         />
       )}
       <Banner kind="error" message={error} onDismiss={reset} />
@@ -59,21 +63,22 @@ export function ScanActivity({ hidesProgress }: ActivityProps): ReactElement {
 
 /** For a screen that shows the saved index: all that its reader should know of it, or its lack. */
 export function ScanStatus(props: ActivityProps): ReactElement {
+  const t = useWords();
   const { isRunning, start } = useScan();
   const { index, isLoading } = useShownScan();
   return (
     <>
       <ScanActivity {...props} />
-      {isLoading && <ProgressCard isBrief title="Opening the last scan" />}
+      {isLoading && <ProgressCard isBrief title={t('scan.opening')} />}
       {index && <IncompleteScanNote />}
       {index && <ScanAgeNote />}
       {!index && !isLoading && !isRunning && (
         <EmptyState
           icon={{ icon: 'pie-chart-outline', tone: 'green' }}
-          title="This needs a scan"
-          body={SCAN_IS_HARMLESS}
+          title={t('scan.needed')}
+          body={t('scan.harmless')}
         >
-          <Button title="Scan" onPress={start} />
+          <Button title={t('scan.start')} onPress={start} />
         </EmptyState>
       )}
     </>
@@ -81,6 +86,7 @@ export function ScanStatus(props: ActivityProps): ReactElement {
 }
 
 export function RescanButton(): ReactElement {
+  const t = useWords();
   const { isRunning, start } = useScan();
-  return <IconButton icon="refresh" label="Scan again" disabled={isRunning} onPress={start} />;
+  return <IconButton icon="refresh" label={t('scan.again')} disabled={isRunning} onPress={start} />;
 }

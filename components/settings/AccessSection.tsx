@@ -6,12 +6,14 @@ import { Footnote, RowGroup, Section } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { useAccess } from '@/hooks/useAccess';
 import { useSystemPage } from '@/hooks/useSystemPage';
+import { useWords } from '@/hooks/useWords';
 
 export function AccessSection(): ReactElement {
+  const t = useWords();
   const { isGranted, usesAllFilesAccess } = useAccess();
   const page = useSystemPage('access');
   return (
-    <Section label="Privacy">
+    <Section label={t('settings.privacy.title')}>
       <RowGroup>
         <Row
           icon={
@@ -19,16 +21,14 @@ export function AccessSection(): ReactElement {
               ? { icon: 'lock-open-outline', tone: 'green' }
               : { icon: 'lock-closed-outline', tone: 'red' }
           }
-          title="Storage access"
-          lines={["Change it in Android's Settings"]}
-          value={isGranted ? 'Granted' : 'Not granted'}
+          title={t('settings.privacy.access')}
+          lines={[t('settings.privacy.accessHint')]}
+          value={isGranted ? t('settings.privacy.granted') : t('settings.privacy.notGranted')}
           onPress={page.open}
         />
       </RowGroup>
-      <Banner message={page.isMissing && manualSteps(usesAllFilesAccess)} />
-      <Footnote>
-        No internet permission, no account and no analytics. Nothing leaves this phone.
-      </Footnote>
+      <Banner message={page.isMissing && manualSteps(t, usesAllFilesAccess)} />
+      <Footnote>{t('settings.privacy.promise')}</Footnote>
     </Section>
   );
 }

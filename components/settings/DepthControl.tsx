@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
 import { Text } from '@/components/ui/Text';
-import { countOf } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
 import { MAX_DEPTH } from '@/services/platform/records/schemas';
 
 const FIRST_LIMIT = 5;
@@ -15,13 +15,14 @@ interface Props {
 }
 
 export function DepthControl({ depth, onChange }: Props): ReactElement {
+  const t = useWords();
   return (
     <>
       <Choice
-        label="Scan depth"
+        label={t('settings.depth.title')}
         options={[
-          { value: null, title: 'Unlimited' },
-          { value: depth ?? FIRST_LIMIT, title: 'Limited' },
+          { value: null, title: t('settings.depth.unlimited') },
+          { value: depth ?? FIRST_LIMIT, title: t('settings.depth.limited') },
         ]}
         value={depth}
         onChange={onChange}
@@ -30,16 +31,16 @@ export function DepthControl({ depth, onChange }: Props): ReactElement {
         <View style={styles.stepper}>
           <IconButton
             icon="remove-circle-outline"
-            label="Less deep"
+            label={t('settings.depth.less')}
             disabled={depth <= 1}
             onPress={() => onChange(depth - 1)}
           />
           <Text variant="strong" aria-live="polite">
-            {countOf(depth, 'level')}
+            {t('settings.depth.levels', { count: depth })}
           </Text>
           <IconButton
             icon="add-circle-outline"
-            label="Deeper"
+            label={t('settings.depth.more')}
             disabled={depth >= MAX_DEPTH}
             onPress={() => onChange(depth + 1)}
           />

@@ -7,6 +7,8 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useProtection } from '@/hooks/useProtection';
 import { useVolume } from '@/hooks/useVolume';
+import { useWords } from '@/hooks/useWords';
+import { joinFacts, volumeNameOf } from '@/locales/phrases';
 import type { Protection } from '@/services/platform/records/schemas';
 import { space, TOUCH_TARGET } from '@/theme/layout';
 
@@ -17,19 +19,23 @@ interface Props {
 
 /** An ended one keeps its place and leaves a gap where its X was, so a second tap hits nothing. */
 export function ProtectedRow({ protection, isEnded }: Props): ReactElement {
+  const t = useWords();
   const { unprotect, undoUnprotect } = useProtection();
   const { volumeId, path, secondMounts, lost } = protection;
-  const where = useVolume().mounted.find(({ id }) => id === volumeId)?.label;
-  const name = path || 'Everything';
+  const volume = useVolume().mounted.find(({ id }) => id === volumeId);
+  const name = path || t('settings.protected.wholeVolume');
   return (
     <Row
       icon={isEnded ? { icon: 'shield-outline', tone: 'amber' } : PROTECTED_ICON}
       title={name}
       lines={[
-        where
-          ? `${lost ? 'Not found on' : 'On'} ${where}`
-          : 'On a card or drive that is not here now',
-        secondMounts.length > 0 && `Also appears as ${secondMounts.join(', ')}`,
+        volume
+          ? t(lost ? 'settings.protected.notFoundOn' : 'settings.protected.on', {
+              volume: volumeNameOf(volume),
+            })
+          : t('settings.protected.volumeAway'),
+        secondMounts.length > 0 &&
+          t('settings.protected.alsoAt', { paths: joinFacts(secondMounts) }),
       ]}
       trailing={
         isEnded ? (
@@ -37,7 +43,7 @@ export function ProtectedRow({ protection, isEnded }: Props): ReactElement {
         ) : (
           <IconButton
             icon="close"
-            label={`Stop protecting ${name}`}
+            label={t('settings.protected.stop', { name })}
             onPress={() => unprotect(protection)}
           />
         )
@@ -45,12 +51,12 @@ export function ProtectedRow({ protection, isEnded }: Props): ReactElement {
     >
       {isEnded && (
         <View aria-live="polite" style={styles.undo}>
-          <Text>No longer protected</Text>
+          <Text>{t('settings.protected.ended')}</Text>
           <Button
             kind="soft"
             icon="arrow-undo-outline"
-            title="Undo"
-            label={`Undo, protect ${name} again`}
+            title={t('settings.protected.undo')}
+            label={t('settings.protected.undoLabel', { name })}
             onPress={() => undoUnprotect(protection)}
           />
         </View>

@@ -7,12 +7,14 @@ import { Row } from '@/components/ui/Row';
 import { openFolderList } from '@/hooks/useFolderTrail';
 import { useForgetEndedOnLeaving, useProtection } from '@/hooks/useProtection';
 import { useVolume } from '@/hooks/useVolume';
+import { useWords } from '@/hooks/useWords';
 import { comparePaths } from '@/services/platform/device/paths';
 import { placeKeyOf } from '@/services/storage/protection/protection';
 
 import { ProtectedRow } from './ProtectedRow';
 
 export function ProtectedSection(): ReactElement {
+  const t = useWords();
   const { protections, ended } = useProtection();
   const { volume } = useVolume();
   useForgetEndedOnLeaving();
@@ -20,15 +22,15 @@ export function ProtectedSection(): ReactElement {
     comparePaths(placeKeyOf(a), placeKeyOf(b))
   );
   return (
-    <Section label="Protected folders">
+    <Section label={t('settings.protected.title')}>
       <RowGroup>
         {rows.map(row => (
           <ProtectedRow key={placeKeyOf(row)} protection={row} isEnded={ended.includes(row)} />
         ))}
         <Row
           icon={{ icon: 'add-outline', tone: PROTECTED_ICON.tone }}
-          title="Protect a folder"
-          lines={['Open it and tap the shield. No tool then removes anything in it.']}
+          title={t('settings.protected.add')}
+          lines={[t('settings.protected.addHint')]}
           onPress={() => openFolderList(volume.root)}
         />
       </RowGroup>

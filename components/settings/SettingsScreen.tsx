@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
 import { TOOL_ICONS } from '@/components/icons';
-import { PASS_OPTIONS } from '@/components/shred/passOptions';
+import { passOptions } from '@/components/shred/passOptions';
 import { RowGroup, Section } from '@/components/ui/Card';
 import { Inert } from '@/components/ui/CheckRow';
 import { Choice } from '@/components/ui/Choice';
@@ -10,6 +10,7 @@ import { Row, type RowProps } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { usePalette } from '@/hooks/usePalette';
 import { useSettings } from '@/hooks/useSettings';
+import { useWords } from '@/hooks/useWords';
 import { space } from '@/theme/layout';
 
 import { AccessSection } from './AccessSection';
@@ -17,15 +18,8 @@ import { DepthControl } from './DepthControl';
 import { ErrorSection } from './ErrorSection';
 import { ProtectedSection } from './ProtectedSection';
 
-const HASH_OPTIONS = [
-  { value: 'partial', title: 'Quick partial' },
-  { value: 'full', title: 'Full' },
-] as const;
-const APPEARANCE_OPTIONS = [
-  { value: 'auto', title: 'Auto' },
-  { value: 'light', title: 'Light' },
-  { value: 'dark', title: 'Dark' },
-] as const;
+const HASH_MODES = ['partial', 'full'] as const;
+const THEMES = ['auto', 'light', 'dark'] as const;
 
 function SettingRow({ children, ...row }: RowProps & { children: ReactNode }): ReactElement {
   return (
@@ -37,25 +31,26 @@ function SettingRow({ children, ...row }: RowProps & { children: ReactNode }): R
 }
 
 export function SettingsScreen(): ReactElement {
+  const t = useWords();
   const palette = usePalette();
   const { update: save, ...settings } = useSettings();
   const { scanDepth, showHidden, hashMode, defaultPasses, appearance } = settings;
 
   return (
-    <Screen isTab title="Settings" eyebrow="Changes apply to the next run">
-      <Section label="Scanning">
+    <Screen isTab title={t('shell.tabs.settings')} eyebrow={t('settings.eyebrow')}>
+      <Section label={t('settings.scanning')}>
         <RowGroup>
           <SettingRow
             icon={{ icon: 'git-branch-outline', tone: 'green' }}
-            title="Scan depth"
-            lines={['One level is only the files at the top.']}
+            title={t('settings.depth.title')}
+            lines={[t('settings.depth.hint')]}
           >
             <DepthControl depth={scanDepth} onChange={depth => save({ scanDepth: depth })} />
           </SettingRow>
           <Row
             icon={{ icon: 'eye-outline', tone: 'purple' }}
-            title="Show hidden files"
-            lines={['Scan and list names that start with a dot.']}
+            title={t('settings.showHidden')}
+            lines={[t('settings.showHiddenHint')]}
             trailing={
               <Inert>
                 <Switch
@@ -71,42 +66,43 @@ export function SettingsScreen(): ReactElement {
         </RowGroup>
       </Section>
       <ProtectedSection />
-      <Section label="Tools">
+      <Section label={t('settings.tools')}>
         <RowGroup>
           <SettingRow
             icon={TOOL_ICONS.duplicates}
-            title="Hashing mode"
-            lines={[
-              'Both find the same duplicates. Quick partial rules out large files by their ends first.',
-            ]}
+            title={t('settings.hashMode')}
+            lines={[t('settings.hashModeHint')]}
           >
             <Choice
-              label="Hashing mode"
-              options={HASH_OPTIONS}
+              label={t('settings.hashMode')}
+              options={HASH_MODES.map(value => ({
+                value,
+                title: t(`settings.hashModes.${value}`),
+              }))}
               value={hashMode}
               onChange={mode => save({ hashMode: mode })}
             />
           </SettingRow>
-          <SettingRow icon={TOOL_ICONS.shredder} title="Default shred passes">
+          <SettingRow icon={TOOL_ICONS.shredder} title={t('settings.defaultPasses')}>
             <Choice
-              label="Default shred passes"
-              options={PASS_OPTIONS}
+              label={t('settings.defaultPasses')}
+              options={passOptions()}
               value={defaultPasses}
               onChange={passes => save({ defaultPasses: passes })}
             />
           </SettingRow>
         </RowGroup>
       </Section>
-      <Section label="Appearance">
+      <Section label={t('settings.appearance')}>
         <RowGroup>
           <SettingRow
             icon={{ icon: 'contrast-outline', tone: 'amber' }}
-            title="Theme"
-            lines={['Auto follows your phone.']}
+            title={t('settings.theme')}
+            lines={[t('settings.themeHint')]}
           >
             <Choice
-              label="Theme"
-              options={APPEARANCE_OPTIONS}
+              label={t('settings.theme')}
+              options={THEMES.map(value => ({ value, title: t(`settings.themes.${value}`) }))}
               value={appearance}
               onChange={theme => save({ appearance: theme })}
             />

@@ -13,6 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { queryClient } from '@/hooks/queryClient';
 import { useLaunch } from '@/hooks/useLaunch';
 import { usePalette } from '@/hooks/usePalette';
+import { useWords } from '@/hooks/useWords';
 import { reasonOf } from '@/services/platform/errors/reasons';
 
 import { AppStack } from './AppStack';
@@ -20,6 +21,7 @@ import { AppStack } from './AppStack';
 void SplashScreen.preventAutoHideAsync();
 
 function Launched(): ReactElement | null {
+  const t = useWords();
   const launch = useLaunch();
   const [hasIcons, iconError] = useFonts(Ionicons.font);
   const isReady = !launch.isPending && (hasIcons || iconError !== null);
@@ -31,13 +33,13 @@ function Launched(): ReactElement | null {
   if (!isReady) return null;
   if (launch.isSuccess) return <AppStack />;
   return (
-    <Screen isTab title="Storage Cleaner">
+    <Screen isTab title={t('common.appName')}>
       <EmptyState
         icon={{ icon: 'alert-circle-outline', tone: 'red' }}
-        title="Storage could not be read"
-        body={`${reasonOf(launch.error)}.`}
+        title={t('shell.launchFailed')}
+        body={t('common.reasonAlone', { reason: reasonOf(launch.error) })}
       >
-        <Button title="Try again" onPress={() => void launch.refetch()} />
+        <Button title={t('common.tryAgain')} onPress={() => void launch.refetch()} />
       </EmptyState>
     </Screen>
   );

@@ -8,9 +8,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollingContent } from '@/components/ui/Screen';
 import { useCrash, useErrorReport } from '@/hooks/useErrorLog';
 import { usePalette } from '@/hooks/usePalette';
+import { useWords } from '@/hooks/useWords';
 
 /** Stands in for the whole app, so it needs no navigator and no query client. */
 export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const t = useWords();
   useCrash(error);
   const { share } = useErrorReport();
   return (
@@ -19,11 +21,11 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
         <View style={styles.middle}>
           <EmptyState
             icon={{ icon: 'alert-circle-outline', tone: 'red' }}
-            title="Something went wrong"
-            body="This screen could not be shown. The details stay on this phone, and name none of your files."
+            title={t('shell.crashTitle')}
+            body={t('shell.crashBody')}
           >
-            <Button title="Try again" onPress={() => void retry()} />
-            <Button kind="soft" title="Share the details" onPress={share} />
+            <Button title={t('common.tryAgain')} onPress={() => void retry()} />
+            <Button kind="soft" title={t('shell.shareDetails')} onPress={share} />
           </EmptyState>
         </View>
       </ScrollingContent>

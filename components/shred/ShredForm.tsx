@@ -12,17 +12,15 @@ import { usePalette } from '@/hooks/usePalette';
 import { useIsLockHeld } from '@/hooks/useReview';
 import { useSettings } from '@/hooks/useSettings';
 import { usePathFormat } from '@/hooks/useVolume';
+import { useWords } from '@/hooks/useWords';
 import { formatBytes, quoteName } from '@/locales/format';
 import type { ShredTarget } from '@/services/operations/guard/shreddedFile';
-import { BUSY } from '@/services/operations/runner/destructiveLock';
 import { nameOf, parentOf } from '@/services/platform/device/paths';
 import { CONFIRMATION_WORD, isConfirmation } from '@/services/tools/shred/passPlan';
 import type { ShredOrder } from '@/services/tools/shred/shredder';
 import { corners, space, TOUCH_TARGET } from '@/theme/layout';
 
-import { PASS_OPTIONS } from './passOptions';
-
-const PROMPT = `Type ${CONFIRMATION_WORD} to confirm`;
+import { passOptions } from './passOptions';
 
 export function ShredForm({
   target,
@@ -31,11 +29,13 @@ export function ShredForm({
   target: ShredTarget;
   onStart(order: ShredOrder): void;
 }): ReactElement {
+  const t = useWords();
   const palette = usePalette();
   const formatPath = usePathFormat();
   const isLockHeld = useIsLockHeld();
   const [passes, setPasses] = useState(useSettings().defaultPasses);
   const [typed, setTyped] = useState('');
+  const prompt = t('shred.prompt', { word: CONFIRMATION_WORD });
 
   return (
     <>
@@ -45,20 +45,23 @@ export function ShredForm({
           title={nameOf(target.path)}
           lines={[
             formatBytes(target.sizeBytes),
-            `In ${quoteName(formatPath(parentOf(target.path)))}`,
+            t('common.inFolder', { folder: quoteName(formatPath(parentOf(target.path))) }),
           ]}
         />
       </RowGroup>
-      <Section label="Passes">
-        <Choice label="Passes" options={PASS_OPTIONS} value={passes} onChange={setPasses} />
+      <Section label={t('shred.passesTitle')}>
+        <Choice
+          label={t('shred.passesTitle')}
+          options={passOptions()}
+          value={passes}
+          onChange={setPasses}
+        />
       </Section>
       <Card>
-        <Text variant="strong">{PROMPT}</Text>
-        <Text variant="caption">
-          The file is destroyed from the first write. Cancelling does not bring it back.
-        </Text>
+        <Text variant="strong">{prompt}</Text>
+        <Text variant="caption">{t('shred.warning')}</Text>
         <TextInput
-          aria-label={PROMPT}
+          aria-label={prompt}
           value={typed}
           onChangeText={setTyped}
           autoCapitalize="characters"
@@ -69,10 +72,10 @@ export function ShredForm({
             { color: palette.text, borderColor: palette.muted },
           ]}
         />
-        <Banner kind="error" message={isLockHeld && BUSY} />
+        <Banner kind="error" message={isLockHeld && t('common.busy')} />
         <Button
           kind="danger"
-          title="Shred file"
+          title={t('shred.start')}
           disabled={!isConfirmation(typed) || isLockHeld}
           onPress={() => onStart({ target, passes, typed })}
         />

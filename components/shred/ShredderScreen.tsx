@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { whyShredFailed } from '@/components/failureWords';
 import { TOOL_ICONS } from '@/components/icons';
 import { ProtectionProblem } from '@/components/protection/ProtectionProblem';
 import { Banner } from '@/components/ui/Banner';
@@ -10,20 +11,25 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressCard } from '@/components/ui/ProgressCard';
 import { Screen } from '@/components/ui/Screen';
 import { useShredder, useShredProgress } from '@/hooks/useShredder';
-import { quoteName } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
+import { formatPercent, quoteName } from '@/locales/format';
 import type { ShredJob } from '@/services/platform/records/schemas';
-import { failureOf } from '@/services/tools/shred/shredHistory';
 
 import { ShredForm } from './ShredForm';
 
 function ShredProgressCard({ onCancel }: { onCancel(): void }): ReactElement | null {
+  const t = useWords();
   const job = useShredProgress();
   if (!job) return null;
   const isOverwriting = job.status === 'queued' || job.status === 'overwriting';
   return (
     <ProgressCard
-      title={isOverwriting ? `Pass ${Math.max(1, job.currentPass)}/${job.passes}` : 'Finishing'}
-      lines={[`${Math.floor(job.progress * 100)}%`, job.fileName]}
+      title={
+        isOverwriting
+          ? t('shred.pass', { current: Math.max(1, job.currentPass), total: job.passes })
+          : t('shred.finishing')
+      }
+      lines={[formatPercent(job.progress * 100), job.fileName]}
       share={job.progress}
       onCancel={isOverwriting ? onCancel : undefined}
     />
@@ -31,28 +37,30 @@ function ShredProgressCard({ onCancel }: { onCancel(): void }): ReactElement | n
 }
 
 function Outcome({ job }: { job: ShredJob }): ReactElement {
+  const t = useWords();
   if (job.status === 'done')
-    return (
-      <Banner kind="success" message={`${quoteName(job.fileName)} was overwritten and deleted.`} />
-    );
+    return <Banner kind="success" message={t('shred.done', { name: quoteName(job.fileName) })} />;
+  const reason = whyShredFailed(job) ?? t('reasons.CANCELLED');
   // The file that is there now is not the one that was written to.
-  if (job.error === 'REPLACED') return <Banner kind="error" message={`${failureOf(job)}.`} />;
-  const state = job.partlyOverwritten
-    ? 'The file is partly overwritten.'
-    : 'This attempt wrote nothing to it.';
-  return <Banner kind="error" message={`${failureOf(job) ?? 'Cancelled'}. ${state}`} />;
+  if (job.error === 'REPLACED')
+    return <Banner kind="error" message={t('common.reasonAlone', { reason })} />;
+  const message = t(job.partlyOverwritten ? 'shred.stoppedDamaged' : 'shred.stoppedUntouched', {
+    reason,
+  });
+  return <Banner kind="error" message={message} />;
 }
 
 export function ShredderScreen(): ReactElement {
+  const t = useWords();
   const { target, isRunning, finished, error, choose, start, startUnrecorded, cancel } =
     useShredder();
   return (
-    <Screen title={TOOL_ICONS.shredder.title}>
+    <Screen title={t('shell.tools.shredder')}>
       <ProtectionProblem />
       <ShredProgressCard onCancel={cancel} />
       {finished && <Outcome job={finished} />}
       {finished?.error === 'UNRECORDED' && (
-        <Button kind="danger" title="Shred anyway" onPress={startUnrecorded} />
+        <Button kind="danger" title={t('shred.startAnyway')} onPress={startUnrecorded} />
       )}
       <Banner kind="error" message={error} />
       {/* Each file is confirmed afresh. */}
@@ -60,23 +68,20 @@ export function ShredderScreen(): ReactElement {
       {!target && !isRunning && (
         <EmptyState
           icon={TOOL_ICONS.shredder}
-          title="Destroy a file"
-          body="The shredder overwrites a file’s contents, then deletes it."
+          title={t('shred.introTitle')}
+          body={t('shred.introBody')}
         >
-          <Button title="Choose file" onPress={choose} />
+          <Button title={t('shred.choose')} onPress={choose} />
         </EmptyState>
       )}
-      <Footnote>
-        Flash storage may keep old copies where no app can reach them, so overwriting is
-        best-effort.
-      </Footnote>
+      <Footnote>{t('shred.bestEffort')}</Footnote>
       <ButtonRow>
-        {target && <Button grow kind="soft" title="Choose file" onPress={choose} />}
+        {target && <Button grow kind="soft" title={t('shred.choose')} onPress={choose} />}
         <Button
           grow
           kind="soft"
           icon="time-outline"
-          title="History"
+          title={t('shell.tabs.history')}
           onPress={() => router.dismissTo('/history')}
         />
       </ButtonRow>

@@ -1,7 +1,6 @@
-import { countOf } from '@/locales/format';
-import { PASS_COUNTS } from '@/services/platform/records/schemas';
+import { t } from '@/locales/i18n';
+import { PASS_COUNTS, type PassCount } from '@/services/platform/records/schemas';
 
-export const PASS_OPTIONS = PASS_COUNTS.map(value => ({
-  value,
-  title: countOf(value, 'pass', 'passes'),
-}));
+export function passOptions(): { value: PassCount; title: string }[] {
+  return PASS_COUNTS.map(value => ({ value, title: t('shred.passes', { count: value }) }));
+}

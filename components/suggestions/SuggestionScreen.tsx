@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { FileListScreen } from '@/components/files/FileListScreen';
 import { LIST_ICONS } from '@/components/icons';
 import { Footnote } from '@/components/ui/Card';
+import { useWords } from '@/hooks/useWords';
 import type { Suggestion } from '@/types/storage';
-
-import { CAMERA_WORDS, SUGGESTION_WORDS } from './suggestionWords';
 
 interface Props {
   suggestion: Suggestion;
@@ -14,18 +13,26 @@ interface Props {
 }
 
 export function SuggestionScreen({ suggestion, fromCamera }: Props): ReactElement {
-  const { title, tone } = LIST_ICONS[suggestion];
-  const { rules, advice } = SUGGESTION_WORDS[suggestion];
+  const t = useWords();
+  const { tone } = LIST_ICONS[suggestion];
+  const rules = [
+    ...(fromCamera ? [t('suggestions.camera.title')] : []),
+    t(`suggestions.lists.${suggestion}.rule`),
+    ...(suggestion === 'oldChatBackups' ? [t('suggestions.notNewest')] : []),
+  ];
+  const advice = t(
+    fromCamera ? 'suggestions.camera.advice' : `suggestions.lists.${suggestion}.advice`
+  );
   return (
     <FileListScreen
-      title={title}
+      title={t(`suggestions.lists.${suggestion}.title`)}
       tone={tone}
       filter={{ suggestion, fromCamera }}
-      rules={fromCamera ? [CAMERA_WORDS.rule, ...rules] : rules}
-      renderIntro={() => <Footnote>{fromCamera ? CAMERA_WORDS.advice : advice}</Footnote>}
+      rules={rules}
+      renderIntro={() => <Footnote>{advice}</Footnote>}
       whenEmpty={{
-        title: 'All cleared',
-        body: 'None of these is left to suggest.',
+        title: t('suggestions.emptyTitle'),
+        body: t('suggestions.emptyListBody'),
       }}
     />
   );

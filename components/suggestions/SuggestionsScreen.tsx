@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 
 import { ALL_CLEAR_ICON } from '@/components/icons';
@@ -6,44 +7,46 @@ import { Footnote, Section } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useSuggestionTotals } from '@/hooks/useFileList';
+import { useWords } from '@/hooks/useWords';
 import { formatBytes } from '@/locales/format';
+import { joinSentences } from '@/locales/phrases';
 import type { SuggestionTotals } from '@/services/storage/query/suggestionTotals';
 
 import { SuggestionRows } from './SuggestionRows';
 
-export const WORTH_A_LOOK = 'Worth a look';
-
-function sumInWords({ overall, repeatedBytes }: SuggestionTotals): string {
-  const together = `Together ${formatBytes(overall.bytes)}.`;
-  return repeatedBytes === 0
-    ? together
-    : `${together} The rows add up to ${formatBytes(repeatedBytes)} more, because some files are in more than one.`;
+function sumInWords(t: TFunction, { overall, repeatedBytes }: SuggestionTotals): string {
+  return joinSentences([
+    t('suggestions.together', { size: formatBytes(overall.bytes) }),
+    repeatedBytes > 0 && t('suggestions.overlap', { size: formatBytes(repeatedBytes) }),
+  ]);
 }
 
 export function SuggestionsScreen(): ReactElement {
+  const t = useWords();
   const totals = useSuggestionTotals();
   const ordinary = totals?.lists.filter(({ fromCamera }) => !fromCamera) ?? [];
   const cameras = totals?.lists.filter(({ fromCamera }) => fromCamera) ?? [];
   return (
-    <Screen title={WORTH_A_LOOK} action={<RescanButton />}>
+    <Screen title={t('suggestions.title')} action={<RescanButton />}>
       <ScanStatus />
       {totals?.lists.length === 0 && (
-        <EmptyState icon={ALL_CLEAR_ICON} title="All cleared" body="Nothing is left to suggest." />
+        <EmptyState
+          icon={ALL_CLEAR_ICON}
+          title={t('suggestions.emptyTitle')}
+          body={t('suggestions.emptyBody')}
+        />
       )}
       {totals && ordinary.length > 0 && (
         <>
           <SuggestionRows lists={ordinary} />
-          <Footnote>{sumInWords(totals)}</Footnote>
-          <Footnote>
-            Nothing is ticked for you. Protected folders are left out. So are synced folders and
-            backups, apart from older chat backups.
-          </Footnote>
+          <Footnote>{sumInWords(t, totals)}</Footnote>
+          <Footnote>{t('suggestions.leftOut')}</Footnote>
         </>
       )}
       {cameras.length > 0 && (
-        <Section label="From your camera">
+        <Section label={t('suggestions.camera.title')}>
           <SuggestionRows lists={cameras} />
-          <Footnote>These may be your only copies, so no total counts them.</Footnote>
+          <Footnote>{t('suggestions.camera.notCounted')}</Footnote>
         </Section>
       )}
     </Screen>

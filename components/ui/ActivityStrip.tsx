@@ -6,7 +6,8 @@ import { useNotices } from '@/hooks/useNotices';
 import { usePalette } from '@/hooks/usePalette';
 import { showOperation, useOperationProgress } from '@/hooks/useReview';
 import { useShredProgress } from '@/hooks/useShredder';
-import { formatCount } from '@/locales/format';
+import { useWords } from '@/hooks/useWords';
+import { formatPercent } from '@/locales/format';
 import { space } from '@/theme/layout';
 
 import { Banner } from './Banner';
@@ -37,6 +38,7 @@ function JobRow({
 
 /** What goes on, or has happened, with no screen of its own open. It is at the foot of every screen. */
 export function ActivityStrip(): ReactElement | null {
+  const t = useWords();
   const { messages, dismiss } = useNotices();
   const cleanup = useOperationProgress();
   const isOnShredder = usePathname() === '/shredder';
@@ -49,16 +51,16 @@ export function ActivityStrip(): ReactElement | null {
       {notice && <Banner message={notice} onDismiss={() => dismiss(notice)} />}
       {cleanup && (
         <JobRow
-          title="Removing"
-          value={`${formatCount(cleanup.done)} of ${formatCount(cleanup.total)}`}
+          title={t('review.removing')}
+          value={t('common.progress', { done: cleanup.done, total: cleanup.total })}
           share={cleanup.done / cleanup.total}
           onPress={showOperation}
         />
       )}
       {shred && (
         <JobRow
-          title="Shredding a file"
-          value={`${Math.floor(shred.progress * 100)}%`}
+          title={t('shred.running')}
+          value={formatPercent(shred.progress * 100)}
           share={shred.progress}
           onPress={() => router.push('/shredder')}
         />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
+import { useWords } from '@/hooks/useWords';
 import { corners, space, TOUCH_TARGET } from '@/theme/layout';
 
 import { IconButton } from './Button';
@@ -22,6 +23,7 @@ interface Props {
 }
 
 export function Banner({ message, kind = 'note', onDismiss }: Props): ReactElement | null {
+  const t = useWords();
   const { tone, icon } = STYLES[kind];
   const { tint, ink } = usePalette().tones[tone];
   if (!message) return null;
@@ -35,7 +37,7 @@ export function Banner({ message, kind = 'note', onDismiss }: Props): ReactEleme
       <Text color={ink} style={styles.message}>
         {message}
       </Text>
-      {onDismiss && <IconButton icon="close" label="Dismiss" onPress={onDismiss} />}
+      {onDismiss && <IconButton icon="close" label={t('common.dismiss')} onPress={onDismiss} />}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
+import { joinFacts } from '@/locales/phrases';
 import { corners, space } from '@/theme/layout';
 
 import { Icon, type IconName } from './Icon';
@@ -59,7 +60,7 @@ export function Chip({
   if (!onPress) return <View style={styles.frame}>{pill}</View>;
   return (
     <Tappable
-      label={label ?? [title, note].filter(Boolean).join(', ')}
+      label={label ?? joinFacts([title, note])}
       aria-expanded={isExpanded}
       onPress={() => onPress()}
       style={styles.frame}

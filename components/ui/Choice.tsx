@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
+import { joinFacts } from '@/locales/phrases';
 import type { Tone } from '@/theme/colors';
 import { corners, space } from '@/theme/layout';
 
@@ -30,7 +31,7 @@ export function Choice<Value>({ label, options, value, onChange }: Props<Value>)
             key={position}
             role="radio"
             aria-checked={isChosen}
-            label={option.note ? `${option.title}, ${option.note}` : option.title}
+            label={joinFacts([option.title, option.note])}
             onPress={() => onChange(option.value)}
             style={[
               styles.option,

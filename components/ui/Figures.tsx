@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
 import { useTextRoom } from '@/hooks/useTextRoom';
+import { useWords } from '@/hooks/useWords';
 import type { Tone } from '@/theme/colors';
 import { space } from '@/theme/layout';
 
@@ -14,16 +15,17 @@ export function Figures({
 }: {
   figures: [label: string, value: string, tone?: Tone][];
 }): ReactElement {
+  const t = useWords();
   const { border, tones } = usePalette();
   const { isCramped } = useTextRoom();
   return (
     <View style={!isCramped && styles.strip}>
       {figures.map(([label, value, tone], position) => (
         <View
-          key={label}
+          key={position}
           accessible
           role="group"
-          aria-label={`${label}: ${value}`}
+          aria-label={t('common.figure', { label, value })}
           style={
             isCramped
               ? styles.line

@@ -11,8 +11,8 @@ export function Legend({ entries }: { entries: { label: string; color: string }[
   const { border } = usePalette();
   return (
     <View style={styles.legend}>
-      {entries.map(({ label, color }) => (
-        <View key={label} style={styles.entry}>
+      {entries.map(({ label, color }, position) => (
+        <View key={position} style={styles.entry}>
           <View style={[styles.swatch, { backgroundColor: color, borderColor: border }]} />
           <Text variant="caption">{label}</Text>
         </View>

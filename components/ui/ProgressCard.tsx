@@ -2,15 +2,13 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
+import { useWords } from '@/hooks/useWords';
 import { space } from '@/theme/layout';
 
 import { Bar } from './Bar';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Text } from './Text';
-
-/** From Android 14 a process is frozen soon after it leaves the screen. */
-const KEEP_OPEN = 'Keep the app open, or Android may pause this.';
 
 interface Props {
   title: string;
@@ -23,6 +21,7 @@ interface Props {
 }
 
 export function ProgressCard({ title, lines = [], share, onCancel, isBrief }: Props): ReactElement {
+  const t = useWords();
   const { green } = usePalette().tones;
   return (
     <Card>
@@ -36,7 +35,7 @@ export function ProgressCard({ title, lines = [], share, onCancel, isBrief }: Pr
             </Text>
           ))}
         </View>
-        {onCancel && <Button kind="soft" title="Cancel" onPress={onCancel} />}
+        {onCancel && <Button kind="soft" title={t('common.cancel')} onPress={onCancel} />}
       </View>
       {share !== undefined && (
         <View
@@ -50,7 +49,8 @@ export function ProgressCard({ title, lines = [], share, onCancel, isBrief }: Pr
           <Bar height={10} segments={[{ share, color: green.solid }]} />
         </View>
       )}
-      {!isBrief && <Text variant="caption">{KEEP_OPEN}</Text>}
+      {/* From Android 14 a process is frozen soon after it leaves the screen. */}
+      {!isBrief && <Text variant="caption">{t('common.keepOpen')}</Text>}
     </Card>
   );
 }

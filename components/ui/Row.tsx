@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useTextRoom } from '@/hooks/useTextRoom';
+import { joinFacts } from '@/locales/phrases';
 import { space } from '@/theme/layout';
 
 import { Icon, IconSquare, type TintedIcon } from './Icon';
@@ -72,7 +73,7 @@ export function Row(props: RowProps): ReactElement {
   );
 
   if (!onPress) return <View style={[styles.row, props.style]}>{content}</View>;
-  const label = [title, value, valueNote, ...lines].filter(Boolean).join(', ');
+  const label = joinFacts([title, value, valueNote, ...lines]);
   return (
     <Tappable
       label={label}

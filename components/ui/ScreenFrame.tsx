@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '@/hooks/usePalette';
+import { useWords } from '@/hooks/useWords';
 import { corners, MAX_CONTENT_WIDTH, space, TOUCH_TARGET } from '@/theme/layout';
 
 import { ActivityStrip } from './ActivityStrip';
@@ -45,6 +46,7 @@ export function LargeTitle({ title, eyebrow, action }: FrameProps): ReactElement
 
 /** Keeps a screen clear of the system's bars and the keyboard, and narrow enough to read. */
 export function ScreenFrame(props: FrameProps & { children: ReactNode }): ReactElement {
+  const t = useWords();
   const { title, isTab, action, pinned, footer, onBack = leave, children } = props;
   const palette = usePalette();
   const { top, left, right, bottom } = useSafeAreaInsets();
@@ -56,7 +58,7 @@ export function ScreenFrame(props: FrameProps & { children: ReactNode }): ReactE
       <View style={[styles.column, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
         {!isTab && (
           <View style={styles.bar}>
-            <IconButton icon="arrow-back" label="Back" onPress={onBack} />
+            <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />
             <Text
               variant="heading"
               role="heading"

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
+import { useWords } from '@/hooks/useWords';
 import { corners, space, TOUCH_TARGET } from '@/theme/layout';
 
 import { IconButton } from './Button';
@@ -15,9 +16,8 @@ interface Props {
   onFocus(): void;
 }
 
-const LABEL = 'Search by name';
-
 export function SearchField({ value, autoFocus, onChange, onFocus }: Props): ReactElement {
+  const t = useWords();
   const { card, border, text, muted, tones } = usePalette();
   const [hasFocus, setHasFocus] = useState(false);
   return (
@@ -29,8 +29,8 @@ export function SearchField({ value, autoFocus, onChange, onFocus }: Props): Rea
     >
       <Icon name="search" size={18} />
       <TextInput
-        aria-label={LABEL}
-        placeholder={LABEL}
+        aria-label={t('filters.search')}
+        placeholder={t('filters.search')}
         placeholderTextColor={muted}
         value={value}
         autoFocus={autoFocus}
@@ -47,7 +47,7 @@ export function SearchField({ value, autoFocus, onChange, onFocus }: Props): Rea
         style={[textStyleOf('body', 1.5), styles.input, { color: text }]}
       />
       {value !== '' && (
-        <IconButton icon="close" label="Clear search" onPress={() => onChange('')} />
+        <IconButton icon="close" label={t('filters.clearSearch')} onPress={() => onChange('')} />
       )}
     </View>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useWords } from '@/hooks/useWords';
 import { space } from '@/theme/layout';
 
 import { Button, IconButton } from './Button';
@@ -23,10 +24,13 @@ export function SelectionBar({
   onAction,
   onClear,
 }: Props): ReactElement {
+  const t = useWords();
   return (
     <View style={styles.bar}>
       <View style={styles.summary}>
-        {onClear && <IconButton icon="close" label="Clear selection" onPress={onClear} />}
+        {onClear && (
+          <IconButton icon="close" label={t('common.clearSelection')} onPress={onClear} />
+        )}
         <Text variant="strong" aria-live="polite" maxFontSizeMultiplier={1.5}>
           {summary}
         </Text>

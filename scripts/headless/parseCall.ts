@@ -17,6 +17,7 @@ import { CATEGORIES, SUGGESTIONS } from '@/types/storage';
 import { resolveFolder } from '../host/hostDisk';
 import { callerFolder } from '../lib/command';
 import { oneOf, protectedFolderOf, wholeNumber } from './optionValues';
+import { sourcesNamed } from './sourceNames';
 
 const READING_OPTIONS = ['depth', 'hidden', 'runs', 'state', 'protect'];
 const FILTER_OPTIONS = [
@@ -103,7 +104,7 @@ function queryOf(values: Values): ReadingCall['query'] {
   const filter: FileFilter = {
     category: ifGiven(values.category, given => oneOf('category', given, CATEGORIES)),
     type: ifGiven(values.type, given => oneOf('type', given, FILE_KINDS)),
-    source: values.source,
+    sourceAmong: ifGiven(values.source, sourcesNamed),
     suggestion: ifGiven(values.suggestion, given => oneOf('suggestion', given, SUGGESTIONS)),
     before: ifGiven(values['older-than'], given => ({
       ago: wholeNumber('older-than', given, 0, MAX_DAYS),

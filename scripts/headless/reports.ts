@@ -14,6 +14,7 @@ import { isKept, reasonsToKeep, reclaimableBytesOf } from '@/services/tools/dupl
 
 import type { HostApp } from '../host/hostDevice';
 import type { ReadingCall } from './parseCall';
+import { nameOfSource } from './sourceNames';
 
 // Each runs one command through the shipped services, and shapes its result for printing.
 
@@ -79,7 +80,7 @@ async function files(app: HostApp, { filter, sort, limit }: ReadingCall['query']
           modifiedAt,
           category: categoryOf(fileClass),
           type: fileClass.kind,
-          source: sourceOf(fileClass),
+          source: nameOfSource(sourceOf(fileClass)),
         };
       }
     ),

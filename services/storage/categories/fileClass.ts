@@ -3,6 +3,7 @@ import type { Category } from '@/types/storage';
 import type { FileKind } from './fileKinds';
 import type { FolderInfo } from './folderInfo';
 import { KINDS } from './kindTable';
+import type { Source } from './sources';
 import type { Visibility } from './visibility';
 
 /** All that the rules need to know of a file, apart from its size and time. */
@@ -21,12 +22,8 @@ export function categoryOf({ folderInfo, kind }: FileClass): Category {
 }
 
 /** The camera, screenshots, or the app whose folder the file is in. */
-export function sourceOf({ folderInfo }: FileClass): string | null {
+export function sourceOf({ folderInfo }: FileClass): Source | null {
   return folderInfo.source ?? folderInfo.app;
-}
-
-export function labelOf(kind: FileKind): string {
-  return KINDS[kind].label;
 }
 
 /** One inside an app's own folder may be a part of that app. */

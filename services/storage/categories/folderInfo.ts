@@ -1,6 +1,7 @@
 import { appNameOf } from './appNames';
 import { MESSENGER_NAMES, MESSENGERS_BY_FOLDER, MESSENGERS_BY_PACKAGE } from './messengers';
 import type { Origin } from './origins';
+import { CAMERA, SCREEN_RECORDINGS, SCREENSHOTS, type Source } from './sources';
 import {
   MESSENGERS_OWN_FOLDER,
   SCREEN_RECORDING_FOLDER,
@@ -36,7 +37,7 @@ export interface FolderInfo {
   /** The app whose folder under `Android` this is in. */
   app: string | null;
   /** What made the files here: the camera, a screen capture or a messenger. */
-  source: string | null;
+  source: Source | null;
   origin: Origin;
   inRecycleBin: boolean;
 }
@@ -49,9 +50,6 @@ export const ROOT_INFO: FolderInfo = {
   inRecycleBin: false,
 };
 
-const CAMERA = 'Camera';
-export const SCREENSHOTS = 'Screenshots';
-const SCREEN_RECORDINGS = 'Screen recordings';
 /** A hidden folder with one of these in its name is a recycle bin, and a scan always enters it. */
 export const BIN_WORDS = ['trash', 'recycle'] as const;
 
@@ -95,7 +93,7 @@ function areaIn({ area }: FolderInfo, name: string): Area {
 }
 
 /** The source whose own folder this is, if it is one. */
-function sourceAt({ area, app }: FolderInfo, name: string): string | undefined {
+function sourceAt({ area, app }: FolderInfo, name: string): Source | undefined {
   if (area === 'appPrivate' || area === 'appMedia')
     return app ? undefined : MESSENGERS_BY_PACKAGE.get(name);
   if (area === 'root' && name === 'dcim') return CAMERA;
@@ -108,7 +106,7 @@ function sourceAt({ area, app }: FolderInfo, name: string): string | undefined {
 function originIn(
   { area, origin }: FolderInfo,
   name: string,
-  newSource: string | undefined
+  newSource: Source | undefined
 ): Origin {
   if (newSource === CAMERA) return 'camera';
   if (newSource) return MESSENGER_NAMES.has(newSource) ? 'chat' : 'own';

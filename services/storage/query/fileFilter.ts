@@ -5,6 +5,7 @@ import {
   type FileClass,
 } from '@/services/storage/categories/fileClass';
 import type { FileKind } from '@/services/storage/categories/fileKinds';
+import type { Source } from '@/services/storage/categories/sources';
 import type { Category, Suggestion } from '@/types/storage';
 
 import type { AgeRange } from './age';
@@ -18,7 +19,9 @@ export interface FileFilter extends AgeRange {
   suggestion?: Suggestion;
   type?: FileKind;
   /** Null is the files that have none. */
-  source?: string | null;
+  source?: Source | null;
+  /** The files of any of these sources. */
+  sourceAmong?: Source[];
   /** Only the camera's files, or only the others. */
   fromCamera?: boolean;
   largerThan?: number;
@@ -39,13 +42,14 @@ export interface QueryContext {
 }
 
 export function acceptsClass(
-  { category, type, source, fromCamera }: FileFilter,
+  { category, type, source, sourceAmong, fromCamera }: FileFilter,
   fileClass: FileClass
 ): boolean {
   return (
     (category === undefined || categoryOf(fileClass) === category) &&
     (type === undefined || fileClass.kind === type) &&
     (source === undefined || sourceOf(fileClass) === source) &&
+    (sourceAmong === undefined || sourceAmong.some(one => one === sourceOf(fileClass))) &&
     (fromCamera === undefined || isFromCamera(fileClass) === fromCamera)
   );
 }

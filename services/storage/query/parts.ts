@@ -1,6 +1,7 @@
 import { eachInSteps, type Steps } from '@/services/platform/steps/steps';
 import { sourceOf, type FileClass } from '@/services/storage/categories/fileClass';
 import type { FileKind } from '@/services/storage/categories/fileKinds';
+import type { Source } from '@/services/storage/categories/sources';
 import type { Total } from '@/types/storage';
 
 import type { Matches } from './matches';
@@ -12,7 +13,7 @@ export interface Part<Value> extends Total {
 
 export interface Parts {
   types: Part<FileKind>[];
-  sources: Part<string | null>[];
+  sources: Part<Source | null>[];
 }
 
 /** What the matches are made of, each way largest first. */

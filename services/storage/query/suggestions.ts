@@ -5,7 +5,8 @@ import {
   isMedia,
   type FileClass,
 } from '@/services/storage/categories/fileClass';
-import { isFromMessenger, SCREENSHOTS } from '@/services/storage/categories/folderInfo';
+import { isFromMessenger } from '@/services/storage/categories/folderInfo';
+import { SCREENSHOTS } from '@/services/storage/categories/sources';
 import type { FileEntry, Suggestion } from '@/types/storage';
 
 import { monthsAgo, type Moment } from './age';

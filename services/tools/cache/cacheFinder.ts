@@ -94,7 +94,7 @@ export class CacheFinder extends Finder<CacheProgress, CacheItem[]> {
       path => (volumeHolding(volumes.mounted, path) ?? volumes.mounted[0]).id === this.volume.id
     );
     return [
-      ...own.map(path => ({ path, label: 'Storage Cleaner' })),
+      ...own.map((path): CacheLocation => ({ path, owner: { kind: 'thisApp' } })),
       ...byRule.filter(({ path }) => !own.some(folder => relativeTo(folder, path) !== null)),
     ];
   }

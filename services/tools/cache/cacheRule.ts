@@ -4,9 +4,15 @@ import { isInTrash, type FileClass } from '@/services/storage/categories/fileCla
 import { folderInfoOf } from '@/services/storage/categories/folderInfo';
 import { isStandardFolder } from '@/services/storage/categories/standardFolders';
 
+/** Whose cache a folder is. Thumbnails with no `folder` lie in the volume's root. */
+export type CacheOwner =
+  | { kind: 'thisApp' }
+  | { kind: 'otherApp'; name: string }
+  | { kind: 'thumbnails'; folder?: string };
+
 export interface CacheLocation {
   path: string;
-  label: string;
+  owner: CacheOwner;
 }
 
 /** The names of a folder's subfolders, hidden ones too. None for a folder that refuses. */
@@ -17,11 +23,11 @@ type NameTest = (lowerCaseName: string) => boolean;
 const isThumbnails: NameTest = name => name === '.thumbnails';
 
 /** Each pattern is one test per level, down from the volume's root. */
-const PATTERNS: { levels: NameTest[]; labelOf(names: string[]): string }[] = [
-  { levels: [isThumbnails], labelOf: () => 'Thumbnails' },
+const PATTERNS: { levels: NameTest[]; ownerOf(names: string[]): CacheOwner }[] = [
+  { levels: [isThumbnails], ownerOf: () => ({ kind: 'thumbnails' }) },
   {
     levels: [name => name !== 'android' && name[0] !== '.' && isStandardFolder(name), isThumbnails],
-    labelOf: ([folder]) => `${folder} thumbnails`,
+    ownerOf: ([folder]) => ({ kind: 'thumbnails', folder }),
   },
   {
     levels: [
@@ -30,7 +36,7 @@ const PATTERNS: { levels: NameTest[]; labelOf(names: string[]): string }[] = [
       () => true,
       name => name === 'cache' || name === '.cache',
     ],
-    labelOf: ([, , packageFolder]) => appNameOf(packageFolder),
+    ownerOf: ([, , packageFolder]) => ({ kind: 'otherApp', name: appNameOf(packageFolder) }),
   },
 ];
 
@@ -39,7 +45,7 @@ export async function findCacheLocations(
   list: ListSubfolders
 ): Promise<CacheLocation[]> {
   const locations: CacheLocation[] = [];
-  for (const { levels, labelOf } of PATTERNS) {
+  for (const { levels, ownerOf } of PATTERNS) {
     let matches: string[][] = [[]];
     for (const test of levels) {
       const deeper: string[][] = [];
@@ -52,7 +58,7 @@ export async function findCacheLocations(
       matches = deeper.filter(names => !folderInfoOf(names).inRecycleBin);
     }
     locations.push(
-      ...matches.map(names => ({ path: names.reduce(joinPath, root), label: labelOf(names) }))
+      ...matches.map(names => ({ path: names.reduce(joinPath, root), owner: ownerOf(names) }))
     );
   }
   return locations;

@@ -1,0 +1,37 @@
+/** Words that many screens share. */
+export const common = {
+  appName: 'Storage Cleaner',
+  internalStorage: 'Internal storage',
+  back: 'Back',
+  cancel: 'Cancel',
+  clear: 'Clear',
+  clearSelection: 'Clear selection',
+  close: 'Close',
+  dismiss: 'Dismiss',
+  open: 'Open',
+  removeSelected: 'Remove selected',
+  selectAll: 'Select all',
+  showAll: 'Show all {{total, number}}',
+  tryAgain: 'Try again',
+  size: 'Size',
+  protected: 'Protected',
+  keepOpen: 'Keep the app open, or Android may pause this.',
+  busy: 'Another removal is still running. Try again when it ends.',
+  inFolder: 'In {{folder}}',
+  progress: '{{done, number}} of {{total, number}}',
+  figure: '{{label}}: {{value}}',
+  files_one: '{{count, number}} file',
+  files_other: '{{count, number}} files',
+  folders_one: '{{count, number}} folder',
+  folders_other: '{{count, number}} folders',
+  items_one: '{{count, number}} item',
+  items_other: '{{count, number}} items',
+  // Between facts that each stand by themselves, such as a count and a size.
+  separators: {
+    comma: ', ',
+    dot: ' · ',
+    sentence: ' ',
+  },
+  // A failure's reason as a sentence of its own.
+  reasonAlone: '{{reason}}.',
+} as const;

@@ -1,0 +1,41 @@
+import { access } from './access';
+import { cache } from './cache';
+import { category } from './category';
+import { common } from './common';
+import { dashboard } from './dashboard';
+import { duplicates } from './duplicates';
+import { emptyFolders } from './emptyFolders';
+import { files } from './files';
+import { filters } from './filters';
+import { heatmap } from './heatmap';
+import { history } from './history';
+import { protection } from './protection';
+import { reasons } from './reasons';
+import { review } from './review';
+import { scan } from './scan';
+import { settings } from './settings';
+import { shell } from './shell';
+import { shred } from './shred';
+import { suggestions } from './suggestions';
+
+export const en = {
+  access,
+  cache,
+  category,
+  common,
+  dashboard,
+  duplicates,
+  emptyFolders,
+  files,
+  filters,
+  heatmap,
+  history,
+  protection,
+  reasons,
+  review,
+  scan,
+  settings,
+  shell,
+  shred,
+  suggestions,
+};

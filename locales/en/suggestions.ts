@@ -1,0 +1,63 @@
+/** Worth a look: each list's title, its chip, and what to know before deleting. */
+export const suggestions = {
+  title: 'Worth a look',
+  emptyTitle: 'All cleared',
+  emptyBody: 'Nothing is left to suggest.',
+  emptyListBody: 'None of these is left to suggest.',
+  together: 'Together {{size}}.',
+  overlap: 'The rows add up to {{size}} more, because some files are in more than one.',
+  leftOut:
+    'Nothing is ticked for you. Protected folders are left out. So are synced folders and backups, apart from older chat backups.',
+  camera: {
+    title: 'From your camera',
+    files_one: '{{count, number}} camera file',
+    files_other: '{{count, number}} camera files',
+    notCounted: 'These may be your only copies, so no total counts them.',
+    advice: 'These may be your only copies. Save any that you want somewhere else first.',
+  },
+  notNewest: 'Not the newest',
+  lists: {
+    installers: {
+      title: 'Installers',
+      rule: 'Installers',
+      advice:
+        'An installed app does not need its installer. Keep any that you could not get again.',
+    },
+    trash: {
+      title: 'Files in the trash',
+      rule: 'In the trash',
+      advice: 'These were put in the trash, and take up space until it is emptied.',
+    },
+    oldDownloads: {
+      title: 'Old downloads',
+      rule: 'Downloads',
+      advice: 'Keep any that you could not download again.',
+    },
+    largeVideos: {
+      title: 'Videos over 500 MB',
+      rule: 'Videos',
+      advice: "Your camera's videos are not in this list. Keep any that you could not get again.",
+    },
+    oldChatMedia: {
+      title: 'Old chat media',
+      rule: 'From messengers',
+      advice: 'A chat can no longer show what you delete here.',
+    },
+    oldScreenshots: {
+      title: 'Old screenshots',
+      rule: 'Screenshots',
+      advice: 'Look out for tickets, codes and receipts.',
+    },
+    oldChatBackups: {
+      title: 'Older chat backups',
+      rule: 'Chat backups',
+      advice:
+        'A later backup has replaced each of these. The current and newest ones are never listed.',
+    },
+    unfinishedDownloads: {
+      title: 'Unfinished downloads',
+      rule: 'Unfinished',
+      advice: 'A download cannot go on once its file is deleted.',
+    },
+  },
+} as const;

@@ -1,0 +1,53 @@
+import dayjs from 'dayjs';
+
+import { joinPath, relativeTo } from '@/services/platform/device/paths';
+import { volumeHolding } from '@/services/platform/volumes';
+import type { Total, Volume } from '@/types/storage';
+
+import { formatBytes, formatDateTime } from './format';
+import { t } from './i18n';
+
+type OptionalText = string | false | null | undefined;
+
+/** Only for facts that each stand by themselves, never for a sentence's parts. Skips empty ones. */
+export function joinFacts(facts: OptionalText[], separator: 'comma' | 'dot' = 'comma'): string {
+  return facts.filter(Boolean).join(t(`common.separators.${separator}`));
+}
+
+export function joinSentences(sentences: OptionalText[]): string {
+  return sentences.filter(Boolean).join(t('common.separators.sentence'));
+}
+
+export function formatTotal({ fileCount, bytes }: Total): string {
+  return joinFacts([t('common.files', { count: fileCount }), formatBytes(bytes)]);
+}
+
+/** From `limit` on, the next unit reads better. Years come last. */
+const AGE_UNITS = [
+  { unit: 'minute', limit: 45 },
+  { unit: 'hour', limit: 22 },
+  { unit: 'day', limit: 26 },
+  { unit: 'month', limit: 11 },
+] as const;
+
+export function formatAge(time: number, now: number): string {
+  // A time that lies ahead has no age: the clock has been set back since.
+  if (time - now > 60_000) return t('scan.onDate', { time: formatDateTime(time) });
+  if (now - time < 60_000) return t('scan.justNow');
+  const countIn = (unit: dayjs.QUnitType): number => Math.round(dayjs(now).diff(time, unit, true));
+  const unit = AGE_UNITS.find(step => countIn(step.unit) < step.limit)?.unit ?? 'year';
+  return t(`scan.ago.${unit}`, { count: countIn(unit) });
+}
+
+/** Android names a card or a drive itself. */
+export function volumeNameOf({ isPrimary, label }: Volume): string {
+  return isPrimary ? t('common.internalStorage') : label;
+}
+
+/** A path as its owner knows it: from the volume's root, after the name of a card or drive. */
+export function formatPath(path: string, volumes: Volume[]): string {
+  const volume = volumeHolding(volumes, path);
+  if (!volume) return path;
+  const relative = relativeTo(volume.root, path) ?? '';
+  return volume.isPrimary && relative !== '' ? relative : joinPath(volumeNameOf(volume), relative);
+}
