@@ -49,6 +49,29 @@ const ONE_GUARD = {
   message: 'Only services/operations/guard/ removes, renames or opens a file for writing.',
 };
 
+// eslint-plugin-i18next overlooks UPPER_CASE constants and default values, so these are our own.
+const PROSE = /\b[A-Z][a-z]|[A-Za-z][.,:]? | [A-Za-z]/;
+const ONE_WORD = /^[A-Za-z]+[.!?…]?$/;
+const READ_PROPS =
+  /^(title|label|body|message|lines|note|summary|eyebrow|placeholder|aria-label|accessibilityHint|\w+(Title|Label|Note))$/;
+const READ_PROP = `:matches(JSXAttribute[name.name=${READ_PROPS}], Property[key.name=${READ_PROPS}])`;
+const JSX_CHILD = ':matches(JSXElement, JSXFragment) > JSXExpressionContainer';
+const BRANCH = ':matches(ConditionalExpression, LogicalExpression, ArrayExpression)';
+const ONE_CATALOGUE = {
+  selector: [
+    'JSXText[value=/[A-Za-z]/]',
+    `Literal[raw=/^['"]/][value=${PROSE}]:not(.source)`,
+    `TemplateElement[value.cooked=${PROSE}]`,
+    // A single word in one case is taken for an id, unless it stands where a person reads it.
+    ...[READ_PROP, `${READ_PROP} > JSXExpressionContainer`, JSX_CHILD].flatMap(place =>
+      [place, `${place} > ${BRANCH}`, `${place} > ${BRANCH} > ${BRANCH}`].map(
+        parent => `${parent} > Literal[value=${ONE_WORD}]`
+      )
+    ),
+  ].join(', '),
+  message: 'Words come from the catalogue in locales/.',
+};
+
 function upward(layer) {
   const above = LAYERS.slice(0, LAYERS.indexOf(layer)).map(name => `@/${name}/*`);
   return { group: [...above, '../../*'], message: `Imports point down: ${LAYERS.join(', ')}.` };
@@ -86,7 +109,11 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
   {
-    files: ['{app,components,hooks,services}/**'],
+    files: ['{app,components,hooks}/**'],
+    rules: { 'no-restricted-syntax': ['error', ...SYNTAX_RULES, ONE_GUARD, ONE_CATALOGUE] },
+  },
+  {
+    files: ['services/**'],
     rules: { 'no-restricted-syntax': ['error', ...SYNTAX_RULES, ONE_GUARD] },
   },
   {
