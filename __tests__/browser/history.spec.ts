@@ -97,3 +97,14 @@ for (const name of ['عقد الإيجار 2024.pdf', `${'x'.repeat(240)}.pdf`])
     expect(x + width).toBeLessThan(page.viewportSize().width);
   });
 }
+
+test('a file that two shreds damaged counts once', async ({ app, folder }) => {
+  folder.write('a.pdf', 3e6);
+  folder.write('b.pdf', 3e6);
+  await app.open({ folder, path: '/shredder' });
+  for (const name of ['a.pdf', 'b.pdf', 'a.pdf', 'b.pdf']) await cancelShred(app, name);
+  await app.tap('History');
+  await expect(app.text('Partly overwritten')).toHaveCount(4);
+  await app.tap('Clear history');
+  await app.sees(/^History is the only record of 2 partly overwritten files/);
+});

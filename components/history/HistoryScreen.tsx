@@ -9,13 +9,11 @@ import { ListScreen } from '@/components/ui/Screen';
 import { isShred, useHistory, type HistoryEntry } from '@/hooks/useHistory';
 import { useWords } from '@/hooks/useWords';
 import { KEPT_JOBS } from '@/services/platform/records/collection';
-import { flagsDamage } from '@/services/tools/shred/shredHistory';
 
+import { countFilesLostWith } from './damagedFiles';
 import { HistoryRow } from './HistoryRow';
 
 const VIEWS = ['shreds', 'cleanups'] as const;
-
-const isFlagged = (entry: HistoryEntry): boolean => isShred(entry) && flagsDamage(entry);
 
 export function HistoryScreen(): ReactElement {
   const t = useWords();
@@ -26,8 +24,10 @@ export function HistoryScreen(): ReactElement {
   const [inQuestion, setInQuestion] = useState<HistoryEntry[] | null>(null);
   const entries: HistoryEntry[] = history[view];
 
+  const lostCountOf = (doomed: HistoryEntry[]): number =>
+    countFilesLostWith(doomed.filter(isShred), history.shreds);
   const request = (doomed: HistoryEntry[]): void =>
-    doomed.some(isFlagged) ? setInQuestion(doomed) : remove(doomed);
+    lostCountOf(doomed) > 0 ? setInQuestion(doomed) : remove(doomed);
   function answer(doomed: HistoryEntry[]): void {
     setInQuestion(null);
     closeRows();
@@ -36,10 +36,7 @@ export function HistoryScreen(): ReactElement {
 
   const question = inQuestion && (
     <>
-      <Banner
-        kind="error"
-        message={t('history.onlyRecord', { count: inQuestion.filter(isFlagged).length })}
-      />
+      <Banner kind="error" message={t('history.onlyRecord', { count: lostCountOf(inQuestion) })} />
       <ButtonRow>
         <Button grow kind="soft" title={t('common.cancel')} onPress={() => answer([])} />
         <Button
