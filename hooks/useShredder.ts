@@ -67,7 +67,10 @@ export function useShredNotice(): void {
   const isOnItsScreen = usePathname() === '/shredder';
   useEffect(
     () =>
-      services.shredder.task.state.subscribe(({ result }) => {
+      services.shredder.task.state.subscribe(({ result, progress }, before) => {
+        // Beside a new shred, an earlier one's notice would seem to speak of it.
+        if (progress && !before.progress)
+          ENDINGS.forEach(status => services.notices.dismiss(t(`shred.endings.${status}`)));
         const ending = ENDINGS.find(status => status === result?.status);
         if (!ending || isOnItsScreen) return;
         services.notices.post(t(`shred.endings.${ending}`));

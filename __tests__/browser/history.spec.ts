@@ -68,11 +68,12 @@ test('with a full store, a setting far down the screen warns in view', async ({ 
   await expect(app.text(/^That setting could not be saved/)).toBeInViewport({ ratio: 1 });
 });
 
-test('a shred that ends while its screen is closed says so where the user is', async ({
+test('a shred that ends while its screen is closed says so, until the next one starts', async ({
   app,
   folder,
 }) => {
   folder.write('a.pdf', 3e6);
+  folder.write('b.pdf', 3e6);
   await app.open({ folder });
   const release = app.holdDisk(method => method === 'writeAt');
   await app.tap('Shredder');
@@ -83,6 +84,14 @@ test('a shred that ends while its screen is closed says so where the user is', a
   await app.sees('Shredding a file');
   release();
   await app.sees('The shred is done.');
+
+  app.holdDisk(method => method === 'writeAt');
+  await app.tap('Storage', 'tab');
+  await app.tap('Shredder');
+  await app.chooseToShred('b.pdf');
+  await app.startShred('7 passes');
+  await app.sees('Pass 1/7');
+  await expect(app.text('The shred is done.')).toHaveCount(0);
 });
 
 for (const name of ['عقد الإيجار 2024.pdf', `${'x'.repeat(240)}.pdf`]) {
