@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { useWords } from '@/hooks/useWords';
 import type { ShredTarget } from '@/services/operations/guard/shreddedFile';
@@ -57,6 +58,11 @@ export function useShredder(): ShredderControls {
 
 export function useShredProgress(): ShredJob | null {
   return useProgress(services.shredder.task);
+}
+
+/** The file that is being shredded. It does not draw again as the progress moves. */
+export function useShreddedPath(): string | undefined {
+  return useStore(services.shredder.task.state, ({ progress }) => progress?.originalPath);
 }
 
 const ENDINGS = ['done', 'cancelled', 'failed'] as const;

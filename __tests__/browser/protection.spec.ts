@@ -83,3 +83,23 @@ test('lost folders are named on the dashboard, in Review and in Settings until e
   await app.returnToForeground();
   await expect(app.text(/cannot be found/)).toHaveCount(0);
 });
+
+test('protecting a folder in mid-shred says that the file still goes', async ({ app, folder }) => {
+  folder.write('Work/a.pdf', 3e6);
+  folder.write('Work/b.pdf', 2e6);
+  await app.open({ folder });
+  await app.scan();
+  const release = app.holdDisk(method => method === 'writeAt');
+  await app.tap('Shredder');
+  await app.chooseToShred('Work/', 'a.pdf');
+  await app.startShred('1 pass');
+  await app.sees('Pass 1/1');
+  for (const name of ['Back', /^Documents,/, /^b\.pdf/, 'Open folder', 'Protect this folder'])
+    await app.tap(name);
+  const [warning, promise] = [/^The shred of a\.pdf began before/, /nothing here can be removed/];
+  await app.sees(warning);
+  await expect(app.text(promise)).toHaveCount(0);
+  release();
+  await app.sees('The shred is done.', promise);
+  await expect(app.text(warning)).toHaveCount(0);
+});

@@ -4,6 +4,7 @@ import { PROTECTED_ICON } from '@/components/icons';
 import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/Button';
 import { useProtection, useProtectorOf } from '@/hooks/useProtection';
+import { useShreddedPath } from '@/hooks/useShredder';
 import { useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
 import { quoteName } from '@/locales/format';
@@ -29,14 +30,17 @@ export function ProtectButton({ path }: { path: string }): ReactElement | null {
 export function ProtectionNote({ path }: { path: string }): ReactElement {
   const t = useWords();
   const { volume } = useVolume();
-  const protector = useProtectorOf()(path);
+  const protectorOf = useProtectorOf();
+  const protector = protectorOf(path);
+  const shreddedPath = useShreddedPath();
+  const isLosingAFile = shreddedPath !== undefined && protectorOf(shreddedPath) !== undefined;
   const isItself = protector && foldCase(joinPath(volume.root, protector.path)) === foldCase(path);
   const message = isItself
     ? t('protection.thisFolder')
     : t('protection.folderAbove', { name: quoteName(protector?.path || volumeNameOf(volume)) });
   return (
     <>
-      <Banner kind="success" message={protector && message} />
+      <Banner kind="success" message={protector && !isLosingAFile && message} />
       <ProtectionProblem />
     </>
   );

@@ -6,6 +6,7 @@ import { useProtection } from '@/hooks/useProtection';
 import { useWords } from '@/hooks/useWords';
 
 import { LostFolders } from './LostFolders';
+import { ShredInProtectedFolder } from './ShredInProtectedFolder';
 
 /** Shows wherever a folder is protected, and wherever a removal is confirmed. */
 export function ProtectionProblem(): ReactElement {
@@ -20,6 +21,7 @@ export function ProtectionProblem(): ReactElement {
           <Button grow kind="softDanger" title={t('protection.startAgain')} onPress={startAgain} />
         </ButtonRow>
       )}
+      <ShredInProtectedFolder />
       <LostFolders />
     </>
   );

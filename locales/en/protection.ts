@@ -3,6 +3,8 @@ export const protection = {
   protect: 'Protect this folder',
   thisFolder: 'This folder is protected, so nothing here can be removed. Undo that in Settings.',
   folderAbove: '{{name}} is protected, so nothing here can be removed. Undo that in Settings.',
+  tooLateForShred:
+    'The shred of {{name}} began before you protected its folder, so that file is still being destroyed. The rest of the folder is protected.',
   lost: 'The protected folder {{name}} cannot be found on {{volume}}.',
   severalLost_one:
     '{{count, number}} protected folder cannot be found. The first is {{name}} on {{volume}}.',
