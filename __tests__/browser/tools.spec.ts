@@ -37,7 +37,7 @@ test('a tool’s own Scan button looks at storage afresh', async ({ app, folder 
   await expect(app.control('New', 'checkbox')).not.toBeChecked();
 });
 
-test('the heatmap tells of a held tile, goes back up, and opens the list', async ({
+test('the heatmap tells of a held tile, goes back up, and opens its list', async ({
   app,
   folder,
 }) => {
@@ -48,10 +48,12 @@ test('the heatmap tells of a held tile, goes back up, and opens the list', async
   await app.control('Inner, 30 MB').click({ delay: 1200 });
   await app.sees('Big/Inner', '30 MB, 1 item');
   await app.tap('Open in list');
-  await app.sees('2 files, 50 MB');
+  await app.sees('1 file, 30 MB', 'a.mp4');
   await app.tap('Back');
   await app.tap('Back');
   await expect(app.control('Big, 50 MB')).toBeVisible();
+  await app.tap('Open in list');
+  await app.sees('2 files, 50 MB');
 });
 
 test('a folder of 50,000 entries draws only the rows in view', async ({ app, page }) => {
@@ -97,4 +99,17 @@ test.describe(() => {
       )
     ).toEqual([]);
   });
+});
+
+test('a held tile keeps its details when the scan behind it ends', async ({ app, folder }) => {
+  folder.write('Big/a.mp4', 30e6);
+  await app.open({ folder });
+  await app.scan();
+  folder.write('Big/b.mp4', 20e6);
+  const release = app.holdDisk(method => method === 'nextBatch');
+  await app.tap('Heatmap');
+  await app.control('Big, 30 MB').click({ delay: 1200 });
+  await app.sees('30 MB, 1 item');
+  release();
+  await app.sees('50 MB, 2 items');
 });

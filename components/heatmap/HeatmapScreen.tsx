@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 
 import { Breadcrumb } from '@/components/folders/Breadcrumb';
 import { TOOL_ICONS } from '@/components/icons';
@@ -13,11 +13,17 @@ import { useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
 import { isFolder } from '@/services/storage/fileIndex/folderNode';
 import { listFolder } from '@/services/storage/query/listFolder';
-import { MOST_TILES, type HeatmapTile } from '@/services/tools/heatmap/heatmapLevel';
+import { layOutLevel, MOST_TILES, type HeatmapTile } from '@/services/tools/heatmap/heatmapLevel';
 
 import { HeatLegend } from './HeatLegend';
 import { MapCaption } from './MapCaption';
 import { Treemap } from './Treemap';
+
+/** Names a tile in any scan's map. The one for all that is too small has no path. */
+interface HeldTile {
+  folder: string;
+  path: string | undefined;
+}
 
 export function HeatmapScreen(): ReactElement {
   const t = useWords();
@@ -28,10 +34,18 @@ export function HeatmapScreen(): ReactElement {
   const { start } = useScan();
   // The saved scan shows at once, and a new one runs behind it.
   useEffect(() => start(), [start]);
-  const [inspected, setInspected] = useState<{ tile: HeatmapTile; within: typeof listing } | null>(
-    null
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const tiles = useMemo(
+    () => (listing && width > 0 && height > 0 ? layOutLevel(listing, width, height) : []),
+    [listing, width, height]
   );
-  const inspect = (tile: HeatmapTile): void => setInspected({ tile, within: listing });
+  const [held, setHeld] = useState<HeldTile | null>(null);
+  if (held && held.folder !== trail.path) setHeld(null);
+  const inspect = ({ child }: HeatmapTile): void =>
+    setHeld({ folder: trail.path, path: child?.path });
+  const inspected = held ? tiles.find(({ child }) => child?.path === held.path) : undefined;
+  const listedPath =
+    inspected?.child && isFolder(inspected.child) ? inspected.child.path : trail.path;
 
   function open(tile: HeatmapTile): void {
     if (!tile.child) openFolderList(trail.path);
@@ -41,12 +55,12 @@ export function HeatmapScreen(): ReactElement {
 
   const footer = listing && (
     <>
-      <MapCaption tile={inspected?.within === listing ? inspected.tile : undefined} />
+      <MapCaption tile={inspected} />
       <Button
         kind="soft"
         icon="list"
         title={t('heatmap.openInList')}
-        onPress={() => openFolderList(trail.path)}
+        onPress={() => openFolderList(listedPath)}
       />
     </>
   );
@@ -62,7 +76,7 @@ export function HeatmapScreen(): ReactElement {
       {listing !== undefined && <Breadcrumb trail={trail} />}
       {listing && listing.folder.sizeBytes > 0 ? (
         <>
-          <Treemap listing={listing} onPress={open} onLongPress={inspect} />
+          <Treemap tiles={tiles} onResize={setSize} onPress={open} onLongPress={inspect} />
           <HeatLegend />
         </>
       ) : (

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { useMemo, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Tappable } from '@/components/ui/Tappable';
@@ -11,8 +11,7 @@ import { formatBytes } from '@/locales/format';
 import { joinFacts } from '@/locales/phrases';
 import { nameOf } from '@/services/platform/device/paths';
 import { originalNameOf } from '@/services/storage/categories/visibility';
-import type { FolderListing } from '@/services/storage/query/listFolder';
-import { layOutLevel, type HeatmapTile } from '@/services/tools/heatmap/heatmapLevel';
+import type { HeatmapTile } from '@/services/tools/heatmap/heatmapLevel';
 import { space } from '@/theme/layout';
 
 const LARGEST_LABEL_SCALE = 1.3;
@@ -23,7 +22,8 @@ const SIZE_LENGTH = 58;
 const LINE_HEIGHT = 17;
 
 interface Props {
-  listing: FolderListing;
+  tiles: HeatmapTile[];
+  onResize(size: { width: number; height: number }): void;
   onPress(tile: HeatmapTile): void;
   onLongPress(tile: HeatmapTile): void;
 }
@@ -70,20 +70,15 @@ function TileLabel({ tile, ink }: { tile: HeatmapTile; ink: string }): ReactElem
   );
 }
 
-export function Treemap({ listing, onPress, onLongPress }: Props): ReactElement {
+export function Treemap({ tiles, onResize, onPress, onLongPress }: Props): ReactElement {
   const t = useWords();
   const { heat, background } = usePalette();
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const tiles = useMemo(
-    () => (width > 0 && height > 0 ? layOutLevel(listing, width, height) : []),
-    [listing, width, height]
-  );
 
   return (
     <View
       testID="treemap"
       style={styles.map}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      onLayout={({ nativeEvent }) => onResize(nativeEvent.layout)}
     >
       {tiles.map(tile => (
         <Tappable
