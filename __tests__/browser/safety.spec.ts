@@ -87,3 +87,20 @@ test('a list of protected folders that cannot be read holds Confirm back', async
   await page.getByRole('dialog').getByRole('button', { name: 'Start a new list' }).click();
   await app.confirm({ Removed: '1' });
 });
+
+test('one line says why camera photos and their downloads free nothing', async ({
+  app,
+  folder,
+}) => {
+  for (let i = 1; i <= 40; i++)
+    writeCopies(folder, String(i).padEnd(1000), `DCIM/Camera/${i}.jpg`, `Download/${i}.jpg`);
+  await app.open({ folder, path: '/duplicates' });
+  await app.tap('Scan');
+  const note = app.text(
+    'In 40 groups the spare copy is also the newest, so it stays. “Only the original” frees 40 kB from them.'
+  );
+  await expect(note).toBeInViewport({ ratio: 1 });
+  await app.tap('Only the original, frees 40 kB', 'radio');
+  await app.sees('40 copies, 40 kB');
+  await expect(note).toHaveCount(0);
+});

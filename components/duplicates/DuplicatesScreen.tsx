@@ -20,6 +20,7 @@ import { KEEP_RULES, reclaimableBytesOf } from '@/services/tools/duplicates/grou
 import { DuplicateProgressCard } from './DuplicateProgressCard';
 import { DuplicateSelectionBar } from './DuplicateSelectionBar';
 import { GroupRow } from './GroupRow';
+import { KeptAsNewestNote } from './KeptAsNewestNote';
 
 export function DuplicatesScreen(): ReactElement {
   const t = useWords();
@@ -92,6 +93,7 @@ export function DuplicatesScreen(): ReactElement {
             value={keepRule}
             onChange={setKeepRule}
           />
+          {keepRule === 'newest' && <KeptAsNewestNote groups={selected} />}
           <Footnote>
             {joinSentences([
               t('duplicates.groups', { count: groups.length }),

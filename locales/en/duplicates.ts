@@ -21,6 +21,10 @@ export const duplicates = {
     original: 'Only the original',
   },
   frees: 'frees {{size}}',
+  keptAsNewest_one:
+    'In {{count, number}} group the spare copy is also the newest, so it stays. “{{choice}}” frees {{size}} from it.',
+  keptAsNewest_other:
+    'In {{count, number}} groups the spare copy is also the newest, so it stays. “{{choice}}” frees {{size}} from them.',
   groups_one: '{{count, number}} group.',
   groups_other: '{{count, number}} groups.',
   howChosen:
