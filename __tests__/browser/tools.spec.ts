@@ -113,3 +113,23 @@ test('a held tile keeps its details when the scan behind it ends', async ({ app,
   release();
   await app.sees('50 MB, 2 items');
 });
+
+test('Duplicates gives its result’s volume and age after a later scan', async ({
+  app,
+  page,
+  folder,
+}) => {
+  for (const name of ['Download/a.pdf', 'Download/b.pdf']) folder.write(name, 'twin');
+  await page.clock.install();
+  await app.open({ folder });
+  await app.tap('Duplicates');
+  await app.tap('Scan');
+  await app.sees('Searched Internal storage just now.');
+  await app.tap('Back');
+  await page.clock.fastForward('02:00:00');
+  await app.scan();
+  await app.tap('Duplicates');
+  await app.sees('Searched Internal storage 2 hours ago. Scan again to include what is new.');
+  await app.tap('Scan again');
+  await app.sees('Searched Internal storage just now.');
+});

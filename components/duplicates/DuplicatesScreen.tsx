@@ -21,6 +21,7 @@ import { DuplicateProgressCard } from './DuplicateProgressCard';
 import { DuplicateSelectionBar } from './DuplicateSelectionBar';
 import { GroupRow } from './GroupRow';
 import { KeptAsNewestNote } from './KeptAsNewestNote';
+import { ResultAge } from './ResultAge';
 
 export function DuplicatesScreen(): ReactElement {
   const t = useWords();
@@ -65,6 +66,7 @@ export function DuplicatesScreen(): ReactElement {
       <ReadOnlyNote />
       <DuplicateProgressCard />
       <Banner kind="error" message={search.error} />
+      {result && <ResultAge searched={result.scan} />}
       {result && <IncompleteScanNote scan={result.scan} />}
       {!result && !search.isRunning && (
         <EmptyState

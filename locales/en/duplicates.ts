@@ -12,6 +12,8 @@ export const duplicates = {
   },
   progress_one: '{{done, number}} of {{count, number}} file',
   progress_other: '{{done, number}} of {{count, number}} files',
+  searched: 'Searched {{volume}} {{age}}.',
+  behindScan: 'Scan again to include what is new.',
   skipped_one: 'Skipped {{count, number}} file that could not be read or had changed.',
   skipped_other: 'Skipped {{count, number}} files that could not be read or had changed.',
   keep: 'Keep',
