@@ -80,6 +80,11 @@ test('on Android 10 a card says that it is read only, and nothing can be ticked'
   });
   await app.tap('SD card', 'radio');
   await app.scan();
+  await offersNothing('Worth a look');
+  await expect(app.text(/B worth a look$/)).toHaveCount(0);
+  await app.tap('Look at the suggestions');
+  await offersNothing(/^Together/);
+  await app.tap('Back');
   await app.tap(/^Media,/);
   await app.tap(/^Holiday/);
   await offersNothing('Open folder');

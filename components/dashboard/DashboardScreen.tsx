@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { LockedState } from '@/components/access/RequireAccess';
 import { ProtectionProblem } from '@/components/protection/ProtectionProblem';
+import { ReadOnlyNote } from '@/components/protection/ReadOnlyNote';
 import { ScanActivity } from '@/components/scan/ScanStatus';
 import { ScrollingContent } from '@/components/ui/Screen';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
@@ -26,6 +27,7 @@ export function DashboardScreen(): ReactElement {
         <ProtectionProblem />
         <CapacityCard />
         <ScanActivity />
+        {isGranted && <ReadOnlyNote />}
         {isGranted && <WorthALookRow />}
         {isGranted ? (
           <CategoryRows />

@@ -7,6 +7,7 @@ import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { useSuggestionTotals } from '@/hooks/useFileList';
 import { useTextRoom } from '@/hooks/useTextRoom';
+import { useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
 import { formatBytes } from '@/locales/format';
 import { space } from '@/theme/layout';
@@ -15,6 +16,7 @@ export function WorthALookRow(): ReactElement | null {
   const t = useWords();
   const totals = useSuggestionTotals();
   const { isCramped } = useTextRoom();
+  const { isReadOnly } = useVolume().volume;
   if (!totals || totals.lists.length === 0) return null;
   const { bytes, fileCount } = totals.overall;
   const pill = (
@@ -30,7 +32,7 @@ export function WorthALookRow(): ReactElement | null {
       <Row
         icon={{ icon: 'bulb-outline', tone: 'amber' }}
         title={
-          fileCount > 0
+          fileCount > 0 && !isReadOnly
             ? t('dashboard.worthALook', { size: formatBytes(bytes) })
             : t('suggestions.title')
         }

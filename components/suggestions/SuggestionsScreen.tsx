@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 
 import { ALL_CLEAR_ICON } from '@/components/icons';
+import { ReadOnlyNote } from '@/components/protection/ReadOnlyNote';
 import { RescanButton, ScanStatus } from '@/components/scan/ScanStatus';
 import { Footnote, Section } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -29,6 +30,7 @@ export function SuggestionsScreen(): ReactElement {
   return (
     <Screen title={t('suggestions.title')} action={<RescanButton />}>
       <ScanStatus />
+      <ReadOnlyNote />
       {totals?.lists.length === 0 && (
         <EmptyState
           icon={ALL_CLEAR_ICON}
