@@ -30,6 +30,21 @@ export function useLeaveScreensWithVolume(): void {
   );
 }
 
+/** A search that failed for a pulled card must not go on saying so once the card is back. */
+export function useForgetFailuresOnReturn(): void {
+  useEffect(
+    () =>
+      services.volumes.state.subscribe((now, before) => {
+        for (const volume of now.mounted) {
+          if (before.mounted.some(({ id }) => id === volume.id)) continue;
+          const { scanner, duplicates, emptyFolders, cache } = services.toolsFor(volume);
+          for (const { task } of [scanner, duplicates, emptyFolders, cache]) task.reset();
+        }
+      }),
+    []
+  );
+}
+
 export function usePathFormat(): (path: string) => string {
   const mounted = useStore(services.volumes.state, state => state.mounted);
   return useCallback(path => formatPath(path, mounted), [mounted]);

@@ -73,7 +73,7 @@ test('Other says what was left out, and one tap scans it', async ({ app, folder 
   await app.sees("Android's storage settings open");
 });
 
-test('an SD card has its own figures, and pulling it in mid-scan says so', async ({
+test('an SD card has its own figures, and pulling it in mid-scan says so until it is back', async ({
   app,
   page,
 }) => {
@@ -89,11 +89,17 @@ test('an SD card has its own figures, and pulling it in mid-scan says so', async
     const { tree, volumes } = window.samplePhone;
     const find = tree.find.bind(tree);
     // The walk looks its root up first.
-    tree.find = path => (path === volumes[1]?.root && volumes.pop(), find(path));
+    tree.find = path => (path === volumes[1]?.root && (window.card ??= volumes.pop()), find(path));
   });
   await app.tap('Scan now');
   await app.sees('SD card was removed.', /^Scanned 18,\d+ files/);
   await app.seesFigures({ Total: '118 GB' });
+
+  await page.evaluate(() => window.samplePhone.volumes.push(window.card));
+  await app.returnToForeground();
+  await app.tap('SD card', 'radio');
+  await app.seesFigures({ Total: '63.8 GB' });
+  await expect(app.text(/was removed/)).toHaveCount(0);
 });
 
 test('settings survive a restart and apply to the next run', async ({ app, page }) => {

@@ -6,7 +6,7 @@ import { useAccess } from '@/hooks/useAccess';
 import { usePalette } from '@/hooks/usePalette';
 import { closeSheet } from '@/hooks/useReview';
 import { useShredNotice } from '@/hooks/useShredder';
-import { useLeaveScreensWithVolume } from '@/hooks/useVolume';
+import { useForgetFailuresOnReturn, useLeaveScreensWithVolume } from '@/hooks/useVolume';
 
 const ROUTES_PAST_THE_GATE = [
   '(tabs)',
@@ -32,6 +32,7 @@ export function AppStack(): ReactElement {
   }, [isGranted]);
 
   useLeaveScreensWithVolume();
+  useForgetFailuresOnReturn();
   useShredNotice();
 
   return (
