@@ -118,3 +118,31 @@ test('settings survive a restart and apply to the next run', async ({ app, page 
   await expect(app.control('7 passes', 'radio')).toBeChecked();
   await expect(app.control('Shred file')).toBeDisabled();
 });
+
+for (const [width, height, fontScale] of [
+  [390, 844, 2],
+  [320, 640, 2],
+  [760, 360, 2],
+  [760, 360, 1],
+  [320, 640, 1],
+  [390, 844, 1.3],
+]) {
+  test(`Scan now shows its progress and Cancel at ${width} by ${height}, text at ${fontScale}`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await page.clock.install();
+    await app.open({ path: `/?fontScale=${fontScale}` });
+    await app.sees('Not scanned yet');
+    // The sample phone lists folders on a timer, so this holds the scan.
+    await page.clock.pauseAt(Date.now() + 60_000);
+    await app.tap('Scan now');
+    for (const part of [
+      app.text('Scanning'),
+      app.text(/ files, .* folders?$/),
+      app.control('Cancel'),
+    ])
+      await expect(part).toBeInViewport({ ratio: 1 });
+  });
+}

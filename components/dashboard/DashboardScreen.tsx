@@ -5,13 +5,14 @@ import { ProtectionProblem } from '@/components/protection/ProtectionProblem';
 import { ReadOnlyNote } from '@/components/protection/ReadOnlyNote';
 import { ScanActivity } from '@/components/scan/ScanStatus';
 import { ScrollingContent } from '@/components/ui/Screen';
-import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { useAccess } from '@/hooks/useAccess';
+import { useTextRoom } from '@/hooks/useTextRoom';
 import { useWords } from '@/hooks/useWords';
 
 import { CapacityCard } from './CapacityCard';
 import { CategoryRows } from './CategoryRows';
 import { ChangesSection } from './ChangesSection';
+import { DashboardFrame } from './DashboardFrame';
 import { DashboardHeader } from './DashboardHeader';
 import { ToolTiles } from './ToolTiles';
 import { WorthALookRow } from './WorthALookRow';
@@ -19,14 +20,17 @@ import { WorthALookRow } from './WorthALookRow';
 /** Each part subscribes for itself, so that a scan draws only what it changes. */
 export function DashboardScreen(): ReactElement {
   const t = useWords();
+
   const { isGranted } = useAccess();
+  const { isShort, isCramped } = useTextRoom();
+  const pinsScan = isShort || isCramped;
   return (
-    <ScreenFrame isTab title={t('shell.tabs.index')}>
+    <DashboardFrame pinsScan={pinsScan}>
       <ScrollingContent>
         <DashboardHeader />
         <ProtectionProblem />
         <CapacityCard />
-        <ScanActivity />
+        {!pinsScan && <ScanActivity />}
         {isGranted && <ReadOnlyNote />}
         {isGranted && <WorthALookRow />}
         {isGranted ? (
@@ -37,6 +41,6 @@ export function DashboardScreen(): ReactElement {
         <ToolTiles />
         {isGranted && <ChangesSection />}
       </ScrollingContent>
-    </ScreenFrame>
+    </DashboardFrame>
   );
 }
