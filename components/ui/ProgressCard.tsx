@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
+import { useTextRoom } from '@/hooks/useTextRoom';
 import { useWords } from '@/hooks/useWords';
 import { space } from '@/theme/layout';
 
@@ -9,6 +10,9 @@ import { Bar } from './Bar';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Text } from './Text';
+
+/** With less room than this for the words, Cancel moves below them. */
+const WORDS_WIDTH = 140;
 
 interface Props {
   title: string;
@@ -23,11 +27,12 @@ interface Props {
 export function ProgressCard({ title, lines = [], share, onCancel, isBrief }: Props): ReactElement {
   const t = useWords();
   const { green } = usePalette().tones;
+  const { fontScale } = useTextRoom();
   return (
     <Card>
       <View style={styles.top}>
         {share === undefined && <ActivityIndicator aria-label={title} color={green.ink} />}
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis: WORDS_WIDTH * Math.min(fontScale, 1.5) }]}>
           <Text variant="strong">{title}</Text>
           {lines.map((line, position) => (
             <Text key={position} variant="caption" numberOfLines={1} ellipsizeMode="middle">
@@ -57,5 +62,5 @@ export function ProgressCard({ title, lines = [], share, onCancel, isBrief }: Pr
 
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.medium },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });
