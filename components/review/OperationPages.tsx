@@ -83,7 +83,10 @@ export function ResultPage({ summary }: { summary: OperationResult }): ReactElem
       <Banner
         message={
           stoppedBy &&
-          t('review.result.untried', { reason: whyStopped(stoppedBy), count: untriedCount })
+          t(stoppedBy === 'OUTCOME_UNKNOWN' ? 'common.reasonAlone' : 'review.result.untried', {
+            reason: whyStopped(stoppedBy),
+            count: untriedCount,
+          })
         }
       />
       {!stoppedBy && failures.length + stayedFolders.length === 0 && (

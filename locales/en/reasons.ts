@@ -9,6 +9,8 @@ export const reasons = {
   LINKED: 'A folder on its path is now a link to somewhere else',
   CHANGED: 'changed since scan',
   NO_SPACE: 'The storage is full',
+  NAME_TAKEN: 'Another file has that name',
+  NAME_TOO_LONG: 'Its name is too long for this',
   GARBLED_NAME: 'Its name is not valid text, so it cannot be told from other files',
   CANCELLED: 'Cancelled',
   IO: 'The storage reported an error',
@@ -31,5 +33,7 @@ export const reasons = {
   APP_CLOSED: 'The app was closed before it finished',
   APP_CLOSED_WHILE_DELETING: 'The app was closed after the last pass',
   STILL_THERE: 'The file is still there after deleting',
+  OUTCOME_UNKNOWN:
+    'The storage stopped answering, so it is not known what became of some files. Scan again',
   UNEXPECTED: 'Something went wrong in the app',
 } as const satisfies Record<ReasonCode, string>;
