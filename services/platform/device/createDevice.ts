@@ -51,7 +51,6 @@ export function createDevice(natives: Natives): Device {
         .map(volume => ({
           ...volume,
           id: volume.isPrimary ? 'primary' : (volume.uuid ?? volume.root),
-          label: volume.isPrimary ? 'Internal storage' : volume.label,
           isReadOnly: !volume.isPrimary && !usesAllFilesAccess,
         }))
         .sort((a, b) => Number(b.isPrimary) - Number(a.isPrimary));
