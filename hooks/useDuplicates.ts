@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
+import { reasonAlone } from '@/locales/phrases';
+import type { ReasonCode } from '@/services/platform/errors/reasons';
 import type { DuplicateResult, DuplicateState } from '@/services/tools/duplicates/duplicateFinder';
 import type { DuplicateProgress } from '@/services/tools/duplicates/duplicateSearch';
 import { duplicateSelection } from '@/services/tools/duplicates/duplicateSelection';
@@ -22,12 +24,13 @@ export interface DuplicateChoices extends DuplicateState {
 export function useDuplicates(): DuplicateChoices {
   const { duplicates } = useVolume();
   const { mutate, data: refusal = null } = useMutation({
-    mutationFn: async ({ choice, path }: { choice: Promise<string | null>; path?: string }) => {
-      const message = await choice;
-      return message === null ? null : { message, path };
+    mutationFn: async ({ choice, path }: { choice: Promise<ReasonCode | null>; path?: string }) => {
+      const reason = await choice;
+      return reason && { message: reasonAlone(reason), path };
     },
   });
-  const report = (choice: Promise<string | null>, path?: string): void => mutate({ choice, path });
+  const report = (choice: Promise<ReasonCode | null>, path?: string): void =>
+    mutate({ choice, path });
   return {
     ...useStore(duplicates.state),
     refusal,

@@ -3,7 +3,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
-import { reasonOf } from '@/services/platform/errors/reasons';
+import { reasonOf } from '@/locales/phrases';
 import type { CleanupJob, ShredJob } from '@/services/platform/records/schemas';
 
 import { services } from './appServices';

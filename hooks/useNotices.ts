@@ -1,10 +1,15 @@
 import { useStore } from 'zustand';
 
 import { services } from './appServices';
+import { useWords } from './useWords';
 
-export function useNotices(): { messages: string[]; dismiss(message: string): void } {
-  return {
-    ...useStore(services.notices.state),
-    dismiss: message => services.notices.dismiss(message),
-  };
+export function useLatestNotice(): { message: string; dismiss(): void } | undefined {
+  const t = useWords();
+  const notice = useStore(services.notices.state, ({ notices }) => notices.at(-1));
+  return (
+    notice && {
+      message: t(`notices.${notice.id}`, { volume: notice.volume ?? '' }),
+      dismiss: () => services.notices.dismiss(notice.id, notice.volume),
+    }
+  );
 }

@@ -3,9 +3,9 @@ import { usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useWords } from '@/hooks/useWords';
+import { reasonOf } from '@/locales/phrases';
 import type { ShredTarget } from '@/services/operations/guard/shreddedFile';
-import { reasonOf } from '@/services/platform/errors/reasons';
+import type { NoticeId } from '@/services/platform/notices';
 import type { ShredJob } from '@/services/platform/records/schemas';
 import type { ShredOrder } from '@/services/tools/shred/shredder';
 
@@ -65,23 +65,25 @@ export function useShreddedPath(): string | undefined {
   return useStore(services.shredder.task.state, ({ progress }) => progress?.originalPath);
 }
 
-const ENDINGS = ['done', 'cancelled', 'failed'] as const;
+const ENDINGS = new Map<ShredJob['status'] | undefined, NoticeId>([
+  ['done', 'shredDone'],
+  ['cancelled', 'shredCancelled'],
+  ['failed', 'shredFailed'],
+]);
 
 /** Says how a shred ended, wherever the user has gone meanwhile. */
 export function useShredNotice(): void {
-  const t = useWords();
   const isOnItsScreen = usePathname() === '/shredder';
   useEffect(
     () =>
       services.shredder.task.state.subscribe(({ result, progress }, before) => {
         // Beside a new shred, an earlier one's notice would seem to speak of it.
-        if (progress && !before.progress)
-          ENDINGS.forEach(status => services.notices.dismiss(t(`shred.endings.${status}`)));
-        const ending = ENDINGS.find(status => status === result?.status);
+        if (progress && !before.progress) ENDINGS.forEach(id => services.notices.dismiss(id));
+        const ending = ENDINGS.get(result?.status);
         if (!ending || isOnItsScreen) return;
-        services.notices.post(t(`shred.endings.${ending}`));
+        services.notices.post(ending);
         services.shredder.task.reset();
       }),
-    [isOnItsScreen, t]
+    [isOnItsScreen]
   );
 }

@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import { AccessRemovedError, CancelledError, reasonOf } from '@/services/platform/errors/reasons';
+import { reasonOf } from '@/locales/phrases';
+import { AccessRemovedError, CancelledError } from '@/services/platform/errors/reasons';
 import type { Task } from '@/services/platform/task';
 
 export interface TaskControls<Input, Result> {

@@ -1,6 +1,11 @@
 import dayjs from 'dayjs';
 
 import { joinPath, relativeTo } from '@/services/platform/device/paths';
+import {
+  reasonCodeOf,
+  VolumeRemovedError,
+  type ReasonCode,
+} from '@/services/platform/errors/reasons';
 import { volumeHolding } from '@/services/platform/volumes';
 import type { Total, Volume } from '@/types/storage';
 
@@ -50,4 +55,15 @@ export function formatPath(path: string, volumes: Volume[]): string {
   if (!volume) return path;
   const relative = relativeTo(volume.root, path) ?? '';
   return volume.isPrimary && relative !== '' ? relative : joinPath(volumeNameOf(volume), relative);
+}
+
+/** Never the system's own message, which may hold a path. */
+export function reasonOf(error: unknown): string {
+  return error instanceof VolumeRemovedError
+    ? t('scan.volumeRemoved', { volume: error.volumeName })
+    : t(`reasons.${reasonCodeOf(error)}`);
+}
+
+export function reasonAlone(reason: ReasonCode): string {
+  return t('common.reasonAlone', { reason: t(`reasons.${reason}`) });
 }

@@ -40,6 +40,6 @@ export async function makeRoom(
   ];
   let freed = 0;
   for (const giveUp of sources) if (freed < bytes) freed += await giveUp(bytes - freed);
-  if (freed > 0) notices.post("The app's own records were full, so the oldest of them made room.");
+  if (freed > 0) notices.post('madeRoom');
   return hadSetAside || freed > 0;
 }

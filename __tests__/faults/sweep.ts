@@ -111,7 +111,7 @@ function expectTrueRecords(phone) {
   expect(listed.filter(path => !phone.has(path))).toEqual([]);
   expect(phone.snapshot === null).toBe(phone.index === null);
   expect([...phone.stored.keys()].filter(key => key.startsWith('damaged:'))).toEqual([]);
-  expect(phone.notices.filter(notice => /could not be read/.test(notice))).toEqual([]);
+  expect(phone.notices).not.toContain('couldNotRead');
 }
 
 /** Every file but these is as it was. */

@@ -60,7 +60,7 @@ test('without access no job reads storage', async () => {
     () => cache.find(),
     () => phone.choose('a.jpg'),
   ]) {
-    await expect(start()).rejects.toThrow('Storage access was removed');
+    await expect(start()).rejects.toThrow('ACCESS_REMOVED');
   }
   expect([calls, phone.latest]).toEqual([[], undefined]);
 });
@@ -69,7 +69,7 @@ test('access that goes in mid-scan fails the scan and keeps the last good snapsh
   const phone = await scanned(manyFiles(3000, i => `a/${i}.jpg`));
   const { index } = phone;
   phone.onCall('nextBatch', 2, () => (phone.system.granted = false));
-  await expect(phone.scan()).rejects.toThrow('Storage access was removed');
+  await expect(phone.scan()).rejects.toThrow('ACCESS_REMOVED');
   expect(phone.app.scans.snapshots.items.map(s => [s.status, s.fileCount])).toEqual([
     ['failed', 0],
     ['done', 3000],

@@ -83,10 +83,7 @@ test('a full disk blocks neither a scan nor a cleanup', async () => {
   phone.add('a.pdf', 7);
   await phone.scan();
   expect(await phone.remove('a.pdf')).toMatchObject({ doneCount: 1, freedBytes: 7 });
-  expect([phone.listed('documents'), phone.notices]).toEqual([
-    [],
-    [expect.stringMatching(/could not be saved/)],
-  ]);
+  expect([phone.listed('documents'), phone.notices]).toEqual([[], ['couldNotSave']]);
 });
 
 test('a double tap runs once, and a second job is refused while one runs', async () => {
@@ -100,7 +97,7 @@ test('a double tap runs once, and a second job is refused while one runs', async
     phone.remove('c.pdf'),
     shredder.shred({ target, passes: 1, typed: 'SHRED' }),
   ]);
-  const busy = expect.stringMatching(/^Another removal/);
+  const busy = 'BUSY';
   expect(outcomes.map(({ value, reason }) => value?.doneCount ?? reason.message)).toEqual([
     1,
     1,
@@ -311,7 +308,7 @@ describe('figures stay true', () => {
       alreadyGone: [],
     });
     expect(listed()).toEqual([files[1]]);
-    expect(phone.notices).toEqual(['SD card was removed.']);
+    expect(phone.notices).toEqual(['volumeRemoved']);
     phone.insertCard();
     await phone.app.resume();
     expect(phone.notices).toEqual([]);

@@ -141,7 +141,7 @@ test.each(['nextBatch', 'readBase64', 'hashFiles'])(
     const phone = await launchWith({ 'a.jpg': copy(0, 20 * MB), 'b.jpg': copy(0, 20 * MB) });
     const { duplicates } = phone.tools;
     phone.onCall(method, 1, () => duplicates.task.cancel());
-    await expect(duplicates.find()).rejects.toThrow('Cancelled');
+    await expect(duplicates.find()).rejects.toThrow('CANCELLED');
     expect(duplicates.state.getState().result).toBeNull();
   }
 );
@@ -149,11 +149,11 @@ test.each(['nextBatch', 'readBase64', 'hashFiles'])(
 test('marks cannot change while a cleanup runs', async () => {
   const phone = await searched({ 'a.jpg': copy(1), 'b.jpg': copy() });
   const cleanup = removeSelected(phone);
-  expect(
-    await phone.tools.duplicates.setMark(groupsOf(phone)[0].id, phone.at('b.jpg'), true)
-  ).toMatch(/still running/);
-  expect(await phone.tools.duplicates.setLeftOut(true)).toMatch(/still running/);
-  expect(await phone.tools.duplicates.setKeepRule('original')).toMatch(/still running/);
+  expect(await phone.tools.duplicates.setMark(groupsOf(phone)[0].id, phone.at('b.jpg'), true)).toBe(
+    'BUSY'
+  );
+  expect(await phone.tools.duplicates.setLeftOut(true)).toBe('BUSY');
+  expect(await phone.tools.duplicates.setKeepRule('original')).toBe('BUSY');
   await cleanup;
 });
 

@@ -1,8 +1,8 @@
+import { reasonOf } from '@/locales/phrases';
 import * as fc from 'fast-check';
 
 import { DeviceError } from '@/services/platform/device/errors';
 import { describeError } from '@/services/platform/errors/describeError';
-import { reasonOf } from '@/services/platform/errors/reasons';
 
 import { launchWith, ROOT, scanned } from '../support/phone';
 

@@ -1,5 +1,4 @@
 import { DeviceError } from '@/services/platform/device/errors';
-import { REASONS } from '@/services/platform/errors/reasons';
 
 import { CARD, launchWith, LONG_AGO, manyFiles, MB, MemoryPhone } from '../support/phone';
 import { listed, protect, refusalOf, removable, stateOf } from '../support/protection';
@@ -78,7 +77,7 @@ describe.each([
       return phone;
     };
     expect(await refusalOf(await moved(), 'Pictures/Receipts/garage.pdf')).toBe('PROTECTED');
-    await expect((await moved()).choose('Pictures/return.pdf')).rejects.toThrow(REASONS.PROTECTED);
+    await expect((await moved()).choose('Pictures/return.pdf')).rejects.toThrow('PROTECTED');
     const phone = await moved();
     phone.add('DCIM/.thumbnails/2.jpg');
     expect(
@@ -240,7 +239,7 @@ test('an empty folder is followed by its number', async () => {
   const phone = await launchWith({ 'Inbox/': 0 });
   await protect(phone, 'Inbox');
   rename(phone, 'Inbox', 'Scans');
-  await expect(phone.app.guard.removeFolder(phone.at('Scans'))).rejects.toThrow(REASONS.PROTECTED);
+  await expect(phone.app.guard.removeFolder(phone.at('Scans'))).rejects.toThrow('PROTECTED');
 });
 
 test('Maß renamed MAẞ is protected by its path alone', async () => {

@@ -164,7 +164,7 @@ describe("the user's choices", () => {
 
   test('the last Keep cannot be unmarked', async () => {
     const phone = await searched({ 'a.jpg': copy(1), 'b.jpg': copy() });
-    const refused = expect.stringMatching(/^At least one copy must stay/);
+    const refused = 'LAST_COPY';
     const answers = [];
     for (const name of 'abab') answers.push(await toggle(phone, `${name}.jpg`));
     expect(answers).toEqual([refused, null, null, refused]);

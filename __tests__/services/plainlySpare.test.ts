@@ -210,7 +210,7 @@ describe('protection only turns a Remove into a Keep', () => {
     const { duplicates } = phone.tools;
     const [{ id }] = (await duplicates.find()).groups;
     await protect(phone, 'View');
-    expect(await duplicates.setMark(id, phone.at('Old/a.jpg'), false)).toMatch(/protected/);
+    expect(await duplicates.setMark(id, phone.at('Old/a.jpg'), false)).toBe('PROTECTED_COPY');
     expect(selectionsOf(phone)).toEqual([[], []]);
   });
 });

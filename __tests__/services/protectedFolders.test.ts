@@ -1,5 +1,4 @@
 import { planToDelete } from '@/services/operations/plan/plan';
-import { REASONS } from '@/services/platform/errors/reasons';
 import { runAtOnce } from '@/services/platform/steps/steps';
 import { findEmptyFolders } from '@/services/tools/emptyFolders/findEmptyFolders';
 
@@ -43,7 +42,7 @@ test('the shredder refuses when the file is chosen, and again when it starts', a
   const phone = await launchWith({ 'Keep/a.pdf': 'precious' });
   const target = await phone.choose('Keep/a.pdf');
   await protect(phone, 'Keep');
-  await expect(phone.choose('Keep/a.pdf')).rejects.toThrow(REASONS.PROTECTED);
+  await expect(phone.choose('Keep/a.pdf')).rejects.toThrow('PROTECTED');
   expect(await phone.app.shredder.shred({ target, passes: 1, typed: 'SHRED' })).toMatchObject({
     error: 'PROTECTED',
     partlyOverwritten: false,
@@ -75,7 +74,7 @@ test('its copies are kept and cannot be unmarked, from the moment it is protecte
   duplicates.setKeepRule('original');
   await protect(phone, 'Keep');
   await duplicates.settled();
-  expect(await toggle('Keep/a.jpg')).toMatch(/protected/);
+  expect(await toggle('Keep/a.jpg')).toBe('PROTECTED_COPY');
   expect(marksOf(phone)).toEqual([['Trips/a.jpg keep', 'Keep/b.jpg keep', 'Keep/a.jpg keep']]);
   await phone.app.protectedFolders.unprotect(stateOf(phone).folders[0]);
   await duplicates.settled();
@@ -133,7 +132,7 @@ test.each(['{"v":1,"da', '{"v":1,"data":[5]}', '{"v":99,"data":[]}'])(
       () => phone.shred('a.jpg'),
       () => protect(phone, 'x'),
     ]) {
-      await expect(act()).rejects.toThrow(REASONS.PROTECTION_UNKNOWN);
+      await expect(act()).rejects.toThrow('PROTECTION_UNKNOWN');
     }
     expect([phone.has('a.jpg'), phone.stored.get('protectedFolders')]).toEqual([true, text]);
     await phone.app.protectedFolders.startAgain();

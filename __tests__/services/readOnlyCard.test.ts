@@ -28,7 +28,7 @@ test('on Android 10 a card is scanned, and nothing on it is removed or shredded'
     'READ_ONLY',
     'READ_ONLY',
   ]);
-  await expect(phone.app.shredder.choose()).rejects.toThrow('Cannot write to this file');
+  await expect(phone.app.shredder.choose()).rejects.toThrow('CANNOT_WRITE');
 });
 
 test('the simulated Android 10 refuses to write there too', async () => {

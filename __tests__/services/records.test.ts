@@ -50,10 +50,7 @@ test.each(['{"v":1,"da', 'null', '{"v":1,"data":{"id":5}}'])(
       text,
       false,
     ]);
-    expect([phone.listed('media'), phone.notices]).toEqual([
-      ['a.jpg'],
-      [expect.stringMatching(/set aside/)],
-    ]);
+    expect([phone.listed('media'), phone.notices]).toEqual([['a.jpg'], ['recordSetAside']]);
   }
 );
 

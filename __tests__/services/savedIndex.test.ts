@@ -159,7 +159,7 @@ test('a scan that a full disk could not take is saved once a cleanup has made ro
   const { write } = phone.privateFiles;
   phone.privateFiles.write = (...args) => (phone.has('DCIM/a.jpg') ? full() : write(...args));
   await phone.scan();
-  expect(phone.notices).toEqual([expect.stringMatching(/could not be saved/)]);
+  expect(phone.notices).toEqual(['couldNotSave']);
   await phone.remove('DCIM/a.jpg');
   expect((await phone.launch()).listed('media')).toEqual(['DCIM/b.jpg']);
 });

@@ -81,10 +81,7 @@ test('a scan that died with the process is failed on the next launch', async () 
   const phone = await launchWith({ a: 1 });
   await dieAt(phone, 'nextBatch', () => phone.scan());
   await phone.launch();
-  expect([phone.latest.status, phone.notices]).toEqual([
-    'failed',
-    [expect.stringMatching(/did not finish/)],
-  ]);
+  expect([phone.latest.status, phone.notices]).toEqual(['failed', ['scanInterrupted']]);
 });
 
 async function launchOnRepeatedBatch(batchCount) {
@@ -116,7 +113,7 @@ test('at 2,000,000 entries a scan stops and keeps what it has', async () => {
     fileCount: 2_000_000,
   });
   expect(phone.listed('media')).toHaveLength(100);
-  expect(() => runAtOnce(findEmptyFolders(phone.index, []))).toThrow('limit');
+  expect(() => runAtOnce(findEmptyFolders(phone.index, []))).toThrow('SCAN_INCOMPLETE');
 });
 
 test('a card pulled during its scan says so, and leaves internal storage alone', async () => {
@@ -135,8 +132,8 @@ test('a card pulled during its scan says so, and leaves internal storage alone',
   });
 
   phone.onCall('nextBatch', 1, () => phone.pullCard());
-  await expect(scanner.scan()).rejects.toThrow('SD card was removed');
-  expect([phone.latest.status, phone.notices]).toEqual(['failed', ['SD card was removed.']]);
+  await expect(scanner.scan()).rejects.toThrow('VOLUME_REMOVED');
+  expect([phone.latest.status, phone.notices]).toEqual(['failed', ['volumeRemoved']]);
   expect([phone.snapshot, phone.app.volumes.state.getState().selectedId]).toEqual([
     internal,
     'primary',
@@ -167,7 +164,7 @@ describe('a scan that several wait for', () => {
     const { phone, finish, duplicates } = await waitingTogether();
     duplicates.task.cancel();
     expect([await finish(), phone.app.scans.snapshots.items.length]).toEqual([
-      ['done', 'Cancelled', 'found'],
+      ['done', 'CANCELLED', 'found'],
       1,
     ]);
   });
@@ -181,7 +178,7 @@ describe('a scan that several wait for', () => {
   test('stops when the last of them is cancelled', async () => {
     const { finish, scanner, duplicates, emptyFolders } = await waitingTogether();
     [scanner, duplicates.task, emptyFolders.task].forEach(waiter => waiter.cancel());
-    expect(await finish()).toEqual(['cancelled', 'Cancelled', 'Cancelled']);
+    expect(await finish()).toEqual(['cancelled', 'CANCELLED', 'CANCELLED']);
   });
 
   test('is not joined once it has been cancelled', async () => {

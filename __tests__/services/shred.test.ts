@@ -1,6 +1,6 @@
+import { whyShredFailed } from '@/components/failureWords';
 import { DeviceError } from '@/services/platform/device/errors';
 import { CHUNK_BYTES, isConfirmation, progressOf } from '@/services/tools/shred/passPlan';
-import { failureOf } from '@/services/tools/shred/shredHistory';
 
 import { CARD, launchWith, scanned } from '../support/phone';
 
@@ -28,7 +28,7 @@ test('the word may be in lower case or end in a space, and nothing else will do'
   const phone = await launchWith(FILES);
   await expect(
     phone.app.shredder.shred({ target: await phone.choose(SECRET), passes: 1, typed: 'yes' })
-  ).rejects.toThrow('Type SHRED');
+  ).rejects.toThrow('NOT_CONFIRMED');
   expect(phone.has(SECRET)).toBe(true);
 });
 
@@ -175,9 +175,7 @@ test('an entry that cannot be deleted stays, with an error', async () => {
   const phone = await launchWith(FILES);
   const entry = await phone.shred(SECRET);
   phone.store.multiRemove = failWith('NO_SPACE');
-  await expect(phone.app.shredHistory.deleteEntries([entry])).rejects.toThrow(
-    'could not be changed'
-  );
+  await expect(phone.app.shredHistory.deleteEntries([entry])).rejects.toThrow('HISTORY_UNCHANGED');
   expect(phone.app.shredHistory.jobs.items).toEqual([entry]);
 });
 
@@ -237,7 +235,7 @@ test('a job killed after its rename says where the file is', async () => {
     void phone.shred(SECRET);
   });
   const [leftName] = phone.node('Documents').children.keys();
-  expect(failureOf((await phone.launch()).app.shredHistory.jobs.items[0])).toContain(leftName);
+  expect(whyShredFailed((await phone.launch()).app.shredHistory.jobs.items[0])).toContain(leftName);
 });
 
 async function cancelledShred(phone) {
@@ -300,7 +298,7 @@ test.each([
 
 test('a cloud document is refused, though a file of its name and size is on the phone', async () => {
   const phone = await launchWith({ 'a.pdf': 5 });
-  await expect(phone.choose('a.pdf', 'cloud')).rejects.toThrow('Cannot write to this file');
+  await expect(phone.choose('a.pdf', 'cloud')).rejects.toThrow('CANNOT_WRITE');
 });
 
 test('a card that is pulled after the last pass leaves the flag on', async () => {

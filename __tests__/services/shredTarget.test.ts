@@ -65,5 +65,5 @@ test.each([
   [MEDIA, '24', {}],
   [MEDIA, 'image:25', {}],
 ])('%s %s with %j is refused', (authority, id, picked) =>
-  expect(resolve(authority, id, picked)).rejects.toThrow('Cannot write to this file')
+  expect(resolve(authority, id, picked)).rejects.toThrow('CANNOT_WRITE')
 );

@@ -1,4 +1,4 @@
-import { failureOf } from '@/services/tools/shred/shredHistory';
+import { whyShredFailed } from '@/components/failureWords';
 
 import { MB } from '../support/phone';
 import { dataOf, phoneWith, SAMPLES } from '../support/storedSamples';
@@ -79,7 +79,7 @@ describe('format 1', () => {
   ])('a shred that failed with "%s" still says so', async error => {
     const data = { ...dataOf(formatOne, 'shred:')[0], id: '1f', status: 'failed', error };
     const { app } = await phoneWith({ records: { 'shred:1f': { v: 1, data } } }).launch();
-    expect(app.shredHistory.jobs.items.map(failureOf)).toEqual([error]);
+    expect(app.shredHistory.jobs.items.map(whyShredFailed)).toEqual([error]);
   });
 });
 

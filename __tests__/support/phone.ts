@@ -84,7 +84,7 @@ export class Phone {
   }
 
   get notices() {
-    return this.app.notices.state.getState().messages;
+    return this.app.notices.state.getState().notices.map(({ id }) => id);
   }
 
   get context() {

@@ -17,7 +17,7 @@ import { SheetPage } from './Sheet';
 
 export function ProgressPage({ onStop }: { onStop(): void }): ReactElement {
   const t = useWords();
-  const { done, total } = useOperationProgress() ?? { done: 0, total: 0 };
+  const { done = 0, total = 0, doneBytes = 0, totalBytes = 0 } = useOperationProgress() ?? {};
   const [isStopping, setIsStopping] = useState(false);
   const stop = (): void => {
     setIsStopping(true);
@@ -37,7 +37,13 @@ export function ProgressPage({ onStop }: { onStop(): void }): ReactElement {
     >
       <ProgressCard
         title={isStopping ? t('review.stopping') : t('review.removing')}
-        lines={[t('common.progress', { done, total })]}
+        lines={[
+          t('common.progress', { done, total }),
+          t('review.bytesProgress', {
+            done: formatBytes(doneBytes),
+            total: formatBytes(totalBytes),
+          }),
+        ]}
         share={done / Math.max(1, total)}
       />
     </SheetPage>

@@ -14,7 +14,7 @@ import { closeSheet, useIsLockHeld, useReviewState } from '@/hooks/useReview';
 import { usePathFormat } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
 import { formatBytes, formatCount, quoteName } from '@/locales/format';
-import { joinSentences } from '@/locales/phrases';
+import { joinSentences, reasonAlone } from '@/locales/phrases';
 import { itemCountOf } from '@/services/operations/plan/plan';
 import { canConfirm, type Review } from '@/services/operations/selection/review';
 import { isFile, type Item } from '@/services/operations/selection/selection';
@@ -151,7 +151,7 @@ export function ReviewPage({ review, error, onConfirm }: Props): ReactElement {
         ])}
       />
       <ProtectionProblem />
-      <Banner kind="error" message={error ?? (isLockHeld && t('common.busy'))} />
+      <Banner kind="error" message={error ?? (isLockHeld && reasonAlone('BUSY'))} />
       {overview && overview.folders.length > 0 && <FolderTotals folders={overview.folders} />}
     </SheetPage>
   );

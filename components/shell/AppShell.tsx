@@ -14,7 +14,7 @@ import { queryClient } from '@/hooks/queryClient';
 import { useLaunch } from '@/hooks/useLaunch';
 import { usePalette } from '@/hooks/usePalette';
 import { useWords } from '@/hooks/useWords';
-import { reasonOf } from '@/services/platform/errors/reasons';
+import { reasonOf } from '@/locales/phrases';
 
 import { AppStack } from './AppStack';
 

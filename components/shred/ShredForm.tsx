@@ -14,6 +14,7 @@ import { useSettings } from '@/hooks/useSettings';
 import { usePathFormat } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
 import { formatBytes, quoteName } from '@/locales/format';
+import { reasonAlone } from '@/locales/phrases';
 import type { ShredTarget } from '@/services/operations/guard/shreddedFile';
 import { nameOf, parentOf } from '@/services/platform/device/paths';
 import { CONFIRMATION_WORD, isConfirmation } from '@/services/tools/shred/passPlan';
@@ -72,7 +73,7 @@ export function ShredForm({
             { color: palette.text, borderColor: palette.muted },
           ]}
         />
-        <Banner kind="error" message={isLockHeld && t('common.busy')} />
+        <Banner kind="error" message={isLockHeld && reasonAlone('BUSY')} />
         <Button
           kind="danger"
           title={t('shred.start')}

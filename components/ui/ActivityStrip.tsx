@@ -2,7 +2,7 @@ import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useNotices } from '@/hooks/useNotices';
+import { useLatestNotice } from '@/hooks/useNotices';
 import { usePalette } from '@/hooks/usePalette';
 import { showOperation, useOperationProgress } from '@/hooks/useReview';
 import { useShredProgress } from '@/hooks/useShredder';
@@ -39,16 +39,15 @@ function JobRow({
 /** What goes on, or has happened, with no screen of its own open. It is at the foot of every screen. */
 export function ActivityStrip(): ReactElement | null {
   const t = useWords();
-  const { messages, dismiss } = useNotices();
+  const notice = useLatestNotice();
   const cleanup = useOperationProgress();
   const isOnShredder = usePathname() === '/shredder';
   const running = useShredProgress();
   const shred = isOnShredder ? null : running;
-  const notice = messages.at(-1);
   if (!notice && !cleanup && !shred) return null;
   return (
     <View style={styles.strip}>
-      {notice && <Banner message={notice} onDismiss={() => dismiss(notice)} />}
+      {notice && <Banner message={notice.message} onDismiss={notice.dismiss} />}
       {cleanup && (
         <JobRow
           title={t('review.removing')}

@@ -16,7 +16,6 @@ export const common = {
   size: 'Size',
   protected: 'Protected',
   keepOpen: 'Keep the app open, or Android may pause this.',
-  busy: 'Another removal is still running. Try again when it ends.',
   inFolder: 'In {{folder}}',
   progress: '{{done, number}} of {{total, number}}',
   figure: '{{label}}: {{value}}',

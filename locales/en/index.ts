@@ -9,6 +9,7 @@ import { files } from './files';
 import { filters } from './filters';
 import { heatmap } from './heatmap';
 import { history } from './history';
+import { notices } from './notices';
 import { protection } from './protection';
 import { reasons } from './reasons';
 import { review } from './review';
@@ -30,6 +31,7 @@ export const en = {
   filters,
   heatmap,
   history,
+  notices,
   protection,
   reasons,
   review,

@@ -1,6 +1,6 @@
 import type { ReasonCode } from '@/services/platform/errors/reasons';
 
-/** Why a removal or a shred failed. Each stands alone or opens a message, so it has no full stop. */
+/** Why something failed. Each stands alone or opens a message, so it has no full stop. */
 export const reasons = {
   NOT_FOUND: 'It is no longer there',
   DENIED: 'Android does not allow it here',
@@ -35,5 +35,12 @@ export const reasons = {
   STILL_THERE: 'The file is still there after deleting',
   OUTCOME_UNKNOWN:
     'The storage stopped answering, so it is not known what became of some files. Scan again',
+  BUSY: 'Another removal is still running. Try again when it ends',
+  NO_STORAGE: 'Android reports no storage right now',
+  SCAN_INCOMPLETE: 'The scan stopped at its limit, so no folder can be proved empty',
+  HISTORY_UNCHANGED: 'The history could not be changed. Free some space and try again',
+  NOT_CONFIRMED: 'Type SHRED to confirm',
+  LAST_COPY: 'At least one copy must stay. Mark another one Keep first',
+  PROTECTED_COPY: 'This copy is in a protected folder, so it stays',
   UNEXPECTED: 'Something went wrong in the app',
 } as const satisfies Record<ReasonCode, string>;

@@ -18,6 +18,7 @@ export const review = {
   emptyFolder: 'Empty folder',
   stays: 'Stays: {{path}}',
   inProgress: 'Cleanup in progress',
+  bytesProgress: '{{done}} of {{total}}',
   hide: 'Hide',
   stop: 'Stop',
   stopping: 'Stopping',

@@ -10,6 +10,7 @@ export const scan = {
   },
   opening: 'Opening the last scan',
   needed: 'This needs a scan',
+  volumeRemoved: '{{volume}} was removed',
   reachedLimit:
     'The scan stopped at its limit of 2,000,000 files and folders, and kept what it had found.',
   cancelled: 'This scan was cancelled before it ended, so files are missing here.',

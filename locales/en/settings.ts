@@ -1,7 +1,6 @@
 /** The Settings tab. */
 export const settings = {
   eyebrow: 'Changes apply to the next run',
-  unsaved: 'That setting could not be saved, so it lasts only until the app closes.',
   scanning: 'Scanning',
   depth: {
     title: 'Scan depth',

@@ -19,9 +19,4 @@ export const shred = {
   stoppedDamaged: '{{reason}}. The file is partly overwritten.',
   stoppedUntouched: '{{reason}}. This attempt wrote nothing to it.',
   mayBeLeft: '{{reason}}. The overwritten file may be left, under its own name or as {{name}}',
-  endings: {
-    done: 'The shred is done.',
-    cancelled: 'The shred was cancelled. History says what became of the file.',
-    failed: 'A shred failed. History says why.',
-  },
 } as const;

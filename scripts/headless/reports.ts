@@ -1,3 +1,4 @@
+import { en } from '@/locales/en';
 import { relativeTo } from '@/services/platform/device/paths';
 import { CancelledError } from '@/services/platform/errors/reasons';
 import { isSameScope } from '@/services/platform/preferences';
@@ -5,7 +6,6 @@ import { runAtOnce } from '@/services/platform/steps/steps';
 import { breakdownOf, perCategory } from '@/services/storage/categories/breakdown';
 import { categoryOf, sourceOf } from '@/services/storage/categories/fileClass';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
-import { ENTRY_LIMIT_MESSAGE } from '@/services/storage/fileIndex/walkInto';
 import type { QueryContext } from '@/services/storage/query/fileFilter';
 import { FIRST_ROW_COUNT, firstFiles } from '@/services/storage/query/firstRows';
 import { matchFiles } from '@/services/storage/query/matchFiles';
@@ -43,7 +43,7 @@ async function scan(app: HostApp): Promise<object> {
   const [index, context] = shownIndexOf(app);
   return {
     ...Object.fromEntries(PRINTED_FIELDS.map(field => [field, snapshot[field]])),
-    ...(snapshot.reachedLimit && { message: ENTRY_LIMIT_MESSAGE }),
+    ...(snapshot.reachedLimit && { message: en.scan.reachedLimit }),
     unscannedBytes: breakdownOf(snapshot).unscannedBytes,
     categories: perCategory(category => {
       const matches = runAtOnce(matchFiles(index, { category }, context));
@@ -85,7 +85,7 @@ async function files(app: HostApp, { filter, sort, limit }: ReadingCall['query']
       }
     ),
     scanned,
-    ...(!index.isComplete && { message: ENTRY_LIMIT_MESSAGE }),
+    ...(!index.isComplete && { message: en.scan.reachedLimit }),
   };
 }
 

@@ -1,6 +1,6 @@
-import { reasonOf } from '@/services/platform/errors/reasons';
+import { en } from '@/locales/en';
+import { reasonCodeOf } from '@/services/platform/errors/reasons';
 import type { ShredJob } from '@/services/platform/records/schemas';
-import { failureOf } from '@/services/tools/shred/shredHistory';
 import { unattendedSystem } from '@/simulator/unattended';
 
 import { startEngineProcess, type EngineProcess } from '../host/engineProcess';
@@ -23,11 +23,12 @@ export async function shredFile(call: ShredCall, engine: EngineProcess): Promise
 async function runWith(engine: EngineProcess, call: Call): Promise<object> {
   if (call.command === 'shred') {
     const job = await shredFile(call, engine);
+    const error = job.error && en.reasons[job.error];
     if (job.status !== 'done') {
-      console.error(failureOf(job));
+      console.error(error);
       process.exitCode = 1;
     }
-    return { ...job, error: failureOf(job), originalPath: job.fileName };
+    return { ...job, error, originalPath: job.fileName };
   }
   const runsMs: number[] = [];
   let report = {};
@@ -43,7 +44,8 @@ async function runWith(engine: EngineProcess, call: Call): Promise<object> {
     report = await REPORTS[call.command](app, call.query);
     runsMs.push(Math.round((performance.now() - start) * 10) / 10);
     await app.shown.settled();
-    if (state) app.notices.state.getState().messages.forEach(message => console.error(message));
+    if (state)
+      app.notices.state.getState().notices.forEach(({ id }) => console.error(en.notices[id]));
   }
   return { ...report, runsMs };
 }
@@ -55,7 +57,7 @@ export async function runCall(call: Call): Promise<object> {
   try {
     return await runWith(engine, call);
   } catch (error) {
-    throw new Error(`${call.command} failed: ${reasonOf(error)}.`);
+    throw new Error(`${call.command} failed: ${en.reasons[reasonCodeOf(error)]}.`);
   } finally {
     engine.close();
   }

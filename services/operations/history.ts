@@ -1,5 +1,5 @@
 import { nameOf } from '@/services/platform/device/paths';
-import { AppError, HISTORY_UNCHANGED } from '@/services/platform/errors/reasons';
+import { Refusal } from '@/services/platform/errors/reasons';
 import type { PlatformServices } from '@/services/platform/platform';
 import { Collection } from '@/services/platform/records/collection';
 import { cleanupJobSchema, type CleanupJob } from '@/services/platform/records/schemas';
@@ -43,9 +43,7 @@ export class OperationHistory {
         stoppedBy: 'APP_CLOSED',
       }))
     ) {
-      this.services.notices.post(
-        'A cleanup stopped when the app was closed. Scan again to see what is left.'
-      );
+      this.services.notices.post('cleanupInterrupted');
     }
   }
 
@@ -90,7 +88,7 @@ export class OperationHistory {
   /** A running job stays. */
   async deleteEntries(entries: CleanupJob[]): Promise<void> {
     if (!(await this.jobs.remove(entries.filter(entry => !isRunning(entry)))))
-      throw new AppError(HISTORY_UNCHANGED);
+      throw new Refusal('HISTORY_UNCHANGED');
   }
 
   /** Takes files with these names out of the recorded failures. Resolves to whether that was stored. */

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Device } from '@/services/platform/device/gateway';
 import { relativeTo } from '@/services/platform/device/paths';
-import { AppError, Refusal } from '@/services/platform/errors/reasons';
+import { Refusal, VolumeRemovedError } from '@/services/platform/errors/reasons';
 import type { Capacity, Volume } from '@/types/storage';
 
 import type { Notices } from './notices';
@@ -20,8 +20,6 @@ export interface VolumesState {
 export function volumeHolding<V extends Volume>(volumes: V[], path: string): V | undefined {
   return volumes.find(({ root }) => relativeTo(root, path) !== null);
 }
-
-const removalOf = ({ label }: Volume): string => `${label} was removed.`;
 
 export class Volumes {
   readonly state = createStore<VolumesState>(() => ({ mounted: [], selectedId: '' }));
@@ -58,15 +56,15 @@ export class Volumes {
   async refresh(): Promise<void> {
     const measured = await Promise.all((await this.device.listVolumes()).map(v => this.measure(v)));
     const mounted = measured.filter(volume => volume !== null);
-    if (mounted.length === 0) throw new AppError('Android reports no storage right now');
+    if (mounted.length === 0) throw new Refusal('NO_STORAGE');
     for (const volume of mounted) {
       this.seenByRoot.set(volume.root, volume);
-      this.notices.dismiss(removalOf(volume));
+      this.notices.dismiss('volumeRemoved', volume.label);
     }
     const { selectedId } = this.state.getState();
     const selected = mounted.find(({ id }) => id === selectedId);
     const gone = !selected && this.mounted.find(({ id }) => id === selectedId);
-    if (gone) this.notices.post(removalOf(gone));
+    if (gone) this.notices.post('volumeRemoved', gone.label);
     this.state.setState({ mounted, selectedId: (selected ?? mounted[0]).id });
   }
 
@@ -75,8 +73,8 @@ export class Volumes {
     await this.refresh();
     const found = this.mounted.find(({ id }) => id === volume.id);
     if (found) return found;
-    this.notices.post(removalOf(volume));
-    throw new AppError(`${volume.label} was removed`);
+    this.notices.post('volumeRemoved', volume.label);
+    throw new VolumeRemovedError(volume.label);
   }
 
   private async measure(volume: Volume): Promise<MountedVolume | null> {

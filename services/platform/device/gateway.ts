@@ -2,6 +2,7 @@ import type { SettingsPages } from '@/modules/storage-bridge/src/settingsPages';
 import type { StorageEngine } from '@/modules/storage-bridge/src/types';
 import type { Capacity, Volume } from '@/types/storage';
 
+export { ENGINE_ERROR_CODES } from '@/modules/storage-bridge/src/types';
 export type {
   BatchOutcome,
   EngineErrorCode,

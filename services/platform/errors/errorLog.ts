@@ -6,7 +6,7 @@ import type { RecordStore } from '@/services/platform/records/recordStore';
 import { loggedErrorSchema, type LoggedError } from '@/services/platform/records/schemas';
 
 import { describeError } from './describeError';
-import { AppError, reasonCodeOf, type ReasonCode } from './reasons';
+import { Refusal, reasonCodeOf, type ReasonCode } from './reasons';
 
 const KEPT_ERRORS = 5;
 
@@ -20,7 +20,7 @@ export class ErrorLog {
 
   /** Ignores what the app expects and explains, such as a refusal or a full disk. Never rejects. */
   async record(error: unknown): Promise<void> {
-    if (error instanceof AppError || !['IO', 'UNEXPECTED'].includes(reasonCodeOf(error))) return;
+    if (error instanceof Refusal || !['IO', 'UNEXPECTED'].includes(reasonCodeOf(error))) return;
     const { entries } = this;
     const text = describeError(error);
     const order = entries.nextOrder();

@@ -1,56 +1,48 @@
 import { engineCodeOf } from '@/services/platform/device/errors';
-import type { EngineErrorCode } from '@/services/platform/device/gateway';
+import { ENGINE_ERROR_CODES } from '@/services/platform/device/gateway';
 
-const ENGINE_REASONS: Record<EngineErrorCode, string> = {
-  NOT_FOUND: 'It is no longer there',
-  DENIED: 'Android does not allow it here',
-  NOT_EMPTY: 'The folder is not empty',
-  WRONG_KIND: 'It is not an ordinary file',
-  LINKED: 'A folder on its path is now a link to somewhere else',
-  CHANGED: 'changed since scan',
-  NO_SPACE: 'The storage is full',
-  NAME_TAKEN: 'Another file has that name',
-  NAME_TOO_LONG: 'Its name is too long for this',
-  GARBLED_NAME: 'Its name is not valid text, so it cannot be told from other files',
-  CANCELLED: 'Cancelled',
-  IO: 'The storage reported an error',
-};
+/** Why something failed. Records store these, so none is ever renamed. */
+export const REASON_CODES = [
+  ...ENGINE_ERROR_CODES,
+  'ACCESS_REMOVED',
+  'VOLUME_REMOVED',
+  'READ_ONLY',
+  'PROTECTED',
+  'PROTECTION_UNKNOWN',
+  'STANDARD_FOLDER',
+  'OUTSIDE_STORAGE',
+  'KEPT_COPY_CHANGED',
+  'KEPT_COPY_IS_SAME_FILE',
+  'CANNOT_WRITE',
+  'NOT_THE_CHOSEN_FILE',
+  'REPLACED',
+  'WRITTEN_MEANWHILE',
+  'UNRECORDED',
+  'APP_CLOSED',
+  'APP_CLOSED_WHILE_DELETING',
+  'STILL_THERE',
+  'OUTCOME_UNKNOWN',
+  'BUSY',
+  'NO_STORAGE',
+  'SCAN_INCOMPLETE',
+  'HISTORY_UNCHANGED',
+  'NOT_CONFIRMED',
+  'LAST_COPY',
+  'PROTECTED_COPY',
+  'UNEXPECTED',
+] as const;
+export type ReasonCode = (typeof REASON_CODES)[number];
 
-/** Why a removal or a shred failed, by code. */
-export const REASONS = {
-  ...ENGINE_REASONS,
-  ACCESS_REMOVED: 'Storage access was removed',
-  VOLUME_REMOVED: 'Its card or drive was removed',
-  READ_ONLY:
-    'This Android version lets apps only read a card, so nothing on it can be removed here',
-  PROTECTED: 'It is in a folder that you protected',
-  PROTECTION_UNKNOWN: 'Your list of protected folders could not be read, so nothing can be removed',
-  STANDARD_FOLDER: 'Android or a sync app expects this folder to be there',
-  OUTSIDE_STORAGE: 'It is not in the storage that this app looks after',
-  KEPT_COPY_CHANGED: 'The copy you kept is gone or has changed, so this one stays',
-  KEPT_COPY_IS_SAME_FILE: 'The copy you kept is this same file under another path, so it stays',
-  CANNOT_WRITE: 'Cannot write to this file',
-  NOT_THE_CHOSEN_FILE: 'The file has changed since you chose it',
-  REPLACED: 'Another app saved a new file under this name, so that file stays',
-  WRITTEN_MEANWHILE: 'Another app wrote to the file during the shred, so it stays',
-  UNRECORDED:
-    'History cannot be saved now, so an interrupted shred would leave no record of the damaged file',
-  APP_CLOSED: 'The app was closed before it finished',
-  APP_CLOSED_WHILE_DELETING: 'The app was closed after the last pass',
-  STILL_THERE: 'The file is still there after deleting',
-  OUTCOME_UNKNOWN:
-    'The storage stopped answering, so it is not known what became of some files. Scan again',
-  UNEXPECTED: 'Something went wrong in the app',
-};
-export type ReasonCode = keyof typeof REASONS;
-
-/** A failure whose message is written for the user. */
-export class AppError extends Error {}
-
-/** One of the failures that a job can record. */
-export class Refusal extends AppError {
+/** A failure that the app expects, and explains. */
+export class Refusal extends Error {
   constructor(readonly reason: ReasonCode) {
-    super(REASONS[reason]);
+    super(reason);
+  }
+}
+
+export class VolumeRemovedError extends Refusal {
+  constructor(readonly volumeName: string) {
+    super('VOLUME_REMOVED');
   }
 }
 
@@ -69,10 +61,3 @@ export class AccessRemovedError extends Refusal {
 export function reasonCodeOf(error: unknown): ReasonCode {
   return error instanceof Refusal ? error.reason : (engineCodeOf(error) ?? 'UNEXPECTED');
 }
-
-/** Never the system's own message, which may hold a path. */
-export function reasonOf(error: unknown): string {
-  return error instanceof AppError ? error.message : REASONS[reasonCodeOf(error)];
-}
-
-export const HISTORY_UNCHANGED = 'The history could not be changed. Free some space and try again.';

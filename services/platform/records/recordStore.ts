@@ -1,17 +1,12 @@
 import * as z from 'zod/mini';
 
 import type { KeyValueStore } from '@/services/platform/device/gateway';
-import type { Notices } from '@/services/platform/notices';
+import type { NoticeId, Notices } from '@/services/platform/notices';
 
 import { FORMAT_VERSION, inTodaysFormat } from './migrations';
 import { tryTwice } from './tryTwice';
 
 const SET_ASIDE = 'damaged:';
-
-export const COULD_NOT_SAVE =
-  'Something could not be saved, most likely because the phone is full. Scanning and cleaning still work.';
-export const COULD_NOT_READ = 'Some saved data could not be read. Your files are not affected.';
-const WAS_DAMAGED = 'A damaged record was set aside. Your files are not affected.';
 
 /** SQLite's and a browser's words for a store at its limit. Neither gives a code. */
 const FULL = /full|quota/i;
@@ -93,14 +88,14 @@ export class RecordStore {
       this.isRoomOfUse = false;
       return this.store.setItem(key, text);
     });
-    const isWritten = (await this.attempt(written, COULD_NOT_SAVE)) !== null;
+    const isWritten = (await this.attempt(written, 'couldNotSave')) !== null;
     this.isRoomOfUse ||= isWritten;
     return isWritten;
   }
 
   async remove(keys: string[]): Promise<boolean> {
     if (keys.length === 0) return true;
-    return (await this.attempt(this.store.multiRemove(keys), COULD_NOT_SAVE)) !== null;
+    return (await this.attempt(this.store.multiRemove(keys), 'couldNotSave')) !== null;
   }
 
   /** A damaged record cannot be edited, so one that holds any of the names goes whole. */
@@ -121,7 +116,7 @@ export class RecordStore {
   private async listKeys(prefixes: string[]): Promise<string[] | undefined> {
     const keys = await this.attempt(
       tryTwice(() => this.store.getAllKeys()),
-      COULD_NOT_READ
+      'couldNotRead'
     );
     return keys?.value.filter(key => prefixes.some(prefix => key.startsWith(prefix)));
   }
@@ -158,21 +153,21 @@ export class RecordStore {
       // On Android one unreadable entry fails the whole call.
       if (keys.length > 1)
         return (await Promise.all(keys.map(key => this.readTexts([key])))).flat();
-      this.notices.post(COULD_NOT_READ);
+      this.notices.post('couldNotRead');
       return [];
     }
   }
 
   private async setAside(key: string, text: string): Promise<void> {
-    if (await this.attempt(this.store.setItem(SET_ASIDE + key, text), COULD_NOT_SAVE)) {
+    if (await this.attempt(this.store.setItem(SET_ASIDE + key, text), 'couldNotSave')) {
       await this.remove([key]);
     }
-    this.notices.post(WAS_DAMAGED);
+    this.notices.post('recordSetAside');
   }
 
   private async attempt<Value>(
     call: Promise<Value>,
-    notice: string
+    notice: NoticeId
   ): Promise<{ value: Value } | null> {
     try {
       return { value: await call };

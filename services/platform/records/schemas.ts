@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { REASONS, type ReasonCode } from '@/services/platform/errors/reasons';
+import { REASON_CODES } from '@/services/platform/errors/reasons';
 import { CATEGORIES } from '@/types/storage';
 
 // Stored format 3. A released shape changes only with a new version and a migration.
@@ -15,7 +15,7 @@ const listed = { id: z.string(), order: z.number() };
 const bundle = z.object({ name: z.string(), textMd5: z.string(), numbersMd5: z.string() });
 export type Bundle = z.infer<typeof bundle>;
 
-const reasonCode = z.enum(Object.keys(REASONS) as ReasonCode[]);
+const reasonCode = z.enum(REASON_CODES);
 
 export const MAX_DEPTH = 20;
 export const PASS_COUNTS = [1, 3, 7] as const;

@@ -7,8 +7,6 @@ import type { ScanScope } from '@/types/storage';
 import type { FileIndex } from './fileIndex';
 
 const ENTRY_LIMIT = 2_000_000;
-export const ENTRY_LIMIT_MESSAGE =
-  'The scan stopped at its limit of 2,000,000 files and folders, and kept what it had found.';
 
 export type WalkEnd = 'complete' | 'stopped' | 'limit';
 

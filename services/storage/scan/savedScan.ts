@@ -1,5 +1,4 @@
 import { UnreadableBundleError } from '@/services/platform/records/bundles';
-import { COULD_NOT_READ, COULD_NOT_SAVE } from '@/services/platform/records/recordStore';
 import type { ScanSnapshot } from '@/services/platform/records/schemas';
 import { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import type { StorageServices } from '@/services/storage/storage';
@@ -39,7 +38,7 @@ export class SavedScan {
       index.isComplete = snapshot.status === 'done';
       return { snapshot, index };
     } catch (error) {
-      if (error instanceof UnreadableBundleError) notices.post(COULD_NOT_READ);
+      if (error instanceof UnreadableBundleError) notices.post('couldNotRead');
       else await indexStore.drop(this.volume.id);
       return { snapshot: null, index: null };
     }
@@ -56,7 +55,7 @@ export class SavedScan {
       return;
     // Segments that a withdrawal left behind may name removed files.
     if (!indexStore.recordOf(id)) await indexStore.removeStrayFiles(id);
-    if (snapshot) notices.post(COULD_NOT_SAVE);
+    if (snapshot) notices.post('couldNotSave');
   }
 
   /** Until the next save, a launch finds no index. */

@@ -55,7 +55,7 @@ export class ScanHistory {
     await this.snapshots.load();
     const isRunning = ({ status }: ScanSnapshot): boolean => status === 'running';
     if (await this.snapshots.failUnfinished(isRunning, () => ({ status: 'failed' }))) {
-      this.notices.post('The last scan did not finish because the app was closed.');
+      this.notices.post('scanInterrupted');
     }
     const bundles = bundlesOf(this.snapshots.items);
     for (const { name } of bundles) this.bundleNames.add(name);

@@ -1,5 +1,5 @@
 import type { OperationServices } from '@/services/operations/operations';
-import { BUSY } from '@/services/operations/runner/destructiveLock';
+import type { ReasonCode } from '@/services/platform/errors/reasons';
 import type { ScanSnapshot } from '@/services/platform/records/schemas';
 import { mapInSteps, type Steps } from '@/services/platform/steps/steps';
 import type { TaskContext } from '@/services/platform/task';
@@ -53,22 +53,22 @@ export class DuplicateFinder extends Finder<
 
   // Each choice resolves to why it cannot be made, or to null when it has been.
 
-  async setKeepRule(keepRule: KeepRule): Promise<string | null> {
-    if (this.isCleaning()) return BUSY;
+  async setKeepRule(keepRule: KeepRule): Promise<ReasonCode | null> {
+    if (this.isCleaning()) return 'BUSY';
     this.state.setState({ keepRule });
     return null;
   }
 
   /** It takes the wanted mark, so that a second tap before the row is drawn again changes nothing. */
-  async setMark(groupId: string, path: string, keeps: boolean): Promise<string | null> {
-    if (this.isCleaning()) return BUSY;
+  async setMark(groupId: string, path: string, keeps: boolean): Promise<ReasonCode | null> {
+    if (this.isCleaning()) return 'BUSY';
     const { marker } = this;
     const { keepRule } = this.state.getState();
-    let refusal: string | null = 'At least one copy must stay. Mark another one Keep first.';
+    let refusal: ReasonCode | null = 'LAST_COPY';
     await this.changeGroups(function* (groups) {
       const group = groups.find(({ id }) => id === groupId);
       if (group?.copies.some(copy => copy.path === path && isProtected(copy))) {
-        refusal = 'This copy is in a protected folder, so it stays.';
+        refusal = 'PROTECTED_COPY';
         return groups;
       }
       const marked = group && (yield* withMark(group, { path, keeps }, keepRule));
@@ -80,8 +80,8 @@ export class DuplicateFinder extends Finder<
   }
 
   /** Without an id, for every group. */
-  async setLeftOut(isLeftOut: boolean, groupId?: string): Promise<string | null> {
-    if (this.isCleaning()) return BUSY;
+  async setLeftOut(isLeftOut: boolean, groupId?: string): Promise<ReasonCode | null> {
+    if (this.isCleaning()) return 'BUSY';
     await this.changeGroups(groups =>
       mapInSteps(groups, GROUPS_PER_STEP, group =>
         group.id === (groupId ?? group.id) ? this.marker.remember({ ...group, isLeftOut }) : group

@@ -1,6 +1,6 @@
 import { comparePaths, joinPath } from '@/services/platform/device/paths';
 import { GARBLED_NAME_MARK } from '@/services/platform/device/walkBatch';
-import { AppError } from '@/services/platform/errors/reasons';
+import { Refusal } from '@/services/platform/errors/reasons';
 import { inRanges, type Steps } from '@/services/platform/steps/steps';
 import { isUnderAndroid } from '@/services/storage/categories/folderInfo';
 import { isStandardFolder } from '@/services/storage/categories/standardFolders';
@@ -36,7 +36,7 @@ export function* findEmptyFolders(
   protectedPaths: string[]
 ): Steps<EmptyFolder[]> {
   if (!index.isComplete) {
-    throw new AppError('The scan stopped at its limit, so no folder can be proved empty');
+    throw new Refusal('SCAN_INCOMPLETE');
   }
   const { folders } = index;
   const { fileCounts, marks, parents, names } = folders;

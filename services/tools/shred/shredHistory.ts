@@ -1,5 +1,5 @@
 import type { OperationServices } from '@/services/operations/operations';
-import { AppError, HISTORY_UNCHANGED, REASONS } from '@/services/platform/errors/reasons';
+import { Refusal } from '@/services/platform/errors/reasons';
 import { Collection } from '@/services/platform/records/collection';
 import { shredJobSchema, type ShredJob } from '@/services/platform/records/schemas';
 import { lookUp } from '@/services/storage/changes/lookUp';
@@ -9,11 +9,6 @@ function interruptionOf({ status }: ShredJob): Partial<ShredJob> {
     status: 'failed',
     error: status === 'deleting' ? 'APP_CLOSED_WHILE_DELETING' : 'APP_CLOSED',
   };
-}
-
-export function failureOf({ id, error }: ShredJob): string | null {
-  if (error !== 'APP_CLOSED_WHILE_DELETING') return error && REASONS[error];
-  return `${REASONS[error]}. The overwritten file may be left, under its own name or as ${id}`;
 }
 
 export function isUnfinished({ status }: ShredJob): boolean {
@@ -37,9 +32,7 @@ export class ShredHistory {
   async load(): Promise<void> {
     await this.jobs.load();
     if (await this.jobs.failUnfinished(isUnfinished, interruptionOf)) {
-      this.services.notices.post(
-        'A shred stopped when the app was closed. History shows which file.'
-      );
+      this.services.notices.post('shredInterrupted');
     }
   }
 
@@ -70,6 +63,6 @@ export class ShredHistory {
     ]);
     // The entry goes last: while it shows, the user can try again.
     if (!outcomes.every(Boolean) || !(await this.jobs.remove(finished)))
-      throw new AppError(HISTORY_UNCHANGED);
+      throw new Refusal('HISTORY_UNCHANGED');
   }
 }

@@ -2,14 +2,14 @@ import { deleteShredded, type ShredTarget } from '@/services/operations/guard/sh
 import type { OperationServices } from '@/services/operations/operations';
 import { errorCodeOf } from '@/services/platform/device/errors';
 import { nameOf } from '@/services/platform/device/paths';
-import { AppError, CancelledError, Refusal } from '@/services/platform/errors/reasons';
+import { CancelledError, Refusal } from '@/services/platform/errors/reasons';
 import type { Collection } from '@/services/platform/records/collection';
 import type { PassCount, ShredJob } from '@/services/platform/records/schemas';
 import { Task, type TaskContext } from '@/services/platform/task';
 import type { StorageChanges } from '@/services/storage/changes/changeFeed';
 
 import { overwriteOnce } from './overwrite';
-import { CONFIRMATION_WORD, isConfirmation, PASS_PATTERNS, progressOf } from './passPlan';
+import { isConfirmation, PASS_PATTERNS, progressOf } from './passPlan';
 import { resolveTarget } from './shredTarget';
 
 export interface ShredOrder {
@@ -50,7 +50,7 @@ export class Shredder {
   /** Resolves with the finished job, whether it is done, cancelled or failed. */
   async shred(order: ShredOrder): Promise<ShredJob> {
     const { target, passes, typed } = order;
-    if (!isConfirmation(typed)) throw new AppError(`Type ${CONFIRMATION_WORD} to confirm`);
+    if (!isConfirmation(typed)) throw new Refusal('NOT_CONFIRMED');
     const queued: ShredJob = {
       id: this.services.device.newId(),
       order: this.jobs.nextOrder(),
@@ -128,7 +128,7 @@ export class Shredder {
     const wasRefused = !hasWritten && errorCodeOf(cause) === 'DENIED';
     // Any other failure of the first write may have come after some of its bytes.
     const isUntouched =
-      !hasWritten && (errorCodeOf(error) === 'DENIED' || error instanceof AppError);
+      !hasWritten && (errorCodeOf(error) === 'DENIED' || error instanceof Refusal);
     return {
       status: isCancelled ? 'cancelled' : 'failed',
       error: isCancelled ? null : wasRefused ? 'CANNOT_WRITE' : reason,
