@@ -1,17 +1,22 @@
-import type { PlannedFile } from '@/services/operations/plan/plan';
 import { inspectFile } from '@/services/platform/device/inspectFile';
 import { Refusal } from '@/services/platform/errors/reasons';
 
 import { checkedCall } from './checkedCall';
-import { IN_BATCHES, type Execution, type Executor } from './executor';
-import { KeptCopies, requireNotFollowed, requireStillKept } from './keptCopy';
+import { IN_BATCHES, type Execution, type Executor, type Pace } from './executor';
+import { KeptCopies, requireNotFollowed, requireStillKept, type Duplicate } from './keptCopy';
 import { tellMediaStore } from './mediaStore';
 import { isUnchanged, unlinkIfUnchanged, unlinkOne } from './recheck';
+
+const GROUP_BY_GROUP: Pace = {
+  filesPerCall: 1,
+  callsAtOnce: 8,
+  mustFollow: (file, previous) => file.twinOf?.sha256 === previous.twinOf?.sha256,
+};
 
 async function deleteDuplicate(
   execution: Execution,
   keptCopies: KeptCopies,
-  file: PlannedFile
+  file: Duplicate
 ): Promise<void> {
   const { id, changes, movedAside } = execution;
   const { device } = execution.services;
@@ -35,16 +40,16 @@ export function deleteExecutor(execution: Execution): Executor {
   const { plan, id, changes } = execution;
   const { device } = execution.services;
   const keptCopies = new KeptCopies(device, plan, id);
-  // Duplicates go one at a time, since each is proved against what is there at that moment.
+  // A group's duplicates go one at a time, since each is proved against what is there at that moment.
   const isOneByOne = plan.files.some(({ twinOf }) => twinOf);
   return {
-    ...(isOneByOne ? { filesPerCall: 1, callsAtOnce: 1 } : IN_BATCHES),
+    ...(isOneByOne ? GROUP_BY_GROUP : IN_BATCHES),
 
     async run(files) {
       const { twinOf } = files[0];
       const outcomes = await checkedCall(execution, files, () =>
         twinOf
-          ? deleteDuplicate(execution, keptCopies, files[0]).then(() => [''])
+          ? deleteDuplicate(execution, keptCopies, { ...files[0], twinOf }).then(() => [''])
           : unlinkIfUnchanged(device, id, files)
       );
       if (outcomes[0] === 'KEPT_COPY_CHANGED')

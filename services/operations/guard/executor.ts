@@ -24,10 +24,16 @@ export interface Execution extends Job {
   requireAllowed(path: string): Promise<void>;
 }
 
-/** Does one action to files that the guard has let through, and notes what that changes. */
-export interface Executor {
+/** How an executor takes a plan's files. */
+export interface Pace {
   filesPerCall: number;
   callsAtOnce: number;
+  /** True for a file that may not begin until the one before it in the plan has ended. */
+  mustFollow?(file: PlannedFile, previous: PlannedFile): boolean;
+}
+
+/** Does one action to files that the guard has let through, and notes what that changes. */
+export interface Executor extends Pace {
   /** Where the file will lie. The guard checks that place too. */
   targetOf?(file: PlannedFile): string;
   /** The outcomes of the first few, at least one. It throws when nothing more can be done to any file. */
@@ -35,4 +41,4 @@ export interface Executor {
 }
 
 /** For one system call a file. Through FUSE each call mostly waits, so several run at once. */
-export const IN_BATCHES = { filesPerCall: 200, callsAtOnce: 4 };
+export const IN_BATCHES: Pace = { filesPerCall: 200, callsAtOnce: 4 };

@@ -9,7 +9,7 @@ import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import type { StorageServices } from '@/services/storage/storage';
 
 import { deleteExecutor } from './deleteExecutor';
-import type { Execution, Executor, Job, Outcome } from './executor';
+import type { Execution, Executor, Job, Outcome, Pace } from './executor';
 import { tellMediaStore } from './mediaStore';
 import { MovedAside } from './movedAside';
 import { isUnchanged } from './recheck';
@@ -19,7 +19,7 @@ const EXECUTORS: Record<Plan['action'], (execution: Execution) => Executor> = {
   delete: deleteExecutor,
 };
 
-export interface GuardedExecutor extends Pick<Executor, 'filesPerCall' | 'callsAtOnce'> {
+export interface GuardedExecutor extends Pace {
   /** Undefined for a file that there was no time for. It is to be passed again. */
   run(files: PlannedFile[]): Promise<(Outcome | undefined)[]>;
 }

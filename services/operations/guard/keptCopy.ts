@@ -12,6 +12,8 @@ import { digestIfUnchanged, identityOf } from './recheck';
 
 export interface ProvedCopy extends FileEntry, FileDigest {}
 
+export type Duplicate = PlannedFile & Required<Pick<PlannedFile, 'twinOf'>>;
+
 const COPIES_PER_STEP = 500;
 
 const nameAndTimeOf = ({ path, modifiedAt }: FileEntry): string =>
@@ -31,11 +33,10 @@ function* foldersByNameAndTime(copies: FileEntry[]): Steps<LargeMap<string[]>> {
  * can keep a file's size and time, and the copy about to go would then be the last of its content.
  */
 export class KeptCopies {
-  private plannedPaths: PathSet | undefined;
-  /** A group's twins follow one another, so its kept copies are read once for all of them. */
-  private group = { sha256: '', digests: new Map<string, HashOutcome>() };
-
-  private lookAlikes: { twinOf: PlannedFile['twinOf']; folders: LargeMap<string[]> } | undefined;
+  private plannedPaths: Promise<PathSet> | undefined;
+  /** By group, so that its kept copies are read once for all of its twins. */
+  private readonly digests = new WeakMap<object, Map<string, HashOutcome>>();
+  private readonly lookAlikes = new WeakMap<object, LargeMap<string[]>>();
 
   /** `id` cancels the reading. */
   constructor(
@@ -45,20 +46,23 @@ export class KeptCopies {
   ) {}
 
   /** A kept copy with the file's bytes, which the plan does not go on to remove. */
-  async proveFor(file: PlannedFile): Promise<ProvedCopy> {
-    if (!file.twinOf) throw new Refusal('KEPT_COPY_CHANGED');
+  async proveFor(file: Duplicate): Promise<ProvedCopy> {
     const { sha256, keptCopies } = file.twinOf;
     const own = await this.hash(file);
     if ('error' in own) throw new DeviceError(own.error);
     if (own.sha256 !== sha256) throw new Refusal('CHANGED');
 
-    this.plannedPaths ??= await runToEnd(pathSetOf(this.plan.files), this.device);
-    if (this.group.sha256 !== sha256) this.group = { sha256, digests: new Map() };
+    const plannedPaths = await (this.plannedPaths ??= runToEnd(
+      pathSetOf(this.plan.files),
+      this.device
+    ));
+    const digests = this.digests.get(file.twinOf) ?? new Map<string, HashOutcome>();
+    this.digests.set(file.twinOf, digests);
     let isSameFile = false;
     for (const copy of keptCopies) {
-      if (this.plannedPaths.has(copy.path)) continue;
-      const outcome = this.group.digests.get(copy.path) ?? (await this.hash(copy));
-      this.group.digests.set(copy.path, outcome);
+      if (plannedPaths.has(copy.path)) continue;
+      const outcome = digests.get(copy.path) ?? (await this.hash(copy));
+      digests.set(copy.path, outcome);
       const kept = digestIfUnchanged(copy, outcome);
       if (kept?.sha256 !== sha256) continue;
       if (identityOf(kept) !== identityOf(own)) return { ...kept, path: copy.path };
@@ -68,16 +72,13 @@ export class KeptCopies {
   }
 
   /** Some mounts number their inodes afresh, so a kept copy with the file's name and time may be the file. */
-  async foldersOfLookAlikes(file: PlannedFile): Promise<string[]> {
-    const { keptCopies = [], otherKeptCopies = [] } = file.twinOf ?? {};
-    if (this.lookAlikes?.twinOf !== file.twinOf) {
-      const folders = await runToEnd(
-        foldersByNameAndTime(keptCopies.concat(otherKeptCopies)),
-        this.device
-      );
-      this.lookAlikes = { twinOf: file.twinOf, folders };
-    }
-    return this.lookAlikes?.folders.get(nameAndTimeOf(file)) ?? [];
+  async foldersOfLookAlikes(file: Duplicate): Promise<string[]> {
+    const { keptCopies, otherKeptCopies = [] } = file.twinOf;
+    const folders =
+      this.lookAlikes.get(file.twinOf) ??
+      (await runToEnd(foldersByNameAndTime(keptCopies.concat(otherKeptCopies)), this.device));
+    this.lookAlikes.set(file.twinOf, folders);
+    return folders.get(nameAndTimeOf(file)) ?? [];
   }
 
   private async hash({ path }: FileEntry): Promise<HashOutcome> {

@@ -1,4 +1,4 @@
-import type { Job, Outcome } from '@/services/operations/guard/executor';
+import type { Job, Outcome, Pace } from '@/services/operations/guard/executor';
 import type { OperationServices } from '@/services/operations/operations';
 import type { PlannedFile } from '@/services/operations/plan/plan';
 import { Refusal } from '@/services/platform/errors/reasons';
@@ -9,15 +9,29 @@ import type { TaskContext } from '@/services/platform/task';
 import type { Account } from './account';
 
 const FOLDERS_AT_ONCE = 4;
-const FOLDERS_PER_STEP = 1000;
+const ITEMS_PER_STEP = 1000;
 
 /** The folders level by level. None holds another of its own level, so those can go together. */
 function* deepestFirst(folders: string[]): Steps<string[][]> {
   const levels: string[][] = [];
-  yield* eachInSteps(folders, FOLDERS_PER_STEP, path =>
+  yield* eachInSteps(folders, ITEMS_PER_STEP, path =>
     (levels[path.split('/').length] ??= []).push(path)
   );
   return levels.filter(Boolean).reverse();
+}
+
+/** Splits the files into runs that can go side by side. */
+function* lanesOf(
+  files: PlannedFile[],
+  { filesPerCall, mustFollow }: Pace
+): Steps<PlannedFile[][]> {
+  const lanes: PlannedFile[][] = [];
+  let lane: PlannedFile[] = [];
+  yield* eachInSteps(files, ITEMS_PER_STEP, file => {
+    if (lane.length >= filesPerCall && !mustFollow?.(file, lane[lane.length - 1])) lane = [];
+    if (lane.push(file) === 1) lanes.push(lane);
+  });
+  return lanes;
 }
 
 /** Takes a plan through the guard: its files in batches, then its folders. Throws why it had to stop. */
@@ -57,9 +71,12 @@ export async function carryOut(
     return left;
   }
 
-  await inBatches(job.plan.files, executor.filesPerCall, executor.callsAtOnce, async batch => {
-    for (let files = batch; files.length > 0;) files = await tryFiles(files);
-  });
+  const { filesPerCall, callsAtOnce } = executor;
+  await inParallel(await context.runSteps(lanesOf(job.plan.files, executor)), callsAtOnce, lane =>
+    inBatches(lane, filesPerCall, 1, async batch => {
+      for (let files = batch; files.length > 0;) files = await tryFiles(files);
+    })
+  );
   for (const level of await context.runSteps(deepestFirst(job.plan.folders))) {
     await inParallel(level, FOLDERS_AT_ONCE, async path => {
       context.throwIfStopped();
