@@ -85,3 +85,9 @@ export function* managedTreesOf(index: FileIndex): Steps<Uint8Array> {
   known.set(index, { pageCount, trees });
   return trees;
 }
+
+export function hasManagedTrees(trees: Uint8Array): boolean {
+  return [Managed.synced, Managed.backup, Managed.synced | Managed.backup].some(bits =>
+    trees.includes(bits)
+  );
+}

@@ -3,7 +3,7 @@ import { isListed } from '@/services/storage/categories/visibility';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import { REMOVED_SIZE, sizeBoundOf, type FilePage } from '@/services/storage/fileIndex/filePage';
 import { NONE } from '@/services/storage/fileIndex/folderTable';
-import { managedTreesOf } from '@/services/storage/fileIndex/managedTrees';
+import { hasManagedTrees, managedTreesOf } from '@/services/storage/fileIndex/managedTrees';
 
 import { timeOf } from './age';
 import { acceptsClass, type FileFilter, type QueryContext } from './fileFilter';
@@ -58,6 +58,7 @@ function* predicateOf(
   context: QueryContext
 ): Steps<Predicate> {
   const rule = filter.suggestion && SUGGESTION_RULES[filter.suggestion];
+  const managed = rule && !rule.entersManagedTrees && (yield* managedTreesOf(index));
   const { since, before = rule?.before } = filter;
   return {
     classMask: index.classes.maskOf(
@@ -67,7 +68,7 @@ function* predicateOf(
         (!rule || rule.accepts(fileClass))
     ),
     folderMask: yield* folderMaskOf(index, filter, context),
-    barredFolders: rule && !rule.entersManagedTrees ? yield* managedTreesOf(index) : null,
+    barredFolders: managed && hasManagedTrees(managed) ? managed : null,
     largerThan: Math.max(
       REMOVED_SIZE,
       filter.largerThan ?? REMOVED_SIZE,

@@ -1,7 +1,7 @@
 import { eachInSteps, type Steps } from '@/services/platform/steps/steps';
 import { isFromCamera } from '@/services/storage/categories/fileClass';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
-import type { FilePage } from '@/services/storage/fileIndex/filePage';
+import { sizeBoundOf, type FilePage } from '@/services/storage/fileIndex/filePage';
 import { SUGGESTIONS, type Suggestion, type Total } from '@/types/storage';
 
 import type { QueryContext } from './fileFilter';
@@ -40,16 +40,21 @@ export function* suggestionTotals(
       const { sizes, classIds } = page;
       const isCounted = countedByPage.get(page) ?? new Uint8Array(sizes.length);
       countedByPage.set(page, isCounted);
-      for (let position = 0; position < slots.length; position++) {
+      // Most files are neither the camera's nor counted before, so only those that are cost a sum.
+      const mayBeCameras = sizeBoundOf(page, isCameras) >= 0;
+      for (let position = 0, end = slots.length; position < end; position++) {
         const slot = slots[position];
-        const total = isCameras[classIds[slot]] ? cameras : isCounted[slot] ? repeated : overall;
-        isCounted[slot] = 1;
+        const total =
+          mayBeCameras && isCameras[classIds[slot]] ? cameras : isCounted[slot]++ && repeated;
+        if (!total) continue;
         total.bytes += sizes[slot];
         total.fileCount++;
       }
     });
     each[suggestion] = { bytes, fileCount };
     const others = { bytes: bytes - cameras.bytes, fileCount: fileCount - cameras.fileCount };
+    overall.bytes += others.bytes;
+    overall.fileCount += others.fileCount;
     lists.push(
       { suggestion, fromCamera: false, ...others },
       { suggestion, fromCamera: true, ...cameras }
@@ -58,7 +63,10 @@ export function* suggestionTotals(
   return {
     each: each as Record<Suggestion, Total>,
     lists: lists.filter(({ fileCount }) => fileCount > 0).sort((a, b) => b.bytes - a.bytes),
-    overall,
+    overall: {
+      bytes: overall.bytes - repeated.bytes,
+      fileCount: overall.fileCount - repeated.fileCount,
+    },
     repeatedBytes: repeated.bytes,
   };
 }
