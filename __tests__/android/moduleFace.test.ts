@@ -28,7 +28,7 @@ const KOTLIN_TO_TYPESCRIPT = {
 
 function declaredInKotlin() {
   const definitions = glue.matchAll(
-    /(Async)?Function(?:<.*>)?\("(\w+)"\)(?: Coroutine)? \{(?:([^{}\n]*)->)?/g
+    /(Async)?Function(?:<.*>)?\("(\w+)"\)(?: Coroutine)?\s+\{(?:([^{}\n]*)->)?/g
   );
   return [...definitions].map(([, isAsync, name, parameters = '']) => {
     const types = [...parameters.matchAll(/\w+: ([\w<>]+)/g)].map(
