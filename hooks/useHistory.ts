@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
-import { useStore } from 'zustand';
+import { create, useStore } from 'zustand';
 
 import { reasonOf } from '@/locales/phrases';
 import type { CleanupJob, ShredJob } from '@/services/platform/records/schemas';
@@ -39,4 +39,23 @@ export function useHistory(onFailure: () => void): History {
     remove: mutate,
     error: error && reasonOf(error),
   };
+}
+
+type HistoryView = 'shreds' | 'cleanups';
+
+/** The view that the user or a link asked for. It holds until History is left. */
+const useChosenView = create<HistoryView | null>(() => null);
+const chooseView = (view: HistoryView | null): void => useChosenView.setState(view, true);
+
+export function openShredHistory(): void {
+  chooseView('shreds');
+  router.dismissTo('/history');
+}
+
+/** Unless one was chosen, the view that has the latest entry. */
+export function useHistoryView(): [HistoryView, (view: HistoryView) => void] {
+  const shred = useStore(services.shredHistory.jobs.state, ({ items }) => items[0]?.order ?? 0);
+  const cleanup = useStore(services.history.jobs.state, ({ items }) => items[0]?.order ?? 0);
+  useFocusEffect(useCallback(() => () => chooseView(null), []));
+  return [useChosenView() ?? (cleanup > shred ? 'cleanups' : 'shreds'), chooseView];
 }

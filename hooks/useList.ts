@@ -2,17 +2,20 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { canBeRestored } from '@/services/operations/plan/trashed';
+import { selectionOf } from '@/services/operations/selection/givenFiles';
 import {
   isNarrowed,
   NO_NARROWING,
   queryOf,
+  subjectOf,
   type ListChoices,
   type ListScope,
 } from '@/services/operations/selection/listChoices';
 import { ListStore } from '@/services/operations/selection/listStore';
 import type { Period, TickedList } from '@/services/operations/selection/listTicks';
-import { selectionOfOne } from '@/services/operations/selection/oneFile';
-import type { Item, Tick } from '@/services/operations/selection/selection';
+import { onceStill, type Item, type Tick } from '@/services/operations/selection/selection';
+import { filterInSteps } from '@/services/platform/steps/steps';
 import { dayOf, type AgeRange } from '@/services/storage/query/age';
 import type { FileFilter } from '@/services/storage/query/fileFilter';
 import type { FileList } from '@/services/storage/query/fileList';
@@ -22,7 +25,7 @@ import type { FileEntry, Total } from '@/types/storage';
 
 import { services } from './appServices';
 import { identityKeyOf, useIndexQuery } from './useIndexQuery';
-import { openReview } from './useReview';
+import { openReview, restore } from './useReview';
 import { useVolume } from './useVolume';
 
 export interface ListView extends ListChoices {
@@ -45,6 +48,7 @@ export interface FileSelection {
   dismissNote(): void;
   /** Opens the Review sheet on this file or, without one, on all that is ticked. */
   review(file?: FileEntry): void;
+  restore(file?: FileEntry): void;
 }
 
 export interface List {
@@ -55,6 +59,8 @@ export interface List {
   selection: FileSelection;
   showMore(): void;
 }
+
+const FILES_PER_STEP = 1000;
 
 function useListStore(scope: ListScope, firstSort: Sort | undefined): ListStore {
   const { shown } = useVolume();
@@ -68,6 +74,14 @@ function useListStore(scope: ListScope, firstSort: Sort | undefined): ListStore 
   useLayoutEffect(() => store.setScope(JSON.parse(scopeText) as ListScope), [store, scopeText]);
   useEffect(() => store.watch(), [store]);
   return store;
+}
+
+async function restoreTicked(store: ListStore): Promise<void> {
+  const { result } = await onceStill(store, services.device, function* () {
+    const plan = yield* store.plan();
+    return { ...plan, files: yield* filterInSteps(plan.files, FILES_PER_STEP, canBeRestored) };
+  });
+  restore(result.files, result.subject);
 }
 
 export function useList(scope: ListScope, firstSort?: Sort): List {
@@ -103,7 +117,17 @@ export function useList(scope: ListScope, firstSort?: Sort): List {
       selectAll: () => seen && store.dispatch({ type: 'all', seen }),
       clear: () => store.dispatch({ type: 'cleared' }),
       dismissNote: () => store.dispatch({ type: 'noteDismissed' }),
-      review: file => openReview(file ? selectionOfOne(file, store) : store),
+      review: file =>
+        openReview(
+          file
+            ? selectionOf([file], {
+                index: seen?.matches.index ?? null,
+                subject: subjectOf(scope),
+                list: store,
+              })
+            : store
+        ),
+      restore: file => (file ? restore([file], subjectOf(scope)) : void restoreTicked(store)),
     },
   };
 }

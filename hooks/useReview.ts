@@ -1,31 +1,42 @@
-import { useEffect } from 'react';
 import { create, useStore } from 'zustand';
 
+import { planTo, type Plan } from '@/services/operations/plan/plan';
 import type { OperationProgress, OperationResult } from '@/services/operations/runner/account';
 import { Review, type ReviewState } from '@/services/operations/selection/review';
 import type { Selection } from '@/services/operations/selection/selection';
+import type { FileEntry } from '@/types/storage';
 
 import { services } from './appServices';
 import { useProgress, useTask, type TaskControls } from './useTask';
 
-/** The one sheet shows a review, or the latest operation: its progress, then its result. */
-export type SheetSubject = Review | 'operation' | null;
+/** The one sheet shows a review, the running operation's progress, or a result. */
+export type SheetSubject = Review | 'progress' | OperationResult | null;
 
 const useSheet = create(() => ({
   subject: null as SheetSubject,
+  /** Results that came while the sheet was in use. Each shows when the sheet is closed. */
+  unread: [] as OperationResult[],
   closedCount: 0,
   error: null as unknown,
 }));
 
 function show(subject: SheetSubject): void {
-  const { subject: earlier, closedCount } = useSheet.getState();
+  const earlier = useSheet.getState().subject;
   if (earlier instanceof Review) earlier.close();
-  useSheet.setState({
-    subject,
-    closedCount: closedCount + Number(earlier !== null && !subject),
-    error: null,
-  });
+  useSheet.setState({ subject, error: null });
 }
+
+services.runner.task.state.subscribe(({ result }, before) => {
+  if (!result || result === before.result) return;
+  const { subject, unread } = useSheet.getState();
+  if (subject === null || subject === 'progress') show(result);
+  else useSheet.setState({ unread: [...unread, result] });
+});
+
+// A result still shows without access. A review could only fail.
+services.access.state.subscribe(({ status }) => {
+  if (status !== 'granted' && useSheet.getState().subject instanceof Review) closeSheet();
+});
 
 async function review(selection: Selection): Promise<void> {
   const { subject } = useSheet.getState();
@@ -41,8 +52,24 @@ export function openReview(selection: Selection): void {
   review(selection).catch((error: unknown) => useSheet.setState({ error }));
 }
 
-export const showOperation = (): void => show('operation');
-export const closeSheet = (): void => show(null);
+export const showProgress = (): void => show('progress');
+
+export function closeSheet(): void {
+  const { unread, closedCount } = useSheet.getState();
+  useSheet.setState({ unread: unread.slice(1), closedCount: closedCount + 1 });
+  show(unread[0] ?? null);
+}
+
+/** It loses nothing, so it needs no review. */
+export function restore(files: FileEntry[], subject: Plan['subject']): void {
+  if (files.length === 0 || services.lock.state.getState().isHeld) return;
+  showProgress();
+  services.runner.confirm(planTo('restore', files, subject)).catch(closeSheet);
+}
+
+export function useHasUnreadResult(): boolean {
+  return useSheet(({ unread }) => unread.length > 0);
+}
 
 /** Goes up each time that the sheet closes. */
 export function useSheetClosedCount(): number {
@@ -50,14 +77,6 @@ export function useSheetClosedCount(): number {
 }
 
 export function useSheetSubject(): SheetSubject {
-  // A result always takes the sheet, also from a review whose files that cleanup may have removed.
-  useEffect(
-    () =>
-      services.runner.task.state.subscribe(
-        ({ result }, before) => result && result !== before.result && showOperation()
-      ),
-    []
-  );
   const { subject, error } = useSheet();
   if (error) throw error;
   return subject;
@@ -71,7 +90,7 @@ export function useOperation(): TaskControls<Review, OperationResult> {
   return useTask(services.runner.task, (confirmed: Review) =>
     confirmed
       .confirm(plan => {
-        showOperation();
+        showProgress();
         return services.runner.confirm(plan);
       })
       // Nothing was tried, so what was confirmed comes back for review, with the reason.

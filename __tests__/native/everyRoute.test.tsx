@@ -14,11 +14,13 @@ const sees = async text => expect((await screen.findAllByText(text, {}, PATIENT)
 
 const ROUTES = {
   '(tabs)/index': ['/', 'Media'],
-  '(tabs)/history': ['/history', 'No shred jobs yet'],
+  '(tabs)/history': ['/history', 'Kept only on this phone'],
   '(tabs)/settings': ['/settings', 'Scan depth'],
   '+not-found': ['/nowhere', 'Media'],
   cache: ['/cache', 'Android/media/com.b/cache'],
   'category/[id]': ['/category/media', 'a.mp4'],
+  'cleanup/[id]': ['/cleanup/gone', 'Kept only on this phone'],
+  trash: ['/trash', 'The trash is empty'],
   'duplicates/index': ['/duplicates', '2 copies, 5 B each'],
   'duplicates/[id]': [
     () => `/duplicates/${tools().duplicates.state.getState().result.groups[0].id}`,
@@ -59,7 +61,7 @@ test('a file is removed through its list and the Review sheet', async () => {
   openAt('/category/documents');
   fireEvent.press(await screen.findByLabelText('Select b.pdf', {}, PATIENT));
   fireEvent.press(await screen.findByText('Delete selected', {}, PATIENT));
-  await sees(/^1 from /);
+  fireEvent.press(await screen.findByText('Delete for good', {}, PATIENT));
   expect(phone.has('b.pdf')).toBe(true);
   // The sheet's buttons ignore a tap for their first half second.
   await act(() => jest.advanceTimersByTimeAsync(600));

@@ -1,4 +1,4 @@
-import { planOnceStill } from '@/services/operations/selection/selection';
+import { onceStill } from '@/services/operations/selection/selection';
 import { duplicateSelection } from '@/services/tools/duplicates/duplicateSelection';
 import { reclaimableBytesOf } from '@/services/tools/duplicates/groups';
 
@@ -193,7 +193,8 @@ test('a plan holds a Keep that is tapped, even twice, while it is being made', a
   let now = Date.now();
   jest.spyOn(Date, 'now').mockImplementation(() => (now += 10));
   jest.spyOn(phone.device, 'pause').mockImplementationOnce(async () => [tap(), tap()]);
-  const { files } = (await planOnceStill(duplicateSelection(duplicates), phone.device)).plan;
+  const selection = duplicateSelection(duplicates);
+  const { files } = (await onceStill(selection, phone.device, selection.plan)).result;
   jest.restoreAllMocks();
   expect(files.map(phone.relative)).toEqual(['c.jpg']);
 });

@@ -104,7 +104,11 @@ export class Phone {
     return Promise.all(
       this.app.volumes.mounted
         .map(volume => this.app.toolsFor(volume))
-        .flatMap(({ shown, duplicates }) => [shown.settled(), duplicates.settled()])
+        .flatMap(({ shown, duplicates }) => [
+          shown.settled(),
+          duplicates.settled(),
+          this.app.history.receipts.settled(),
+        ])
     );
   }
 

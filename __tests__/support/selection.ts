@@ -34,8 +34,9 @@ export async function tickedIn(phone, selection) {
 }
 
 /** The Review sheet on a selection, as a person operates it. */
-export async function openSheet(phone, selection) {
+export async function openSheet(phone, selection, action = 'delete') {
   const review = await Review.of(selection, phone.app);
+  if (action) review?.choose({ action });
   const rows = review ? itemsOf(review.offered) : [];
   return (
     review && {

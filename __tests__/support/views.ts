@@ -11,7 +11,7 @@ import { MemoryPhone } from './phone';
 const withoutIds = rows => rows.map(({ indexId: _, ...row }) => row);
 
 /** Every figure and list that the app would show. */
-function viewOf(phone) {
+export function viewOf(phone) {
   const { index, snapshot, context } = phone;
   const folders = {};
   for (const waiting = [phone.root]; waiting.length > 0;) {
@@ -40,7 +40,7 @@ function viewOf(phone) {
 }
 
 /** The same storage as another phone, with nothing saved, sees it. */
-async function freshViewOf(phone) {
+export async function freshViewOf(phone) {
   const other = new MemoryPhone();
   other.tree.put(other.root, phone.tree.find(phone.root));
   await (await other.launch(phone.app.preferences.state.getState())).scan();

@@ -7,9 +7,10 @@ import { LargeTitle } from '@/components/ui/ScreenFrame';
 import { useAccess } from '@/hooks/useAccess';
 import { useNow } from '@/hooks/useNow';
 import { useRefreshWhenStale, useScan, useShownScan } from '@/hooks/useScan';
+import { useTrashTotal } from '@/hooks/useTrash';
 import { selectVolume, useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
-import { formatAge, volumeNameOf } from '@/locales/phrases';
+import { formatAge, formatTotal, joinFacts, volumeNameOf } from '@/locales/phrases';
 
 export function DashboardHeader(): ReactElement {
   const t = useWords();
@@ -19,6 +20,7 @@ export function DashboardHeader(): ReactElement {
   const finishedAt = snapshot?.finishedAt;
   const scan = useScan();
   useRefreshWhenStale();
+  const trash = useTrashTotal();
   const now = useNow();
   const lastScan = finishedAt
     ? t('dashboard.lastScan', { age: formatAge(finishedAt, now) })
@@ -32,6 +34,13 @@ export function DashboardHeader(): ReactElement {
         action={
           isGranted && (
             <ButtonRow>
+              {trash.fileCount > 0 && (
+                <IconButton
+                  icon="trash-outline"
+                  label={joinFacts([t('trash.title'), formatTotal(trash)])}
+                  onPress={() => router.push('/trash')}
+                />
+              )}
               {index && (
                 <IconButton
                   icon="search"

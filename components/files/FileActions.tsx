@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RestoreButton } from '@/components/trash/RestoreButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -16,10 +17,14 @@ import type { FileEntry } from '@/types/storage';
 export function FileActions({
   file,
   isInItsFolder,
+  isInTrash,
+  onRestore,
   onDelete,
 }: {
   file: FileEntry;
   isInItsFolder: boolean;
+  isInTrash: boolean;
+  onRestore: (() => void) | null;
   onDelete: (() => void) | null;
 }): ReactElement {
   const t = useWords();
@@ -45,7 +50,15 @@ export function FileActions({
             onPress={() => openFolderList(parentOf(file.path))}
           />
         )}
-        {onDelete && <Button grow kind="softDanger" title={t('files.delete')} onPress={onDelete} />}
+        {onRestore && <RestoreButton onPress={onRestore} />}
+        {onDelete && (
+          <Button
+            grow
+            kind="softDanger"
+            title={isInTrash ? t('review.ways.delete') : t('files.delete')}
+            onPress={onDelete}
+          />
+        )}
       </ButtonRow>
       <Banner message={viewer.problemWith(file.path)} />
     </View>

@@ -4,18 +4,20 @@ import { View } from 'react-native';
 
 import { BARRIER_ICONS } from '@/components/icons';
 import { ProtectedBadge } from '@/components/protection/ProtectedBadge';
+import { trashMarkOf } from '@/components/trash/trashMark';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { BESIDE_TICK, WithTick } from '@/components/ui/WithTick';
 import type { FileSelection } from '@/hooks/useList';
 import { useBarrierAt } from '@/hooks/useProtection';
-import { usePathFormat } from '@/hooks/useVolume';
+import { usePathFormat, useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
 import { formatBytes, formatDate } from '@/locales/format';
 import { joinFacts } from '@/locales/phrases';
+import { canBeRestored } from '@/services/operations/plan/trashed';
 import { nameOf, parentOf } from '@/services/platform/device/paths';
-import { originalNameOf, visibilityOf } from '@/services/storage/categories/visibility';
+import { originalNameOf } from '@/services/storage/categories/visibility';
 import type { FileEntry } from '@/types/storage';
 
 import { FileActions } from './FileActions';
@@ -35,7 +37,7 @@ export function FileRow({ file, selection, isInItsFolder = false, children }: Pr
   const [isOpen, setIsOpen] = useRecyclingState(false, [file.path]);
   const formatPath = usePathFormat();
   const name = originalNameOf(nameOf(file.path));
-  const isTrashed = visibilityOf(nameOf(file.path)) === 'trashed';
+  const trashMark = trashMarkOf(file.path, useVolume().mounted);
   const barrier = useBarrierAt(file.path);
   const isProtected = barrier === 'protected';
 
@@ -59,15 +61,12 @@ export function FileRow({ file, selection, isInItsFolder = false, children }: Pr
           onPress={() => setIsOpen(!isOpen)}
           control={{
             'aria-expanded': isOpen,
-            accessibilityHint: isProtected
-              ? t('common.protected')
-              : isTrashed
-                ? t('files.inTrash')
-                : undefined,
+            accessibilityHint:
+              joinFacts([isProtected && t('common.protected'), trashMark]) || undefined,
           }}
           style={BESIDE_TICK}
         >
-          {isTrashed && <Badge tone="grey" title={t('files.inTrash')} />}
+          {trashMark && <Badge tone="grey" title={trashMark} />}
           {isProtected && <ProtectedBadge />}
           {children}
         </Row>
@@ -76,6 +75,10 @@ export function FileRow({ file, selection, isInItsFolder = false, children }: Pr
         <FileActions
           file={file}
           isInItsFolder={isInItsFolder}
+          isInTrash={trashMark !== null}
+          onRestore={
+            barrier !== 'readOnly' && canBeRestored(file) ? () => selection.restore(file) : null
+          }
           onDelete={barrier ? null : () => selection.review(file)}
         />
       )}

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RestoreButton } from '@/components/trash/RestoreButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { SelectionBar } from '@/components/ui/SelectionBar';
 import { Text } from '@/components/ui/Text';
 import type { FileSelection } from '@/hooks/useList';
+import { useTrashedAmong } from '@/hooks/useTrash';
 import { useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
 import { formatTotal, joinFacts } from '@/locales/phrases';
@@ -55,23 +57,36 @@ export function SelectionFooter({
 }): ReactElement {
   const t = useWords();
   const { list, files, note } = ticked;
+  const counts = useTrashedAmong(files);
+  // Only while all that is ticked lies in a trash.
+  const trashed =
+    counts?.others === 0 && counts.restorable + counts.inBins > 0 && files.fileCount > 0
+      ? counts
+      : null;
   const folderCount = list.browsed?.subfolderIds.filter(
     id => folderTickOf(ticked, id) === true
   ).length;
   return (
     <>
       <Banner message={note && t(`files.notes.${note}`)} onDismiss={selection.dismissNote} />
+      {trashed && trashed.inBins > 0 && (
+        <Text variant="caption" maxFontSizeMultiplier={1.3}>
+          {t('trash.notOurs', { count: trashed.inBins })}
+        </Text>
+      )}
       {hasTicks(ticked) && (
         <SelectionBar
           summary={joinFacts([
             folderCount ? t('common.folders', { count: folderCount }) : null,
             formatTotal(files),
           ])}
-          actionTitle={t('files.deleteSelected')}
+          actionTitle={trashed ? t('review.ways.delete') : t('files.deleteSelected')}
           isEmpty={false}
           onAction={selection.review}
           onClear={selection.clear}
-        />
+        >
+          {trashed && trashed.restorable > 0 && <RestoreButton onPress={selection.restore} />}
+        </SelectionBar>
       )}
     </>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BARRIER_ICONS } from '@/components/icons';
+import { trashMarkOf } from '@/components/trash/trashMark';
 import { Banner } from '@/components/ui/Banner';
 import { TickBox } from '@/components/ui/CheckRow';
 import { Icon } from '@/components/ui/Icon';
@@ -12,6 +13,7 @@ import { useFileViewer } from '@/hooks/useFileViewer';
 import type { FileSelection } from '@/hooks/useList';
 import { usePalette } from '@/hooks/usePalette';
 import { useBarrierAt } from '@/hooks/useProtection';
+import { useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
 import { formatBytes } from '@/locales/format';
 import { nameOf } from '@/services/platform/device/paths';
@@ -49,6 +51,7 @@ function Tile({ file, selection, size, onOpen }: TileProps): ReactElement {
   const barrier = useBarrierAt(file.path);
   const isTicked = !barrier && selection.tickOf(file);
   const name = originalNameOf(nameOf(file.path));
+  const trashMark = trashMarkOf(file.path, useVolume().mounted);
   const kind = kindOf(name);
   const plate = [styles.plate, { backgroundColor: card }];
   return (
@@ -56,6 +59,7 @@ function Tile({ file, selection, size, onOpen }: TileProps): ReactElement {
       <Tappable
         {...(!barrier && { role: 'checkbox', 'aria-checked': isTicked })}
         label={barrier ? t(`files.barriers.${barrier}`, { name }) : t('files.select', { name })}
+        accessibilityHint={trashMark ?? undefined}
         onPress={() => (barrier ? canBeOpened(file) && onOpen() : selection.toggle(file))}
       >
         <Thumbnail file={file} size={size} />
@@ -64,6 +68,7 @@ function Tile({ file, selection, size, onOpen }: TileProps): ReactElement {
           {barrier ? <Icon name={BARRIER_ICONS[barrier]} /> : <TickBox isTicked={isTicked} />}
         </View>
         <View style={[plate, styles.caption]}>
+          {trashMark && <Icon name="trash-outline" color={text} size={12} />}
           {kind === 'video' && <Icon name="play" color={text} size={10} />}
           <Text variant="badge" numberOfLines={1} maxFontSizeMultiplier={LARGEST_LABEL_SCALE}>
             {kind === 'photo' || kind === 'video' ? formatBytes(file.sizeBytes) : name}

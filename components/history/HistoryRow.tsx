@@ -1,15 +1,19 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { isShred, type HistoryEntry } from '@/hooks/useHistory';
 import { usePalette } from '@/hooks/usePalette';
-import { usePathFormat } from '@/hooks/useVolume';
+import { usePathFormat, useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
+import { formatDateTime } from '@/locales/format';
 import { joinFacts } from '@/locales/phrases';
+import { space } from '@/theme/layout';
 
 import { cleanupWordsOf, shredWordsOf } from './entryWords';
 
@@ -22,10 +26,13 @@ export function HistoryRow({
 }): ReactElement {
   const t = useWords();
   const { card, tones } = usePalette();
+  const { mounted } = useVolume();
   const formatPath = usePathFormat();
   const { icon, title, lines, flag, isFinished } = isShred(entry)
     ? shredWordsOf(entry, formatPath)
-    : cleanupWordsOf(entry, formatPath);
+    : cleanupWordsOf(entry, formatPath, mounted);
+  const hasFiles =
+    !isShred(entry) && isFinished && (entry.receipt !== null || entry.action === 'trash');
   const renderUnderside = (): ReactElement => (
     <View style={[styles.underside, { backgroundColor: tones.red.tint }]}>
       <Icon name="trash-outline" color={tones.red.ink} />
@@ -53,10 +60,21 @@ export function HistoryRow({
           {flag && <Badge tone="amber" title={flag} />}
         </Row>
       </View>
+      {hasFiles && (
+        <View style={[styles.more, { backgroundColor: card }]}>
+          <Button
+            kind="soft"
+            title={t('history.showFiles')}
+            label={t('history.showFilesOf', { title, time: formatDateTime(entry.createdAt) })}
+            onPress={() => router.push(`/cleanup/${entry.id}`)}
+          />
+        </View>
+      )}
     </ReanimatedSwipeable>
   );
 }
 
 const styles = StyleSheet.create({
+  more: { paddingHorizontal: space.screen, paddingBottom: space.medium },
   underside: { width: 120, alignItems: 'center', justifyContent: 'center' },
 });

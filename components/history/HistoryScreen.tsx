@@ -6,7 +6,7 @@ import { Footnote } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/Choice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListScreen } from '@/components/ui/Screen';
-import { isShred, useHistory, type HistoryEntry } from '@/hooks/useHistory';
+import { isShred, useHistory, useHistoryView, type HistoryEntry } from '@/hooks/useHistory';
 import { useWords } from '@/hooks/useWords';
 import { KEPT_JOBS } from '@/services/platform/records/collection';
 
@@ -17,7 +17,7 @@ const VIEWS = ['shreds', 'cleanups'] as const;
 
 export function HistoryScreen(): ReactElement {
   const t = useWords();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('shreds');
+  const [view, setView] = useHistoryView();
   // A new key closes a row that was swiped open and then not deleted.
   const [rowsKey, closeRows] = useReducer((key: number) => key + 1, 0);
   const { remove, error, ...history } = useHistory(closeRows);
@@ -26,8 +26,12 @@ export function HistoryScreen(): ReactElement {
 
   const lostCountOf = (doomed: HistoryEntry[]): number =>
     countFilesLostWith(doomed.filter(isShred), history.shreds);
-  const request = (doomed: HistoryEntry[]): void =>
-    lostCountOf(doomed) > 0 ? setInQuestion(doomed) : remove(doomed);
+  function request(doomed: HistoryEntry[]): void {
+    // Otherwise the other view would take its place once that has the latest entry.
+    setView(view);
+    if (lostCountOf(doomed) > 0) setInQuestion(doomed);
+    else remove(doomed);
+  }
   function answer(doomed: HistoryEntry[]): void {
     setInQuestion(null);
     closeRows();

@@ -1,13 +1,14 @@
 import { whyShredFailed, whyStopped } from '@/components/failureWords';
-import { folderLineOf } from '@/components/review/folderLines';
+import { placeNameOf } from '@/components/review/placeNames';
 import type { TintedIcon } from '@/components/ui/Icon';
 import { formatBytes, formatDateTime, quoteName } from '@/locales/format';
 import { t } from '@/locales/i18n';
 import { joinFacts } from '@/locales/phrases';
-import { isRunning } from '@/services/operations/history';
+import { isRunning } from '@/services/operations/history/history';
 import { parentOf } from '@/services/platform/device/paths';
 import type { CleanupJob, ShredJob } from '@/services/platform/records/schemas';
 import { flagsDamage, isUnfinished } from '@/services/tools/shred/shredHistory';
+import { CATEGORIES, SUGGESTIONS, type Volume } from '@/types/storage';
 
 export interface EntryWords {
   icon: TintedIcon;
@@ -63,8 +64,22 @@ export function shredWordsOf(job: ShredJob, formatPath: PathFormat): EntryWords 
   };
 }
 
-export function cleanupWordsOf(job: CleanupJob, formatPath: PathFormat): EntryWords {
-  const { itemCount, doneCount, freedBytes, failedCount, failures, stoppedBy } = job;
+export function cleanupTitleOf({ tool, subject }: CleanupJob): string {
+  if (tool !== 'dashboard') return t(`shell.tools.${tool}`);
+  if (subject === 'trash') return t('trash.title');
+  const category = CATEGORIES.find(known => known === subject);
+  const suggestion = SUGGESTIONS.find(known => known === subject);
+  if (category) return t(`category.names.${category}`);
+  if (suggestion) return t(`suggestions.lists.${suggestion}.title`);
+  return subject === 'folder' ? t('history.fromFolder') : t('history.fromLists');
+}
+
+export function cleanupWordsOf(
+  job: CleanupJob,
+  formatPath: PathFormat,
+  volumes: Volume[]
+): EntryWords {
+  const { itemCount, doneCount, doneBytes, failedCount, failures, stoppedBy } = job;
   const status = SHOWN_STATUSES[stoppedBy === 'CANCELLED' ? 'cancelled' : job.status];
   // A job that died had last been recorded up to a second before.
   const isAtLeast = stoppedBy === 'APP_CLOSED';
@@ -75,17 +90,29 @@ export function cleanupWordsOf(job: CleanupJob, formatPath: PathFormat): EntryWo
           done: doneCount,
           count: itemCount,
         });
-  const freed = t(isAtLeast ? 'history.freedAtLeast' : 'history.freed', {
-    size: formatBytes(freedBytes),
+  const { alreadyGoneCount } = job;
+  const isAccounted =
+    doneCount !== null && alreadyGoneCount !== null && !isAtLeast && !isRunning(job);
+  const stayedCount = isAccounted ? itemCount - doneCount - failedCount - alreadyGoneCount : 0;
+  const size = t(isAtLeast ? `history.sizesAtLeast.${job.action}` : `history.sizes.${job.action}`, {
+    size: formatBytes(doneBytes),
   });
   return {
     icon: STATUS_ICONS[status],
-    title: job.tool === 'dashboard' ? t('history.fromLists') : t(`shell.tools.${job.tool}`),
+    title: cleanupTitleOf(job),
     lines: [
-      joinFacts([t(`history.statuses.${status}`), count, freed], 'dot'),
+      joinFacts([t(`history.statuses.${status}`), count, size], 'dot'),
       formatDateTime(job.createdAt),
-      ...job.folders.map(folder => folderLineOf(folder, formatPath)),
+      ...job.folders.map(folder =>
+        t('review.fromFolder', {
+          count: folder.fileCount,
+          folder: quoteName(placeNameOf(folder, volumes)),
+          size: formatBytes(folder.bytes),
+        })
+      ),
       stoppedBy && whyStopped(stoppedBy),
+      alreadyGoneCount ? t('history.alreadyGone', { count: alreadyGoneCount }) : null,
+      stayedCount > 0 && t('history.stayed', { count: stayedCount }),
       failedCount > 0 &&
         t(failures.length > 0 ? 'history.failedHeading' : 'history.failed', { count: failedCount }),
       ...failures.map(({ path, reason }) =>

@@ -1,35 +1,52 @@
 import type { ReactElement } from 'react';
 
 import { TapShield } from '@/components/ui/TapShield';
-import { closeSheet, useOperation, useSheetClosedCount, useSheetSubject } from '@/hooks/useReview';
+import {
+  closeSheet,
+  useOperation,
+  useSheetClosedCount,
+  useSheetSubject,
+  type SheetSubject,
+} from '@/hooks/useReview';
 import { useWords } from '@/hooks/useWords';
 import { itemCountOf } from '@/services/operations/plan/plan';
+import { Review } from '@/services/operations/selection/review';
 
-import { ProgressPage, ResultPage } from './OperationPages';
+import { ProgressPage } from './ProgressPage';
+import { ResultPage } from './ResultPage';
 import { ReviewPage } from './ReviewPage';
 import { Sheet } from './Sheet';
+
+function rowCountOf(subject: NonNullable<SheetSubject>): number {
+  if (subject === 'progress') return 0;
+  if (subject instanceof Review)
+    return itemCountOf(subject.offered) + (subject.offered.stayingFolders?.length ?? 0);
+  return subject.failures.length + subject.alreadyGone.length + subject.stayedFolders.length;
+}
 
 export function ReviewSheet(): ReactElement | null {
   const t = useWords();
   const subject = useSheetSubject();
-  const { result, error, start, cancel } = useOperation();
+  const { error, start, cancel } = useOperation();
   const closedCount = useSheetClosedCount();
   if (!subject) return closedCount > 0 ? <TapShield key={closedCount} /> : null;
-  const isReview = subject !== 'operation';
-  const rowCount = isReview
-    ? itemCountOf(subject.offered) + (subject.offered.stayingFolders?.length ?? 0)
-    : result
-      ? result.failures.length + result.alreadyGone.length + result.stayedFolders.length
-      : 0;
+  const isReview = subject instanceof Review;
   return (
+    // A sheet that was swiped away cannot show the next subject, so each closing makes a new one.
     <Sheet
+      key={closedCount}
       label={isReview ? t('review.title') : t('review.cleanup')}
-      rowCount={rowCount}
+      rowCount={rowCountOf(subject)}
       closesOnOutsideTap={isReview}
       onClose={closeSheet}
     >
       {isReview && <ReviewPage review={subject} error={error} onConfirm={() => start(subject)} />}
-      {!isReview && (result ? <ResultPage summary={result} /> : <ProgressPage onStop={cancel} />)}
+      {!isReview &&
+        (subject === 'progress' ? (
+          <ProgressPage onStop={cancel} />
+        ) : (
+          <ResultPage result={subject} />
+        ))}
     </Sheet>
   );
 }

@@ -16,7 +16,7 @@ import { useWords } from '@/hooks/useWords';
 import { corners, MAX_CONTENT_WIDTH, space } from '@/theme/layout';
 
 // The sheet is as tall as this estimate, up to nearly the whole screen, and scrolls beyond it.
-const HEIGHT_WITHOUT_ROWS = 360;
+const HEIGHT_WITHOUT_ROWS = 480;
 const ROW_HEIGHT = 76;
 
 interface SheetProps {

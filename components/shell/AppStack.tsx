@@ -1,10 +1,9 @@
 import { Stack } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { ReviewSheet } from '@/components/review/ReviewSheet';
 import { useAccess } from '@/hooks/useAccess';
 import { usePalette } from '@/hooks/usePalette';
-import { closeSheet } from '@/hooks/useReview';
 import { useShredNotice } from '@/hooks/useShredder';
 import { useForgetFailuresOnReturn, useLeaveScreensWithVolume } from '@/hooks/useVolume';
 
@@ -14,6 +13,8 @@ const ROUTES_PAST_THE_GATE = [
   'suggestion/index',
   'suggestion/[id]',
   'files',
+  'trash',
+  'cleanup/[id]',
   'folder',
   'duplicates/index',
   'duplicates/[id]',
@@ -25,11 +26,7 @@ const ROUTES_PAST_THE_GATE = [
 
 export function AppStack(): ReactElement {
   const { background } = usePalette();
-  const { isGranted, isPastGate } = useAccess();
-
-  useEffect(() => {
-    if (!isGranted) closeSheet();
-  }, [isGranted]);
+  const { isPastGate } = useAccess();
 
   useLeaveScreensWithVolume();
   useForgetFailuresOnReturn();
@@ -47,7 +44,7 @@ export function AppStack(): ReactElement {
           <Stack.Screen name="gate" />
         </Stack.Protected>
       </Stack>
-      {isGranted && <ReviewSheet />}
+      <ReviewSheet />
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { whyShredFailed } from '@/components/failureWords';
@@ -10,6 +9,7 @@ import { Footnote } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressCard } from '@/components/ui/ProgressCard';
 import { Screen } from '@/components/ui/Screen';
+import { openShredHistory } from '@/hooks/useHistory';
 import { useShredder, useShredProgress } from '@/hooks/useShredder';
 import { useWords } from '@/hooks/useWords';
 import { formatPercent, quoteName } from '@/locales/format';
@@ -82,7 +82,7 @@ export function ShredderScreen(): ReactElement {
           kind="soft"
           icon="time-outline"
           title={t('shell.tabs.history')}
-          onPress={() => router.dismissTo('/history')}
+          onPress={openShredHistory}
         />
       </ButtonRow>
     </Screen>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLatestNotice } from '@/hooks/useNotices';
 import { usePalette } from '@/hooks/usePalette';
-import { showOperation, useOperationProgress } from '@/hooks/useReview';
+import { showProgress, useOperationProgress } from '@/hooks/useReview';
 import { useShredProgress } from '@/hooks/useShredder';
 import { useWords } from '@/hooks/useWords';
 import { formatPercent } from '@/locales/format';
@@ -50,10 +50,10 @@ export function ActivityStrip(): ReactElement | null {
       {notice && <Banner message={notice.message} onDismiss={notice.dismiss} />}
       {cleanup && (
         <JobRow
-          title={t('review.removing')}
+          title={t(`review.running.${cleanup.action}`)}
           value={t('common.progress', { done: cleanup.done, total: cleanup.total })}
           share={cleanup.done / cleanup.total}
-          onPress={showOperation}
+          onPress={showProgress}
         />
       )}
       {shred && (

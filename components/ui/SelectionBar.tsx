@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWords } from '@/hooks/useWords';
@@ -14,6 +14,8 @@ interface Props {
   isEmpty: boolean;
   onAction(): void;
   onClear?(): void;
+  /** More buttons, before the action's. */
+  children?: ReactNode;
 }
 
 /** A screen's footer that leads to the Review sheet. */
@@ -23,11 +25,12 @@ export function SelectionBar({
   isEmpty,
   onAction,
   onClear,
+  children,
 }: Props): ReactElement {
   const t = useWords();
   return (
     <View style={styles.bar}>
-      <View style={styles.summary}>
+      <View style={[styles.summary, Boolean(children) && styles.ownLine]}>
         {onClear && (
           <IconButton icon="close" label={t('common.clearSelection')} onPress={onClear} />
         )}
@@ -35,6 +38,7 @@ export function SelectionBar({
           {summary}
         </Text>
       </View>
+      {children}
       <Button grow kind="danger" title={actionTitle} disabled={isEmpty} onPress={onAction} />
     </View>
   );
@@ -48,5 +52,6 @@ const styles = StyleSheet.create({
     columnGap: space.small,
     rowGap: space.tight,
   },
+  ownLine: { flexBasis: '100%' },
   summary: { flexGrow: 100, maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
 });

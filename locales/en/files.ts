@@ -20,7 +20,6 @@ export const files = {
   goTo: 'Go to {{name}}',
   showAsList: 'Show as a list',
   showAsGrid: 'Show as a grid',
-  inTrash: 'In trash',
   barriers: {
     protected: '{{name}}, protected',
     readOnly: '{{name}}, read only',

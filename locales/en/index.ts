@@ -18,6 +18,7 @@ import { settings } from './settings';
 import { shell } from './shell';
 import { shred } from './shred';
 import { suggestions } from './suggestions';
+import { trash } from './trash';
 
 export const en = {
   access,
@@ -40,4 +41,5 @@ export const en = {
   shell,
   shred,
   suggestions,
+  trash,
 };

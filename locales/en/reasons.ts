@@ -32,9 +32,11 @@ export const reasons = {
     'History cannot be saved now, so an interrupted shred would leave no record of the damaged file',
   APP_CLOSED: 'The app was closed before it finished',
   APP_CLOSED_WHILE_DELETING: 'The app was closed after the last pass',
-  STILL_THERE: 'The file is still there after deleting',
+  STILL_THERE: 'The file is still there, though the storage said otherwise',
   OUTCOME_UNKNOWN:
     'The storage stopped answering, so it is not known what became of some files. Scan again',
+  ALREADY_IN_TRASH: 'It is in a trash already',
+  NOT_IN_TRASH: "It is not in Android's trash",
   BUSY: 'Another removal is still running. Try again when it ends',
   NO_STORAGE: 'Android reports no storage right now',
   SCAN_INCOMPLETE: 'The scan stopped at its limit, so no folder can be proved empty',

@@ -1,7 +1,7 @@
+import { OperationHistory } from '@/services/operations/history/history';
 import type { StorageServices } from '@/services/storage/storage';
 
 import { Guard } from './guard/guard';
-import { OperationHistory } from './history';
 import { DestructiveLock } from './runner/destructiveLock';
 
 /** What it takes to change a file. */

@@ -2,11 +2,19 @@ import type { Plan, PlannedFile } from '@/services/operations/plan/plan';
 import type { ReasonCode } from '@/services/platform/errors/reasons';
 import type { StorageChanges } from '@/services/storage/changes/changeFeed';
 import type { StorageServices } from '@/services/storage/storage';
+import type { FileEntry } from '@/types/storage';
 
 import type { MovedAside } from './movedAside';
 
 /** Why an item stays as it is, or '' when the action was done to it. */
 export type Outcome = ReasonCode | '';
+
+/** A file where it lies now. */
+export interface PlacedFile extends FileEntry {
+  from: string;
+  /** The name that it was to have was taken. */
+  hasOtherName: boolean;
+}
 
 /** One plan on its way. */
 export interface Job {
@@ -14,6 +22,10 @@ export interface Job {
   /** Once the engine is told to cancel this, no further file is touched. */
   id: string;
   changes: StorageChanges;
+  /** The executor adds each file that it has given a new place. */
+  placed: PlacedFile[];
+  /** For the names of what it trashes. */
+  expirySeconds: number;
 }
 
 /** What the guard gives an executor. */
@@ -34,6 +46,10 @@ export interface Pace {
 
 /** Does one action to files that the guard has let through, and notes what that changes. */
 export interface Executor extends Pace {
+  /** Set where the action can only save a file, which a protection has no reason to stop. */
+  ignoresProtection?: true;
+  /** Why the action is not for this file, or '' when it is. */
+  refusalFor?(file: PlannedFile): Outcome;
   /** Where the file will lie. The guard checks that place too. */
   targetOf?(file: PlannedFile): string;
   /** The outcomes of the first few, at least one. It throws when nothing more can be done to any file. */

@@ -14,9 +14,12 @@ import { tellMediaStore } from './mediaStore';
 import { MovedAside } from './movedAside';
 import { isUnchanged } from './recheck';
 import type { ShredTarget } from './shreddedFile';
+import { restoreExecutor, trashExecutor } from './trashExecutors';
 
 const EXECUTORS: Record<Plan['action'], (execution: Execution) => Executor> = {
   delete: deleteExecutor,
+  trash: trashExecutor,
+  restore: restoreExecutor,
 };
 
 export interface GuardedExecutor extends Pace {
@@ -56,7 +59,7 @@ export class Guard {
   /** The executor of the plan's action, behind a check of each file's place and its target. */
   executorFor(job: Job): GuardedExecutor {
     const { services, movedAside } = this;
-    const { targetOf, run, ...pace } = EXECUTORS[job.plan.action]({
+    const { targetOf, refusalFor, ignoresProtection, run, ...pace } = EXECUTORS[job.plan.action]({
       ...job,
       services,
       movedAside,
@@ -66,10 +69,12 @@ export class Guard {
       ...pace,
       run: async files => {
         const paths = files.map(({ path }) => path).concat(targetOf ? files.map(targetOf) : []);
-        const all = await this.refusalsFor(paths).catch((error: unknown) =>
+        const all = await this.refusalsFor(paths, ignoresProtection).catch((error: unknown) =>
           Array<Outcome>(paths.length).fill(services.errorLog.reasonCodeOf(error))
         );
-        const refusals = files.map((_, position) => all[position] || all[files.length + position]);
+        const refusals = files.map(
+          (file, position) => all[position] || all[files.length + position] || refusalFor?.(file)
+        );
         const allowed = files.filter((_, position) => !refusals[position]);
         const outcomes = allowed.length > 0 ? await run(allowed) : [];
         let next = 0;
@@ -106,17 +111,19 @@ export class Guard {
     }
   }
 
-  private async refusalsFor(paths: string[]): Promise<Outcome[]> {
+  private async refusalsFor(paths: string[], ignoresProtection = false): Promise<Outcome[]> {
     const { device, volumes, protectedFolders } = this.services;
-    await protectedFolders.requireKnown();
-    await protectedFolders.tracker.followBeforeTouching(paths);
+    if (!ignoresProtection) {
+      await protectedFolders.requireKnown();
+      await protectedFolders.tracker.followBeforeTouching(paths);
+    }
     const holders = paths.map(path => volumeHolding(volumes.mounted, path));
     const ownCaches = holders.includes(undefined) ? await device.listCacheDirs() : [];
     return paths.map((path, position) => {
       const isLookedAfter = holders[position] || ownCaches.some(folder => relativeTo(folder, path));
       if (!isLookedAfter || !isPlainPath(path)) return 'OUTSIDE_STORAGE';
       if (holders[position]?.isReadOnly) return 'READ_ONLY';
-      return protectedFolders.covers(path) ? 'PROTECTED' : '';
+      return !ignoresProtection && protectedFolders.covers(path) ? 'PROTECTED' : '';
     });
   }
 }

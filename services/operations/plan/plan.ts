@@ -21,8 +21,9 @@ export interface StayingFolder {
 /** What the Review sheet shows, and all that an operation may touch. */
 export interface Plan {
   action: CleanupJob['action'];
-  /** Only for History. No check depends on it. */
+  /** These two are only for History. No check depends on them. */
   tool: CleanupJob['tool'];
+  subject?: CleanupJob['subject'];
   files: PlannedFile[];
   folders: string[];
   /**
@@ -42,4 +43,13 @@ export function planToDelete(
 
 export function itemCountOf({ files, folders }: Plan): number {
   return files.length + folders.length;
+}
+
+/** Folders stay, so that a restore finds each file's place as it was. */
+export function planTo(
+  action: 'trash' | 'restore',
+  files: PlannedFile[],
+  subject: Plan['subject']
+): Plan {
+  return { action, tool: 'dashboard', subject, files, folders: [] };
 }

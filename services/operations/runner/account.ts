@@ -1,4 +1,4 @@
-import type { Outcome } from '@/services/operations/guard/executor';
+import type { Outcome, PlacedFile } from '@/services/operations/guard/executor';
 import { FolderTotals } from '@/services/operations/plan/overview';
 import { itemCountOf, type Plan, type StayingFolder } from '@/services/operations/plan/plan';
 import { parentOf } from '@/services/platform/device/paths';
@@ -9,17 +9,23 @@ import type { StorageChanges } from '@/services/storage/changes/changeFeed';
 import type { FileEntry } from '@/types/storage';
 
 /** An item counts as done here once it has any outcome. */
-export interface OperationProgress {
+export interface OperationProgress extends Pick<Plan, 'action'> {
   done: number;
   total: number;
   doneBytes: number;
   totalBytes: number;
 }
 
-export interface OperationResult {
+export interface OperationResult extends Pick<Plan, 'action' | 'subject'> {
   itemCount: number;
   doneCount: number;
+  doneBytes: number;
+  /** Trashed bytes are not freed. */
   freedBytes: number;
+  /** The files that have a new place. */
+  placed: PlacedFile[];
+  /** As measured, for each volume that it touched. */
+  freeSpace: { volumeId: string; before: number; after: number }[];
   failures: Failure[];
   /** Something else had removed these first. */
   alreadyGone: string[];
@@ -32,6 +38,7 @@ export interface OperationResult {
 export class Account {
   readonly result: OperationResult;
   readonly doneByFolder = new FolderTotals();
+  readonly doneFiles: FileEntry[] = [];
   readonly tried = { done: 0, doneBytes: 0 };
   /** The folders above something that stayed, whose own row says why. */
   private readonly explainedFolders = new LargeMap<true>();
@@ -41,9 +48,14 @@ export class Account {
     private readonly changes: StorageChanges
   ) {
     this.result = {
+      action: plan.action,
+      subject: plan.subject,
       itemCount: itemCountOf(plan),
       doneCount: 0,
+      doneBytes: 0,
       freedBytes: 0,
+      placed: [],
+      freeSpace: [],
       failures: [],
       alreadyGone: [],
       stayedFolders: [...(plan.stayingFolders ?? [])],
@@ -56,7 +68,9 @@ export class Account {
     this.note(file.path, outcome);
     if (outcome) return;
     this.doneByFolder.add(file);
-    this.result.freedBytes += file.sizeBytes;
+    this.doneFiles.push(file);
+    this.result.doneBytes += file.sizeBytes;
+    if (this.plan.action === 'delete') this.result.freedBytes += file.sizeBytes;
   }
 
   noteFolder(path: string, outcome: Outcome): void {

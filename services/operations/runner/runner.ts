@@ -2,6 +2,7 @@ import type { OperationServices } from '@/services/operations/operations';
 import { itemCountOf, type Plan } from '@/services/operations/plan/plan';
 import { mapInSteps, runToEnd } from '@/services/platform/steps/steps';
 import { Task, type TaskContext } from '@/services/platform/task';
+import { volumeHolding } from '@/services/platform/volumes';
 
 import { Account, type OperationProgress, type OperationResult } from './account';
 import { carryOut } from './carryOut';
@@ -19,7 +20,13 @@ export class Runner {
 
   /** A plan runs once, however often it is confirmed. It rejects only if nothing was tried. */
   confirm(plan: Plan): Promise<OperationResult> {
-    const first = { done: 0, total: itemCountOf(plan), doneBytes: 0, totalBytes: 0 };
+    const first = {
+      action: plan.action,
+      done: 0,
+      total: itemCountOf(plan),
+      doneBytes: 0,
+      totalBytes: 0,
+    };
     const result =
       this.confirmed.get(plan) ??
       this.services.lock.hold(() => this.task.start(first, context => this.run(plan, context)));
@@ -30,9 +37,11 @@ export class Runner {
 
   private async run(plan: Plan, context: TaskContext<OperationProgress>): Promise<OperationResult> {
     const { services } = this;
-    const { device, access, errorLog, history } = services;
-    await services.protectedFolders.requireKnown();
-    const totals = { total: itemCountOf(plan), totalBytes: 0 };
+    const { device, access, errorLog, history, volumes } = services;
+    if (plan.action !== 'restore') await services.protectedFolders.requireKnown();
+    await volumes.refresh().catch(() => {});
+    const before = volumes.mounted;
+    const totals = { action: plan.action, total: itemCountOf(plan), totalBytes: 0 };
     const paths = await runToEnd(
       mapInSteps(plan.files, FILES_PER_STEP, ({ path, sizeBytes }) => {
         totals.totalBytes += sizeBytes;
@@ -41,13 +50,21 @@ export class Runner {
       device
     );
 
-    return services.changes.track(paths.concat(plan.folders), async changes => {
+    const result = await services.changes.track(paths.concat(plan.folders), async changes => {
       const account = new Account(plan, changes);
       const progress = (): OperationProgress => ({ ...account.tried, ...totals });
       context.report(progress, true);
       const entry = await history.begin(plan, account);
       try {
-        await carryOut(services, { plan, changes, id: device.newId() }, account, context, () => {
+        const { expirySeconds } = entry;
+        const job = {
+          plan,
+          changes,
+          id: device.newId(),
+          placed: account.result.placed,
+          expirySeconds,
+        };
+        await carryOut(services, job, account, context, () => {
           context.report(progress);
           return entry.checkpoint();
         });
@@ -57,5 +74,12 @@ export class Runner {
       await entry.finish();
       return account.result;
     });
+    // The app's private cache lies on no volume, and takes its space from the primary one.
+    const touched = [volumeHolding(before, paths[0] ?? plan.folders[0] ?? '') ?? before[0]];
+    result.freeSpace = touched.flatMap(({ id, capacity }) => {
+      const after = volumes.mounted.find(volume => volume.id === id)?.capacity.freeBytes;
+      return after === undefined ? [] : { volumeId: id, before: capacity.freeBytes, after };
+    });
+    return result;
   }
 }

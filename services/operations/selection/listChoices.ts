@@ -1,3 +1,4 @@
+import type { Plan } from '@/services/operations/plan/plan';
 import type { FileFilter } from '@/services/storage/query/fileFilter';
 import type { ListQuery } from '@/services/storage/query/fileList';
 import type { Sort } from '@/services/storage/query/firstRows';
@@ -38,4 +39,10 @@ export function queryOf(scope: ListScope, choices: ListChoices): Omit<ListQuery,
     sort,
     browsing: sort === 'largest' && !isGrid && !isNarrowed(choices) ? scope.folder : undefined,
   };
+}
+
+/** What History calls an operation on this list. */
+export function subjectOf({ filter, folder }: ListScope): Plan['subject'] {
+  if (filter.inTrash) return 'trash';
+  return filter.suggestion ?? filter.category ?? (folder ? 'folder' : 'allFiles');
 }

@@ -7,9 +7,10 @@ import { SerialQueue } from '@/services/platform/steps/serialQueue';
 import { runToEnd, whileWanted, type Steps } from '@/services/platform/steps/steps';
 import { fileListOf } from '@/services/storage/query/fileList';
 import { FIRST_ROW_COUNT, type Sort } from '@/services/storage/query/firstRows';
+import type { Matches } from '@/services/storage/query/matches';
 import type { ShownScan } from '@/services/storage/scan/shownScan';
 
-import { queryOf, type ListChoices, type ListScope } from './listChoices';
+import { queryOf, subjectOf, type ListChoices, type ListScope } from './listChoices';
 import { planOf } from './listPlan';
 import {
   nothingTickedIn,
@@ -104,8 +105,13 @@ export class ListStore implements Selection {
   }
 
   *plan(): Steps<Plan> {
-    const { ticked } = this.state.getState();
-    return ticked ? yield* planOf(ticked) : planToDelete('dashboard', []);
+    const { ticked, scope } = this.state.getState();
+    const plan = ticked ? yield* planOf(ticked) : planToDelete('dashboard', []);
+    return { ...plan, subject: subjectOf(scope) };
+  }
+
+  *files(): Steps<Matches | null> {
+    return this.state.getState().ticked?.files ?? null;
   }
 
   private show(scope: ListScope, choices: ListChoices): void {

@@ -1,71 +1,91 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { OperationServices } from '@/services/operations/operations';
-import { overviewOf, type Overview } from '@/services/operations/plan/overview';
 import { itemCountOf, type Plan } from '@/services/operations/plan/plan';
 import type { OperationResult } from '@/services/operations/runner/account';
+import type { PlatformServices } from '@/services/platform/platform';
 import { pathSetOf, type PathSet } from '@/services/platform/steps/largeMap';
 import { SerialQueue } from '@/services/platform/steps/serialQueue';
-import { filterInSteps, runToEnd, type Steps } from '@/services/platform/steps/steps';
+import { filterInSteps, type Steps } from '@/services/platform/steps/steps';
 
-import { planOnceStill, type Item, type Selection } from './selection';
+import { onceStill, type Item, type Selection } from './selection';
+import { waysFor, type Ways } from './ways';
 
-export interface ReviewState {
-  /** What was ticked a moment ago. It is for showing: `confirm` asks the selection again. */
-  chosen: Plan;
-  overview: Overview | null;
-  isCameraMeant: boolean;
+export interface ReviewChoices {
+  action: 'delete' | 'trash';
+  takesEmptiedFolders: boolean;
+}
+
+export interface ReviewState extends ReviewChoices {
+  /** For what was ticked a moment ago. `confirm` asks the selection again. */
+  ways: Ways;
   isConfirming: boolean;
 }
 
-type Needs = Pick<OperationServices, 'device' | 'volumes' | 'errorLog'>;
-
 const ITEMS_PER_STEP = 500;
+
+/** What Confirm would carry out. */
+export function chosenPlanOf({ ways, action, takesEmptiedFolders }: ReviewState): Plan {
+  const plan = ways[action];
+  const hasFolders = action === 'delete' && takesEmptiedFolders;
+  return hasFolders
+    ? {
+        ...plan,
+        folders: plan.folders.concat(ways.emptiedFolders),
+        stayingFolders: plan.stayingFolders ?? [],
+      }
+    : plan;
+}
 
 /** One look at a selection on the Review sheet. It has no ticks of its own. */
 export class Review {
   readonly state;
+  /** The sheet's rows. Nothing else can be confirmed, and an unticked row stays among them. */
+  readonly offered: Plan;
+  readonly canTrash: boolean;
   private readonly queue = new SerialQueue();
   private readonly stopFollowing: () => void;
   private offeredPaths: PathSet | undefined;
-  /** The plan that the overview is of. */
-  private summarized: Plan | undefined;
   private isClosed = false;
 
   /** Null when nothing is ticked. */
-  static async of(selection: Selection, services: Needs): Promise<Review | null> {
-    const { plan, state } = await planOnceStill(selection, services.device);
-    return itemCountOf(plan) > 0 ? new Review(services, selection, plan, state) : null;
+  static async of(selection: Selection, services: PlatformServices): Promise<Review | null> {
+    const { result, state } = await onceStill(selection, services.device, function* () {
+      const plan = yield* selection.plan();
+      return yield* waysFor(plan, selection, services.volumes.mounted);
+    });
+    return itemCountOf(result.delete) > 0 ? new Review(services, selection, result, state) : null;
   }
 
-  /** `offered` has the sheet's rows. Nothing else can be confirmed, and an unticked row stays in it. */
   private constructor(
-    private readonly services: Needs,
+    private readonly services: PlatformServices,
     readonly selection: Selection,
-    readonly offered: Plan,
-    private chosenFrom: object
+    ways: Ways,
+    private waysFrom: object
   ) {
+    this.offered = ways.delete;
+    this.canTrash = ways.trash.files.length > 0;
     this.state = createStore<ReviewState>(() => ({
-      chosen: offered,
-      overview: null,
-      isCameraMeant: false,
+      ways,
+      // Only the user changes this, so that no untick turns Trash into Delete under their finger.
+      action: this.canTrash && ways.stakes?.own !== 0 ? 'trash' : 'delete',
+      takesEmptiedFolders: false,
       isConfirming: false,
     }));
-    const follow = (): void => void this.catchUp().catch(error => services.errorLog.record(error));
-    this.stopFollowing = selection.state.subscribe(follow);
-    follow();
+    this.stopFollowing = selection.state.subscribe(() => {
+      this.catchUp().catch(error => services.errorLog.record(error));
+    });
   }
 
-  /** After Confirm, a row can still be spared until the removal starts, but none can be added. */
+  /** After Confirm, a row can still be spared until the operation starts, but none can be added. */
   set(item: Item, isTicked: boolean): void {
     if (!isTicked || !this.state.getState().isConfirming) this.selection.set([item], isTicked);
   }
 
-  setCameraMeant(isCameraMeant: boolean): void {
-    this.state.setState({ isCameraMeant });
+  choose(choices: Partial<ReviewChoices>): void {
+    if (!this.state.getState().isConfirming) this.state.setState(choices);
   }
 
-  /** Hands `carryOut` what is ticked, with every tap so far. Null when that may not go, or is nothing. */
+  /** Hands `carryOut` what is ticked, with every tap so far. Null when that is nothing. */
   async confirm(
     carryOut: (plan: Plan) => Promise<OperationResult>
   ): Promise<OperationResult | null> {
@@ -73,9 +93,8 @@ export class Review {
     this.state.setState({ isConfirming: true });
     try {
       await this.catchUp();
-      const state = this.state.getState();
-      if (this.isClosed || !canConfirm(state)) return null;
-      return await carryOut(state.chosen);
+      const plan = chosenPlanOf(this.state.getState());
+      return this.isClosed || itemCountOf(plan) === 0 ? null : await carryOut(plan);
     } finally {
       this.state.setState({ isConfirming: false });
     }
@@ -87,37 +106,29 @@ export class Review {
   }
 
   private catchUp(): Promise<void> {
-    const { selection, state } = this;
-    const { device, volumes } = this.services;
+    const { selection } = this;
     return this.queue.add(async () => {
-      while (!this.isClosed) {
-        await selection.settled();
-        let { chosen } = state.getState();
-        if (this.chosenFrom !== selection.state.getState()) {
-          const now = await planOnceStill(selection, device);
-          chosen = await runToEnd(this.offeredPartOf(now.plan), device);
-          this.chosenFrom = now.state;
-          state.setState({ chosen });
-        } else if (this.summarized === chosen) return;
-        state.setState({ overview: await runToEnd(overviewOf(chosen, volumes.mounted), device) });
-        this.summarized = chosen;
-      }
+      await selection.settled();
+      if (this.isClosed || this.waysFrom === selection.state.getState()) return;
+      const { result, state } = await onceStill(selection, this.services.device, () =>
+        this.waysNow()
+      );
+      this.waysFrom = state;
+      this.state.setState({ ways: result });
     });
   }
 
-  private *offeredPartOf(plan: Plan): Steps<Plan> {
-    const { files, folders } = this.offered;
+  private *waysNow(): Steps<Ways> {
+    const { selection, offered } = this;
+    const plan = yield* selection.plan();
     const paths = (this.offeredPaths ??= yield* pathSetOf(
-      Array<Item | string>().concat(files, folders)
+      Array<Item | string>().concat(offered.files, offered.folders)
     ));
-    return {
+    const listed = {
       ...plan,
       files: yield* filterInSteps(plan.files, ITEMS_PER_STEP, ({ path }) => paths.has(path)),
       folders: yield* filterInSteps(plan.folders, ITEMS_PER_STEP, path => paths.has(path)),
     };
+    return yield* waysFor(listed, selection, this.services.volumes.mounted);
   }
-}
-
-export function canConfirm({ chosen, overview, isCameraMeant }: ReviewState): boolean {
-  return overview !== null && itemCountOf(chosen) > 0 && (!overview.cameraCount || isCameraMeant);
 }

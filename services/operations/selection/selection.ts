@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { PlannedFile, Plan } from '@/services/operations/plan/plan';
 import type { Device } from '@/services/platform/device/gateway';
 import { runToEnd, type Steps } from '@/services/platform/steps/steps';
+import type { Matches } from '@/services/storage/query/matches';
 
 /** A file, or a folder. */
 export type Item = PlannedFile | { path: string };
@@ -21,19 +22,23 @@ export interface Selection {
   tickOf(item: Item): Tick;
   /** A folder takes along all that is in it. */
   set(items: Item[], isTicked: boolean): void;
+  /** To delete what is ticked. */
   plan(): Steps<Plan>;
+  /** The ticked files in their index. Only a list's have that, and only those can go to the trash. */
+  files?(): Steps<Matches | null>;
 }
 
-/** The plan for what is ticked when this resolves. Taps made meanwhile count too. */
-export async function planOnceStill(
+/** Works something out from what is ticked when this resolves. Taps made meanwhile count too. */
+export async function onceStill<Result>(
   selection: Selection,
-  device: Pick<Device, 'pause'>
-): Promise<{ plan: Plan; state: object }> {
+  device: Pick<Device, 'pause'>,
+  derive: () => Steps<Result>
+): Promise<{ result: Result; state: object }> {
   for (;;) {
     await selection.settled();
     const state = selection.state.getState();
-    const plan = await runToEnd(selection.plan(), device);
+    const result = await runToEnd(derive(), device);
     await selection.settled();
-    if (state === selection.state.getState()) return { plan, state };
+    if (state === selection.state.getState()) return { result, state };
   }
 }

@@ -4,5 +4,14 @@ export function upgradeFromFormatTwo(key: string, data: unknown): unknown {
   if (!key.startsWith('cleanup:') || !(data instanceof Object && 'removedCount' in data))
     return data;
   const { removedCount, ...rest } = data;
-  return { ...rest, action: 'delete', doneCount: removedCount, alreadyGoneCount: null };
+  return {
+    ...rest,
+    action: 'delete',
+    subject: null,
+    doneBytes: 'freedBytes' in rest ? rest.freedBytes : 0,
+    expirySeconds: null,
+    receipt: null,
+    doneCount: removedCount,
+    alreadyGoneCount: null,
+  };
 }

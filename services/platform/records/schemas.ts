@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { REASON_CODES } from '@/services/platform/errors/reasons';
-import { CATEGORIES } from '@/types/storage';
+import { CATEGORIES, SUGGESTIONS } from '@/types/storage';
 
 // Stored format 3. A released shape changes only with a new version and a migration.
 
@@ -115,20 +115,28 @@ export type SavedIndexRecord = z.infer<typeof savedIndexSchema>;
 
 const failure = z.object({ path: z.string(), reason: reasonCode });
 export type Failure = z.infer<typeof failure>;
-const folderTotal = z.object({ path: z.string(), ...total });
+/** `kind` is the file type that all of them share, if they do. */
+const folderTotal = z.object({ path: z.string(), kind: z.optional(z.string()), ...total });
 export type FolderTotal = z.infer<typeof folderTotal>;
 
 export const cleanupJobSchema = z.object({
   ...listed,
-  action: z.enum(['delete']),
+  action: z.enum(['delete', 'trash', 'restore']),
+  /** The list that its files were chosen in. */
+  subject: z.nullable(z.enum([...CATEGORIES, ...SUGGESTIONS, 'folder', 'allFiles'])),
   tool: z.enum(['dashboard', 'duplicates', 'emptyFolders', 'cache']),
   createdAt: time,
   itemCount: amount,
+  doneBytes: amount,
   freedBytes: amount,
   failedCount: amount,
   /** Each is null where an earlier format cannot tell. */
   doneCount: z.nullable(amount),
   alreadyGoneCount: z.nullable(amount),
+  /** The number in the names of the files that it trashed. */
+  expirySeconds: z.nullable(amount),
+  /** The list of its files, while that is kept. */
+  receipt: z.nullable(z.object({ bundle, fileCount: amount, isWhole: z.boolean() })),
   stoppedBy: z.nullable(reasonCode),
   /** The few that lost the most, and the first few failures. */
   folders: z.array(folderTotal),

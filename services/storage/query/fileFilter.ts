@@ -1,6 +1,7 @@
 import {
   categoryOf,
   isFromCamera,
+  isInTrash,
   sourceOf,
   type FileClass,
 } from '@/services/storage/categories/fileClass';
@@ -24,6 +25,8 @@ export interface FileFilter extends AgeRange {
   sourceAmong?: Source[];
   /** Only the camera's files, or only the others. */
   fromCamera?: boolean;
+  /** Only what is in Android's trash or an app's bin, or only the rest. */
+  inTrash?: boolean;
   largerThan?: number;
   /** Plain text in the name, whatever its case and accents. */
   search?: string;
@@ -42,7 +45,7 @@ export interface QueryContext {
 }
 
 export function acceptsClass(
-  { category, type, source, sourceAmong, fromCamera }: FileFilter,
+  { category, type, source, sourceAmong, fromCamera, inTrash }: FileFilter,
   fileClass: FileClass
 ): boolean {
   return (
@@ -50,6 +53,7 @@ export function acceptsClass(
     (type === undefined || fileClass.kind === type) &&
     (source === undefined || sourceOf(fileClass) === source) &&
     (sourceAmong === undefined || sourceAmong.some(one => one === sourceOf(fileClass))) &&
-    (fromCamera === undefined || isFromCamera(fileClass) === fromCamera)
+    (fromCamera === undefined || isFromCamera(fileClass) === fromCamera) &&
+    (inTrash === undefined || isInTrash(fileClass) === inTrash)
   );
 }

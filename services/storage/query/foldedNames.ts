@@ -1,5 +1,6 @@
 import { isAscii } from '@/services/platform/device/paths';
 import { eachInSteps, type Steps } from '@/services/platform/steps/steps';
+import { originalNameOf } from '@/services/storage/categories/visibility';
 import type { FilePage } from '@/services/storage/fileIndex/filePage';
 
 /** Latin, Greek and Cyrillic accents, and the vowel points of Hebrew and Arabic. */
@@ -36,9 +37,12 @@ export function foldForSearch(text: string): string {
 const foldedPages = new WeakMap<FilePage, FoldedNames>();
 
 function foldNames({ names, nameStarts }: FilePage): FoldedNames {
-  if (isAscii(names)) return { text: names.toLowerCase(), starts: nameStarts };
-  // Folding can change a name's length.
-  const folded = names.split('/').map(foldForSearch);
+  const lower = isAscii(names) && names.toLowerCase();
+  if (lower && !lower.includes('/.trashed-')) return { text: lower, starts: nameStarts };
+  // Folding can change a name's length, and a trashed file goes by its real name.
+  const folded = names
+    .split('/')
+    .map(name => foldForSearch(name[0] === '.' ? originalNameOf(name) : name));
   const starts = new Int32Array(nameStarts.length);
   for (let slot = 1; slot < folded.length; slot++)
     starts[slot] = starts[slot - 1] + 1 + folded[slot].length;

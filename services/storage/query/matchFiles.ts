@@ -1,4 +1,5 @@
 import { eachInSteps, inRanges, type Steps } from '@/services/platform/steps/steps';
+import { isInTrash } from '@/services/storage/categories/fileClass';
 import { isListed } from '@/services/storage/categories/visibility';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import { REMOVED_SIZE, sizeBoundOf, type FilePage } from '@/services/storage/fileIndex/filePage';
@@ -65,7 +66,8 @@ function* predicateOf(
       fileClass =>
         isListed(fileClass.visibility, index.scope.showHidden) &&
         acceptsClass(filter, fileClass) &&
-        (!rule || rule.accepts(fileClass))
+        (!rule ||
+          (rule.accepts(fileClass) && isInTrash(fileClass) === (filter.suggestion === 'trash')))
     ),
     folderMask: yield* folderMaskOf(index, filter, context),
     barredFolders: managed && hasManagedTrees(managed) ? managed : null,

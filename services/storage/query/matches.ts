@@ -1,7 +1,8 @@
 import { eachInSteps, inRanges, type Steps } from '@/services/platform/steps/steps';
 import { sumOf } from '@/services/platform/sums';
+import type { FileClass } from '@/services/storage/categories/fileClass';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
-import type { FilePage } from '@/services/storage/fileIndex/filePage';
+import { sizeBoundOf, type FilePage } from '@/services/storage/fileIndex/filePage';
 import type { FileEntry, Total } from '@/types/storage';
 
 /** The matching files of one page. */
@@ -48,6 +49,14 @@ export function modifiedBetween(from: number, before: number): PageTest {
   return ({ modifiedTimes }) =>
     slot =>
       modifiedTimes[slot] >= from && modifiedTimes[slot] < before;
+}
+
+export function ofClass(
+  { classes }: FileIndex,
+  accepts: (fileClass: FileClass) => boolean
+): PageTest {
+  const mask = classes.maskOf(accepts);
+  return page => sizeBoundOf(page, mask) >= 0 && (slot => mask[page.classIds[slot]] === 1);
 }
 
 const FILES_PER_STEP = 500;

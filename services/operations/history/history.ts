@@ -1,14 +1,18 @@
-import { nameOf } from '@/services/platform/device/paths';
+import type { Plan } from '@/services/operations/plan/plan';
+import type { Account, OperationResult } from '@/services/operations/runner/account';
+import { foldCase, nameOf } from '@/services/platform/device/paths';
 import { Refusal } from '@/services/platform/errors/reasons';
-import type { PlatformServices } from '@/services/platform/platform';
 import { Collection } from '@/services/platform/records/collection';
 import { cleanupJobSchema, type CleanupJob } from '@/services/platform/records/schemas';
+import { originalNameOf, TRASH_DAYS } from '@/services/storage/categories/visibility';
+import type { StorageServices } from '@/services/storage/storage';
 
-import type { Plan } from './plan/plan';
-import type { Account, OperationResult } from './runner/account';
+import { Receipts } from './receipts';
 
 /** The record of an operation that is under way. */
 export interface OpenEntry {
+  /** For the names of what it trashes. No two operations share it, so it also finds them again. */
+  expirySeconds: number;
   /** Stores the progress now and then, in case the process dies. */
   checkpoint(): Promise<void>;
   finish(): Promise<void>;
@@ -30,13 +34,19 @@ export function isRunning({ status }: CleanupJob): boolean {
 /** The record of each operation. */
 export class OperationHistory {
   readonly jobs: Collection<CleanupJob>;
+  readonly receipts: Receipts;
 
-  constructor(private readonly services: PlatformServices) {
+  constructor(private readonly services: StorageServices) {
     this.jobs = new Collection(services.records, 'cleanup:', cleanupJobSchema);
+    this.receipts = new Receipts(services.device, this.jobs);
+    services.changes.subscribe({
+      apply: async ({ forgottenNames }) => void (await this.forgetNames(forgottenNames)),
+    });
   }
 
   async load(): Promise<void> {
     await this.jobs.load();
+    await this.receipts.prune();
     if (
       await this.jobs.failUnfinished(isRunning, () => ({
         status: 'failed',
@@ -47,24 +57,35 @@ export class OperationHistory {
     }
   }
 
-  async begin({ action, tool }: Plan, { result, doneByFolder }: Account): Promise<OpenEntry> {
-    const { jobs } = this;
+  async begin(
+    { action, tool, subject = null }: Plan,
+    { result, doneByFolder, doneFiles }: Account
+  ): Promise<OpenEntry> {
+    const { jobs, receipts } = this;
+    let expirySeconds = Math.floor(Date.now() / 1000) + TRASH_DAYS * 86_400;
+    const taken = new Set(jobs.items.map(job => job.expirySeconds));
+    while (taken.has(expirySeconds)) expirySeconds++;
     const started = {
       id: this.services.device.newId(),
       order: jobs.nextOrder(),
       createdAt: Date.now(),
       action,
       tool,
+      subject,
+      expirySeconds: action === 'trash' ? expirySeconds : null,
+      receipt: null,
     };
     let recordedAt = 0;
     async function record(status: CleanupJob['status']): Promise<void> {
       recordedAt = Date.now();
-      const { itemCount, doneCount, freedBytes, failures, alreadyGone, stoppedBy } = result;
+      const { itemCount, doneCount, doneBytes, freedBytes, failures, alreadyGone, stoppedBy } =
+        result;
       await jobs.put({
         ...started,
         status,
         itemCount,
         doneCount,
+        doneBytes,
         freedBytes,
         stoppedBy,
         alreadyGoneCount: alreadyGone.length,
@@ -78,10 +99,15 @@ export class OperationHistory {
     }
     await record('running');
     return {
+      expirySeconds,
       async checkpoint() {
         if (Math.abs(Date.now() - recordedAt) >= CHECKPOINT_MS) await record('running');
       },
-      finish: () => record(statusOf(result)).then(() => jobs.trim()),
+      async finish() {
+        await record(statusOf(result));
+        await jobs.trim();
+        void receipts.keep(started.id, action === 'delete' ? doneFiles : result.placed);
+      },
     };
   }
 
@@ -89,15 +115,18 @@ export class OperationHistory {
   async deleteEntries(entries: CleanupJob[]): Promise<void> {
     if (!(await this.jobs.remove(entries.filter(entry => !isRunning(entry)))))
       throw new Refusal('HISTORY_UNCHANGED');
+    await this.receipts.prune();
   }
 
-  /** Takes files with these names out of the recorded failures. Resolves to whether that was stored. */
+  /** Takes files with these names out of the failures and receipts. Resolves to whether that was stored. */
   async forgetNames(names: string[]): Promise<boolean> {
-    const forgotten = new Set(names.map(name => name.toLowerCase()));
+    if (names.length === 0) return true;
+    const keyOf = (name: string): string => foldCase(originalNameOf(name));
+    const forgotten = new Set(names.map(keyOf));
+    const isForgotten = ({ path }: { path: string }): boolean => forgotten.has(keyOf(nameOf(path)));
+    await this.receipts.forget(isForgotten);
     const saves = this.jobs.items.flatMap(job => {
-      const failures = job.failures.filter(
-        ({ path }) => !forgotten.has(nameOf(path).toLowerCase())
-      );
+      const failures = job.failures.filter(failure => !isForgotten(failure));
       return failures.length < job.failures.length ? this.jobs.put({ ...job, failures }) : [];
     });
     return (await Promise.all(saves)).every(Boolean);

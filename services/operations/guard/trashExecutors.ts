@@ -1,0 +1,94 @@
+import { canBeRestored, trashableTestOn } from '@/services/operations/plan/trashed';
+import { nameOf, withName } from '@/services/platform/device/paths';
+import { originalNameOf, trashPrefixOf } from '@/services/storage/categories/visibility';
+import type { FileEntry } from '@/types/storage';
+
+import { checkedCall } from './checkedCall';
+import { IN_BATCHES, type Execution, type Executor, type Outcome } from './executor';
+import { MOST_NAMES_TRIED, numberedName } from './freeName';
+import { tellMediaStore } from './mediaStore';
+import { renameIfUnchanged } from './recheck';
+
+// Android's own trash is a rename in place. It needs no free space and no record, and keeps the time.
+
+async function renameAll(
+  execution: Execution,
+  files: FileEntry[],
+  newNameOf: (file: FileEntry) => string,
+  hasOtherName = false
+): Promise<Outcome[]> {
+  const { id, changes } = execution;
+  const { device } = execution.services;
+  const names = files.map(newNameOf);
+  const outcomes = await checkedCall(execution, files, () =>
+    renameIfUnchanged(device, id, files, names)
+  );
+  const touched: FileEntry[] = [];
+  outcomes.forEach((outcome, position) => {
+    const file = files[position];
+    const { path: from, sizeBytes, modifiedAt } = file;
+    const placed = {
+      path: withName(from, names[position]),
+      sizeBytes,
+      modifiedAt,
+      from,
+      hasOtherName,
+    };
+    // Storage may have renamed it after all, or another app did.
+    if (outcome === 'STILL_THERE' || outcome === 'OUTCOME_UNKNOWN' || outcome === 'NOT_FOUND')
+      changes.doubtfulFiles.push(placed);
+    if (outcome) return;
+    changes.removedFiles.push(file);
+    changes.writtenFiles.push(placed);
+    execution.placed.push(placed);
+    touched.push(file, placed);
+  });
+  await tellMediaStore(device, touched);
+  return outcomes;
+}
+
+export function trashExecutor(execution: Execution): Executor {
+  const prefix = trashPrefixOf(execution.expirySeconds);
+  const trashedNameOf = ({ path }: FileEntry): string => prefix + nameOf(path);
+  const isTrashable = trashableTestOn(execution.services.volumes.mounted);
+  return {
+    ...IN_BATCHES,
+    refusalFor: file => (isTrashable(file) ? '' : 'ALREADY_IN_TRASH'),
+    run: files => renameAll(execution, files, trashedNameOf),
+  };
+}
+
+export function restoreExecutor(execution: Execution): Executor {
+  const realNameOf = ({ path }: FileEntry): string => originalNameOf(nameOf(path));
+
+  /** Left in the trash, it would be deleted in time. */
+  async function restoreBeside(file: FileEntry): Promise<Outcome> {
+    for (let number = 1; number < MOST_NAMES_TRIED; number++) {
+      const [outcome] = await renameAll(
+        execution,
+        [file],
+        () => numberedName(realNameOf(file), number),
+        true
+      );
+      if (outcome !== 'NAME_TAKEN') return outcome;
+    }
+    return 'NAME_TAKEN';
+  }
+
+  return {
+    ...IN_BATCHES,
+    ignoresProtection: true,
+    refusalFor: file => (canBeRestored(file) ? '' : 'NOT_IN_TRASH'),
+    targetOf: file => withName(file.path, realNameOf(file)),
+    async run(files) {
+      const outcomes = await renameAll(execution, files, realNameOf);
+      for (
+        let at = outcomes.indexOf('NAME_TAKEN');
+        at >= 0;
+        at = outcomes.indexOf('NAME_TAKEN', at + 1)
+      )
+        outcomes[at] = await restoreBeside(files[at]);
+      return outcomes;
+    },
+  };
+}

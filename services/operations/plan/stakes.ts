@@ -1,0 +1,72 @@
+import { eachInSteps, type Steps } from '@/services/platform/steps/steps';
+import {
+  isInTrash,
+  isLooseInstaller,
+  type FileClass,
+} from '@/services/storage/categories/fileClass';
+import { isReceived } from '@/services/storage/categories/origins';
+import { SCREEN_RECORDINGS, SCREENSHOTS } from '@/services/storage/categories/sources';
+import { Managed, managedTreesOf } from '@/services/storage/fileIndex/managedTrees';
+import type { Matches } from '@/services/storage/query/matches';
+import { matchFiles } from '@/services/storage/query/matchFiles';
+import { without } from '@/services/storage/query/matchSets';
+
+/** What the user would lose with some files, as counts of them. */
+export interface Stakes {
+  camera: number;
+  /** Backups that no later one has replaced, and all in a backup's tree. */
+  backup: number;
+  synced: number;
+  /** Outside any trash, and not known to be replaceable. */
+  own: number;
+}
+
+const COLLECTIONS = ['Movies', 'Music', 'Podcasts'];
+/** Where recorders save, on phones from before Android had a `Recordings` folder. */
+const RECORDINGS = [
+  'Recordings',
+  'Recorder',
+  'Voice Recorder',
+  'Sound Recorder',
+  'Sound records',
+].map(name => `Music/${name}`);
+
+function isReplaceable(fileClass: FileClass): boolean {
+  const { origin, source } = fileClass.folderInfo;
+  return isReceived(origin) || source === SCREENSHOTS || isLooseInstaller(fileClass);
+}
+
+export function* stakesOf(files: Matches): Steps<Stakes> {
+  const { index } = files;
+  const { classes, folders } = index;
+  const superseded = yield* matchFiles(
+    index,
+    { suggestion: 'oldChatBackups' },
+    { now: Date.now(), protectedPaths: [] }
+  );
+  const trees = yield* managedTreesOf(index);
+  const inCollection = yield* folders.maskBeneathPaths(COLLECTIONS);
+  const inRecordings = yield* folders.maskBeneathPaths(RECORDINGS);
+  const isCameras = classes.maskOf(({ folderInfo }) => folderInfo.origin === 'camera');
+  const isBackup = classes.maskOf(({ kind }) => kind === 'backup');
+  const isRecording = classes.maskOf(({ folderInfo }) => folderInfo.source === SCREEN_RECORDINGS);
+  const isTrashed = classes.maskOf(isInTrash);
+  const isLoose = classes.maskOf(isReplaceable);
+
+  const stakes = { camera: 0, backup: 0, synced: 0, own: 0 };
+  yield* eachInSteps((yield* without(files, superseded)).pages, 1, ({ page, slots }) => {
+    const { classIds, folders: folderIds } = page;
+    for (let position = 0, end = slots.length; position < end; position++) {
+      const classId = classIds[slots[position]];
+      const folder = folderIds[slots[position]];
+      const tree = trees[folder];
+      if (isCameras[classId]) stakes.camera++;
+      if (tree & Managed.synced) stakes.synced++;
+      if (tree & Managed.backup || isBackup[classId]) stakes.backup++;
+      const isCollected = inCollection[folder] && !inRecordings[folder] && !isRecording[classId];
+      const isOwn = tree || isBackup[classId] || !(isLoose[classId] || isCollected);
+      if (isOwn && !isTrashed[classId]) stakes.own++;
+    }
+  });
+  return stakes;
+}
