@@ -154,3 +154,28 @@ test.each([
   ]);
   expect(fs.readFileSync(file, 'utf8')).toBe('kept');
 });
+
+test('trash, restore and delete act on every match, and only with their own word', () => {
+  ['Trip/a #1.jpg', 'Trip/b.jpg', 'Keep/c.jpg', 'd.pdf'].forEach(name => folder.write(name, 10));
+  const listing = () => fs.readdirSync(folder.root, { recursive: true }).sort();
+  const before = listing();
+  const photos = [folder.root, '--type', 'photo'];
+  expect(call('trash', ...photos, '--confirm', 'DELETE')).toMatchObject({
+    status: 1,
+    stderr: 'trash needs --confirm TRASH.\n',
+  });
+  expect(report('trash', ...photos, '--protect', 'Keep', '--confirm', 'TRASH')).toEqual({
+    doneCount: 2,
+    bytes: 20,
+    failures: [{ path: 'Keep/c.jpg', reason: 'PROTECTED' }],
+    runsMs: [expect.any(Number)],
+  });
+  expect(listing().filter(path => path.includes('/.trashed-'))).toHaveLength(2);
+  expect(report('restore', folder.root, '--confirm', 'RESTORE')).toMatchObject({
+    doneCount: 2,
+    failures: [],
+  });
+  expect(listing()).toEqual(before);
+  expect(report('delete', ...photos, '--confirm', 'DELETE').doneCount).toBe(3);
+  expect(listing()).toEqual(['Keep', 'Trip', 'd.pdf']);
+});

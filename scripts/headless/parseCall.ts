@@ -29,15 +29,19 @@ const FILTER_OPTIONS = [
   'larger-than',
   'search',
 ];
+const OPERATION_OPTIONS = ['depth', 'hidden', 'state', 'protect', ...FILTER_OPTIONS, 'confirm'];
 const OPTIONS_BY_COMMAND = {
   scan: READING_OPTIONS,
   files: [...READING_OPTIONS, ...FILTER_OPTIONS, 'sort', 'limit'],
   duplicates: [...READING_OPTIONS, 'hash', 'keep'],
   empty: READING_OPTIONS,
   cache: READING_OPTIONS,
+  delete: OPERATION_OPTIONS,
+  trash: OPERATION_OPTIONS,
+  restore: OPERATION_OPTIONS,
   shred: ['passes', 'confirm', 'protect'],
 };
-export type ReadingCommand = Exclude<keyof typeof OPTIONS_BY_COMMAND, 'shred'>;
+export type FolderCommand = Exclude<keyof typeof OPTIONS_BY_COMMAND, 'shred'>;
 
 interface OnFolder {
   root: string;
@@ -45,8 +49,8 @@ interface OnFolder {
   protectedFolders: string[];
 }
 
-export interface ReadingCall extends OnFolder {
-  command: ReadingCommand;
+export interface FolderCall extends OnFolder {
+  command: FolderCommand;
   settings: Partial<Settings>;
   keepRule: KeepRule;
   query: { filter: FileFilter; sort: Sort; limit: number };
@@ -61,10 +65,10 @@ export interface ShredCall extends OnFolder {
   confirm: string;
 }
 
-export type Call = ReadingCall | ShredCall;
+export type Call = FolderCall | ShredCall;
 
 const USAGE =
-  'Usage: headless scan|files|duplicates|empty|cache DIR [options], or headless shred FILE --passes 1|3|7 --confirm SHRED. docs/testing.md has the options.';
+  'Usage: headless scan|files|duplicates|empty|cache DIR [options], headless delete|trash|restore DIR [filters] --confirm DELETE|TRASH|RESTORE, or headless shred FILE --passes 1|3|7 --confirm SHRED. docs/testing.md has the options.';
 const MAX_RUNS = 1000;
 
 const MAX_LIMIT = 2_000_000;
@@ -100,7 +104,7 @@ function ifGiven<Value>(
   return given === undefined ? undefined : read(given);
 }
 
-function queryOf(values: Values): ReadingCall['query'] {
+function queryOf(values: Values): FolderCall['query'] {
   const filter: FileFilter = {
     category: ifGiven(values.category, given => oneOf('category', given, CATEGORIES)),
     type: ifGiven(values.type, given => oneOf('type', given, FILE_KINDS)),
@@ -157,6 +161,8 @@ export function parseCall(args: string[]): Call {
       confirm: values.confirm ?? '',
     };
   }
+  if (OPTIONS_BY_COMMAND[command].includes('confirm') && values.confirm !== command.toUpperCase())
+    throw new Error(`${command} needs --confirm ${command.toUpperCase()}.`);
   const settings = {
     scanDepth: values.depth === undefined ? null : wholeNumber('depth', values.depth, 1, MAX_DEPTH),
     showHidden: values.hidden ?? false,

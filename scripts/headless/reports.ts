@@ -1,5 +1,8 @@
 import { en } from '@/locales/en';
-import { relativeTo } from '@/services/platform/device/paths';
+import { planTo, planToDelete, type Plan } from '@/services/operations/plan/plan';
+import { canBeRestored, trashableTestOn } from '@/services/operations/plan/trashed';
+import { subjectOf } from '@/services/operations/selection/listChoices';
+import { nameOf, relativeTo } from '@/services/platform/device/paths';
 import { CancelledError } from '@/services/platform/errors/reasons';
 import { isSameScope } from '@/services/platform/preferences';
 import { runAtOnce } from '@/services/platform/steps/steps';
@@ -8,12 +11,14 @@ import { categoryOf, sourceOf } from '@/services/storage/categories/fileClass';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import type { QueryContext } from '@/services/storage/query/fileFilter';
 import { FIRST_ROW_COUNT, firstFiles } from '@/services/storage/query/firstRows';
+import { allFiles } from '@/services/storage/query/matches';
 import { matchFiles } from '@/services/storage/query/matchFiles';
 import { suggestionTotals } from '@/services/storage/query/suggestionTotals';
 import { isKept, reasonsToKeep, reclaimableBytesOf } from '@/services/tools/duplicates/groups';
+import type { FileEntry } from '@/types/storage';
 
 import type { HostApp } from '../host/hostDevice';
-import type { ReadingCall } from './parseCall';
+import type { FolderCall } from './parseCall';
 import { nameOfSource } from './sourceNames';
 
 // Each runs one command through the shipped services, and shapes its result for printing.
@@ -61,11 +66,17 @@ async function scan(app: HostApp): Promise<object> {
   };
 }
 
-async function files(app: HostApp, { filter, sort, limit }: ReadingCall['query']): Promise<object> {
+/** Resolves to whether it had to scan. */
+async function scanUnlessSaved(app: HostApp): Promise<boolean> {
   await app.shown.settled();
   const saved = app.shown.state.getState().index;
-  const scanned = !saved || !isSameScope(saved.scope, app.preferences.scope);
-  if (scanned) await app.scanner.scan();
+  const mustScan = !saved || !isSameScope(saved.scope, app.preferences.scope);
+  if (mustScan) await app.scanner.scan();
+  return mustScan;
+}
+
+async function files(app: HostApp, { filter, sort, limit }: FolderCall['query']): Promise<object> {
+  const scanned = await scanUnlessSaved(app);
   const [index, context] = shownIndexOf(app);
   const matches = runAtOnce(matchFiles(index, filter, context));
   return {
@@ -119,4 +130,50 @@ async function cache(app: HostApp): Promise<object> {
   };
 }
 
-export const REPORTS = { scan, files, duplicates, empty, cache };
+function operation(planOf: (matches: FileEntry[], app: HostApp) => Plan) {
+  return async (app: HostApp, { filter }: FolderCall['query']): Promise<object> => {
+    await scanUnlessSaved(app);
+    await app.shown.settled();
+    const [index, context] = shownIndexOf(app);
+    const plan = planOf(runAtOnce(allFiles(runAtOnce(matchFiles(index, filter, context)))), app);
+    const start = performance.now();
+    const result = await app.runner.confirm({ ...plan, subject: subjectOf({ filter }) });
+    const runsMs = [elapsedSince(start)];
+    await app.history.receipts.settled();
+    const renamed = result.placed.filter(({ hasOtherName }) => hasOtherName);
+    const gone = result.alreadyGone.map(path => ({ path, reason: 'NOT_FOUND' }));
+    return {
+      doneCount: result.doneCount,
+      bytes: result.doneBytes,
+      failures: [...result.failures, ...gone].map(({ path, reason }) => ({
+        path: relative(app, path),
+        reason,
+      })),
+      ...(renamed.length > 0 && {
+        renamed: renamed.map(({ from, path }) => ({
+          path: relative(app, from),
+          name: nameOf(path),
+        })),
+      }),
+      ...(result.stoppedBy && { stoppedBy: result.stoppedBy }),
+      runsMs,
+    };
+  };
+}
+
+export function elapsedSince(start: number): number {
+  return Math.round((performance.now() - start) * 10) / 10;
+}
+
+export const REPORTS = {
+  scan,
+  files,
+  duplicates,
+  empty,
+  cache,
+  delete: operation(matches => planToDelete('dashboard', matches)),
+  trash: operation((matches, { volumes }) =>
+    planTo('trash', matches.filter(trashableTestOn(volumes.mounted)), null)
+  ),
+  restore: operation(matches => planTo('restore', matches.filter(canBeRestored), null)),
+};

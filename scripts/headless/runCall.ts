@@ -7,7 +7,7 @@ import { startEngineProcess, type EngineProcess } from '../host/engineProcess';
 import { createHostDevice, launchOn } from '../host/hostDevice';
 import { stateInFolder } from '../host/hostState';
 import type { Call, ShredCall } from './parseCall';
-import { REPORTS } from './reports';
+import { elapsedSince, REPORTS } from './reports';
 
 export async function shredFile(call: ShredCall, engine: EngineProcess): Promise<ShredJob> {
   const system = unattendedSystem({ pickFile: async () => ({ path: call.file }) });
@@ -42,12 +42,13 @@ async function runWith(engine: EngineProcess, call: Call): Promise<object> {
     await app.duplicates.setKeepRule(call.keepRule);
     const start = performance.now();
     report = await REPORTS[call.command](app, call.query);
-    runsMs.push(Math.round((performance.now() - start) * 10) / 10);
+    runsMs.push(elapsedSince(start));
     await app.shown.settled();
     if (state)
       app.notices.state.getState().notices.forEach(({ id }) => console.error(en.notices[id]));
   }
-  return { ...report, runsMs };
+  // An operation times itself, from Confirm on.
+  return 'runsMs' in report ? report : { ...report, runsMs };
 }
 
 export async function runCall(call: Call): Promise<object> {
