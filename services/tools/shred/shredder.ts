@@ -107,7 +107,10 @@ export class Shredder {
       // The job's id is random, and says where the file is if the process dies here.
       await deleteShredded(device, target, firstBytes, queued.id, changes);
     } catch (error) {
-      if (record.currentPass > 0) changes.doubtfulFiles.push(target);
+      if (record.currentPass > 0) {
+        changes.doubtfulFiles.push(target);
+        changes.hasUnknownOutcome = true;
+      }
       return advance(await this.endingFor(error, record, hasWritten));
     }
     return advance({ status: 'done', partlyOverwritten: false, finishedAt: Date.now() });
