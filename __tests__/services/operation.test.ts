@@ -192,7 +192,13 @@ test('on slow storage, progress moves by files and bytes with each short call', 
     9
   );
   expect(seen).toEqual(
-    [4, 8, 9].map(done => ({ done, total: 9, doneBytes: 10 * done, totalBytes: 90 }))
+    [4, 8, 9].map(done => ({
+      action: 'delete',
+      done,
+      total: 9,
+      doneBytes: 10 * done,
+      totalBytes: 90,
+    }))
   );
 });
 

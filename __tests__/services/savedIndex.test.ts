@@ -90,7 +90,7 @@ test('a save that dies halfway leaves the scan before it, and no stray file', as
 describe('a removed file never comes back', () => {
   test('when the process dies right after it went', async () => {
     const phone = await scanned(FILES);
-    await dieAt(phone, 'getStats', () => phone.remove('DCIM/a.jpg'));
+    await dieAt(phone, 'inspectFiles', () => phone.remove('DCIM/a.jpg'));
     expect(phone.has('DCIM/a.jpg')).toBe(false);
     needsAScan(await phone.launch());
   });
