@@ -111,7 +111,7 @@ export function useList(scope: ListScope, firstSort?: Sort): List {
     selection: {
       ticked,
       tickOf: row => store.tickOf(row),
-      toggle: row => store.set([row], store.tickOf(row) !== true),
+      toggle: row => store.dispatch({ type: 'toggled', item: row }),
       setPeriod: (period, isTicked) =>
         seen && store.dispatch({ type: 'period', seen, period, isTicked }),
       selectAll: () => seen && store.dispatch({ type: 'all', seen }),

@@ -134,3 +134,22 @@ test('a folder stays ticked through a scan, but not with what it has gained', as
   await phone.scan();
   expect(await tickedIn(phone, list)).toEqual(['Grown/b', 'Nested/c', 'Same', 'Same/a']);
 });
+
+test.each(['a.jpg', 'Trip'])('two quick taps on %s leave it unticked', async name => {
+  const phone = await scanned({ 'a.jpg': 1, 'Trip/b.jpg': 1 });
+  const list = await openList(phone);
+  tap(list, name, name);
+  expect(await tickedIn(phone, list)).toEqual([]);
+});
+
+test('a folder that is ticked again on the sheet leaves out what a scan has found in it since', async () => {
+  const phone = await scanned({ 'Trip/a.jpg': 1 });
+  const list = await openList(phone);
+  tap(list, 'Trip');
+  const sheet = await openSheet(phone, list);
+  phone.add('Trip/new.jpg');
+  await phone.scan();
+  sheet.set('Trip', false);
+  sheet.set('Trip', true);
+  expect(await tickedIn(phone, list)).toEqual(['Trip/a.jpg']);
+});

@@ -22,7 +22,7 @@ export const noteOf = list => list.state.getState().ticked.note;
 export function tap(list, ...endings) {
   for (const ending of endings) {
     const row = rowsOf(list).find(({ path }) => path.endsWith(`/${ending}`));
-    list.set([row], list.tickOf(row) !== true);
+    list.dispatch({ type: 'toggled', item: row });
   }
 }
 

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { OperationServices } from '@/services/operations/operations';
-import { planToDelete, type Plan } from '@/services/operations/plan/plan';
+import { planToDelete, type Plan, type PlannedFile } from '@/services/operations/plan/plan';
 import { SerialQueue } from '@/services/platform/steps/serialQueue';
 import { runToEnd, whileWanted, type Steps } from '@/services/platform/steps/steps';
 import { fileListOf } from '@/services/storage/query/fileList';
@@ -100,8 +100,8 @@ export class ListStore implements Selection {
     return ticked !== null && tickOf(ticked, item);
   }
 
-  set(items: Item[], isTicked: boolean): void {
-    this.dispatch({ type: 'items', items, isTicked });
+  set(items: Item[], isTicked: boolean, among?: PlannedFile[]): void {
+    this.dispatch({ type: 'items', items, isTicked, among });
   }
 
   *plan(): Steps<Plan> {

@@ -10,6 +10,7 @@ import {
   within,
   without,
 } from '@/services/storage/query/matchSets';
+import type { FileEntry } from '@/types/storage';
 
 import { folderOfferOf, folderTicksOf, type FolderOffer, type FolderTicks } from './folderTicks';
 import { isFile, type Item, type Tick } from './selection';
@@ -36,7 +37,8 @@ export interface Period {
 /** `seen` is the list that was on screen at the tap. A newer one may have come since. */
 export type TickAction =
   | { type: 'listed'; list: FileList }
-  | { type: 'items'; items: Item[]; isTicked: boolean }
+  | { type: 'items'; items: Item[]; isTicked: boolean; among?: FileEntry[] }
+  | { type: 'toggled'; item: Item }
   | { type: 'period'; seen: FileList; period: Period; isTicked: boolean }
   | { type: 'all'; seen: FileList }
   | { type: 'filtered' | 'cleared' | 'noteDismissed' };
@@ -50,10 +52,19 @@ export function folderTickOf({ folders }: TickedList, id: number): Tick {
   return folders.itemCounts[id] === folders.offer.itemCounts[id] || 'mixed';
 }
 
+/** A finder's first look goes through a whole folder, so a list's rows share one. */
+const finders = new WeakMap<FileList, (path: string) => number>();
+
+function folderIdIn(list: FileList, path: string): number {
+  const find = finders.get(list) ?? list.matches.index.folders.finder();
+  finders.set(list, find);
+  return find(path);
+}
+
 export function tickOf(state: TickedList, item: Item): Tick {
   const { index, fileCount } = state.files;
   if (!isFile(item))
-    return Boolean(state.folders) && folderTickOf(state, index.folders.finder()(item.path));
+    return Boolean(state.folders) && folderTickOf(state, folderIdIn(state.list, item.path));
   const id = fileCount > 0 ? findOne(index, item) : NONE;
   return holdsId(state.files, id) && isSameVersion(index, id, item);
 }
@@ -109,7 +120,12 @@ function* changed(
   );
 }
 
-function* withItems(state: TickedList, items: Item[], isTicked: boolean): Steps<TickedList> {
+function* withItems(
+  state: TickedList,
+  items: Item[],
+  isTicked: boolean,
+  among?: FileEntry[]
+): Steps<TickedList> {
   const { removable } = state.list;
   const { folders } = removable.index;
   const files = yield* unchangedIn(removable.index, items.filter(isFile));
@@ -120,7 +136,8 @@ function* withItems(state: TickedList, items: Item[], isTicked: boolean): Steps<
     .map(item => (isFile(item) ? NONE : findFolder(item.path)))
     .filter(id => id !== NONE);
   const isInside = yield* folders.maskBeneath(ids);
-  const inside = yield* narrow(removable, page => slot => isInside[page.folders[slot]] === 1);
+  const candidates = among ? yield* unchangedIn(removable.index, among) : removable;
+  const inside = yield* narrow(candidates, page => slot => isInside[page.folders[slot]] === 1);
   const next = yield* changed(state, yield* together(files, inside), isInside, isTicked);
   const isInVain = isTicked && ids.every(id => !folderTickOf(next, id));
   return isInVain ? { ...next, note: 'nothingToRemove' } : next;
@@ -133,7 +150,9 @@ export function* reduceTicks(state: TickedList, action: TickAction): Steps<Ticke
     case 'listed':
       return yield* carriedTo(action.list, state);
     case 'items':
-      return yield* withItems(state, action.items, action.isTicked);
+      return yield* withItems(state, action.items, action.isTicked, action.among);
+    case 'toggled':
+      return yield* withItems(state, [action.item], tickOf(state, action.item) !== true);
     case 'period': {
       const { from, before } = action.period;
       const files = yield* narrow(action.seen.removable, modifiedBetween(from, before));

@@ -78,7 +78,9 @@ export class Review {
 
   /** After Confirm, a row can still be spared until the operation starts, but none can be added. */
   set(item: Item, isTicked: boolean): void {
-    if (!isTicked || !this.state.getState().isConfirming) this.selection.set([item], isTicked);
+    if (!isTicked) this.selection.set([item], false);
+    else if (!this.state.getState().isConfirming)
+      this.selection.set([item], true, this.offered.files);
   }
 
   choose(choices: Partial<ReviewChoices>): void {

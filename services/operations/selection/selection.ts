@@ -20,8 +20,8 @@ export interface Selection {
   /** Resolves once every tap so far has taken effect. */
   settled(): Promise<void>;
   tickOf(item: Item): Tick;
-  /** A folder takes along all that is in it. */
-  set(items: Item[], isTicked: boolean): void;
+  /** A folder takes along all that is in it, or those of its files that are `among` these. */
+  set(items: Item[], isTicked: boolean, among?: PlannedFile[]): void;
   /** To delete what is ticked. */
   plan(): Steps<Plan>;
   /** The ticked files in their index. Only a list's have that, and only those can go to the trash. */
