@@ -54,7 +54,7 @@ export class VolumeChanges {
       removedFolders: changes.removedFolders.filter(
         (_, position) => !folders || 'error' in folders[position]
       ),
-      filledFolders: [],
+      filledFolders: changes.filledFolders,
     };
   }
 
