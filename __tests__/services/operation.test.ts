@@ -129,6 +129,16 @@ describe.each(['', 'NOT_FOUND'])('an unlink that answers %j and leaves the file'
     await expectAsFreshScan(phone);
   });
 
+  test('is not believed when the file cannot be looked at', async () => {
+    const phone = await scanned({ 'a.pdf': 1 });
+    await withEngine(phone, () => ({ unlinkFiles: async () => [answer], inspectFiles: broken }));
+    expect(await phone.remove('a.pdf')).toMatchObject({
+      freedBytes: 0,
+      alreadyGone: [],
+      stoppedBy: 'OUTCOME_UNKNOWN',
+    });
+  });
+
   test('is found on a card also when it is one among many', async () => {
     const phone = await launchWith({});
     phone.insertCard();

@@ -1,6 +1,6 @@
 import { DeviceError } from '@/services/platform/device/errors';
 import { volumeHolding } from '@/services/platform/volumes';
-import { inspectAll, lookUp, type LookedUp } from '@/services/storage/changes/lookUp';
+import { inspectAll, lookUp, reachNow, type LookedUp } from '@/services/storage/changes/lookUp';
 import type { FileEntry } from '@/types/storage';
 
 import type { Execution, Outcome } from './executor';
@@ -43,9 +43,13 @@ export async function checkedCall(
   const gone = new Set(
     claims.includes('OUTCOME_UNKNOWN') ? (await lookUp(services, found.gone)).gone : []
   );
+  // Storage that is in reach and cannot be looked at is failing, so its word counts for nothing.
+  const isInReach = found.unknown.length > 0 ? await reachNow(services) : () => true;
+  const unseen = new Set(found.unknown.filter(({ path }) => isInReach(path)));
 
-  return claims.map((claim, position) => {
+  return claims.map((answer, position) => {
     const file = files[position];
+    const claim = unseen.has(file) ? 'OUTCOME_UNKNOWN' : answer;
     const now = present.get(file.path);
     if (claim === 'OUTCOME_UNKNOWN') {
       if (gone.has(file)) return '';

@@ -5,13 +5,14 @@ import { fitsAName, nameOf, withName } from '@/services/platform/device/paths';
 import { Refusal } from '@/services/platform/errors/reasons';
 import { movedAsideSchema } from '@/services/platform/records/schemas';
 import { runToEnd } from '@/services/platform/steps/steps';
-import { volumeHolding } from '@/services/platform/volumes';
 import type { StorageChanges } from '@/services/storage/changes/changeFeed';
+import { reachNow } from '@/services/storage/changes/lookUp';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import { findByNamePart } from '@/services/storage/fileIndex/findFiles';
 import type { StorageServices } from '@/services/storage/storage';
 import type { FileEntry } from '@/types/storage';
 
+import { tellMediaStore } from './mediaStore';
 import { ASIDE_MARK, asideNameOf, nameBeforeAside, shortAsideNameOf } from './passingNames';
 import { renameOne } from './recheck';
 
@@ -27,6 +28,7 @@ export async function renameBack(
   changes.hasUnknownOutcome = true;
   try {
     await renameOne(device, { ...(await inspectFile(device, aside)), path: aside }, nameOf(path));
+    await tellMediaStore(device, [{ path: aside }, { path }]);
     return true;
   } catch (error) {
     return errorCodeOf(error) === 'NOT_FOUND';
@@ -63,7 +65,8 @@ export class MovedAside {
       await remove({ ...file, path: note.aside });
       changes.removedFiles.push({ path: note.aside });
     } catch (error) {
-      isSettled = (await renameBack(device, note, changes)) && (await this.isInReach(note.path));
+      isSettled =
+        (await renameBack(device, note, changes)) && (await reachNow(this.services))(note.path);
       throw error;
     } finally {
       this.inUse.delete(name);
@@ -74,7 +77,8 @@ export class MovedAside {
   async restoreNoted(): Promise<void> {
     const { device, records, changes } = this.services;
     for (const note of await records.read(await records.keysWith(PREFIX), movedAsideSchema)) {
-      if (this.inUse.has(nameOf(note.aside)) || !(await this.isInReach(note.path))) continue;
+      if (this.inUse.has(nameOf(note.aside)) || !(await reachNow(this.services))(note.path))
+        continue;
       if (await changes.track([note.path], noted => renameBack(device, note, noted)))
         await records.remove([PREFIX + note.id]);
     }
@@ -89,15 +93,5 @@ export class MovedAside {
         renameBack(device, { path: withName(aside, name), aside }, noted)
       );
     }
-  }
-
-  /** Without access, or without its card, a renamed file would merely look gone. */
-  private async isInReach(path: string): Promise<boolean> {
-    const { access, volumes } = this.services;
-    const hasAccess = await volumes
-      .refresh()
-      .then(() => access.recheck())
-      .catch(() => false);
-    return hasAccess && volumeHolding(volumes.mounted, path) !== undefined;
   }
 }

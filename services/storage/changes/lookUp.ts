@@ -39,21 +39,29 @@ export async function inspectAll<Item extends { path: string }>(
   return found;
 }
 
-/** What is at these paths now. It never throws. */
-export async function lookUp<Item extends { path: string }>(
-  { device, access, volumes }: PlatformServices,
-  items: Item[]
-): Promise<LookedUp<Item>> {
-  const found = await inspectAll(device, items);
-  if (found.gone.length === 0) return found;
-  // Without access, or without its card, any file looks gone.
+/** Without access, or without its card, any file looks gone. Resolves to a test for paths where that is not why. */
+export async function reachNow({
+  access,
+  volumes,
+}: PlatformServices): Promise<(path: string) => boolean> {
   const hasAccess = await volumes
     .refresh()
     .then(() => access.recheck())
     .catch(() => false);
-  for (const item of found.gone.splice(0)) {
-    const isInReach = volumeHolding(volumes.mounted, item.path) || !volumes.wasOnAVolume(item.path);
-    (hasAccess && isInReach ? found.gone : found.unknown).push(item);
-  }
+  return path =>
+    hasAccess &&
+    (volumeHolding(volumes.mounted, path) !== undefined || !volumes.wasOnAVolume(path));
+}
+
+/** What is at these paths now. It never throws. */
+export async function lookUp<Item extends { path: string }>(
+  services: PlatformServices,
+  items: Item[]
+): Promise<LookedUp<Item>> {
+  const found = await inspectAll(services.device, items);
+  if (found.gone.length === 0) return found;
+  const isInReach = await reachNow(services);
+  for (const item of found.gone.splice(0))
+    (isInReach(item.path) ? found.gone : found.unknown).push(item);
   return found;
 }
