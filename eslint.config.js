@@ -45,8 +45,9 @@ const SYNTAX_RULES = [
   },
 ];
 const ONE_GUARD = {
-  selector: 'Identifier[name=/^(unlinkFiles|removeEmptyFolder|renameFiles|openForOverwrite)$/]',
-  message: 'Only services/operations/guard/ removes, renames or opens a file for writing.',
+  selector:
+    'Identifier[name=/^(unlinkFiles|removeEmptyFolder|renameFiles|openForOverwrite|makeFolder|copyRange|setModifiedTime)$/]',
+  message: 'Only services/operations/guard/ changes storage.',
 };
 
 // eslint-plugin-i18next overlooks UPPER_CASE constants and default values, so these are our own.

@@ -12,7 +12,7 @@ export interface Disk extends StorageEngine {
 
 type Method = (...args: never[]) => unknown;
 
-/** For each method, the positions of its arguments that are paths. */
+/** For each method, the positions of its arguments that are paths. One that it writes to comes first. */
 const PATH_ARGUMENTS: Record<keyof Disk, number[]> = {
   startWalk: [1],
   nextBatch: [],
@@ -24,6 +24,11 @@ const PATH_ARGUMENTS: Record<keyof Disk, number[]> = {
   unlinkFiles: [1],
   removeEmptyFolder: [0],
   renameFiles: [1],
+  makeFolder: [0],
+  copyRange: [2, 1],
+  compareRange: [1, 2],
+  syncPath: [0],
+  setModifiedTime: [0],
   openForOverwrite: [1],
   writeAt: [],
   syncFile: [],

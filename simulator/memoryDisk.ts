@@ -3,44 +3,32 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { fromByteArray } from 'base64-js';
 
 import {
-  GARBLED_NAME_MARK,
   type BatchOutcome,
   type EngineErrorCode,
-  type FileFacts,
   type HashOutcome,
-  type NativeVolume,
   type WalkBatch,
 } from '@/modules/storage-bridge/src/types';
 import { DeviceError, errorCodeOf } from '@/services/platform/device/errors';
-import { fitsAName, parentOf, withName } from '@/services/platform/device/paths';
+import { parentOf, withName } from '@/services/platform/device/paths';
 import { numbersIn } from '@/services/platform/device/walkBatch';
 
 import type { Disk } from './disk';
-import { readContent, type MemoryFile, type MemoryNode, type MemoryTree } from './memoryTree';
+import { copyCallsOn } from './memoryCopies';
+import {
+  allowing,
+  factsOf,
+  freeBytesOn,
+  nodeAt,
+  requireFreeName,
+  type Latency,
+  type MemoryPhone,
+} from './memoryPhone';
+import { readContent, type MemoryFile } from './memoryTree';
 import { walkMemory } from './memoryWalk';
-
-export interface MemoryVolume extends NativeVolume {
-  totalBytes: number;
-  /** Used by what no scan can see: the system and installed apps. */
-  systemBytes: number;
-}
-
-export interface MemoryPhone {
-  tree: MemoryTree;
-  volumes: MemoryVolume[];
-  cacheDirs: string[];
-}
-
-/** Stands for the time that storage takes over a batch or a chunk. */
-export type Latency = (work: 'listing' | 'hashing' | 'writing') => Promise<void>;
 
 const HASH_STEP = 1_048_576;
 /** A larger file does not keep what is written to it: what is written at its start becomes its pattern. */
 const KEPT_WRITE_BYTES = 64 * 1_048_576;
-
-function factsOf({ inode, sizeBytes, modifiedAt }: MemoryFile): FileFacts {
-  return { inode: String(inode), sizeBytes, modifiedAt };
-}
 
 function orError<Facts>(look: () => Facts): Facts | { error: EngineErrorCode } {
   try {
@@ -56,27 +44,8 @@ export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async ()
   const openFiles = new Map<string, MemoryFile>();
   const cancelled = new Set<string>();
 
-  function nodeAt<Kind extends MemoryNode['kind']>(
-    path: string,
-    kind: Kind
-  ): Extract<MemoryNode, { kind: Kind }> {
-    if (path.includes(GARBLED_NAME_MARK)) throw new DeviceError('GARBLED_NAME');
-    const node = tree.find(path);
-    if (!node) throw new DeviceError(tree.leadsThroughLink(path) ? 'LINKED' : 'NOT_FOUND');
-    if (node.kind !== kind) throw new DeviceError('WRONG_KIND');
-    return node as Extract<MemoryNode, { kind: Kind }>;
-  }
-
-  function allowing<Node extends { refuses?: string }>(
-    use: 'reading' | 'writing',
-    node: Node
-  ): Node {
-    if (node.refuses === use) throw new DeviceError('DENIED');
-    return node;
-  }
-
   function detach(path: string): void {
-    allowing('writing', nodeAt(parentOf(path), 'folder'));
+    allowing('writing', nodeAt(tree, parentOf(path), 'folder'));
     tree.remove(path);
   }
 
@@ -89,7 +58,7 @@ export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async ()
   async function digest(id: string, path: string): Promise<HashOutcome> {
     if (cancelled.has(id)) return { error: 'CANCELLED' };
     try {
-      const file = allowing('reading', nodeAt(path, 'file'));
+      const file = allowing('reading', nodeAt(tree, path, 'file'));
       const hash = sha256.create();
       for (let position = 0; position <= file.sizeBytes; position += HASH_STEP) {
         if (cancelled.has(id)) throw new DeviceError('CANCELLED');
@@ -112,7 +81,7 @@ export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async ()
     return paths.map((path, position) => {
       try {
         if (cancelled.has(id)) return 'CANCELLED';
-        const { sizeBytes, modifiedAt } = nodeAt(path, 'file');
+        const { sizeBytes, modifiedAt } = nodeAt(tree, path, 'file');
         if (sizeBytes !== numbers[2 * position] || modifiedAt !== numbers[2 * position + 1])
           return 'CHANGED';
         change(path, position);
@@ -126,16 +95,17 @@ export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async ()
   function rename(path: string, name: string): void {
     const target = withName(path, name);
     if (name.includes('/')) throw new DeviceError('DENIED');
-    if (!fitsAName(name)) throw new DeviceError('NAME_TOO_LONG');
-    if (tree.find(target)) throw new DeviceError('NAME_TAKEN');
-    const file = nodeAt(path, 'file');
+    requireFreeName(phone, target);
+    const file = nodeAt(tree, path, 'file');
     detach(path);
     tree.put(target, file);
   }
 
   return {
+    ...copyCallsOn(phone, cancelled, latency),
+
     async startWalk(id, root, maxDepth, hiddenWords) {
-      const folder = allowing('reading', nodeAt(root, 'folder'));
+      const folder = allowing('reading', nodeAt(tree, root, 'folder'));
       walks.set(id, walkMemory(folder, maxDepth, hiddenWords));
     },
 
@@ -152,12 +122,13 @@ export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async ()
       return outcomes;
     },
 
-    inspectFiles: async paths => paths.map(path => orError(() => factsOf(nodeAt(path, 'file')))),
+    inspectFiles: async paths =>
+      paths.map(path => orError(() => factsOf(nodeAt(tree, path, 'file')))),
 
     inspectFolders: async paths =>
       paths.map(path =>
         orError(() => {
-          const { device, inode, modifiedAt } = nodeAt(path, 'folder');
+          const { device, inode, modifiedAt } = nodeAt(tree, path, 'folder');
           return { device: String(device), inode: String(inode), modifiedAt };
         })
       ),
@@ -170,7 +141,7 @@ export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async ()
     unlinkFiles: async (id, paths, expected) => changeEach(id, paths, expected, detach),
 
     async removeEmptyFolder(path) {
-      if (nodeAt(path, 'folder').children.size > 0) throw new DeviceError('NOT_EMPTY');
+      if (nodeAt(tree, path, 'folder').children.size > 0) throw new DeviceError('NOT_EMPTY');
       detach(path);
     },
 
@@ -178,7 +149,7 @@ export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async ()
       changeEach(id, paths, expected, (path, position) => rename(path, names[position])),
 
     openForOverwrite: async (id, path) =>
-      void openFiles.set(id, allowing('writing', nodeAt(path, 'file'))),
+      void openFiles.set(id, allowing('writing', nodeAt(tree, path, 'file'))),
 
     async writeAt(id, position, bytes) {
       const file = openFile(id);
@@ -200,11 +171,7 @@ export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async ()
     async getStats(root) {
       const volume = phone.volumes.find(candidate => candidate.root === root);
       if (!volume) throw new DeviceError('NOT_FOUND');
-      const usedBytes = volume.systemBytes + tree.bytesUnder(tree.find(root));
-      return {
-        totalBytes: volume.totalBytes,
-        freeBytes: Math.max(0, volume.totalBytes - usedBytes),
-      };
+      return { totalBytes: volume.totalBytes, freeBytes: freeBytesOn(phone, volume) };
     },
 
     listVolumes: async () =>
@@ -218,7 +185,7 @@ export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async ()
     },
 
     readBase64: async (path, position, length) =>
-      fromByteArray(readContent(allowing('reading', nodeAt(path, 'file')), position, length)),
+      fromByteArray(readContent(allowing('reading', nodeAt(tree, path, 'file')), position, length)),
 
     thumbnailUri: async () => null,
   };

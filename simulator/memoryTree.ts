@@ -1,5 +1,5 @@
 import { DeviceError } from '@/services/platform/device/errors';
-import { nameOf, parentOf } from '@/services/platform/device/paths';
+import { foldCase, nameOf, parentOf } from '@/services/platform/device/paths';
 
 export interface MemoryFile {
   kind: 'file';
@@ -17,6 +17,8 @@ export interface MemoryFolder {
   inode: number;
   modifiedAt: number;
   children: Map<string, MemoryNode>;
+  /** The folders made in it inherit this. */
+  ignoresCase?: boolean;
   refuses?: 'reading' | 'writing';
 }
 
@@ -53,6 +55,12 @@ function touch(folder: MemoryFolder): MemoryFolder {
   return folder;
 }
 
+function spellingIn({ children, ignoresCase }: MemoryFolder, name: string): string {
+  if (!ignoresCase || children.has(name)) return name;
+  const folded = foldCase(name);
+  return [...children.keys()].find(other => foldCase(other) === folded) ?? name;
+}
+
 /** The stand-in's files, by absolute path. */
 export class MemoryTree {
   private inodeCount = 0;
@@ -61,7 +69,7 @@ export class MemoryTree {
   find(path: string): MemoryNode | undefined {
     let node: MemoryNode | undefined = this.top;
     for (const name of path.split('/').filter(Boolean)) {
-      node = node?.kind === 'folder' ? node.children.get(name) : undefined;
+      node = node?.kind === 'folder' ? node.children.get(spellingIn(node, name)) : undefined;
     }
     return node;
   }
@@ -77,7 +85,8 @@ export class MemoryTree {
     const found = this.find(path);
     if (found?.kind === 'folder') return found;
     if (found) throw new DeviceError('WRONG_KIND');
-    return this.put(path, emptyFolder(++this.inodeCount));
+    const { ignoresCase } = this.addFolder(parentOf(path));
+    return this.put(path, { ...emptyFolder(++this.inodeCount), ignoresCase });
   }
 
   addFile(path: string, { sizeBytes, modifiedAt, content = path }: FileOptions = {}): MemoryFile {
@@ -93,13 +102,14 @@ export class MemoryTree {
 
   /** Putting a file that is already in the tree makes a hard link. */
   put<Node extends MemoryNode>(path: string, node: Node): Node {
-    touch(this.addFolder(parentOf(path))).children.set(nameOf(path), node);
+    const parent = touch(this.addFolder(parentOf(path)));
+    parent.children.set(spellingIn(parent, nameOf(path)), node);
     return node;
   }
 
   remove(path: string): void {
     const parent = this.find(parentOf(path));
-    if (parent?.kind === 'folder') touch(parent).children.delete(nameOf(path));
+    if (parent?.kind === 'folder') touch(parent).children.delete(spellingIn(parent, nameOf(path)));
   }
 
   bytesUnder(node: MemoryNode | undefined): number {

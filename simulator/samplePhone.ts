@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import { nameOf } from '@/services/platform/device/paths';
 
-import type { MemoryPhone } from './memoryDisk';
+import type { MemoryPhone } from './memoryPhone';
 import { MemoryTree } from './memoryTree';
 import { seededRandom } from './seededRandom';
 

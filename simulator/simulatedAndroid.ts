@@ -62,6 +62,9 @@ const WRITE_CALLS: (keyof Disk)[] = [
   'unlinkFiles',
   'removeEmptyFolder',
   'renameFiles',
+  'makeFolder',
+  'copyRange',
+  'setModifiedTime',
   'openForOverwrite',
 ];
 

@@ -1,5 +1,3 @@
-import fs from 'node:fs';
-
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 
@@ -10,45 +8,8 @@ import { FolderMark, readBatch } from '@/services/platform/device/walkBatch';
 import { runAtOnce } from '@/services/platform/steps/steps';
 import { hashInSteps } from '@/services/tools/duplicates/partialHash';
 
-import { LONG_AGO, MemoryPhone } from '../support/phone';
-import { onRealFiles } from '../support/realPhone';
-
-function standIn() {
-  const world = {};
-  beforeEach(() => {
-    const phone = new MemoryPhone();
-    Object.assign(world, {
-      phone,
-      write: (path, content) =>
-        phone.add(path, typeof content === 'number' ? content : { content }),
-      mkdir: path => phone.add(`${path}/`),
-      symlink: (_target, path) => phone.tree.put(phone.at(path), { kind: 'link' }),
-      rename(from, to) {
-        phone.tree.put(phone.at(to), phone.node(from));
-        phone.tree.remove(phone.at(from));
-      },
-      hardLink: (target, path) => phone.tree.put(phone.at(path), phone.node(target)),
-    });
-  });
-  return world;
-}
-
-function host() {
-  const real = onRealFiles();
-  return {
-    get phone() {
-      return real.phone;
-    },
-    write(path, content) {
-      real.folder.write(path, content);
-      real.folder.setModified(path, LONG_AGO);
-    },
-    mkdir: path => real.folder.mkdir(path),
-    symlink: (target, path) => fs.symlinkSync(real.folder.at(target), real.folder.at(path)),
-    rename: (from, to) => fs.renameSync(real.folder.at(from), real.folder.at(to)),
-    hardLink: (target, path) => fs.linkSync(real.folder.at(target), real.folder.at(path)),
-  };
-}
+import { LONG_AGO } from '../support/phone';
+import { failsWith, WORLDS } from '../support/worlds';
 
 /** Reads a walk's batches by the documented layout. */
 async function walk({ device, root }, maxDepth = 0, hidden = ['']) {
@@ -73,13 +34,9 @@ async function walk({ device, root }, maxDepth = 0, hidden = ['']) {
   return { ...found, folders: folders.slice(1).sort() };
 }
 
-const failsWith = (call, code) => expect(call).rejects.toMatchObject({ code });
 const textOf = bytes => Buffer.from(bytes).toString();
 
-describe.each([
-  ['the stand-in', standIn],
-  ['the desktop host', host],
-])('%s', (_name, createWorld) => {
+describe.each(WORLDS)('%s', (_name, createWorld) => {
   const world = createWorld();
   let device, engine, at;
   const fileAt = (name, sizeBytes = 1, modifiedAt = LONG_AGO) => ({

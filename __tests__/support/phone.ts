@@ -195,8 +195,11 @@ export class MemoryPhone extends Phone {
     return this.node(relative) !== undefined;
   }
 
-  insertCard() {
-    this.tree.addFolder(CARD);
+  /** A pulled card comes back with its files. */
+  insertCard(options = this.pulled?.volume) {
+    if (this.pulled) this.tree.put(CARD, this.pulled.folder);
+    this.tree.addFolder(CARD).ignoresCase = options?.isFat32;
+    this.pulled = undefined;
     this.volumes.push({
       root: CARD,
       uuid: '1234-ABCD',
@@ -204,11 +207,12 @@ export class MemoryPhone extends Phone {
       isPrimary: false,
       totalBytes: 32 * GB,
       systemBytes: 0,
+      ...options,
     });
   }
 
   pullCard() {
-    this.volumes.pop();
+    this.pulled = { volume: this.volumes.pop(), folder: this.tree.find(CARD) };
     this.tree.remove(CARD);
   }
 

@@ -9,6 +9,7 @@ export const reasons = {
   LINKED: 'A folder on its path is now a link to somewhere else',
   CHANGED: 'changed since scan',
   NO_SPACE: 'The storage is full',
+  TOO_LARGE: 'The card or drive cannot hold a file this large. FAT32 stops at 4 GB',
   NAME_TAKEN: 'Another file has that name',
   NAME_TOO_LONG: 'Its name is too long for this',
   GARBLED_NAME: 'Its name is not valid text, so it cannot be told from other files',

@@ -21,10 +21,11 @@ private val replies = DataOutputStream(FileOutputStream(FileDescriptor.out).buff
 private fun texts(value: Any?): List<String> = (value as List<*>).map { it as String }
 
 private fun dispatch(method: String, args: List<*>): Any? {
-  val first by lazy { args[0] as String }
+  fun text(position: Int) = args[position] as String
+  fun number(position: Int) = args[position] as Double
+  val first by lazy { text(0) }
   return when (method) {
-    "startWalk" ->
-      engine.startWalk(first, args[1] as String, (args[2] as Double).toInt(), texts(args[3]))
+    "startWalk" -> engine.startWalk(first, text(1), number(2).toInt(), texts(args[3]))
 
     "nextBatch" -> engine.nextBatch(first)
 
@@ -44,9 +45,19 @@ private fun dispatch(method: String, args: List<*>): Any? {
 
     "renameFiles" -> engine.renameFiles(first, texts(args[1]), args[2] as ByteArray, texts(args[3]))
 
-    "openForOverwrite" -> engine.openForOverwrite(first, args[1] as String)
+    "makeFolder" -> engine.makeFolder(first)
 
-    "writeAt" -> engine.writeAt(first, args[1] as Double, args[2] as ByteArray)
+    "copyRange" -> engine.copyRange(first, text(1), text(2), number(3), number(4))
+
+    "compareRange" -> engine.compareRange(first, text(1), text(2), number(3), number(4))
+
+    "syncPath" -> engine.syncPath(first)
+
+    "setModifiedTime" -> engine.setModifiedTime(first, number(1))
+
+    "openForOverwrite" -> engine.openForOverwrite(first, text(1))
+
+    "writeAt" -> engine.writeAt(first, number(1), args[2] as ByteArray)
 
     "syncFile" -> engine.syncFile(first)
 

@@ -11,14 +11,14 @@ import type { EngineProcess } from './engineProcess';
 import { createHostDisk } from './hostDisk';
 import { stateInMemory, type AppState } from './hostState';
 
-/** The phone's adapter over a real folder, with access granted. */
+/** The phone's adapter over real folders, with access granted. */
 export function createHostDevice(
-  root: string,
+  folders: string | string[],
   engine: EngineProcess,
   system: SystemUi = unattendedSystem(),
   state: AppState = stateInMemory()
 ): Device {
-  const disk = createHostDisk(root, engine);
+  const disk = createHostDisk(folders, engine);
   return createDevice(simulateAndroid({ disk, system, ...state, pause: () => setImmediate() }));
 }
 

@@ -22,6 +22,14 @@ export function resolveFolder(named: string): string {
   return fs.realpathSync(folder);
 }
 
+/** The real path of the folder that stands for a card beside `root`. */
+export function resolveCard(root: string, named: string): string {
+  const card = resolveFolder(named);
+  if (named === '' || relativeTo(root, card) !== null || relativeTo(card, root) !== null)
+    throw new Error(`The card must be a folder outside DIR that does not hold it, not "${named}".`);
+  return card;
+}
+
 /** Where a path leads, past `..` and links. For a missing path, where its nearest folder does. */
 function destinationOf(target: string): string {
   try {
@@ -33,9 +41,15 @@ function destinationOf(target: string): string {
 }
 
 /** What Android and expo-file-system would answer, from Node. */
-function nodeCalls(root: string): Partial<Disk> {
+function nodeCalls(roots: string[]): Partial<Disk> {
   return {
-    listVolumes: async () => [{ root, uuid: null, label: root, isPrimary: true }],
+    listVolumes: async () =>
+      roots.map(root => ({
+        root,
+        uuid: null,
+        label: root === roots[0] ? root : path.basename(root),
+        isPrimary: root === roots[0],
+      })),
     listCacheDirs: async () => [],
 
     sizeOf: target =>
@@ -65,11 +79,14 @@ function nodeCalls(root: string): Partial<Disk> {
   };
 }
 
-/** A real folder as the primary volume, through the Kotlin engine. Nothing outside it is reached. */
-export function createHostDisk(root: string, engine: EngineProcess): Disk {
-  const fromNode = nodeCalls(root);
-  const isOutside = (target: string): boolean =>
-    !path.isAbsolute(target) || relativeTo(root, destinationOf(target)) === null;
+/** Real folders as the primary volume and its cards, through the Kotlin engine. Nothing outside them is reached. */
+export function createHostDisk(folders: string | string[], engine: EngineProcess): Disk {
+  const roots = [folders].flat();
+  const fromNode = nodeCalls(roots);
+  const isOutside = (target: string): boolean => {
+    const destination = destinationOf(target);
+    return !path.isAbsolute(target) || roots.every(root => relativeTo(root, destination) === null);
+  };
 
   return forwardingDisk(async (method, args) => {
     const targets = pathsInCall(method, args);

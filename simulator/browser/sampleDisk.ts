@@ -1,8 +1,9 @@
 import type { Disk } from '../disk';
-import { createMemoryDisk, type MemoryPhone } from '../memoryDisk';
+import { createMemoryDisk } from '../memoryDisk';
+import type { MemoryPhone } from '../memoryPhone';
 import { seededRandom } from '../seededRandom';
 
-const LATENCY_MS = { listing: 60, writing: 12 };
+const LATENCY_MS = { listing: 60, writing: 12, copying: 8 };
 
 /** Stands for a photo or a video's first frame. Each path gets its own. */
 function drawLandscape(path: string): string {
