@@ -20,7 +20,7 @@ export const SIGNS_OF_SYNC = [
 ];
 
 const FOLDED_SIGNS = SIGNS_OF_SYNC.map(foldCase);
-const FOLDED_WORDS = BACKUP_WORDS.map(word => word.toUpperCase());
+const FOLDED_WORDS = BACKUP_WORDS.map(foldCase);
 const FOLDERS_PER_STEP = 1000;
 
 function markByFolderNames(

@@ -1,0 +1,13 @@
+import { BACKUP_WORDS } from '@/services/storage/categories/tellingNames';
+
+import { copy, groupsOf, searched } from '../support/duplicates';
+
+test.each(BACKUP_WORDS)('a folder with %s in its name is a backup, in any spelling', async word => {
+  const spellings = [word, word.toUpperCase(), word.normalize('NFD')];
+  const phone = await searched(
+    Object.fromEntries(spellings.map((name, i) => [`My ${name} ${i}/a.jpg`, copy(i)]))
+  );
+  expect(groupsOf(phone)[0].copies.map(({ facts }) => facts.need)).toEqual(
+    spellings.map(() => 'backup')
+  );
+});
