@@ -38,10 +38,12 @@ function replaces(later: Backup, { day, file }: Backup): boolean {
 
 function supersededIn(series: Backup[]): Backup[] {
   const fulls = series.filter(({ isIncrement }) => !isIncrement).sort((a, b) => b.day - a.day);
-  const replaced = new Set(fulls.filter(full => fulls.some(later => replaces(later, full))));
-  const stayingDays = new Set(fulls.filter(full => !replaced.has(full)).map(({ day }) => day));
+  // Only one that stays may replace another, or ever smaller backups would leave just the smallest.
+  const staying: Backup[] = [];
+  for (const full of fulls) if (!staying.some(later => replaces(later, full))) staying.push(full);
+  const stayingDays = new Set(staying.map(({ day }) => day));
   return series.filter(backup => {
-    if (!backup.isIncrement) return replaced.has(backup);
+    if (!backup.isIncrement) return !staying.includes(backup);
     const base = fulls.find(({ day }) => day <= backup.day);
     return base !== undefined && !stayingDays.has(base.day);
   });
