@@ -146,7 +146,8 @@ describe('a needed copy is kept under either rule, and says why', () => {
     ['Other/a.jpg', ['Sync/.stfolder/', 'Code/.git/HEAD']],
   ])('%s is not needed, with %j', async (path, around) => {
     const others = Object.fromEntries(around.map(name => [name, name]));
-    const phone = await searched({ [path]: copy(), 'DCIM/Camera/a.jpg': copy(1), ...others });
+    const twin = `DCIM/Camera/a${path.slice(-4)}`;
+    const phone = await searched({ [path]: copy(), [twin]: copy(1), ...others });
     expect(selectedOf(phone)).toEqual([path]);
   });
 

@@ -221,3 +221,19 @@ test('removing one copy turns no Keep into a Remove', async () => {
   await phone.remove('DCIM/a.jpg');
   expect([selectionsOf(phone), reasonsOf(phone, 'A/a.pdf')]).toEqual([[[], []], ['keptBefore']]);
 });
+
+test.each([
+  ['Editor/image_cache/8f3a.jpg', []],
+  ['Editor/thumbnails/8f3a.jpg', []],
+  ['Editor/temp_files/8f3a.jpg', []],
+  ['Editor/data/8f3a.jpg', ['Editor/data/.nomedia']],
+  ['Editor/data/8f3a.jpg', ['Editor/.nomedia']],
+  ['Sync/data/8f3a.jpg', ['Sync/.stignore', 'Sync/data/.nomedia']],
+  ['Pictures/Other/a.dng', []],
+])('a photo does not go for a newer %s, with %j', async (twin, around) => {
+  const phone = await searched({ ...twins('Pictures/Wedding/a.jpg', twin), ...others(...around) });
+  expect(selectionsOf(phone)).toEqual([[], []]);
+});
+
+test('an own photo does not become spare by being out of sight', async () =>
+  expect(await selections(twins('Pictures/Geocache/a.jpg', 'Download/a.jpg'))).toEqual([[], []]));

@@ -13,6 +13,16 @@ export const TEMPORARY_FOLDERS = new Set([
   'lost.dir',
 ]);
 
+const WORKING_FOLDER = /cache|thumbnail|(^|[^a-z])(thumbs?|te?mp|temporary)([^a-z]|$)/;
+
+/**
+ * Whether the owner may never look in such a folder. That only ever keeps a file, so it is judged
+ * more broadly than `TEMPORARY_FOLDERS`, whose files are spare.
+ */
+export function isOutOfSightFolder(name: string): boolean {
+  return name[0] === '.' || TEMPORARY_FOLDERS.has(name) || WORKING_FOLDER.test(name);
+}
+
 /** The folders of a messenger that hold no chat's media. */
 export const MESSENGERS_OWN_FOLDER = /sticker|wallpaper|profile|avatar|emoji|theme|database|backup/;
 

@@ -1,6 +1,7 @@
 import { eachInSteps, type Steps } from '@/services/platform/steps/steps';
 import { isMedia } from '@/services/storage/categories/fileClass';
 import { isStandardFolder } from '@/services/storage/categories/standardFolders';
+import { isOutOfSightFolder } from '@/services/storage/categories/tellingNames';
 
 import type { FileIndex } from './fileIndex';
 import { nameAt, REMOVED_SIZE, type FilePage } from './filePage';
@@ -13,6 +14,8 @@ export type FolderUse = 'repository' | 'synced' | 'gameSave' | 'website' | 'hidd
 export interface SurveyedFolder {
   /** Its own, or that of a folder above it. */
   use: FolderUse | null;
+  /** It, or a folder above it, is hidden, is named like a cache or has a `.nomedia`. */
+  isOutOfSight: boolean;
   /** The names, in lower case, of the files that its sidecars belong to, and their stems. */
   sidecarOwners: Set<string>;
   /** The stems of its web pages, in lower case. */
@@ -96,16 +99,20 @@ function* surveyOne(
   const isShared = (folder: number): boolean => isStandardFolder(folders.relativePathOf(folder));
   const folder: SurveyedFolder = {
     use: parent?.use ?? null,
+    isOutOfSight:
+      parent !== undefined &&
+      (parent.isOutOfSight || isOutOfSightFolder(folders.names[id].toLowerCase())),
     sidecarOwners: new Set(),
     pageStems: [],
     savedPageStems: new Set(),
   };
   const isOpen = (): boolean => folder.use === null || folder.use === 'website';
-  if (!isOpen()) return folder;
+  if (!isOpen() && folder.isOutOfSight) return folder;
 
   const repositoryParts = new Set<string>();
   yield* eachInSteps(yield* tellingNamesIn(index, id, isTelling), NAMES_PER_STEP, name => {
     if (isOpen()) folder.use = MARKERS.get(name) ?? folder.use;
+    if (name === '.nomedia' && parent && !isShared(id)) folder.isOutOfSight = true;
     if (BARE_REPOSITORY.includes(name)) repositoryParts.add(name);
     const stem = stemOf(name);
     const extension = name.slice(stem.length + 1);

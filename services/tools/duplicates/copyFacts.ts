@@ -12,6 +12,8 @@ export interface CopyFacts extends Naming {
   need: Need | null;
   /** Hidden, or in a place that is emptied unasked: a temporary folder, a backup or an app's data. */
   isOutOfSight: boolean;
+  /** An app may work from such a folder, or the owner may have put the file away on purpose. */
+  isFolderOutOfSight: boolean;
   /** Audio in a folder whose every track is also in one other folder, which stays. */
   isInRepeatedAlbum: boolean;
 }
@@ -40,6 +42,6 @@ export function compareHomes(a: CopyFacts, b: CopyFacts): number {
 
 /** Whether the owner, left with `twin` alone, could still find it and open it as they did `copy`. */
 export function canStandIn(twin: CopyFacts, copy: CopyFacts): boolean {
-  const opensAsWell = twin.type === copy.type || (copy.hasPassingName && !twin.hasPassingName);
+  const opensAsWell = twin.format === copy.format || (copy.hasPassingName && !twin.hasPassingName);
   return opensAsWell && !twin.isOutOfSight;
 }

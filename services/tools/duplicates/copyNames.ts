@@ -3,8 +3,10 @@ import { stemOf } from '@/services/storage/fileIndex/folderSurvey';
 
 /** What a file's name says of how to open it. */
 export interface Naming {
-  /** Equal for two names that open alike: the kind or, where that says nothing, the extension. */
+  /** The kind or, where that says nothing, the extension. */
   type: string;
+  /** Equal for two names that open alike: the extension, in its usual spelling. */
+  format: string;
   /** Of a type that the app knows. */
   hasKnownType: boolean;
   /** A name that a file has only in passing, such as `a.jpg.bak`, `x.crdownload` or a bare `9a`. */
@@ -13,14 +15,29 @@ export interface Naming {
 
 const COPY_MARK = /^copy (\(\d+\) )?of | ?\(\d+\)$|( -)?[ _-]\(?copy( \d+)?\)?$/i;
 const PASSING_EXTENSION = /^(\.(te?mp|bak|old|orig|cache|.*~))?$/;
+const USUAL_SPELLINGS = new Map([
+  ['.jpeg', '.jpg'],
+  ['.jpe', '.jpg'],
+  ['.jfif', '.jpg'],
+  ['.tif', '.tiff'],
+  ['.heif', '.heic'],
+  ['.mpeg', '.mpg'],
+  ['.m4v', '.mp4'],
+  ['.3gpp', '.3gp'],
+  ['.aif', '.aiff'],
+  ['.midi', '.mid'],
+  ['.oga', '.ogg'],
+  ['.htm', '.html'],
+]);
 
 export function namingOf(name: string): Naming {
   const kind = kindOf(name);
-  if (kind !== 'unknown' && kind !== 'unfinished' && kind !== 'backup')
-    return { type: kind, hasKnownType: true, hasPassingName: false };
   const extension = name.slice(stemOf(name).length).toLowerCase();
+  const format = USUAL_SPELLINGS.get(extension) ?? extension;
+  if (kind !== 'unknown' && kind !== 'unfinished' && kind !== 'backup')
+    return { type: kind, format, hasKnownType: true, hasPassingName: false };
   const hasPassingName = kind === 'unfinished' || PASSING_EXTENSION.test(extension);
-  return { type: extension, hasKnownType: false, hasPassingName };
+  return { type: extension, format, hasKnownType: false, hasPassingName };
 }
 
 /** `a.jpg` for `a (1).jpg` or `Copy of a.jpg`. Any other name comes back as it is. */

@@ -2,7 +2,6 @@ import { comparePaths, joinPath, nameOf } from '@/services/platform/device/paths
 import { LargeMap } from '@/services/platform/steps/largeMap';
 import { sortInSteps } from '@/services/platform/steps/sortInSteps';
 import { eachInSteps, mapInSteps, type Steps } from '@/services/platform/steps/steps';
-import { TEMPORARY_FOLDERS } from '@/services/storage/categories/tellingNames';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import { surveyFolders, type SurveyedFolder } from '@/services/storage/fileIndex/folderSurvey';
 import { Managed, managedTreesOf } from '@/services/storage/fileIndex/managedTrees';
@@ -27,7 +26,6 @@ interface Place extends FolderContents {
   relativePath: string;
   survey: SurveyedFolder;
   isBackup: boolean;
-  isHiddenOrTemporary: boolean;
 }
 
 type PlaceOf = (fileId: number) => Place;
@@ -54,10 +52,6 @@ function* placesOf(index: FileIndex, matches: Match[]): Steps<PlaceOf> {
       relativePath,
       survey,
       isBackup: (trees[id] & Managed.backup) !== 0,
-      isHiddenOrTemporary: relativePath
-        .toLowerCase()
-        .split('/')
-        .some(name => name[0] === '.' || TEMPORARY_FOLDERS.has(name)),
     };
   }
   return fileId => places[index.folderOf(fileId)];
@@ -66,9 +60,9 @@ function* placesOf(index: FileIndex, matches: Match[]): Steps<PlaceOf> {
 function describeCopy(index: FileIndex, fileId: number, placeOf: PlaceOf): FoundCopy {
   const { path, sizeBytes, modifiedAt } = index.entryOf(fileId);
   const { folderInfo } = index.classOf(fileId);
-  const { relativePath, survey, isBackup, isHiddenOrTemporary } = placeOf(fileId);
+  const { relativePath, survey, isBackup } = placeOf(fileId);
   const name = nameOf(path);
-  const { type, hasKnownType, hasPassingName } = namingOf(name);
+  const { type, format, hasKnownType, hasPassingName } = namingOf(name);
   const need = isBackup ? 'backup' : needOf(name, relativePath, folderInfo, survey);
   return {
     path,
@@ -78,11 +72,13 @@ function describeCopy(index: FileIndex, fileId: number, placeOf: PlaceOf): Found
     facts: {
       paths: [path],
       type,
+      format,
       hasKnownType,
       hasPassingName,
       origin: folderInfo.origin,
       need,
-      isOutOfSight: name[0] === '.' || isHiddenOrTemporary || isBackup || need === 'appData',
+      isOutOfSight: name[0] === '.' || survey.isOutOfSight || isBackup || need === 'appData',
+      isFolderOutOfSight: survey.isOutOfSight,
       isInRepeatedAlbum: false,
     },
   };

@@ -66,7 +66,7 @@ function* fatesOf(copies: Copy[], rule: KeepRule): Steps<Fates> {
   const home = best.facts;
   fates.bestKept.push(best);
   yield* eachInSteps(kept, COPIES_PER_STEP, copy => {
-    const isAsGood = copy.facts.type === home.type && compareHomes(copy.facts, home) === 0;
+    const isAsGood = copy.facts.format === home.format && compareHomes(copy.facts, home) === 0;
     if (copy !== best) (isAsGood ? fates.bestKept : fates.otherKept).push(copy);
   });
   return fates;

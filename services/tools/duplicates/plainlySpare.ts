@@ -44,12 +44,14 @@ export function withReasons(
 }
 
 /** Whether its folder loses nothing by its going, wherever the twin lies. */
-function isLoose({ origin, type, isInRepeatedAlbum }: CopyFacts): boolean {
-  return isReceived(origin) || (origin === 'own' && SPARE_AMONG_OWN.has(type)) || isInRepeatedAlbum;
+function isLoose({ origin, type, isFolderOutOfSight, isInRepeatedAlbum }: CopyFacts): boolean {
+  if (isReceived(origin)) return true;
+  if (isFolderOutOfSight) return false;
+  return (origin === 'own' && SPARE_AMONG_OWN.has(type)) || isInRepeatedAlbum;
 }
 
 /** Equal for twins that lie side by side. */
-const shelfOf = ({ path, facts }: FoundCopy): string => joinPath(parentOf(path), facts.type);
+const shelfOf = ({ path, facts }: FoundCopy): string => joinPath(parentOf(path), facts.format);
 
 /** Returns a test for the camera's own files. `a (1).jpg` beside its twin `a.jpg` is not one. */
 function* cameraTestFor(copies: FoundCopy[]): Steps<(copy: FoundCopy) => boolean> {
