@@ -98,3 +98,9 @@ test('each search looks at storage afresh, and its rows follow a removal', async
   await removeTicked(phone, [phone.at('A')]);
   expect(emptyFolders.state.getState().result.map(phone.relative)).toEqual(['B']);
 });
+
+test('removing the sign of a synced folder does not lay its tree open', async () => {
+  const phone = await scanned(treeOf(['Sync/.stignore', 'Sync/Projects/']), { showHidden: true });
+  await phone.remove('Sync/.stignore');
+  expect([phone.has('Sync/.stignore'), rowsOf(phone)]).toEqual([false, []]);
+});

@@ -6,7 +6,7 @@ import { isOutOfSightFolder } from '@/services/storage/categories/tellingNames';
 import type { FileIndex } from './fileIndex';
 import { nameAt, REMOVED_SIZE, type FilePage } from './filePage';
 import { NONE } from './folderTable';
-import { SIGNS_OF_SYNC } from './managedTrees';
+import { Managed, managedTreesOf } from './managedTrees';
 
 /** A tree in which some program expects each thing to stay where it is. */
 export type FolderUse = 'repository' | 'synced' | 'gameSave' | 'website' | 'hiddenFolder';
@@ -27,7 +27,6 @@ export interface SurveyedFolder {
 /** A file or folder of this name, in lower case, shows what its parent is used for. */
 const MARKERS = new Map<string, FolderUse>([
   ...['.git', '.hg', '.svn', '.jj', '.bzr'].map(name => [name, 'repository'] as const),
-  ...SIGNS_OF_SYNC.map(name => [name, 'synced'] as const),
   ['level.dat', 'gameSave'],
 ]);
 /** A bare repository has no marker, but has all of these. */
@@ -92,7 +91,8 @@ function* surveyOne(
   index: FileIndex,
   id: number,
   parent: SurveyedFolder | undefined,
-  isTelling: Uint8Array
+  isTelling: Uint8Array,
+  isSynced: boolean
 ): Steps<SurveyedFolder> {
   const { folders } = index;
   // Unrelated files meet in a standard folder, so a page there does not make it a site.
@@ -107,6 +107,7 @@ function* surveyOne(
     savedPageStems: new Set(),
   };
   const isOpen = (): boolean => folder.use === null || folder.use === 'website';
+  if (isSynced && isOpen()) folder.use = 'synced';
   if (!isOpen() && folder.isOutOfSight) return folder;
 
   const repositoryParts = new Set<string>();
@@ -146,10 +147,12 @@ export function* surveyFolders(
     for (let id = folder; id !== NONE && !isWanted[id]; id = parents[id]) isWanted[id] = 1;
   });
   const isTelling = index.classes.maskOf(fileClass => !isMedia(fileClass));
+  const trees = yield* managedTreesOf(index);
   const survey = new Map<number, SurveyedFolder>();
   // A parent's id is below its children's.
   for (let id = isWanted.indexOf(1); id >= 0; id = isWanted.indexOf(1, id + 1)) {
-    survey.set(id, yield* surveyOne(index, id, survey.get(parents[id]), isTelling));
+    const isSynced = (trees[id] & Managed.synced) !== 0;
+    survey.set(id, yield* surveyOne(index, id, survey.get(parents[id]), isTelling, isSynced));
     yield;
   }
   return survey;

@@ -11,7 +11,7 @@ import { ROOT } from './folderTable';
 export const Managed = { synced: 1, backup: 2 } as const;
 
 /** A file or folder of this name, in lower case, shows that its parent is synced. */
-export const SIGNS_OF_SYNC = [
+const SIGNS_OF_SYNC = [
   ...SYNC_MARKERS,
   '.stignore',
   '.megaignore',
