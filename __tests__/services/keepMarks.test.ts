@@ -235,3 +235,21 @@ test('a copy that has become needed is kept, also in a group that the user chang
   await phone.tools.duplicates.find();
   expect(selectedOf(phone)).toEqual(['Z/a.jpg']);
 });
+
+test.each([
+  ['this app', removeSelected],
+  [
+    'another app',
+    phone => {
+      phone.tree.remove(phone.at('DCIM/Camera/a.jpg'));
+      return phone.tools.duplicates.find();
+    },
+  ],
+])('a Remove ends when %s removes the file', async (_who, remove) => {
+  const phone = await searched({ 'DCIM/Camera/a.jpg': copy(), 'Trips/a.jpg': copy(1) });
+  await toggle(phone, 'DCIM/Camera/a.jpg');
+  await remove(phone);
+  phone.add('DCIM/Camera/a.jpg', copy());
+  await phone.tools.duplicates.find();
+  expect(marksOf(phone)).toEqual([['Trips/a.jpg keep', 'DCIM/Camera/a.jpg keep']]);
+});

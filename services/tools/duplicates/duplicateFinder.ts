@@ -101,6 +101,7 @@ export class DuplicateFinder extends Finder<
 
   protected async search(context: TaskContext<DuplicateProgress>): Promise<DuplicateResult> {
     const { device, access, preferences, volumes, protectedFolders } = this.services;
+    this.marker.beginSearch();
     const { index, snapshot } = await this.scanner.freshIndex('duplicates', context);
     const search = new DuplicateSearch(device, index, context);
     const matches = await search.find(preferences.state.getState().hashMode === 'partial');

@@ -1,5 +1,5 @@
 import { comparePaths } from '@/services/platform/device/paths';
-import { LargeMap, type PathSet } from '@/services/platform/steps/largeMap';
+import { LargeMap, pathSetOf, type PathSet } from '@/services/platform/steps/largeMap';
 import { sortInSteps } from '@/services/platform/steps/sortInSteps';
 import { filterInSteps, type Steps } from '@/services/platform/steps/steps';
 
@@ -19,22 +19,30 @@ export class GroupMarker {
   private picker = new OriginalPicker();
   /** The groups with their default marks, less the copies that have gone since the search. */
   private judged = new LargeMap<JudgedGroup | null>();
+  /** `judged` as it was when the latest search began. */
+  private judgedBefore = this.judged;
   /** Each group that the user changed, as they left it. */
   private readonly chosen = new LargeMap<DuplicateGroup>();
 
   constructor(private readonly isProtected: (path: string) => boolean) {}
 
+  beginSearch(): void {
+    this.picker = new OriginalPicker();
+    this.judgedBefore = this.judged;
+    this.judged = new LargeMap();
+  }
+
   /** Those that free the most come first, and then those that could. */
   *markAll(found: FoundGroup[], rule: KeepRule): Steps<DuplicateGroup[]> {
-    this.picker = new OriginalPicker();
-    this.judged = new LargeMap();
     for (const group of found) yield* this.picker.add(group.id, group.copies);
     const groups: DuplicateGroup[] = [];
     for (const { id, copies } of found) {
       const judged = { id, copies: yield* judge(copies, this.picker) };
       this.judged.set(id, judged);
+      yield* this.forgetEndedRemoves(id);
       groups.push(yield* this.mark(judged));
     }
+    this.judgedBefore = new LargeMap();
     return yield* sortInSteps(
       groups,
       (a, b) =>
@@ -69,6 +77,19 @@ export class GroupMarker {
   remember(group: DuplicateGroup): DuplicateGroup {
     this.chosen.set(group.id, group);
     return group;
+  }
+
+  /** A Remove ends once its file has been off the list: what comes back was brought back on purpose. */
+  private *forgetEndedRemoves(id: string): Steps {
+    const group = this.chosen.get(id);
+    if (!group) return;
+    const listed = yield* pathSetOf(this.judgedBefore.get(id)?.copies ?? []);
+    const copies = yield* filterInSteps(
+      group.copies,
+      COPIES_PER_STEP,
+      ({ path, chosenKeep }) => chosenKeep || listed.has(path)
+    );
+    this.remember({ ...group, copies });
   }
 
   private mark(judged: JudgedGroup): Steps<DuplicateGroup> {
