@@ -253,3 +253,25 @@ test.each([
   await phone.tools.duplicates.find();
   expect(marksOf(phone)).toEqual([['Trips/a.jpg keep', 'DCIM/Camera/a.jpg keep']]);
 });
+
+describe('a Keep that is set while another job runs', () => {
+  const FILES = { 'a.jpg': copy(1), 'b.jpg': copy(), 'c.pdf': 5 };
+
+  test.each(['shred', 'remove'])('holds at once if that is to %s another file', async job => {
+    const phone = await searched(FILES);
+    let answer;
+    phone.onCall('unlinkFiles', 1, async () => (answer = await toggle(phone, 'b.jpg')));
+    await phone[job]('c.pdf');
+    expect([answer, selectedOf(phone)]).toEqual([null, []]);
+  });
+
+  test('holds for a copy that outlasts its cleanup', async () => {
+    const phone = await searched(FILES);
+    const cleanup = removeSelected(phone);
+    phone.app.runner.task.cancel();
+    expect(await toggle(phone, 'b.jpg')).toBe('BUSY');
+    await cleanup;
+    await phone.settled();
+    expect(marksOf(phone)).toEqual([['a.jpg keep', 'b.jpg keep']]);
+  });
+});

@@ -61,7 +61,10 @@ export class DuplicateFinder extends Finder<
 
   /** It takes the wanted mark, so that a second tap before the row is drawn again changes nothing. */
   async setMark(groupId: string, path: string, keeps: boolean): Promise<ReasonCode | null> {
-    if (this.isCleaning()) return 'BUSY';
+    if (this.isCleaning()) {
+      if (keeps) this.keepAfterCleanup(groupId, path);
+      return 'BUSY';
+    }
     const { marker } = this;
     const { keepRule } = this.state.getState();
     let refusal: ReasonCode | null = 'LAST_COPY';
@@ -127,7 +130,15 @@ export class DuplicateFinder extends Finder<
 
   /** A running cleanup would remove a copy whatever its mark says by then. */
   private isCleaning(): boolean {
-    return this.services.lock.state.getState().isHeld;
+    return this.services.lock.state.getState().plan?.files[0]?.twinOf !== undefined;
+  }
+
+  /** It is too late for the running cleanup, but a copy that outlasts it must not go in the next. */
+  private keepAfterCleanup(groupId: string, path: string): void {
+    const unsubscribe = this.services.lock.state.subscribe(() => {
+      unsubscribe();
+      void this.setMark(groupId, path, true);
+    });
   }
 
   private changeGroups(
