@@ -275,3 +275,29 @@ describe('a Keep that is set while another job runs', () => {
     expect(marksOf(phone)).toEqual([['a.jpg keep', 'b.jpg keep']]);
   });
 });
+
+describe('after a removal that fails', () => {
+  test.each([
+    ['throws', () => Promise.reject(new Error('broken'))],
+    ['leaves the file', async () => ['']],
+  ])('the group stays when the engine %s', async (_how, unlinkFiles) => {
+    // With its twin's time, the copy is renamed aside first.
+    for (const age of [1, 0]) {
+      const phone = await searched({ 'Trips/a.jpg': copy(age), 'Download/a.jpg': copy() });
+      await phone.launch(null, {
+        ...phone.device,
+        engine: { ...phone.device.engine, unlinkFiles },
+      });
+      await phone.tools.duplicates.find();
+      expect((await removeSelected(phone)).doneCount).toBe(0);
+      expect(marksOf(phone)).toEqual([['Trips/a.jpg keep', 'Download/a.jpg']]);
+    }
+  });
+
+  test.each(['a.jpg', 'b.jpg'])('the group goes when only the bytes of %s changed', async name => {
+    const files = { 'a.jpg': copy(1), 'b.jpg': copy() };
+    const phone = await searched(files);
+    phone.add(name, { ...files[name], content: 'edit' });
+    expect([(await removeSelected(phone)).doneCount, groupsOf(phone)]).toEqual([0, []]);
+  });
+});

@@ -39,7 +39,7 @@ async function deleteDuplicate(
 export function deleteExecutor(execution: Execution): Executor {
   const { plan, id, changes } = execution;
   const { device } = execution.services;
-  const keptCopies = new KeptCopies(device, plan, id);
+  const keptCopies = new KeptCopies(device, plan, id, path => changes.disprovedFiles.push(path));
   // A group's duplicates go one at a time, since each is proved against what is there at that moment.
   const isOneByOne = plan.files.some(({ twinOf }) => twinOf);
   return {

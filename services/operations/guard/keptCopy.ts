@@ -42,7 +42,8 @@ export class KeptCopies {
   constructor(
     private readonly device: Device,
     private readonly plan: Plan,
-    private readonly id: string
+    private readonly id: string,
+    private readonly onDisproved: (path: string) => void
   ) {}
 
   /** A kept copy with the file's bytes, which the plan does not go on to remove. */
@@ -50,7 +51,10 @@ export class KeptCopies {
     const { sha256, keptCopies } = file.twinOf;
     const own = await this.hash(file);
     if ('error' in own) throw new DeviceError(own.error);
-    if (own.sha256 !== sha256) throw new Refusal('CHANGED');
+    if (own.sha256 !== sha256) {
+      this.onDisproved(file.path);
+      throw new Refusal('CHANGED');
+    }
 
     const plannedPaths = await (this.plannedPaths ??= runToEnd(
       pathSetOf(this.plan.files),
@@ -64,7 +68,10 @@ export class KeptCopies {
       const outcome = digests.get(copy.path) ?? (await this.hash(copy));
       digests.set(copy.path, outcome);
       const kept = digestIfUnchanged(copy, outcome);
-      if (kept?.sha256 !== sha256) continue;
+      if (kept?.sha256 !== sha256) {
+        this.onDisproved(copy.path);
+        continue;
+      }
       if (identityOf(kept) !== identityOf(own)) return { ...kept, path: copy.path };
       isSameFile = true;
     }

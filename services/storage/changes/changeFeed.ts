@@ -18,6 +18,8 @@ export interface StorageChanges {
   filledFolders: string[];
   /** Files that may be otherwise than is known. The feed looks them up when the job ends. */
   doubtfulFiles: FilePlace[];
+  /** Files that failed a check of their hash, though they may have their old size and time. */
+  disprovedFiles: string[];
   /** The job itself may have changed a doubtful file, and no look has yet shown whether it did. */
   hasUnknownOutcome: boolean;
   /** Names that nothing saved may hold any longer, except for a file that still exists. */
@@ -36,6 +38,7 @@ export function noChanges(): StorageChanges {
     removedFolders: [],
     filledFolders: [],
     doubtfulFiles: [],
+    disprovedFiles: [],
     hasUnknownOutcome: false,
     forgottenNames: [],
   };

@@ -3,7 +3,7 @@ import type { ReasonCode } from '@/services/platform/errors/reasons';
 import type { ScanSnapshot } from '@/services/platform/records/schemas';
 import { mapInSteps, type Steps } from '@/services/platform/steps/steps';
 import type { TaskContext } from '@/services/platform/task';
-import { stalePathsOf, type StorageChanges } from '@/services/storage/changes/changeFeed';
+import type { StorageChanges } from '@/services/storage/changes/changeFeed';
 import type { Scanner } from '@/services/storage/scan/scanner';
 import { Finder } from '@/services/tools/finder';
 
@@ -11,6 +11,7 @@ import { describeCopies } from './describeCopies';
 import { DuplicateSearch, type DuplicateProgress } from './duplicateSearch';
 import { GroupMarker } from './groupMarker';
 import { isProtected, withMark, type DuplicateGroup, type KeepRule } from './groups';
+import { staleTestFor } from './staleCopies';
 
 export interface DuplicateResult {
   /** In the order that the search gave them, whatever is marked later. */
@@ -97,8 +98,8 @@ export class DuplicateFinder extends Finder<
     result: DuplicateResult,
     changes: StorageChanges
   ): Steps<DuplicateResult> {
-    const paths = yield* stalePathsOf(changes);
-    const groups = yield* eachGroup(result.groups, group => this.marker.withoutPaths(group, paths));
+    const isStale = yield* staleTestFor(changes);
+    const groups = yield* eachGroup(result.groups, group => this.marker.without(group, isStale));
     return { ...result, groups };
   }
 

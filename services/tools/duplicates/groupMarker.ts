@@ -1,9 +1,9 @@
 import { comparePaths } from '@/services/platform/device/paths';
-import { LargeMap, pathSetOf, type PathSet } from '@/services/platform/steps/largeMap';
+import { LargeMap, pathSetOf } from '@/services/platform/steps/largeMap';
 import { sortInSteps } from '@/services/platform/steps/sortInSteps';
 import { filterInSteps, type Steps } from '@/services/platform/steps/steps';
 
-import type { FoundGroup } from './copyFacts';
+import type { FoundCopy, FoundGroup } from './copyFacts';
 import {
   COPIES_PER_STEP,
   markGroup,
@@ -59,12 +59,15 @@ export class GroupMarker {
   }
 
   /** Null when fewer than two copies are left. */
-  *withoutPaths(group: DuplicateGroup, paths: PathSet): Steps<DuplicateGroup | null> {
+  *without(
+    group: DuplicateGroup,
+    isStale: (copy: FoundCopy) => boolean
+  ): Steps<DuplicateGroup | null> {
     const { id } = group;
     const copies = yield* filterInSteps(
       this.judged.get(id)?.copies ?? [],
       COPIES_PER_STEP,
-      ({ path }) => !paths.has(path)
+      copy => !isStale(copy)
     );
     if (copies.length === group.copies.length) return group;
     this.judged.set(
