@@ -151,3 +151,17 @@ describe("Android's own dialog", () => {
     }
   );
 });
+
+test('a row loses its tick to a new protection, and has its files back when that ends', async () => {
+  const phone = await launchWith({ 'DCIM/.thumbnails/a': 3 });
+  const { cache } = phone.tools;
+  const { protectedFolders } = phone.app;
+  cache.selection.set(await cache.find(), true);
+  await protectedFolders.protect(phone.at('DCIM'));
+  await cache.settled();
+  expect(cache.state.getState().result).toMatchObject([{ sizeBytes: 0, protectedCount: 1 }]);
+  await protectedFolders.unprotect({ volumeId: 'primary', path: 'DCIM' });
+  await cache.settled();
+  expect(cache.state.getState().result).toMatchObject([{ sizeBytes: 3, protectedCount: 0 }]);
+  expect(cache.selection.total.folderCount).toBe(0);
+});

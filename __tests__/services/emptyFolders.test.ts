@@ -104,3 +104,14 @@ test('removing the sign of a synced folder does not lay its tree open', async ()
   await phone.remove('Sync/.stignore');
   expect([phone.has('Sync/.stignore'), rowsOf(phone)]).toEqual([false, []]);
 });
+
+test('a new protection takes its rows and those above it off the list', async () => {
+  const phone = await launchWith(treeOf(['A/Keep/Inner/', 'A/Other/']));
+  const finder = phone.tools.emptyFolders;
+  await finder.find();
+  finder.selection.setAll(true);
+  await phone.app.protectedFolders.protect(phone.at('A/Keep'));
+  await finder.settled();
+  expect(finder.state.getState().result).toEqual([{ path: phone.at('A/Other'), depth: 0 }]);
+  expect(await tickedIn(phone, finder.selection)).toEqual(['A/Other']);
+});

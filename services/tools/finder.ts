@@ -11,7 +11,7 @@ export interface Found<Result> {
   result: Result | null;
 }
 
-/** A tool's search. Its result follows the app's own changes, also those made while it searched. */
+/** A tool's search. Its result follows protection and the app's own changes, also during the search. */
 export abstract class Finder<
   Progress,
   Result,
@@ -31,17 +31,27 @@ export abstract class Finder<
     this.task = new Task(name, services);
     this.state = createStore<Found<Result> & Choices>(() => ({ ...choices, result: null }));
     services.changes.subscribe(this);
+    services.protectedFolders.state.subscribe((now, before) => {
+      if (now.folders !== before.folders) void this.change(result => this.afterProtection(result));
+    });
   }
 
   protected abstract search(context: TaskContext<Progress>): Promise<Result>;
   protected abstract afterChanges(result: Result, changes: StorageChanges): Steps<Result>;
+  protected abstract afterProtection(result: Result): Steps<Result>;
 
   /** Looks at storage afresh. */
   find(): Promise<Result> {
     return this.task.start(this.firstProgress, context =>
       this.services.changes.during(async missed => {
         await this.queue.add(async () => this.show(null));
-        const found = await this.search(context);
+        const protection = this.services.protectedFolders.state;
+        let { folders } = protection.getState();
+        let found: Result = await this.search(context);
+        while (folders !== protection.getState().folders) {
+          ({ folders } = protection.getState());
+          found = await context.runSteps(this.afterProtection(found));
+        }
         this.show(found);
         await Promise.all(missed.map(changes => this.apply(changes)));
         return this.state.getState().result ?? found;

@@ -15,7 +15,12 @@ import type { FileEntry, Volume } from '@/types/storage';
 import { findCacheLocations, isClearable, type CacheLocation } from './cacheRule';
 import { CacheSelection } from './cacheSelection';
 
-export interface CacheItem extends CacheLocation {
+interface CacheFolder extends CacheLocation {
+  /** Protected or not. */
+  allFiles: FileEntry[];
+}
+
+export interface CacheItem extends CacheFolder {
   sizeBytes: number;
   files: FileEntry[];
   /** Its files that lie in a protected folder, and so are not among `files`. */
@@ -27,13 +32,6 @@ export interface CacheProgress {
 }
 
 const FILES_PER_STEP = 500;
-
-function itemsOf(found: Omit<CacheItem, 'sizeBytes'>[]): CacheItem[] {
-  return found
-    .filter(({ files, protectedCount }) => files.length + protectedCount > 0)
-    .map(item => ({ ...item, sizeBytes: bytesOf(item.files) }))
-    .sort((a, b) => b.sizeBytes - a.sizeBytes || comparePaths(a.path, b.path));
-}
 
 /** Finds one volume's cache folders with short walks of its own, whatever the scan settings say. */
 export class CacheFinder extends Finder<CacheProgress, CacheItem[]> {
@@ -48,20 +46,16 @@ export class CacheFinder extends Finder<CacheProgress, CacheItem[]> {
 
   protected async search(context: TaskContext<CacheProgress>): Promise<CacheItem[]> {
     const { access, volumes, protectedFolders } = this.services;
-    const found: Omit<CacheItem, 'sizeBytes'>[] = [];
+    const found: CacheFolder[] = [];
     const locations = await this.locations(context);
     await protectedFolders.tracker.followBeforeTouching(locations.map(({ path }) => path));
     for (const location of locations) {
-      const all = await this.clearableFilesIn(location.path, context);
-      const files = await context.runSteps(
-        filterInSteps(all, FILES_PER_STEP, ({ path }) => !protectedFolders.covers(path))
-      );
-      found.push({ ...location, files, protectedCount: all.length - files.length });
+      found.push({ ...location, allFiles: await this.clearableFilesIn(location.path, context) });
       context.report(() => ({ folderCount: found.length }));
     }
     await access.require();
     await volumes.require(this.volume);
-    return itemsOf(found);
+    return context.runSteps(this.afterProtection(found));
   }
 
   /** A file that was found changed is still cache, so it stays listed as it is now. */
@@ -69,16 +63,31 @@ export class CacheFinder extends Finder<CacheProgress, CacheItem[]> {
     const stale = yield* stalePathsOf(changes);
     const written = new LargeMap<FileEntry>();
     yield* eachInSteps(changes.writtenFiles, FILES_PER_STEP, file => written.set(file.path, file));
-    const left: CacheItem[] = [];
+    const left: CacheFolder[] = [];
     for (const item of items) {
       const files: FileEntry[] = [];
-      yield* eachInSteps(item.files, FILES_PER_STEP, file => {
+      yield* eachInSteps(item.allFiles, FILES_PER_STEP, file => {
         const now = stale.has(file.path) ? written.get(file.path) : file;
         if (now) files.push(now);
       });
-      left.push({ ...item, files });
+      left.push({ ...item, allFiles: files });
     }
-    return itemsOf(left);
+    return yield* this.afterProtection(left);
+  }
+
+  protected *afterProtection(folders: CacheFolder[]): Steps<CacheItem[]> {
+    const { protectedFolders } = this.services;
+    const items: CacheItem[] = [];
+    for (const folder of folders.filter(({ allFiles }) => allFiles.length > 0)) {
+      const files = yield* filterInSteps(
+        folder.allFiles,
+        FILES_PER_STEP,
+        ({ path }) => !protectedFolders.covers(path, [this.volume])
+      );
+      const protectedCount = folder.allFiles.length - files.length;
+      items.push({ ...folder, files, protectedCount, sizeBytes: bytesOf(files) });
+    }
+    return items.sort((a, b) => b.sizeBytes - a.sizeBytes || comparePaths(a.path, b.path));
   }
 
   private async locations(context: TaskContext<CacheProgress>): Promise<CacheLocation[]> {

@@ -46,10 +46,6 @@ export class DuplicateFinder extends Finder<
       { phase: 'scan', done: 0, total: 0 },
       { keepRule: 'newest' }
     );
-    services.protectedFolders.state.subscribe((now, before) => {
-      if (now.folders !== before.folders)
-        void this.changeGroups(groups => eachGroup(groups, group => this.marker.markAgain(group)));
-    });
   }
 
   // Each choice resolves to why it cannot be made, or to null when it has been.
@@ -104,7 +100,7 @@ export class DuplicateFinder extends Finder<
   }
 
   protected async search(context: TaskContext<DuplicateProgress>): Promise<DuplicateResult> {
-    const { device, access, preferences, volumes, protectedFolders } = this.services;
+    const { device, access, preferences, volumes } = this.services;
     this.marker.beginSearch();
     const { index, snapshot } = await this.scanner.freshIndex('duplicates', context);
     const search = new DuplicateSearch(device, index, context);
@@ -113,15 +109,15 @@ export class DuplicateFinder extends Finder<
     await access.require();
     await volumes.require(this.scanner.volume);
     const found = await context.runSteps(describeCopies(index, matches));
-    // A folder that is protected meanwhile must count for the groups that are marked already.
-    for (;;) {
-      const { folders } = protectedFolders.state.getState();
-      const groups = await context.runSteps(
-        this.marker.markAll(found, this.state.getState().keepRule)
-      );
-      if (folders === protectedFolders.state.getState().folders)
-        return { groups, skippedCount: search.skippedCount, scan: snapshot };
-    }
+    const groups = await context.runSteps(
+      this.marker.markAll(found, this.state.getState().keepRule)
+    );
+    return { groups, skippedCount: search.skippedCount, scan: snapshot };
+  }
+
+  protected *afterProtection(result: DuplicateResult): Steps<DuplicateResult> {
+    const groups = yield* eachGroup(result.groups, group => this.marker.markAgain(group));
+    return { ...result, groups };
   }
 
   /** Also while this volume's card is out. */

@@ -1,4 +1,11 @@
-import { filterInSteps, type Steps } from '@/services/platform/steps/steps';
+import { parentOf } from '@/services/platform/device/paths';
+import { LargeMap } from '@/services/platform/steps/largeMap';
+import {
+  eachInSteps,
+  filterInSteps,
+  mapInSteps,
+  type Steps,
+} from '@/services/platform/steps/steps';
 import type { TaskContext } from '@/services/platform/task';
 import { stalePathsOf, type StorageChanges } from '@/services/storage/changes/changeFeed';
 import type { Scanner } from '@/services/storage/scan/scanner';
@@ -25,6 +32,23 @@ export class EmptyFolderFinder extends Finder<'scan' | 'search', EmptyFolder[]> 
     context.report(() => 'search', true);
     const protectedPaths = this.services.protectedFolders.pathsOn(this.scanner.volume.id);
     return context.runSteps(findEmptyFolders(index, protectedPaths));
+  }
+
+  /** A protected folder stays, and so do those above it. What is left may be the top of its tree. */
+  protected *afterProtection(rows: EmptyFolder[]): Steps<EmptyFolder[]> {
+    const staying = new LargeMap<true>();
+    yield* eachInSteps(rows, ROWS_PER_STEP, row => {
+      if (!this.services.protectedFolders.covers(row.path, [this.scanner.volume])) return;
+      for (let { path, depth } = row; depth >= 0; depth--, path = parentOf(path))
+        staying.set(path, true);
+    });
+    const left = yield* filterInSteps(rows, ROWS_PER_STEP, ({ path }) => !staying.has(path));
+    const depths = new LargeMap<number>();
+    return yield* mapInSteps(left, ROWS_PER_STEP, ({ path }) => {
+      const depth = (depths.get(parentOf(path)) ?? -1) + 1;
+      depths.set(path, depth);
+      return { path, depth };
+    });
   }
 
   protected *afterChanges(rows: EmptyFolder[], changes: StorageChanges): Steps<EmptyFolder[]> {
