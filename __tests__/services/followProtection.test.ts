@@ -316,6 +316,22 @@ describe('a folder that cannot be found', () => {
     expect([listed(phone), removable(phone)]).toEqual([[path], [JUNK]]);
   });
 
+  test.each([true, false])(
+    'is not a new one of its name (reported first: %s)',
+    async isReported => {
+      const phone = await withTaxProtected();
+      erase(phone, TAX);
+      if (isReported) await phone.scan();
+      phone.add(`${TAX}/`);
+      await phone.scan();
+      expect(listed(await phone.launch())).toEqual([`${TAX}: unanswered`]);
+      for (const [name, size] of Object.entries(FILES))
+        phone.add(name.replace(TAX, `${TAX} 2024`), size);
+      await phone.scan();
+      expect([listed(phone), removable(phone)]).toEqual([[TAX, `${TAX} 2024`], [JUNK]]);
+    }
+  );
+
   test('is not one that is deep, hidden or closed', async () => {
     const phone = await withTaxProtected({ '.vault/Keep/a': 1, 'Shut/a': 2 }, { scanDepth: 1 });
     await protect(phone, '.vault/Keep');

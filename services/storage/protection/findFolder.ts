@@ -86,9 +86,24 @@ async function findByPath(look: VolumeLook, { path, lost }: Protection): Promise
   return spellings.map(folder => folder.path);
 }
 
+/** Whether the folder at the protection's path may have no more than its name. */
+async function mayBeNamesake(
+  look: VolumeLook,
+  { path, identity, lost }: Protection
+): Promise<boolean> {
+  const [here] = await look.factsOf([path]);
+  if (!here || !identity) return false;
+  const wasGone = lost !== null || (numbersLast(look) && here.inode !== identity.inode);
+  return wasGone && !(await stillHolds(look, path, identity, here));
+}
+
 /** Every path at which the protected folder may be now. None when it is lost. */
 export async function findFolder(look: VolumeLook, protection: Protection): Promise<string[]> {
   const { identity } = protection;
   const moved = identity ? await findMoved(look, protection, identity) : [];
-  return [...new Set([...(await findByPath(look, protection)), ...moved.map(({ path }) => path)])];
+  const inPlace: string[] = [];
+  for (const path of await findByPath(look, protection))
+    if (moved.length > 0 || !(await mayBeNamesake(look, { ...protection, path })))
+      inPlace.push(path);
+  return [...new Set([...inPlace, ...moved.map(({ path }) => path)])];
 }

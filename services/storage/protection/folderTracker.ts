@@ -42,14 +42,14 @@ export class FolderTracker implements ChangeListener {
   /** Brings the volume's protections up to date. `scan` has just ended, and is rolled up. */
   follow(volume: Volume, scan?: FileIndex): Promise<void> {
     return this.lookAt(volume, scan?.isComplete ? scan : undefined, look =>
-      this.settle(look, scan)
+      this.settle(look, this.followedOn(volume), scan)
     );
   }
 
   /** For a new protection, whose second mounts may be in the lists already. */
   followAdded(volume: Volume): Promise<void> {
     return this.lookAt(volume, undefined, look =>
-      this.settle(look, this.shownIndexes.get(volume.id))
+      this.settle(look, this.followedOn(volume), this.shownIndexes.get(volume.id))
     );
   }
 
@@ -95,7 +95,9 @@ export class FolderTracker implements ChangeListener {
         unchecked.add(path);
     }
     if (await this.mayAnyBeProtected(look, [...unchecked])) await look.widen();
-    await this.settle(look);
+    // Only an index can show a lost folder elsewhere, and its own path is covered as it is.
+    const followed = this.followedOn(look.volume).filter(({ lost }) => look.index || !lost);
+    await this.settle(look, followed);
     unchecked.forEach(path => checked?.set(keyOf(path), true));
   }
 
@@ -111,8 +113,11 @@ export class FolderTracker implements ChangeListener {
     });
   }
 
-  private async settle(look: VolumeLook, partial?: FileIndex): Promise<void> {
-    const followed = this.followedOn(look.volume);
+  private async settle(
+    look: VolumeLook,
+    followed: Protection[],
+    partial?: FileIndex
+  ): Promise<void> {
     // One call for all of them.
     await look.factsOf(followed.flatMap(({ path, formerPaths }) => [path, ...formerPaths]));
     const changed = new Map<string, Protection[]>();
