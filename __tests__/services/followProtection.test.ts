@@ -409,3 +409,42 @@ describe('the cost', () => {
     expect(stateOf(phone).folders).toBe(folders);
   });
 });
+
+describe('a folder on a card that was protected while empty', () => {
+  const INBOX = `${CARD}/Inbox`;
+
+  function makeInbox({ tree }, modifiedAt) {
+    tree.addFolder(INBOX);
+    tree.find(INBOX).modifiedAt = modifiedAt;
+  }
+
+  async function withInboxProtected() {
+    const phone = new MemoryPhone();
+    phone.insertCard();
+    makeInbox(phone, LONG_AGO);
+    await (await phone.launch()).app.protectedFolders.protect(INBOX);
+    return phone;
+  }
+
+  test('is reported until the user answers, once another has its name', async () => {
+    const phone = await withInboxProtected();
+    phone.tree.addFile(`${INBOX}/a.jpg`, { sizeBytes: 7 });
+    phone.tree.put(`${CARD}/Scans`, phone.tree.find(INBOX));
+    phone.tree.remove(INBOX);
+    makeInbox(phone, LONG_AGO + 62_000);
+    expect(listed(await (await phone.launch()).launch())).toEqual(['Inbox: unanswered']);
+    await phone.app.protectedFolders.acceptLost(stateOf(phone).protections[0]);
+    expect(listed(await phone.launch())).toEqual(['Inbox']);
+  });
+
+  test.each([0, 3_600_000])(
+    'is not reported after a remount that shifts times by %i',
+    async shift => {
+      const phone = await withInboxProtected();
+      phone.pullCard();
+      phone.insertCard();
+      makeInbox(phone, LONG_AGO + shift);
+      expect(listed(await phone.launch())).toEqual(['Inbox']);
+    }
+  );
+});

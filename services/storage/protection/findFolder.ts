@@ -12,6 +12,15 @@ export function isUntouched(identity: FolderIdentity, now: FolderFacts): boolean
 /** A card's FAT32 or exFAT numbers its folders afresh at each mount. */
 const numbersLast = ({ volume }: VolumeLook): boolean => volume.isPrimary;
 
+const ZONE_STEP_MS = 15 * 60_000;
+const WIDEST_ZONE_GAP_MS = 26 * 3_600_000;
+
+/** FAT32 stores local time, so a card's times shift when it is mounted in another time zone. */
+function isSameInSomeZone(a: number, b: number): boolean {
+  const gap = Math.abs(a - b);
+  return gap <= WIDEST_ZONE_GAP_MS && gap % ZONE_STEP_MS === 0;
+}
+
 async function stillHolds(
   look: VolumeLook,
   path: string,
@@ -93,6 +102,11 @@ async function mayBeNamesake(
 ): Promise<boolean> {
   const [here] = await look.factsOf([path]);
   if (!here || !identity) return false;
+  if (identity.sample.length === 0) {
+    // On a card nothing can find a folder that held no files, so the user's answer settles it.
+    if (numbersLast(look) || lost === 'accepted') return false;
+    return here.inode !== identity.inode && !isSameInSomeZone(here.modifiedAt, identity.modifiedAt);
+  }
   const wasGone = lost !== null || (numbersLast(look) && here.inode !== identity.inode);
   return wasGone && !(await stillHolds(look, path, identity, here));
 }
