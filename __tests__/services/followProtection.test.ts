@@ -448,3 +448,23 @@ describe('a folder on a card that was protected while empty', () => {
     }
   );
 });
+
+test("a scan's Cancel ends the search for a moved folder, and changes nothing", async () => {
+  const phone = await withTaxProtected();
+  const { id } = await phone.scan();
+  rename(phone, TAX, '.vault/Tax');
+  phone.onCall('startWalk', 2, () => phone.tools.scanner.cancel());
+  expect((await phone.scan()).status).toBe('cancelled');
+  expect([listed(phone), phone.snapshot.id]).toEqual([[TAX], id]);
+  await phone.scan();
+  expect(listed(phone)).toEqual(['.vault/Tax']);
+});
+
+test('Stop ends the search for a moved folder, and nothing goes', async () => {
+  const phone = await withTaxProtected();
+  await phone.scan();
+  rename(phone, TAX, 'Papers');
+  phone.onCall('startWalk', 1, () => phone.app.runner.task.cancel());
+  expect(await phone.remove(JUNK)).toMatchObject({ stoppedBy: 'CANCELLED', failures: [] });
+  expect([listed(phone), phone.has(JUNK)]).toEqual([[TAX], true]);
+});

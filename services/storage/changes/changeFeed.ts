@@ -2,6 +2,7 @@ import { parentOf } from '@/services/platform/device/paths';
 import type { PlatformServices } from '@/services/platform/platform';
 import { pathSetOf, type PathSet } from '@/services/platform/steps/largeMap';
 import type { Steps } from '@/services/platform/steps/steps';
+import type { TaskContext } from '@/services/platform/task';
 import type { FilePlace } from '@/services/storage/fileIndex/findFiles';
 import type { FileEntry } from '@/types/storage';
 
@@ -44,9 +45,12 @@ export function noChanges(): StorageChanges {
   };
 }
 
+/** How work that is done on a job's behalf learns that the job was stopped. */
+export type StopSignal = Pick<TaskContext<never>, 'isStopped' | 'onStop' | 'throwIfStopped'>;
+
 export interface ChangeListener {
   /** Awaited before a job touches any of these paths. `apply` then gets the same `changes`. */
-  prepare?(paths: string[], changes: StorageChanges): Promise<void>;
+  prepare?(paths: string[], changes: StorageChanges, stop?: StopSignal): Promise<void>;
   apply(changes: StorageChanges): Promise<void> | void;
 }
 
@@ -63,11 +67,14 @@ export class ChangeFeed {
   /** Runs a job, which notes each change as it makes it. They are passed on however it ends. */
   async track<Result>(
     paths: string[],
-    job: (changes: StorageChanges) => Promise<Result>
+    job: (changes: StorageChanges) => Promise<Result>,
+    stop?: StopSignal
   ): Promise<Result> {
     const changes = noChanges();
     try {
-      await Promise.all([...this.listeners].map(listener => listener.prepare?.(paths, changes)));
+      await Promise.all(
+        [...this.listeners].map(listener => listener.prepare?.(paths, changes, stop))
+      );
       return await job(changes);
     } finally {
       await this.passOn(changes);

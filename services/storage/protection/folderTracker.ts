@@ -5,7 +5,11 @@ import type { Protection } from '@/services/platform/records/schemas';
 import { LargeMap } from '@/services/platform/steps/largeMap';
 import { SerialQueue } from '@/services/platform/steps/serialQueue';
 import type { Volumes } from '@/services/platform/volumes';
-import type { ChangeListener } from '@/services/storage/changes/changeFeed';
+import type {
+  ChangeListener,
+  StopSignal,
+  StorageChanges,
+} from '@/services/storage/changes/changeFeed';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import type { Volume } from '@/types/storage';
 
@@ -21,12 +25,13 @@ interface ProtectionList {
   update(successorsOf: (protection: Protection) => Protection[]): Promise<void>;
 }
 
-/** Decides when protected folders are looked for. A look that fails throws, and changes nothing. */
+/** Decides when protected folders are looked for. A failed or stopped look throws, and changes nothing. */
 export class FolderTracker implements ChangeListener {
   private readonly queue = new SerialQueue();
   private readonly shownIndexes = new Map<string, FileIndex>();
   /** While a job runs, the folders that it has looked at. */
   private checkedByJob: LargeMap<true> | undefined;
+  private stoppableJob: { changes: StorageChanges; stop: StopSignal } | undefined;
 
   constructor(
     private readonly device: Device,
@@ -40,9 +45,12 @@ export class FolderTracker implements ChangeListener {
   }
 
   /** Brings the volume's protections up to date. `scan` has just ended, and is rolled up. */
-  follow(volume: Volume, scan?: FileIndex): Promise<void> {
-    return this.lookAt(volume, scan?.isComplete ? scan : undefined, look =>
-      this.settle(look, this.followedOn(volume), scan)
+  follow(volume: Volume, scan?: FileIndex, stop?: StopSignal): Promise<void> {
+    return this.lookAt(
+      volume,
+      scan?.isComplete ? scan : undefined,
+      look => this.settle(look, this.followedOn(volume), scan),
+      stop
     );
   }
 
@@ -54,21 +62,23 @@ export class FolderTracker implements ChangeListener {
   }
 
   /** For paths that may lie in a protected folder under a name that no scan has seen yet. */
-  async followBeforeTouching(paths: string[]): Promise<void> {
+  async followBeforeTouching(paths: string[], stop = this.stoppableJob?.stop): Promise<void> {
     if (this.list.all().length === 0) return;
     const parents = [...new Set(paths.map(parentOf))].filter(path => !this.list.covers(path));
     for (const volume of this.volumes.mounted) {
       const folders = parents.flatMap(path => relativeTo(volume.root, path) ?? []);
       if (folders.length > 0)
-        await this.lookAt(volume, undefined, look => this.check(look, folders));
+        await this.lookAt(volume, undefined, look => this.check(look, folders), stop);
     }
   }
 
-  async prepare(): Promise<void> {
+  async prepare(_paths: string[], changes: StorageChanges, stop?: StopSignal): Promise<void> {
+    if (stop) this.stoppableJob = { changes, stop };
     this.checkedByJob = new LargeMap();
   }
 
-  apply(): void {
+  apply(changes: StorageChanges): void {
+    if (this.stoppableJob?.changes === changes) this.stoppableJob = undefined;
     this.checkedByJob = undefined;
   }
 
@@ -80,10 +90,11 @@ export class FolderTracker implements ChangeListener {
   private async lookAt(
     volume: Volume,
     scan: FileIndex | undefined,
-    work: (look: VolumeLook) => Promise<void>
+    work: (look: VolumeLook) => Promise<void>,
+    stop?: StopSignal
   ): Promise<void> {
     if (this.followedOn(volume).length === 0) return;
-    await this.queue.add(() => work(new VolumeLook(this.device, volume, scan)));
+    await this.queue.add(() => work(new VolumeLook(this.device, volume, scan, stop)));
   }
 
   private async check(look: VolumeLook, folders: string[]): Promise<void> {

@@ -3,6 +3,7 @@ import type { Device, FolderFacts, FolderOutcome } from '@/services/platform/dev
 import { joinPath } from '@/services/platform/device/paths';
 import { LargeMap } from '@/services/platform/steps/largeMap';
 import { runToEnd, type Steps } from '@/services/platform/steps/steps';
+import type { StopSignal } from '@/services/storage/changes/changeFeed';
 import { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import { ROOT } from '@/services/storage/fileIndex/folderTable';
 import { walkInto } from '@/services/storage/fileIndex/walkInto';
@@ -17,7 +18,7 @@ export interface SeenFolder extends FolderFacts {
 }
 
 const FOLDERS_PER_CALL = 200;
-const NEVER_STOPPED = { isStopped: false, onStop: () => {} };
+const NEVER_STOPPED: StopSignal = { isStopped: false, onStop: () => {}, throwIfStopped: () => {} };
 
 /** One look at a volume, which asks the disk nothing twice. Its paths are relative to the root. */
 export class VolumeLook {
@@ -28,7 +29,8 @@ export class VolumeLook {
   constructor(
     private readonly device: Device,
     readonly volume: Volume,
-    public index?: FileIndex
+    public index?: FileIndex,
+    private readonly stop = NEVER_STOPPED
   ) {}
 
   run<Result>(steps: Steps<Result>): Promise<Result> {
@@ -60,6 +62,7 @@ export class VolumeLook {
 
   async findNumbered(index: FileIndex, inode: string): Promise<SeenFolder | undefined> {
     for (let start = ROOT + 1; start < index.folders.length; start += FOLDERS_PER_CALL) {
+      this.stop.throwIfStopped();
       const length = Math.min(FOLDERS_PER_CALL, index.folders.length - start);
       const ids = Array.from({ length }, (_, i) => start + i);
       const found = (await this.see(index, ids)).find(folder => folder.inode === inode);
@@ -83,9 +86,11 @@ export class VolumeLook {
     let index = this.walks.get(path);
     if (!index) {
       index = new FileIndex(joinPath(this.volume.root, path), { depth: null, showHidden: true });
-      await walkInto(index, this.device, NEVER_STOPPED).catch((error: unknown) => {
+      await walkInto(index, this.device, this.stop).catch((error: unknown) => {
         if (path === '' || !['DENIED', 'LINKED'].includes(errorCodeOf(error))) throw error;
       });
+      // Half a walk would pass for a folder that has lost its files.
+      this.stop.throwIfStopped();
       await this.run(index.folders.rollUp());
       this.walks.set(path, index);
     }

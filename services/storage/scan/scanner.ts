@@ -131,13 +131,17 @@ export class Scanner {
       // Without access, or without the card, a walk finds nothing and reports no error.
       await access.require();
       const { capacity } = await volumes.require(this.volume);
-      const snapshot = await this.shown.offer(
-        index,
-        finishedSnapshot(running, index, end, capacity),
-        missed
-      );
-      await this.afterScan(index);
-      return snapshot;
+      try {
+        const finished = finishedSnapshot(running, index, end, capacity);
+        const snapshot = await this.shown.offer(index, finished, missed, context);
+        await this.afterScan(index);
+        return snapshot;
+      } catch (error) {
+        if (!(error instanceof CancelledError)) throw error;
+        const cancelled = finishedSnapshot(running, index, 'stopped', capacity);
+        await scans.putSummary(cancelled);
+        return cancelled;
+      }
     } catch (error) {
       await scans.snapshots.put({ ...running, status: 'failed', finishedAt: Date.now() });
       await volumes.require(this.volume);

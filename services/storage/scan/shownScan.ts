@@ -3,7 +3,11 @@ import { createStore } from 'zustand/vanilla';
 import type { ScanSnapshot } from '@/services/platform/records/schemas';
 import { SerialQueue } from '@/services/platform/steps/serialQueue';
 import { runToEnd } from '@/services/platform/steps/steps';
-import type { ChangeListener, StorageChanges } from '@/services/storage/changes/changeFeed';
+import type {
+  ChangeListener,
+  StopSignal,
+  StorageChanges,
+} from '@/services/storage/changes/changeFeed';
 import { VolumeChanges } from '@/services/storage/changes/volumeChanges';
 import { applyChanges } from '@/services/storage/fileIndex/applyChanges';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
@@ -68,9 +72,15 @@ export class ShownScan implements ChangeListener {
 
   /**
    * Shows a new scan, and saves it afterwards. A cancelled one shows only while there is nothing
-   * better. `missed` are the changes that the app made while it ran.
+   * better. `missed` are the changes that the app made while it ran. It throws, and shows nothing,
+   * when `stop` ends the search for a protected folder.
    */
-  offer(index: FileIndex, finished: ScanSnapshot, missed: StorageChanges[]): Promise<ScanSnapshot> {
+  offer(
+    index: FileIndex,
+    finished: ScanSnapshot,
+    missed: StorageChanges[],
+    stop: StopSignal
+  ): Promise<ScanSnapshot> {
     const { device, scans, protectedFolders } = this.services;
     return this.queue.add(async () => {
       const before = this.state.getState();
@@ -82,7 +92,7 @@ export class ShownScan implements ChangeListener {
       for (const changes of missed)
         await runToEnd(applyChanges(index, await this.changes.besideScan(changes, index)), device);
       // First, or a renamed folder's files would be on offer for a moment.
-      await protectedFolders.tracker.follow(this.volume, index);
+      await protectedFolders.tracker.follow(this.volume, index, stop);
       const snapshot = summaryOf(
         index,
         finished,

@@ -48,7 +48,10 @@ export class CacheFinder extends Finder<CacheProgress, CacheItem[]> {
     const { access, volumes, protectedFolders } = this.services;
     const found: CacheFolder[] = [];
     const locations = await this.locations(context);
-    await protectedFolders.tracker.followBeforeTouching(locations.map(({ path }) => path));
+    await protectedFolders.tracker.followBeforeTouching(
+      locations.map(({ path }) => path),
+      context
+    );
     for (const location of locations) {
       found.push({ ...location, allFiles: await this.clearableFilesIn(location.path, context) });
       context.report(() => ({ folderCount: found.length }));
