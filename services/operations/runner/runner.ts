@@ -29,7 +29,10 @@ export class Runner {
     };
     const result =
       this.confirmed.get(plan) ??
-      this.services.lock.hold(() => this.task.start(first, context => this.run(plan, context)));
+      this.services.lock.hold(
+        () => this.task.start(first, context => this.run(plan, context)),
+        plan
+      );
     this.confirmed.set(plan, result);
     result.catch(() => this.confirmed.delete(plan));
     return result;
@@ -50,30 +53,34 @@ export class Runner {
       device
     );
 
-    const result = await services.changes.track(paths.concat(plan.folders), async changes => {
-      const account = new Account(plan, changes);
-      const progress = (): OperationProgress => ({ ...account.tried, ...totals });
-      context.report(progress, true);
-      const entry = await history.begin(plan, account);
-      try {
-        const { expirySeconds } = entry;
-        const job = {
-          plan,
-          changes,
-          id: device.newId(),
-          placed: account.result.placed,
-          expirySeconds,
-        };
-        await carryOut(services, job, account, context, () => {
-          context.report(progress);
-          return entry.checkpoint();
-        });
-      } catch (error) {
-        account.result.stoppedBy = errorLog.reasonCodeOf(await access.explain(error));
-      }
-      await entry.finish();
-      return account.result;
-    });
+    const result = await services.changes.track(
+      paths.concat(plan.folders),
+      async changes => {
+        const account = new Account(plan, changes);
+        const progress = (): OperationProgress => ({ ...account.tried, ...totals });
+        context.report(progress, true);
+        const entry = await history.begin(plan, account);
+        try {
+          const { expirySeconds } = entry;
+          const job = {
+            plan,
+            changes,
+            id: device.newId(),
+            placed: account.result.placed,
+            expirySeconds,
+          };
+          await carryOut(services, job, account, context, () => {
+            context.report(progress);
+            return entry.checkpoint();
+          });
+        } catch (error) {
+          account.result.stoppedBy = errorLog.reasonCodeOf(await access.explain(error));
+        }
+        await entry.finish();
+        return account.result;
+      },
+      context
+    );
     // The app's private cache lies on no volume, and takes its space from the primary one.
     const touched = [volumeHolding(before, paths[0] ?? plan.folders[0] ?? '') ?? before[0]];
     result.freeSpace = touched.flatMap(({ id, capacity }) => {
