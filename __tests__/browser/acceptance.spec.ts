@@ -81,7 +81,9 @@ test('5. Changed since scan', async ({ app, folder }) => {
   fs.appendFileSync(folder.at('Download/older.bin'), 'an edit');
   await app.tap('Remove selected');
   await app.confirm({ Removed: '0', Freed: '0 B', Failed: '1' });
-  await app.sees('Download/older.bin', 'changed since scan');
+  await expect(app.page.getByRole('dialog')).toContainText(
+    /older\.bin\s*Download\s*changed since scan/
+  );
   expect(fs.readdirSync(folder.at('Download'))).toHaveLength(2);
 });
 

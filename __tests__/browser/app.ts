@@ -101,9 +101,21 @@ class App {
     await expect(this.control('Scan now')).toBeEnabled();
   }
 
+  /** Nothing may fail unless `figures` say so. */
   async confirm(figures) {
     await this.tap('Confirm');
     await this.seesFigures(figures);
+    if (!figures.Failed) await expect(this.control(/^Failed: /, 'group')).toHaveCount(0);
+  }
+
+  async chooseToDelete() {
+    await this.tap(/^Delete for good, Frees .+ now$/, 'radio');
+  }
+
+  /** For the user's own files, on which Review starts on the trash. */
+  async deleteForGood(figures) {
+    await this.chooseToDelete();
+    await this.confirm(figures);
   }
 
   async chooseToShred(...steps) {

@@ -63,6 +63,7 @@ test('no deep link reads storage without access', async ({ app, page, folder }) 
     'category/media',
     'suggestion',
     'suggestion/trash',
+    'trash',
     'files',
     'folder?at=~2F',
     'nowhere',

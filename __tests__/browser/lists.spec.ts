@@ -151,7 +151,7 @@ test('a whole folder can be deleted, and the summary says that something unseen 
   await app.tap('Select the folder Trip', 'checkbox');
   await app.sees('1 folder, 2 files, 2 MB');
   await app.tap('Delete selected');
-  await app.confirm({ Freed: '2 MB', Failed: '0' });
+  await app.deleteForGood({ Freed: '2 MB' });
   await app.sees('This folder stays, since it holds hidden items');
   await app.tap('Done');
   await expect(app.control('Select the folder Trip', 'checkbox')).not.toBeChecked();
@@ -209,7 +209,7 @@ test('after Select all, a file that turned out to have changed is no longer tick
   await app.tap('Select all 2');
   await app.tap('Delete selected');
   folder.write('a.pdf', 'a new draft');
-  await app.confirm({ Removed: '1', Failed: '1' });
+  await app.deleteForGood({ Removed: '1', Failed: '1' });
   await app.tap('Done');
   await expect(app.control('Delete selected')).toHaveCount(0);
   await expect(app.control('Select a.pdf', 'checkbox')).not.toBeChecked();
@@ -226,6 +226,7 @@ test('a folder that is left out on the Review sheet keeps its files', async ({
   await page.goto(`${app.origin}/folder`);
   await app.tap('Select all 2');
   await app.tap('Delete selected');
+  await app.chooseToDelete();
   await app.tap(/^Trip, Folder/, 'checkbox');
   await expect(app.control(/^Trip\/a\.jpg/, 'checkbox')).not.toBeChecked();
   await app.confirm({ Removed: '2' });
@@ -241,5 +242,7 @@ test('a name that looks like a placeholder or markup shows as it is', async ({ a
   await app.sees(name);
   await app.tap(`Select ${name}`, 'checkbox');
   await app.tap('Delete selected');
+  await app.confirm({ Trashed: '1' });
+  await app.page.goto(`${app.origin}/history`);
   await app.sees(`1 from ${name}, 2 MB`);
 });

@@ -23,7 +23,10 @@ test('odd names show as they are, and only the chosen files go', async ({ app, f
   for (const name of chosen) await app.tap(`Select ${name}`, 'checkbox');
   await app.sees('4 files, 8 MB');
   await app.tap('Delete selected');
-  await app.sees(/^Removal is permanent/, 'Download/100%25 #~/a%20b?.txt');
+  await app.sees(/^This is permanent/);
+  await expect(app.control('Download/100%25 #~/a%20b?.txt, 2 MB', 'checkbox')).toContainText(
+    'a%20b?.txt2 MB · Download/100%25 #~'
+  );
   await app.confirm({ Removed: '4', Freed: '8 MB' });
   expect(fs.readdirSync(folder.at('Download/100%25 #~')).sort()).toEqual(['a', 'a b']);
   await app.tap('Done');
@@ -77,6 +80,7 @@ test('a job goes on when its sheet closes, and holds back other jobs', async ({ 
   const release = app.holdDisk(method => method === 'unlinkFiles');
   await app.tap(/^a\.pdf/);
   await app.tap('Delete');
+  await app.chooseToDelete();
   await app.control('Confirm').dblclick();
   await app.tap('Hide');
   await app.tap('Select b.pdf', 'checkbox');
@@ -100,6 +104,7 @@ test('a job that died with the app is failed at the next launch', async ({ app, 
   app.holdDisk(method => method === 'unlinkFiles');
   await app.tap(/^a\.pdf/);
   await app.tap('Delete');
+  await app.chooseToDelete();
   await app.tap('Confirm');
   await expect.poll(() => app.records('cleanup:')).toMatchObject([{ status: 'running' }]);
   await page.goto(app.origin);
@@ -112,6 +117,7 @@ test('losing access during a removal returns to the gate', async ({ app, folder 
   await openCategory(app, folder, 'Documents');
   await app.tap(/^a\.pdf/);
   await app.tap('Delete');
+  await app.chooseToDelete();
   await app.setAccess('denied');
   await app.tap('Confirm');
   await app.sees('Storage access was removed');

@@ -106,6 +106,7 @@ test('a scan that is limited in depth says so on every screen that shows it', as
     'category/media',
     'suggestion',
     'suggestion/trash',
+    'trash',
     'files',
     'folder',
     'heatmap',

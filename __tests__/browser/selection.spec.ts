@@ -28,7 +28,7 @@ test('a file spared in Review outlives the next removal, and a double tap on Don
   for (const name of ['a', 'b']) await app.tap(`Select ${name}.pdf`, 'checkbox');
   await app.tap('Delete selected');
   await inSheet(app, /^a\.pdf/).click();
-  await app.confirm({ Removed: '1' });
+  await app.deleteForGood({ Removed: '1' });
   await app.tap('Done');
   await expect(app.control('Select a.pdf', 'checkbox')).not.toBeChecked();
 
@@ -36,12 +36,12 @@ test('a file spared in Review outlives the next removal, and a double tap on Don
   await app.tap('Select c.pdf', 'checkbox');
   await app.tap(/^d\.pdf/);
   await app.tap('Delete');
-  await app.confirm({ Removed: '1' });
+  await app.deleteForGood({ Removed: '1' });
   await app.control('Done').dblclick({ delay: 60, position: { x: 300, y: 24 } });
   await app.tap('Age');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await app.tap('Delete selected');
-  await app.confirm({ Removed: '1' });
+  await app.deleteForGood({ Removed: '1' });
   expect(fs.readdirSync(folder.root)).toEqual(['a.pdf']);
 });
 
@@ -62,7 +62,7 @@ test('a row that is unticked while the sheet is still opening stays', async ({ a
   ];
   const elements = await Promise.all(controls.map(control => control.elementHandle()));
   await page.evaluate(both => both.forEach(element => element.click()), elements);
-  await app.confirm({ Removed: '11,110' });
+  await app.deleteForGood({ Removed: '11,110' });
   expect(
     await page.evaluate(
       path => Boolean(window.samplePhone.tree.find(path)),
@@ -79,6 +79,7 @@ test('sparing a file leaves its folders partly ticked, and the count agrees with
   await openScanned(app, folder, '/folder');
   await app.tap('Select the folder Trip', 'checkbox');
   await app.tap('Delete selected');
+  await app.chooseToDelete();
   await app.seesFigures({ Items: '5' });
   await inSheet(app, /a\.jpg/).click();
   await app.seesFigures({ Items: '2' });
@@ -101,7 +102,7 @@ test('Since and Before select one summer, and exactly that goes', async ({ app, 
   await app.sees('Since 1 Jun 2024', 'Before 1 Sep 2024');
   await app.tap('Select all 2');
   await app.tap('Delete selected');
-  await app.confirm({ Removed: '2' });
+  await app.deleteForGood({ Removed: '2' });
   expect(fs.readdirSync(folder.root)).toEqual([
     '2021-07-01.pdf',
     '2024-05-31.pdf',

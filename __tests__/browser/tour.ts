@@ -9,6 +9,10 @@ export async function tour(app, query, look) {
     await app.scrollTo(app.text(text));
     await look(name);
   };
+  const lookAtSheet = async (name, button) => {
+    await app.control(button).click({ trial: true });
+    await look(name);
+  };
 
   await app.open({ path: `/${query}`, granted: false });
   await lookAt('gate', 'See what fills your phone');
@@ -66,12 +70,47 @@ export async function tour(app, query, look) {
   await lookAt('folder-protected', /^This folder is protected/);
   await app.tap('Back');
   await app.tap('Delete selected');
-  await app.control('Confirm').click({ trial: true });
-  await look('review');
+  await lookAtSheet('review', 'Confirm');
   await app.confirm({ Freed: '3.4 GB' });
   await look('summary');
   await app.tap('Done');
+
+  await app.scrollTo(app.control('Search by name', 'textbox'));
+  await app.tap(/^Select all/);
+  await app.tap('Delete selected');
+  await lookAtSheet('review-trash', 'Confirm');
+  await app.chooseToDelete();
+  await look('review-stakes');
+  await app.tap(/^Move to trash/, 'radio');
+  await lookAt('review-places', 'Each item');
+  await app.tap('Cancel');
   await app.tap('Back');
+
+  await app.tap(/^Documents,/);
+  await app.tap(/^Select all/);
+  await app.tap('Delete selected');
+  await app.tap('Confirm');
+  await lookAtSheet('summary-trashed', 'Undo');
+  await app.tap('Done');
+  await app.tap('Back');
+  await lookAt('dashboard-trash', /^Last scan/);
+  await app.tap(/^Trash, /);
+  await lookAt('trash', /30 days left$/);
+  await tapFar(/^Select /, 'checkbox');
+  await look('trash-ticked');
+  await app.tap('Delete for good');
+  await lookAtSheet('review-from-trash', 'Confirm');
+  await app.tap('Cancel');
+  await app.tap('Back');
+  await app.tap('History', 'tab');
+  await tapFar(/^Show the files of Documents/);
+  await expect(app.control(/^Restore /)).toBeVisible();
+  await look('history-entry');
+  await app.tap(/^Restore /);
+  await lookAtSheet('summary-restored', 'Done');
+  await app.tap('Done');
+  await app.tap('Back');
+  await app.tap('Storage', 'tab');
 
   await app.tap(/^Other,/);
   await app.tap(/^Not scanned,/);
