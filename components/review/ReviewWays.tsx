@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { CheckRow } from '@/components/ui/CheckRow';
-import { Choice } from '@/components/ui/Choice';
+import { RadioRows } from '@/components/ui/RadioRows';
 import { useReviewState } from '@/hooks/useReview';
 import { usePathFormat } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
@@ -24,29 +24,35 @@ export function ReviewWays({ review }: { review: Review }): ReactElement {
   const warnings = STAKES.filter(
     stake => stakes?.[stake] && (action === 'delete' || stake === 'synced')
   ).map(stake => t(`review.stakes.${stake}`, { count: stakes?.[stake] ?? 0 }));
+  const options = [
+    { value: 'trash', title: t('review.ways.trash'), note: t('review.ways.trashNote') },
+    {
+      value: 'delete',
+      title: t('review.ways.delete'),
+      note: t('review.ways.deleteNote', { size: formatBytes(overview.bytes) }),
+      tone: 'red',
+    },
+  ] as const;
+  const trashedCount = overview.fileCount - ways.untrashedOverview.fileCount;
   return (
     <>
       {review.canTrash && (
-        <Choice
+        <RadioRows
           label={t('review.ways.label')}
-          options={
-            [
-              { value: 'trash', title: t('review.ways.trash'), note: t('review.ways.trashNote') },
-              {
-                value: 'delete',
-                title: t('review.ways.delete'),
-                note: t('review.ways.deleteNote', { size: formatBytes(overview.bytes) }),
-                tone: 'red',
-              },
-            ] as const
-          }
+          options={options}
           value={action}
           onChange={chosen => review.choose({ action: chosen })}
         />
       )}
       <Banner
         kind={action === 'delete' && warnings.length > 0 ? 'error' : 'note'}
-        message={joinSentences([action === 'delete' && t('review.permanent'), ...warnings])}
+        message={joinSentences([
+          ...warnings,
+          action === 'delete' && t('review.permanent'),
+          action === 'trash' &&
+            trashedCount > 0 &&
+            t('review.someStayInTrash', { count: trashedCount }),
+        ])}
       />
       {action === 'delete' && emptiedFolders.length > 0 && (
         <CheckRow

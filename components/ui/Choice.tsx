@@ -10,7 +10,7 @@ import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-interface Props<Value> {
+export interface ChoiceProps<Value> {
   label: string;
   options: readonly { value: Value; title: string; note?: string; tone?: Tone }[];
   value: Value;
@@ -18,7 +18,12 @@ interface Props<Value> {
 }
 
 /** One of a few, as pills. */
-export function Choice<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
+export function Choice<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactElement {
   const palette = usePalette();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>

@@ -6,7 +6,7 @@ export const review = {
   // Under a figure that gives the count.
   itemCaption_one: 'Item',
   itemCaption_other: 'Items',
-  permanent: 'This is permanent. Nothing goes to a trash, and it cannot be undone.',
+  permanent: 'This is permanent, and cannot be undone.',
   ways: {
     label: 'What to do with them',
     trash: 'Move to trash',
@@ -24,6 +24,8 @@ export const review = {
       '{{count, number}} are in a synced folder, and may go from your other devices too.',
   },
   staysInTrash: 'In a trash already, and stays there',
+  someStayInTrash_one: 'One is in a trash already, and stays there.',
+  someStayInTrash_other: '{{count, number}} are in a trash already, and stay there.',
   folderWaits: 'The folder stays until its files are deleted for good',
   takeFolders_one: 'Also remove the folder that this leaves empty',
   takeFolders_other: 'Also remove the {{count, number}} folders that this leaves empty',
