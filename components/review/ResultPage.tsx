@@ -18,6 +18,7 @@ import type { OperationResult } from '@/services/operations/runner/account';
 import { nameOf, parentOf } from '@/services/platform/device/paths';
 import { originalNameOf } from '@/services/storage/categories/visibility';
 
+import { PlacedFiles } from './PlacedFiles';
 import { FreeSpace, NextSteps } from './ResultOutlook';
 import { SheetPage } from './Sheet';
 
@@ -129,7 +130,14 @@ export function ResultPage({ result }: { result: OperationResult }): ReactElemen
         }
       />
       <Banner message={renamedCount > 0 && t('review.result.renamed', { count: renamedCount })} />
-      {isInTrash && <Text>{t('review.result.notFreedYet')}</Text>}
+      {isInTrash && <Text>{t('review.result.notFreedYet', { count: placed.length })}</Text>}
+      {/* It would push the exceptions out of view. */}
+      {placed.length > 0 && exceptions.length === 0 && (
+        <PlacedFiles
+          label={action === 'trash' ? t('review.from') : t('review.result.nowIn')}
+          files={placed}
+        />
+      )}
       {result.freedBytes > 0 &&
         result.freeSpace.map(space => <FreeSpace key={space.volumeId} {...space} />)}
     </SheetPage>

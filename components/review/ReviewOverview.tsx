@@ -39,23 +39,31 @@ export function Pictures({ files }: { files: FileEntry[] }): ReactElement | null
   );
 }
 
-export function Places({ folders }: { folders: FolderTotal[] }): ReactElement | null {
+export function Places({
+  label,
+  folders,
+}: {
+  label: string;
+  folders: FolderTotal[];
+}): ReactElement | null {
   const t = useWords();
   const { mounted } = useVolume();
   const formatPath = usePathFormat();
   const rest = folders.slice(NAMED_PLACES);
   if (folders.length === 0) return null;
   return (
-    <Section label={t('review.from')}>
+    <Section label={label}>
       {folders.slice(0, NAMED_PLACES).map(folder => {
         const kind = FILE_KINDS.find(known => known === folder.kind);
+        const name = placeNameOf(folder, mounted);
+        const path = shortenFolderPath(formatPath(folder.path));
         return (
           <Row
             key={folder.path}
             clamp
             icon={kind ? KIND_ICONS[kind] : FOLDER_ICON}
-            title={placeNameOf(folder, mounted)}
-            lines={[shortenFolderPath(formatPath(folder.path))]}
+            title={name}
+            lines={[path !== name && path]}
             value={formatBytes(folder.bytes)}
             valueNote={t('common.files', { count: folder.fileCount })}
             style={styles.place}

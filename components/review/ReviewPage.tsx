@@ -92,7 +92,7 @@ export function ReviewPage({ review, error, onConfirm }: Props): ReactElement {
       {offered.files.length >= LEAST_FILES_SUMMED_UP && (
         <>
           <Pictures files={chosen.files} />
-          <Places folders={overview.folders} />
+          <Places label={t('review.from')} folders={overview.folders} />
           <Section label={t('review.each')} />
         </>
       )}

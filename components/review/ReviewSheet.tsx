@@ -17,11 +17,19 @@ import { ResultPage } from './ResultPage';
 import { ReviewPage } from './ReviewPage';
 import { Sheet } from './Sheet';
 
+/** The pictures and places of a result, which opens on its progress and cannot grow later. */
+const SUMMARY_ROWS = 1;
+
 function rowCountOf(subject: NonNullable<SheetSubject>): number {
-  if (subject === 'progress') return 0;
+  if (subject === 'progress') return SUMMARY_ROWS;
   if (subject instanceof Review)
     return itemCountOf(subject.offered) + (subject.offered.stayingFolders?.length ?? 0);
-  return subject.failures.length + subject.alreadyGone.length + subject.stayedFolders.length;
+  return (
+    SUMMARY_ROWS +
+    subject.failures.length +
+    subject.alreadyGone.length +
+    subject.stayedFolders.length
+  );
 }
 
 export function ReviewSheet(): ReactElement | null {

@@ -83,7 +83,10 @@ export const review = {
     },
     freeBefore: 'Free before',
     freeNow: 'Free now',
-    notFreedYet:
+    nowIn: 'Now in',
+    notFreedYet_one:
+      'It still takes up its space. You can restore it for 30 days, and after that Android may delete it.',
+    notFreedYet_other:
       'They still take up their space. You can restore them for 30 days, and after that Android may delete them.',
     undo: 'Undo',
     free: 'Free {{size}} now',
