@@ -16,14 +16,16 @@ const useSheet = create(() => ({
   subject: null as SheetSubject,
   /** Results that came while the sheet was in use. Each shows when the sheet is closed. */
   unread: [] as OperationResult[],
+  /** The result that the shown review was opened from. Cancel goes back to it. */
+  origin: null as OperationResult | null,
   closedCount: 0,
   error: null as unknown,
 }));
 
-function show(subject: SheetSubject): void {
+function show(subject: SheetSubject, origin: OperationResult | null = null): void {
   const earlier = useSheet.getState().subject;
   if (earlier instanceof Review) earlier.close();
-  useSheet.setState({ subject, error: null });
+  useSheet.setState({ subject, origin, error: null });
 }
 
 services.runner.task.state.subscribe(({ result }, before) => {
@@ -38,26 +40,27 @@ services.access.state.subscribe(({ status }) => {
   if (status !== 'granted' && useSheet.getState().subject instanceof Review) closeSheet();
 });
 
-async function review(selection: Selection): Promise<void> {
+async function review(selection: Selection, origin?: OperationResult): Promise<void> {
   const { subject } = useSheet.getState();
   const opened = await Review.of(selection, services);
   // A second tap, made while the plan was being worked out, must not open the sheet again.
-  if (useSheet.getState().subject === subject) show(opened);
+  if (useSheet.getState().subject === subject) show(opened, opened && origin);
   else opened?.close();
 }
 
 /** Opens the Review sheet, the only way to a removal. */
-export function openReview(selection: Selection): void {
+export function openReview(selection: Selection, origin?: OperationResult): void {
   services.runner.task.reset();
-  review(selection).catch((error: unknown) => useSheet.setState({ error }));
+  review(selection, origin).catch((error: unknown) => useSheet.setState({ error }));
 }
 
 export const showProgress = (): void => show('progress');
 
 export function closeSheet(): void {
-  const { unread, closedCount } = useSheet.getState();
-  useSheet.setState({ unread: unread.slice(1), closedCount: closedCount + 1 });
-  show(unread[0] ?? null);
+  const { origin, unread, closedCount } = useSheet.getState();
+  const [next = null, ...later] = origin ? [origin, ...unread] : unread;
+  useSheet.setState({ unread: later, closedCount: closedCount + 1 });
+  show(next);
 }
 
 /** It loses nothing, so it needs no review. */

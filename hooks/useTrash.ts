@@ -54,8 +54,9 @@ export function useTrashedAmong(files: Matches): TrashedCounts | undefined {
 }
 
 /** Opens the Review sheet on what this operation trashed, to delete it for good. */
-export function reviewTrashed({ placed, subject }: OperationResult): void {
+export function reviewTrashed(result: OperationResult): void {
+  const { placed, subject } = result;
   const volume = volumeHolding(services.volumes.mounted, placed[0].path);
   const index = volume ? services.toolsFor(volume).shown.state.getState().index : null;
-  openReview(selectionOf(placed, { index, subject }));
+  openReview(selectionOf(placed, { index, subject }), result);
 }
