@@ -75,7 +75,9 @@ export function NextSteps(): ReactElement | null {
             style={styles.step}
             onPress={() => {
               closeSheet();
-              router.dismissTo(href);
+              // With only the tabs open, `dismissTo` would replace them.
+              if (router.canDismiss()) router.dismissTo(href);
+              else router.push(href);
             }}
           />
         ) : null
