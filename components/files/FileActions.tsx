@@ -9,8 +9,9 @@ import { useFileViewer } from '@/hooks/useFileViewer';
 import { openFolderList } from '@/hooks/useFolderTrail';
 import { usePathFormat } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
-import { parentOf } from '@/services/platform/device/paths';
+import { nameOf, parentOf, withName } from '@/services/platform/device/paths';
 import { canBeOpened } from '@/services/storage/categories/previews';
+import { originalNameOf } from '@/services/storage/categories/visibility';
 import { space } from '@/theme/layout';
 import type { FileEntry } from '@/types/storage';
 
@@ -32,7 +33,9 @@ export function FileActions({
   const formatPath = usePathFormat();
   return (
     <View style={styles.actions}>
-      <Text variant="caption">{formatPath(file.path)}</Text>
+      <Text variant="caption">
+        {formatPath(withName(file.path, originalNameOf(nameOf(file.path))))}
+      </Text>
       <ButtonRow>
         {canBeOpened(file) && (
           <Button
