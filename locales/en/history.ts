@@ -55,8 +55,9 @@ export const history = {
   showFiles: 'Show files',
   showFilesOf: 'Show the files of {{title}}, {{time}}',
   receipt: {
-    restore_one: 'Restore the {{count, number}} file still in the trash',
-    restore_other: 'Restore the {{count, number}} files still in the trash',
+    restore_one: 'Restore {{count, number}} file',
+    restore_other: 'Restore {{count, number}} files',
+    leftTrash: 'No longer in the trash',
     noneInTrash: 'The last scan has none of these in the trash.',
     needsScan: 'To restore what is still in the trash, scan the storage that it is on.',
     partial:
