@@ -75,6 +75,6 @@ export function HistoryRow({
 }
 
 const styles = StyleSheet.create({
-  more: { paddingHorizontal: space.screen, paddingBottom: space.medium },
+  more: { alignItems: 'flex-end', paddingHorizontal: space.screen, paddingBottom: space.medium },
   underside: { width: 120, alignItems: 'center', justifyContent: 'center' },
 });

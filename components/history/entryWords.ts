@@ -1,4 +1,5 @@
 import { whyShredFailed, whyStopped } from '@/components/failureWords';
+import { LIST_ICONS } from '@/components/icons';
 import { placeNameOf } from '@/components/review/placeNames';
 import type { TintedIcon } from '@/components/ui/Icon';
 import { formatBytes, formatDateTime, quoteName } from '@/locales/format';
@@ -27,6 +28,13 @@ const STATUS_ICONS = {
   cancelled: { icon: 'stop-outline', tone: 'amber' },
   failed: { icon: 'alert-outline', tone: 'red' },
 } satisfies Record<string, TintedIcon>;
+
+/** Trashing some files and restoring them make two entries of one title. */
+const DONE_ICONS: Record<CleanupJob['action'], TintedIcon> = {
+  delete: STATUS_ICONS.done,
+  trash: LIST_ICONS.trash,
+  restore: { icon: 'arrow-undo-outline', tone: 'blue' },
+};
 
 const SHOWN_STATUSES = {
   queued: 'running',
@@ -98,7 +106,7 @@ export function cleanupWordsOf(
     size: formatBytes(doneBytes),
   });
   return {
-    icon: STATUS_ICONS[status],
+    icon: status === 'done' ? DONE_ICONS[job.action] : STATUS_ICONS[status],
     title: cleanupTitleOf(job),
     lines: [
       joinFacts([t(`history.statuses.${status}`), count, size], 'dot'),

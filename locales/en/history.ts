@@ -30,7 +30,7 @@ export const history = {
     cancelled: 'Cancelled',
     failed: 'Failed',
   },
-  fromLists: 'Files',
+  fromLists: 'From a list',
   fromFolder: 'From a folder',
   nameRemoved: 'Name removed',
   partlyOverwritten: 'Partly overwritten',
