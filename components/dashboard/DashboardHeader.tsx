@@ -21,6 +21,7 @@ export function DashboardHeader(): ReactElement {
   const scan = useScan();
   useRefreshWhenStale();
   const trash = useTrashTotal();
+  const hasTrash = trash.fileCount > 0;
   const now = useNow();
   const lastScan = finishedAt
     ? t('dashboard.lastScan', { age: formatAge(finishedAt, now) })
@@ -34,7 +35,7 @@ export function DashboardHeader(): ReactElement {
         action={
           isGranted && (
             <ButtonRow>
-              {trash.fileCount > 0 && (
+              {hasTrash && (
                 <IconButton
                   icon="trash-outline"
                   label={joinFacts([t('trash.title'), formatTotal(trash)])}
@@ -49,7 +50,8 @@ export function DashboardHeader(): ReactElement {
                 />
               )}
               <Button
-                icon="refresh"
+                // Beside the trash's button, the icon would wrap the row on a small phone.
+                icon={hasTrash ? undefined : 'refresh'}
                 title={t('dashboard.scanNow')}
                 disabled={scan.isRunning}
                 onPress={scan.start}
