@@ -138,11 +138,12 @@ class App {
   /** Makes the row of one of the sample phone's largest files throw as it is drawn. */
   async breakLists() {
     await this.page.evaluate(() => {
-      const { startsWith } = String.prototype;
-      window.mendLists = () => (String.prototype.startsWith = startsWith);
-      String.prototype.startsWith = function (...args) {
-        if (this.includes('VID_wedding')) throw new TypeError("Cannot read property 'Holiday.mp4'");
-        return startsWith.apply(this, args);
+      const { test: matches } = RegExp.prototype;
+      window.mendLists = () => (RegExp.prototype.test = matches);
+      RegExp.prototype.test = function (text) {
+        if (String(text).includes('VID_wedding'))
+          throw new TypeError("Cannot read property 'Holiday.mp4'");
+        return matches.call(this, text);
       };
     });
   }
@@ -151,6 +152,14 @@ class App {
 
   async mendLists() {
     await this.page.evaluate(() => window.mendLists());
+  }
+
+  async fillStore() {
+    await this.page.evaluate(() => {
+      Storage.prototype.setItem = () => {
+        throw new DOMException('The quota has been exceeded.', 'QuotaExceededError');
+      };
+    });
   }
 
   async setAccess(answer) {

@@ -12,13 +12,6 @@ async function cancelShred(app, ...steps) {
   await app.sees('Cancelled. The file is partly overwritten.');
 }
 
-const fillStore = page =>
-  page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new DOMException('The quota has been exceeded.', 'QuotaExceededError');
-    };
-  });
-
 test('clearing asks first while an entry is the only record of a damaged file', async ({
   app,
   folder,
@@ -48,11 +41,11 @@ test('a retry that is refused speaks of this attempt', async ({ app, folder }) =
   await app.sees('Cannot write to this file. This attempt wrote nothing to it.');
 });
 
-test('with a full store, a shred warns before its first write', async ({ app, page, folder }) => {
+test('with a full store, a shred warns before its first write', async ({ app, folder }) => {
   const file = folder.write('a.pdf', 'precious');
   await app.open({ folder, path: '/shredder' });
   await app.chooseToShred('a.pdf');
-  await fillStore(page);
+  await app.fillStore();
   await app.startShred('1 pass');
   await app.sees(/^History cannot be saved now/);
   expect(fs.readFileSync(file, 'utf8')).toBe('precious');
@@ -60,10 +53,10 @@ test('with a full store, a shred warns before its first write', async ({ app, pa
   await app.sees('a.pdf was overwritten and deleted.');
 });
 
-test('with a full store, a setting far down the screen warns in view', async ({ app, page }) => {
+test('with a full store, a setting far down the screen warns in view', async ({ app }) => {
   await app.open({ path: '/settings' });
   await app.sees('Scan depth');
-  await fillStore(page);
+  await app.fillStore();
   await app.tap('Dark', 'radio');
   await expect(app.text(/^That setting could not be saved/)).toBeInViewport({ ratio: 1 });
 });
