@@ -225,9 +225,10 @@ test('what is at stake is named before a deletion, also by way of the trash', as
     /^One is from your camera.+ One is a current backup.+ One is in a synced folder.+ This is permanent/;
   await openScanned(app, folder, 'Media');
   await app.tap('Select all 3');
+  await page.setViewportSize({ width: 760, height: 360 });
   await app.tap('Delete selected');
   await app.chooseToDelete();
-  await expect(page.getByRole('alert').getByText(stakes)).toBeVisible();
+  await expect(page.getByRole('alert').getByText(stakes)).toBeInViewport({ ratio: 1 });
   await app.tap(/^Move to trash/, 'radio');
   await app.confirm({ Trashed: '3' });
   await app.tap('Free 3 MB now');

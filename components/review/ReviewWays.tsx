@@ -5,6 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { CheckRow } from '@/components/ui/CheckRow';
 import { RadioRows } from '@/components/ui/RadioRows';
 import { useReviewState } from '@/hooks/useReview';
+import { useTextRoom } from '@/hooks/useTextRoom';
 import { usePathFormat } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
 import { formatBytes } from '@/locales/format';
@@ -34,8 +35,24 @@ export function ReviewWays({ review }: { review: Review }): ReactElement {
     },
   ] as const;
   const trashedCount = overview.fileCount - ways.untrashedOverview.fileCount;
+  const isGrave = action === 'delete' && warnings.length > 0;
+  // On a short screen, Confirm can be tapped while what lies under the ways is out of view.
+  const warnsFirst = useTextRoom().isShort && isGrave;
+  const warning = (
+    <Banner
+      kind={isGrave ? 'error' : 'note'}
+      message={joinSentences([
+        ...warnings,
+        action === 'delete' && t('review.permanent'),
+        action === 'trash' &&
+          trashedCount > 0 &&
+          t('review.someStayInTrash', { count: trashedCount }),
+      ])}
+    />
+  );
   return (
     <>
+      {warnsFirst && warning}
       {review.canTrash && (
         <RadioRows
           label={t('review.ways.label')}
@@ -44,16 +61,7 @@ export function ReviewWays({ review }: { review: Review }): ReactElement {
           onChange={chosen => review.choose({ action: chosen })}
         />
       )}
-      <Banner
-        kind={action === 'delete' && warnings.length > 0 ? 'error' : 'note'}
-        message={joinSentences([
-          ...warnings,
-          action === 'delete' && t('review.permanent'),
-          action === 'trash' &&
-            trashedCount > 0 &&
-            t('review.someStayInTrash', { count: trashedCount }),
-        ])}
-      />
+      {!warnsFirst && warning}
       {action === 'delete' && emptiedFolders.length > 0 && (
         <CheckRow
           isTicked={takesEmptiedFolders}
