@@ -68,6 +68,9 @@ export function Sheet({
           accessibilityRole={null}
           accessibilityLabel={null}
           enableDynamicSizing={false}
+          // A browser scrolls the room for an overdrag into view when the focus moves.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           snapPoints={[Math.min(wanted, window.height - insets.top - space.section)]}
           onClose={onClose}
           handleComponent={null}
