@@ -81,7 +81,7 @@ test('Undo brings the files back, also the second time and after a change of min
   const before = await trashTwoDocuments(app, folder);
   await expect(app.control(/^Freed/, 'group')).toHaveCount(0);
   await app.tap('Undo');
-  await app.sees('All restored');
+  await app.sees('Back from the trash');
   await app.tap('Done');
   await trashAll(app, { Trashed: '2' });
   await app.tap('Free 2 MB now');

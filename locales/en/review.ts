@@ -76,7 +76,7 @@ export const review = {
       count: 'Trashed',
     },
     restore: {
-      all: 'All restored',
+      all: 'Back from the trash',
       some: 'Some were not restored',
       none: 'Nothing was restored',
       count: 'Restored',
@@ -85,9 +85,9 @@ export const review = {
     freeNow: 'Free now',
     nowIn: 'Now in',
     notFreedYet_one:
-      'It still takes up its space. You can restore it for 30 days, and after that Android may delete it.',
+      'The trashed file still takes up its space. You can restore it for 30 days, and after that Android may delete it.',
     notFreedYet_other:
-      'They still take up their space. You can restore them for 30 days, and after that Android may delete them.',
+      'Trashed files still take up their space. You can restore them for 30 days, and after that Android may delete them.',
     undo: 'Undo',
     free: 'Free {{size}} now',
     renamed_one: 'One name was taken, so that file has a new one. Both files are there.',
