@@ -13,11 +13,12 @@ export interface StorageChanges {
   removedFiles: FilePlace[];
   /** Files that are there, new or not, with their size and time now. They count after the removals. */
   writtenFiles: FileEntry[];
-  /** Each after those inside it. */
+  madeFolders: string[];
+  /** Each after those inside it. They count after the made ones. */
   removedFolders: string[];
   /** Folders that were taken for empty, and hold something unknown. */
   filledFolders: string[];
-  /** Files that may be otherwise than is known. The feed looks them up when the job ends. */
+  /** Files that may be otherwise than is known. The feed looks them up when the job ends, and passes on those still in doubt. */
   doubtfulFiles: FilePlace[];
   /** Files that failed a check of their hash, though they may have their old size and time. */
   disprovedFiles: string[];
@@ -29,13 +30,14 @@ export interface StorageChanges {
 
 export type IndexChanges = Pick<
   StorageChanges,
-  'removedFiles' | 'writtenFiles' | 'removedFolders' | 'filledFolders'
+  'removedFiles' | 'writtenFiles' | 'madeFolders' | 'removedFolders' | 'filledFolders'
 >;
 
 export function noChanges(): StorageChanges {
   return {
     removedFiles: [],
     writtenFiles: [],
+    madeFolders: [],
     removedFolders: [],
     filledFolders: [],
     doubtfulFiles: [],
@@ -99,6 +101,7 @@ export class ChangeFeed {
     const { gone, present, unknown } = await lookUp(this.platform, changes.doubtfulFiles);
     changes.removedFiles = changes.removedFiles.concat(gone);
     changes.writtenFiles = changes.writtenFiles.concat(present);
+    changes.doubtfulFiles = unknown;
     changes.hasUnknownOutcome &&= unknown.length > 0;
     await volumes.refresh().catch(() => {});
     await Promise.all(

@@ -31,6 +31,7 @@ export class VolumeChanges {
     return {
       removedFiles: (await this.ownAmong(changes.removedFiles)).concat(gone),
       writtenFiles: await this.ownAmong(changes.writtenFiles),
+      madeFolders: await this.ownAmong(changes.madeFolders),
       removedFolders: await this.ownAmong(changes.removedFolders),
       filledFolders: await this.ownAmong(changes.filledFolders),
     };
@@ -51,6 +52,7 @@ export class VolumeChanges {
     return {
       removedFiles: removed.gone.concat(removed.unknown, written.gone),
       writtenFiles: written.present.concat(written.unknown, removed.present),
+      madeFolders: changes.madeFolders,
       removedFolders: changes.removedFolders.filter(
         (_, position) => !folders || 'error' in folders[position]
       ),

@@ -24,8 +24,9 @@ class LateWalk {
     this.findFolder = index.folders.finder();
   }
 
-  batchOf(files: FileEntry[]): BatchColumns {
+  batchOf(files: FileEntry[], folders: string[] = []): BatchColumns {
     [this.folderNames, this.folderParents, this.marks] = [[], [], []];
+    folders.forEach(path => this.enter(path));
     const spans: number[] = [];
     const seen = files.filter(({ path }) => {
       const folder = this.enter(parentOf(path));
@@ -83,5 +84,13 @@ export function addFiles(index: FileIndex, files: FileEntry[]): Steps {
   return inRanges(files.length, FILES_PER_PAGE, (start, end) => {
     const batch = walk.batchOf(files.slice(start, end));
     if (batch.sizes.length + batch.folderNames.length > 0) index.addLater(batch);
+  });
+}
+
+export function addFolders(index: FileIndex, paths: string[]): Steps {
+  const walk = new LateWalk(index);
+  return inRanges(paths.length, FILES_PER_PAGE, (start, end) => {
+    const batch = walk.batchOf([], paths.slice(start, end));
+    if (batch.folderNames.length > 0) index.addLater(batch);
   });
 }

@@ -3,7 +3,7 @@ import { eachInSteps, filterInSteps, type Steps } from '@/services/platform/step
 import type { IndexChanges } from '@/services/storage/changes/changeFeed';
 import type { FileEntry } from '@/types/storage';
 
-import { addFiles } from './addFiles';
+import { addFiles, addFolders } from './addFiles';
 import type { FileIndex } from './fileIndex';
 import { findByPath, isSameVersion } from './findFiles';
 import { FILLED_MARK, NONE } from './folderTable';
@@ -32,6 +32,7 @@ export function* applyChanges(index: FileIndex, changes: IndexChanges): Steps {
     index.removeFile(ids.get(path) ?? NONE)
   );
   yield* writeFiles(index, writtenFiles);
+  yield* addFolders(index, changes.madeFolders);
   const findFolder = folders.finder();
   yield* eachInSteps(removedFolders, CHANGES_PER_STEP, path => {
     const folder = findFolder(path);

@@ -151,8 +151,11 @@ export class ShownScan implements ChangeListener {
     const hasChanged = Object.values(changes).some(({ length }) => length > 0);
     if (!snapshot || !(hasChanged || wasPrepared)) return false;
     await this.saved.withdraw();
+    const isInDoubt =
+      all.hasUnknownOutcome &&
+      (await this.changes.touchesAny(all.doubtfulFiles.map(({ path }) => path)));
     // Figures with no index behind them cannot follow a change.
-    if ((wasPrepared && all.hasUnknownOutcome) || (hasChanged && !index)) this.forget();
+    if ((wasPrepared && isInDoubt) || (hasChanged && !index)) this.forget();
     else if (index) {
       await runToEnd(applyChanges(index, changes), this.services.device);
       this.show(summaryOf(index, snapshot, this.usedBytesNow()), index);
