@@ -17,6 +17,8 @@ export const LIST_ICONS: Record<Category | Suggestion, TintedIcon> = {
   oldScreenshots: { icon: 'phone-portrait-outline', tone: 'blue' },
   oldChatBackups: { icon: 'save-outline', tone: 'purple' },
   unfinishedDownloads: { icon: 'hourglass-outline', tone: 'amber' },
+  oldCameraVideos: { icon: 'videocam-outline', tone: 'teal' },
+  oldCameraPhotos: { icon: 'image-outline', tone: 'teal' },
 };
 
 export const TOOL_ICONS = {
@@ -49,6 +51,7 @@ export const KIND_ICONS: Record<FileKind, TintedIcon> = {
 };
 
 export const FOLDER_ICON: TintedIcon = { icon: 'folder-outline', tone: 'amber' };
+export const MOVE_ICON: TintedIcon = { icon: 'swap-horizontal-outline', tone: 'teal' };
 export const LOCKED_ICON: TintedIcon = { icon: 'lock-closed-outline', tone: 'grey' };
 export const ALL_CLEAR_ICON: TintedIcon = { icon: 'checkmark-done-outline', tone: 'green' };
 export const PROTECTED_ICON: TintedIcon = { icon: 'shield-checkmark-outline', tone: 'teal' };

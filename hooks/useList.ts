@@ -48,6 +48,8 @@ export interface FileSelection {
   dismissNote(): void;
   /** Opens the Review sheet on this file or, without one, on all that is ticked. */
   review(file?: FileEntry): void;
+  /** Opens the Review sheet on Move. */
+  move(): void;
   restore(file?: FileEntry): void;
 }
 
@@ -127,6 +129,7 @@ export function useList(scope: ListScope, firstSort?: Sort): List {
               })
             : store
         ),
+      move: () => openReview(store, { action: 'move' }),
       restore: file => (file ? restore([file], subjectOf(scope)) : void restoreTicked(store)),
     },
   };

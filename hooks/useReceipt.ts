@@ -1,14 +1,18 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { stillInTrash } from '@/services/operations/history/stillInTrash';
+import { stillAtTheirPlaces } from '@/services/operations/plan/moveBack';
+import type { PlannedFile } from '@/services/operations/plan/plan';
 import type { CleanupJob } from '@/services/platform/records/schemas';
 import { runToEnd } from '@/services/platform/steps/steps';
 import { volumeHolding } from '@/services/platform/volumes';
 import type { FileEntry } from '@/types/storage';
 
 import { services } from './appServices';
+import { identityKeyOf } from './useIndexQuery';
+import { useIsLockHeld } from './useReview';
 import { useVolume } from './useVolume';
 
 export interface Receipt {
@@ -17,6 +21,8 @@ export interface Receipt {
   files: FileEntry[] | null | undefined;
   /** What the job trashed and is still there. Null when no scan can tell. */
   trashed: FileEntry[] | null | undefined;
+  /** What the job moved, less what is known to have left its new place. */
+  stillMoved: PlannedFile[] | undefined;
 }
 
 const LARGE = { gcTime: 0, structuralSharing: false } as const;
@@ -46,5 +52,13 @@ export function useReceipt(id: string): Receipt {
         ? runToEnd(stillInTrash(scan.index, job.expirySeconds), device)
         : null,
   });
-  return { job, files, trashed };
+  const isLockHeld = useIsLockHeld();
+  const { data: stillMoved } = useQuery({
+    ...LARGE,
+    placeholderData: keepPreviousData,
+    queryKey: ['stillMoved', identityKeyOf(files ?? undefined), isLockHeld, mounted.length],
+    queryFn:
+      job?.action === 'move' && files ? () => stillAtTheirPlaces(services, files) : skipToken,
+  });
+  return { job, files, trashed, stillMoved };
 }

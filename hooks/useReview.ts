@@ -2,7 +2,7 @@ import { create, useStore } from 'zustand';
 
 import { planTo, type Plan } from '@/services/operations/plan/plan';
 import type { OperationProgress, OperationResult } from '@/services/operations/runner/account';
-import { Review, type ReviewState } from '@/services/operations/selection/review';
+import { Review, type ReviewState, type Wanted } from '@/services/operations/selection/review';
 import type { Selection } from '@/services/operations/selection/selection';
 import type { FileEntry } from '@/types/storage';
 
@@ -40,18 +40,20 @@ services.access.state.subscribe(({ status }) => {
   if (status !== 'granted' && useSheet.getState().subject instanceof Review) closeSheet();
 });
 
-async function review(selection: Selection, origin?: OperationResult): Promise<void> {
+type Opening = Wanted & { origin?: OperationResult };
+
+async function review(selection: Selection, { origin, ...wanted }: Opening): Promise<void> {
   const { subject } = useSheet.getState();
-  const opened = await Review.of(selection, services);
+  const opened = await Review.of(selection, services, wanted);
   // A second tap, made while the plan was being worked out, must not open the sheet again.
   if (useSheet.getState().subject === subject) show(opened, opened && origin);
   else opened?.close();
 }
 
 /** Opens the Review sheet, the only way to a removal. */
-export function openReview(selection: Selection, origin?: OperationResult): void {
+export function openReview(selection: Selection, opening: Opening = {}): void {
   services.runner.task.reset();
-  review(selection, origin).catch((error: unknown) => useSheet.setState({ error }));
+  review(selection, opening).catch((error: unknown) => useSheet.setState({ error }));
 }
 
 export const showProgress = (): void => show('progress');
@@ -63,11 +65,15 @@ export function closeSheet(): void {
   show(next);
 }
 
-/** It loses nothing, so it needs no review. */
-export function restore(files: FileEntry[], subject: Plan['subject']): void {
-  if (files.length === 0 || services.lock.state.getState().isHeld) return;
+/** For a plan that takes an earlier one back. It loses nothing, so it needs no review. */
+export function undoWith(plan: Plan): void {
+  if (plan.files.length === 0 || services.lock.state.getState().isHeld) return;
   showProgress();
-  services.runner.confirm(planTo('restore', files, subject)).catch(closeSheet);
+  services.runner.confirm(plan).catch(closeSheet);
+}
+
+export function restore(files: FileEntry[], subject: Plan['subject']): void {
+  undoWith(planTo('restore', files, subject));
 }
 
 export function useHasUnreadResult(): boolean {
@@ -97,7 +103,9 @@ export function useOperation(): TaskControls<Review, OperationResult> {
         return services.runner.confirm(plan);
       })
       // Nothing was tried, so what was confirmed comes back for review, with the reason.
-      .catch(() => useSheet.getState().subject && review(confirmed.selection))
+      .catch(
+        () => useSheet.getState().subject && review(confirmed.selection, confirmed.state.getState())
+      )
   );
 }
 

@@ -58,5 +58,5 @@ export function reviewTrashed(result: OperationResult): void {
   const { placed, subject } = result;
   const volume = volumeHolding(services.volumes.mounted, placed[0].path);
   const index = volume ? services.toolsFor(volume).shown.state.getState().index : null;
-  openReview(selectionOf(placed, { index, subject }), result);
+  openReview(selectionOf(placed, { index, subject }), { origin: result });
 }

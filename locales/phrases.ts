@@ -45,7 +45,7 @@ export function formatAge(time: number, now: number): string {
 }
 
 /** Android names a card or a drive itself. */
-export function volumeNameOf({ isPrimary, label }: Volume): string {
+export function volumeNameOf({ isPrimary, label }: Pick<Volume, 'isPrimary' | 'label'>): string {
   return isPrimary ? t('common.internalStorage') : label;
 }
 

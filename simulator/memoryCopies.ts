@@ -29,6 +29,7 @@ export function copyCallsOn(
   const { tree } = phone;
 
   function requireCreatable(path: string): void {
+    if (tree.leadsThroughLink(path)) throw new DeviceError('LINKED');
     allowing('writing', nodeAt(tree, parentOf(path), 'folder'));
     requireFreeName(phone, path);
   }

@@ -21,6 +21,8 @@ export interface MemoryPhone {
   tree: MemoryTree;
   volumes: MemoryVolume[];
   cacheDirs: string[];
+  /** How long the demo takes over each piece of a copy, in place of its usual time. */
+  copyingMs?: number;
 }
 
 /** Stands for the time that storage takes over a batch or a chunk. */

@@ -11,7 +11,12 @@ export const SUGGESTIONS = [
   'oldChatBackups',
   'unfinishedDownloads',
 ] as const;
-export type Suggestion = (typeof SUGGESTIONS)[number];
+export type RemovalSuggestion = (typeof SUGGESTIONS)[number];
+
+/** Offered for moving to another volume, never for removal. */
+export const MOVE_SUGGESTIONS = ['oldCameraVideos', 'oldCameraPhotos'] as const;
+export const ALL_SUGGESTIONS = [...SUGGESTIONS, ...MOVE_SUGGESTIONS] as const;
+export type Suggestion = (typeof ALL_SUGGESTIONS)[number];
 
 export interface Volume {
   id: string;

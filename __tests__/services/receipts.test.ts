@@ -64,7 +64,7 @@ test('the lists keep to their budget, and the oldest give way', async () => {
   const many = Array(FILES_PER_RECEIPT + 1).fill(phone.find()[0]);
   for (const name of 'abcdef') {
     await phone.remove(name);
-    await phone.app.history.receipts.keep(jobsOf(phone)[0].id, many);
+    await phone.app.history.receipts.keep(jobsOf(phone)[0], many);
   }
   expect(jobsOf(phone).map(({ receipt }) => receipt)).toMatchObject([
     ...Array(5).fill({ fileCount: FILES_PER_RECEIPT, isWhole: false }),

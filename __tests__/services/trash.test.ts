@@ -1,4 +1,5 @@
 import { selectionOf } from '@/services/operations/selection/givenFiles';
+import { DeviceError } from '@/services/platform/device/errors';
 import { binOwnerAt } from '@/services/storage/categories/placeOf';
 
 import { DAY, MemoryPhone, scanned, travelTo } from '../support/phone';
@@ -87,6 +88,7 @@ test('it names what is at stake, and an untick never turns Trash into Delete', a
     backup: 1,
     synced: 1,
     own: 3,
+    apps: [],
   });
   ['DCIM/a.jpg', 'Backup/b.zip', 'Sync/c.pdf'].forEach(name => sheet.set(name, false));
   expect(await sheet.confirm()).toMatchObject({ action: 'trash', doneCount: 1 });
@@ -234,4 +236,17 @@ test('on Android 11, MediaStore hears of both names', async () => {
   const phone = await scanned({ 'a.jpg': 1 }, null, { apiLevel: 30 });
   await trash(phone, 'a.jpg');
   expect(phone.android.mediaStoreLog).toEqual(['a.jpg', `${PREFIX}a.jpg`].map(phone.at));
+});
+
+test('a file that another app deleted is not counted as trashed when the call breaks off', async () => {
+  const phone = await scanned({ 'a.jpg': 1 });
+  phone.onCall('renameFiles', 1, () => {
+    phone.tree.remove(phone.at('a.jpg'));
+    throw new DeviceError('IO');
+  });
+  expect(await trash(phone, 'a.jpg')).toMatchObject({
+    doneCount: 0,
+    alreadyGone: [phone.at('a.jpg')],
+  });
+  await expectAsFreshScan(phone);
 });

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { useSuggestionTotals } from '@/hooks/useFileList';
+import { useMoveSuggestions } from '@/hooks/useMove';
 import { useTextRoom } from '@/hooks/useTextRoom';
 import { useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
@@ -17,7 +18,8 @@ export function WorthALookRow(): ReactElement | null {
   const totals = useSuggestionTotals();
   const { isCramped } = useTextRoom();
   const { isReadOnly } = useVolume().volume;
-  if (!totals || totals.lists.length === 0) return null;
+  const movable = useMoveSuggestions();
+  if (!totals || totals.lists.length + movable.length === 0) return null;
   const { bytes, fileCount } = totals.overall;
   const pill = (
     <Button

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MOVE_ICON } from '@/components/icons';
 import { RestoreButton } from '@/components/trash/RestoreButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { SelectionBar } from '@/components/ui/SelectionBar';
 import { Text } from '@/components/ui/Text';
 import type { FileSelection } from '@/hooks/useList';
+import { useMoveTargets } from '@/hooks/useMove';
 import { useTrashedAmong } from '@/hooks/useTrash';
 import { useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
@@ -57,6 +59,7 @@ export function SelectionFooter({
 }): ReactElement {
   const t = useWords();
   const { list, files, note } = ticked;
+  const canMove = useMoveTargets().length > 0 && files.fileCount > 0;
   const counts = useTrashedAmong(files);
   // Only while all that is ticked lies in a trash.
   const trashed =
@@ -85,7 +88,17 @@ export function SelectionFooter({
           onAction={selection.review}
           onClear={selection.clear}
         >
-          {trashed && trashed.restorable > 0 && <RestoreButton onPress={selection.restore} />}
+          {trashed
+            ? trashed.restorable > 0 && <RestoreButton onPress={selection.restore} />
+            : canMove && (
+                <Button
+                  grow
+                  kind="soft"
+                  icon={MOVE_ICON.icon}
+                  title={t('move.action')}
+                  onPress={selection.move}
+                />
+              )}
         </SelectionBar>
       )}
     </>

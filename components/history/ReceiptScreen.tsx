@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 
+import { MoveBackButton } from '@/components/move/MoveBackButton';
 import { RestoreButton } from '@/components/trash/RestoreButton';
 import { Banner } from '@/components/ui/Banner';
 import { ButtonRow } from '@/components/ui/Button';
@@ -12,7 +13,7 @@ import { useReceipt } from '@/hooks/useReceipt';
 import { restore } from '@/hooks/useReview';
 import { usePathFormat, useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
-import { FILES_PER_RECEIPT } from '@/services/operations/history/receipts';
+import { receiptLimitOf } from '@/services/operations/history/receipts';
 
 import { cleanupWordsOf } from './entryWords';
 import { ReceiptRow } from './ReceiptRow';
@@ -22,7 +23,7 @@ export function ReceiptScreen({ jobId }: { jobId: string }): ReactElement {
   const t = useWords();
   const formatPath = usePathFormat();
   const { mounted } = useVolume();
-  const { job, files, trashed } = useReceipt(jobId);
+  const { job, files, trashed, stillMoved } = useReceipt(jobId);
   const trashedPaths = useMemo(
     () => trashed && new Set(trashed.map(({ path }) => path)),
     [trashed]
@@ -45,14 +46,22 @@ export function ReceiptScreen({ jobId }: { jobId: string }): ReactElement {
       )}
       below={files && <Footnote>{t('history.receipt.kept')}</Footnote>}
       footer={
-        trashed &&
-        trashed.length > 0 && (
-          <ButtonRow>
-            <RestoreButton
-              title={t('history.receipt.restore', { count: trashed.length })}
-              onPress={() => restore(trashed, job.subject)}
-            />
-          </ButtonRow>
+        stillMoved?.length ? (
+          <MoveBackButton
+            title={t('move.backAll', { count: stillMoved.length })}
+            moved={stillMoved}
+            subject={job.subject}
+          />
+        ) : (
+          trashed &&
+          trashed.length > 0 && (
+            <ButtonRow>
+              <RestoreButton
+                title={t('history.receipt.restore', { count: trashed.length })}
+                onPress={() => restore(trashed, job.subject)}
+              />
+            </ButtonRow>
+          )
         )
       }
     >
@@ -60,12 +69,13 @@ export function ReceiptScreen({ jobId }: { jobId: string }): ReactElement {
         <Row icon={icon} title={title} lines={lines} />
       </RowGroup>
       <Banner message={isTrash && trashed === null && t('history.receipt.needsScan')} />
+      {stillMoved?.length === 0 && <Footnote>{t('move.noneLeft')}</Footnote>}
       {isTrash && trashed?.length === 0 && <Footnote>{t('history.receipt.noneInTrash')}</Footnote>}
       <Banner
         message={
           files &&
           job.receipt?.isWhole === false &&
-          t('history.receipt.partial', { total: FILES_PER_RECEIPT })
+          t('history.receipt.partial', { total: receiptLimitOf(job) })
         }
       />
       {files === null && (

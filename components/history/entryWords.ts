@@ -1,15 +1,15 @@
 import { whyShredFailed, whyStopped } from '@/components/failureWords';
-import { LIST_ICONS } from '@/components/icons';
+import { LIST_ICONS, MOVE_ICON } from '@/components/icons';
 import { placeNameOf } from '@/components/review/placeNames';
 import type { TintedIcon } from '@/components/ui/Icon';
 import { formatBytes, formatDateTime, quoteName } from '@/locales/format';
 import { t } from '@/locales/i18n';
-import { joinFacts } from '@/locales/phrases';
+import { joinFacts, volumeNameOf } from '@/locales/phrases';
 import { isRunning } from '@/services/operations/history/history';
 import { parentOf } from '@/services/platform/device/paths';
 import type { CleanupJob, ShredJob } from '@/services/platform/records/schemas';
 import { flagsDamage, isUnfinished } from '@/services/tools/shred/shredHistory';
-import { CATEGORIES, SUGGESTIONS, type Volume } from '@/types/storage';
+import { ALL_SUGGESTIONS, CATEGORIES, type Volume } from '@/types/storage';
 
 export interface EntryWords {
   icon: TintedIcon;
@@ -34,6 +34,7 @@ const DONE_ICONS: Record<CleanupJob['action'], TintedIcon> = {
   delete: STATUS_ICONS.done,
   trash: LIST_ICONS.trash,
   restore: { icon: 'arrow-undo-outline', tone: 'blue' },
+  move: MOVE_ICON,
 };
 
 const SHOWN_STATUSES = {
@@ -76,7 +77,7 @@ export function cleanupTitleOf({ tool, subject }: CleanupJob): string {
   if (tool !== 'dashboard') return t(`shell.tools.${tool}`);
   if (subject === 'trash') return t('trash.title');
   const category = CATEGORIES.find(known => known === subject);
-  const suggestion = SUGGESTIONS.find(known => known === subject);
+  const suggestion = ALL_SUGGESTIONS.find(known => known === subject);
   if (category) return t(`category.names.${category}`);
   if (suggestion) return t(`suggestions.lists.${suggestion}.title`);
   return subject === 'folder' ? t('history.fromFolder') : t('history.fromLists');
@@ -118,6 +119,7 @@ export function cleanupWordsOf(
           size: formatBytes(folder.bytes),
         })
       ),
+      job.target ? t('move.movedTo', { volume: volumeNameOf(job.target) }) : null,
       stoppedBy && whyStopped(stoppedBy),
       alreadyGoneCount ? t('history.alreadyGone', { count: alreadyGoneCount }) : null,
       stayedCount > 0 && t('history.stayed', { count: stayedCount }),

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { whyStopped } from '@/components/failureWords';
+import { MoveBackButton } from '@/components/move/MoveBackButton';
 import { RestoreButton } from '@/components/trash/RestoreButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow } from '@/components/ui/Button';
@@ -91,6 +92,11 @@ export function ResultPage({ result }: { result: OperationResult }): ReactElemen
   ];
   if (failures.length > 0) figures.push([t('review.result.failed'), formatCount(failures.length)]);
   const isInTrash = action === 'trash' && placed.length > 0;
+  const isMoved = action === 'move' && placed.length > 0;
+  const thereCount = useMemo(
+    () => placed.filter(({ origin }) => origin?.wasThere).length,
+    [placed]
+  );
 
   return (
     <SheetPage
@@ -101,20 +107,24 @@ export function ResultPage({ result }: { result: OperationResult }): ReactElemen
       )}
       below={action === 'delete' && isGranted && <NextSteps />}
       overButtons={
-        isInTrash && (
-          <ButtonRow>
-            <RestoreButton
-              title={t('review.result.undo')}
-              onPress={() => restore(placed, result.subject)}
-            />
-            <Button
-              grow
-              kind="softDanger"
-              title={t('review.result.free', { size })}
-              disabled={!isGranted}
-              onPress={() => reviewTrashed(result)}
-            />
-          </ButtonRow>
+        isMoved ? (
+          <MoveBackButton title={t('move.back')} moved={placed} subject={result.subject} />
+        ) : (
+          isInTrash && (
+            <ButtonRow>
+              <RestoreButton
+                title={t('review.result.undo')}
+                onPress={() => restore(placed, result.subject)}
+              />
+              <Button
+                grow
+                kind="softDanger"
+                title={t('review.result.free', { size })}
+                disabled={!isGranted}
+                onPress={() => reviewTrashed(result)}
+              />
+            </ButtonRow>
+          )
         )
       }
       buttons={<Button grow title={t('review.result.done')} onPress={closeSheet} />}
@@ -131,6 +141,9 @@ export function ResultPage({ result }: { result: OperationResult }): ReactElemen
       />
       <Banner message={renamedCount > 0 && t('review.result.renamed', { count: renamedCount })} />
       {isInTrash && <Text>{t('review.result.notFreedYet', { count: placed.length })}</Text>}
+      {thereCount > 0 && <Text>{t('move.wereThere', { count: thereCount })}</Text>}
+      {(result.freedBytes > 0 || isMoved) &&
+        result.freeSpace.map(space => <FreeSpace key={space.volumeId} {...space} />)}
       {/* It would push the exceptions out of view. */}
       {placed.length > 0 && exceptions.length === 0 && (
         <PlacedFiles
@@ -138,8 +151,6 @@ export function ResultPage({ result }: { result: OperationResult }): ReactElemen
           files={placed}
         />
       )}
-      {result.freedBytes > 0 &&
-        result.freeSpace.map(space => <FreeSpace key={space.volumeId} {...space} />)}
     </SheetPage>
   );
 }

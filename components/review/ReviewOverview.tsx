@@ -42,9 +42,11 @@ export function Pictures({ files }: { files: FileEntry[] }): ReactElement | null
 export function Places({
   label,
   folders,
+  shownPathOf = path => path,
 }: {
   label: string;
   folders: FolderTotal[];
+  shownPathOf?(path: string): string;
 }): ReactElement | null {
   const t = useWords();
   const { mounted } = useVolume();
@@ -56,7 +58,7 @@ export function Places({
       {folders.slice(0, NAMED_PLACES).map(folder => {
         const kind = FILE_KINDS.find(known => known === folder.kind);
         const name = placeNameOf(folder, mounted);
-        const path = shortenFolderPath(formatPath(folder.path));
+        const path = shortenFolderPath(formatPath(shownPathOf(folder.path)));
         return (
           <Row
             key={folder.path}

@@ -1,10 +1,12 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
+import { MoveOutlook } from '@/components/move/MoveOutlook';
 import { ProtectionProblem } from '@/components/protection/ProtectionProblem';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
 import { Figures } from '@/components/ui/Figures';
+import { useFreeAfterMove } from '@/hooks/useMove';
 import { useProtection } from '@/hooks/useProtection';
 import { closeSheet, useHasUnreadResult, useIsLockHeld, useReviewState } from '@/hooks/useReview';
 import { useWords } from '@/hooks/useWords';
@@ -50,7 +52,10 @@ export function ReviewPage({ review, error, onConfirm }: Props): ReactElement {
   const chosen = chosenPlanOf(state);
   const count = itemCountOf(chosen);
   const overview = action === 'delete' ? ways.overview : ways.untrashedOverview;
-  const isHeldBack = isLockHeld || problem === 'unreadable' || isConfirming || count === 0;
+  const freeAfterMove = useFreeAfterMove(state);
+  const lacksRoom = action === 'move' && (freeAfterMove === null || freeAfterMove < 0);
+  const isHeldBack =
+    isLockHeld || lacksRoom || problem === 'unreadable' || isConfirming || count === 0;
 
   return (
     <SheetPage
@@ -89,10 +94,11 @@ export function ReviewPage({ review, error, onConfirm }: Props): ReactElement {
       <ProtectionProblem />
       <Banner kind="error" message={error ?? (isLockHeld && reasonAlone('BUSY'))} />
       <Banner kind="success" message={hasUnreadResult && t('review.resultWaits')} />
+      {chosen.target && <MoveOutlook state={state} target={chosen.target} />}
       {offered.files.length >= LEAST_FILES_SUMMED_UP && (
         <>
           <Pictures files={chosen.files} />
-          <Places label={t('review.from')} folders={overview.folders} />
+          {action !== 'move' && <Places label={t('review.from')} folders={overview.folders} />}
           <Section label={t('review.each')} />
         </>
       )}

@@ -19,11 +19,17 @@ import { Sheet } from './Sheet';
 
 /** The pictures and places of a result, which opens on its progress and cannot grow later. */
 const SUMMARY_ROWS = 1;
+/** A move's way, its free space and where it goes. */
+const MOVE_ROWS = 2;
 
 function rowCountOf(subject: NonNullable<SheetSubject>): number {
   if (subject === 'progress') return SUMMARY_ROWS;
   if (subject instanceof Review)
-    return itemCountOf(subject.offered) + (subject.offered.stayingFolders?.length ?? 0);
+    return (
+      itemCountOf(subject.offered) +
+      (subject.offered.stayingFolders?.length ?? 0) +
+      (subject.moveTargets.length > 0 ? MOVE_ROWS : 0)
+    );
   return (
     SUMMARY_ROWS +
     subject.failures.length +

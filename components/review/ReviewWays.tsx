@@ -1,39 +1,71 @@
-import type { ReactElement } from 'react';
+import type { TFunction } from 'i18next';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { CheckRow } from '@/components/ui/CheckRow';
+import type { ChoiceProps } from '@/components/ui/Choice';
 import { RadioRows } from '@/components/ui/RadioRows';
 import { useReviewState } from '@/hooks/useReview';
 import { useTextRoom } from '@/hooks/useTextRoom';
 import { usePathFormat } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
 import { formatBytes } from '@/locales/format';
-import { joinSentences } from '@/locales/phrases';
-import type { Review } from '@/services/operations/selection/review';
+import { joinFacts, joinSentences, volumeNameOf } from '@/locales/phrases';
+import type { Stakes } from '@/services/operations/plan/stakes';
+import type { Review, ReviewChoices, Wanted } from '@/services/operations/selection/review';
 
 const NAMED_FOLDERS = 3;
 const STAKES = ['camera', 'backup', 'synced'] as const;
+
+type Options = ChoiceProps<Wanted>['options'];
+
+function warningsOf(
+  t: TFunction,
+  action: ReviewChoices['action'],
+  stakes: Stakes | null
+): string[] {
+  if (!stakes) return [];
+  const { apps, synced } = stakes;
+  if (action === 'move') {
+    return [
+      apps.length === 1 && t('move.appMisses', { app: apps[0] }),
+      apps.length > 1 && t('move.appsMiss', { apps: joinFacts(apps) }),
+      synced > 0 && t('move.unsynced', { count: synced }),
+    ].filter(warning => warning !== false);
+  }
+  // To a sync app, a file that goes to the trash has gone too.
+  return STAKES.filter(stake => stakes[stake] && (action === 'delete' || stake === 'synced')).map(
+    stake => t(`review.stakes.${stake}`, { count: stakes[stake] })
+  );
+}
 
 /** The choice of action, and what the chosen one puts at stake. */
 export function ReviewWays({ review }: { review: Review }): ReactElement {
   const t = useWords();
   const formatPath = usePathFormat();
-  const { action, ways, takesEmptiedFolders } = useReviewState(review);
+  const { action, target, ways, takesEmptiedFolders } = useReviewState(review);
   const { stakes, emptiedFolders, overview } = ways;
-  // To a sync app, a file that goes to the trash has gone too.
-  const warnings = STAKES.filter(
-    stake => stakes?.[stake] && (action === 'delete' || stake === 'synced')
-  ).map(stake => t(`review.stakes.${stake}`, { count: stakes?.[stake] ?? 0 }));
-  const options = [
-    { value: 'trash', title: t('review.ways.trash'), note: t('review.ways.trashNote') },
+  const warnings = warningsOf(t, action, stakes);
+  const removals: Options = [
+    { value: { action: 'trash' }, title: t('review.ways.trash'), note: t('review.ways.trashNote') },
     {
-      value: 'delete',
+      value: { action: 'delete' },
       title: t('review.ways.delete'),
       note: t('review.ways.deleteNote', { size: formatBytes(overview.bytes) }),
       tone: 'red',
     },
-  ] as const;
+  ];
+  const moves: Options = review.moveTargets.map(volume => ({
+    value: { action: 'move', target: volume },
+    title: t('move.way', { volume: volumeNameOf(volume) }),
+    note: t('move.wayNote', { size: formatBytes(ways.untrashedOverview.bytes) }),
+  }));
+  const [hasOpenedOnMove] = useState(action === 'move');
+  const options = hasOpenedOnMove ? [...moves, ...removals] : [...removals, ...moves];
+  const chosen = options.find(
+    ({ value }) => value.action === action && (action !== 'move' || value.target === target)
+  );
   const trashedCount = overview.fileCount - ways.untrashedOverview.fileCount;
   const isGrave = action === 'delete' && warnings.length > 0;
   // On a short screen, Confirm can be tapped while what lies under the ways is out of view.
@@ -57,8 +89,8 @@ export function ReviewWays({ review }: { review: Review }): ReactElement {
         <RadioRows
           label={t('review.ways.label')}
           options={options}
-          value={action}
-          onChange={chosen => review.choose({ action: chosen })}
+          value={chosen?.value ?? {}}
+          onChange={way => review.choose(way)}
         />
       )}
       {!warnsFirst && warning}

@@ -4,7 +4,7 @@ import { FileListScreen } from '@/components/files/FileListScreen';
 import { LIST_ICONS } from '@/components/icons';
 import { Footnote } from '@/components/ui/Card';
 import { useWords } from '@/hooks/useWords';
-import type { Suggestion } from '@/types/storage';
+import { MOVE_SUGGESTIONS, type Suggestion } from '@/types/storage';
 
 interface Props {
   suggestion: Suggestion;
@@ -20,8 +20,11 @@ export function SuggestionScreen({ suggestion, fromCamera }: Props): ReactElemen
     t(`suggestions.lists.${suggestion}.rule`),
     ...(suggestion === 'oldChatBackups' ? [t('suggestions.notNewest')] : []),
   ];
+  const isForMoving = MOVE_SUGGESTIONS.some(id => id === suggestion);
   const advice = t(
-    fromCamera ? 'suggestions.camera.advice' : `suggestions.lists.${suggestion}.advice`
+    fromCamera && !isForMoving
+      ? 'suggestions.camera.advice'
+      : `suggestions.lists.${suggestion}.advice`
   );
   return (
     <FileListScreen

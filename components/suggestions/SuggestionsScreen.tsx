@@ -8,6 +8,7 @@ import { Footnote, Section } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useSuggestionTotals } from '@/hooks/useFileList';
+import { useMoveSuggestions } from '@/hooks/useMove';
 import { useWords } from '@/hooks/useWords';
 import { formatBytes } from '@/locales/format';
 import { joinSentences } from '@/locales/phrases';
@@ -25,13 +26,14 @@ function sumInWords(t: TFunction, { overall, repeatedBytes }: SuggestionTotals):
 export function SuggestionsScreen(): ReactElement {
   const t = useWords();
   const totals = useSuggestionTotals();
+  const movable = useMoveSuggestions();
   const ordinary = totals?.lists.filter(({ fromCamera }) => !fromCamera) ?? [];
   const cameras = totals?.lists.filter(({ fromCamera }) => fromCamera) ?? [];
   return (
     <Screen title={t('suggestions.title')} action={<RescanButton />}>
       <ScanStatus />
       <ReadOnlyNote />
-      {totals?.lists.length === 0 && (
+      {totals?.lists.length === 0 && movable.length === 0 && (
         <EmptyState
           icon={ALL_CLEAR_ICON}
           title={t('suggestions.emptyTitle')}
@@ -44,6 +46,12 @@ export function SuggestionsScreen(): ReactElement {
           <Footnote>{sumInWords(t, totals)}</Footnote>
           <Footnote>{t('suggestions.leftOut')}</Footnote>
         </>
+      )}
+      {movable.length > 0 && (
+        <Section label={t('move.suggested')}>
+          <SuggestionRows lists={movable} />
+          <Footnote>{t('move.suggestedNote')}</Footnote>
+        </Section>
       )}
       {cameras.length > 0 && (
         <Section label={t('suggestions.camera.title')}>

@@ -7,9 +7,11 @@ import { useWords } from '@/hooks/useWords';
 
 export function RestoreButton({
   title,
+  disabled,
   onPress,
 }: {
   title?: string;
+  disabled?: boolean;
   onPress(): void;
 }): ReactElement {
   const t = useWords();
@@ -21,7 +23,7 @@ export function RestoreButton({
       kind="soft"
       icon="arrow-undo-outline"
       title={title ?? t('trash.restore')}
-      disabled={isLockHeld || !isGranted}
+      disabled={disabled || isLockHeld || !isGranted}
       onPress={onPress}
     />
   );

@@ -8,6 +8,7 @@ import { showProgress, useOperationProgress } from '@/hooks/useReview';
 import { useShredProgress } from '@/hooks/useShredder';
 import { useWords } from '@/hooks/useWords';
 import { formatPercent } from '@/locales/format';
+import { shareDoneOf } from '@/services/operations/runner/account';
 import { space } from '@/theme/layout';
 
 import { Banner } from './Banner';
@@ -52,7 +53,7 @@ export function ActivityStrip(): ReactElement | null {
         <JobRow
           title={t(`review.running.${cleanup.action}`)}
           value={t('common.progress', { done: cleanup.done, total: cleanup.total })}
-          share={cleanup.done / cleanup.total}
+          share={shareDoneOf(cleanup)}
           onPress={showProgress}
         />
       )}

@@ -42,11 +42,13 @@ export const history = {
     delete: '{{size}} freed',
     trash: '{{size}} moved to the trash',
     restore: '{{size}} restored',
+    move: '{{size}} moved',
   },
   sizesAtLeast: {
     delete: 'at least {{size}} freed',
     trash: 'at least {{size}} moved to the trash',
     restore: 'at least {{size}} restored',
+    move: 'at least {{size}} moved',
   },
   alreadyGone_one: '{{count, number}} was already gone',
   alreadyGone_other: '{{count, number}} were already gone',

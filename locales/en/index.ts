@@ -9,6 +9,7 @@ import { files } from './files';
 import { filters } from './filters';
 import { heatmap } from './heatmap';
 import { history } from './history';
+import { move } from './move';
 import { notices } from './notices';
 import { protection } from './protection';
 import { reasons } from './reasons';
@@ -32,6 +33,7 @@ export const en = {
   filters,
   heatmap,
   history,
+  move,
   notices,
   protection,
   reasons,

@@ -38,6 +38,16 @@ export const reasons = {
     'The storage stopped answering, so it is not known what became of some files. Scan again',
   ALREADY_IN_TRASH: 'It is in a trash already',
   NOT_IN_TRASH: "It is not in Android's trash",
+  DOES_NOT_FIT: 'There is not enough free space there, so nothing was moved',
+  TARGET_FULL: 'There is no room left where it was to go',
+  TARGET_PROTECTED: 'It would go into a folder that you protected',
+  ALREADY_THERE: 'It is on that storage already',
+  NAME_NOT_ALLOWED:
+    'Names there cannot hold any of " * : < > ? \\ |. Rename the file or its folder',
+  COPY_DIFFERS:
+    'Its copy did not read back the same, so it stays. The card or drive may be failing',
+  TIME_NOT_KEPT: 'Its copy would not keep its date, so it stays',
+  ONLY_COPIED: 'It was copied, but could not be deleted here, so it is in both places',
   BUSY: 'Another removal is still running. Try again when it ends',
   NO_STORAGE: 'Android reports no storage right now',
   SCAN_INCOMPLETE: 'The scan stopped at its limit, so no folder can be proved empty',

@@ -58,6 +58,7 @@ export const review = {
     delete: 'Removing',
     trash: 'Moving to the trash',
     restore: 'Restoring',
+    move: 'Moving',
   },
   result: {
     stopped: 'Stopped',
@@ -80,6 +81,12 @@ export const review = {
       some: 'Some were not restored',
       none: 'Nothing was restored',
       count: 'Restored',
+    },
+    move: {
+      all: 'All moved',
+      some: 'Some were not moved',
+      none: 'Nothing was moved',
+      count: 'Moved',
     },
     freeBefore: 'Free before',
     freeNow: 'Free now',

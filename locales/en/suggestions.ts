@@ -59,5 +59,15 @@ export const suggestions = {
       rule: 'Unfinished',
       advice: 'A download cannot go on once its file is deleted.',
     },
+    oldCameraVideos: {
+      title: 'Old camera videos',
+      rule: 'Videos',
+      advice: 'Tick some or all, then tap Move. Each keeps its folder, name and date.',
+    },
+    oldCameraPhotos: {
+      title: 'Old camera photos',
+      rule: 'Photos',
+      advice: 'Tick some or all, then tap Move. Each keeps its folder, name and date.',
+    },
   },
 } as const;

@@ -27,22 +27,23 @@ const NEW_VIDEO_EVERY_MS = 20_000;
 /** A real folder where one is bound. Else the sample phone, which tests reach as `window.samplePhone`. */
 function storageFor(
   apiLevel: number | undefined,
-  keepsFilling: boolean
+  query: URLSearchParams
 ): { disk: Disk; clearCaches(): void } {
   const disk = boundHostDisk();
   if (disk) return { disk, clearCaches: () => {} };
   const phone = createSamplePhone(apiLevel);
   Reflect.set(window, 'samplePhone', phone);
-  if (keepsFilling) setInterval(() => receiveSampleVideo(phone), NEW_VIDEO_EVERY_MS);
+  phone.volumes[1].isFat32 = query.has('fat32');
+  if (query.has('filling')) setInterval(() => receiveSampleVideo(phone), NEW_VIDEO_EVERY_MS);
   return { disk: createSampleDisk(phone, nextTask), clearCaches: () => clearSampleCaches(phone) };
 }
 
-/** A simulated Android. `?api=29` picks its version, and `?filling` lets the sample phone grow. */
+/** A simulated Android. docs/testing.md lists the query strings that change it. */
 export function connectDevice(): Device {
   keepCoveredScreensLaidOut();
   const query = new URLSearchParams(location.search);
   const apiLevel = Number(query.get('api')) || undefined;
-  const { disk, clearCaches } = storageFor(apiLevel, query.has('filling'));
+  const { disk, clearCaches } = storageFor(apiLevel, query);
   return createDevice({
     ...simulateAndroid({
       disk,

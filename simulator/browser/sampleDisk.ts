@@ -23,7 +23,11 @@ function drawLandscape(path: string): string {
 /** The sample phone, at about a real phone's pace. */
 export function createSampleDisk(phone: MemoryPhone, pause: () => Promise<void>): Disk {
   const disk = createMemoryDisk(phone, work =>
-    work === 'hashing' ? pause() : new Promise(resolve => setTimeout(resolve, LATENCY_MS[work]))
+    work === 'hashing'
+      ? pause()
+      : new Promise(resolve =>
+          setTimeout(resolve, (work === 'copying' && phone.copyingMs) || LATENCY_MS[work])
+        )
   );
   return { ...disk, thumbnailUri: async path => drawLandscape(path) };
 }

@@ -13,7 +13,8 @@ import type { Execution, Outcome } from './executor';
 export async function checkedCall(
   { services, changes }: Execution,
   files: FileEntry[],
-  call: () => Promise<Outcome[]>
+  call: () => Promise<Outcome[]>,
+  newPathOf?: (file: FileEntry) => string
 ): Promise<Outcome[]> {
   const { device, errorLog, volumes } = services;
   let failure: Outcome = '';
@@ -43,6 +44,9 @@ export async function checkedCall(
   const gone = new Set(
     claims.includes('OUTCOME_UNKNOWN') ? (await lookUp(services, found.gone)).gone : []
   );
+  // A file that is gone and has not arrived was taken by something else.
+  const arrivals = newPathOf ? [...gone].map(file => ({ file, path: newPathOf(file) })) : [];
+  const vanished = new Set((await inspectAll(device, arrivals)).gone.map(({ file }) => file));
   // Storage that is in reach and cannot be looked at is failing, so its word counts for nothing.
   const isInReach = found.unknown.length > 0 ? await reachNow(services) : () => true;
   const unseen = new Set(found.unknown.filter(({ path }) => isInReach(path)));
@@ -52,7 +56,8 @@ export async function checkedCall(
     const claim = unseen.has(file) ? 'OUTCOME_UNKNOWN' : answer;
     const now = present.get(file.path);
     if (claim === 'OUTCOME_UNKNOWN') {
-      if (gone.has(file)) return '';
+      if (vanished.has(file)) changes.doubtfulFiles.push(file);
+      if (gone.has(file)) return vanished.has(file) ? 'NOT_FOUND' : '';
       changes.hasUnknownOutcome ||= !now;
     }
     const isDoubtful =

@@ -1,9 +1,10 @@
-import type { Plan, PlannedFile } from '@/services/operations/plan/plan';
+import type { MoveOrigin, Plan, PlannedFile } from '@/services/operations/plan/plan';
 import type { ReasonCode } from '@/services/platform/errors/reasons';
 import type { StorageChanges } from '@/services/storage/changes/changeFeed';
 import type { StorageServices } from '@/services/storage/storage';
 import type { FileEntry } from '@/types/storage';
 
+import type { UnfinishedCopies } from './move/unfinishedCopies';
 import type { MovedAside } from './movedAside';
 
 /** Why an item stays as it is, or '' when the action was done to it. */
@@ -14,6 +15,8 @@ export interface PlacedFile extends FileEntry {
   from: string;
   /** The name that it was to have was taken. */
   hasOtherName: boolean;
+  /** Set by a move. */
+  origin?: MoveOrigin;
 }
 
 /** One plan on its way. */
@@ -21,17 +24,23 @@ export interface Job {
   plan: Plan;
   /** Once the engine is told to cancel this, no further file is touched. */
   id: string;
+  throwIfStopped(): void;
   changes: StorageChanges;
   /** The executor adds each file that it has given a new place. */
   placed: PlacedFile[];
   /** For the names of what it trashes. */
   expirySeconds: number;
+  /** For an executor that takes long over one file: this many of its bytes are done. */
+  onBytes(file: FileEntry, bytes: number): void;
 }
 
 /** What the guard gives an executor. */
 export interface Execution extends Job {
   services: StorageServices;
   movedAside: MovedAside;
+  unfinishedCopies: UnfinishedCopies;
+  /** By volume, the size from which it has refused files. */
+  refusedSizes: Map<string, number>;
   /** For a check right before a step that follows a long one. */
   requireAllowed(path: string): Promise<void>;
 }
@@ -54,6 +63,10 @@ export interface Executor extends Pace {
   targetOf?(file: PlannedFile): string;
   /** The outcomes of the first few, at least one. It throws when nothing more can be done to any file. */
   run(files: PlannedFile[]): Promise<Outcome[]>;
+  /** For each of the plan's folders. If it throws, the folder stays. */
+  beforeRemoving?(folder: string): Promise<void>;
+  /** After the last item, however the job ends. It never throws. */
+  finish?(): Promise<void>;
 }
 
 /** For one system call a file. Through FUSE each call mostly waits, so several run at once. */

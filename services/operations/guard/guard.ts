@@ -11,6 +11,8 @@ import type { StorageServices } from '@/services/storage/storage';
 import { deleteExecutor } from './deleteExecutor';
 import type { Execution, Executor, Job, Outcome, Pace } from './executor';
 import { tellMediaStore } from './mediaStore';
+import { moveExecutor } from './move/moveExecutor';
+import { UnfinishedCopies } from './move/unfinishedCopies';
 import { MovedAside } from './movedAside';
 import { isUnchanged } from './recheck';
 import type { ShredTarget } from './shreddedFile';
@@ -20,28 +22,35 @@ const EXECUTORS: Record<Plan['action'], (execution: Execution) => Executor> = {
   delete: deleteExecutor,
   trash: trashExecutor,
   restore: restoreExecutor,
+  move: moveExecutor,
 };
 
-export interface GuardedExecutor extends Pace {
+export interface GuardedExecutor extends Pace, Pick<Executor, 'beforeRemoving' | 'finish'> {
   /** Undefined for a file that there was no time for. It is to be passed again. */
   run(files: PlannedFile[]): Promise<(Outcome | undefined)[]>;
 }
 
 /**
  * Decides what may go, at the moment it goes and whoever offered it. Only this folder may call the
- * engine to unlink, rename or open for writing; ESLint holds that rule.
+ * engine to change storage; ESLint holds that rule.
  */
 export class Guard {
   private readonly movedAside: MovedAside;
+  private readonly unfinishedCopies: UnfinishedCopies;
+  private readonly refusedSizes = new Map<string, number>();
 
   constructor(private readonly services: StorageServices) {
     this.movedAside = new MovedAside(services);
+    this.unfinishedCopies = new UnfinishedCopies(services);
   }
 
   /** Puts right what an operation left half done: that which it noted, and that which this scan found. */
   async tidyUp(index?: FileIndex): Promise<void> {
     await this.movedAside.restoreNoted();
-    if (index) await this.movedAside.restoreFoundIn(index);
+    await this.unfinishedCopies.clearNoted();
+    if (!index) return;
+    await this.movedAside.restoreFoundIn(index);
+    await this.unfinishedCopies.clearFoundIn(index);
   }
 
   /** Throws for a path at which nothing may be removed or overwritten. */
@@ -58,11 +67,13 @@ export class Guard {
 
   /** The executor of the plan's action, behind a check of each file's place and its target. */
   executorFor(job: Job): GuardedExecutor {
-    const { services, movedAside } = this;
+    const { services, movedAside, unfinishedCopies, refusedSizes } = this;
     const { targetOf, refusalFor, ignoresProtection, run, ...pace } = EXECUTORS[job.plan.action]({
       ...job,
       services,
       movedAside,
+      unfinishedCopies,
+      refusedSizes,
       requireAllowed: path => this.requireAllowed(path),
     });
     return {
@@ -72,9 +83,14 @@ export class Guard {
         const all = await this.refusalsFor(paths, ignoresProtection).catch((error: unknown) =>
           Array<Outcome>(paths.length).fill(services.errorLog.reasonCodeOf(error))
         );
-        const refusals = files.map(
-          (file, position) => all[position] || all[files.length + position] || refusalFor?.(file)
-        );
+        const refusals = files.map((file, position) => {
+          const atTarget = all[files.length + position];
+          return (
+            all[position] ||
+            (atTarget === 'PROTECTED' ? 'TARGET_PROTECTED' : atTarget) ||
+            refusalFor?.(file)
+          );
+        });
         const allowed = files.filter((_, position) => !refusals[position]);
         const outcomes = allowed.length > 0 ? await run(allowed) : [];
         let next = 0;

@@ -65,9 +65,10 @@ export class MovedAside {
       await remove({ ...file, path: note.aside });
       changes.removedFiles.push({ path: note.aside });
     } catch (error) {
-      isSettled =
-        (await renameBack(device, note, changes)) && (await reachNow(this.services))(note.path);
-      throw error;
+      const isBack = await renameBack(device, note, changes);
+      isSettled = isBack && (await reachNow(this.services))(note.path);
+      // Its own path is empty now, which must not pass for a removal.
+      throw isBack || error instanceof Refusal ? error : new Refusal('STILL_THERE');
     } finally {
       this.inUse.delete(name);
       if (isSettled) await records.remove([PREFIX + id]);

@@ -5,6 +5,7 @@ const RANDOM_DIGITS = 4;
 const SHORT_STEM_CHARACTERS = 50;
 const STEM_AND_EXTENSION = /^([^]+?)(\.\w{1,10})?$/;
 const ASIDE = /^([^]*) \(checking ([\da-f]{4})[\da-f]{4}\)(\.\w{1,10})?$/;
+const UNFINISHED = /^(\.[^]+\.unfinished-copy-[\da-f]{16})([\da-f]{4})$/;
 
 /** In every name from `asideNameOf`. */
 export const ASIDE_MARK = ' (checking ';
@@ -32,4 +33,18 @@ export function shortAsideNameOf(name: string, randomHex: string): string {
 export function nameBeforeAside(aside: string): string | null {
   const [, stem, random, extension = ''] = ASIDE.exec(aside) ?? [];
   return stem && asideNameOf(stem + extension, random) === aside ? stem + extension : null;
+}
+
+/** In every name from `unfinishedNameOf`. */
+export const UNFINISHED_MARK = '.unfinished-copy-';
+
+/** Hidden, so that no gallery shows half a picture. A card that cannot hold the name refuses this one too. */
+export function unfinishedNameOf(name: string, randomHex: string): string {
+  const start = `.${Array.from(name).slice(0, SHORT_STEM_CHARACTERS).join('')}${UNFINISHED_MARK}${randomHex}`;
+  return start + checkNumberOf(start);
+}
+
+export function isUnfinishedName(name: string): boolean {
+  const [, start, checkNumber] = UNFINISHED.exec(name) ?? [];
+  return start !== undefined && checkNumberOf(start) === checkNumber;
 }

@@ -1,3 +1,4 @@
+import { FreeNames } from '@/services/operations/plan/freeName';
 import { canBeRestored, trashableTestOn } from '@/services/operations/plan/trashed';
 import { nameOf, withName } from '@/services/platform/device/paths';
 import { originalNameOf, trashPrefixOf } from '@/services/storage/categories/visibility';
@@ -5,7 +6,6 @@ import type { FileEntry } from '@/types/storage';
 
 import { checkedCall } from './checkedCall';
 import { IN_BATCHES, type Execution, type Executor, type Outcome } from './executor';
-import { MOST_NAMES_TRIED, numberedName } from './freeName';
 import { tellMediaStore } from './mediaStore';
 import { renameIfUnchanged } from './recheck';
 
@@ -20,8 +20,11 @@ async function renameAll(
   const { id, changes } = execution;
   const { device } = execution.services;
   const names = files.map(newNameOf);
-  const outcomes = await checkedCall(execution, files, () =>
-    renameIfUnchanged(device, id, files, names)
+  const outcomes = await checkedCall(
+    execution,
+    files,
+    () => renameIfUnchanged(device, id, files, names),
+    file => withName(file.path, newNameOf(file))
   );
   const touched: FileEntry[] = [];
   outcomes.forEach((outcome, position) => {
@@ -60,26 +63,23 @@ export function trashExecutor(execution: Execution): Executor {
 
 export function restoreExecutor(execution: Execution): Executor {
   const realNameOf = ({ path }: FileEntry): string => originalNameOf(nameOf(path));
+  const targetOf = (file: FileEntry): string => withName(file.path, realNameOf(file));
+  const freeNames = new FreeNames(execution.services.device, execution.plan, targetOf);
 
   /** Left in the trash, it would be deleted in time. */
   async function restoreBeside(file: FileEntry): Promise<Outcome> {
-    for (let number = 1; number < MOST_NAMES_TRIED; number++) {
-      const [outcome] = await renameAll(
-        execution,
-        [file],
-        () => numberedName(realNameOf(file), number),
-        true
-      );
-      if (outcome !== 'NAME_TAKEN') return outcome;
-    }
-    return 'NAME_TAKEN';
+    const outcome = await freeNames.tryFor(targetOf(file), async name => {
+      const [tried] = await renameAll(execution, [file], () => name, true);
+      return tried === 'NAME_TAKEN' ? null : tried;
+    });
+    return outcome ?? 'NAME_TAKEN';
   }
 
   return {
     ...IN_BATCHES,
     ignoresProtection: true,
     refusalFor: file => (canBeRestored(file) ? '' : 'NOT_IN_TRASH'),
-    targetOf: file => withName(file.path, realNameOf(file)),
+    targetOf,
     async run(files) {
       const outcomes = await renameAll(execution, files, realNameOf);
       for (

@@ -19,6 +19,7 @@ export interface OpenEntry {
 }
 
 const CHECKPOINT_MS = 1000;
+const LISTING_MS_PER_FILE = 2;
 const RECORDED_FOLDERS = 3;
 const RECORDED_FAILURES = 5;
 
@@ -58,7 +59,7 @@ export class OperationHistory {
   }
 
   async begin(
-    { action, tool, subject = null }: Plan,
+    { action, tool, subject = null, target }: Plan,
     { result, doneByFolder, doneFiles }: Account
   ): Promise<OpenEntry> {
     const { jobs, receipts } = this;
@@ -72,16 +73,18 @@ export class OperationHistory {
       action,
       tool,
       subject,
+      ...(target && { target: { label: target.label, isPrimary: target.isPrimary } }),
       expirySeconds: action === 'trash' ? expirySeconds : null,
-      receipt: null,
     };
     let recordedAt = 0;
+    let listedAt = 0;
     async function record(status: CleanupJob['status']): Promise<void> {
       recordedAt = Date.now();
       const { itemCount, doneCount, doneBytes, freedBytes, failures, alreadyGone, stoppedBy } =
         result;
       await jobs.put({
         ...started,
+        receipt: jobs.items.find(({ id }) => id === started.id)?.receipt ?? null,
         status,
         itemCount,
         doneCount,
@@ -101,12 +104,21 @@ export class OperationHistory {
     return {
       expirySeconds,
       async checkpoint() {
-        if (Math.abs(Date.now() - recordedAt) >= CHECKPOINT_MS) await record('running');
+        if (Math.abs(Date.now() - recordedAt) < CHECKPOINT_MS) return;
+        await record('running');
+        // A move can take an hour. The longer its list, the less often that is written.
+        if (
+          action !== 'move' ||
+          Math.abs(Date.now() - listedAt) < result.placed.length * LISTING_MS_PER_FILE
+        )
+          return;
+        listedAt = Date.now();
+        await receipts.keep(started, result.placed, false);
       },
       async finish() {
         await record(statusOf(result));
         await jobs.trim();
-        void receipts.keep(started.id, action === 'delete' ? doneFiles : result.placed);
+        void receipts.keep(started, action === 'delete' ? doneFiles : result.placed);
       },
     };
   }

@@ -1,57 +1,25 @@
+import type { PlannedFile } from '@/services/operations/plan/plan';
 import type { Device } from '@/services/platform/device/gateway';
-import {
-  readBundle,
-  removeOtherBundles,
-  writeBundle,
-  type BundleContent,
-} from '@/services/platform/records/bundles';
+import { readBundle, removeOtherBundles, writeBundle } from '@/services/platform/records/bundles';
 import type { Collection } from '@/services/platform/records/collection';
 import type { CleanupJob } from '@/services/platform/records/schemas';
 import { SerialQueue } from '@/services/platform/steps/serialQueue';
-import {
-  filterInSteps,
-  inRanges,
-  mapInSteps,
-  runToEnd,
-  type Steps,
-} from '@/services/platform/steps/steps';
+import { filterInSteps, runToEnd } from '@/services/platform/steps/steps';
 import { TRASH_DAYS } from '@/services/storage/categories/visibility';
-import type { FileEntry } from '@/types/storage';
+
+import { decodeReceipt, encodeReceipt } from './receiptFormat';
 
 export const FILES_PER_RECEIPT = 20_000;
-/** About 10 MB. */
+/** About 10 MB. Moves have as many again, since only their receipts know the way back. */
 const FILES_IN_ALL = 100_000;
 const KEPT_MS = TRASH_DAYS * 86_400_000;
 const PREFIX = 'receipt-';
 const FILES_PER_STEP = 1000;
 
-/** Each path starts with a slash and holds no two in a row, so one more separates them. */
-function* encode(files: FileEntry[]): Steps<BundleContent> {
-  const numbers = new Float64Array(2 * files.length);
-  let at = 0;
-  const paths = yield* mapInSteps(files, FILES_PER_STEP, ({ path, sizeBytes, modifiedAt }) => {
-    numbers[at++] = sizeBytes;
-    numbers[at++] = modifiedAt;
-    return path;
-  });
-  return { text: paths.join('/'), numbers };
-}
+export const receiptLimitOf = ({ action }: Pick<CleanupJob, 'action'>): number =>
+  action === 'move' ? FILES_IN_ALL : FILES_PER_RECEIPT;
 
-function* decode({ text, numbers }: BundleContent): Steps<FileEntry[]> {
-  const paths = text.slice(1).split('//');
-  const files: FileEntry[] = [];
-  yield* inRanges(paths.length, FILES_PER_STEP, (start, end) => {
-    for (let i = start; i < end; i++)
-      files.push({
-        path: `/${paths[i]}`,
-        sizeBytes: numbers[2 * i],
-        modifiedAt: numbers[2 * i + 1],
-      });
-  });
-  return files;
-}
-
-/** The list of each recent operation's files. It is only for reading: no restore depends on it. */
+/** The list of each recent operation's files. No restore depends on it, and no file's safety. */
 export class Receipts {
   private readonly queue = new SerialQueue();
 
@@ -64,15 +32,20 @@ export class Receipts {
     return this.queue.drained();
   }
 
-  keep(id: string, files: FileEntry[]): Promise<void> {
+  keep(
+    job: Pick<CleanupJob, 'id' | 'action'>,
+    files: PlannedFile[],
+    isFinal = true
+  ): Promise<void> {
+    const limit = receiptLimitOf(job);
     return this.queue.add(async () => {
-      await this.write(id, files.slice(0, FILES_PER_RECEIPT), files.length <= FILES_PER_RECEIPT);
+      await this.write(job.id, files.slice(0, limit), isFinal && files.length <= limit);
       await this.dropUnwanted();
     });
   }
 
   /** Null when it was not kept, or is no longer. */
-  filesOf(id: string): Promise<FileEntry[] | null> {
+  filesOf(id: string): Promise<PlannedFile[] | null> {
     return this.queue.add(() => this.read(id));
   }
 
@@ -81,13 +54,17 @@ export class Receipts {
   }
 
   /** A receipt that cannot be written again without these files goes whole. */
-  forget(isForgotten: (file: FileEntry) => boolean): Promise<void> {
+  forget(isForgotten: (place: { path: string }) => boolean): Promise<void> {
     return this.queue.add(async () => {
       for (const { id, receipt } of this.jobs.items) {
         if (!receipt) continue;
         const files = (await this.read(id)) ?? [];
         const left = await runToEnd(
-          filterInSteps(files, FILES_PER_STEP, file => !isForgotten(file)),
+          filterInSteps(
+            files,
+            FILES_PER_STEP,
+            file => !isForgotten(file) && !(file.origin && isForgotten(file.origin))
+          ),
           this.device
         );
         if (left.length < receipt.fileCount) await this.write(id, left, false);
@@ -96,17 +73,19 @@ export class Receipts {
     });
   }
 
-  private async read(id: string): Promise<FileEntry[] | null> {
+  private async read(id: string): Promise<PlannedFile[] | null> {
     const receipt = this.jobs.items.find(job => job.id === id)?.receipt;
     const content = receipt && (await readBundle(this.device, receipt.bundle).catch(() => null));
-    return content ? runToEnd(decode(content), this.device) : null;
+    return content ? runToEnd(decodeReceipt(content), this.device) : null;
   }
 
-  private async write(id: string, files: FileEntry[], isWhole: boolean): Promise<void> {
+  private async write(id: string, files: PlannedFile[], isWhole: boolean): Promise<void> {
     const { device, jobs } = this;
     const bundle =
       files.length > 0 &&
-      (await writeBundle(device, PREFIX, await runToEnd(encode(files), device)).catch(() => null));
+      (await writeBundle(device, PREFIX, await runToEnd(encodeReceipt(files), device)).catch(
+        () => null
+      ));
     const job = jobs.items.find(other => other.id === id);
     if (job && (bundle || job.receipt))
       await jobs.put({
@@ -116,11 +95,11 @@ export class Receipts {
   }
 
   private async dropUnwanted(): Promise<void> {
-    let room = FILES_IN_ALL;
-    for (const { id, receipt, createdAt } of this.jobs.items) {
+    const room = { moves: FILES_IN_ALL, others: FILES_IN_ALL };
+    for (const { id, action, receipt, createdAt } of this.jobs.items) {
       if (!receipt) continue;
-      room -= receipt.fileCount;
-      if (room < 0 || Date.now() - createdAt > KEPT_MS) await this.write(id, [], false);
+      const left = (room[action === 'move' ? 'moves' : 'others'] -= receipt.fileCount);
+      if (left < 0 || Date.now() - createdAt > KEPT_MS) await this.write(id, [], false);
     }
     if (!this.jobs.isComplete) return;
     await removeOtherBundles(

@@ -1,5 +1,13 @@
 import type { CleanupJob } from '@/services/platform/records/schemas';
-import type { FileEntry } from '@/types/storage';
+import type { FileEntry, Volume } from '@/types/storage';
+
+/** Where a moved file came from, with the exact time that a card may have rounded. */
+export interface MoveOrigin {
+  path: string;
+  modifiedAt: number;
+  /** The target had this file before the move, so it keeps it when the file goes back. */
+  wasThere: boolean;
+}
 
 /** A file with its precondition: it is touched only while it has this size and time. */
 export interface PlannedFile extends FileEntry {
@@ -10,6 +18,8 @@ export interface PlannedFile extends FileEntry {
     /** They are in worse places, and prove nothing. But the duplicate may be a second path to one. */
     otherKeptCopies?: FileEntry[];
   };
+  /** A move takes it back there. */
+  origin?: MoveOrigin;
 }
 
 /** A folder that was ticked whole, and does not go. `filled`: it gained something after the scan. */
@@ -24,6 +34,8 @@ export interface Plan {
   /** These two are only for History. No check depends on them. */
   tool: CleanupJob['tool'];
   subject?: CleanupJob['subject'];
+  /** Where a move takes the files. */
+  target?: Volume;
   files: PlannedFile[];
   folders: string[];
   /**

@@ -4,6 +4,7 @@ import {
   isLooseInstaller,
   type FileClass,
 } from '@/services/storage/categories/fileClass';
+import { isFromMessenger } from '@/services/storage/categories/folderInfo';
 import { isReceived } from '@/services/storage/categories/origins';
 import { SCREEN_RECORDINGS, SCREENSHOTS } from '@/services/storage/categories/sources';
 import { Managed, managedTreesOf } from '@/services/storage/fileIndex/managedTrees';
@@ -19,6 +20,8 @@ export interface Stakes {
   synced: number;
   /** Outside any trash, and not known to be replaceable. */
   own: number;
+  /** The apps that look for some of them where they lie now. */
+  apps: string[];
 }
 
 const COLLECTIONS = ['Movies', 'Music', 'Podcasts'];
@@ -53,6 +56,7 @@ export function* stakesOf(files: Matches): Steps<Stakes> {
   const isTrashed = classes.maskOf(isInTrash);
   const isLoose = classes.maskOf(isReplaceable);
 
+  const isMet = new Uint8Array(isLoose.length);
   const stakes = { camera: 0, backup: 0, synced: 0, own: 0 };
   yield* eachInSteps((yield* without(files, superseded)).pages, 1, ({ page, slots }) => {
     const { classIds, folders: folderIds } = page;
@@ -60,6 +64,7 @@ export function* stakesOf(files: Matches): Steps<Stakes> {
       const classId = classIds[slots[position]];
       const folder = folderIds[slots[position]];
       const tree = trees[folder];
+      if (!isTrashed[classId]) isMet[classId] = 1;
       if (isCameras[classId]) stakes.camera++;
       if (tree & Managed.synced) stakes.synced++;
       if (tree & Managed.backup || isBackup[classId]) stakes.backup++;
@@ -68,5 +73,11 @@ export function* stakesOf(files: Matches): Steps<Stakes> {
       if (isOwn && !isTrashed[classId]) stakes.own++;
     }
   });
-  return stakes;
+  const apps = new Set<string>();
+  isMet.forEach((met, classId) => {
+    const info = met ? classes.totalOf(classId).fileClass.folderInfo : null;
+    const app = info && (isFromMessenger(info) ? info.source : info.app);
+    if (app) apps.add(app);
+  });
+  return { ...stakes, apps: [...apps].sort() };
 }

@@ -14,9 +14,22 @@ export interface OperationProgress extends Pick<Plan, 'action'> {
   total: number;
   doneBytes: number;
   totalBytes: number;
+  /** Only for a move, and once its speed is known. */
+  secondsLeft?: number;
 }
 
-export interface OperationResult extends Pick<Plan, 'action' | 'subject'> {
+/** A move's time goes by its bytes, and any other action's by its items. */
+export function shareDoneOf({
+  action,
+  done,
+  total,
+  doneBytes,
+  totalBytes,
+}: OperationProgress): number {
+  return action === 'move' ? doneBytes / Math.max(1, totalBytes) : done / Math.max(1, total);
+}
+
+export interface OperationResult extends Pick<Plan, 'action' | 'subject' | 'target'> {
   itemCount: number;
   doneCount: number;
   doneBytes: number;
@@ -40,6 +53,9 @@ export class Account {
   readonly doneByFolder = new FolderTotals();
   readonly doneFiles: FileEntry[] = [];
   readonly tried = { done: 0, doneBytes: 0 };
+  /** Those that were read, so without the files that were refused. */
+  workedBytes = 0;
+  private readonly bytesUnderWay = new Map<FileEntry, number>();
   /** The folders above something that stayed, whose own row says why. */
   private readonly explainedFolders = new LargeMap<true>();
 
@@ -50,6 +66,7 @@ export class Account {
     this.result = {
       action: plan.action,
       subject: plan.subject,
+      target: plan.target,
       itemCount: itemCountOf(plan),
       doneCount: 0,
       doneBytes: 0,
@@ -63,8 +80,18 @@ export class Account {
     };
   }
 
+  /** For a file that is under way. The figure never goes back, also when a copy follows a comparison. */
+  noteBytes(file: FileEntry, bytes: number): void {
+    const earlier = this.bytesUnderWay.get(file) ?? 0;
+    if (bytes <= earlier) return;
+    this.bytesUnderWay.set(file, bytes);
+    this.tried.doneBytes += bytes - earlier;
+    this.workedBytes += bytes - earlier;
+  }
+
   noteFile(file: FileEntry, outcome: Outcome): void {
-    this.tried.doneBytes += file.sizeBytes;
+    this.tried.doneBytes += file.sizeBytes - (this.bytesUnderWay.get(file) ?? 0);
+    this.bytesUnderWay.delete(file);
     this.note(file.path, outcome);
     if (outcome) return;
     this.doneByFolder.add(file);

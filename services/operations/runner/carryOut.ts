@@ -48,7 +48,7 @@ export async function carryOut(
   /** Without access, or on a pulled card, every item would merely look gone. */
   async function requireStorage(paths: string[]): Promise<void> {
     await access.require();
-    await volumes.requireMounted(paths);
+    await volumes.requireMounted(paths.concat(job.plan.target?.root ?? []));
   }
 
   /** Returns the files that there was no time for. */
@@ -71,19 +71,26 @@ export async function carryOut(
     return left;
   }
 
+  async function tryFolder(path: string): Promise<void> {
+    context.throwIfStopped();
+    const outcome = await Promise.resolve(executor.beforeRemoving?.(path))
+      .then(() => guard.removeFolder(path))
+      .then((): Outcome => '', errorLog.reasonCodeOf);
+    if (outcome) await requireStorage([path]);
+    account.noteFolder(path, outcome);
+    await onProgress();
+  }
+
   const { filesPerCall, callsAtOnce } = executor;
-  await inParallel(await context.runSteps(lanesOf(job.plan.files, executor)), callsAtOnce, lane =>
-    inBatches(lane, filesPerCall, 1, async batch => {
-      for (let files = batch; files.length > 0;) files = await tryFiles(files);
-    })
-  );
-  for (const level of await context.runSteps(deepestFirst(job.plan.folders))) {
-    await inParallel(level, FOLDERS_AT_ONCE, async path => {
-      context.throwIfStopped();
-      const outcome = await guard.removeFolder(path).then((): Outcome => '', errorLog.reasonCodeOf);
-      if (outcome) await requireStorage([path]);
-      account.noteFolder(path, outcome);
-      await onProgress();
-    });
+  try {
+    await inParallel(await context.runSteps(lanesOf(job.plan.files, executor)), callsAtOnce, lane =>
+      inBatches(lane, filesPerCall, 1, async batch => {
+        for (let files = batch; files.length > 0;) files = await tryFiles(files);
+      })
+    );
+    for (const level of await context.runSteps(deepestFirst(job.plan.folders)))
+      await inParallel(level, FOLDERS_AT_ONCE, tryFolder);
+  } finally {
+    await executor.finish?.();
   }
 }

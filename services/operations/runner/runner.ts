@@ -1,11 +1,15 @@
+import type { Job } from '@/services/operations/guard/executor';
 import type { OperationServices } from '@/services/operations/operations';
 import { itemCountOf, type Plan } from '@/services/operations/plan/plan';
+import { requireRoomFor } from '@/services/operations/plan/room';
 import { mapInSteps, runToEnd } from '@/services/platform/steps/steps';
 import { Task, type TaskContext } from '@/services/platform/task';
 import { volumeHolding } from '@/services/platform/volumes';
+import type { StorageChanges } from '@/services/storage/changes/changeFeed';
 
 import { Account, type OperationProgress, type OperationResult } from './account';
 import { carryOut } from './carryOut';
+import { Speedometer } from './speedometer';
 
 const FILES_PER_STEP = 5000;
 
@@ -40,7 +44,7 @@ export class Runner {
 
   private async run(plan: Plan, context: TaskContext<OperationProgress>): Promise<OperationResult> {
     const { services } = this;
-    const { device, access, errorLog, history, volumes } = services;
+    const { device, volumes } = services;
     if (plan.action !== 'restore') await services.protectedFolders.requireKnown();
     await volumes.refresh().catch(() => {});
     const before = volumes.mounted;
@@ -53,40 +57,62 @@ export class Runner {
       device
     );
 
+    if (plan.target)
+      await requireRoomFor(plan, totals.totalBytes, services, context.throwIfStopped);
+
     const result = await services.changes.track(
-      paths.concat(plan.folders),
-      async changes => {
-        const account = new Account(plan, changes);
-        const progress = (): OperationProgress => ({ ...account.tried, ...totals });
-        context.report(progress, true);
-        const entry = await history.begin(plan, account);
-        try {
-          const { expirySeconds } = entry;
-          const job = {
-            plan,
-            changes,
-            id: device.newId(),
-            placed: account.result.placed,
-            expirySeconds,
-          };
-          await carryOut(services, job, account, context, () => {
-            context.report(progress);
-            return entry.checkpoint();
-          });
-        } catch (error) {
-          account.result.stoppedBy = errorLog.reasonCodeOf(await access.explain(error));
-        }
-        await entry.finish();
-        return account.result;
-      },
+      paths.concat(plan.folders, plan.target?.root ?? []),
+      changes => this.runAndRecord(plan, changes, totals, context),
       context
     );
     // The app's private cache lies on no volume, and takes its space from the primary one.
-    const touched = [volumeHolding(before, paths[0] ?? plan.folders[0] ?? '') ?? before[0]];
+    const source = volumeHolding(before, paths[0] ?? plan.folders[0] ?? '') ?? before[0];
+    const touched = [source, ...before.filter(({ id }) => id === plan.target?.id)];
     result.freeSpace = touched.flatMap(({ id, capacity }) => {
       const after = volumes.mounted.find(volume => volume.id === id)?.capacity.freeBytes;
       return after === undefined ? [] : { volumeId: id, before: capacity.freeBytes, after };
     });
+    return result;
+  }
+
+  private async runAndRecord(
+    plan: Plan,
+    changes: StorageChanges,
+    totals: Pick<OperationProgress, 'action' | 'total' | 'totalBytes'>,
+    context: TaskContext<OperationProgress>
+  ): Promise<OperationResult> {
+    const { device, access, errorLog, history } = this.services;
+    const account = new Account(plan, changes);
+    const { tried, result } = account;
+    const speedometer = new Speedometer();
+    const progress = (): OperationProgress => ({
+      ...tried,
+      ...totals,
+      secondsLeft: speedometer.secondsFor(totals.totalBytes - tried.doneBytes, account.workedBytes),
+    });
+    context.report(progress, true);
+    const entry = await history.begin(plan, account);
+    try {
+      const job: Job = {
+        plan,
+        changes,
+        id: device.newId(),
+        throwIfStopped: context.throwIfStopped,
+        placed: result.placed,
+        expirySeconds: entry.expirySeconds,
+        onBytes(file, bytes) {
+          account.noteBytes(file, bytes);
+          context.report(progress);
+        },
+      };
+      await carryOut(this.services, job, account, context, () => {
+        context.report(progress);
+        return entry.checkpoint();
+      });
+    } catch (error) {
+      result.stoppedBy = errorLog.reasonCodeOf(await access.explain(error));
+    }
+    await entry.finish();
     return result;
   }
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import { REASON_CODES } from '@/services/platform/errors/reasons';
-import { CATEGORIES, SUGGESTIONS } from '@/types/storage';
+import { ALL_SUGGESTIONS, CATEGORIES } from '@/types/storage';
 
 // Stored format 3. A released shape changes only with a new version and a migration.
 
@@ -71,6 +71,9 @@ export type Protection = z.infer<typeof protectionDetailsSchema>[number];
 /** A duplicate that has another name for a moment, while its kept copy is proved. */
 export const movedAsideSchema = z.object({ id: z.string(), path: z.string(), aside: z.string() });
 
+/** A copy that a move has begun, and may have left behind. */
+export const unfinishedCopySchema = z.object({ id: z.string(), path: z.string() });
+
 /** `text` is a description from `describeError`, which holds no file's name. */
 export const loggedErrorSchema = z.object({ ...listed, at: time, text: z.string() });
 export type LoggedError = z.infer<typeof loggedErrorSchema>;
@@ -121,9 +124,11 @@ export type FolderTotal = z.infer<typeof folderTotal>;
 
 export const cleanupJobSchema = z.object({
   ...listed,
-  action: z.enum(['delete', 'trash', 'restore']),
+  action: z.enum(['delete', 'trash', 'restore', 'move']),
+  /** The volume to which a move took its files. */
+  target: z.optional(z.object({ label: z.string(), isPrimary: z.boolean() })),
   /** The list that its files were chosen in. */
-  subject: z.nullable(z.enum([...CATEGORIES, ...SUGGESTIONS, 'folder', 'allFiles'])),
+  subject: z.nullable(z.enum([...CATEGORIES, ...ALL_SUGGESTIONS, 'folder', 'allFiles'])),
   tool: z.enum(['dashboard', 'duplicates', 'emptyFolders', 'cache']),
   createdAt: time,
   itemCount: amount,

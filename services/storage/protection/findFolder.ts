@@ -1,3 +1,4 @@
+import { isSameInSomeZone } from '@/services/platform/device/fat32';
 import type { FolderFacts } from '@/services/platform/device/gateway';
 import type { FolderIdentity, Protection } from '@/services/platform/records/schemas';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
@@ -11,15 +12,6 @@ export function isUntouched(identity: FolderIdentity, now: FolderFacts): boolean
 
 /** A card's FAT32 or exFAT numbers its folders afresh at each mount. */
 const numbersLast = ({ volume }: VolumeLook): boolean => volume.isPrimary;
-
-const ZONE_STEP_MS = 15 * 60_000;
-const WIDEST_ZONE_GAP_MS = 26 * 3_600_000;
-
-/** FAT32 stores local time, so a card's times shift when it is mounted in another time zone. */
-function isSameInSomeZone(a: number, b: number): boolean {
-  const gap = Math.abs(a - b);
-  return gap <= WIDEST_ZONE_GAP_MS && gap % ZONE_STEP_MS === 0;
-}
 
 async function stillHolds(
   look: VolumeLook,

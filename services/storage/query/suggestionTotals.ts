@@ -2,7 +2,13 @@ import { eachInSteps, type Steps } from '@/services/platform/steps/steps';
 import { isFromCamera } from '@/services/storage/categories/fileClass';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import { sizeBoundOf, type FilePage } from '@/services/storage/fileIndex/filePage';
-import { SUGGESTIONS, type Suggestion, type Total } from '@/types/storage';
+import {
+  MOVE_SUGGESTIONS,
+  SUGGESTIONS,
+  type RemovalSuggestion,
+  type Suggestion,
+  type Total,
+} from '@/types/storage';
 
 import type { QueryContext } from './fileFilter';
 import { matchFiles } from './matchFiles';
@@ -14,7 +20,7 @@ export interface SuggestionList extends Total {
 }
 
 export interface SuggestionTotals {
-  each: Record<Suggestion, Total>;
+  each: Record<RemovalSuggestion, Total>;
   /** Those that hold a file, largest first. */
   lists: SuggestionList[];
   /** Counts no file twice, and none of the camera's. */
@@ -27,7 +33,7 @@ export function* suggestionTotals(
   index: FileIndex,
   context: QueryContext
 ): Steps<SuggestionTotals> {
-  const each: Partial<Record<Suggestion, Total>> = {};
+  const each: Partial<Record<RemovalSuggestion, Total>> = {};
   const lists: SuggestionList[] = [];
   const overall = { bytes: 0, fileCount: 0 };
   const repeated = { bytes: 0, fileCount: 0 };
@@ -61,7 +67,7 @@ export function* suggestionTotals(
     );
   }
   return {
-    each: each as Record<Suggestion, Total>,
+    each: each as Record<RemovalSuggestion, Total>,
     lists: lists.filter(({ fileCount }) => fileCount > 0).sort((a, b) => b.bytes - a.bytes),
     overall: {
       bytes: overall.bytes - repeated.bytes,
@@ -69,4 +75,17 @@ export function* suggestionTotals(
     },
     repeatedBytes: repeated.bytes,
   };
+}
+
+/** The lists that are offered for moving, and hold a file. */
+export function* moveSuggestionLists(
+  index: FileIndex,
+  context: QueryContext
+): Steps<SuggestionList[]> {
+  const lists: SuggestionList[] = [];
+  for (const suggestion of MOVE_SUGGESTIONS) {
+    const { bytes, fileCount } = yield* matchFiles(index, { suggestion }, context);
+    if (fileCount > 0) lists.push({ suggestion, fromCamera: true, bytes, fileCount });
+  }
+  return lists;
 }

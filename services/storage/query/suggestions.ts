@@ -1,5 +1,6 @@
 import {
   categoryOf,
+  isFromCamera,
   isInTrash,
   isLooseInstaller,
   isMedia,
@@ -47,6 +48,14 @@ export const SUGGESTION_RULES: Record<Suggestion, SuggestionRule> = {
   unfinishedDownloads: {
     accepts: ({ kind, folderInfo }) => kind === 'unfinished' && folderInfo.area !== 'appPrivate',
     before: { ago: 1, unit: 'week' },
+  },
+  oldCameraVideos: {
+    accepts: fileClass => fileClass.kind === 'video' && isFromCamera(fileClass),
+    before: monthsAgo(12),
+  },
+  oldCameraPhotos: {
+    accepts: fileClass => fileClass.kind === 'photo' && isFromCamera(fileClass),
+    before: monthsAgo(12),
   },
 };
 
