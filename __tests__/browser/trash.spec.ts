@@ -1,25 +1,11 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import fs from 'node:fs';
 
+import { contentsOf, filesIn } from '../support/tempFolder';
 import { expect, test } from './app';
 
 const TRASHED = /(^|\/)\.trashed-\d{10}-/;
 const HOUR_SECONDS = 3600;
-
-const filesIn = folder =>
-  fs
-    .readdirSync(folder.root, { recursive: true, encoding: 'utf8' })
-    .filter(path => fs.statSync(folder.at(path)).isFile())
-    .sort();
-
-const contentsOf = folder =>
-  filesIn(folder).map(path => ({
-    path,
-    hash: createHash('sha256')
-      .update(fs.readFileSync(folder.at(path)))
-      .digest('hex'),
-    time: String(fs.statSync(folder.at(path), { bigint: true }).mtimeNs),
-  }));
 
 const trashedName = (name, daysLeft) =>
   `.trashed-${Math.floor(Date.now() / 1000) + (daysLeft * 24 - 1) * HOUR_SECONDS}-${name}`;

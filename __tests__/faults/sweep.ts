@@ -76,8 +76,12 @@ async function runWithFault({ createPhone, prepare }, fault, faultAt) {
 /**
  * Injects each fault at each call of one operation in turn. `prepare` returns the operation,
  * `expectDone` checks a run with no fault, and `expectSafe` what must hold after any.
+ * `expectMendable` goes on from the next launch.
  */
-export function sweep(title, { expectDone, expectSafe, faults = FAULTS, ...setUp }) {
+export function sweep(
+  title,
+  { expectDone, expectSafe, expectMendable, faults = FAULTS, ...setUp }
+) {
   describe(title, () => {
     // A stopped clock fixes how often long work pauses, and so the number of calls.
     const realNow = Date.now;
@@ -99,6 +103,7 @@ export function sweep(title, { expectDone, expectSafe, faults = FAULTS, ...setUp
           expectAtRest(phone);
           await expectTrueRecords(phone);
           expectSafe(phone, before);
+          await expectMendable?.(phone);
         } catch (error) {
           error.message = `At call ${faultAt} of ${count}: ${error.message}`;
           throw error;

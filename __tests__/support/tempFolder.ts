@@ -1,10 +1,13 @@
+import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
 /** A real folder to test on. Paths are relative to it. */
 export class TempFolder {
-  root = fs.realpathSync(fs.mkdtempSync(path.join(os.tmpdir(), 'storage-cleaner-')));
+  constructor(parent = os.tmpdir()) {
+    this.root = fs.realpathSync(fs.mkdtempSync(path.join(parent, 'storage-cleaner-')));
+  }
 
   at(relative) {
     return path.join(this.root, relative);
@@ -35,3 +38,18 @@ export class TempFolder {
     fs.rmSync(this.root, { recursive: true, force: true });
   }
 }
+
+export const filesIn = folder =>
+  fs
+    .readdirSync(folder.root, { recursive: true, encoding: 'utf8' })
+    .filter(path => fs.statSync(folder.at(path)).isFile())
+    .sort();
+
+export const contentsOf = folder =>
+  filesIn(folder).map(path => ({
+    path,
+    hash: createHash('sha256')
+      .update(fs.readFileSync(folder.at(path)))
+      .digest('hex'),
+    time: String(fs.statSync(folder.at(path), { bigint: true }).mtimeNs),
+  }));
