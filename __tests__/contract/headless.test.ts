@@ -136,6 +136,9 @@ test.each([
   ['scan DIR --depth 0', /--depth takes a whole number from 1 to 20/],
   ['scan DIR --hash full', /scan does not take --hash/],
   ['scan DIR --fast', /Unknown option/],
+  ['move DIR --confirm MOVE', /move needs --to CARD/],
+  ['move DIR --to DIR --confirm MOVE', /a folder outside DIR/],
+  ['move DIR --to DIR/none --confirm MOVE', /^Not a folder/],
   ['shred DIR --confirm SHRED', /^Not an ordinary file/],
   ['shred DIR/f --passes 2 --confirm SHRED', /--passes takes one of 1, 3, 7/],
   ['shred DIR/f --passes 1', /Type SHRED to confirm/],
@@ -178,4 +181,38 @@ test('trash, restore and delete act on every match, and only with their own word
   expect(listing()).toEqual(before);
   expect(report('delete', ...photos, '--confirm', 'DELETE').doneCount).toBe(3);
   expect(listing()).toEqual(['Keep', 'Trip', 'd.pdf']);
+});
+
+test('move takes every match to the card', () => {
+  const card = new TempFolder();
+  try {
+    ['Trip/a "#1".jpg', 'Trip/b.jpg', 'Keep/c.jpg', 'd.pdf'].forEach(name =>
+      folder.write(name, 10)
+    );
+    card.write('Trip/b.jpg');
+    expect(
+      report(
+        'move',
+        folder.root,
+        '--to',
+        card.root,
+        '--type',
+        'photo',
+        '--protect',
+        'Keep',
+        '--confirm',
+        'MOVE'
+      )
+    ).toEqual({
+      doneCount: 2,
+      bytes: 20,
+      failures: [{ path: 'Keep/c.jpg', reason: 'PROTECTED' }],
+      renamed: [{ path: 'Trip/b.jpg', name: 'b (1).jpg' }],
+      runsMs: [expect.any(Number)],
+    });
+    expect(fs.readdirSync(card.at('Trip')).sort()).toEqual(['a "#1".jpg', 'b (1).jpg', 'b.jpg']);
+    expect([folder.has('Trip/b.jpg'), folder.has('d.pdf')]).toEqual([false, true]);
+  } finally {
+    card.dispose();
+  }
 });

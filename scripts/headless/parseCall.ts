@@ -12,9 +12,9 @@ import { FILE_KINDS } from '@/services/storage/categories/fileKinds';
 import type { FileFilter } from '@/services/storage/query/fileFilter';
 import { FIRST_ROW_COUNT, SORTS, type Sort } from '@/services/storage/query/firstRows';
 import { KEEP_RULES, type KeepRule } from '@/services/tools/duplicates/groups';
-import { CATEGORIES, SUGGESTIONS } from '@/types/storage';
+import { ALL_SUGGESTIONS, CATEGORIES } from '@/types/storage';
 
-import { resolveFolder } from '../host/hostDisk';
+import { resolveCard, resolveFolder } from '../host/hostDisk';
 import { callerFolder } from '../lib/command';
 import { oneOf, protectedFolderOf, wholeNumber } from './optionValues';
 import { sourcesNamed } from './sourceNames';
@@ -39,6 +39,7 @@ const OPTIONS_BY_COMMAND = {
   delete: OPERATION_OPTIONS,
   trash: OPERATION_OPTIONS,
   restore: OPERATION_OPTIONS,
+  move: [...OPERATION_OPTIONS, 'to'],
   shred: ['passes', 'confirm', 'protect'],
 };
 export type FolderCommand = Exclude<keyof typeof OPTIONS_BY_COMMAND, 'shred'>;
@@ -55,6 +56,8 @@ export interface FolderCall extends OnFolder {
   keepRule: KeepRule;
   query: { filter: FileFilter; sort: Sort; limit: number };
   stateFolder: string | undefined;
+  /** The folder that stands for a second volume. */
+  card: string | undefined;
   runs: number;
 }
 
@@ -68,7 +71,7 @@ export interface ShredCall extends OnFolder {
 export type Call = FolderCall | ShredCall;
 
 const USAGE =
-  'Usage: headless scan|files|duplicates|empty|cache DIR [options], headless delete|trash|restore DIR [filters] --confirm DELETE|TRASH|RESTORE, or headless shred FILE --passes 1|3|7 --confirm SHRED. docs/testing.md has the options.';
+  'Usage: headless scan|files|duplicates|empty|cache DIR [options], headless delete|trash|restore DIR [filters] --confirm DELETE|TRASH|RESTORE, headless move DIR --to CARD [filters] --confirm MOVE, or headless shred FILE --passes 1|3|7 --confirm SHRED. docs/testing.md has the options.';
 const MAX_RUNS = 1000;
 
 const MAX_LIMIT = 2_000_000;
@@ -94,6 +97,7 @@ const OPTIONS = {
   limit: text,
   passes: text,
   confirm: text,
+  to: text,
 } as const;
 type Values = ReturnType<typeof parseArgs<{ options: typeof OPTIONS }>>['values'];
 
@@ -109,7 +113,7 @@ function queryOf(values: Values): FolderCall['query'] {
     category: ifGiven(values.category, given => oneOf('category', given, CATEGORIES)),
     type: ifGiven(values.type, given => oneOf('type', given, FILE_KINDS)),
     sourceAmong: ifGiven(values.source, sourcesNamed),
-    suggestion: ifGiven(values.suggestion, given => oneOf('suggestion', given, SUGGESTIONS)),
+    suggestion: ifGiven(values.suggestion, given => oneOf('suggestion', given, ALL_SUGGESTIONS)),
     before: ifGiven(values['older-than'], given => ({
       ago: wholeNumber('older-than', given, 0, MAX_DAYS),
       unit: 'day',
@@ -163,6 +167,8 @@ export function parseCall(args: string[]): Call {
   }
   if (OPTIONS_BY_COMMAND[command].includes('confirm') && values.confirm !== command.toUpperCase())
     throw new Error(`${command} needs --confirm ${command.toUpperCase()}.`);
+  if (command === 'move' && values.to === undefined) throw new Error('move needs --to CARD.');
+  const root = resolveFolder(target);
   const settings = {
     scanDepth: values.depth === undefined ? null : wholeNumber('depth', values.depth, 1, MAX_DEPTH),
     showHidden: values.hidden ?? false,
@@ -170,7 +176,8 @@ export function parseCall(args: string[]): Call {
   };
   return {
     command,
-    ...onFolder(resolveFolder(target)),
+    ...onFolder(root),
+    card: ifGiven(values.to, given => resolveCard(root, given)),
     settings,
     keepRule: oneOf('keep', values.keep ?? 'newest', KEEP_RULES),
     runs: wholeNumber('runs', values.runs ?? '1', 1, MAX_RUNS),

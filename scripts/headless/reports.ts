@@ -1,4 +1,5 @@
 import { en } from '@/locales/en';
+import { planToMove } from '@/services/operations/plan/move';
 import { planTo, planToDelete, type Plan } from '@/services/operations/plan/plan';
 import { canBeRestored, trashableTestOn } from '@/services/operations/plan/trashed';
 import { subjectOf } from '@/services/operations/selection/listChoices';
@@ -176,4 +177,7 @@ export const REPORTS = {
     planTo('trash', matches.filter(trashableTestOn(volumes.mounted)), null)
   ),
   restore: operation(matches => planTo('restore', matches.filter(canBeRestored), null)),
+  move: operation((matches, { volumes }) =>
+    planToMove(matches.filter(trashableTestOn(volumes.mounted)), volumes.mounted[1])
+  ),
 };

@@ -35,7 +35,7 @@ async function runWith(engine: EngineProcess, call: Call): Promise<object> {
   while (runsMs.length < call.runs) {
     const state = call.stateFolder ? stateInFolder(call.stateFolder, call.root) : undefined;
     const app = await launchOn(
-      createHostDevice(call.root, engine, undefined, state),
+      createHostDevice([call.root].concat(call.card ?? []), engine, undefined, state),
       call.settings
     );
     for (const folder of call.protectedFolders) await app.protectedFolders.protect(folder);
