@@ -21,9 +21,9 @@ class App {
   }
 
   /** On `folder`'s real files when there is one, and else on the sample phone. */
-  async open({ path = '/', granted = true, folder = null, records = {} } = {}) {
+  async open({ path = '/', granted = true, folder = null, card = null, records = {} } = {}) {
     if (folder) {
-      const disk = createHostDisk(folder.root, this.engine());
+      const disk = createHostDisk([folder.root].concat(card?.root ?? []), this.engine());
       const observed = forwardingDisk(async (method, args) => {
         await this.beforeDiskCall(method, args);
         return callDisk(disk, method, args);
@@ -180,6 +180,12 @@ class App {
 }
 
 /* eslint-disable no-empty-pattern, react-hooks/rules-of-hooks -- Playwright's fixture syntax */
+async function withTempFolder({}, use) {
+  const folder = new TempFolder();
+  await use(folder);
+  folder.dispose();
+}
+
 export const test = base.extend({
   server: [
     async ({}, use) => {
@@ -189,11 +195,8 @@ export const test = base.extend({
     },
     { scope: 'worker' },
   ],
-  folder: async ({}, use) => {
-    const folder = new TempFolder();
-    await use(folder);
-    folder.dispose();
-  },
+  folder: withTempFolder,
+  card: withTempFolder,
   app: async ({ page, server }, use) => {
     const crashes = [];
     page.on('pageerror', error => crashes.push(error.message));

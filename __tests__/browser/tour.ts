@@ -121,7 +121,28 @@ export async function tour(app, query, look) {
   await app.tap(/^Old downloads/);
   await lookAt('suggestion', /^Select all/);
   await app.tap('Back');
+  await lookAt('suggestions-to-move', /^Moving these/);
+  await app.tap(/^Old camera videos/);
+  await tapFar(/^Select all/);
+  await look('move-ticked');
+  await app.tap('Move');
+  await lookAtSheet('review-move', 'Confirm');
+  await page.evaluate(() => (window.samplePhone.copyingMs = 500));
+  await app.tap('Confirm');
+  await app.sees(/^About \d+ \w+ left$/);
+  await look('moving');
+  await page.evaluate(() => (window.samplePhone.copyingMs = 1));
+  await expect(app.control('Move back')).toBeVisible({ timeout: 120_000 });
+  await look('summary-moved');
+  await app.tap('Done');
   await app.tap('Back');
+  await app.tap('Back');
+  await app.tap('History', 'tab');
+  await tapFar(/^Show the files of Old camera videos/);
+  await expect(app.control(/^Move \d+ files back/)).toBeVisible();
+  await look('history-move');
+  await app.tap('Back');
+  await app.tap('Storage', 'tab');
 
   await app.tap('Duplicates');
   await lookAt('duplicates-first', 'Find identical files');
