@@ -13,14 +13,14 @@ import {
   type ListScope,
 } from '@/services/operations/selection/listChoices';
 import { ListStore } from '@/services/operations/selection/listStore';
-import type { Period, TickedList } from '@/services/operations/selection/listTicks';
+import type { TickedList } from '@/services/operations/selection/listTicks';
 import { onceStill, type Item, type Tick } from '@/services/operations/selection/selection';
-import { filterInSteps } from '@/services/platform/steps/steps';
-import { dayOf, type AgeRange } from '@/services/storage/query/age';
+import { filterInSteps, type Steps } from '@/services/platform/steps/steps';
+import { dayOf, type AgeRange, type Period } from '@/services/storage/query/age';
 import type { FileFilter } from '@/services/storage/query/fileFilter';
 import type { FileList } from '@/services/storage/query/fileList';
 import type { Sort } from '@/services/storage/query/firstRows';
-import { modifiedBetween, narrow } from '@/services/storage/query/matches';
+import { datedWithin, narrow, type Matches } from '@/services/storage/query/matches';
 import type { FileEntry, Total } from '@/types/storage';
 
 import { services } from './appServices';
@@ -138,16 +138,18 @@ export function useList(scope: ListScope, firstSort?: Sort): List {
 /** How much of a month can be ticked, and how much of that is. */
 export function usePeriod(
   { ticked }: FileSelection,
-  { from, before }: Period
+  period: Period
 ): (Total & { tick: Tick }) | undefined {
-  const isInPeriod = modifiedBetween(from, before);
+  const { from } = period;
+  const partOf = (files: Matches): Steps<Matches> =>
+    narrow(files, datedWithin(files.index, period));
   const { data: total } = useIndexQuery(
     ['period', identityKeyOf(ticked?.list), from],
-    ticked && (() => narrow(ticked.list.removable, isInPeriod))
+    ticked && (() => partOf(ticked.list.removable))
   );
   const { data: chosen } = useIndexQuery(
     ['ticked', identityKeyOf(ticked?.files), from],
-    ticked && (() => narrow(ticked.files, isInPeriod))
+    ticked && (() => partOf(ticked.files))
   );
   if (!total) return undefined;
   const { bytes, fileCount } = total;

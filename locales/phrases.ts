@@ -7,9 +7,10 @@ import {
   type ReasonCode,
 } from '@/services/platform/errors/reasons';
 import { volumeHolding } from '@/services/platform/volumes';
-import type { Total, Volume } from '@/types/storage';
+import { dateOf, UNKNOWN_DATE } from '@/services/storage/dates/fileDate';
+import type { FileEntry, Total, Volume } from '@/types/storage';
 
-import { formatBytes, formatDateTime } from './format';
+import { formatBytes, formatDate, formatDateTime } from './format';
 import { t } from './i18n';
 
 type OptionalText = string | false | null | undefined;
@@ -25,6 +26,11 @@ export function joinSentences(sentences: OptionalText[]): string {
 
 export function formatTotal({ fileCount, bytes }: Total): string {
   return joinFacts([t('common.files', { count: fileCount }), formatBytes(bytes)]);
+}
+
+export function formatFileDate(file: FileEntry, format = formatDate): string {
+  const date = dateOf(file);
+  return date === UNKNOWN_DATE ? t('files.dateUnknown') : format(date);
 }
 
 /** From `limit` on, the next unit reads better. Years come last. */

@@ -13,8 +13,8 @@ import type { FileSelection } from '@/hooks/useList';
 import { useBarrierAt } from '@/hooks/useProtection';
 import { usePathFormat, useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
-import { formatBytes, formatDate } from '@/locales/format';
-import { joinFacts } from '@/locales/phrases';
+import { formatBytes } from '@/locales/format';
+import { formatFileDate, joinFacts } from '@/locales/phrases';
 import { canBeRestored } from '@/services/operations/plan/trashed';
 import { nameOf, parentOf } from '@/services/platform/device/paths';
 import { originalNameOf } from '@/services/storage/categories/visibility';
@@ -53,7 +53,7 @@ export function FileRow({ file, selection, isInItsFolder = false, children }: Pr
           clamp
           title={name}
           lines={[
-            joinFacts([formatBytes(file.sizeBytes), formatDate(file.modifiedAt)], 'dot'),
+            joinFacts([formatBytes(file.sizeBytes), formatFileDate(file)], 'dot'),
             !isInItsFolder && formatPath(parentOf(file.path)),
           ]}
           picture={<Thumbnail file={file} />}

@@ -6,7 +6,8 @@ import { useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
 import { formatMonth } from '@/locales/format';
 import { formatTotal } from '@/locales/phrases';
-import type { Period } from '@/services/operations/selection/listTicks';
+import { UNKNOWN_DATE } from '@/services/storage/dates/fileDate';
+import type { Period } from '@/services/storage/query/age';
 import { space } from '@/theme/layout';
 
 interface Props {
@@ -20,7 +21,7 @@ export function MonthHeader({ period, selection, isOverTiles }: Props): ReactEle
   const t = useWords();
   const { isReadOnly } = useVolume().volume;
   const month = usePeriod(selection, period);
-  const title = formatMonth(period.from);
+  const title = period.from === UNKNOWN_DATE ? t('files.dateUnknown') : formatMonth(period.from);
   const total = month && (month.fileCount > 0 ? formatTotal(month) : t('files.allProtected'));
   return (
     <CheckRow

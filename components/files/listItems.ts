@@ -1,7 +1,6 @@
-import dayjs from 'dayjs';
-
-import type { Period } from '@/services/operations/selection/listTicks';
+import { dateOf } from '@/services/storage/dates/fileDate';
 import { isFolder, type FolderChild } from '@/services/storage/fileIndex/folderNode';
+import { monthOf, type Period } from '@/services/storage/query/age';
 import type { FileEntry } from '@/types/storage';
 
 export type ListItem =
@@ -9,23 +8,15 @@ export type ListItem =
   | { type: 'tiles'; key: string; files: FileEntry[] }
   | { type: 'month'; key: string; period: Period };
 
-function monthOf(time: number): Period {
-  const start = dayjs(time).startOf('month');
-  return { from: start.valueOf(), before: start.add(1, 'month').valueOf() };
-}
-
 /** With more than one column, files go side by side. By month, each month starts under its name. */
 export function listItemsOf(rows: FolderChild[], columns: number, isByMonth: boolean): ListItem[] {
   const items: ListItem[] = [];
   let period: Period | undefined;
   for (const row of rows) {
     const key = row.path;
-    if (
-      isByMonth &&
-      !isFolder(row) &&
-      !(period && row.modifiedAt >= period.from && row.modifiedAt < period.before)
-    ) {
-      period = monthOf(row.modifiedAt);
+    const date = isByMonth && !isFolder(row) ? dateOf(row) : null;
+    if (date !== null && !(period && date >= period.from && date < period.before)) {
+      period = monthOf(date);
       items.push({ type: 'month', key: `month:${key}`, period });
     }
     const last = items[items.length - 1];

@@ -17,6 +17,7 @@ export const files = {
   },
   alsoHidden_one: 'Also here: {{count, number}} hidden file, {{size}}.',
   alsoHidden_other: 'Also here: {{count, number}} hidden files, {{size}}.',
+  dateUnknown: 'Date unknown',
   goTo: 'Go to {{name}}',
   showAsList: 'Show as a list',
   showAsGrid: 'Show as a grid',

@@ -1,8 +1,9 @@
 import type { Steps } from '@/services/platform/steps/steps';
 import { findOne, isSameVersion } from '@/services/storage/fileIndex/findFiles';
 import { NONE } from '@/services/storage/fileIndex/folderTable';
+import type { Period } from '@/services/storage/query/age';
 import type { FileList } from '@/services/storage/query/fileList';
-import { matchesOf, modifiedBetween, narrow, type Matches } from '@/services/storage/query/matches';
+import { datedWithin, matchesOf, narrow, type Matches } from '@/services/storage/query/matches';
 import {
   holdsId,
   together,
@@ -27,11 +28,6 @@ export interface TickedList {
   folders: (FolderTicks & { offer: FolderOffer }) | null;
   /** Why less is ticked than the user would expect. */
   note: 'filtered' | 'changed' | 'nothingToRemove' | null;
-}
-
-export interface Period {
-  from: number;
-  before: number;
 }
 
 /** `seen` is the list that was on screen at the tap. A newer one may have come since. */
@@ -154,8 +150,8 @@ export function* reduceTicks(state: TickedList, action: TickAction): Steps<Ticke
     case 'toggled':
       return yield* withItems(state, [action.item], tickOf(state, action.item) !== true);
     case 'period': {
-      const { from, before } = action.period;
-      const files = yield* narrow(action.seen.removable, modifiedBetween(from, before));
+      const { removable } = action.seen;
+      const files = yield* narrow(removable, datedWithin(removable.index, action.period));
       return yield* changed(state, files, null, action.isTicked);
     }
     case 'all': {

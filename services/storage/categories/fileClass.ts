@@ -35,7 +35,7 @@ export function isInTrash({ folderInfo, visibility }: Omit<FileClass, 'kind'>): 
   return visibility === 'trashed' || folderInfo.inRecycleBin;
 }
 
-export function isMedia({ kind }: FileClass): boolean {
+export function isMedia({ kind }: Pick<FileClass, 'kind'>): boolean {
   return KINDS[kind].category === 'media';
 }
 

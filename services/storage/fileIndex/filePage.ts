@@ -26,8 +26,6 @@ export interface FilePage {
   classIds: Int32Array;
   /** The largest size in each class, which lets a search skip the page. */
   largestByClass: Map<number, number>;
-  /** Its oldest and newest times, once a sort by date has asked for them. */
-  timeRange?: number[];
 }
 
 export function nameAt({ names, nameStarts }: FilePage, slot: number): string {

@@ -1,11 +1,14 @@
 import { comparePaths } from '@/services/platform/device/paths';
 import { sortInSteps } from '@/services/platform/steps/sortInSteps';
 import { inRanges, mapInSteps, type Steps } from '@/services/platform/steps/steps';
-import { nameAt } from '@/services/storage/fileIndex/filePage';
+import { UNKNOWN_DATE } from '@/services/storage/dates/fileDate';
+import { datesOf } from '@/services/storage/dates/pageDates';
+import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
+import { nameAt, type FilePage } from '@/services/storage/fileIndex/filePage';
 import { folderNodeOf, type FolderChild } from '@/services/storage/fileIndex/folderNode';
 import type { FileEntry } from '@/types/storage';
 
-import { Leaders } from './leaders';
+import { Leaders, type Contenders } from './leaders';
 import type { Matches, PageMatches } from './matches';
 
 export const SORTS = ['largest', 'newest', 'oldest'] as const;
@@ -13,27 +16,35 @@ export type Sort = (typeof SORTS)[number];
 
 /** How many rows a list opens on. */
 export const FIRST_ROW_COUNT = 100;
-const PAGES_PER_STEP = 20;
 const ROWS_PER_STEP = 200;
 const FOLDERS_PER_STEP = 2000;
 
 /** Each sort puts the greatest of its keys first. No match on the page has a greater one. */
-function boundOf({ page, sizeBound }: PageMatches, sort: Sort): number {
+function boundOf(index: FileIndex, { page, sizeBound }: PageMatches, sort: Sort): number {
   if (sort === 'largest') return sizeBound;
-  page.timeRange ??= [Math.min, Math.max].map(
-    extreme => Reflect.apply(extreme, null, page.modifiedTimes) as number
-  );
-  return sort === 'newest' ? page.timeRange[1] : -page.timeRange[0];
+  const { oldest, newest } = datesOf(index, page);
+  return sort === 'newest' ? newest : -oldest;
 }
 
-function offerPage({ page, slots }: PageMatches, sort: Sort, leaders: Leaders): void {
-  leaders.offer({
+/** An unknown date comes last in both directions. */
+function valuesOf(index: FileIndex, page: FilePage, sort: Sort): Float64Array {
+  if (sort === 'largest') return page.sizes;
+  const { dates, oldest } = datesOf(index, page);
+  return sort === 'oldest' && oldest === UNKNOWN_DATE
+    ? dates.map(date => (date === UNKNOWN_DATE ? Number.MAX_VALUE : date))
+    : dates;
+}
+
+const signOf = (sort: Sort): 1 | -1 => (sort === 'oldest' ? -1 : 1);
+
+function contendersOf(index: FileIndex, { page, slots }: PageMatches, sort: Sort): Contenders {
+  return {
     firstId: page.firstId,
     slots,
-    values: sort === 'largest' ? page.sizes : page.modifiedTimes,
+    values: valuesOf(index, page, sort),
     parents: page.folders,
     nameAt: slot => nameAt(page, slot),
-  });
+  };
 }
 
 /** The first few matches in order, equal ones by path. Only they become objects. */
@@ -42,15 +53,15 @@ export function* firstFiles(
   sort: Sort,
   count: number
 ): Steps<FileEntry[]> {
-  const leaders = new Leaders(index.folders, count, sort === 'oldest' ? -1 : 1);
-  const bounded = yield* mapInSteps(pages, PAGES_PER_STEP, page => ({
+  const leaders = new Leaders(index.folders, count, signOf(sort));
+  const bounded = yield* mapInSteps(pages, 1, page => ({
     page,
-    bound: boundOf(page, sort),
+    bound: boundOf(index, page, sort),
   }));
   // With the most promising pages first, most of the others are never opened.
   for (const { page, bound } of bounded.sort((a, b) => b.bound - a.bound)) {
     if (bound < leaders.floor) break;
-    yield offerPage(page, sort, leaders);
+    yield leaders.offer(contendersOf(index, page, sort));
   }
   return yield* mapInSteps(yield* leaders.ids(), ROWS_PER_STEP, id => index.entryOf(id));
 }

@@ -1,12 +1,13 @@
 import { eachInSteps, inRanges, type Steps } from '@/services/platform/steps/steps';
 import { isInTrash } from '@/services/storage/categories/fileClass';
 import { isListed } from '@/services/storage/categories/visibility';
+import { datesOf } from '@/services/storage/dates/pageDates';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import { REMOVED_SIZE, sizeBoundOf, type FilePage } from '@/services/storage/fileIndex/filePage';
 import { NONE } from '@/services/storage/fileIndex/folderTable';
 import { hasManagedTrees, managedTreesOf } from '@/services/storage/fileIndex/managedTrees';
 
-import { timeOf } from './age';
+import { periodOf, type Period } from './age';
 import { acceptsClass, type FileFilter, type QueryContext } from './fileFilter';
 import { foldedNamesOf, foldForSearch } from './foldedNames';
 import { allFiles, matchesOf, narrow, type Matches, type PageMatches } from './matches';
@@ -20,8 +21,9 @@ interface Predicate {
   /** Not 0 at each folder that is left out, whatever `folderMask` says. */
   barredFolders: Uint8Array | null;
   largerThan: number;
-  modifiedFrom: number;
-  modifiedBefore: number;
+  /** Null lets every file through, also one of unknown date. */
+  period: Period | null;
+  timesOn(page: FilePage): Float64Array;
   /** Folded. Empty lets every name through. */
   search: string;
 }
@@ -77,20 +79,21 @@ function* predicateOf(
       rule?.largerThan ?? REMOVED_SIZE
     ),
     search: foldForSearch(filter.search?.trim() ?? ''),
-    modifiedFrom: since ? timeOf(since, context.now) : -Infinity,
-    modifiedBefore: before ? timeOf(before, context.now) : Infinity,
+    period: periodOf({ since, before }, context.now),
+    timesOn: page => (rule?.goesByArrival ? page.modifiedTimes : datesOf(index, page).dates),
   };
 }
 
 /** The one test of whether a file is in a list. `ranges` are pairs of a first slot and an end. */
 function matchPage(page: FilePage, ranges: number[], predicate: Predicate): PageMatches {
-  const { sizes, classIds, modifiedTimes } = page;
-  const { classMask, largerThan, modifiedFrom, modifiedBefore, search } = predicate;
+  const { sizes, classIds } = page;
+  const { classMask, largerThan, period, search } = predicate;
+  const { from = 0, before = 0 } = period ?? {};
   const { text, starts } = search ? foldedNamesOf(page) : { text: '', starts: page.nameStarts };
   // One search of the joined names finds the next hit, so the names before it cost little.
   let hit = text.indexOf(search);
   // On Hermes each read of a typed array counts, and these spare three of them.
-  const isDated = modifiedFrom > -Infinity || modifiedBefore < Infinity;
+  const times = period && predicate.timesOn(page);
   const isEveryClassIn = [...page.largestByClass.keys()].every(classId => classMask[classId]);
   const slots = new Uint16Array(sizes.length);
   let count = 0;
@@ -100,9 +103,9 @@ function matchPage(page: FilePage, ranges: number[], predicate: Predicate): Page
       if (!isEveryClassIn && !classMask[classIds[slot]]) continue;
       const size = sizes[slot];
       if (size <= largerThan) continue;
-      if (isDated) {
-        const time = modifiedTimes[slot];
-        if (time >= modifiedBefore || time < modifiedFrom) continue;
+      if (times) {
+        const time = times[slot];
+        if (time >= before || time < from) continue;
       }
       if (search) {
         const start = starts[slot];

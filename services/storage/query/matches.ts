@@ -1,9 +1,12 @@
 import { eachInSteps, inRanges, type Steps } from '@/services/platform/steps/steps';
 import { sumOf } from '@/services/platform/sums';
 import type { FileClass } from '@/services/storage/categories/fileClass';
+import { datesOf } from '@/services/storage/dates/pageDates';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import { sizeBoundOf, type FilePage } from '@/services/storage/fileIndex/filePage';
 import type { FileEntry, Total } from '@/types/storage';
+
+import type { Period } from './age';
 
 /** The matching files of one page. */
 export interface PageMatches {
@@ -45,10 +48,12 @@ export function* narrow({ index, pages }: Matches, testOf: PageTest): Steps<Matc
   return matchesOf(index, kept);
 }
 
-export function modifiedBetween(from: number, before: number): PageTest {
-  return ({ modifiedTimes }) =>
-    slot =>
-      modifiedTimes[slot] >= from && modifiedTimes[slot] < before;
+export function datedWithin(index: FileIndex, { from, before }: Period): PageTest {
+  return page => {
+    const { dates, oldest, newest } = datesOf(index, page);
+    if (newest < from || oldest >= before) return false;
+    return slot => dates[slot] >= from && dates[slot] < before;
+  };
 }
 
 export function ofClass(

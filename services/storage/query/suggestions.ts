@@ -16,6 +16,8 @@ import { supersededBackups } from './oldBackups';
 export interface SuggestionRule {
   accepts(fileClass: FileClass): boolean;
   before?: Moment;
+  /** Its age counts from when a file came to this phone, whatever its name says. */
+  goesByArrival?: true;
   largerThan?: number;
   /** Other rules leave synced folders and backups' trees alone. */
   entersManagedTrees?: true;
@@ -29,6 +31,7 @@ export const SUGGESTION_RULES: Record<Suggestion, SuggestionRule> = {
   oldDownloads: {
     accepts: fileClass => categoryOf(fileClass) === 'downloads',
     before: monthsAgo(6),
+    goesByArrival: true,
   },
   largeVideos: { accepts: ({ kind }) => kind === 'video', largerThan: 500_000_000 },
   oldChatMedia: {
