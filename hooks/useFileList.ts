@@ -6,6 +6,7 @@ import type { FileFilter } from '@/services/storage/query/fileFilter';
 import type { FileList } from '@/services/storage/query/fileList';
 import { foldAllNames } from '@/services/storage/query/foldedNames';
 import { matchFiles } from '@/services/storage/query/matchFiles';
+import { foldedFolderNames } from '@/services/storage/query/matchFolders';
 import { partsOf, type Parts } from '@/services/storage/query/parts';
 import { suggestionTotals, type SuggestionTotals } from '@/services/storage/query/suggestionTotals';
 import type { Total } from '@/types/storage';
@@ -36,8 +37,9 @@ export function useSearchWarmUp(isWanted: boolean): void {
   useIndexQuery(
     ['foldedNames'],
     isWanted
-      ? function* ({ pages }) {
-          yield* foldAllNames(pages);
+      ? function* (index) {
+          yield* foldAllNames(index.pages);
+          yield* foldedFolderNames(index);
           return true;
         }
       : null

@@ -1,13 +1,14 @@
 import type { Steps } from '@/services/platform/steps/steps';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
-import type { FolderChild } from '@/services/storage/fileIndex/folderNode';
+import type { FolderChild, FolderNode } from '@/services/storage/fileIndex/folderNode';
 import type { Total } from '@/types/storage';
 
 import type { FileFilter, QueryContext } from './fileFilter';
-import { firstFiles, type Sort } from './firstRows';
+import { firstFiles, largestFolders, type Sort } from './firstRows';
 import { listFolder } from './listFolder';
 import type { Matches } from './matches';
 import { matchFiles } from './matchFiles';
+import { matchFolders } from './matchFolders';
 
 export interface ListQuery {
   filter: FileFilter;
@@ -23,11 +24,16 @@ export interface FileList {
   removable: Matches;
   protectedPaths: string[];
   rows: FolderChild[];
+  /** The largest few of the folders that the search finds, and how many it finds. */
+  found: { folders: FolderNode[]; count: number };
   sort: Sort;
   hasMore: boolean;
   /** Null unless a folder is browsed. */
   browsed: { subfolderIds: number[]; unnamed: Total } | null;
 }
+
+/** More would bury the files. */
+const FOUND_FOLDERS = 10;
 
 export function* fileListOf(
   index: FileIndex,
@@ -46,7 +52,12 @@ export function* fileListOf(
   const allRows = browsed
     ? browsed.files.fileCount + browsed.subfolderIds.length
     : matches.fileCount;
+  const foundIds = yield* matchFolders(index, filter);
   return {
+    found: {
+      folders: yield* largestFolders(index, foundIds, FOUND_FOLDERS),
+      count: foundIds.length,
+    },
     matches,
     removable,
     protectedPaths: context.protectedPaths,

@@ -5,7 +5,11 @@ import { UNKNOWN_DATE } from '@/services/storage/dates/fileDate';
 import { datesOf } from '@/services/storage/dates/pageDates';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import { nameAt, type FilePage } from '@/services/storage/fileIndex/filePage';
-import { folderNodeOf, type FolderChild } from '@/services/storage/fileIndex/folderNode';
+import {
+  folderNodeOf,
+  type FolderChild,
+  type FolderNode,
+} from '@/services/storage/fileIndex/folderNode';
 import type { FileEntry } from '@/types/storage';
 
 import { Leaders, type Contenders } from './leaders';
@@ -66,13 +70,11 @@ export function* firstFiles(
   return yield* mapInSteps(yield* leaders.ids(), ROWS_PER_STEP, id => index.entryOf(id));
 }
 
-/** The largest of the matches and of these folders, as one list. */
-export function* largestChildren(
-  matches: Matches,
+export function* largestFolders(
+  index: FileIndex,
   folderIds: number[],
   count: number
-): Steps<FolderChild[]> {
-  const { index } = matches;
+): Steps<FolderNode[]> {
   const { bytes, parents, names } = index.folders;
   const leaders = new Leaders(index.folders, count, 1);
   yield* inRanges(folderIds.length, FOLDERS_PER_STEP, (start, end) =>
@@ -84,10 +86,17 @@ export function* largestChildren(
       nameAt: id => names[id],
     })
   );
+  return yield* mapInSteps(yield* leaders.ids(), ROWS_PER_STEP, id => folderNodeOf(index, id));
+}
+
+/** The largest of the matches and of these folders, as one list. */
+export function* largestChildren(
+  matches: Matches,
+  folderIds: number[],
+  count: number
+): Steps<FolderChild[]> {
   const files: FolderChild[] = yield* firstFiles(matches, 'largest', count);
-  const folders = yield* mapInSteps(yield* leaders.ids(), ROWS_PER_STEP, id =>
-    folderNodeOf(index, id)
-  );
+  const folders = yield* largestFolders(matches.index, folderIds, count);
   const children = yield* sortInSteps(
     files.concat(folders),
     (a, b) => b.sizeBytes - a.sizeBytes || comparePaths(a.path, b.path)

@@ -18,6 +18,15 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
+const APOSTROPHES = /['`´‘’ʼ′＇｀]/g;
+const SEPARATORS = /[_.,+/\u2010-\u2015・-]/;
+
+/** It stands between the joined names, so it would match across two of them. */
+export const IN_NO_NAME = '/';
+
+const isPlain = (text: string): boolean =>
+  isAscii(text) && !text.includes("'") && !text.includes('`');
+
 export interface FoldedNames {
   text: string;
   /** As a page's `nameStarts`. */
@@ -25,19 +34,32 @@ export interface FoldedNames {
 }
 
 export function foldForSearch(text: string): string {
-  const lower = text.toLowerCase();
-  if (isAscii(lower)) return lower;
-  return lower
-    .normalize('NFD')
+  if (isPlain(text)) return text.toLowerCase();
+  return text
+    .replace(APOSTROPHES, '')
+    .normalize('NFKD')
+    .toLowerCase()
     .replace(ACCENTS, '')
     .replace(SPECIAL_LETTER, letter => PLAIN_LETTERS[letter]);
+}
+
+/** What a name must hold, the longest first. `.pdf` keeps its dot, and `_` alone is looked for as it is. */
+export function searchWordsOf(search = ''): string[] {
+  if (search.trim() === '') return [];
+  const folded = foldForSearch(search).trim();
+  const words = folded.split(/\s+/).flatMap(typed => {
+    const [first, ...rest] = typed.split(SEPARATORS).filter(Boolean);
+    return first ? [typed.startsWith(`.${first}`) ? `.${first}` : first, ...rest] : [];
+  });
+  if (words.length === 0) return [folded || IN_NO_NAME];
+  return [...new Set(words)].sort((a, b) => b.length - a.length);
 }
 
 /** Kept from the first search on, so that each further letter is quick. */
 const foldedPages = new WeakMap<FilePage, FoldedNames>();
 
 function foldNames({ names, nameStarts }: FilePage): FoldedNames {
-  const lower = isAscii(names) && names.toLowerCase();
+  const lower = isPlain(names) && names.toLowerCase();
   if (lower && !lower.includes('/.trashed-')) return { text: lower, starts: nameStarts };
   // Folding can change a name's length, and a trashed file goes by its real name.
   const folded = names
@@ -58,4 +80,19 @@ export function foldedNamesOf(page: FilePage): FoldedNames {
 /** Does ahead of time what the first search would have to. */
 export function foldAllNames(pages: FilePage[]): Steps {
   return eachInSteps(pages, 1, foldedNamesOf);
+}
+
+/** Those of the slots, in rising order, whose names hold the word. */
+export function slotsHolding(page: FilePage, slots: Uint16Array, word: string): Uint16Array {
+  const { text, starts } = foldedNamesOf(page);
+  const kept = new Uint16Array(slots.length);
+  let count = 0;
+  // One search of the joined names finds the next hit, so the names before it cost little.
+  for (let position = 0, end = slots.length, hit = -1; position < end; position++) {
+    const slot = slots[position];
+    const start = starts[slot];
+    if (hit < start && (hit = text.indexOf(word, start)) < 0) break;
+    if (hit < starts[slot + 1]) kept[count++] = slot;
+  }
+  return kept.slice(0, count);
 }

@@ -9,7 +9,7 @@ import { hasManagedTrees, managedTreesOf } from '@/services/storage/fileIndex/ma
 
 import { periodOf, type Period } from './age';
 import { acceptsClass, type FileFilter, type QueryContext } from './fileFilter';
-import { foldedNamesOf, foldForSearch } from './foldedNames';
+import { foldedNamesOf, IN_NO_NAME, searchWordsOf, slotsHolding } from './foldedNames';
 import { allFiles, matchesOf, narrow, type Matches, type PageMatches } from './matches';
 import { SUGGESTION_RULES } from './suggestions';
 
@@ -24,8 +24,8 @@ interface Predicate {
   /** Null lets every file through, also one of unknown date. */
   period: Period | null;
   timesOn(page: FilePage): Float64Array;
-  /** Folded. Empty lets every name through. */
-  search: string;
+  /** Folded. A name must hold every one. */
+  words: string[];
 }
 
 const FOLDERS_PER_STEP = 20_000;
@@ -78,27 +78,24 @@ function* predicateOf(
       filter.largerThan ?? REMOVED_SIZE,
       rule?.largerThan ?? REMOVED_SIZE
     ),
-    search: foldForSearch(filter.search?.trim() ?? ''),
+    words: searchWordsOf(filter.search),
     period: periodOf({ since, before }, context.now),
     timesOn: page => (rule?.goesByArrival ? page.modifiedTimes : datesOf(index, page).dates),
   };
 }
 
-/** The one test of whether a file is in a list. `ranges` are pairs of a first slot and an end. */
+/** Tests all but the names. `ranges` are pairs of a first slot and an end. */
 function matchPage(page: FilePage, ranges: number[], predicate: Predicate): PageMatches {
   const { sizes, classIds } = page;
-  const { classMask, largerThan, period, search } = predicate;
+  const { classMask, largerThan, period } = predicate;
   const { from = 0, before = 0 } = period ?? {};
-  const { text, starts } = search ? foldedNamesOf(page) : { text: '', starts: page.nameStarts };
-  // One search of the joined names finds the next hit, so the names before it cost little.
-  let hit = text.indexOf(search);
   // On Hermes each read of a typed array counts, and these spare three of them.
   const times = period && predicate.timesOn(page);
   const isEveryClassIn = [...page.largestByClass.keys()].every(classId => classMask[classId]);
   const slots = new Uint16Array(sizes.length);
   let count = 0;
   let bytes = 0;
-  for (let range = 0; range < ranges.length && hit >= 0; range += 2) {
+  for (let range = 0; range < ranges.length; range += 2) {
     for (let slot = ranges[range], end = ranges[range + 1]; slot < end; slot++) {
       if (!isEveryClassIn && !classMask[classIds[slot]]) continue;
       const size = sizes[slot];
@@ -107,16 +104,22 @@ function matchPage(page: FilePage, ranges: number[], predicate: Predicate): Page
         const time = times[slot];
         if (time >= before || time < from) continue;
       }
-      if (search) {
-        const start = starts[slot];
-        if (hit < start && (hit = text.indexOf(search, start)) < 0) break;
-        if (hit >= starts[slot + 1]) continue;
-      }
       slots[count++] = slot;
       bytes += size;
     }
   }
   return { page, slots: slots.slice(0, count), bytes, sizeBound: sizeBoundOf(page, classMask) };
+}
+
+function holdingAll(words: string[], matches: PageMatches): PageMatches {
+  const { page } = matches;
+  const slots = words.reduce((left, word) => slotsHolding(page, left, word), matches.slots);
+  if (slots.length === matches.slots.length) return matches;
+  const { sizes } = page;
+  let bytes = 0;
+  for (let position = 0, end = slots.length; position < end; position++)
+    bytes += sizes[slots[position]];
+  return { ...matches, slots, bytes };
 }
 
 function rangesInFolders(
@@ -144,12 +147,13 @@ function rangesInFolders(
 
 function* matchPages(index: FileIndex, predicate: Predicate): Steps<Matches> {
   const found: PageMatches[] = [];
-  // No name holds a slash, and one would match across two names.
-  const pages = predicate.search.includes('/') ? [] : index.pages;
+  const { words } = predicate;
+  const pages = words.some(word => word.includes(IN_NO_NAME)) ? [] : index.pages;
   yield* eachInSteps(pages, 1, page => {
     if (sizeBoundOf(page, predicate.classMask) <= predicate.largerThan) return;
+    if (!words.every(word => foldedNamesOf(page).text.includes(word))) return;
     const ranges = rangesInFolders(page, predicate);
-    if (ranges.length > 0) found.push(matchPage(page, ranges, predicate));
+    if (ranges.length > 0) found.push(holdingAll(words, matchPage(page, ranges, predicate)));
   });
   return matchesOf(index, found);
 }
