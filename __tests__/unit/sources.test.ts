@@ -11,7 +11,7 @@ const FOLDERS = [
   'Android/media/camera',
   'Screenshots',
   'Movies/Screen recordings',
-  'Music',
+  'Documents',
 ];
 const classIn = folder => ({ folderInfo: folderInfoOf(folder.split('/')), kind: 'photo' });
 const foldersPassing = filter => FOLDERS.filter(folder => acceptsClass(filter, classIn(folder)));
@@ -33,4 +33,19 @@ test('the headless command finds a source by the name that it prints', () => {
       foldersPassing({ sourceAmong: sourcesNamed(name) })
     )
   ).toEqual([['DCIM', 'Android/media/com.android.camera'], ['Screenshots'], []]);
+});
+
+test.each([
+  ['DCIM/Screen recordings', 'Screen recordings'],
+  ['DCIM/ScreenRecorder', 'Screen recordings'],
+  ['Music', 'Music'],
+  ['music/Signal/Records', 'Music'],
+  ['Podcasts/News', 'Podcasts'],
+  ['Audiobooks', 'Audiobooks'],
+  ['Recordings/Call', 'Recordings'],
+  ['Voice Recorder', 'Recordings'],
+  ['Music/Sound records', 'Recordings'],
+  ['Documents/Music', 'Elsewhere'],
+])('what lies in %s is from %s', (folder, label) => {
+  expect(sourceLabelOf(sourceOf(classIn(folder)))).toBe(label);
 });

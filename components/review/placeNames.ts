@@ -4,7 +4,12 @@ import { formatPath } from '@/locales/phrases';
 import { nameOf } from '@/services/platform/device/paths';
 import type { FolderTotal } from '@/services/platform/records/schemas';
 import { folderInfoAt } from '@/services/storage/categories/placeOf';
-import { CAMERA, isSourceId } from '@/services/storage/categories/sources';
+import {
+  CAMERA,
+  isSourceId,
+  SCREEN_RECORDINGS,
+  SCREENSHOTS,
+} from '@/services/storage/categories/sources';
 import type { Volume } from '@/types/storage';
 
 const NAMED_KINDS = ['photo', 'video', 'audio', 'backup'] as const;
@@ -15,8 +20,9 @@ export function placeNameOf({ path, kind }: FolderTotal, volumes: Volume[]): str
   const maker = source ?? app;
   if (nameOf(path) === '.thumbnails') return t('review.places.thumbnails');
   if (area === 'download') return t('review.places.downloads');
-  if (!maker) return nameOf(formatPath(path, volumes));
-  if (isSourceId(maker) && maker !== CAMERA) return sourceLabelOf(maker);
+  if (maker === SCREENSHOTS || maker === SCREEN_RECORDINGS) return sourceLabelOf(maker);
+  // An album's or a podcast's own name says more than "Music".
+  if (!maker || (isSourceId(maker) && maker !== CAMERA)) return nameOf(formatPath(path, volumes));
   const named = NAMED_KINDS.find(known => known === kind) ?? 'mixed';
   return t(`review.places.${named}`, { source: sourceLabelOf(maker) });
 }

@@ -80,6 +80,10 @@ export const filters = {
     'phone/camera': 'Camera',
     'phone/screenshots': 'Screenshots',
     'phone/screenRecordings': 'Screen recordings',
+    'phone/recordings': 'Recordings',
+    'phone/music': 'Music',
+    'phone/podcasts': 'Podcasts',
+    'phone/audiobooks': 'Audiobooks',
   },
   kinds: {
     unknown: 'Everything else',

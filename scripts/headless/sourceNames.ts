@@ -1,6 +1,10 @@
 import {
+  AUDIOBOOKS,
   CAMERA,
   isSourceId,
+  MUSIC,
+  PODCASTS,
+  RECORDINGS,
   SCREEN_RECORDINGS,
   SCREENSHOTS,
   SOURCE_IDS,
@@ -13,6 +17,10 @@ const NAMES: Record<SourceId, string> = {
   [CAMERA]: 'Camera',
   [SCREENSHOTS]: 'Screenshots',
   [SCREEN_RECORDINGS]: 'Screen recordings',
+  [RECORDINGS]: 'Recordings',
+  [MUSIC]: 'Music',
+  [PODCASTS]: 'Podcasts',
+  [AUDIOBOOKS]: 'Audiobooks',
 };
 
 export function nameOfSource(source: Source | null): string | null {

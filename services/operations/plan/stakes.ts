@@ -6,7 +6,7 @@ import {
 } from '@/services/storage/categories/fileClass';
 import { isFromMessenger } from '@/services/storage/categories/folderInfo';
 import { isReceived } from '@/services/storage/categories/origins';
-import { SCREEN_RECORDINGS, SCREENSHOTS } from '@/services/storage/categories/sources';
+import { RECORDINGS, SCREEN_RECORDINGS, SCREENSHOTS } from '@/services/storage/categories/sources';
 import { Managed, managedTreesOf } from '@/services/storage/fileIndex/managedTrees';
 import type { Matches } from '@/services/storage/query/matches';
 import { matchFiles } from '@/services/storage/query/matchFiles';
@@ -25,14 +25,6 @@ export interface Stakes {
 }
 
 const COLLECTIONS = ['Movies', 'Music', 'Podcasts'];
-/** Where recorders save, on phones from before Android had a `Recordings` folder. */
-const RECORDINGS = [
-  'Recordings',
-  'Recorder',
-  'Voice Recorder',
-  'Sound Recorder',
-  'Sound records',
-].map(name => `Music/${name}`);
 
 function isReplaceable(fileClass: FileClass): boolean {
   const { origin, source } = fileClass.folderInfo;
@@ -49,10 +41,11 @@ export function* stakesOf(files: Matches): Steps<Stakes> {
   );
   const trees = yield* managedTreesOf(index);
   const inCollection = yield* folders.maskBeneathPaths(COLLECTIONS);
-  const inRecordings = yield* folders.maskBeneathPaths(RECORDINGS);
   const isCameras = classes.maskOf(({ folderInfo }) => folderInfo.origin === 'camera');
   const isBackup = classes.maskOf(({ kind }) => kind === 'backup');
-  const isRecording = classes.maskOf(({ folderInfo }) => folderInfo.source === SCREEN_RECORDINGS);
+  const isRecording = classes.maskOf(
+    ({ folderInfo: { source } }) => source === SCREEN_RECORDINGS || source === RECORDINGS
+  );
   const isTrashed = classes.maskOf(isInTrash);
   const isLoose = classes.maskOf(isReplaceable);
 
@@ -68,7 +61,7 @@ export function* stakesOf(files: Matches): Steps<Stakes> {
       if (isCameras[classId]) stakes.camera++;
       if (tree & Managed.synced) stakes.synced++;
       if (tree & Managed.backup || isBackup[classId]) stakes.backup++;
-      const isCollected = inCollection[folder] && !inRecordings[folder] && !isRecording[classId];
+      const isCollected = inCollection[folder] && !isRecording[classId];
       const isOwn = tree || isBackup[classId] || !(isLoose[classId] || isCollected);
       if (isOwn && !isTrashed[classId]) stakes.own++;
     }

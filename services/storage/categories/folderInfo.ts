@@ -1,9 +1,19 @@
 import { appNameOf } from './appNames';
 import { MESSENGER_NAMES, MESSENGERS_BY_FOLDER, MESSENGERS_BY_PACKAGE } from './messengers';
 import type { Origin } from './origins';
-import { CAMERA, SCREEN_RECORDINGS, SCREENSHOTS, type Source } from './sources';
+import {
+  AUDIOBOOKS,
+  CAMERA,
+  MUSIC,
+  PODCASTS,
+  RECORDINGS,
+  SCREEN_RECORDINGS,
+  SCREENSHOTS,
+  type Source,
+} from './sources';
 import {
   MESSENGERS_OWN_FOLDER,
+  RECORDING_FOLDER,
   SCREEN_RECORDING_FOLDER,
   SCREENSHOT_FOLDER,
   TEMPORARY_FOLDERS,
@@ -16,9 +26,10 @@ export type Area =
   | 'underDownload'
   /** `DCIM` itself. */
   | 'dcim'
-  /** `Pictures` and `Movies` themselves, in which apps make folders of their own. */
+  /** `Pictures`, `Movies` and `Music` themselves, in which apps make folders of their own. */
   | 'pictures'
   | 'movies'
+  | 'music'
   /** `tencent` itself, which holds a folder for each of that maker's apps. */
   | 'vendor'
   /** A messenger's folder from before Android 11, and all beneath it. */
@@ -36,7 +47,7 @@ export interface FolderInfo {
   area: Area;
   /** The app whose folder under `Android` this is in. */
   app: string | null;
-  /** What made the files here: the camera, a screen capture or a messenger. */
+  /** What made the files here: such as the camera, a recorder or a messenger. */
   source: Source | null;
   origin: Origin;
   inRecycleBin: boolean;
@@ -60,10 +71,18 @@ const TOP_AREAS = new Map<string, Area>([
   ['tencent', 'vendor'],
   ['pictures', 'pictures'],
   ['movies', 'movies'],
+  ['music', 'music'],
+]);
+const TOP_SOURCES = new Map<string, Source>([
+  ['dcim', CAMERA],
+  ['music', MUSIC],
+  ['podcasts', PODCASTS],
+  ['audiobooks', AUDIOBOOKS],
 ]);
 // Where each kind of source makes its folder. Anywhere else, such a name is an album's or a project's.
 const SCREENSHOT_AREAS: Area[] = ['root', 'dcim', 'pictures'];
 const SCREEN_RECORDING_AREAS: Area[] = [...SCREENSHOT_AREAS, 'movies'];
+const RECORDING_AREAS: Area[] = ['root', 'music'];
 const MESSENGER_AREAS: Area[] = ['root', 'vendor', 'download', 'pictures', 'movies'];
 /** What Windows leaves on a card. */
 const ROOT_BINS = ['$recycle.bin', 'recycler'];
@@ -89,14 +108,15 @@ function areaIn({ area }: FolderInfo, name: string): Area {
     return name === 'media' ? 'appMedia' : 'androidOther';
   }
   if (area === 'download') return 'underDownload';
-  return area === 'dcim' || area === 'pictures' || area === 'movies' ? 'plain' : area;
+  return ['dcim', 'pictures', 'movies', 'music'].includes(area) ? 'plain' : area;
 }
 
 /** The source whose own folder this is, if it is one. */
 function sourceAt({ area, app }: FolderInfo, name: string): Source | undefined {
   if (area === 'appPrivate' || area === 'appMedia')
     return app ? undefined : MESSENGERS_BY_PACKAGE.get(name);
-  if (area === 'root' && name === 'dcim') return CAMERA;
+  if (area === 'root' && TOP_SOURCES.has(name)) return TOP_SOURCES.get(name);
+  if (RECORDING_AREAS.includes(area) && RECORDING_FOLDER.test(name)) return RECORDINGS;
   if (SCREENSHOT_AREAS.includes(area) && SCREENSHOT_FOLDER.test(name)) return SCREENSHOTS;
   if (SCREEN_RECORDING_AREAS.includes(area) && SCREEN_RECORDING_FOLDER.test(name))
     return SCREEN_RECORDINGS;

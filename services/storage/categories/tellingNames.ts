@@ -2,6 +2,8 @@
 
 export const SCREENSHOT_FOLDER = /^(screen[ _-]?(shots?|captures?)|截屏|截图)$/;
 export const SCREEN_RECORDING_FOLDER = /^(screen[ _-]?record(s|er|ings?)?|录屏|屏幕录制)$/;
+export const RECORDING_FOLDER =
+  /^(record(er|ings?)|(voice|sound|call)[ _-]?record(s|er|ings?)?|录音)$/;
 
 /** How screenshot tools begin a file's name, in any letter case. */
 export const SCREENSHOT_FILE =
