@@ -17,6 +17,7 @@ export const LIST_ICONS: Record<Category | Suggestion, TintedIcon> = {
   oldScreenshots: { icon: 'phone-portrait-outline', tone: 'blue' },
   oldChatBackups: { icon: 'save-outline', tone: 'purple' },
   unfinishedDownloads: { icon: 'hourglass-outline', tone: 'amber' },
+  bursts: { icon: 'albums-outline', tone: 'green' },
   oldCameraVideos: { icon: 'videocam-outline', tone: 'teal' },
   oldCameraPhotos: { icon: 'image-outline', tone: 'teal' },
 };

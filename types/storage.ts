@@ -10,6 +10,7 @@ export const SUGGESTIONS = [
   'oldScreenshots',
   'oldChatBackups',
   'unfinishedDownloads',
+  'bursts',
 ] as const;
 export type RemovalSuggestion = (typeof SUGGESTIONS)[number];
 

@@ -20,9 +20,9 @@ export function SuggestionScreen({ suggestion, fromCamera }: Props): ReactElemen
     t(`suggestions.lists.${suggestion}.rule`),
     ...(suggestion === 'oldChatBackups' ? [t('suggestions.notNewest')] : []),
   ];
-  const isForMoving = MOVE_SUGGESTIONS.some(id => id === suggestion);
+  const isAllCameras = suggestion === 'bursts' || MOVE_SUGGESTIONS.some(id => id === suggestion);
   const advice = t(
-    fromCamera && !isForMoving
+    fromCamera && !isAllCameras
       ? 'suggestions.camera.advice'
       : `suggestions.lists.${suggestion}.advice`
   );

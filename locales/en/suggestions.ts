@@ -59,6 +59,11 @@ export const suggestions = {
       rule: 'Unfinished',
       advice: 'A download cannot go on once its file is deleted.',
     },
+    bursts: {
+      title: 'Shots taken together',
+      rule: 'Seconds apart',
+      advice: 'The pictures were not compared. Tap one to choose.',
+    },
     oldCameraVideos: {
       title: 'Old camera videos',
       rule: 'Videos',

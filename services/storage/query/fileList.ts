@@ -5,6 +5,7 @@ import type { Total } from '@/types/storage';
 
 import type { FileFilter, QueryContext } from './fileFilter';
 import { firstFiles, largestFolders, type Sort } from './firstRows';
+import { listBursts, type ListedBurst } from './listBursts';
 import { listFolder } from './listFolder';
 import type { Matches } from './matches';
 import { matchFiles } from './matchFiles';
@@ -30,6 +31,8 @@ export interface FileList {
   hasMore: boolean;
   /** Null unless a folder is browsed. */
   browsed: { subfolderIds: number[]; unnamed: Total } | null;
+  /** Null unless the list is of bursts. */
+  bursts: ListedBurst[] | null;
 }
 
 /** More would bury the files. */
@@ -48,7 +51,9 @@ export function* fileListOf(
     : yield* matchFiles(index, { ...filter, isRemovable: true }, context);
   const browsed =
     browsing === undefined ? null : yield* listFolder(index, browsing, rowCount, context, matches);
-  const rows = browsed?.children ?? (yield* firstFiles(matches, sort, rowCount));
+  const byBurst =
+    filter.suggestion === 'bursts' ? yield* listBursts(matches, sort, rowCount) : null;
+  const rows = browsed?.children ?? byBurst?.rows ?? (yield* firstFiles(matches, sort, rowCount));
   const allRows = browsed
     ? browsed.files.fileCount + browsed.subfolderIds.length
     : matches.fileCount;
@@ -65,5 +70,6 @@ export function* fileListOf(
     sort,
     hasMore: rows.length < allRows,
     browsed,
+    bursts: byBurst?.bursts ?? null,
   };
 }

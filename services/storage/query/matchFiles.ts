@@ -1,4 +1,5 @@
 import { eachInSteps, inRanges, type Steps } from '@/services/platform/steps/steps';
+import { burstsOf } from '@/services/storage/bursts/findBursts';
 import { isInTrash } from '@/services/storage/categories/fileClass';
 import { isListed } from '@/services/storage/categories/visibility';
 import { datesOf } from '@/services/storage/dates/pageDates';
@@ -11,6 +12,7 @@ import { periodOf, type Period } from './age';
 import { acceptsClass, type FileFilter, type QueryContext } from './fileFilter';
 import { foldedNamesOf, IN_NO_NAME, searchWordsOf, slotsHolding } from './foldedNames';
 import { allFiles, matchesOf, narrow, type Matches, type PageMatches } from './matches';
+import { within } from './matchSets';
 import { SUGGESTION_RULES } from './suggestions';
 
 /** A filter in the form that the loop over files takes. */
@@ -166,6 +168,7 @@ export function* matchFiles(
 ): Steps<Matches> {
   const matches = yield* matchPages(index, yield* predicateOf(index, filter, context));
   const { suggestion } = filter;
+  if (suggestion === 'bursts') return yield* within((yield* burstsOf(index)).files, matches);
   const pick = suggestion && SUGGESTION_RULES[suggestion].pick;
   if (!pick) return matches;
   // It sees every candidate, so that no other filter can change which is the newest.

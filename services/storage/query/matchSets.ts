@@ -31,19 +31,27 @@ function pageOfMask(page: FilePage, mask: Uint8Array): PageMatches {
   return { page, slots: new Uint16Array(slots), bytes, sizeBound: bytes };
 }
 
-/** Those of the files that the index holds with the same size and time. */
-export function* unchangedIn(index: FileIndex, files: FileEntry[]): Steps<Matches> {
-  const ids = yield* findByPath(index, files);
+/** An id that the index does not hold is left out. */
+export function* matchesOfIds(index: FileIndex, fileIds: number[]): Steps<Matches> {
   const masks = new Map<FilePage, Uint8Array>();
-  yield* eachInSteps(files, FILES_PER_STEP, file => {
-    const id = ids.get(file.path) ?? NONE;
+  yield* eachInSteps(fileIds, FILES_PER_STEP, id => {
     const found = index.locate(id);
-    if (!found || !isSameVersion(index, id, file)) return;
+    if (!found) return;
     const mask = masks.get(found.page) ?? new Uint8Array(found.page.sizes.length);
     mask[found.slot] = 1;
     masks.set(found.page, mask);
   });
   return matchesOf(index, yield* mapInSteps([...masks], 1, entry => pageOfMask(...entry)));
+}
+
+/** Those of the files that the index holds with the same size and time. */
+export function* unchangedIn(index: FileIndex, files: FileEntry[]): Steps<Matches> {
+  const ids = yield* findByPath(index, files);
+  const unchanged = yield* mapInSteps(files, FILES_PER_STEP, file => {
+    const id = ids.get(file.path) ?? NONE;
+    return isSameVersion(index, id, file) ? id : NONE;
+  });
+  return yield* matchesOfIds(index, unchanged);
 }
 
 function sieve(files: Matches, others: Matches, keepsShared: boolean): Steps<Matches> {
@@ -85,4 +93,17 @@ export function* together(files: Matches, others: Matches): Steps<Matches> {
 export function holdsId({ index, pages }: Matches, fileId: number): boolean {
   const found = index.locate(fileId);
   return pages.some(({ page, slots }) => page === found?.page && slots.includes(found.slot));
+}
+
+/** As `holdsId`, for many ids. */
+export function idTestOf(files: Matches): (fileId: number) => boolean {
+  const pages = byPage(files);
+  const masks = new Map<FilePage, Uint8Array>();
+  return fileId => {
+    const found = files.index.locate(fileId);
+    const matches = found && pages.get(found.page);
+    if (!found || !matches) return false;
+    if (!masks.has(found.page)) masks.set(found.page, maskOf(matches));
+    return masks.get(found.page)?.[found.slot] === 1;
+  };
 }

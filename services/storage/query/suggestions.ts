@@ -1,3 +1,4 @@
+import { isShot } from '@/services/storage/bursts/shots';
 import {
   categoryOf,
   isFromCamera,
@@ -52,6 +53,7 @@ export const SUGGESTION_RULES: Record<Suggestion, SuggestionRule> = {
     accepts: ({ kind, folderInfo }) => kind === 'unfinished' && folderInfo.area !== 'appPrivate',
     before: { ago: 1, unit: 'week' },
   },
+  bursts: { accepts: isShot },
   oldCameraVideos: {
     accepts: fileClass => fileClass.kind === 'video' && isFromCamera(fileClass),
     before: monthsAgo(12),
