@@ -87,6 +87,32 @@ test('--keep and --protect change what is offered', () => {
   expect(report('empty', folder.root, '--protect', 'Download').folders).toEqual([]);
 });
 
+test('files prints true dates, and its date and folder filters combine', () => {
+  const shots = ['00', '01', '02'].map(second => `DCIM/Camera/IMG_20190704_1200${second}.jpg`);
+  [...shots, 'Trips/IMG_20190801_120000.jpg', 'Trips/pass.pdf'].forEach(name => folder.write(name));
+  folder.setModified('Trips/pass.pdf', 0);
+  const files = (...options) => report('files', folder.root, '--sort', 'oldest', ...options).files;
+  const paths = (...options) => files(...options).map(({ path }) => path);
+  expect(files('--folder', 'trips').map(({ date }) => date)).toEqual([
+    new Date('2019-08-01T12:00').getTime(),
+    null,
+  ]);
+  expect(paths('--since', '2019-07-04', '--before', '2019-08-01', '--older-than', '1')).toEqual(
+    shots
+  );
+  expect(paths('--before', '2019-08-01', '--older-than', '9000')).toEqual([]);
+  expect(paths('--suggestion', 'bursts')).toEqual(shots);
+  for (const wrong of [
+    ['--since', '2019-02-30'],
+    ['--before', 'May'],
+    ['--folder', '..'],
+  ])
+    expect(call('files', folder.root, ...wrong)).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining(`${wrong[0]} takes a`),
+    });
+});
+
 test('with --state a saved index answers, and a scan says what grew', () => {
   const state = new TempFolder();
   const other = new TempFolder();

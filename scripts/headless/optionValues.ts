@@ -1,7 +1,10 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import dayjs from 'dayjs';
+
 import { foldCase, relativeTo } from '@/services/platform/device/paths';
+import type { Moment } from '@/services/storage/query/age';
 
 export function wholeNumber(option: string, text: string, min: number, max: number): number {
   if (!/^\d+$/.test(text) || Number(text) < min || Number(text) > max) {
@@ -17,23 +20,31 @@ export function oneOf<Value>(option: string, text: string, allowed: readonly Val
   return value;
 }
 
+export function calendarDay(option: string, text: string): Moment {
+  if (dayjs(text).format('YYYY-MM-DD') !== text || !dayjs(text).isValid())
+    throw new Error(`--${option} takes a date as YYYY-MM-DD, not "${text}".`);
+  return { day: text };
+}
+
 /** A misspelt folder would protect nothing, so it is refused. Letter case is free, as on a phone. */
-export function protectedFolderOf(root: string, named: string): string {
+export function folderInside(option: string, root: string, named: string): string {
   const relative = relativeTo(root, path.resolve(root, named));
   const subfoldersNamed = (folder: string, name: string): string[] =>
     fs
       .readdirSync(folder, { withFileTypes: true })
       .filter(entry => entry.isDirectory() && foldCase(entry.name) === foldCase(name))
       .map(entry => path.join(folder, entry.name));
-  const [found] = (relative ?? '')
+  const matching = (relative ?? '')
     .split('/')
     .filter(Boolean)
     .reduce<string[]>(
       (folders, name) => folders.flatMap(folder => subfoldersNamed(folder, name)),
       [root]
     );
+  // A disk that heeds letter case can hold several.
+  const found = matching.find(folder => folder === path.resolve(root, named)) ?? matching[0];
   if (named === '' || relative === null || !found) {
-    throw new Error(`--protect takes a folder inside ${root}, not "${named}".`);
+    throw new Error(`--${option} takes a folder inside ${root}, not "${named}".`);
   }
   return found;
 }

@@ -9,6 +9,7 @@ import {
   type Settings,
 } from '@/services/platform/records/schemas';
 import { FILE_KINDS } from '@/services/storage/categories/fileKinds';
+import { timeOf, type Moment } from '@/services/storage/query/age';
 import type { FileFilter } from '@/services/storage/query/fileFilter';
 import { FIRST_ROW_COUNT, SORTS, type Sort } from '@/services/storage/query/firstRows';
 import { KEEP_RULES, type KeepRule } from '@/services/tools/duplicates/groups';
@@ -16,7 +17,7 @@ import { ALL_SUGGESTIONS, CATEGORIES } from '@/types/storage';
 
 import { resolveCard, resolveFolder } from '../host/hostDisk';
 import { callerFolder } from '../lib/command';
-import { oneOf, protectedFolderOf, wholeNumber } from './optionValues';
+import { calendarDay, folderInside, oneOf, wholeNumber } from './optionValues';
 import { sourcesNamed } from './sourceNames';
 
 const READING_OPTIONS = ['depth', 'hidden', 'runs', 'state', 'protect'];
@@ -26,6 +27,9 @@ const FILTER_OPTIONS = [
   'source',
   'suggestion',
   'older-than',
+  'since',
+  'before',
+  'folder',
   'larger-than',
   'search',
 ];
@@ -91,6 +95,9 @@ const OPTIONS = {
   source: text,
   suggestion: text,
   'older-than': text,
+  since: text,
+  before: text,
+  folder: text,
   'larger-than': text,
   search: text,
   sort: text,
@@ -108,16 +115,25 @@ function ifGiven<Value>(
   return given === undefined ? undefined : read(given);
 }
 
-function queryOf(values: Values): FolderCall['query'] {
+/** Both options hold, so the earlier of their moments does. */
+function beforeOf(values: Values): Moment | undefined {
+  const day = ifGiven(values.before, given => calendarDay('before', given));
+  const age = ifGiven(values['older-than'], (given): Moment => ({
+    ago: wholeNumber('older-than', given, 0, MAX_DAYS),
+    unit: 'day',
+  }));
+  return day && age && timeOf(age, Date.now()) < timeOf(day, Date.now()) ? age : (day ?? age);
+}
+
+function queryOf(root: string, values: Values): FolderCall['query'] {
   const filter: FileFilter = {
     category: ifGiven(values.category, given => oneOf('category', given, CATEGORIES)),
     type: ifGiven(values.type, given => oneOf('type', given, FILE_KINDS)),
     sourceAmong: ifGiven(values.source, sourcesNamed),
     suggestion: ifGiven(values.suggestion, given => oneOf('suggestion', given, ALL_SUGGESTIONS)),
-    before: ifGiven(values['older-than'], given => ({
-      ago: wholeNumber('older-than', given, 0, MAX_DAYS),
-      unit: 'day',
-    })),
+    since: ifGiven(values.since, given => calendarDay('since', given)),
+    before: beforeOf(values),
+    beneath: ifGiven(values.folder, given => [folderInside('folder', root, given)]),
     largerThan: ifGiven(values['larger-than'], given =>
       wholeNumber('larger-than', given, 0, Number.MAX_SAFE_INTEGER)
     ),
@@ -147,7 +163,7 @@ export function parseCall(args: string[]): Call {
 
   const onFolder = (root: string): OnFolder => ({
     root,
-    protectedFolders: (values.protect ?? []).map(named => protectedFolderOf(root, named)),
+    protectedFolders: (values.protect ?? []).map(named => folderInside('protect', root, named)),
   });
 
   if (command === 'shred') {
@@ -181,7 +197,7 @@ export function parseCall(args: string[]): Call {
     settings,
     keepRule: oneOf('keep', values.keep ?? 'newest', KEEP_RULES),
     runs: wholeNumber('runs', values.runs ?? '1', 1, MAX_RUNS),
-    query: queryOf(values),
+    query: queryOf(root, values),
     stateFolder: ifGiven(values.state, stateFolderOf),
   };
 }

@@ -9,6 +9,7 @@ import { isSameScope } from '@/services/platform/preferences';
 import { runAtOnce } from '@/services/platform/steps/steps';
 import { breakdownOf, perCategory } from '@/services/storage/categories/breakdown';
 import { categoryOf, sourceOf } from '@/services/storage/categories/fileClass';
+import { dateOf, UNKNOWN_DATE } from '@/services/storage/dates/fileDate';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import type { QueryContext } from '@/services/storage/query/fileFilter';
 import { FIRST_ROW_COUNT, firstFiles } from '@/services/storage/query/firstRows';
@@ -85,11 +86,13 @@ async function files(app: HostApp, { filter, sort, limit }: FolderCall['query'])
     bytes: matches.bytes,
     files: (limit === 0 ? [] : runAtOnce(firstFiles(matches, sort, limit))).map(
       ({ path, sizeBytes, modifiedAt, indexId = 0 }) => {
+        const date = dateOf({ path, sizeBytes, modifiedAt });
         const fileClass = index.classOf(indexId);
         return {
           path: relative(app, path),
           sizeBytes,
           modifiedAt,
+          date: date === UNKNOWN_DATE ? null : date,
           category: categoryOf(fileClass),
           type: fileClass.kind,
           source: nameOfSource(sourceOf(fileClass)),
