@@ -30,8 +30,16 @@ const CLOCKS = new Map(
 /** Samsung's camera starts a name with the date itself. */
 export const NO_PREFIX = '';
 
+const lettersOf = (prefix: string): string => prefix.toLowerCase().replace(/[ _.'’-]|\d.*/g, '');
+
 /** Undefined unless some app is known to follow this start of a name with such a date. */
 export function clockAfter(prefix: string, isEpoch: boolean): Clock | undefined {
   if (prefix === NO_PREFIX) return isEpoch ? undefined : 'local';
-  return CLOCKS.get(`${prefix.toLowerCase().replace(/[ _.'’-]/g, '')}/${isEpoch}`);
+  return CLOCKS.get(`${lettersOf(prefix)}/${isEpoch}`);
+}
+
+/** False if no name with these first characters can carry a date. */
+export function mayStartDatedName(start: string): boolean {
+  const letters = lettersOf(start);
+  return start[0] === '.' || PREFIXES.some(([, known]) => ` ${known}`.includes(` ${letters}`));
 }

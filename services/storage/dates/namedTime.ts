@@ -15,11 +15,31 @@ export interface NamedDay {
 
 const DATED_NAME =
   /^(?:\.trashed-\d+-)?(?:\d{5}[a-z]+_\d{5}_)?(\D{0,24})(?:(1\d{12})(?!\d)|((?:199|20\d)\d)([-_.]?)(\d\d)\4(\d\d))/i;
-const HOUR_MS = 3_600_000;
-const [ZERO, NINE] = [48, 57];
+const DAY_MS = 86_400_000;
 /** Of the characters that may stand before and between the digits of a time, as in " at 10.15.00". */
 const IS_FILLER = new Uint8Array(128);
 for (const filler of ' _-.Tat') IS_FILLER[filler.charCodeAt(0)] = 1;
+
+const localMonthStarts = new Map<number, number>();
+
+/** Remembered, because on Hermes each local time is a slow question to the system. */
+function startOfMonth(year: number, month: number, isUtc: boolean): number {
+  if (isUtc) return Date.UTC(year, month);
+  const key = year * 12 + month;
+  const start = localMonthStarts.get(key) ?? new Date(year, month).getTime();
+  localMonthStarts.set(key, start);
+  return start;
+}
+
+/** The day's start and its noon. Null for a day that the month does not have. */
+function timesOfDay(year: number, month: number, day: number, isUtc: boolean): number[] | null {
+  const first = startOfMonth(year, month, isUtc);
+  const length = (startOfMonth(year, month + 1, isUtc) - first) / DAY_MS;
+  if (day < 1 || day > Math.round(length)) return null;
+  const isClockChanged = !Number.isInteger(length);
+  if (isClockChanged) return [0, 12].map(hour => new Date(year, month, day, hour).getTime());
+  return [first + (day - 1) * DAY_MS, first + (day - 0.5) * DAY_MS];
+}
 
 export function namedDayOf(name: string): NamedDay | null {
   const found = DATED_NAME.exec(name);
@@ -29,12 +49,10 @@ export function namedDayOf(name: string): NamedDay | null {
   const head = name.slice(0, end + 1);
   const needsTime = found[1] === NO_PREFIX;
   if (clock === 'epoch') return { head, end, needsTime, startsAt: +found[2], noon: null };
-  const [year, month, day] = [+found[3], +found[5] - 1, +found[6]];
-  const inUtc = Date.UTC(year, month, day);
-  if (month < 0 || month > 11 || day < 1 || inUtc >= Date.UTC(year, month + 1, 1)) return null;
-  const at = (hour: number): number =>
-    clock === 'utc' ? inUtc + hour * HOUR_MS : new Date(year, month, day, hour).getTime();
-  return { head, end, needsTime, startsAt: at(0), noon: at(12) };
+  const month = +found[5] - 1;
+  const times =
+    month >= 0 && month < 12 && timesOfDay(+found[3], month, +found[6], clock === 'utc');
+  return times ? { head, end, needsTime, startsAt: times[0], noon: times[1] } : null;
 }
 
 /** The time that follows the day in the name at `start` of `text`. NaN if there is none. */
@@ -43,8 +61,9 @@ export function timeAfter(day: NamedDay, text: string, start: number): number {
   let digits = 0;
   for (let at = start + day.end, count = 0; count < 6; at++) {
     const code = text.charCodeAt(at);
-    if (code >= ZERO && code <= NINE) {
-      digits = digits * 10 + code - ZERO;
+    const digit = code - 48;
+    if (digit >= 0 && digit <= 9) {
+      digits = digits * 10 + digit;
       count++;
     } else if (count % 2 === 1 || !IS_FILLER[code]) return NaN;
   }

@@ -5,6 +5,7 @@ import { nameAt, sizeBoundOf, type FilePage } from '@/services/storage/fileIndex
 
 import { dateFrom, FIRST_KNOWN_TIME, UNKNOWN_DATE } from './fileDate';
 import { namedDayOf, type NamedDay } from './namedTime';
+import { mayStartDatedName } from './namePatterns';
 
 /** Each file's `dateOf`, as a column beside its page. */
 export interface PageDates {
@@ -24,11 +25,15 @@ export function dayReaderOf(index: FileIndex): DayReader {
   const known = readers.get(index);
   if (known) return known;
   const daysByHead = new Map<string, NamedDay>();
+  const isPromising = new Map<string, boolean>();
   let headLength = 0;
   const read: DayReader = (page, slot) => {
     const start = page.nameStarts[slot] + 1;
     const seen = daysByHead.get(page.names.slice(start, start + headLength));
     if (seen) return seen;
+    const opening = page.names.slice(start, start + 3);
+    if (!isPromising.has(opening)) isPromising.set(opening, mayStartDatedName(opening));
+    if (!isPromising.get(opening)) return null;
     const day = namedDayOf(nameAt(page, slot));
     if (day && day.noon !== null) {
       daysByHead.set(day.head, day);
