@@ -28,7 +28,7 @@ export interface FileFilter extends AgeRange {
   /** Only what is in Android's trash or an app's bin, or only the rest. */
   inTrash?: boolean;
   largerThan?: number;
-  /** Plain text in the name, whatever its case and accents. */
+  /** Words that the name holds, in any order. */
   search?: string;
   /** A folder's own files. */
   inFolder?: string;

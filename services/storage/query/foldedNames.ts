@@ -18,6 +18,7 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
+const SAMPLED_HITS = 20;
 const APOSTROPHES = /['`´‘’ʼ′＇｀]/g;
 const SEPARATORS = /[_.,+/\u2010-\u2015・-]/;
 
@@ -82,17 +83,11 @@ export function foldAllNames(pages: FilePage[]): Steps {
   return eachInSteps(pages, 1, foldedNamesOf);
 }
 
-/** Those of the slots, in rising order, whose names hold the word. */
-export function slotsHolding(page: FilePage, slots: Uint16Array, word: string): Uint16Array {
-  const { text, starts } = foldedNamesOf(page);
-  const kept = new Uint16Array(slots.length);
-  let count = 0;
-  // One search of the joined names finds the next hit, so the names before it cost little.
-  for (let position = 0, end = slots.length, hit = -1; position < end; position++) {
-    const slot = slots[position];
-    const start = starts[slot];
-    if (hit < start && (hit = text.indexOf(word, start)) < 0) break;
-    if (hit < starts[slot + 1]) kept[count++] = slot;
-  }
-  return kept.slice(0, count);
+/** Judged by how far their first few hits reach. Null if one of the words is not on the page. */
+export function rarestFirst(words: string[], page: FilePage): string[] | null {
+  if (words.length === 0) return words;
+  const { text } = foldedNamesOf(page);
+  if (!words.every(word => text.includes(word))) return null;
+  const reachOf = (word: string): number => text.split(word, SAMPLED_HITS).join(word).length;
+  return [...words].sort((a, b) => reachOf(b) - reachOf(a));
 }
