@@ -256,6 +256,7 @@ test('a card that is out has lost nothing, and comes back with new numbers, time
   const phone = await launchWith({});
   const insertWith = async (folder, modifiedAt) => {
     phone.insertCard();
+    phone.tree.remove(`${CARD}/Trip`);
     phone.tree.addFile(`${CARD}/${folder}/a.jpg`, { sizeBytes: 7, modifiedAt });
     await phone.app.resume();
     await phone.settled();

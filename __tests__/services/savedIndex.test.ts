@@ -81,7 +81,7 @@ test('a save that dies halfway leaves the scan before it, and no stray file', as
   const { md5Of } = phone.privateFiles;
   await new Promise(died => {
     phone.privateFiles.md5Of = () => new Promise(died);
-    void phone.scan();
+    void phone.tools.scanner.scan();
   });
   phone.privateFiles.md5Of = md5Of;
   expect([(await phone.launch()).snapshot.fileCount, indexFilesOf(phone)]).toEqual([3, before]);
