@@ -82,6 +82,22 @@ const SINGLE_FILES: [path: string, bytes: number, daysOld: number][] = [
   [`${CARD}/Movies/Holiday.mp4`, 5 * GB, 540],
 ];
 
+/** Copied from an earlier phone on one day, which is now the modified time of them all. */
+const RESTORED_SERIES: Series[] = [
+  [`${INTERNAL}/DCIM/Restored/IMG_{d}_{t}.jpg`, 120, 1.5 * MB, 3 * MB],
+  [`${INTERNAL}/DCIM/Screenshots/Screenshot_{d}-{t}.png`, 40, 200 * KB, 900 * KB],
+];
+const RESTORED_DAYS_AGO = 30;
+const YEARS_BEFORE_RESTORE = 4;
+
+const BURSTS: [daysAgo: number, shots: number][] = [
+  [12, 5],
+  [48, 3],
+  [160, 8],
+  [161, 4],
+  [400, 6],
+];
+
 /** Files that were downloaded again, and how many more times. */
 const REPEATED_DOWNLOADS: [path: string, extraCopies: number][] = [
   [`${INTERNAL}/Download/Boarding pass.pdf`, 2],
@@ -106,20 +122,42 @@ export function createSamplePhone(apiLevel = 35): MemoryPhone {
   const today = dayjs().startOf('day');
   const photos: string[] = [];
 
-  for (const [pattern, count, minBytes, maxBytes] of SERIES) {
+  const someTimeBefore = (end: dayjs.Dayjs): dayjs.Dayjs =>
+    end.subtract(Math.floor(random() * 900 * 86_400), 'second');
+
+  function addSeries(
+    [pattern, count, minBytes, maxBytes]: Series,
+    dateOf: (number: number) => dayjs.Dayjs,
+    modifiedAt?: number
+  ): void {
     for (let number = 1; number <= count; number++) {
-      const date = today.subtract(Math.floor(random() * 900 * 86_400), 'second');
+      const date = dateOf(number);
       const path = pattern
         .replace('{d}', () => date.format('YYYYMMDD'))
         .replace('{t}', () => date.format('HHmmss'))
         .replace('{n}', String(number).padStart(4, '0'));
       const sizeBytes = Math.round(minBytes + random() * (maxBytes - minBytes));
-      tree.addFile(path, { sizeBytes, modifiedAt: date.valueOf() });
+      tree.addFile(path, { sizeBytes, modifiedAt: modifiedAt ?? date.valueOf() });
       if (path.includes('/Camera/IMG_')) photos.push(path);
     }
   }
+  for (const series of SERIES) addSeries(series, () => someTimeBefore(today));
   for (const [path, sizeBytes, daysOld] of SINGLE_FILES) {
     tree.addFile(path, { sizeBytes, modifiedAt: today.subtract(daysOld, 'day').valueOf() });
+  }
+
+  const restoredAt = today.subtract(RESTORED_DAYS_AGO, 'day').valueOf();
+  for (const series of RESTORED_SERIES)
+    addSeries(
+      series,
+      () => someTimeBefore(today.subtract(YEARS_BEFORE_RESTORE, 'year')),
+      restoredAt
+    );
+  for (const [daysAgo, shots] of BURSTS) {
+    const start = today.subtract(daysAgo, 'day').hour(15);
+    addSeries([`${INTERNAL}/DCIM/Camera/IMG_{d}_{t}_BURST{n}.jpg`, shots, 3 * MB, 4 * MB], number =>
+      start.add(number, 'second')
+    );
   }
 
   function copy(from: string, to: string): void {
