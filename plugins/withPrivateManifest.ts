@@ -11,7 +11,13 @@ import {
 
 const READ_WRITE = ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'];
 /** Added by Expo's template or by a library. Development builds keep them, to reach Metro. */
-const NOT_IN_A_RELEASE = ['INTERNET', 'ACCESS_NETWORK_STATE', 'SYSTEM_ALERT_WINDOW', 'VIBRATE'];
+const NOT_IN_A_RELEASE = [
+  'INTERNET',
+  'ACCESS_NETWORK_STATE',
+  'SYSTEM_ALERT_WINDOW',
+  'VIBRATE',
+  'WAKE_LOCK',
+];
 const BACKUP_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
 
 const permission = (name: string): string => `android.permission.${name}`;
