@@ -5,17 +5,13 @@ import { RequireAccess } from '@/components/access/RequireAccess';
 import { FolderScreen } from '@/components/folders/FolderScreen';
 import { pathOfFolderParam } from '@/hooks/useFolderTrail';
 import { useWords } from '@/hooks/useWords';
-import { SORTS } from '@/services/storage/query/firstRows';
 
 export default function FolderRoute(): ReactElement {
   const t = useWords();
-  const { at, sort } = useLocalSearchParams();
+  const { at } = useLocalSearchParams();
   return (
     <RequireAccess title={t('files.folder')}>
-      <FolderScreen
-        path={pathOfFolderParam(at)}
-        sort={SORTS.find(known => known === sort) ?? 'largest'}
-      />
+      <FolderScreen path={pathOfFolderParam(at)} />
     </RequireAccess>
   );
 }

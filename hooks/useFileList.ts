@@ -1,12 +1,15 @@
 import { useMemo } from 'react';
 
+import { dateAllFiles } from '@/services/storage/dates/pageDates';
 import { folderNodeOf, type FolderNode } from '@/services/storage/fileIndex/folderNode';
 import { NONE } from '@/services/storage/fileIndex/folderTable';
+import type { Period } from '@/services/storage/query/age';
 import type { FileFilter } from '@/services/storage/query/fileFilter';
 import type { FileList } from '@/services/storage/query/fileList';
 import { foldAllNames } from '@/services/storage/query/foldedNames';
 import { matchFiles } from '@/services/storage/query/matchFiles';
 import { foldedFolderNames } from '@/services/storage/query/matchFolders';
+import { monthsHolding } from '@/services/storage/query/months';
 import { partsOf, type Parts } from '@/services/storage/query/parts';
 import { suggestionTotals, type SuggestionTotals } from '@/services/storage/query/suggestionTotals';
 import type { Total } from '@/types/storage';
@@ -30,6 +33,28 @@ export function useTotalsWith(filter: FileFilter, changes: FileFilter[]): Total[
     }
     return totals;
   }).data;
+}
+
+/** The months in which the list has files, whatever dates are chosen now. */
+export function useMonths(filter: FileFilter): Period[] {
+  const undated = { ...filter, since: undefined, before: undefined };
+  const { data = [] } = useIndexQuery(['months', undated], function* (index, context) {
+    return yield* monthsHolding(yield* matchFiles(index, undated, context), context.now);
+  });
+  return data;
+}
+
+/** Gets the dates ready while the user looks at a list's first rows. */
+export function useDateWarmUp(isWanted: boolean): void {
+  useIndexQuery(
+    ['dates'],
+    isWanted
+      ? function* (index) {
+          yield* dateAllFiles(index);
+          return true;
+        }
+      : null
+  );
 }
 
 /** Gets the names ready while the user reaches for the first letter. */

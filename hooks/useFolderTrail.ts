@@ -2,7 +2,11 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import type { Sort } from '@/services/storage/query/firstRows';
+import { folderScopeOf } from '@/services/operations/selection/listChoices';
+import { parentOf } from '@/services/platform/device/paths';
+import type { FileEntry } from '@/types/storage';
+
+import { useVolume } from './useVolume';
 
 export interface FolderTrail {
   path: string;
@@ -41,9 +45,18 @@ export function useFolderTrail(first: string): FolderTrail {
 
 // A router decodes its parameters more than once, so a path travels with no `%` in it.
 
-export function openFolderList(path: string, sort: Sort = 'largest'): void {
+export function openFolderList(path: string): void {
   const at = encodeURIComponent(path).replace(/~/g, '%7E').replace(/%/g, '~');
-  router.push({ pathname: '/folder', params: { at, sort } });
+  router.push({ pathname: '/folder', params: { at } });
+}
+
+/** Returns a way to open a file's folder with that file in view. */
+export function useShowInFolder(): (file: FileEntry) => void {
+  const { lists } = useVolume();
+  return file => {
+    lists.open(folderScopeOf(parentOf(file.path))).reveal(file);
+    openFolderList(parentOf(file.path));
+  };
 }
 
 /** Null for a parameter that `openFolderList` did not write. */

@@ -1,26 +1,27 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { canBeRestored } from '@/services/operations/plan/trashed';
 import { selectionOf } from '@/services/operations/selection/givenFiles';
 import {
   isNarrowed,
-  NO_NARROWING,
+  lookOf,
   queryOf,
   subjectOf,
   type ListChoices,
   type ListScope,
+  type Look,
 } from '@/services/operations/selection/listChoices';
-import { ListStore } from '@/services/operations/selection/listStore';
+import type { ListStore } from '@/services/operations/selection/listStore';
 import type { TickedList } from '@/services/operations/selection/listTicks';
 import { onceStill, type Item, type Tick } from '@/services/operations/selection/selection';
 import { filterInSteps, type Steps } from '@/services/platform/steps/steps';
 import { dayOf, type AgeRange, type Period } from '@/services/storage/query/age';
 import type { FileFilter } from '@/services/storage/query/fileFilter';
 import type { FileList } from '@/services/storage/query/fileList';
-import type { Sort } from '@/services/storage/query/firstRows';
 import { datedWithin, narrow, type Matches } from '@/services/storage/query/matches';
+import { NO_NARROWING, type Narrowing } from '@/services/storage/query/narrowing';
 import type { FileEntry, Total } from '@/types/storage';
 
 import { services } from './appServices';
@@ -28,11 +29,11 @@ import { identityKeyOf, useIndexQuery } from './useIndexQuery';
 import { openReview, restore } from './useReview';
 import { useVolume } from './useVolume';
 
-export interface ListView extends ListChoices {
+export interface ListView extends Narrowing, Look {
   /** The list's own filter with the choices added. */
   filter: FileFilter;
   isNarrowed: boolean;
-  change(choices: Partial<ListChoices>): void;
+  change(choices: ListChoices): void;
   /** Opens the system's calendar. */
   pickDate(side: keyof AgeRange): void;
   clearFilters(): void;
@@ -46,6 +47,7 @@ export interface FileSelection {
   selectAll(): void;
   clear(): void;
   dismissNote(): void;
+  undoFilter(): void;
   /** Opens the Review sheet on this file or, without one, on all that is ticked. */
   review(file?: FileEntry): void;
   /** Opens the Review sheet on Move. */
@@ -54,6 +56,8 @@ export interface FileSelection {
 }
 
 export interface List {
+  store: ListStore;
+  revealed: FileEntry | null;
   view: ListView;
   list: FileList | undefined;
   /** The rows are still those of earlier choices. */
@@ -64,20 +68,6 @@ export interface List {
 
 const FILES_PER_STEP = 1000;
 
-function useListStore(scope: ListScope, firstSort: Sort | undefined): ListStore {
-  const { shown } = useVolume();
-  const [firstScope] = useState(scope);
-  const store = useMemo(
-    () => new ListStore(services, shown, firstScope, firstSort),
-    [shown, firstScope, firstSort]
-  );
-  // The caller makes its scope anew each time that it draws.
-  const scopeText = JSON.stringify(scope);
-  useLayoutEffect(() => store.setScope(JSON.parse(scopeText) as ListScope), [store, scopeText]);
-  useEffect(() => store.watch(), [store]);
-  return store;
-}
-
 async function restoreTicked(store: ListStore): Promise<void> {
   const { result } = await onceStill(store, services.device, function* () {
     const plan = yield* store.plan();
@@ -86,9 +76,10 @@ async function restoreTicked(store: ListStore): Promise<void> {
   restore(result.files, result.subject);
 }
 
-export function useList(scope: ListScope, firstSort?: Sort): List {
-  const store = useListStore(scope, firstSort);
-  const { choices, ticked, isBehind, error } = useStore(store.state);
+export function useList(scope: ListScope): List {
+  const store = useVolume().lists.open(scope);
+  useEffect(() => store.watch(), [store]);
+  const { choices, ticked, revealed, isBehind, error } = useStore(store.state);
   const { mutate: pickDate } = useMutation({
     async mutationFn(side: keyof AgeRange) {
       const day = await services.device.pickDate();
@@ -99,11 +90,14 @@ export function useList(scope: ListScope, firstSort?: Sort): List {
   const seen = ticked?.list;
 
   return {
+    store,
+    revealed,
     list: seen,
     isBehind,
     showMore: () => store.showMore(),
     view: {
       ...choices,
+      ...lookOf(scope, choices),
       filter: queryOf(scope, choices).filter,
       isNarrowed: isNarrowed(choices),
       change: change => store.choose(change),
@@ -119,6 +113,7 @@ export function useList(scope: ListScope, firstSort?: Sort): List {
       selectAll: () => seen && store.dispatch({ type: 'all', seen }),
       clear: () => store.dispatch({ type: 'cleared' }),
       dismissNote: () => store.dispatch({ type: 'noteDismissed' }),
+      undoFilter: () => store.undoFilter(),
       review: file =>
         openReview(
           file

@@ -27,6 +27,14 @@ export function formatMonth(time: number): string {
   return dayjs(time).format('MMMM YYYY');
 }
 
+export function formatShortMonth(time: number): string {
+  return dayjs(time).format('MMM YYYY');
+}
+
+export function formatYear(time: number): string {
+  return dayjs(time).format('YYYY');
+}
+
 export function formatDate(time: number): string {
   return dayjs(time).format('D MMM YYYY');
 }

@@ -1,5 +1,6 @@
 import { createOperations, type OperationServices } from '@/services/operations/operations';
 import { Runner } from '@/services/operations/runner/runner';
+import { OpenLists } from '@/services/operations/selection/openLists';
 import type { Device } from '@/services/platform/device/gateway';
 import { createPlatform } from '@/services/platform/platform';
 import { openSavedScans } from '@/services/storage/scan/openSavedScans';
@@ -20,6 +21,7 @@ import { makeRoom } from './makeRoom';
 export interface VolumeTools {
   shown: ShownScan;
   scanner: Scanner;
+  lists: OpenLists;
   duplicates: DuplicateFinder;
   emptyFolders: EmptyFolderFinder;
   cache: CacheFinder;
@@ -54,6 +56,7 @@ export function createServices(device: Device): Services {
       tools = {
         shown,
         scanner,
+        lists: new OpenLists(shared, shown),
         duplicates: new DuplicateFinder(shared, scanner),
         emptyFolders: new EmptyFolderFinder(shared, scanner),
         cache: new CacheFinder(shared, volume),
@@ -91,6 +94,7 @@ export function createServices(device: Device): Services {
         shared.protectedFolders,
         shared.errorLog.entries,
         shared.history,
+        shared.sittings,
         shredHistory,
       ];
       await Promise.all([...stored.map(service => service.load()), openSavedScans(shared)]);

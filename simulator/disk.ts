@@ -7,7 +7,8 @@ export interface Disk extends StorageEngine {
   /** Null when nothing is there. Follows links, as expo-file-system and the picker do. */
   sizeOf(path: string): Promise<number | null>;
   readBase64(path: string, position: number, length: number): Promise<string>;
-  thumbnailUri(path: string): Promise<string | null>;
+  pictureUri(path: string): Promise<string | null>;
+  playerUri(path: string): Promise<string | null>;
 }
 
 type Method = (...args: never[]) => unknown;
@@ -38,7 +39,8 @@ const PATH_ARGUMENTS: Record<keyof Disk, number[]> = {
   listCacheDirs: [],
   sizeOf: [0],
   readBase64: [0],
-  thumbnailUri: [0],
+  pictureUri: [0],
+  playerUri: [0],
 };
 
 export function pathsInCall(method: keyof Disk, args: unknown[]): string[] {

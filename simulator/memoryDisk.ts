@@ -187,6 +187,7 @@ export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async ()
     readBase64: async (path, position, length) =>
       fromByteArray(readContent(allowing('reading', nodeAt(tree, path, 'file')), position, length)),
 
-    thumbnailUri: async () => null,
+    pictureUri: async () => null,
+    playerUri: async () => null,
   };
 }

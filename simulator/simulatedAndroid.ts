@@ -105,7 +105,8 @@ export function simulateAndroid(parts: SimulatorParts): SimulatedAndroid {
     engine: disk,
     fileSystem: simulateLegacyFileSystem(disk),
     settingsPages: createSettingsPages(startActivity, 'app.storagecleaner'),
-    thumbnailUri: disk.thumbnailUri,
+    pictureUri: disk.pictureUri,
+    playerUri: disk.playerUri,
     pickDate: () => system.pickDate(),
     shareText: text => system.shareText(text),
     // An uncaught error does not end a page, and Node prints it.

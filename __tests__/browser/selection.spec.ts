@@ -12,7 +12,7 @@ async function openScanned(app, folder, path) {
 }
 
 async function pickDate(app, side, day) {
-  await app.tap('Age');
+  await app.tap('Age or date');
   await app.tap(`${side} a date`);
   await app.page.getByLabel('Date', { exact: true }).fill(day);
   await app.tap('OK');
@@ -38,7 +38,7 @@ test('a file spared in Review outlives the next removal, and a double tap on Don
   await app.tap('Delete');
   await app.deleteForGood({ Removed: '1' });
   await app.control('Done').dblclick({ delay: 60, position: { x: 300, y: 24 } });
-  await app.tap('Age');
+  await app.tap('Age or date');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await app.tap('Delete selected');
   await app.deleteForGood({ Removed: '1' });
@@ -99,7 +99,7 @@ test('Since and Before select one summer, and exactly that goes', async ({ app, 
   await openScanned(app, folder, '/category/documents');
   await pickDate(app, 'Since', '2024-06-01');
   await pickDate(app, 'Before', '2024-09-01');
-  await app.sees('Since 1 Jun 2024', 'Before 1 Sep 2024');
+  await app.sees('Jun 2024 – Aug 2024');
   await app.tap('Select all 2');
   await app.tap('Delete selected');
   await app.deleteForGood({ Removed: '2' });

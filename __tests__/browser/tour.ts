@@ -44,6 +44,23 @@ export async function tour(app, query, look) {
   await app.tap('Search all files');
   await app.control('Search by name', 'textbox').fill('resume');
   await lookAt('search', 'Résumé.pdf');
+  await app.tap('View Résumé.pdf');
+  await lookAt('viewer-document', /cannot be shown here/);
+  await app.tap('Close the viewer');
+  await (await app.scrollTo(app.control('Search by name', 'textbox'))).fill('scan');
+  await lookAt('search-folders', 'Scans');
+  await app.tap('Clear search');
+  await app.tap('Back');
+
+  await app.tap('Look at the suggestions');
+  await app.tap(/^Shots taken together/);
+  await lookAt('bursts', /^The pictures were not compared/);
+  await tapFar(/^View IMG/);
+  await app.tap(/^Keep this one/);
+  await lookAt('viewer-burst', 'Shot 1 of 3 taken together');
+  await app.tap('Close the viewer');
+  await app.tap('Clear selection');
+  await app.tap('Back');
   await app.tap('Back');
 
   await app.tap(/^Media,/);
@@ -51,16 +68,21 @@ export async function tour(app, query, look) {
   await app.tap('Show the breakdown');
   await lookAt('category-breakdown', 'How old it is');
   await app.tap(/^Show only Videos/);
-  await app.tap('Age');
+  await app.tap('Age or date');
   await lookAt('category-ages', 'Before a date');
   await app.tap(/^Older than a year, /);
   for (const name of ['Show as a grid', /^Sort/, 'Newest']) await app.tap(name);
   await tapFar(/^Select all of /, 'checkbox');
   await app.scrollTo(app.control(/^Select VID/, 'checkbox'));
   await look('grid');
-  await app.tap('Back');
-
-  await app.tap(/^Media,/);
+  await tapFar(/^View VID/);
+  await lookAt('viewer-video', 'Marked');
+  await app.tap('Close the viewer');
+  await app.tap('Remove the filter Videos');
+  await lookAt('filter-undo', 'Undo');
+  await app.tap('Dismiss');
+  for (const name of [/^Remove the filter/, 'Show as a list', /^Sort/, 'Largest'])
+    await tapFar(name);
   await tapFar(/^Select Concert/, 'checkbox');
   await tapFar(/^VID_wedding/);
   await lookAt('category-files', 'Open folder');

@@ -1,6 +1,6 @@
 import './support/mocks';
 
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { services } from '@/hooks/appServices';
 import { filesUnder, projectPath } from '@/scripts/lib/project';
@@ -68,4 +68,18 @@ test('a file is removed through its list and the Review sheet', async () => {
   fireEvent.press(screen.getByText('Confirm'));
   await sees('All removed');
   expect([phone.has('b.pdf'), phone.has('secret.txt')]).toEqual([false, true]);
+});
+
+test('the viewer draws a player, and marks its file', async () => {
+  jest.spyOn(phone.device, 'playerUri').mockResolvedValue('file:///a.mp4');
+  openAt('/category/media');
+  fireEvent.press(await screen.findByLabelText('View a.mp4', {}, PATIENT));
+  fireEvent(screen.getByTestId('pager'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 600 } },
+  });
+  await waitFor(() =>
+    expect(screen.UNSAFE_getByType('VideoView').props.player.uri).toBe('file:///a.mp4')
+  );
+  fireEvent.press(screen.getByText('Mark'));
+  await sees(/^1 marked/);
 });

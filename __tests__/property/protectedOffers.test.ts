@@ -39,6 +39,9 @@ const NAMES = [
 /** So that every suggestion has something to gain or lose. */
 const ALWAYS = {
   'Download/film.mp4': 600 * MB,
+  'DCIM/Camera/1.jpg': 11,
+  'DCIM/Camera/2.jpg': 12,
+  'DCIM/Camera/3.jpg': 13,
   'WhatsApp/Databases/s-2019-01-01.backup': 7,
   'WhatsApp/Databases/s-2021-01-01.backup': 8,
 };

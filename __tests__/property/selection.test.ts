@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { NO_NARROWING } from '@/services/operations/selection/listChoices';
+import { NO_NARROWING } from '@/services/storage/query/narrowing';
 
 import { DAY, scanned } from '../support/phone';
 import { openList, openSheet, rowsOf } from '../support/selection';
@@ -95,7 +95,7 @@ const STEPS = {
   sort: [
     fc.constantFrom('largest', 'largest', 'newest', 'oldest'),
     async ({ list, model }, sort) => {
-      if (sort !== list.state.getState().choices.sort) model.relist();
+      if (sort !== list.state.getState().ticked.list.sort) model.relist();
       list.choose({ sort });
       await list.settled();
     },

@@ -1,5 +1,5 @@
-import { NO_NARROWING } from '@/services/operations/selection/listChoices';
 import { ageBands, monthsAgo } from '@/services/storage/query/age';
+import { NO_NARROWING } from '@/services/storage/query/narrowing';
 
 import { manyFiles, scanned, travelTo } from '../support/phone';
 import { noteOf, openList, rowsOf, tickedIn } from '../support/selection';
@@ -50,8 +50,8 @@ test("the user's age takes the place of a suggestion's, which comes back when th
   });
   const list = await openList(phone, { suggestion: 'oldScreenshots' });
   expect(await namesAfter(list, { before: { day: '2026-12-06' } })).toEqual([
-    'june.png',
     'november.png',
+    'june.png',
   ]);
   expect(await namesAfter(list, NO_NARROWING)).toEqual(['june.png']);
 });

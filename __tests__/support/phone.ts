@@ -104,7 +104,8 @@ export class Phone {
     return Promise.all(
       this.app.volumes.mounted
         .map(volume => this.app.toolsFor(volume))
-        .flatMap(({ shown, duplicates }) => [
+        .flatMap(({ shown, lists, duplicates }) => [
+          lists.settled(),
           shown.settled(),
           duplicates.settled(),
           this.app.history.receipts.settled(),

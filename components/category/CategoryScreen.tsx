@@ -62,16 +62,18 @@ export function CategoryScreen({ category }: { category: Category }): ReactEleme
         title: t('files.emptyTitle'),
         body: snapshot?.showHidden ? t('category.empty') : t('category.emptyUnlessHidden'),
       }}
-      renderIntro={showBreakdown =>
-        ofOther && (
-          <RowGroup>
-            <Row
-              title={t('category.notScanned')}
-              value={formatBytes(breakdownOf(ofOther).unscannedBytes)}
-              onPress={showBreakdown}
-            />
-          </RowGroup>
-        )
+      renderIntro={
+        !ofOther
+          ? undefined
+          : showBreakdown => (
+              <RowGroup>
+                <Row
+                  title={t('category.notScanned')}
+                  value={formatBytes(breakdownOf(ofOther).unscannedBytes)}
+                  onPress={showBreakdown}
+                />
+              </RowGroup>
+            )
       }
       details={
         <>

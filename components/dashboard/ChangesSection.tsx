@@ -36,7 +36,7 @@ export function ChangesSection(): ReactElement | null {
               title={nameOf(formatPath(path))}
               lines={[parentOf(formatPath(path)) || null]}
               value={formatChange(bytes)}
-              onPress={() => openFolderList(path, 'newest')}
+              onPress={() => openFolderList(path)}
             />
           ))}
         </RowGroup>

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Thumbnail } from '@/components/files/Thumbnail';
+import { ThumbnailButton } from '@/components/files/Thumbnail';
 import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
 import { Row } from '@/components/ui/Row';
-import { useFileViewer } from '@/hooks/useFileViewer';
+import { useOpenElsewhere } from '@/hooks/useOpenElsewhere';
 import { usePathFormat } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
 import { formatDateTime } from '@/locales/format';
@@ -22,17 +22,18 @@ interface Props {
   refusal: string | false;
   /** Null where no copy can be removed. */
   onMark: ((keeps: boolean) => void) | null;
+  onView(): void;
 }
 
-export function CopyRow({ copy, rule, refusal, onMark }: Props): ReactElement {
+export function CopyRow({ copy, rule, refusal, onMark, onView }: Props): ReactElement {
   const t = useWords();
-  const viewer = useFileViewer();
+  const otherApp = useOpenElsewhere();
   const path = usePathFormat()(copy.path);
   const keeps = isKept(copy, rule);
   return (
     <View>
       <Row
-        picture={<Thumbnail file={copy} />}
+        picture={<ThumbnailButton file={copy} onPress={onView} />}
         title={path}
         lines={[formatDateTime(copy.modifiedAt), listOf(wordsForKeeping(copy, rule)) || null]}
       />
@@ -52,10 +53,10 @@ export function CopyRow({ copy, rule, refusal, onMark }: Props): ReactElement {
             </View>
           )}
           {canBeOpened(copy) && (
-            <Button kind="soft" title={t('common.open')} onPress={() => viewer.open(copy.path)} />
+            <Button kind="soft" title={t('common.open')} onPress={() => otherApp.open(copy.path)} />
           )}
         </ButtonRow>
-        <Banner message={refusal || viewer.problemWith(copy.path)} />
+        <Banner message={refusal || otherApp.problemWith(copy.path)} />
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { ALL_CLEAR_ICON } from '@/components/icons';
 import { ReadOnlyNote } from '@/components/protection/ReadOnlyNote';
@@ -7,11 +7,13 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Figures } from '@/components/ui/Figures';
 import { ListScreen, Screen } from '@/components/ui/Screen';
-import { useDuplicates } from '@/hooks/useDuplicates';
+import { Viewer } from '@/components/viewer/Viewer';
+import { useDuplicateReview, useDuplicates } from '@/hooks/useDuplicates';
 import { useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
 import { formatBytes, formatCount } from '@/locales/format';
-import { reclaimableBytesOf } from '@/services/tools/duplicates/groups';
+import { isKept, reclaimableBytesOf } from '@/services/tools/duplicates/groups';
+import type { FileEntry } from '@/types/storage';
 
 import { CopyRow } from './CopyRow';
 import { DuplicateSelectionBar } from './DuplicateSelectionBar';
@@ -20,6 +22,8 @@ export function DuplicateGroupScreen({ groupId }: { groupId: string }): ReactEle
   const t = useWords();
   const { result, keepRule, refusal, setMark } = useDuplicates();
   const { isReadOnly } = useVolume().volume;
+  const review = useDuplicateReview(groupId);
+  const [viewed, setViewed] = useState<FileEntry | null>(null);
   const group = result?.groups.find(({ id }) => id === groupId);
 
   if (!group) {
@@ -46,6 +50,7 @@ export function DuplicateGroupScreen({ groupId }: { groupId: string }): ReactEle
           copy={copy}
           rule={keepRule}
           refusal={refusal?.path === copy.path && refusal.message}
+          onView={() => setViewed(copy)}
           onMark={isReadOnly ? null : keeps => setMark(groupId, copy.path, keeps)}
         />
       )}
@@ -61,6 +66,24 @@ export function DuplicateGroupScreen({ groupId }: { groupId: string }): ReactEle
         />
       </Card>
       <Banner message={group.isLeftOut && t('duplicates.group.leftOut')} />
+      {viewed && (
+        <Viewer
+          first={viewed}
+          reel={{
+            files: group.copies,
+            isMarked: copy => !isReadOnly && !isKept(copy, keepRule),
+            mark: (copies, isMarked) =>
+              copies.forEach(({ path }) => setMark(groupId, path, !isMarked)),
+          }}
+          marked={{
+            fileCount: isReadOnly ? 0 : group.fates[keepRule].spare.length,
+            bytes: reclaimableBytesOf(group, keepRule),
+          }}
+          refusal={refusal?.message}
+          onReview={review}
+          onClose={() => setViewed(null)}
+        />
+      )}
     </ListScreen>
   );
 }

@@ -16,7 +16,7 @@ interface Props {
   filter: FileFilter;
   parts: Parts | undefined;
   tone: Tone;
-  onPick(choices: Partial<ListChoices>): void;
+  onPick(choices: ListChoices): void;
 }
 
 /** What a list is made of: by type, by source and by age. */

@@ -5,11 +5,11 @@ import { RestoreButton } from '@/components/trash/RestoreButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useFileViewer } from '@/hooks/useFileViewer';
-import { openFolderList } from '@/hooks/useFolderTrail';
+import { useOpenElsewhere } from '@/hooks/useOpenElsewhere';
+import { useShowInFolder } from '@/hooks/useFolderTrail';
 import { usePathFormat } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
-import { nameOf, parentOf, withName } from '@/services/platform/device/paths';
+import { nameOf, withName } from '@/services/platform/device/paths';
 import { canBeOpened } from '@/services/storage/categories/previews';
 import { originalNameOf } from '@/services/storage/categories/visibility';
 import { space } from '@/theme/layout';
@@ -29,7 +29,8 @@ export function FileActions({
   onDelete: (() => void) | null;
 }): ReactElement {
   const t = useWords();
-  const viewer = useFileViewer();
+  const otherApp = useOpenElsewhere();
+  const showInFolder = useShowInFolder();
   const formatPath = usePathFormat();
   return (
     <View style={styles.actions}>
@@ -42,7 +43,7 @@ export function FileActions({
             grow
             kind="soft"
             title={t('common.open')}
-            onPress={() => viewer.open(file.path)}
+            onPress={() => otherApp.open(file.path)}
           />
         )}
         {!isInItsFolder && (
@@ -50,7 +51,7 @@ export function FileActions({
             grow
             kind="soft"
             title={t('files.openFolder')}
-            onPress={() => openFolderList(parentOf(file.path))}
+            onPress={() => showInFolder(file)}
           />
         )}
         {onRestore && <RestoreButton onPress={onRestore} />}
@@ -63,7 +64,7 @@ export function FileActions({
           />
         )}
       </ButtonRow>
-      <Banner message={viewer.problemWith(file.path)} />
+      <Banner message={otherApp.problemWith(file.path)} />
     </View>
   );
 }

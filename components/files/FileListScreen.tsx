@@ -3,32 +3,32 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ALL_CLEAR_ICON } from '@/components/icons';
 import { ReadOnlyNote } from '@/components/protection/ReadOnlyNote';
 import { RescanButton, ScanStatus } from '@/components/scan/ScanStatus';
-import { Bar } from '@/components/ui/Bar';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListScreen } from '@/components/ui/Screen';
+import { ListViewer } from '@/components/viewer/ListViewer';
 import { useParts } from '@/hooks/useFileList';
-import type { FolderTrail } from '@/hooks/useFolderTrail';
+import { openFolderList, type FolderTrail } from '@/hooks/useFolderTrail';
 import { useList } from '@/hooks/useList';
-import { usePalette } from '@/hooks/usePalette';
+import { useListPlace } from '@/hooks/useListPlace';
 import { useWords } from '@/hooks/useWords';
 import { formatBytes } from '@/locales/format';
+import { formatTotal } from '@/locales/phrases';
 import { hasTicks } from '@/services/operations/selection/listTicks';
-import { isFolder } from '@/services/storage/fileIndex/folderNode';
 import type { FileFilter } from '@/services/storage/query/fileFilter';
-import type { Sort } from '@/services/storage/query/firstRows';
 import type { Tone } from '@/theme/colors';
+import type { FileEntry } from '@/types/storage';
 
 import { ActiveFilters } from './ActiveFilters';
 import { Breakdown } from './Breakdown';
-import { FileRow } from './FileRow';
-import { FolderRow } from './FolderRow';
+import { narrowingLabelsOf } from './filterWords';
+import { FoundFolders } from './FoundFolders';
 import { ListHeader } from './ListHeader';
-import { listItemsOf, type ListItem } from './listItems';
-import { MonthHeader } from './MonthHeader';
-import { SelectionFooter } from './SelectionControls';
-import { TileRow, useTileLayout } from './TileRow';
+import { listItemsOf, rowsIn } from './listItems';
+import { ListLine } from './ListLine';
+import { SelectionFooter } from './SelectionFooter';
+import { useTileLayout } from './TileRow';
 
 interface Props {
   title: string;
@@ -37,7 +37,8 @@ interface Props {
   /** That filter in words, where the title does not say it all. */
   rules?: string[];
   tone?: Tone;
-  sort?: Sort;
+  /** Stays under the top bar. */
+  pinned?: ReactNode;
   /** Opens with the keyboard up. */
   isSearching?: boolean;
   /** For a folder. By size and with no filter, its list shows its subfolders. */
@@ -55,118 +56,120 @@ interface Props {
 export function FileListScreen(props: Props): ReactElement {
   const t = useWords();
   const { title, rules = [], tone = 'green', trail, whenEmpty } = props;
-  const { solid } = usePalette().tones[tone];
-  const { view, list, isBehind, selection, showMore } = useList(
-    { filter: props.filter, folder: trail?.path },
-    props.sort
-  );
+  const opened = useList({ filter: props.filter, folder: trail?.path });
+  const { view, list, isBehind, selection, showMore } = opened;
   const { filter, sort, isGrid, isNarrowed } = view;
   const { ticked } = selection;
   const parts = useParts(list);
   const [showsBreakdown, setShowsBreakdown] = useState(false);
+  const [viewed, setViewed] = useState<FileEntry | null>(null);
   const tiles = useTileLayout();
   const columns = isGrid ? tiles.columns : 1;
-  // The rows' own sort, which for a moment is not the chosen one.
-  const isByMonth = list !== undefined && list.sort !== 'largest';
-  const items = useMemo(
-    () => listItemsOf(list?.rows ?? [], columns, isByMonth),
-    [list, columns, isByMonth]
-  );
-
-  function renderItem(item: ListItem): ReactElement {
-    if (item.type === 'tiles') return <TileRow files={item.files} selection={selection} />;
-    if (item.type === 'month')
-      return <MonthHeader period={item.period} selection={selection} isOverTiles={isGrid} />;
-    const { row } = item;
-    const bar = list?.browsed && (
-      <Bar segments={[{ share: row.sizeBytes / list.rows[0].sizeBytes, color: solid }]} />
-    );
-    return isFolder(row) ? (
-      <FolderRow folder={row} selection={selection} onOpen={() => trail?.open(row.path)}>
-        {bar}
-      </FolderRow>
-    ) : (
-      <FileRow file={row} selection={selection} isInItsFolder={Boolean(list?.browsed)}>
-        {bar}
-      </FileRow>
-    );
-  }
+  const items = useMemo(() => (list ? listItemsOf(list, columns) : []), [list, columns]);
+  const { scrolling, focusedPath, focus } = useListPlace(opened, items, rowsIn);
+  const onOpenFolder = trail?.open ?? openFolderList;
+  const lineProps = { list, view, selection, tone, focusedPath, onOpenFolder, onView: setViewed };
 
   const unnamed = list?.browsed?.unnamed;
   const isEmpty = list?.rows.length === 0;
   return (
-    <ListScreen
-      title={title}
-      onBack={trail?.back}
-      action={
-        <>
-          {props.action ?? (
-            <IconButton
-              icon={showsBreakdown ? 'pie-chart' : 'pie-chart-outline'}
-              label={showsBreakdown ? t('filters.hideBreakdown') : t('filters.showBreakdown')}
-              onPress={() => setShowsBreakdown(!showsBreakdown)}
-            />
-          )}
-          <RescanButton />
-        </>
-      }
-      pinned={<ActiveFilters view={view} rules={rules} />}
-      footer={
-        ticked &&
-        (hasTicks(ticked) || ticked.note) && (
-          <SelectionFooter selection={selection} ticked={ticked} />
-        )
-      }
-      listKey={JSON.stringify([filter, sort, showsBreakdown, Boolean(list?.browsed)])}
-      isBare={isGrid}
-      items={items}
-      keyOf={item => item.key}
-      typeOf={item => item.type}
-      renderRow={renderItem}
-      onEndReached={showMore}
-      below={
-        unnamed &&
-        unnamed.fileCount > 0 && (
-          <Footnote>
-            {t('files.alsoHidden', { count: unnamed.fileCount, size: formatBytes(unnamed.bytes) })}
-          </Footnote>
-        )
-      }
-    >
-      <ScanStatus />
-      <ReadOnlyNote />
-      {showsBreakdown && props.details}
-      {showsBreakdown && (
-        <Breakdown
-          filter={filter}
-          parts={parts}
-          tone={tone}
-          onPick={choices => {
-            setShowsBreakdown(false);
-            view.change(choices);
+    <>
+      <ListScreen
+        {...scrolling}
+        title={title}
+        subtitle={list && formatTotal(list.matches)}
+        onBack={trail?.back}
+        action={
+          <>
+            {props.action ?? (
+              <IconButton
+                icon={showsBreakdown ? 'pie-chart' : 'pie-chart-outline'}
+                label={showsBreakdown ? t('filters.hideBreakdown') : t('filters.showBreakdown')}
+                onPress={() => setShowsBreakdown(!showsBreakdown)}
+              />
+            )}
+            <RescanButton />
+          </>
+        }
+        pinned={
+          <>
+            {props.pinned}
+            <ActiveFilters view={view} rules={rules} />
+          </>
+        }
+        footer={
+          ticked &&
+          (hasTicks(ticked) || ticked.note) && (
+            <SelectionFooter selection={selection} ticked={ticked} />
+          )
+        }
+        listKey={JSON.stringify([filter, sort, showsBreakdown, Boolean(list?.browsed)])}
+        isBare={isGrid}
+        items={items}
+        keyOf={item => item.key}
+        typeOf={item => item.type}
+        renderRow={item => <ListLine item={item} {...lineProps} />}
+        onEndReached={showMore}
+        below={
+          unnamed &&
+          unnamed.fileCount > 0 && (
+            <Footnote>
+              {t('files.alsoHidden', {
+                count: unnamed.fileCount,
+                size: formatBytes(unnamed.bytes),
+              })}
+            </Footnote>
+          )
+        }
+      >
+        <ScanStatus />
+        <ReadOnlyNote />
+        {showsBreakdown && props.details}
+        {showsBreakdown && (
+          <Breakdown
+            filter={filter}
+            parts={parts}
+            tone={tone}
+            onPick={choices => {
+              setShowsBreakdown(false);
+              view.change(choices);
+            }}
+          />
+        )}
+        {!showsBreakdown && props.renderIntro?.(() => setShowsBreakdown(true))}
+        {list && (!isEmpty || isNarrowed || isBehind) && (
+          <ListHeader
+            view={view}
+            list={list}
+            parts={parts}
+            isSearching={props.isSearching && !isNarrowed && !ticked?.files.fileCount}
+            isCompact={Boolean(props.renderIntro) || narrowingLabelsOf(view).length > 0}
+            onSelectAll={selection.selectAll}
+          />
+        )}
+        {list && <FoundFolders {...list.found} onOpen={onOpenFolder} />}
+        {isEmpty && !isNarrowed && !isBehind && <EmptyState icon={ALL_CLEAR_ICON} {...whenEmpty} />}
+        {isEmpty && isNarrowed && list.found.count === 0 && (
+          <EmptyState
+            icon={{ icon: 'funnel-outline', tone: 'grey' }}
+            title={t('filters.noMatchTitle')}
+            body={t('filters.noMatchBody')}
+          >
+            <Button kind="soft" title={t('filters.clear')} onPress={view.clearFilters} />
+          </EmptyState>
+        )}
+      </ListScreen>
+      {viewed && ticked && (
+        <ListViewer
+          store={opened.store}
+          ticked={ticked}
+          first={viewed}
+          onClose={last => {
+            setViewed(null);
+            focus(last);
           }}
         />
       )}
-      {!showsBreakdown && props.renderIntro?.(() => setShowsBreakdown(true))}
-      {list && (!isEmpty || isNarrowed || isBehind) && (
-        <ListHeader
-          view={view}
-          list={list}
-          parts={parts}
-          isSearching={props.isSearching}
-          onSelectAll={selection.selectAll}
-        />
-      )}
-      {isEmpty && !isNarrowed && !isBehind && <EmptyState icon={ALL_CLEAR_ICON} {...whenEmpty} />}
-      {isEmpty && isNarrowed && (
-        <EmptyState
-          icon={{ icon: 'funnel-outline', tone: 'grey' }}
-          title={t('filters.noMatchTitle')}
-          body={t('filters.noMatchBody')}
-        >
-          <Button kind="soft" title={t('filters.clear')} onPress={view.clearFilters} />
-        </EmptyState>
-      )}
-    </ListScreen>
+    </>
   );
 }

@@ -10,7 +10,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { BESIDE_TICK, WithTick } from '@/components/ui/WithTick';
 import type { FileSelection } from '@/hooks/useList';
+import { usePalette } from '@/hooks/usePalette';
 import { useBarrierAt } from '@/hooks/useProtection';
+import { useTextRoom } from '@/hooks/useTextRoom';
 import { usePathFormat, useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
 import { formatBytes } from '@/locales/format';
@@ -21,18 +23,29 @@ import { originalNameOf } from '@/services/storage/categories/visibility';
 import type { FileEntry } from '@/types/storage';
 
 import { FileActions } from './FileActions';
-import { Thumbnail } from './Thumbnail';
+import { ThumbnailButton } from './Thumbnail';
 
 interface Props {
   file: FileEntry;
   selection: FileSelection;
   /** In a folder's own list, the folder goes without saying. */
   isInItsFolder?: boolean;
+  isFocused: boolean;
+  onView(): void;
   children?: ReactNode;
 }
 
-/** A tick box, and a row that unfolds the file's actions. */
-export function FileRow({ file, selection, isInItsFolder = false, children }: Props): ReactElement {
+/** A tick box, a picture that opens the viewer, and a row that unfolds the file's actions. */
+export function FileRow({
+  file,
+  selection,
+  isInItsFolder = false,
+  isFocused,
+  onView,
+  children,
+}: Props): ReactElement {
+  const { tint } = usePalette().tones.green;
+  const { isCramped } = useTextRoom();
   const t = useWords();
   const [isOpen, setIsOpen] = useRecyclingState(false, [file.path]);
   const formatPath = usePathFormat();
@@ -40,23 +53,25 @@ export function FileRow({ file, selection, isInItsFolder = false, children }: Pr
   const trashMark = trashMarkOf(file.path, useVolume().mounted);
   const barrier = useBarrierAt(file.path);
   const isProtected = barrier === 'protected';
+  const facts = [
+    formatBytes(file.sizeBytes),
+    formatFileDate(file),
+    !isInItsFolder && nameOf(formatPath(parentOf(file.path))),
+  ];
 
   return (
-    <View>
+    <View style={isFocused && { backgroundColor: tint }}>
       <WithTick
         label={t('files.select', { name })}
         isTicked={selection.tickOf(file)}
         onToggle={() => selection.toggle(file)}
         instead={barrier && <Icon name={BARRIER_ICONS[barrier]} />}
+        picture={<ThumbnailButton file={file} onPress={onView} />}
       >
         <Row
           clamp
           title={name}
-          lines={[
-            joinFacts([formatBytes(file.sizeBytes), formatFileDate(file)], 'dot'),
-            !isInItsFolder && formatPath(parentOf(file.path)),
-          ]}
-          picture={<Thumbnail file={file} />}
+          lines={isCramped ? facts : [joinFacts(facts, 'dot')]}
           trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} />}
           onPress={() => setIsOpen(!isOpen)}
           control={{

@@ -1,93 +1,53 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Footnote } from '@/components/ui/Card';
 import { Chip, ChipRow, ChipWrap } from '@/components/ui/Chip';
-import { useTotalsWith } from '@/hooks/useFileList';
 import type { ListView } from '@/hooks/useList';
 import { useWords } from '@/hooks/useWords';
 import { formatBytes } from '@/locales/format';
-import { joinFacts } from '@/locales/phrases';
-import type { ListChoices } from '@/services/operations/selection/listChoices';
-import { AGE_LIMITS } from '@/services/storage/query/age';
-import type { FileFilter } from '@/services/storage/query/fileFilter';
 import { SORTS } from '@/services/storage/query/firstRows';
 import type { Part, Parts } from '@/services/storage/query/parts';
 import { ownLimitsOf } from '@/services/storage/query/suggestions';
 
-import { ageLabelOf, kindLabelOf, momentLabelOf, sizeLabelOf, sourceLabelOf } from './filterWords';
+import { DateMenu } from './DateMenu';
+import { kindLabelOf, sizeLabelOf, sourceLabelOf } from './filterWords';
+import { LimitChips } from './LimitChips';
 
 type Menu = 'age' | 'size' | 'sort';
 
 const SIZE_LIMITS = [1e6, 1e7, 1e8, 1e9];
 /** The breakdown has the rest. */
-const MOST_CHIPS = 20;
+const MOST_CHIPS = 10;
 
-interface PartChipsProps<Value> {
-  parts: Part<Value>[] | undefined;
-  titleOf(value: Value): string;
-  onPick(value: Value): void;
+/** A single part would narrow nothing, so it gets no chip. */
+function partChipsOf<Value>(
+  parts: Part<Value>[] = [],
+  titleOf: (value: Value) => string,
+  onPick: (value: Value) => void
+): ReactElement[] {
+  return parts
+    .slice(0, parts.length < 2 ? 0 : MOST_CHIPS)
+    .map(({ value, bytes }) => (
+      <Chip
+        key={String(value)}
+        title={titleOf(value)}
+        note={formatBytes(bytes)}
+        onPress={() => onPick(value)}
+      />
+    ));
 }
 
-/** A single part would narrow nothing, so it gets no row. */
-function PartChips<Value>({
-  parts = [],
-  titleOf,
-  onPick,
-}: PartChipsProps<Value>): ReactElement | null {
-  if (parts.length < 2) return null;
-  return (
-    <ChipRow>
-      {parts.slice(0, MOST_CHIPS).map(({ value, bytes }) => (
-        <Chip
-          key={String(value)}
-          title={titleOf(value)}
-          note={formatBytes(bytes)}
-          onPress={() => onPick(value)}
-        />
-      ))}
-    </ChipRow>
-  );
-}
-
-interface LimitChipsProps {
-  filter: FileFilter;
-  /** `label` is for a screen reader, where a heading says the rest of the title. */
-  limits: { choice: Partial<ListChoices>; title: string; label?: string }[];
-  onPick(choice: Partial<ListChoices>): void;
-}
-
-function LimitChips({ filter, limits, onPick }: LimitChipsProps): ReactElement[] {
-  const totals = useTotalsWith(
-    filter,
-    limits.map(({ choice }) => choice)
-  );
-  return limits.map(({ choice, title, label = title }, position) => (
-    <Chip
-      key={position}
-      title={title}
-      label={joinFacts([label, totals && formatBytes(totals[position].bytes)])}
-      note={totals && formatBytes(totals[position].bytes)}
-      onPress={() => onPick(choice)}
-    />
-  ));
-}
-
-export function FilterChips({
-  view,
-  parts,
-}: {
+interface Props {
   view: ListView;
   parts: Parts | undefined;
-}): ReactElement {
+  /** All in one line, where something else has taken the room for a second. */
+  isCompact: boolean;
+}
+
+export function FilterChips({ view, parts, isCompact }: Props): ReactElement {
   const t = useWords();
   const [menu, setMenu] = useState<Menu | null>(null);
   const { filter, sort } = view;
-  const ages = AGE_LIMITS.map(before => ({
-    choice: { before },
-    title: momentLabelOf(before),
-    label: ageLabelOf({ before }),
-  }));
   const sizes = SIZE_LIMITS.filter(size => size > (ownLimitsOf(filter).largerThan ?? 0)).map(
     largerThan => ({ choice: { largerThan }, title: sizeLabelOf(largerThan) })
   );
@@ -104,38 +64,22 @@ export function FilterChips({
       onPress={() => setMenu(menu === name ? null : name)}
     />
   );
+  const partChips = [
+    partChipsOf(parts?.types, kindLabelOf, type => choose({ type })),
+    partChipsOf(parts?.sources, sourceLabelOf, source => choose({ source })),
+  ];
 
   return (
     <View>
-      <PartChips parts={parts?.types} titleOf={kindLabelOf} onPick={type => choose({ type })} />
-      <PartChips
-        parts={parts?.sources}
-        titleOf={sourceLabelOf}
-        onPick={source => choose({ source })}
-      />
+      {!isCompact && <ChipRow>{partChips}</ChipRow>}
       <ChipRow>
         {menuChip('age', t('filters.age'))}
         {menuChip('size', t('common.size'))}
-        {menuChip('sort', t(`filters.sorts.${sort}.chip`), t(`filters.sorts.${sort}.label`))}
+        {menuChip('sort', t(`filters.sorts.${sort}.option`), t(`filters.sorts.${sort}.label`))}
+        {isCompact && partChips}
       </ChipRow>
-      {menu === 'age' && <Footnote>{t('filters.olderThanHeading')}</Footnote>}
+      {menu === 'age' && <DateMenu view={view} onClose={() => setMenu(null)} />}
       <ChipWrap>
-        {menu === 'age' && (
-          <>
-            <LimitChips filter={filter} limits={ages} onPick={choose} />
-            {(['before', 'since'] as const).map(side => (
-              <Chip
-                key={side}
-                title={t(`filters.pickDate.${side}`)}
-                icon="calendar-outline"
-                onPress={() => {
-                  setMenu(null);
-                  view.pickDate(side);
-                }}
-              />
-            ))}
-          </>
-        )}
         {menu === 'size' && <LimitChips filter={filter} limits={sizes} onPick={choose} />}
         {menu === 'sort' &&
           SORTS.map(option => (

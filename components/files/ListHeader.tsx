@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Footnote } from '@/components/ui/Card';
 import { SearchField } from '@/components/ui/SearchField';
-import { useSearchWarmUp } from '@/hooks/useFileList';
+import { useDateWarmUp, useSearchWarmUp } from '@/hooks/useFileList';
 import type { ListView } from '@/hooks/useList';
+import { useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
 import { PICTURE_KINDS } from '@/services/storage/categories/fileKinds';
 import type { FileList } from '@/services/storage/query/fileList';
@@ -12,23 +14,36 @@ import type { Parts } from '@/services/storage/query/parts';
 import { space } from '@/theme/layout';
 
 import { FilterChips } from './FilterChips';
-import { ListTotal } from './SelectionControls';
 
 interface Props {
   view: ListView;
   list: FileList;
   parts: Parts | undefined;
   isSearching?: boolean;
+  isCompact: boolean;
   onSelectAll(): void;
 }
 
-/** Search, chips and the count, in as little height as leaves the files on the first screen. */
-export function ListHeader({ view, list, parts, isSearching, onSelectAll }: Props): ReactElement {
+/** Search, Select all and the chips, in as little height as leaves the files on the first screen. */
+export function ListHeader({
+  view,
+  list,
+  parts,
+  isSearching,
+  isCompact,
+  onSelectAll,
+}: Props): ReactElement {
   const t = useWords();
   const [hasHadFocus, setHasHadFocus] = useState(false);
   useSearchWarmUp(hasHadFocus);
+  useDateWarmUp(parts !== undefined);
   const { isGrid, search = '', change } = view;
   const hasPictures = parts?.types.some(({ value }) => PICTURE_KINDS.includes(value));
+  const { isReadOnly } = useVolume().volume;
+  const { matches, removable, bursts } = list;
+  const protectedCount = matches.fileCount - removable.fileCount;
+  // Among bursts it would leave no shot of any.
+  const canSelectAll = removable.fileCount > 1 && !isReadOnly && !bursts;
   return (
     <View style={styles.header}>
       <View style={styles.search}>
@@ -45,14 +60,24 @@ export function ListHeader({ view, list, parts, isSearching, onSelectAll }: Prop
             onPress={() => change({ isGrid: !isGrid })}
           />
         )}
+        {canSelectAll && (
+          <Button
+            kind="soft"
+            title={t('common.selectAll')}
+            label={t('files.selectAll', { total: removable.fileCount })}
+            onPress={onSelectAll}
+          />
+        )}
       </View>
-      <FilterChips view={view} parts={parts} />
-      <ListTotal list={list} onSelectAll={onSelectAll} />
+      <FilterChips view={view} parts={parts} isCompact={isCompact} />
+      {protectedCount > 0 && (
+        <Footnote>{t('files.protectedCount', { count: protectedCount })}</Footnote>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.hair },
-  search: { flexDirection: 'row', alignItems: 'center' },
+  header: { marginBottom: -space.small },
+  search: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.tight },
 });

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { CheckRow } from '@/components/ui/CheckRow';
+import { Text } from '@/components/ui/Text';
 import { usePeriod, type FileSelection } from '@/hooks/useList';
+import { useTextRoom } from '@/hooks/useTextRoom';
 import { useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
 import { formatMonth } from '@/locales/format';
@@ -20,20 +22,22 @@ interface Props {
 export function MonthHeader({ period, selection, isOverTiles }: Props): ReactElement {
   const t = useWords();
   const { isReadOnly } = useVolume().volume;
+  const { isCramped } = useTextRoom();
   const month = usePeriod(selection, period);
   const title = period.from === UNKNOWN_DATE ? t('files.dateUnknown') : formatMonth(period.from);
   const total = month && (month.fileCount > 0 ? formatTotal(month) : t('files.allProtected'));
   return (
     <CheckRow
       title={title}
-      lines={[total ?? ' ']}
+      lines={isCramped ? [total ?? ' '] : []}
+      trailing={!isCramped && <Text variant="caption">{total}</Text>}
       isLocked={isReadOnly}
       isTicked={month?.tick ?? false}
       control={{ label: t('files.selectMonth', { month: title }) }}
       onPress={() => selection.setPeriod(period, month?.tick !== true)}
       style={{
         paddingVertical: space.small,
-        paddingLeft: isOverTiles ? space.small : space.screen - 1,
+        paddingHorizontal: isOverTiles ? space.snug : space.screen - 1,
       }}
     />
   );

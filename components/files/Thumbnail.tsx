@@ -3,10 +3,14 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { KIND_ICONS } from '@/components/icons';
 import { Icon } from '@/components/ui/Icon';
-import { useThumbnail } from '@/hooks/useFileViewer';
+import { Tappable } from '@/components/ui/Tappable';
+import { useFileUri } from '@/hooks/useFileUri';
 import { usePalette } from '@/hooks/usePalette';
+import { useWords } from '@/hooks/useWords';
 import { nameOf } from '@/services/platform/device/paths';
 import { kindOf } from '@/services/storage/categories/fileKinds';
+import { hasCheapThumbnail } from '@/services/storage/categories/previews';
+import { originalNameOf } from '@/services/storage/categories/visibility';
 import { corners } from '@/theme/layout';
 import type { FileEntry } from '@/types/storage';
 
@@ -20,7 +24,7 @@ export function Thumbnail({
   file: FileEntry;
   size?: number;
 }): ReactElement {
-  const uri = useThumbnail(file);
+  const uri = useFileUri('pictureUri', hasCheapThumbnail(file) ? file.path : null);
   const { tones } = usePalette();
   const { icon, tone } = KIND_ICONS[kindOf(nameOf(file.path))];
   return (
@@ -36,7 +40,27 @@ export function Thumbnail({
   );
 }
 
+/** A thumbnail in a row, which opens the viewer. */
+export function ThumbnailButton({
+  file,
+  size,
+  onPress,
+}: {
+  file: FileEntry;
+  size?: number;
+  onPress(): void;
+}): ReactElement {
+  const t = useWords();
+  const name = originalNameOf(nameOf(file.path));
+  return (
+    <Tappable label={t('files.view', { name })} onPress={() => onPress()} style={styles.button}>
+      <Thumbnail file={file} size={size} />
+    </Tappable>
+  );
+}
+
 const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center' },
   frame: {
     alignItems: 'center',
     justifyContent: 'center',

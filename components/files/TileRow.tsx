@@ -4,12 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BARRIER_ICONS } from '@/components/icons';
 import { trashMarkOf } from '@/components/trash/trashMark';
-import { Banner } from '@/components/ui/Banner';
 import { TickBox } from '@/components/ui/CheckRow';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { useFileViewer } from '@/hooks/useFileViewer';
 import type { FileSelection } from '@/hooks/useList';
 import { usePalette } from '@/hooks/usePalette';
 import { useBarrierAt } from '@/hooks/useProtection';
@@ -18,14 +16,14 @@ import { useWords } from '@/hooks/useWords';
 import { formatBytes } from '@/locales/format';
 import { nameOf } from '@/services/platform/device/paths';
 import { kindOf } from '@/services/storage/categories/fileKinds';
-import { canBeOpened } from '@/services/storage/categories/previews';
 import { originalNameOf } from '@/services/storage/categories/visibility';
 import { corners, MAX_CONTENT_WIDTH, space } from '@/theme/layout';
 import type { FileEntry } from '@/types/storage';
 
 import { Thumbnail } from './Thumbnail';
 
-const LEAST_TILE_SIZE = 92;
+/** Well over two tick boxes wide, so that a tile's middle is never in its box. */
+const LEAST_TILE_SIZE = 104;
 const GAP = space.tight;
 const LARGEST_LABEL_SCALE = 1.3;
 
@@ -37,15 +35,20 @@ export function useTileLayout(): { columns: number; size: number } {
   return { columns, size: (width + GAP) / columns - GAP };
 }
 
-interface TileProps {
-  file: FileEntry;
+interface Props {
   selection: FileSelection;
-  size: number;
-  onOpen(): void;
+  focusedPath: string | undefined;
+  onView(file: FileEntry): void;
 }
 
-/** A tap ticks it, and its corner opens it. */
-function Tile({ file, selection, size, onOpen }: TileProps): ReactElement {
+/** A tap opens the viewer, and its box or a long press ticks it. */
+function Tile({
+  file,
+  size,
+  selection,
+  focusedPath,
+  onView,
+}: Props & { file: FileEntry; size: number }): ReactElement {
   const t = useWords();
   const { card, text, ticked } = usePalette();
   const barrier = useBarrierAt(file.path);
@@ -57,16 +60,20 @@ function Tile({ file, selection, size, onOpen }: TileProps): ReactElement {
   return (
     <View>
       <Tappable
-        {...(!barrier && { role: 'checkbox', 'aria-checked': isTicked })}
-        label={barrier ? t(`files.barriers.${barrier}`, { name }) : t('files.select', { name })}
+        label={t('files.view', { name: barrier ? t(`files.barriers.${barrier}`, { name }) : name })}
         accessibilityHint={trashMark ?? undefined}
-        onPress={() => (barrier ? canBeOpened(file) && onOpen() : selection.toggle(file))}
+        onPress={() => onView(file)}
+        onLongPress={barrier ? undefined : () => selection.toggle(file)}
       >
         <Thumbnail file={file} size={size} />
-        {isTicked && <View style={[styles.frame, { borderColor: ticked }]} />}
-        <View style={[plate, styles.mark]}>
-          {barrier ? <Icon name={BARRIER_ICONS[barrier]} /> : <TickBox isTicked={isTicked} />}
-        </View>
+        {(isTicked || file.path === focusedPath) && (
+          <View style={[styles.frame, { borderColor: isTicked ? ticked : text }]} />
+        )}
+        {barrier && (
+          <View style={[plate, styles.mark]}>
+            <Icon name={BARRIER_ICONS[barrier]} />
+          </View>
+        )}
         <View style={[plate, styles.caption]}>
           {trashMark && <Icon name="trash-outline" color={text} size={12} />}
           {kind === 'video' && <Icon name="play" color={text} size={10} />}
@@ -75,10 +82,16 @@ function Tile({ file, selection, size, onOpen }: TileProps): ReactElement {
           </Text>
         </View>
       </Tappable>
-      {canBeOpened(file) && (
-        <Tappable label={t('files.openFile', { name })} onPress={onOpen} style={styles.corner}>
-          <View style={[styles.round, { backgroundColor: card }]}>
-            <Icon name="expand-outline" color={text} size={14} />
+      {!barrier && (
+        <Tappable
+          role="checkbox"
+          aria-checked={isTicked}
+          label={t('files.select', { name })}
+          onPress={() => selection.toggle(file)}
+          style={styles.corner}
+        >
+          <View style={[plate, styles.mark]}>
+            <TickBox isTicked={isTicked} />
           </View>
         </Tappable>
       )}
@@ -86,30 +99,14 @@ function Tile({ file, selection, size, onOpen }: TileProps): ReactElement {
   );
 }
 
-export function TileRow({
-  files,
-  selection,
-}: {
-  files: FileEntry[];
-  selection: FileSelection;
-}): ReactElement {
+export function TileRow({ files, ...props }: Props & { files: FileEntry[] }): ReactElement {
   const { size } = useTileLayout();
-  const viewer = useFileViewer();
   return (
-    <>
-      <View style={styles.row}>
-        {files.map((file, column) => (
-          <Tile
-            key={column}
-            file={file}
-            selection={selection}
-            size={size}
-            onOpen={() => viewer.open(file.path)}
-          />
-        ))}
-      </View>
-      <Banner message={files.map(({ path }) => viewer.problemWith(path)).find(Boolean)} />
-    </>
+    <View style={styles.row}>
+      {files.map((file, column) => (
+        <Tile key={column} file={file} size={size} {...props} />
+      ))}
+    </View>
   );
 }
 
@@ -126,6 +123,5 @@ const styles = StyleSheet.create({
     gap: space.hair,
     paddingHorizontal: space.tight,
   },
-  corner: { position: 'absolute', top: 0, right: 0, alignItems: 'flex-end', padding: space.snug },
-  round: { padding: space.tight, borderRadius: corners.pill },
+  corner: { position: 'absolute', top: 0, left: 0 },
 });

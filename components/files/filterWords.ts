@@ -1,8 +1,22 @@
-import { formatBytes, formatDate } from '@/locales/format';
+import {
+  formatBytes,
+  formatDate,
+  formatMonth,
+  formatShortMonth,
+  formatYear,
+} from '@/locales/format';
 import { t } from '@/locales/i18n';
 import type { FileKind } from '@/services/storage/categories/fileKinds';
 import { isSourceId, type Source } from '@/services/storage/categories/sources';
-import { timeOf, type AgeRange, type Moment } from '@/services/storage/query/age';
+import {
+  monthOf,
+  timeOf,
+  type AgeRange,
+  type Moment,
+  type Period,
+} from '@/services/storage/query/age';
+import { wholeMonthsOf, yearOf } from '@/services/storage/query/months';
+import type { Narrowing } from '@/services/storage/query/narrowing';
 
 export const kindLabelOf = (kind: FileKind): string => t(`filters.kinds.${kind}`);
 export const sizeLabelOf = (largerThan: number): string =>
@@ -37,4 +51,26 @@ export function ageLabelOf({ since, before }: AgeRange): string {
   if ('day' in moment) return t(`filters.date.${side}`, { date: momentLabelOf(moment) });
   const { count, unit } = inLargestUnit(moment);
   return t(`filters.ages.${side}.${unit}`, { count });
+}
+
+function monthsLabelOf({ from, before }: Period): string {
+  if (monthOf(from).before === before) return formatMonth(from);
+  const year = yearOf(from);
+  if (year.from === from && year.before === before) return formatYear(from);
+  return t('filters.months', { first: formatShortMonth(from), last: formatShortMonth(before - 1) });
+}
+
+/** Each chosen filter in words, with the change that takes it off. */
+export function narrowingLabelsOf(chosen: Narrowing): { title: string; without: Narrowing }[] {
+  const { type, source, since, before, largerThan } = chosen;
+  const months = wholeMonthsOf(chosen);
+  const labels: [title: string | false | null | undefined, without: Narrowing][] = [
+    [type && kindLabelOf(type), { type: undefined }],
+    [source !== undefined && sourceLabelOf(source), { source: undefined }],
+    [months && monthsLabelOf(months), { since: undefined, before: undefined }],
+    [!months && since && ageLabelOf({ since }), { since: undefined }],
+    [!months && before && ageLabelOf({ before }), { before: undefined }],
+    [largerThan !== undefined && sizeLabelOf(largerThan), { largerThan: undefined }],
+  ];
+  return labels.flatMap(([title, without]) => (title ? { title, without } : []));
 }

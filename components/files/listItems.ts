@@ -1,20 +1,34 @@
-import { dateOf } from '@/services/storage/dates/fileDate';
+import { indexedDateOf } from '@/services/storage/dates/pageDates';
 import { isFolder, type FolderChild } from '@/services/storage/fileIndex/folderNode';
 import { monthOf, type Period } from '@/services/storage/query/age';
+import type { FileList } from '@/services/storage/query/fileList';
+import type { ListedBurst } from '@/services/storage/query/listBursts';
 import type { FileEntry } from '@/types/storage';
 
 export type ListItem =
   | { type: 'row'; key: string; row: FolderChild }
   | { type: 'tiles'; key: string; files: FileEntry[] }
+  | { type: 'burst'; key: string; burst: ListedBurst }
   | { type: 'month'; key: string; period: Period };
 
-/** With more than one column, files go side by side. By month, each month starts under its name. */
-export function listItemsOf(rows: FolderChild[], columns: number, isByMonth: boolean): ListItem[] {
+export function rowsIn(item: ListItem): FolderChild[] {
+  return item.type === 'tiles' ? item.files : item.type === 'row' ? [item.row] : [];
+}
+
+/** With more than one column, files go side by side. Each burst, or each month of a list by date, has a heading. */
+export function listItemsOf(
+  { rows, sort, bursts, matches }: FileList,
+  columns: number
+): ListItem[] {
   const items: ListItem[] = [];
+  const burstsByStart = new Map(bursts?.map(burst => [burst.start, burst]));
+  const isByMonth = sort !== 'largest' && !bursts;
   let period: Period | undefined;
-  for (const row of rows) {
+  rows.forEach((row, position) => {
     const key = row.path;
-    const date = isByMonth && !isFolder(row) ? dateOf(row) : null;
+    const burst = burstsByStart.get(position);
+    if (burst) items.push({ type: 'burst', key: `burst:${key}`, burst });
+    const date = isByMonth && !isFolder(row) ? indexedDateOf(matches.index, row) : null;
     if (date !== null && !(period && date >= period.from && date < period.before)) {
       period = monthOf(date);
       items.push({ type: 'month', key: `month:${key}`, period });
@@ -23,6 +37,6 @@ export function listItemsOf(rows: FolderChild[], columns: number, isByMonth: boo
     if (columns === 1 || isFolder(row)) items.push({ type: 'row', key, row });
     else if (last?.type === 'tiles' && last.files.length < columns) last.files.push(row);
     else items.push({ type: 'tiles', key, files: [row] });
-  }
+  });
   return items;
 }

@@ -8,12 +8,11 @@ import { useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
 import { volumeNameOf } from '@/locales/phrases';
 import { nameOf } from '@/services/platform/device/paths';
-import type { Sort } from '@/services/storage/query/firstRows';
 
 import { Breadcrumb } from './Breadcrumb';
 
 /** Without a path, the volume's root. */
-export function FolderScreen({ path, sort }: { path: string | null; sort: Sort }): ReactElement {
+export function FolderScreen({ path }: { path: string | null }): ReactElement {
   const t = useWords();
   const { volume } = useVolume();
   const trail = useFolderTrail(path ?? volume.root);
@@ -23,16 +22,11 @@ export function FolderScreen({ path, sort }: { path: string | null; sort: Sort }
     <FileListScreen
       title={trail.path === volume.root ? volumeNameOf(volume) : nameOf(trail.path)}
       filter={{ beneath: [trail.path] }}
-      sort={sort}
       trail={trail}
       action={folder ? <ProtectButton path={trail.path} /> : false}
       whenEmpty={{ title: t('files.emptyFolderTitle'), body: t(`files.emptyFolder.${whyEmpty}`) }}
-      renderIntro={() => (
-        <>
-          <Breadcrumb trail={trail} />
-          <ProtectionNote path={trail.path} />
-        </>
-      )}
+      pinned={<Breadcrumb trail={trail} />}
+      renderIntro={() => <ProtectionNote path={trail.path} />}
     />
   );
 }

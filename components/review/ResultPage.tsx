@@ -113,7 +113,7 @@ export function ResultPage({ result }: { result: OperationResult }): ReactElemen
           isInTrash && (
             <ButtonRow>
               <RestoreButton
-                title={t('review.result.undo')}
+                title={t('common.undo')}
                 onPress={() => restore(placed, result.subject)}
               />
               <Button

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Thumbnail } from '@/components/files/Thumbnail';
+import { Thumbnail, ThumbnailButton } from '@/components/files/Thumbnail';
 import { FOLDER_ICON, KIND_ICONS } from '@/components/icons';
 import { Section } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -22,7 +22,13 @@ const LEAST_PICTURE_SIZE = 76;
 /** The plan starts with its largest files. */
 const SEARCHED_FOR_PICTURES = 200;
 
-export function Pictures({ files }: { files: FileEntry[] }): ReactElement | null {
+export function Pictures({
+  files,
+  onView,
+}: {
+  files: FileEntry[];
+  onView?(file: FileEntry): void;
+}): ReactElement | null {
   const [width, setWidth] = useState(0);
   const count = Math.max(1, Math.floor(width / (LEAST_PICTURE_SIZE + space.tight)));
   const size = (width + space.tight) / count - space.tight;
@@ -34,7 +40,20 @@ export function Pictures({ files }: { files: FileEntry[] }): ReactElement | null
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 0 &&
-        pictures.slice(0, count).map(file => <Thumbnail key={file.path} file={file} size={size} />)}
+        pictures
+          .slice(0, count)
+          .map(file =>
+            onView ? (
+              <ThumbnailButton
+                key={file.path}
+                file={file}
+                size={size}
+                onPress={() => onView(file)}
+              />
+            ) : (
+              <Thumbnail key={file.path} file={file} size={size} />
+            )
+          )}
     </View>
   );
 }

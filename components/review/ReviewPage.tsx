@@ -6,6 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
 import { Figures } from '@/components/ui/Figures';
+import { Viewer } from '@/components/viewer/Viewer';
 import { useFreeAfterMove } from '@/hooks/useMove';
 import { useProtection } from '@/hooks/useProtection';
 import { closeSheet, useHasUnreadResult, useIsLockHeld, useReviewState } from '@/hooks/useReview';
@@ -15,6 +16,7 @@ import { reasonAlone } from '@/locales/phrases';
 import { itemCountOf } from '@/services/operations/plan/plan';
 import { chosenPlanOf, type Review } from '@/services/operations/selection/review';
 import type { Item } from '@/services/operations/selection/selection';
+import type { FileEntry } from '@/types/storage';
 
 import { Pictures, Places } from './ReviewOverview';
 import { ReviewRow } from './ReviewRow';
@@ -40,6 +42,7 @@ export function ReviewPage({ review, error, onConfirm }: Props): ReactElement {
   const { ways, action, isConfirming } = state;
   const { offered } = review;
   const [shownCount, setShownCount] = useState(PATHS_AT_FIRST);
+  const [viewed, setViewed] = useState<FileEntry | null>(null);
   const items = useMemo(
     (): Item[] => [
       ...offered.files.slice(0, shownCount),
@@ -58,50 +61,65 @@ export function ReviewPage({ review, error, onConfirm }: Props): ReactElement {
     isLockHeld || lacksRoom || problem === 'unreadable' || isConfirming || count === 0;
 
   return (
-    <SheetPage
-      title={t('review.title')}
-      items={items}
-      renderRow={item => <ReviewRow review={review} item={item} />}
-      below={
-        items.length < itemCountOf(offered) && (
-          <Button
-            kind="soft"
-            title={t('common.showAll', { total: itemCountOf(offered) })}
-            onPress={() => setShownCount(Infinity)}
-          />
-        )
-      }
-      buttons={
-        <>
-          <Button grow kind="soft" title={t('common.cancel')} onPress={closeSheet} />
-          <Button
-            grow
-            kind={action === 'delete' ? 'danger' : 'primary'}
-            title={t('review.confirm')}
-            disabled={isHeldBack}
-            onPress={onConfirm}
-          />
-        </>
-      }
-    >
-      <Figures
-        figures={[
-          [t('review.itemCaption', { count }), formatCount(count)],
-          [t('common.size'), formatBytes(overview.bytes)],
-        ]}
-      />
-      <ReviewWays review={review} />
-      <ProtectionProblem />
-      <Banner kind="error" message={error ?? (isLockHeld && reasonAlone('BUSY'))} />
-      <Banner kind="success" message={hasUnreadResult && t('review.resultWaits')} />
-      {chosen.target && <MoveOutlook state={state} target={chosen.target} />}
-      {offered.files.length >= LEAST_FILES_SUMMED_UP && (
-        <>
-          <Pictures files={chosen.files} />
-          {action !== 'move' && <Places label={t('review.from')} folders={overview.folders} />}
-          <Section label={t('review.each')} />
-        </>
+    <>
+      <SheetPage
+        title={t('review.title')}
+        isCovered={viewed !== null}
+        items={items}
+        renderRow={item => <ReviewRow review={review} item={item} onView={setViewed} />}
+        below={
+          items.length < itemCountOf(offered) && (
+            <Button
+              kind="soft"
+              title={t('common.showAll', { total: itemCountOf(offered) })}
+              onPress={() => setShownCount(Infinity)}
+            />
+          )
+        }
+        buttons={
+          <>
+            <Button grow kind="soft" title={t('common.cancel')} onPress={closeSheet} />
+            <Button
+              grow
+              kind={action === 'delete' ? 'danger' : 'primary'}
+              title={t('review.confirm')}
+              disabled={isHeldBack}
+              onPress={onConfirm}
+            />
+          </>
+        }
+      >
+        <Figures
+          figures={[
+            [t('review.itemCaption', { count }), formatCount(count)],
+            [t('common.size'), formatBytes(overview.bytes)],
+          ]}
+        />
+        <ReviewWays review={review} />
+        <ProtectionProblem />
+        <Banner kind="error" message={error ?? (isLockHeld && reasonAlone('BUSY'))} />
+        <Banner kind="success" message={hasUnreadResult && t('review.resultWaits')} />
+        {chosen.target && <MoveOutlook state={state} target={chosen.target} />}
+        {offered.files.length >= LEAST_FILES_SUMMED_UP && (
+          <>
+            <Pictures files={chosen.files} onView={setViewed} />
+            {action !== 'move' && <Places label={t('review.from')} folders={overview.folders} />}
+            <Section label={t('review.each')} />
+          </>
+        )}
+      </SheetPage>
+      {viewed && (
+        <Viewer
+          first={viewed}
+          reel={{
+            files: offered.files,
+            isMarked: file => review.selection.tickOf(file) === true,
+            mark: (files, isMarked) => files.forEach(file => review.set(file, isMarked)),
+          }}
+          marked={{ fileCount: ways.delete.files.length, bytes: ways.overview.bytes }}
+          onClose={() => setViewed(null)}
+        />
       )}
-    </SheetPage>
+    </>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { ROW_PICTURE_SIZE, Thumbnail } from '@/components/files/Thumbnail';
+import { ROW_PICTURE_SIZE, ThumbnailButton } from '@/components/files/Thumbnail';
 import { FOLDER_ICON } from '@/components/icons';
-import { CheckRow } from '@/components/ui/CheckRow';
 import { IconSquare } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { BESIDE_TICK, WithTick } from '@/components/ui/WithTick';
 import { useReviewState } from '@/hooks/useReview';
 import { usePathFormat, useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
@@ -16,9 +17,16 @@ import { isFile, type Item } from '@/services/operations/selection/selection';
 import { nameOf, parentOf, withName } from '@/services/platform/device/paths';
 import { originalNameOf } from '@/services/storage/categories/visibility';
 import { space } from '@/theme/layout';
+import type { FileEntry } from '@/types/storage';
+
+interface Props {
+  review: Review;
+  item: Item;
+  onView(file: FileEntry): void;
+}
 
 /** Its name and folder are never cut short, so that the whole path can be read. */
-export function ReviewRow({ review, item }: { review: Review; item: Item }): ReactElement {
+export function ReviewRow({ review, item, onView }: Props): ReactElement {
   const t = useWords();
   const formatPath = usePathFormat();
   const { mounted } = useVolume();
@@ -41,19 +49,29 @@ export function ReviewRow({ review, item }: { review: Review; item: Item }): Rea
   }
 
   const note = noteOf();
+  const label = joinFacts([formatPath(withName(item.path, name)), size, note]);
   return (
-    <CheckRow
+    <WithTick
+      label={label}
       isTicked={isTicked}
-      onPress={() => review.set(item, !isTicked)}
+      onToggle={() => review.set(item, !isTicked)}
       picture={
-        file ? <Thumbnail file={file} /> : <IconSquare {...FOLDER_ICON} size={ROW_PICTURE_SIZE} />
+        file ? (
+          <ThumbnailButton file={file} onPress={() => onView(file)} />
+        ) : (
+          <View style={styles.folder}>
+            <IconSquare {...FOLDER_ICON} size={ROW_PICTURE_SIZE} />
+          </View>
+        )
       }
-      title={name}
-      lines={[joinFacts([size, formatPath(parentOf(item.path))], 'dot'), note]}
-      control={{ label: joinFacts([formatPath(withName(item.path, name)), size, note]) }}
-      style={styles.row}
-    />
+    >
+      <Row
+        title={name}
+        lines={[joinFacts([size, formatPath(parentOf(item.path))], 'dot'), note]}
+        style={BESIDE_TICK}
+      />
+    </WithTick>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: space.small } });
+const styles = StyleSheet.create({ folder: { justifyContent: 'center', padding: space.hair } });

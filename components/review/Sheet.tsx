@@ -41,6 +41,7 @@ export function Sheet({
   const window = useWindowDimensions();
   const { fontScale } = useTextRoom();
   const insets = useSafeAreaInsets();
+  const hasSettled = useHasSettled('shown');
   const placement = useSheetPlacement();
   // The height is settled when it opens. A snap point that moves in mid-animation strands the sheet.
   const [firstRowCount] = useState(rowCount);
@@ -57,7 +58,7 @@ export function Sheet({
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.fill}>
-        {closesOnOutsideTap ? (
+        {closesOnOutsideTap && hasSettled ? (
           <Pressable role="button" aria-label={t('common.close')} onPress={onClose} style={scrim} />
         ) : (
           <View style={scrim} />
@@ -87,6 +88,8 @@ export function Sheet({
 
 interface PageProps<Item> {
   title: string;
+  /** When the cover goes, a second tap on it must not land on a button beneath. */
+  isCovered?: boolean;
   /** Over the rows. */
   children: ReactNode;
   items: Item[];
@@ -99,6 +102,7 @@ interface PageProps<Item> {
 
 export function SheetPage<Item>({
   title,
+  isCovered,
   children,
   items,
   renderRow,
@@ -107,7 +111,7 @@ export function SheetPage<Item>({
   buttons,
 }: PageProps<Item>): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  const pointerEvents = useHasSettled('shown') ? 'auto' : 'none';
+  const pointerEvents = useHasSettled(isCovered ? 'covered' : 'shown') ? 'auto' : 'none';
   return (
     <>
       <BottomSheetFlatList

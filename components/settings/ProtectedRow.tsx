@@ -55,7 +55,7 @@ export function ProtectedRow({ protection, isEnded }: Props): ReactElement {
           <Button
             kind="soft"
             icon="arrow-undo-outline"
-            title={t('settings.protected.undo')}
+            title={t('common.undo')}
             label={t('settings.protected.undoLabel', { name })}
             onPress={() => undoUnprotect(protection)}
           />

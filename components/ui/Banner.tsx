@@ -5,7 +5,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { useWords } from '@/hooks/useWords';
 import { corners, space, TOUCH_TARGET } from '@/theme/layout';
 
-import { IconButton } from './Button';
+import { Button, IconButton } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -19,10 +19,11 @@ interface Props {
   /** Without one, nothing shows. */
   message: string | false | null | undefined;
   kind?: keyof typeof STYLES;
+  action?: { title: string; onPress(): void } | false;
   onDismiss?(): void;
 }
 
-export function Banner({ message, kind = 'note', onDismiss }: Props): ReactElement | null {
+export function Banner({ message, kind = 'note', action, onDismiss }: Props): ReactElement | null {
   const t = useWords();
   const { tone, icon } = STYLES[kind];
   const { tint, ink } = usePalette().tones[tone];
@@ -34,9 +35,12 @@ export function Banner({ message, kind = 'note', onDismiss }: Props): ReactEleme
       style={[styles.banner, { backgroundColor: tint }, onDismiss && styles.dismissible]}
     >
       <Icon name={icon} color={ink} />
-      <Text color={ink} style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.content}>
+        <Text color={ink} style={styles.message}>
+          {message}
+        </Text>
+        {action && <Button kind="outlined" {...action} />}
+      </View>
       {onDismiss && <IconButton icon="close" label={t('common.dismiss')} onPress={onDismiss} />}
     </View>
   );
@@ -52,5 +56,13 @@ const styles = StyleSheet.create({
     borderRadius: corners.card,
   },
   dismissible: { paddingRight: 0 },
-  message: { flex: 1, paddingVertical: space.medium },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.small,
+    paddingVertical: space.tight,
+  },
+  message: { flexGrow: 1, flexBasis: 160, paddingVertical: space.small },
 });

@@ -6,6 +6,7 @@ import { joinFacts } from '@/locales/phrases';
 import { space } from '@/theme/layout';
 
 import { Icon, IconSquare, type TintedIcon } from './Icon';
+import { OneLine } from './OneLine';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
@@ -50,9 +51,13 @@ export function Row(props: RowProps): ReactElement {
         {isCramped && picture}
         <View style={!isCramped && styles.beside}>
           <View style={!isCramped && styles.words}>
-            <Text variant="strong" numberOfLines={clamp ? 2 : undefined}>
-              {title}
-            </Text>
+            {clamp && !isCramped ? (
+              <OneLine variant="strong">{title}</OneLine>
+            ) : (
+              <Text variant="strong" numberOfLines={clamp ? 3 : undefined}>
+                {title}
+              </Text>
+            )}
             {lines.map((line, position) => (
               <Text
                 key={position}

@@ -1,5 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { Platform, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
@@ -58,6 +65,8 @@ interface ListProps<Item> extends FrameProps {
   /** Rows of one type are drawn in each other's place. */
   typeOf?(item: Item): string;
   onEndReached?(): void;
+  onScroll?(): void;
+  listRef?: RefObject<FlashListRef<Item> | null>;
 }
 
 /** A screen whose rows form one card, and are drawn only while they are in view. */
@@ -72,11 +81,14 @@ export function ListScreen<Item>(props: ListProps<Item>): ReactElement {
     isBare,
     typeOf,
     onEndReached,
+    onScroll,
+    listRef,
     ...frame
   } = props;
   const { card } = usePalette();
-  const list = useRef<FlashListRef<Item>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const list = listRef ?? ownRef;
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [list, listKey]);
   return (
     <ScreenFrame {...frame}>
       <FlashList
@@ -86,6 +98,7 @@ export function ListScreen<Item>(props: ListProps<Item>): ReactElement {
         keyboardShouldPersistTaps="handled"
         getItemType={typeOf}
         onEndReached={onEndReached}
+        onScroll={onScroll}
         data={items}
         keyExtractor={keyOf}
         contentContainerStyle={styles.content}

@@ -17,6 +17,8 @@ export interface FrameProps {
   isTab?: boolean;
   /** The quiet line over a tab's title. */
   eyebrow?: string;
+  /** The quiet line under any other title. */
+  subtitle?: string;
   action?: ReactNode;
   /** Stays under the top bar. */
   pinned?: ReactNode;
@@ -59,15 +61,16 @@ export function ScreenFrame(props: FrameProps & { children: ReactNode }): ReactE
         {!isTab && (
           <View style={styles.bar}>
             <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />
-            <Text
-              variant="heading"
-              role="heading"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
-              style={styles.fill}
-            >
-              {title}
-            </Text>
+            <View style={styles.fill}>
+              <Text variant="heading" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                {title}
+              </Text>
+              {props.subtitle !== undefined && (
+                <Text variant="caption" aria-live="polite" maxFontSizeMultiplier={1.3}>
+                  {props.subtitle}
+                </Text>
+              )}
+            </View>
             {action}
           </View>
         )}

@@ -30,12 +30,13 @@ export function SearchField({ value, autoFocus, onChange, onFocus }: Props): Rea
       <Icon name="search" size={18} />
       <TextInput
         aria-label={t('filters.search')}
-        placeholder={t('filters.search')}
+        placeholder={t('filters.searchHint')}
         placeholderTextColor={muted}
         value={value}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
+        disableFullscreenUI
         enterKeyHint="search"
         maxFontSizeMultiplier={1.5}
         onChangeText={onChange}
@@ -55,7 +56,8 @@ export function SearchField({ value, autoFocus, onChange, onFocus }: Props): Rea
 
 const styles = StyleSheet.create({
   field: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 130,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.small,

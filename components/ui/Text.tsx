@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { Text as NativeText, type TextProps as NativeProps, type TextStyle } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
 import { emulatedTextScale } from '@/theme/textScale';
 import { typography, type TextVariant } from '@/theme/typography';
 
-interface Props extends TextProps {
+export interface TextProps extends NativeProps {
   variant?: TextVariant;
   /** Captions and section labels are muted unless this says otherwise. */
   color?: string;
@@ -25,7 +25,7 @@ export function Text({
   align = 'left',
   style,
   ...props
-}: Props): ReactElement {
+}: TextProps): ReactElement {
   const palette = usePalette();
   const isQuiet = variant === 'caption' || variant === 'section';
   return (

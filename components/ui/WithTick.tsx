@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTextRoom } from '@/hooks/useTextRoom';
 import type { Tick } from '@/services/operations/selection/selection';
 import { space, TOUCH_TARGET } from '@/theme/layout';
 
@@ -13,29 +14,48 @@ interface Props {
   onToggle(): void;
   /** Stands where the box would, on a row that cannot be ticked. */
   instead?: ReactNode;
+  /** A control of its own, between the box and the row. */
+  picture?: ReactNode;
   /** A `Row` in the style `BESIDE_TICK`. */
   children: ReactNode;
 }
 
-export const BESIDE_TICK = { flex: 1, paddingLeft: 0 };
+export const BESIDE_TICK = {
+  flex: 1,
+  gap: space.small,
+  paddingLeft: 0,
+  paddingRight: space.small,
+  paddingVertical: space.small,
+};
 
 /** A row with a tick box of its own beside it, so that a tap on the row can do something else. */
-export function WithTick({ label, isTicked, onToggle, instead, children }: Props): ReactElement {
+export function WithTick({
+  label,
+  isTicked,
+  onToggle,
+  instead,
+  picture,
+  children,
+}: Props): ReactElement {
+  const { isCramped } = useTextRoom();
   return (
     <View style={styles.line}>
-      {instead ? (
-        <View style={styles.tick}>{instead}</View>
-      ) : (
-        <Tappable
-          role="checkbox"
-          aria-checked={isTicked}
-          label={label}
-          onPress={onToggle}
-          style={styles.tick}
-        >
-          <TickBox isTicked={isTicked} />
-        </Tappable>
-      )}
+      <View style={[isCramped ? styles.stacked : styles.line, Boolean(picture) && styles.pictured]}>
+        {instead ? (
+          <View style={styles.tick}>{instead}</View>
+        ) : (
+          <Tappable
+            role="checkbox"
+            aria-checked={isTicked}
+            label={label}
+            onPress={onToggle}
+            style={styles.tick}
+          >
+            <TickBox isTicked={isTicked} />
+          </Tappable>
+        )}
+        {picture}
+      </View>
       {children}
     </View>
   );
@@ -43,6 +63,8 @@ export function WithTick({ label, isTicked, onToggle, instead, children }: Props
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row' },
+  stacked: { justifyContent: 'center' },
+  pictured: { marginRight: space.small },
   tick: {
     width: TOUCH_TARGET,
     alignItems: 'center',

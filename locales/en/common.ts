@@ -13,6 +13,7 @@ export const common = {
   selectAll: 'Select all',
   showAll: 'Show all {{total, number}}',
   tryAgain: 'Try again',
+  undo: 'Undo',
   size: 'Size',
   protected: 'Protected',
   keepOpen: 'Keep the app open, or Android may pause this.',

@@ -18,6 +18,8 @@ export const files = {
   alsoHidden_one: 'Also here: {{count, number}} hidden file, {{size}}.',
   alsoHidden_other: 'Also here: {{count, number}} hidden files, {{size}}.',
   dateUnknown: 'Date unknown',
+  moreFolders_one: '{{count, number}} smaller folder matches too. Type more to find it.',
+  moreFolders_other: '{{count, number}} smaller folders match too. Type more to find them.',
   goTo: 'Go to {{name}}',
   showAsList: 'Show as a list',
   showAsGrid: 'Show as a grid',
@@ -25,7 +27,7 @@ export const files = {
     protected: '{{name}}, protected',
     readOnly: '{{name}}, read only',
   },
-  openFile: 'Open {{name}}',
+  view: 'View {{name}}',
   openFolder: 'Open folder',
   noViewer: 'No app on this phone can open this file.',
   delete: 'Delete',
@@ -40,6 +42,7 @@ export const files = {
   notes: {
     filtered: 'The list changed, so your selection was cleared.',
     changed: 'The new scan found some of your files changed or gone. Those are no longer ticked.',
+    resumed: 'The files that you marked last time are still ticked.',
     nothingToRemove: 'That folder must stay, and holds nothing that can be removed here.',
   },
 } as const;

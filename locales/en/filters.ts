@@ -1,6 +1,7 @@
 /** Searching, narrowing and sorting a list, and its breakdown. */
 export const filters = {
   search: 'Search by name',
+  searchHint: 'Search',
   clearSearch: 'Clear search',
   remove: 'Remove the filter {{filter}}',
   clear: 'Clear filters',
@@ -16,22 +17,22 @@ export const filters = {
   sorts: {
     largest: {
       option: 'Largest',
-      chip: 'Largest first',
       label: 'Sort: largest first',
     },
     newest: {
       option: 'Newest',
-      chip: 'Newest first',
       label: 'Sort: newest first',
     },
     oldest: {
       option: 'Oldest',
-      chip: 'Oldest first',
       label: 'Sort: oldest first',
     },
   },
   over: 'Over {{size}}',
-  age: 'Age',
+  age: 'Age or date',
+  pickMonth: 'A year or a month',
+  pickLastMonth: 'Tap another month to take all up to it',
+  months: '{{first}} – {{last}}',
   anyAge: 'Any age',
   olderThanHeading: 'Older than',
   pickDate: {

@@ -20,6 +20,7 @@ import { shell } from './shell';
 import { shred } from './shred';
 import { suggestions } from './suggestions';
 import { trash } from './trash';
+import { viewer } from './viewer';
 
 export const en = {
   access,
@@ -44,4 +45,5 @@ export const en = {
   shred,
   suggestions,
   trash,
+  viewer,
 };

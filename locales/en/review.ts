@@ -95,7 +95,6 @@ export const review = {
       'The trashed file still takes up its space. You can restore it for 30 days, and after that Android may delete it.',
     notFreedYet_other:
       'Trashed files still take up their space. You can restore them for 30 days, and after that Android may delete them.',
-    undo: 'Undo',
     free: 'Free {{size}} now',
     renamed_one: 'One name was taken, so that file has a new one. Both files are there.',
     renamed_other:

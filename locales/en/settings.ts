@@ -25,7 +25,6 @@ export const settings = {
     alsoAt: 'Also appears as {{paths}}',
     stop: 'Stop protecting {{name}}',
     ended: 'No longer protected',
-    undo: 'Undo',
     undoLabel: 'Undo, protect {{name}} again',
   },
   tools: 'Tools',

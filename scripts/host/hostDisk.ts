@@ -11,7 +11,8 @@ import { callerFolder } from '../lib/command';
 import type { EngineProcess } from './engineProcess';
 import type { WireValue } from './wire';
 
-const LARGEST_THUMBNAIL_BYTES = 8_000_000;
+/** A file travels into the page whole. */
+const LARGEST_SHOWN_BYTES = 30_000_000;
 
 /** The real path of a folder that the user named. */
 export function resolveFolder(named: string): string {
@@ -38,6 +39,13 @@ function destinationOf(target: string): string {
     const parent = path.dirname(target);
     return parent === target ? target : path.join(destinationOf(parent), path.basename(target));
   }
+}
+
+async function dataUriOf(target: string, types: RegExp): Promise<string | null> {
+  const type = mime.getType(target) ?? '';
+  const stat = await fs.promises.stat(target);
+  if (!types.test(type) || !stat.isFile() || stat.size > LARGEST_SHOWN_BYTES) return null;
+  return `data:${type};base64,${await fs.promises.readFile(target, 'base64')}`;
 }
 
 /** What Android and expo-file-system would answer, from Node. */
@@ -69,13 +77,8 @@ function nodeCalls(roots: string[]): Partial<Disk> {
       }
     },
 
-    async thumbnailUri(target) {
-      const type = mime.getType(target) ?? '';
-      const stat = await fs.promises.stat(target);
-      if (!type.startsWith('image/') || !stat.isFile() || stat.size > LARGEST_THUMBNAIL_BYTES)
-        return null;
-      return `data:${type};base64,${await fs.promises.readFile(target, 'base64')}`;
-    },
+    pictureUri: target => dataUriOf(target, /^image/),
+    playerUri: target => dataUriOf(target, /^(video|audio)/),
   };
 }
 

@@ -3,12 +3,14 @@ import type { StorageServices } from '@/services/storage/storage';
 
 import { Guard } from './guard/guard';
 import { DestructiveLock } from './runner/destructiveLock';
+import { SavedSittings } from './selection/savedSittings';
 
 /** What it takes to change a file. */
 export interface OperationServices extends StorageServices {
   guard: Guard;
   lock: DestructiveLock;
   history: OperationHistory;
+  sittings: SavedSittings;
 }
 
 export function createOperations(storage: StorageServices): OperationServices {
@@ -16,6 +18,7 @@ export function createOperations(storage: StorageServices): OperationServices {
     ...storage,
     guard: new Guard(storage),
     history: new OperationHistory(storage),
+    sittings: new SavedSittings(storage),
     lock: new DestructiveLock(),
   };
 }

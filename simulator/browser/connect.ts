@@ -11,6 +11,7 @@ import { createBrowserSystem } from './browserSystem';
 import { cacheBytes } from './cacheBytes';
 import { keepCoveredScreensLaidOut } from './coveredScreens';
 import { boundHostDisk } from './hostBinding';
+import { keepGesturesOffPlayerControls } from './playerControls';
 import { createSampleDisk } from './sampleDisk';
 import { watchUncaught } from './uncaught';
 
@@ -41,6 +42,7 @@ function storageFor(
 /** A simulated Android. docs/testing.md lists the query strings that change it. */
 export function connectDevice(): Device {
   keepCoveredScreensLaidOut();
+  keepGesturesOffPlayerControls();
   const query = new URLSearchParams(location.search);
   const apiLevel = Number(query.get('api')) || undefined;
   const { disk, clearCaches } = storageFor(apiLevel, query);

@@ -14,6 +14,10 @@ jest.mock('@shopify/flash-list', () => ({
   ...jest.requireActual('@shopify/flash-list'),
   FlashList: jest.requireActual('react-native').FlatList,
 }));
+jest.mock('expo-video', () => ({
+  useVideoPlayer: uri => ({ uri, addListener: () => ({ remove() {} }) }),
+  VideoView: 'VideoView',
+}));
 jest.mock('@/services/platform/device/connect', () => {
   const { phone } = jest.requireActual('./phone');
   return { connectDevice: () => phone.device };

@@ -1,16 +1,19 @@
 import type { Plan } from '@/services/operations/plan/plan';
+import { CAMERA, SCREENSHOTS } from '@/services/storage/categories/sources';
 import type { FileFilter } from '@/services/storage/query/fileFilter';
 import type { ListQuery } from '@/services/storage/query/fileList';
 import type { Sort } from '@/services/storage/query/firstRows';
+import { narrowingOf, type Narrowing } from '@/services/storage/query/narrowing';
+import type { Suggestion } from '@/types/storage';
 
-const NARROWINGS = ['type', 'source', 'since', 'before', 'largerThan', 'search'] as const;
-type Narrowing = Pick<FileFilter, (typeof NARROWINGS)[number]>;
-
-/** How the user has narrowed a list, and how they look at it. */
-export interface ListChoices extends Narrowing {
+/** How a list is looked at. */
+export interface Look {
   sort: Sort;
   isGrid: boolean;
 }
+
+/** What the user has chosen in a list. */
+export type ListChoices = Narrowing & Partial<Look>;
 
 /** What a list holds before the user narrows it. */
 export interface ListScope {
@@ -19,13 +22,32 @@ export interface ListScope {
   folder?: string;
 }
 
-export const NO_NARROWING: Narrowing = Object.fromEntries(NARROWINGS.map(key => [key, undefined]));
+const BY_SIZE: Look = { sort: 'largest', isGrid: false };
+export const BY_MONTH: Look = { sort: 'newest', isGrid: true };
+const PHOTO_SUGGESTIONS: Suggestion[] = ['oldScreenshots', 'oldCameraPhotos', 'bursts'];
 
-/** Only what was chosen, so that nothing empty takes the place of a part of the list's own filter. */
-function narrowingOf(choices: ListChoices): Narrowing {
-  const given = { ...choices, search: choices.search?.trim() || undefined };
-  const keys = NARROWINGS.filter(key => given[key] !== undefined);
-  return Object.fromEntries(keys.map(key => [key, given[key]]));
+export const folderScopeOf = (folder: string): ListScope => ({
+  filter: { beneath: [folder] },
+  folder,
+});
+
+/** The same for equal scopes, in whatever order their parts are given. */
+export function keyOf({ filter, folder }: ListScope): string {
+  const parts = Object.entries(filter).filter(([, value]) => value !== undefined);
+  return JSON.stringify([folder, ...parts.sort(([a], [b]) => (a < b ? -1 : 1))]);
+}
+
+function isOfPhotos({ type, source, suggestion }: FileFilter): boolean {
+  if (type) return type === 'photo';
+  return (
+    source === CAMERA || source === SCREENSHOTS || PHOTO_SUGGESTIONS.some(id => id === suggestion)
+  );
+}
+
+/** Until the user chooses, photos are a grid by month and all else is a list by size. */
+export function lookOf(scope: ListScope, choices: ListChoices): Look {
+  const usual = isOfPhotos({ ...scope.filter, ...narrowingOf(choices) }) ? BY_MONTH : BY_SIZE;
+  return { sort: choices.sort ?? usual.sort, isGrid: choices.isGrid ?? usual.isGrid };
 }
 
 export function isNarrowed(choices: ListChoices): boolean {
@@ -33,7 +55,7 @@ export function isNarrowed(choices: ListChoices): boolean {
 }
 
 export function queryOf(scope: ListScope, choices: ListChoices): Omit<ListQuery, 'rowCount'> {
-  const { sort, isGrid } = choices;
+  const { sort, isGrid } = lookOf(scope, choices);
   return {
     filter: { ...scope.filter, ...narrowingOf(choices) },
     sort,

@@ -5,31 +5,49 @@ import type { OperationServices } from '@/services/operations/operations';
 import { planToDelete, type Plan, type PlannedFile } from '@/services/operations/plan/plan';
 import { SerialQueue } from '@/services/platform/steps/serialQueue';
 import { runToEnd, whileWanted, type Steps } from '@/services/platform/steps/steps';
+import { findOne } from '@/services/storage/fileIndex/findFiles';
 import { fileListOf } from '@/services/storage/query/fileList';
-import { FIRST_ROW_COUNT, type Sort } from '@/services/storage/query/firstRows';
+import { FIRST_ROW_COUNT } from '@/services/storage/query/firstRows';
 import type { Matches } from '@/services/storage/query/matches';
+import { holdsId } from '@/services/storage/query/matchSets';
+import { NO_NARROWING } from '@/services/storage/query/narrowing';
 import type { ShownScan } from '@/services/storage/scan/shownScan';
+import type { FileEntry } from '@/types/storage';
 
 import { queryOf, subjectOf, type ListChoices, type ListScope } from './listChoices';
 import { planOf } from './listPlan';
 import {
+  hasTicks,
   nothingTickedIn,
   reduceTicks,
   tickOf,
   type TickAction,
   type TickedList,
 } from './listTicks';
-import type { Item, Selection, Tick } from './selection';
+import { isFile, type Item, type Selection, type Tick } from './selection';
 
 export interface ListState {
-  scope: ListScope;
   choices: ListChoices;
   rowCount: number;
+  /** A file that was asked for by name, which the rows then reach to. */
+  revealed: FileEntry | null;
   /** Null until there is an index, and the first rows. */
   ticked: TickedList | null;
   /** The rows are still those of earlier choices. */
   isBehind: boolean;
   error: unknown;
+}
+
+/** What a list held when the app was last open. */
+export interface Sitting {
+  marks: FileEntry[];
+  place: FileEntry | null;
+}
+
+interface ListOptions {
+  choices?: ListChoices;
+  sitting?: Promise<Sitting>;
+  onSpared?(files: FileEntry[]): void;
 }
 
 /**
@@ -38,24 +56,35 @@ export interface ListState {
  */
 export class ListStore implements Selection {
   readonly state;
+  /** The row that the user had come to. It is not in `state`, since it changes with each scroll. */
+  place: Item | null = null;
   private readonly queue = new SerialQueue();
   /** What the rows were made from. */
   private listedInputs: unknown[] = [];
+  private watcherCount = 0;
 
   constructor(
     private readonly services: Pick<OperationServices, 'device' | 'protectedFolders'>,
     private readonly shown: Pick<ShownScan, 'state' | 'volume'>,
-    scope: ListScope,
-    sort: Sort = 'largest'
+    readonly scope: ListScope,
+    private readonly options: ListOptions = {}
   ) {
+    const { choices = {}, sitting } = options;
     this.state = createStore<ListState>(() => ({
-      scope,
-      choices: { sort, isGrid: false },
+      choices,
       rowCount: FIRST_ROW_COUNT,
+      revealed: null,
       ticked: null,
       isBehind: false,
       error: null,
     }));
+    if (sitting) this.enqueue(async () => this.resume(await sitting));
+  }
+
+  /** Whether it is on a screen or holds ticks. */
+  get isInUse(): boolean {
+    const { ticked } = this.state.getState();
+    return this.watcherCount > 0 || (ticked !== null && hasTicks(ticked));
   }
 
   /** Keeps the rows up to date, until the returned function is called. */
@@ -63,17 +92,42 @@ export class ListStore implements Selection {
     const stops = [this.shown.state, this.services.protectedFolders.state].map(source =>
       source.subscribe(() => this.dispatch())
     );
+    this.watcherCount++;
     this.dispatch();
-    return () => stops.forEach(stop => stop());
+    return () => {
+      stops.forEach(stop => stop());
+      this.watcherCount--;
+      this.rest();
+    };
   }
 
-  choose(change: Partial<ListChoices>): void {
-    const { scope, choices } = this.state.getState();
-    this.show(scope, { ...choices, ...change });
+  /** Off screen, ticks still follow their files. Without ticks it lets go of its rows, and so of their index. */
+  rest(): void {
+    this.enqueue(() => (this.isInUse ? this.advance() : this.dropRows()));
   }
 
-  setScope(scope: ListScope): void {
-    this.show(scope, this.state.getState().choices);
+  choose(change: ListChoices): void {
+    this.show({ ...this.state.getState().choices, ...change });
+  }
+
+  /** Takes off the filters, and lists as far as this file. */
+  reveal(file: FileEntry): void {
+    this.choose(NO_NARROWING);
+    this.place = file;
+    this.state.setState({ revealed: file, isBehind: true });
+    this.dispatch();
+  }
+
+  notePlace(place: Item | null): void {
+    this.place = place;
+  }
+
+  /** Brings back the ticks that a new filter cleared, with the filters that they were made under. */
+  undoFilter(): void {
+    const cleared = this.state.getState().ticked?.cleared;
+    if (!cleared) return;
+    this.show(cleared.choices);
+    this.dispatch({ type: 'filterUndone' });
   }
 
   showMore(): void {
@@ -85,14 +139,29 @@ export class ListStore implements Selection {
 
   /** Brings the rows up to date, and then carries out the action. */
   dispatch(action?: TickAction): void {
-    this.queue
-      .add(() => runToEnd(this.advance(action), this.services.device))
-      .catch((error: unknown) => this.state.setState({ error, ticked: null }));
+    this.enqueue(() => this.advance(action));
   }
 
   settled(): Promise<void> {
     this.dispatch();
     return this.queue.drained();
+  }
+
+  /** As `settled`, but it does not wake a list that rests. */
+  idle(): Promise<void> {
+    return this.queue.drained();
+  }
+
+  lists(file: FileEntry): boolean {
+    const matches = this.state.getState().ticked?.list.matches;
+    return matches !== undefined && holdsId(matches, findOne(matches.index, file));
+  }
+
+  /** Unticks files that the user has kept somewhere else. */
+  spare(files: FileEntry[]): void {
+    this.enqueue(() =>
+      this.isInUse ? this.advance({ type: 'sparedElsewhere', files }) : this.dropRows()
+    );
   }
 
   tickOf(item: Item): Tick {
@@ -105,42 +174,73 @@ export class ListStore implements Selection {
   }
 
   *plan(): Steps<Plan> {
-    const { ticked, scope } = this.state.getState();
+    const { ticked } = this.state.getState();
     const plan = ticked ? yield* planOf(ticked) : planToDelete('dashboard', []);
-    return { ...plan, subject: subjectOf(scope) };
+    return { ...plan, subject: subjectOf(this.scope) };
   }
 
   *files(): Steps<Matches | null> {
     return this.state.getState().ticked?.files ?? null;
   }
 
-  private show(scope: ListScope, choices: ListChoices): void {
-    const earlier = this.state.getState();
-    const [before, after] = [queryOf(earlier.scope, earlier.choices), queryOf(scope, choices)];
+  private enqueue(work: () => Steps | Promise<Steps>): void {
+    this.queue
+      .add(async () => runToEnd(await work(), this.services.device))
+      .catch((error: unknown) => this.state.setState({ error, ticked: null }));
+  }
+
+  private *resume({ marks, place }: Sitting): Steps {
+    if (!this.place) this.state.setState({ revealed: (this.place = place) });
+    yield* this.advance({ type: 'resumed', files: marks });
+  }
+
+  private *dropRows(): Steps {
+    this.listedInputs = [];
+    this.state.setState({ ticked: null, error: null });
+  }
+
+  private show(choices: ListChoices): void {
+    const earlierChoices = this.state.getState().choices;
+    const [before, after] = [queryOf(this.scope, earlierChoices), queryOf(this.scope, choices)];
     const isNewQuery = JSON.stringify(before) !== JSON.stringify(after);
+    if (isNewQuery) this.place = null;
     this.state.setState({
-      scope,
       choices,
-      ...(isNewQuery && { rowCount: FIRST_ROW_COUNT, isBehind: true }),
+      ...(isNewQuery && { rowCount: FIRST_ROW_COUNT, revealed: null, isBehind: true }),
     });
     // Nothing stays ticked out of sight.
     const isNewFilter = JSON.stringify(before.filter) !== JSON.stringify(after.filter);
-    this.dispatch(isNewFilter ? { type: 'filtered' } : undefined);
+    this.dispatch(isNewFilter ? { type: 'filtered', earlierChoices } : undefined);
   }
 
   private inputs(): unknown[] {
-    const { scope, choices, rowCount } = this.state.getState();
+    const { choices, rowCount, revealed } = this.state.getState();
     const { index, revision } = this.shown.state.getState();
     const { folders } = this.services.protectedFolders.state.getState();
-    return [JSON.stringify(queryOf(scope, choices)), rowCount, index, revision, folders];
+    return [
+      JSON.stringify(queryOf(this.scope, choices)),
+      rowCount,
+      revealed,
+      index,
+      revision,
+      folders,
+    ];
   }
 
-  private *advance(action: TickAction | undefined): Steps {
+  private *advance(action?: TickAction): Steps {
     // It is about the ticks under the filter before.
     if (action?.type === 'filtered') yield* this.reduce(action);
     while (!shallow(this.listedInputs, this.inputs())) yield* this.listAgain();
     if (this.state.getState().isBehind) this.state.setState({ isBehind: false });
-    if (action && action.type !== 'filtered') yield* this.reduce(action);
+    if (!action || action.type === 'filtered') return;
+    const spared = this.itemsSparedBy(action).filter(isFile);
+    yield* this.reduce(action);
+    if (spared.length > 0) this.options.onSpared?.(spared);
+  }
+
+  private itemsSparedBy(action: TickAction): Item[] {
+    if (action.type === 'items' && !action.isTicked) return action.items;
+    return action.type === 'toggled' && this.tickOf(action.item) ? [action.item] : [];
   }
 
   private *reduce(action: TickAction): Steps {
@@ -150,10 +250,16 @@ export class ListStore implements Selection {
 
   private *listAgain(): Steps {
     const inputs = this.inputs();
-    const { scope, choices, rowCount, ticked } = this.state.getState();
+    const { choices, rowCount, revealed, ticked } = this.state.getState();
     const { index } = this.shown.state.getState();
     const protectedPaths = this.services.protectedFolders.pathsOn(this.shown.volume.id);
-    const query = { ...queryOf(scope, choices), rowCount };
+    // The rows must not shrink under the user when the revealed file goes.
+    const reached = (revealed && ticked?.list.rows.length) || 0;
+    const query = {
+      ...queryOf(this.scope, choices),
+      rowCount: Math.max(rowCount, reached),
+      reaching: revealed,
+    };
     const list =
       index &&
       (yield* whileWanted(fileListOf(index, query, { now: Date.now(), protectedPaths }), () =>

@@ -14,6 +14,7 @@ import {
 import type { FileEntry } from '@/types/storage';
 
 import { folderOfferOf, folderTicksOf, type FolderOffer, type FolderTicks } from './folderTicks';
+import type { ListChoices } from './listChoices';
 import { isFile, type Item, type Tick } from './selection';
 
 /**
@@ -26,8 +27,10 @@ export interface TickedList {
   files: Matches;
   /** Null unless subfolders are listed, and something has been ticked. */
   folders: (FolderTicks & { offer: FolderOffer }) | null;
-  /** Why less is ticked than the user would expect. */
-  note: 'filtered' | 'changed' | 'nothingToRemove' | null;
+  /** Why the ticks are not what the user may expect. `resumed`: they are from before a restart. */
+  note: 'filtered' | 'changed' | 'nothingToRemove' | 'resumed' | null;
+  /** With the note `filtered`, what an Undo brings back. */
+  cleared?: { ticks: TickedList; choices: ListChoices };
 }
 
 /** `seen` is the list that was on screen at the tap. A newer one may have come since. */
@@ -37,7 +40,9 @@ export type TickAction =
   | { type: 'toggled'; item: Item }
   | { type: 'period'; seen: FileList; period: Period; isTicked: boolean }
   | { type: 'all'; seen: FileList }
-  | { type: 'filtered' | 'cleared' | 'noteDismissed' };
+  | { type: 'filtered'; earlierChoices: ListChoices }
+  | { type: 'resumed' | 'sparedElsewhere'; files: FileEntry[] }
+  | { type: 'filterUndone' | 'cleared' | 'noteDismissed' };
 
 export function nothingTickedIn(list: FileList): TickedList {
   return { list, files: matchesOf(list.matches.index, []), folders: null, note: null };
@@ -90,7 +95,7 @@ function* withTicks(
 /** Ticks hold for the files that the new list has too, unchanged. */
 function* carriedTo(list: FileList, state: TickedList): Steps<TickedList> {
   const empty = nothingTickedIn(list);
-  if (!hasTicks(state)) return { ...empty, note: state.note };
+  if (!hasTicks(state)) return { ...empty, note: state.note, cleared: state.cleared };
   const [earlier, later] = [state.files.index.folders, list.matches.index.folders];
   const findEarlier = earlier.finder();
   const files = yield* within(state.files, list.removable);
@@ -100,7 +105,7 @@ function* carriedTo(list: FileList, state: TickedList): Steps<TickedList> {
     id => state.folders?.goes[earlier === later ? id : findEarlier(later.pathOf(id))] === 1
   );
   const hasLostSome = earlier !== later && files.fileCount < state.files.fileCount;
-  return { ...carried, note: hasLostSome ? 'changed' : state.note };
+  return { ...carried, note: hasLostSome ? 'changed' : hasTicks(carried) ? state.note : null };
 }
 
 function* changed(
@@ -160,10 +165,26 @@ export function* reduceTicks(state: TickedList, action: TickAction): Steps<Ticke
       return yield* changed(state, action.seen.removable, isInside, true);
     }
     case 'filtered':
-      return { ...nothingTickedIn(list), note: hasTicks(state) ? 'filtered' : state.note };
+      return hasTicks(state)
+        ? {
+            ...nothingTickedIn(list),
+            note: 'filtered',
+            cleared: { ticks: state, choices: action.earlierChoices },
+          }
+        : state;
+    case 'filterUndone':
+      return state.cleared ? yield* carriedTo(list, state.cleared.ticks) : state;
+    case 'resumed': {
+      const next = yield* withItems(state, action.files, true);
+      return { ...next, note: hasTicks(next) ? 'resumed' : null };
+    }
+    case 'sparedElsewhere': {
+      const next = yield* withItems(state, action.files, false);
+      return { ...next, note: hasTicks(next) ? state.note : null };
+    }
     case 'cleared':
       return nothingTickedIn(list);
     case 'noteDismissed':
-      return { ...state, note: null };
+      return { ...state, note: null, cleared: undefined };
   }
 }

@@ -37,7 +37,8 @@ export function connectDevice(): Device {
     getDocumentAsync,
     // getRandomBytes stops at 1,024 bytes and may use Math.random in development.
     getRandomValues,
-    thumbnailUri: async path => fileUriOf(path),
+    pictureUri: async path => fileUriOf(path),
+    playerUri: async path => fileUriOf(path),
     setAwake: (tag, awake) => (awake ? activateKeepAwakeAsync(tag) : deactivateKeepAwake(tag)),
     shareText: async message => void (await Share.share({ message })),
     onUncaught: watchUncaught,

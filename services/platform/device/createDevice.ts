@@ -86,7 +86,8 @@ export function createDevice(natives: Natives): Device {
       return tryActivity(natives.startActivity, 'android.intent.action.VIEW', params);
     },
 
-    thumbnailUri: path => natives.thumbnailUri(path),
+    pictureUri: path => natives.pictureUri(path),
+    playerUri: path => natives.playerUri(path),
 
     pickDate: () => natives.pickDate(),
 

@@ -78,7 +78,9 @@ export interface Device {
   notifyMediaStore(paths: string[]): Promise<void>;
   /** False when no app can show the file. */
   openInViewer(path: string, mimeType: string): Promise<boolean>;
-  thumbnailUri(path: string): Promise<string | null>;
+  /** For an `Image`, which shows a video's first frame. */
+  pictureUri(path: string): Promise<string | null>;
+  playerUri(path: string): Promise<string | null>;
 
   /** Some moment of the chosen day. Null when the user closes the calendar. */
   pickDate(): Promise<number | null>;

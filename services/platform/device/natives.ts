@@ -36,7 +36,8 @@ export interface Natives {
   requestReadWrite(): Promise<PermissionAnswer>;
   getDocumentAsync(options: { copyToCacheDirectory: boolean }): Promise<PickerResult>;
   pickDate(): Promise<number | null>;
-  thumbnailUri(path: string): Promise<string | null>;
+  pictureUri(path: string): Promise<string | null>;
+  playerUri(path: string): Promise<string | null>;
   shareText: Device['shareText'];
   onUncaught: Device['onUncaught'];
   getRandomValues(bytes: Uint8Array): void;

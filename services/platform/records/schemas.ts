@@ -12,8 +12,12 @@ const total = { bytes: amount, fileCount: amount };
 const listed = { id: z.string(), order: z.number() };
 
 /** A pair of private files, one of text and one of numbers. */
-const bundle = z.object({ name: z.string(), textMd5: z.string(), numbersMd5: z.string() });
-export type Bundle = z.infer<typeof bundle>;
+export const bundleSchema = z.object({
+  name: z.string(),
+  textMd5: z.string(),
+  numbersMd5: z.string(),
+});
+export type Bundle = z.infer<typeof bundleSchema>;
 
 const reasonCode = z.enum(REASON_CODES);
 
@@ -100,7 +104,7 @@ export const snapshotSchema = z.object({
   tooDeepCount: amount,
   totals: z.record(z.enum(CATEGORIES), z.object(total)),
   /** Kept while the scan is, or may become, the baseline of What changed. */
-  folderSizes: z.nullable(bundle),
+  folderSizes: z.nullable(bundleSchema),
 });
 export type ScanSnapshot = z.infer<typeof snapshotSchema>;
 
@@ -110,9 +114,9 @@ export const savedIndexSchema = z.object({
   snapshotId: z.string(),
   lastSeenAt: time,
   /** Null for a scan of format 1, which had no index. */
-  segments: z.nullable(z.array(bundle)),
+  segments: z.nullable(z.array(bundleSchema)),
   /** Holds the ids of removed folders. Deleting it withdraws the index, also on a full disk. */
-  seal: bundle,
+  seal: bundleSchema,
 });
 export type SavedIndexRecord = z.infer<typeof savedIndexSchema>;
 
@@ -141,7 +145,7 @@ export const cleanupJobSchema = z.object({
   /** The number in the names of the files that it trashed. */
   expirySeconds: z.nullable(amount),
   /** The list of its files, while that is kept. */
-  receipt: z.nullable(z.object({ bundle, fileCount: amount, isWhole: z.boolean() })),
+  receipt: z.nullable(z.object({ bundle: bundleSchema, fileCount: amount, isWhole: z.boolean() })),
   stoppedBy: z.nullable(reasonCode),
   /** The few that lost the most, and the first few failures. */
   folders: z.array(folderTotal),

@@ -2,8 +2,10 @@ import { eachInSteps, type Steps } from '@/services/platform/steps/steps';
 import { isMedia } from '@/services/storage/categories/fileClass';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import { nameAt, sizeBoundOf, type FilePage } from '@/services/storage/fileIndex/filePage';
+import { NONE } from '@/services/storage/fileIndex/folderTable';
+import type { FileEntry } from '@/types/storage';
 
-import { dateFrom, FIRST_KNOWN_TIME, UNKNOWN_DATE } from './fileDate';
+import { dateFrom, dateOf, FIRST_KNOWN_TIME, UNKNOWN_DATE } from './fileDate';
 import { namedDayOf, type NamedDay } from './namedTime';
 import { mayStartDatedName } from './namePatterns';
 
@@ -75,6 +77,12 @@ export function datesOf(index: FileIndex, page: FilePage): PageDates {
   const dates = datedPages.get(page) ?? datePage(index, page);
   datedPages.set(page, dates);
   return dates;
+}
+
+/** As `dateOf`, and much quicker, for an entry that came from this index. */
+export function indexedDateOf(index: FileIndex, file: FileEntry): number {
+  const found = index.locate(file.indexId ?? NONE);
+  return found ? datesOf(index, found.page).dates[found.slot] : dateOf(file);
 }
 
 /** Does ahead of time what the first list by date would have to. */

@@ -1,10 +1,11 @@
 import type { Steps } from '@/services/platform/steps/steps';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
+import { findOne } from '@/services/storage/fileIndex/findFiles';
 import type { FolderChild, FolderNode } from '@/services/storage/fileIndex/folderNode';
-import type { Total } from '@/types/storage';
+import type { FileEntry, Total } from '@/types/storage';
 
 import type { FileFilter, QueryContext } from './fileFilter';
-import { firstFiles, largestFolders, type Sort } from './firstRows';
+import { countAhead, FIRST_ROW_COUNT, firstFiles, largestFolders, type Sort } from './firstRows';
 import { listBursts, type ListedBurst } from './listBursts';
 import { listFolder } from './listFolder';
 import type { Matches } from './matches';
@@ -17,6 +18,8 @@ export interface ListQuery {
   /** Lists this folder's subfolders and own files, which stand for all that the filter matches. */
   browsing?: string;
   rowCount: number;
+  /** The rows go on past this file. */
+  reaching?: FileEntry | null;
 }
 
 export interface FileList {
@@ -30,7 +33,7 @@ export interface FileList {
   sort: Sort;
   hasMore: boolean;
   /** Null unless a folder is browsed. */
-  browsed: { subfolderIds: number[]; unnamed: Total } | null;
+  browsed: { files: Matches; subfolderIds: number[]; unnamed: Total } | null;
   /** Null unless the list is of bursts. */
   bursts: ListedBurst[] | null;
 }
@@ -38,13 +41,31 @@ export interface FileList {
 /** More would bury the files. */
 const FOUND_FOLDERS = 10;
 
+function* rowCountFor(
+  { sort, browsing, rowCount, reaching }: ListQuery,
+  matches: Matches,
+  context: QueryContext
+): Steps<number> {
+  if (!reaching) return rowCount;
+  const { index } = matches;
+  const browsed = browsing && (yield* listFolder(index, browsing, 1, context, matches));
+  const filesAhead = yield* countAhead(
+    browsed ? browsed.files : matches,
+    sort,
+    findOne(index, reaching)
+  );
+  const foldersAhead = browsed ? browsed.subfolderIds.length : 0;
+  return Math.max(rowCount, filesAhead + foldersAhead + FIRST_ROW_COUNT);
+}
+
 export function* fileListOf(
   index: FileIndex,
   query: ListQuery,
   context: QueryContext
 ): Steps<FileList> {
-  const { filter, sort, browsing, rowCount } = query;
+  const { filter, sort, browsing } = query;
   const matches = yield* matchFiles(index, filter, context);
+  const rowCount = yield* rowCountFor(query, matches, context);
   const isAllRemovable = context.protectedPaths.length === 0 || filter.suggestion !== undefined;
   const removable = isAllRemovable
     ? matches

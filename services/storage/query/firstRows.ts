@@ -1,6 +1,6 @@
 import { comparePaths } from '@/services/platform/device/paths';
 import { sortInSteps } from '@/services/platform/steps/sortInSteps';
-import { inRanges, mapInSteps, type Steps } from '@/services/platform/steps/steps';
+import { eachInSteps, inRanges, mapInSteps, type Steps } from '@/services/platform/steps/steps';
 import { UNKNOWN_DATE } from '@/services/storage/dates/fileDate';
 import { datesOf } from '@/services/storage/dates/pageDates';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
@@ -102,4 +102,18 @@ export function* largestChildren(
     (a, b) => b.sizeBytes - a.sizeBytes || comparePaths(a.path, b.path)
   );
   return children.slice(0, count);
+}
+
+/** No fewer than the matches that stand before this file of the index. */
+export function* countAhead({ index, pages }: Matches, sort: Sort, fileId: number): Steps<number> {
+  const found = index.locate(fileId);
+  if (!found) return 0;
+  const sign = signOf(sort);
+  const key = sign * valuesOf(index, found.page, sort)[found.slot];
+  let count = 0;
+  yield* eachInSteps(pages, 1, ({ page, slots }) => {
+    const values = valuesOf(index, page, sort);
+    count += slots.filter(slot => sign * values[slot] >= key).length;
+  });
+  return count;
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { MOVE_ICON } from '@/components/icons';
 import { RestoreButton } from '@/components/trash/RestoreButton';
@@ -10,45 +9,9 @@ import { Text } from '@/components/ui/Text';
 import type { FileSelection } from '@/hooks/useList';
 import { useMoveTargets } from '@/hooks/useMove';
 import { useTrashedAmong } from '@/hooks/useTrash';
-import { useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
 import { formatTotal, joinFacts } from '@/locales/phrases';
 import { folderTickOf, hasTicks, type TickedList } from '@/services/operations/selection/listTicks';
-import type { FileList } from '@/services/storage/query/fileList';
-import { space } from '@/theme/layout';
-
-/** The list's count and total, and the way to tick all of it. */
-export function ListTotal({
-  list,
-  onSelectAll,
-}: {
-  list: FileList;
-  onSelectAll(): void;
-}): ReactElement {
-  const t = useWords();
-  const { isReadOnly } = useVolume().volume;
-  const { matches, removable } = list;
-  const protectedCount = matches.fileCount - removable.fileCount;
-  return (
-    <View style={styles.line}>
-      <View style={styles.words}>
-        <Text variant="strong" aria-live="polite">
-          {formatTotal(matches)}
-        </Text>
-        {protectedCount > 0 && (
-          <Text variant="caption">{t('files.protectedCount', { count: protectedCount })}</Text>
-        )}
-      </View>
-      {removable.fileCount > 1 && !isReadOnly && (
-        <Button
-          kind="soft"
-          title={t('files.selectAll', { total: removable.fileCount })}
-          onPress={onSelectAll}
-        />
-      )}
-    </View>
-  );
-}
 
 export function SelectionFooter({
   selection,
@@ -71,7 +34,11 @@ export function SelectionFooter({
   ).length;
   return (
     <>
-      <Banner message={note && t(`files.notes.${note}`)} onDismiss={selection.dismissNote} />
+      <Banner
+        message={note && t(`files.notes.${note}`)}
+        action={note === 'filtered' && { title: t('common.undo'), onPress: selection.undoFilter }}
+        onDismiss={selection.dismissNote}
+      />
       {trashed && trashed.inBins > 0 && (
         <Text variant="caption" maxFontSizeMultiplier={1.3}>
           {t('trash.notOurs', { count: trashed.inBins })}
@@ -104,14 +71,3 @@ export function SelectionFooter({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.small,
-  },
-  words: { flexShrink: 1, marginLeft: space.tight },
-});
