@@ -52,6 +52,7 @@ export const KIND_ICONS: Record<FileKind, TintedIcon> = {
 };
 
 export const FOLDER_ICON: TintedIcon = { icon: 'folder-outline', tone: 'amber' };
+export const GROWTH_ICON: TintedIcon = { icon: 'trending-up-outline', tone: 'amber' };
 export const MOVE_ICON: TintedIcon = { icon: 'swap-horizontal-outline', tone: 'teal' };
 export const LOCKED_ICON: TintedIcon = { icon: 'lock-closed-outline', tone: 'grey' };
 export const ALL_CLEAR_ICON: TintedIcon = { icon: 'checkmark-done-outline', tone: 'green' };

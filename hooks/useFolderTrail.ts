@@ -45,9 +45,12 @@ export function useFolderTrail(first: string): FolderTrail {
 
 // A router decodes its parameters more than once, so a path travels with no `%` in it.
 
+export function folderParamOf(path: string): string {
+  return encodeURIComponent(path).replace(/~/g, '%7E').replace(/%/g, '~');
+}
+
 export function openFolderList(path: string): void {
-  const at = encodeURIComponent(path).replace(/~/g, '%7E').replace(/%/g, '~');
-  router.push({ pathname: '/folder', params: { at } });
+  router.push({ pathname: '/folder', params: { at: folderParamOf(path) } });
 }
 
 /** Returns a way to open a file's folder with that file in view. */
@@ -59,7 +62,7 @@ export function useShowInFolder(): (file: FileEntry) => void {
   };
 }
 
-/** Null for a parameter that `openFolderList` did not write. */
+/** Null for a parameter that `folderParamOf` did not write. */
 export function pathOfFolderParam(at: unknown): string | null {
   try {
     return typeof at === 'string' ? decodeURIComponent(at.replace(/~/g, '%')) : null;

@@ -5,7 +5,6 @@ import { useShallow } from 'zustand/react/shallow';
 import { CancelledError } from '@/services/platform/errors/reasons';
 import { runSteps, type Steps } from '@/services/platform/steps/steps';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
-import type { Growth } from '@/services/storage/growth/findGrowth';
 import type { QueryContext } from '@/services/storage/query/fileFilter';
 
 import { services } from './appServices';
@@ -30,58 +29,32 @@ export function identityKeyOf(value: object | undefined): number | undefined {
   return value && identityKeys.get(value);
 }
 
-/** Runs a derivation in steps that leave the UI free. */
-export function derive<Result>(
-  index: FileIndex,
-  volumeId: string,
-  derivation: Derivation<Result>,
-  signal?: AbortSignal
-): Promise<Result> {
-  const context = { now: Date.now(), protectedPaths: services.protectedFolders.pathsOn(volumeId) };
-  return runSteps(derivation(index, context), async () => {
-    await services.device.pause();
-    if (signal?.aborted) throw new CancelledError();
-  });
-}
-
-function useFromIndex<Result>(
+/** Something derived from the shown index, and derived again whenever that or `key` changes. Null waits. */
+export function useIndexQuery<Result>(
   key: unknown[],
-  load: ((index: FileIndex, signal: AbortSignal) => Promise<Result>) | null
+  derivation: Derivation<Result> | null
 ): Derived<Result> {
   const { id, root } = useVolume().volume;
   const { index, revision } = useShownScan();
+  const protectedPaths = useStore(
+    services.protectedFolders.state,
+    useShallow(() => services.protectedFolders.pathsOn(id))
+  );
   const { data, isPlaceholderData } = useQuery({
-    queryKey: [id + root, revision, ...key],
-    queryFn: ({ signal }) =>
-      index && load ? load(index, signal) : Promise.reject(new CancelledError()),
-    enabled: index !== null && load !== null,
+    queryKey: [id + root, revision, protectedPaths, ...key],
+    async queryFn({ signal }) {
+      if (!index || !derivation) throw new CancelledError();
+      return runSteps(derivation(index, { now: Date.now(), protectedPaths }), async () => {
+        await services.device.pause();
+        if (signal.aborted) throw new CancelledError();
+      });
+    },
+    enabled: index !== null && derivation !== null,
     // The rows stay while they are worked out again, but never for another volume.
     placeholderData: (previous, query) => (query?.queryKey[0] === id + root ? previous : undefined),
     gcTime: 0,
     structuralSharing: false,
     throwOnError: error => !(error instanceof CancelledError),
   });
-  return { data, isBehind: isPlaceholderData };
-}
-
-/** Something derived from the shown index, and derived again whenever that or `key` changes. Null waits. */
-export function useIndexQuery<Result>(
-  key: unknown[],
-  derivation: Derivation<Result> | null
-): Derived<Result> {
-  const { id } = useVolume().volume;
-  const protectedPaths = useStore(
-    services.protectedFolders.state,
-    useShallow(() => services.protectedFolders.pathsOn(id))
-  );
-  return useFromIndex(
-    [...key, protectedPaths],
-    derivation && ((index, signal) => derive(index, id, derivation, signal))
-  );
-}
-
-/** Null when there is nothing to compare with. */
-export function useGrowth(): Growth[] | null | undefined {
-  const { shown } = useVolume();
-  return useFromIndex(['growth'], () => shown.growth()).data;
+  return { data: index ? data : undefined, isBehind: isPlaceholderData };
 }

@@ -6,6 +6,8 @@ import { createDevice } from '@/services/platform/device/createDevice';
 import { FORMAT_VERSION } from '@/services/platform/records/migrations';
 import { runAtOnce } from '@/services/platform/steps/steps';
 import { createServices, type VolumeTools } from '@/services/services';
+import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
+import { findGrowth } from '@/services/storage/growth/findGrowth';
 import { firstFiles } from '@/services/storage/query/firstRows';
 import { matchFiles } from '@/services/storage/query/matchFiles';
 import { duplicateSelection } from '@/services/tools/duplicates/duplicateSelection';
@@ -60,10 +62,16 @@ function add(relative: string, sizeBytes: number): void {
   tree.addFile(`${ROOT}/${relative}`, { sizeBytes, modifiedAt });
 }
 
-function filesOf({ shown }: VolumeTools): FileEntry[] {
+function indexOf({ shown }: VolumeTools): FileIndex {
   const { index } = shown.state.getState();
   if (!index) throw new Error('The scan has no index');
-  const matches = runAtOnce(matchFiles(index, {}, { now: Date.now(), protectedPaths: [] }));
+  return index;
+}
+
+function filesOf(tools: VolumeTools): FileEntry[] {
+  const matches = runAtOnce(
+    matchFiles(indexOf(tools), {}, { now: Date.now(), protectedPaths: [] })
+  );
   return runAtOnce(firstFiles(matches, 'largest', Infinity));
 }
 
@@ -121,7 +129,7 @@ runCommand(async () => {
 
   const sample = {
     shown: {
-      growth: await phone.shown.growth(),
+      growth: runAtOnce(findGrowth(indexOf(phone))),
       files: filesOf(phone).map(file => [file.path, file.sizeBytes, file.modifiedAt]),
     },
     records: Object.fromEntries([...records].map(([key, text]) => [key, JSON.parse(text)])),

@@ -141,6 +141,9 @@ test('with --state a saved index answers, and a scan says what grew', () => {
     growth: [{ path: 'Download', bytes: 7e6 }],
     suggestions: { installers: { bytes: 7e6, fileCount: 1 } },
   });
+  expect(withState('files', folder.root, '--new').files).toMatchObject([
+    { path: 'Download/b.apk' },
+  ]);
   expect(withState('files', folder.root, '--depth', '1')).toMatchObject({
     scanned: true,
     fileCount: 0,

@@ -30,6 +30,7 @@ const ROUTES = {
   files: ['/files', 'b.pdf'],
   folder: ['/folder', 'Big'],
   heatmap: ['/heatmap', /^Tap a folder/],
+  new: ['/new', 'Nothing new to list'],
   shredder: ['/shredder', 'Destroy a file'],
   'suggestion/index': ['/suggestion', 'Installers'],
   'suggestion/[id]': ['/suggestion/installers', 'game.apk'],

@@ -5,9 +5,6 @@ const RECORDS = ['store', 'setItem'];
 const DELETIONS = ['store', 'multiRemove'];
 const FILES = ['privateFiles', 'write'];
 
-const growthOf = async phone =>
-  (await phone.tools.shown.growth())?.map(grown => [phone.relative(grown), grown.bytes]);
-
 async function whileRefusing(phone, writes, act) {
   const error = new Error('database or disk is full (code 13 SQLITE_FULL)');
   const spies = writes.map(([part, method]) =>
@@ -39,10 +36,13 @@ test.each([
     const earlier = phone.snapshot.id;
     await whileRefusing(phone, writes, async () => {
       await growAndScan(phone, 2);
-      expect(await growthOf(phone)).toEqual([['Day 2', 50 * MB]]);
+      expect(phone.grown.sort()).toEqual([
+        ['Day 1', 50 * MB],
+        ['Day 2', 50 * MB],
+      ]);
       await phone.launch();
     });
-    expect([phone.snapshot?.id, await growthOf(phone)]).toEqual([earlier, [['Day 1', 50 * MB]]]);
+    expect([phone.snapshot?.id, phone.grown]).toEqual([earlier, [['Day 1', 50 * MB]]]);
     expect(phone.listed('media')).toEqual(['Day 1/a.mp4', 'a.jpg']);
   }
 );

@@ -97,7 +97,7 @@ async function launchOnRepeatedBatch(batchCount) {
 test('1,200,000 entries finish in columns of under 100 bytes a file', async () => {
   const phone = await launchOnRepeatedBatch(600);
   expect(await phone.scan()).toMatchObject({ status: 'done', fileCount: 1_200_000 });
-  const columns = phone.index.pages.flatMap(page => Object.values(page));
+  const columns = phone.index.pages.flatMap(page => Object.values(page).filter(Boolean));
   const bytes = columns.reduce(
     (sum, column) => sum + (column.byteLength ?? 2 * (column.length ?? 0)),
     0

@@ -1,5 +1,4 @@
 import { DeviceError } from '@/services/platform/device/errors';
-import { encodeFolderSizes } from '@/services/storage/growth/folderSizes';
 
 import { dataOf, phoneWith, SAMPLES, stopClockAt } from '../support/storedSamples';
 
@@ -51,20 +50,13 @@ async function openedOn(phone) {
   return {
     settings: app.preferences.state.getState(),
     protectedPaths: app.protectedFolders.pathsOn('primary'),
-    snapshots: await Promise.all(
-      app.scans.snapshots.items.map(async snapshot => ({
-        ...snapshot,
-        folderSizes: await app.scans
-          .folderSizesOf(snapshot)
-          .then(sizes => sizes && encodeFolderSizes(sizes)),
-      }))
-    ),
+    snapshots: app.scans.snapshots.items,
     cleanups: app.history.jobs.items,
     shreds: app.shredHistory.jobs.items,
     errors: app.errorLog.entries.items,
-    figures: phone.snapshot && { ...phone.snapshot, folderSizes: undefined },
+    figures: phone.snapshot,
     files: phone.index && phone.find().map(file => [file.path, file.sizeBytes, file.modifiedAt]),
-    growth: await phone.tools.shown.growth(),
+    growth: phone.index && phone.growth,
   };
 }
 
@@ -102,6 +94,8 @@ describe.each(Object.entries(SAMPLES))('%s', (_name, sample) => {
       errors: dataOf(sample, 'error:'),
       figures: snapshots.find(({ volumeId }) => volumeId === 'primary'),
       ...sample.shown,
+      // Format 2 did not know which files were new, so What changed starts from its scan.
+      ...(sample.records.settings.v === 2 && { growth: [] }),
     });
     const phone = await phoneWith(sample).launch();
     expect([await openedOn(await phone.launch()), phone.notices]).toEqual([whole, []]);

@@ -5,6 +5,7 @@ import { planToDelete } from '@/services/operations/plan/plan';
 import { createDevice } from '@/services/platform/device/createDevice';
 import { runAtOnce } from '@/services/platform/steps/steps';
 import { createServices } from '@/services/services';
+import { findGrowth } from '@/services/storage/growth/findGrowth';
 import { firstFiles } from '@/services/storage/query/firstRows';
 import { matchFiles } from '@/services/storage/query/matchFiles';
 import { callDisk, forwardingDisk } from '@/simulator/disk';
@@ -125,6 +126,15 @@ export class Phone {
     return runAtOnce(firstFiles(this.match(filter), sort, count));
   }
 
+  get growth() {
+    return runAtOnce(findGrowth(this.index));
+  }
+
+  /** The rows of What changed, as paths and bytes. */
+  get grown() {
+    return this.growth.map(row => [this.relative(row), row.bytes]);
+  }
+
   /** The first rows of a category's list, or of a suggestion's. */
   listed(id) {
     return this.find(CATEGORIES.includes(id) ? { category: id } : { suggestion: id }).map(
@@ -190,6 +200,12 @@ export class MemoryPhone extends Phone {
 
   node(relative) {
     return this.tree.find(this.at(relative));
+  }
+
+  rename(from, to) {
+    const node = this.node(from);
+    this.tree.remove(this.at(from));
+    this.tree.put(this.at(to), node);
   }
 
   has(relative) {

@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 
+import { WiderScanButton } from '@/components/scan/WiderScanButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card, RowGroup, Section } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useScan } from '@/hooks/useScan';
-import { useSettings } from '@/hooks/useSettings';
 import { useSystemPage } from '@/hooks/useSystemPage';
 import { usePathFormat, useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
 import { joinSentences } from '@/locales/phrases';
-import type { ScanSnapshot, Settings } from '@/services/platform/records/schemas';
+import type { ScanSnapshot } from '@/services/platform/records/schemas';
 
 interface Props {
   snapshot: ScanSnapshot;
@@ -23,19 +22,8 @@ export function NotScannedSection({ snapshot, refusedFolders }: Props): ReactEle
   const t = useWords();
   const { skippedCount, hiddenFolderCount, tooDeepCount, depthUsed } = snapshot;
   const { volume } = useVolume();
-  const scan = useScan();
   const formatPath = usePathFormat();
   const settingsPage = useSystemPage('storage');
-  const { update } = useSettings();
-
-  function rescanWith(change: Partial<Settings>, title: string): ReactElement {
-    const rescan = (): void => {
-      update(change);
-      scan.start();
-    };
-    return <Button kind="soft" title={title} disabled={scan.isRunning} onPress={rescan} />;
-  }
-
   return (
     <>
       <Section label={t('category.notScanned')}>
@@ -71,7 +59,7 @@ export function NotScannedSection({ snapshot, refusedFolders }: Props): ReactEle
                 title={t('category.hiddenFolders', { count: hiddenFolderCount })}
                 lines={[t('category.turnsOnHidden')]}
               >
-                {rescanWith({ showHidden: true }, t('category.scanHidden'))}
+                <WiderScanButton into="hidden" />
               </Row>
             )}
             {tooDeepCount > 0 && depthUsed !== null && (
@@ -80,7 +68,7 @@ export function NotScannedSection({ snapshot, refusedFolders }: Props): ReactEle
                 title={t('category.tooDeep', { count: tooDeepCount, depth: depthUsed })}
                 lines={[t('category.liftsDepth')]}
               >
-                {rescanWith({ scanDepth: null }, t('category.scanDeep'))}
+                <WiderScanButton into="deep" />
               </Row>
             )}
           </RowGroup>

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NewFilesLine } from '@/components/changes/NewFilesLine';
 import { LIST_ICONS } from '@/components/icons';
 import { Bar } from '@/components/ui/Bar';
 import { Card } from '@/components/ui/Card';
@@ -100,6 +101,7 @@ export function CapacityCard(): ReactElement {
         </Text>
       )}
       {isExplained && <AboutTheFigures />}
+      {breakdown && <NewFilesLine />}
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { LockedState } from '@/components/access/RequireAccess';
+import { ChangesSection } from '@/components/changes/ChangesSection';
 import { ProtectionProblem } from '@/components/protection/ProtectionProblem';
 import { ReadOnlyNote } from '@/components/protection/ReadOnlyNote';
 import { ScanActivity } from '@/components/scan/ScanStatus';
@@ -11,7 +12,6 @@ import { useWords } from '@/hooks/useWords';
 
 import { CapacityCard } from './CapacityCard';
 import { CategoryRows } from './CategoryRows';
-import { ChangesSection } from './ChangesSection';
 import { DashboardFrame } from './DashboardFrame';
 import { DashboardHeader } from './DashboardHeader';
 import { ToolTiles } from './ToolTiles';
@@ -38,8 +38,8 @@ export function DashboardScreen(): ReactElement {
         ) : (
           <LockedState title={t('access.isOff')} body={t('access.limitedMode')} />
         )}
-        <ToolTiles />
         {isGranted && <ChangesSection />}
+        <ToolTiles />
       </ScrollingContent>
     </DashboardFrame>
   );

@@ -3,13 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { Footnote } from '@/components/ui/Card';
 import { Chip, ChipRow, ChipWrap } from '@/components/ui/Chip';
 import { useMonths } from '@/hooks/useFileList';
+import { usePeriodStart } from '@/hooks/useGrowth';
 import type { ListView } from '@/hooks/useList';
 import { useWords } from '@/hooks/useWords';
 import { formatMonth, formatShortMonth, formatYear } from '@/locales/format';
 import { AGE_LIMITS, type Period } from '@/services/storage/query/age';
 import { rangeThrough, wholeMonthsOf, yearOf } from '@/services/storage/query/months';
 
-import { ageLabelOf, momentLabelOf } from './filterWords';
+import { ageLabelOf, momentLabelOf, newLabelOf } from './filterWords';
 import { LimitChips } from './LimitChips';
 
 interface Props {
@@ -69,6 +70,7 @@ function Calendar({ view, onClose }: Props): ReactElement | null {
 
 export function DateMenu({ view, onClose }: Props): ReactElement {
   const t = useWords();
+  const periodStart = usePeriodStart();
   // Months are one choice with two ends, so an age replaces both.
   const since = wholeMonthsOf(view) ? undefined : view.since;
   const ages = AGE_LIMITS.map(before => ({
@@ -91,6 +93,15 @@ export function DateMenu({ view, onClose }: Props): ReactElement {
       </ChipWrap>
       <Calendar view={view} onClose={onClose} />
       <ChipWrap>
+        {periodStart !== null && !view.filter.isNew && (
+          <Chip
+            title={newLabelOf(periodStart)}
+            onPress={() => {
+              onClose();
+              view.change({ isNew: true });
+            }}
+          />
+        )}
         {(['since', 'before'] as const).map(side => (
           <Chip
             key={side}

@@ -1,6 +1,7 @@
 import {
   formatBytes,
   formatDate,
+  formatDay,
   formatMonth,
   formatShortMonth,
   formatYear,
@@ -60,9 +61,18 @@ function monthsLabelOf({ from, before }: Period): string {
   return t('filters.months', { first: formatShortMonth(from), last: formatShortMonth(before - 1) });
 }
 
+export function newLabelOf(periodStart: number | null): string {
+  return periodStart === null
+    ? t('changes.newFiles')
+    : t('changes.newSince', { day: formatDay(periodStart) });
+}
+
 /** Each chosen filter in words, with the change that takes it off. */
-export function narrowingLabelsOf(chosen: Narrowing): { title: string; without: Narrowing }[] {
-  const { type, source, since, before, largerThan } = chosen;
+export function narrowingLabelsOf(
+  chosen: Narrowing,
+  periodStart: number | null = null
+): { title: string; without: Narrowing }[] {
+  const { type, source, since, before, largerThan, isNew } = chosen;
   const months = wholeMonthsOf(chosen);
   const labels: [title: string | false | null | undefined, without: Narrowing][] = [
     [type && kindLabelOf(type), { type: undefined }],
@@ -70,6 +80,7 @@ export function narrowingLabelsOf(chosen: Narrowing): { title: string; without: 
     [months && monthsLabelOf(months), { since: undefined, before: undefined }],
     [!months && since && ageLabelOf({ since }), { since: undefined }],
     [!months && before && ageLabelOf({ before }), { before: undefined }],
+    [isNew && newLabelOf(periodStart), { isNew: undefined }],
     [largerThan !== undefined && sizeLabelOf(largerThan), { largerThan: undefined }],
   ];
   return labels.flatMap(([title, without]) => (title ? { title, without } : []));

@@ -13,6 +13,7 @@ const ROUTES_PAST_THE_GATE = [
   'suggestion/index',
   'suggestion/[id]',
   'files',
+  'new',
   'trash',
   'cleanup/[id]',
   'folder',

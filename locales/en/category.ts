@@ -31,9 +31,7 @@ export const category = {
   hiddenFolders_one: '{{count, number}} hidden folder',
   hiddenFolders_other: '{{count, number}} hidden folders',
   turnsOnHidden: 'Scanning them turns on Show hidden files.',
-  scanHidden: 'Scan with hidden folders',
   tooDeep_one: '{{count, number}} folder past depth {{depth, number}}',
   tooDeep_other: '{{count, number}} folders past depth {{depth, number}}',
   liftsDepth: 'Scanning them sets Scan depth to unlimited.',
-  scanDeep: 'Scan at full depth',
 } as const;

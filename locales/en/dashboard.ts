@@ -30,18 +30,6 @@ export const dashboard = {
   cancelledScan: 'The last scan was cancelled, so these figures are from an earlier one.',
   figuresOnly: 'Scan once to list the files behind these figures.',
   changeSince: '{{change}} since {{day}}',
-  changes: {
-    title: 'What changed',
-    grewMost: 'The folders that grew most since the scan of {{time}}.',
-    noneGrew: 'No folder stands out since the scan of {{time}}.',
-  },
-  chart: {
-    title: 'Used space at each scan',
-    summary_one: 'Used space went from {{first}} to {{last}} over {{count, number}} scan',
-    summary_other: 'Used space went from {{first}} to {{last}} over {{count, number}} scans',
-    kept_one: 'The last scan of a volume is kept.',
-    kept_other: 'The last {{count, number}} scans of a volume are kept.',
-  },
   tools: 'Tools',
   lockedTool: '{{tool}}, locked, Grant access',
   look: 'Look',

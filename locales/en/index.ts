@@ -1,6 +1,7 @@
 import { access } from './access';
 import { cache } from './cache';
 import { category } from './category';
+import { changes } from './changes';
 import { common } from './common';
 import { dashboard } from './dashboard';
 import { duplicates } from './duplicates';
@@ -26,6 +27,7 @@ export const en = {
   access,
   cache,
   category,
+  changes,
   common,
   dashboard,
   duplicates,

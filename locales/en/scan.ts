@@ -2,6 +2,10 @@
 export const scan = {
   start: 'Scan',
   again: 'Scan again',
+  wider: {
+    hidden: 'Scan with hidden folders',
+    deep: 'Scan at full depth',
+  },
   harmless: 'A scan only reads names and sizes. It changes nothing.',
   running: 'Scanning',
   runningFor: {

@@ -30,6 +30,7 @@ const FILTER_OPTIONS = [
   'since',
   'before',
   'folder',
+  'new',
   'larger-than',
   'search',
 ];
@@ -98,6 +99,7 @@ const OPTIONS = {
   since: text,
   before: text,
   folder: text,
+  new: { type: 'boolean' },
   'larger-than': text,
   search: text,
   sort: text,
@@ -138,6 +140,7 @@ function queryOf(root: string, values: Values): FolderCall['query'] {
       wholeNumber('larger-than', given, 0, Number.MAX_SAFE_INTEGER)
     ),
     search: values.search,
+    isNew: values.new || undefined,
   };
   const limit =
     ifGiven(values.limit, given => wholeNumber('limit', given, 0, MAX_LIMIT)) ?? FIRST_ROW_COUNT;

@@ -11,6 +11,7 @@ import { breakdownOf, perCategory } from '@/services/storage/categories/breakdow
 import { categoryOf, sourceOf } from '@/services/storage/categories/fileClass';
 import { dateOf, UNKNOWN_DATE } from '@/services/storage/dates/fileDate';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
+import { findGrowth } from '@/services/storage/growth/findGrowth';
 import type { QueryContext } from '@/services/storage/query/fileFilter';
 import { FIRST_ROW_COUNT, firstFiles } from '@/services/storage/query/firstRows';
 import { allFiles } from '@/services/storage/query/matches';
@@ -61,7 +62,7 @@ async function scan(app: HostApp): Promise<object> {
       };
     }),
     suggestions: runAtOnce(suggestionTotals(index, context)).each,
-    growth: ((await app.shown.growth()) ?? []).map(({ path, bytes }) => ({
+    growth: runAtOnce(findGrowth(index)).map(({ path, bytes }) => ({
       path: relative(app, path),
       bytes,
     })),

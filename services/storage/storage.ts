@@ -22,7 +22,7 @@ export function createStorage(platform: PlatformServices): StorageServices {
   return {
     ...platform,
     protectedFolders,
-    scans: new ScanHistory(device, records, notices),
+    scans: new ScanHistory(records, notices),
     indexStore: new IndexStore(device, records),
     changes,
   };

@@ -14,6 +14,8 @@ export interface BatchColumns {
   folderParents: Float64Array;
   /** Pairs of (folder, mark). */
   marks: Float64Array;
+  /** Not from a walk: the index's own column of that name. */
+  newAt?: Float64Array;
 }
 
 const HEADER_LENGTH = 4;

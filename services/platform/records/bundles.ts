@@ -87,8 +87,3 @@ export async function removeOtherBundles(
   );
   return new Set(names.filter(name => keptNames.has(name)));
 }
-
-/** The start of the names of one volume's files of one kind. */
-export function prefixOf(kind: 'index' | 'sizes', volumeId: string): string {
-  return `${kind}-${volumeId.replace(/\W/g, '_')}-`;
-}

@@ -30,7 +30,6 @@ const endedCleanupSchema = z.object({
 
 export function upgradeFromFormatOne(key: string, data: unknown): unknown {
   if (!(data instanceof Object)) return data;
-  if (key.startsWith('snapshot:')) return { ...data, folderSizes: null };
   if (key.startsWith('cleanup:')) {
     const counts = endedCleanupSchema.safeParse(data).data;
     const removedCount = counts ? counts.itemCount - counts.failedCount : null;
@@ -49,9 +48,3 @@ export function upgradeFromFormatOne(key: string, data: unknown): unknown {
 /** A scan's cached lists. Only the key matters: it marks the scan that format 1 showed. */
 export const LISTS_PREFIX = 'details:';
 export const FOLDER_SIZES_PREFIX = 'folders:';
-
-/** A scan's largest folders by relative path. No folder left out was larger than `floor`. */
-export const formatOneFolderSizesSchema = z.object({
-  floor: z.number(),
-  folders: z.array(z.tuple([z.string(), z.number()])),
-});

@@ -103,8 +103,8 @@ export const snapshotSchema = z.object({
   hiddenFolderCount: amount,
   tooDeepCount: amount,
   totals: z.record(z.enum(CATEGORIES), z.object(total)),
-  /** Kept while the scan is, or may become, the baseline of What changed. */
-  folderSizes: z.nullable(bundleSchema),
+  /** The `order` of the scan that What changed counts from. Its own, if there is none. */
+  periodStart: z.number(),
 });
 export type ScanSnapshot = z.infer<typeof snapshotSchema>;
 

@@ -1,15 +1,16 @@
 import { nameOf, parentOf, relativeTo } from '@/services/platform/device/paths';
-import { FolderMark, type BatchColumns } from '@/services/platform/device/walkBatch';
+import type { BatchColumns } from '@/services/platform/device/walkBatch';
 import { LargeMap } from '@/services/platform/steps/largeMap';
 import { inRanges, type Steps } from '@/services/platform/steps/steps';
 import type { FileEntry } from '@/types/storage';
 
 import type { FileIndex } from './fileIndex';
 import { NONE } from './folderTable';
-import { hiddenWordsOf } from './walkInto';
+import { markAt, NOT_ENTERED } from './walkInto';
+
+export type AddedFile = FileEntry & { newAt?: number };
 
 const FILES_PER_PAGE = 500;
-const NOT_ENTERED = FolderMark.hidden | FolderMark.tooDeep | FolderMark.refused;
 
 /** Writes the batches that a walk would have given for some more files, and for their new folders. */
 class LateWalk {
@@ -24,7 +25,7 @@ class LateWalk {
     this.findFolder = index.folders.finder();
   }
 
-  batchOf(files: FileEntry[], folders: string[] = []): BatchColumns {
+  batchOf(files: AddedFile[], folders: string[] = []): BatchColumns {
     [this.folderNames, this.folderParents, this.marks] = [[], [], []];
     folders.forEach(path => this.enter(path));
     const spans: number[] = [];
@@ -39,6 +40,9 @@ class LateWalk {
       sizes: new Float64Array(seen.map(({ sizeBytes }) => sizeBytes)),
       modifiedTimes: new Float64Array(seen.map(({ modifiedAt }) => modifiedAt)),
       spans: new Float64Array(spans),
+      newAt: seen.some(({ newAt }) => newAt)
+        ? new Float64Array(seen.map(({ newAt = 0 }) => newAt))
+        : undefined,
       folderNames: this.folderNames,
       folderParents: new Float64Array(this.folderParents),
       marks: new Float64Array(this.marks),
@@ -62,24 +66,14 @@ class LateWalk {
     const id = this.index.folders.length + this.folderNames.length;
     this.folderNames.push(nameOf(path));
     this.folderParents.push(parent);
-    const mark = this.markOf(relative);
+    const mark = markAt(this.index.scope, relative);
     if (mark) this.marks.push(id, mark);
     return mark ? NONE : id;
-  }
-
-  /** As `startWalk` documents it. */
-  private markOf(relativePath: string): number {
-    const { scope } = this.index;
-    const names = relativePath.toLowerCase().split('/');
-    const hidden = names.find(name => name.startsWith('.'));
-    if (hidden && !hiddenWordsOf(scope).some(word => hidden.includes(word)))
-      return FolderMark.hidden;
-    return names.length === scope.depth ? FolderMark.tooDeep : 0;
   }
 }
 
 /** For files that the index lacks. Those beyond the scan's depth, or in a folder that it left out, stay out. */
-export function addFiles(index: FileIndex, files: FileEntry[]): Steps {
+export function addFiles(index: FileIndex, files: AddedFile[]): Steps {
   const walk = new LateWalk(index);
   return inRanges(files.length, FILES_PER_PAGE, (start, end) => {
     const batch = walk.batchOf(files.slice(start, end));

@@ -1,24 +1,36 @@
 import { LargeMap } from '@/services/platform/steps/largeMap';
-import { eachInSteps, filterInSteps, type Steps } from '@/services/platform/steps/steps';
+import { eachInSteps, type Steps } from '@/services/platform/steps/steps';
 import type { IndexChanges } from '@/services/storage/changes/changeFeed';
 import type { FileEntry } from '@/types/storage';
 
-import { addFiles, addFolders } from './addFiles';
+import { addFiles, addFolders, type AddedFile } from './addFiles';
 import type { FileIndex } from './fileIndex';
 import { findByPath, isSameVersion } from './findFiles';
 import { FILLED_MARK, NONE } from './folderTable';
 
 const CHANGES_PER_STEP = 100;
 
-function* writeFiles(index: FileIndex, files: FileEntry[]): Steps {
+const versionOf = (sizeBytes: number, modifiedAt: number): string => `${sizeBytes}@${modifiedAt}`;
+
+/** `renamed` has the `newAt` of removed files by their version, since a new file stays new under another name. */
+function* writeFiles(
+  index: FileIndex,
+  files: FileEntry[],
+  renamed: LargeMap<number> | undefined
+): Steps {
   const ids = yield* findByPath(index, files);
   const taken = new LargeMap<true>();
-  const added = yield* filterInSteps(files, CHANGES_PER_STEP, file => {
+  const added: AddedFile[] = [];
+  yield* eachInSteps(files, CHANGES_PER_STEP, file => {
     const id = ids.get(file.path) ?? NONE;
-    if (taken.has(file.path) || isSameVersion(index, id, file)) return false;
+    if (taken.has(file.path) || isSameVersion(index, id, file)) return;
     taken.set(file.path, true);
+    const replaced = index.locate(id);
+    const newAt =
+      replaced?.page.newAt?.[replaced.slot] ??
+      renamed?.get(versionOf(file.sizeBytes, file.modifiedAt));
     index.removeFile(id);
-    return true;
+    added.push(newAt ? { ...file, newAt } : file);
   });
   yield* addFiles(index, added);
 }
@@ -28,10 +40,18 @@ export function* applyChanges(index: FileIndex, changes: IndexChanges): Steps {
   const { removedFiles, writtenFiles, removedFolders, filledFolders } = changes;
   const { folders } = index;
   const ids = yield* findByPath(index, removedFiles);
-  yield* eachInSteps(removedFiles, CHANGES_PER_STEP, ({ path }) =>
-    index.removeFile(ids.get(path) ?? NONE)
-  );
-  yield* writeFiles(index, writtenFiles);
+  let renamed: LargeMap<number> | undefined;
+  yield* eachInSteps(removedFiles, CHANGES_PER_STEP, ({ path }) => {
+    const id = ids.get(path) ?? NONE;
+    const { page, slot = 0 } = (writtenFiles.length > 0 && index.locate(id)) || {};
+    if (page?.newAt?.[slot])
+      (renamed ??= new LargeMap()).set(
+        versionOf(page.sizes[slot], page.modifiedTimes[slot]),
+        page.newAt[slot]
+      );
+    index.removeFile(id);
+  });
+  yield* writeFiles(index, writtenFiles, renamed);
   yield* addFolders(index, changes.madeFolders);
   const findFolder = folders.finder();
   yield* eachInSteps(removedFolders, CHANGES_PER_STEP, path => {

@@ -4,6 +4,7 @@ import { emptyTotals, type CategoryTotals } from '@/services/storage/categories/
 import { categoryOf, type FileClass } from '@/services/storage/categories/fileClass';
 import type { FileEntry, ScanScope } from '@/types/storage';
 
+import { Arrivals } from './arrivals';
 import { ClassTable } from './classTable';
 import { buildPage, nameAt, REMOVED_SIZE, type FilePage } from './filePage';
 import { FolderTable, NONE, REMOVED_MARK, ROOT } from './folderTable';
@@ -17,6 +18,7 @@ export class FileIndex {
   readonly classes = new ClassTable();
   readonly folders: FolderTable;
   readonly pages: FilePage[] = [];
+  readonly arrivals = new Arrivals();
 
   fileCount = 0;
   skippedCount = 0;

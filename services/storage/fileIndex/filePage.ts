@@ -24,12 +24,23 @@ export interface FilePage {
   modifiedTimes: Float64Array;
   folders: Int32Array;
   classIds: Int32Array;
+  /** The `order` of the scan that found each file new, or 0. Most pages have no such file. */
+  newAt: Float64Array | undefined;
   /** The largest size in each class, which lets a search skip the page. */
   largestByClass: Map<number, number>;
 }
 
 export function nameAt({ names, nameStarts }: FilePage, slot: number): string {
   return names.slice(nameStarts[slot] + 1, nameStarts[slot + 1]);
+}
+
+export function setNewAt(page: FilePage, slot: number, order: number): void {
+  (page.newAt ??= new Float64Array(page.sizes.length))[slot] = order;
+}
+
+/** When each file came to this volume, as far as is known. */
+export function arrivalTimesOn({ modifiedTimes, newAt }: FilePage): Float64Array {
+  return newAt?.map((order, slot) => Math.max(order, modifiedTimes[slot])) ?? modifiedTimes;
 }
 
 /** No file on the page that the mask accepts is larger than this. */
@@ -111,14 +122,15 @@ export function buildPage(
     modifiedTimes,
     folders,
     classIds,
+    newAt: batch.newAt,
     largestByClass,
   };
 }
 
 /** The page as a walk would give it now: nothing of a removed file is left, not even its name. */
 export function currentBatchOf(page: FilePage): BatchColumns {
-  const { batch, sizes, modifiedTimes, folders } = page;
-  if (!sizes.includes(REMOVED_SIZE)) return batch;
+  const { batch, sizes, modifiedTimes, folders, newAt } = page;
+  if (!sizes.includes(REMOVED_SIZE)) return { ...batch, newAt };
   const slots = Array.from(sizes.keys()).filter(slot => sizes[slot] !== REMOVED_SIZE);
   const spans: number[] = [];
   for (const slot of slots) {
@@ -131,5 +143,6 @@ export function currentBatchOf(page: FilePage): BatchColumns {
     sizes: new Float64Array(slots.map(slot => sizes[slot])),
     modifiedTimes: new Float64Array(slots.map(slot => modifiedTimes[slot])),
     spans: new Float64Array(spans),
+    newAt: newAt && new Float64Array(slots.map(slot => newAt[slot])),
   };
 }

@@ -1,5 +1,5 @@
 import type { Device } from '@/services/platform/device/gateway';
-import { readBatch } from '@/services/platform/device/walkBatch';
+import { FolderMark, readBatch } from '@/services/platform/device/walkBatch';
 import type { TaskContext } from '@/services/platform/task';
 import { BIN_WORDS } from '@/services/storage/categories/folderInfo';
 import type { ScanScope } from '@/types/storage';
@@ -11,8 +11,18 @@ const ENTRY_LIMIT = 2_000_000;
 export type WalkEnd = 'complete' | 'stopped' | 'limit';
 
 /** A walk enters the hidden folders whose names hold one of these. */
-export function hiddenWordsOf({ showHidden }: ScanScope): string[] {
+function hiddenWordsOf({ showHidden }: ScanScope): string[] {
   return showHidden ? [''] : [...BIN_WORDS];
+}
+
+export const NOT_ENTERED = FolderMark.hidden | FolderMark.tooDeep | FolderMark.refused;
+
+/** Why a walk that had come to this folder would not enter it, or 0. As `startWalk` documents it. */
+export function markAt(scope: ScanScope, relativePath: string): number {
+  const names = relativePath.toLowerCase().split('/');
+  const hidden = names.find(name => name.startsWith('.'));
+  if (hidden && !hiddenWordsOf(scope).some(word => hidden.includes(word))) return FolderMark.hidden;
+  return names.length === scope.depth ? FolderMark.tooDeep : 0;
 }
 
 /** Streams a walk of the index's root into it. What was found stays, however the walk ends. */

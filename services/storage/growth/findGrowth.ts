@@ -1,18 +1,26 @@
-import { joinPath } from '@/services/platform/device/paths';
-import { inRanges, type Steps } from '@/services/platform/steps/steps';
+import { eachInSteps, inRanges, type Steps } from '@/services/platform/steps/steps';
+import { isListed } from '@/services/storage/categories/visibility';
+import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import { NONE, ROOT } from '@/services/storage/fileIndex/folderTable';
 
-import type { FolderSizes } from './folderSizes';
-
+/** A folder's tree, less the subfolders that have a `Growth` of their own. */
 export interface Growth {
   path: string;
+  outside: string[];
+  /** Its new bytes, less those that others removed. */
   bytes: number;
+  removedBytes: number;
+  /** The new bytes in hidden files, which no list shows. */
+  hiddenBytes: number;
 }
+
+/** By folder, for its own files. */
+type OwnChanges = Record<'bytes' | 'removedBytes' | 'hiddenBytes', Float64Array>;
 
 /** What a folder and all beneath it have to show. */
 interface Explanation {
-  /** The largest few, by row. */
-  named: { row: number; bytes: number }[];
+  /** The largest few. */
+  named: { folder: number; bytes: number }[];
   namedBytes: number;
   /** Its whole change, shrinkage included. */
   netBytes: number;
@@ -20,72 +28,33 @@ interface Explanation {
 
 export const NOTABLE_CHANGE_BYTES = 1_000_000;
 const NAMED_FOLDERS = 3;
-const ROWS_PER_STEP = 500;
+const FOLDERS_PER_STEP = 500;
 
-function eachRow({ names }: FolderSizes, visit: (row: number) => void): Steps {
-  return inRanges(names.length, ROWS_PER_STEP, (start, end) => {
-    for (let row = start; row < end; row++) visit(row);
+function* ownChangesOf({ pages, folders, classes, scope, arrivals }: FileIndex): Steps<OwnChanges> {
+  const [bytes, removedBytes, hiddenBytes] = [0, 1, 2].map(() => new Float64Array(folders.length));
+  const { periodStart } = arrivals;
+  const isShown = classes.maskOf(({ visibility }) => isListed(visibility, scope.showHidden));
+  yield* eachInSteps(pages, 1, ({ newAt, sizes, classIds, folders: folderIds }) => {
+    for (let slot = 0; newAt && slot < newAt.length; slot++) {
+      if (newAt[slot] <= periodStart || sizes[slot] <= 0) continue;
+      bytes[folderIds[slot]] += sizes[slot];
+      if (!isShown[classIds[slot]]) hiddenBytes[folderIds[slot]] += sizes[slot];
+    }
   });
-}
-
-/** For each folder of `after`, how its own files have grown. A folder that moved has not. */
-function* ownChanges(before: FolderSizes, after: FolderSizes): Steps<Float64Array> {
-  const rowsBefore = new Map<string, number>();
-  yield* eachRow(before, row => rowsBefore.set(`${before.parents[row]}/${before.names[row]}`, row));
-  const earlierRows = new Int32Array(after.names.length);
-  const laterRows = new Int32Array(before.names.length).fill(NONE);
-  yield* eachRow(after, row => {
-    const key = `${earlierRows[after.parents[row]]}/${after.names[row]}`;
-    const earlier = (earlierRows[row] = row === ROOT ? ROOT : (rowsBefore.get(key) ?? NONE));
-    if (earlier !== NONE) laterRows[earlier] = row;
+  yield* eachInSteps(arrivals.losses, 10 * FOLDERS_PER_STEP, loss => {
+    // What came and went within the period has changed nothing.
+    if (loss.newAt > periodStart) return;
+    bytes[loss.folder] -= loss.bytes;
+    removedBytes[loss.folder] += loss.bytes;
   });
-
-  // Format 1 kept no fingerprints, and there an equal size has to do.
-  const hasFingerprints = Array.prototype.some.call(before.fingerprints, Boolean);
-  const markOf = (sizes: FolderSizes, row: number): number =>
-    (hasFingerprints ? sizes.fingerprints : sizes.ownBytes)[row];
-  const isInUse = (row: number): boolean => after.ownBytes[laterRows[row]] > 0;
-  // An app makes its folder anew after a rename, so one that has other files now may have moved too.
-  const vacated = new Map<number, number[]>();
-  yield* eachRow(before, row => {
-    const hasStayed =
-      isInUse(row) && (!hasFingerprints || markOf(after, laterRows[row]) === markOf(before, row));
-    if (before.ownBytes[row] === 0 || hasStayed) return;
-    const alike = vacated.get(markOf(before, row));
-    if (alike) alike.push(row);
-    else vacated.set(markOf(before, row), [row]);
-  });
-
-  const unclaimed = new Float64Array(before.ownBytes);
-  const changes = new Float64Array(after.ownBytes);
-  function claim(row: number, earlier: number, most = Infinity): void {
-    const bytes = Math.min(unclaimed[earlier], most);
-    unclaimed[earlier] -= bytes;
-    changes[row] -= bytes;
-  }
-  yield* eachRow(after, row => {
-    if (after.ownBytes[row] === 0 || before.ownBytes[earlierRows[row]] > 0) return;
-    const movedFrom = vacated.get(markOf(after, row))?.pop();
-    if (movedFrom !== undefined)
-      return claim(row, movedFrom, isInUse(movedFrom) ? after.ownBytes[row] : Infinity);
-    // It may have been too small to list, and counted with a folder above it.
-    let above = row;
-    while (earlierRows[above] === NONE) above = after.parents[above];
-    if (above !== row) claim(row, earlierRows[above], Math.min(before.floor, after.ownBytes[row]));
-  });
-  // What is left goes to the same folder or, if that is gone, to the nearest one above it.
-  yield* eachRow(before, row => {
-    if (laterRows[row] === NONE) laterRows[row] = laterRows[before.parents[row]];
-    claim(laterRows[row], row);
-  });
-  return changes;
+  return { bytes, removedBytes, hiddenBytes };
 }
 
 /**
  * A subfolder is named for itself while it explains more than a quarter of what is left to explain.
  * Growth that is spread more thinly than that is its parent's. The root explains nothing.
  */
-function explain(row: number, ownChange: number, children: Explanation[]): Explanation {
+function explain(folder: number, ownChange: number, children: Explanation[]): Explanation {
   const netBytes = children.reduce((sum, child) => sum + child.netBytes, ownChange);
   let unexplained = children.reduce((sum, child) => sum + child.namedBytes, Math.max(0, ownChange));
   const grown = children
@@ -95,14 +64,14 @@ function explain(row: number, ownChange: number, children: Explanation[]): Expla
   let namedBytes = 0;
   let rest = netBytes;
   for (const child of grown) {
-    if (row !== ROOT && child.namedBytes * (NAMED_FOLDERS + 1) <= unexplained) break;
+    if (folder !== ROOT && child.namedBytes * (NAMED_FOLDERS + 1) <= unexplained) break;
     named.push(...child.named);
     namedBytes += child.namedBytes;
     unexplained -= child.namedBytes;
     rest -= child.netBytes;
   }
   if (rest >= NOTABLE_CHANGE_BYTES) {
-    named.push({ row, bytes: rest });
+    named.push({ folder, bytes: rest });
     namedBytes += rest;
   }
   return {
@@ -112,26 +81,57 @@ function explain(row: number, ownChange: number, children: Explanation[]): Expla
   };
 }
 
-/** The deepest folders that explain the growth, the largest first. */
-export function* findGrowth(
-  root: string,
-  before: FolderSizes,
-  after: FolderSizes
-): Steps<Growth[]> {
-  const changes = yield* ownChanges(before, after);
-  const childrenByRow = new Map<number, Explanation[]>();
-  const last = after.names.length - 1;
-  yield* eachRow(after, position => {
-    const row = last - position;
-    const children = childrenByRow.get(row);
-    if (!children && changes[row] === 0) return;
-    const siblings = childrenByRow.get(after.parents[row]) ?? [];
-    siblings.push(explain(row, changes[row], children ?? []));
-    childrenByRow.set(after.parents[row], siblings);
+function* foldersToName(parents: number[], changes: Float64Array): Steps<number[]> {
+  const childrenOf = new Map<number, Explanation[]>();
+  const last = changes.length - 1;
+  yield* inRanges(changes.length, FOLDERS_PER_STEP, (start, end) => {
+    for (let folder = last - start; folder > last - end; folder--) {
+      const children = childrenOf.get(folder);
+      if (!children && changes[folder] === 0) continue;
+      childrenOf.delete(folder);
+      const siblings = childrenOf.get(parents[folder]) ?? [];
+      siblings.push(explain(folder, changes[folder], children ?? []));
+      childrenOf.set(parents[folder], siblings);
+    }
   });
+  return childrenOf.get(NONE)?.[0].named.map(({ folder }) => folder) ?? [];
+}
 
-  const pathOf = (row: number): string =>
-    row === ROOT ? root : joinPath(pathOf(after.parents[row]), after.names[row]);
-  const named = childrenByRow.get(NONE)?.[0].named ?? [];
-  return named.map(({ row, bytes }) => ({ path: pathOf(row), bytes }));
+/** Each folder's changes count once, for the nearest of the named ones at or above it. */
+function* growthOfEach({ folders }: FileIndex, named: number[], own: OwnChanges): Steps<Growth[]> {
+  const { parents } = folders;
+  const growth = named.map((id): Growth => ({
+    path: folders.pathOf(id),
+    outside: [],
+    bytes: 0,
+    removedBytes: 0,
+    hiddenBytes: 0,
+  }));
+  // A position in `named`, counted from 1.
+  const owners = new Uint8Array(own.bytes.length);
+  named.forEach((id, position) => (owners[id] = position + 1));
+  yield* inRanges(owners.length, 10 * FOLDERS_PER_STEP, (start, end) => {
+    for (let id = start; id < end; id++) {
+      const above = id === ROOT ? 0 : owners[parents[id]];
+      if (above && owners[id]) growth[above - 1].outside.push(folders.pathOf(id));
+      if (!(owners[id] ||= above)) continue;
+      const owner = growth[owners[id] - 1];
+      owner.bytes += own.bytes[id];
+      owner.removedBytes += own.removedBytes[id];
+      owner.hiddenBytes += own.hiddenBytes[id];
+    }
+  });
+  return growth;
+}
+
+/** The deepest folders that explain the growth of the index's period, the largest first. */
+export function* findGrowth(index: FileIndex): Steps<Growth[]> {
+  yield* index.arrivals.settled();
+  const own = yield* ownChangesOf(index);
+  for (let named = yield* foldersToName(index.folders.parents, own.bytes); named.length > 0;) {
+    const growth = yield* growthOfEach(index, named, own);
+    named = named.filter((_, position) => growth[position].bytes >= NOTABLE_CHANGE_BYTES);
+    if (named.length === growth.length) return growth.sort((a, b) => b.bytes - a.bytes);
+  }
+  return [];
 }

@@ -34,6 +34,10 @@ export interface FileFilter extends AgeRange {
   inFolder?: string;
   /** The files at any depth in one of these folders. */
   beneath?: string[];
+  /** Leaves out the files at any depth in these folders. */
+  outside?: string[];
+  /** Only what has come since the period of What changed began. */
+  isNew?: true;
   /** Leaves out protected folders, as every suggestion does. */
   isRemovable?: boolean;
 }

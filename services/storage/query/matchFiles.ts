@@ -4,7 +4,7 @@ import { isInTrash } from '@/services/storage/categories/fileClass';
 import { isListed } from '@/services/storage/categories/visibility';
 import { datesOf } from '@/services/storage/dates/pageDates';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
-import { REMOVED_SIZE } from '@/services/storage/fileIndex/filePage';
+import { arrivalTimesOn, REMOVED_SIZE } from '@/services/storage/fileIndex/filePage';
 import { NONE } from '@/services/storage/fileIndex/folderTable';
 import { hasManagedTrees, managedTreesOf } from '@/services/storage/fileIndex/managedTrees';
 
@@ -34,11 +34,14 @@ function* folderMaskOf(
       filter.beneath.map(folders.finder()).filter(id => id !== NONE)
     );
   }
-  if (protectedPaths.length === 0 || !(filter.isRemovable || filter.suggestion)) return mask;
-  const isProtected = yield* folders.maskBeneathPaths(protectedPaths);
+  const barred = filter.outside?.map(folders.finder()).filter(id => id !== NONE) ?? [];
+  for (const path of filter.isRemovable || filter.suggestion ? protectedPaths : [])
+    barred.push(...(yield* folders.findInAnyCase(path)));
+  if (barred.length === 0) return mask;
+  const isBarred = yield* folders.maskBeneath(barred);
   const allowed = mask ?? new Uint8Array(folders.length).fill(1);
   yield* inRanges(folders.length, FOLDERS_PER_STEP, (start, end) => {
-    for (let id = start; id < end; id++) if (isProtected[id]) allowed[id] = 0;
+    for (let id = start; id < end; id++) if (isBarred[id]) allowed[id] = 0;
   });
   return allowed;
 }
@@ -50,6 +53,7 @@ function* predicateOf(
 ): Steps<Predicate> {
   const rule = filter.suggestion && SUGGESTION_RULES[filter.suggestion];
   const managed = rule && !rule.entersManagedTrees && (yield* managedTreesOf(index));
+  if (filter.isNew || rule?.goesByArrival) yield* index.arrivals.settled();
   const { since, before = rule?.before } = filter;
   return {
     classMask: index.classes.maskOf(
@@ -67,8 +71,9 @@ function* predicateOf(
       rule?.largerThan ?? REMOVED_SIZE
     ),
     words: searchWordsOf(filter.search),
+    newAfter: filter.isNew ? index.arrivals.periodStart : null,
     period: periodOf({ since, before }, context.now),
-    timesOn: page => (rule?.goesByArrival ? page.modifiedTimes : datesOf(index, page).dates),
+    timesOn: page => (rule?.goesByArrival ? arrivalTimesOn(page) : datesOf(index, page).dates),
   };
 }
 

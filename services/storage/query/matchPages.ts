@@ -17,6 +17,8 @@ export interface Predicate {
   /** Null lets every file through, also one of unknown date. */
   period: Period | null;
   timesOn(page: FilePage): Float64Array;
+  /** Null lets every file through. */
+  newAfter: number | null;
   /** Folded. A name must hold every one. */
   words: string[];
 }
@@ -29,7 +31,8 @@ function matchPage(
   [word = '', ...otherWords]: string[]
 ): PageMatches {
   const { sizes, classIds } = page;
-  const { classMask, largerThan, period } = predicate;
+  const { classMask, largerThan, period, newAfter } = predicate;
+  const newAt = newAfter !== null && page.newAt;
   const { from = 0, before = 0 } = period ?? {};
   const { text, starts } = word ? foldedNamesOf(page) : { text: '', starts: page.nameStarts };
   // One search of the joined names finds a word's next hit, so the names before it cost little.
@@ -45,6 +48,7 @@ function matchPage(
   for (let range = 0; range < ranges.length && hit >= 0; range += 2) {
     for (let slot = ranges[range], end = ranges[range + 1]; slot < end; slot++) {
       if (!isEveryClassIn && !classMask[classIds[slot]]) continue;
+      if (newAt && newAt[slot] <= newAfter) continue;
       if (times) {
         const time = times[slot];
         if (time >= before || time < from) continue;
@@ -102,6 +106,7 @@ export function* matchPages(index: FileIndex, predicate: Predicate): Steps<Match
   const pages = words.some(word => word.includes(IN_NO_NAME)) ? [] : index.pages;
   yield* eachInSteps(pages, 1, page => {
     if (sizeBoundOf(page, predicate.classMask) <= predicate.largerThan) return;
+    if (predicate.newAfter !== null && !page.newAt) return;
     const sought = rarestFirst(words, page);
     if (!sought) return;
     const ranges = rangesInFolders(page, predicate);

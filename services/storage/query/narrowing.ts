@@ -19,6 +19,7 @@ export const narrowingSchema = z.partial(
     before: moment,
     largerThan: z.number(),
     search: z.string(),
+    isNew: z.literal(true),
   })
 );
 export type Narrowing = z.infer<typeof narrowingSchema>;
@@ -31,6 +32,7 @@ export const filterSchema = z.partial(
     fromCamera: z.boolean(),
     inTrash: z.boolean(),
     beneath: z.array(z.string()),
+    outside: z.array(z.string()),
   })
 ) satisfies z.ZodMiniType<FileFilter>;
 

@@ -1,7 +1,6 @@
 import type { Device } from '@/services/platform/device/gateway';
 import {
   fileNamesOf,
-  prefixOf,
   readBundle,
   removeBundle,
   removeOtherBundles,
@@ -19,6 +18,7 @@ import { sumOf } from '@/services/platform/sums';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import type { FilePage } from '@/services/storage/fileIndex/filePage';
 
+import { applySeal, encodeSeal } from './seal';
 import { decodeSegment, encodeSegment, splitIntoSegments } from './segments';
 
 interface Segment {
@@ -27,6 +27,9 @@ interface Segment {
 }
 
 const PREFIX = 'index:';
+
+/** The start of the names of one volume's files. */
+const prefixOf = (volumeId: string): string => `index-${volumeId.replace(/\W/g, '_')}-`;
 
 function bundlesOf(record: SavedIndexRecord | undefined): Bundle[] {
   return record ? [record.seal, ...(record.segments ?? [])] : [];
@@ -119,7 +122,7 @@ export class IndexStore {
       segments.push({ pages: index.pages.slice(firstPage), bundle: queue[position - 1] });
     }
     await runToEnd(index.folders.rollUp(), device);
-    content.numbers.forEach(folder => index.removeFolder(folder));
+    await runToEnd(applySeal(index, content), device);
     for (const page of index.pages) page.isUnsaved = false;
     this.written.set(volumeId, { index, segments });
   }
@@ -168,7 +171,7 @@ export class IndexStore {
     const record = this.saved.get(volumeId);
     if (!record) this.written.delete(volumeId);
     if (this.mayHaveUnread(volumeId)) return;
-    await removeOtherBundles(this.device, prefixOf('index', volumeId), bundlesOf(record));
+    await removeOtherBundles(this.device, prefixOf(volumeId), bundlesOf(record));
   }
 
   private async releaseAdopted(volumeId: string): Promise<void> {
@@ -188,10 +191,10 @@ export class IndexStore {
   ): Promise<Pick<SavedIndexRecord, 'segments' | 'seal'>> {
     const { device } = this;
     const segments = index && (await this.writeSegments(volumeId, index));
-    const numbers = new Float64Array(index?.removedFolders ?? []);
+    const seal = await runToEnd(encodeSeal(index), device);
     return {
       segments,
-      seal: await writeBundle(device, prefixOf('index', volumeId), { text: '', numbers }),
+      seal: await writeBundle(device, prefixOf(volumeId), seal),
     };
   }
 
@@ -209,7 +212,7 @@ export class IndexStore {
     for (const segment of segments) {
       if (!segment.bundle || segment.pages.some(page => page.isUnsaved)) {
         const content = await runToEnd(encodeSegment(segment.pages), this.device);
-        segment.bundle = await writeBundle(this.device, prefixOf('index', volumeId), content);
+        segment.bundle = await writeBundle(this.device, prefixOf(volumeId), content);
         for (const page of segment.pages) page.isUnsaved = false;
       }
       bundles.push(segment.bundle);

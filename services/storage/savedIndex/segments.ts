@@ -30,18 +30,24 @@ export function splitIntoSegments(pages: FilePage[]): FilePage[][] {
   return segments;
 }
 
-/** The numbers start with the count of batches, and the lengths of the three parts of each. */
+/**
+ * The numbers start with the count of batches, and the lengths of the three parts of each. After the
+ * batches comes each `newAt` column that there is, led by its batch's position.
+ */
 export function* encodeSegment(pages: FilePage[]): Steps<BundleContent> {
   const header = [pages.length];
   const texts: string[] = [];
   const columns: Float64Array[] = [];
+  const arrivals: ArrayLike<number>[] = [];
   yield* eachInSteps(pages, 1, page => {
-    const { fileNames, folderNames, numbers } = writeBatch(currentBatchOf(page));
+    const batch = currentBatchOf(page);
+    const { fileNames, folderNames, numbers } = writeBatch(batch);
+    if (batch.newAt) arrivals.push([columns.length], batch.newAt);
     header.push(fileNames.length, folderNames.length, numbers.length);
     texts.push(fileNames, folderNames);
     columns.push(numbersIn(numbers));
   });
-  return { text: texts.join(''), numbers: joinNumbers([header, ...columns]) };
+  return { text: texts.join(''), numbers: joinNumbers([header, ...columns, ...arrivals]) };
 }
 
 export function* decodeSegment(
@@ -51,16 +57,18 @@ export function* decodeSegment(
   const headerLength = 1 + numbers[0] * LENGTHS_PER_BATCH;
   let textAt = 0;
   let byteAt = numbers.byteOffset + headerLength * numbers.BYTES_PER_ELEMENT;
-  for (let at = 1; at < headerLength; at += LENGTHS_PER_BATCH) {
-    const fileNames = text.slice(textAt, (textAt += numbers[at]));
-    const folderNames = text.slice(textAt, (textAt += numbers[at + 1]));
-    visit(
-      readBatch({
-        fileNames,
-        folderNames,
-        numbers: new Uint8Array(numbers.buffer, byteAt, numbers[at + 2]),
-      })
-    );
+  let arrivalsAt = headerLength;
+  for (let at = 1; at < headerLength; at += LENGTHS_PER_BATCH)
+    arrivalsAt += numbers[at + 2] / numbers.BYTES_PER_ELEMENT;
+  for (let at = 1, position = 0; at < headerLength; at += LENGTHS_PER_BATCH, position++) {
+    const batch = readBatch({
+      fileNames: text.slice(textAt, (textAt += numbers[at])),
+      folderNames: text.slice(textAt, (textAt += numbers[at + 1])),
+      numbers: new Uint8Array(numbers.buffer, byteAt, numbers[at + 2]),
+    });
+    if (numbers[arrivalsAt] === position)
+      batch.newAt = numbers.subarray(++arrivalsAt, (arrivalsAt += batch.sizes.length));
+    visit(batch);
     byteAt += numbers[at + 2];
     yield;
   }

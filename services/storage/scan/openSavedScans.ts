@@ -1,6 +1,6 @@
 import type { StorageServices } from '@/services/storage/storage';
 
-import { upgradeFormatOneScans } from './formatOneScans';
+import { upgradeScans } from './upgradeScans';
 
 const DAY_MS = 86_400_000;
 const KEPT_WHILE_GONE_MS = 30 * DAY_MS;
@@ -25,13 +25,12 @@ async function isLongGone(
 export async function openSavedScans(services: StorageServices): Promise<void> {
   const { scans, indexStore } = services;
   await Promise.all([scans.load(), indexStore.open()]);
-  await upgradeFormatOneScans(services);
+  await upgradeScans(services);
   for (const volumeId of new Set(scans.snapshots.items.map(snapshot => snapshot.volumeId))) {
     const shown = scans.find(indexStore.snapshotIdOf(volumeId));
     if (await isLongGone(services, volumeId)) {
-      // Both name what is on a card that may have a new owner by now.
+      // It names what is on a card that may have a new owner by now.
       await indexStore.drop(volumeId);
-      await scans.forgetFolderSizes(volumeId);
     } else if (shown) {
       scans.markShown(shown);
     }

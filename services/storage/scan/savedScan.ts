@@ -49,7 +49,7 @@ export class SavedScan {
     const { id } = this.volume;
     if (
       snapshot &&
-      (await scans.putSummary(snapshot)) &&
+      (await scans.snapshots.put(snapshot)) &&
       (await indexStore.save(id, snapshot.id, index))
     )
       return;

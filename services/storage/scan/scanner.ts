@@ -139,7 +139,7 @@ export class Scanner {
       } catch (error) {
         if (!(error instanceof CancelledError)) throw error;
         const cancelled = finishedSnapshot(running, index, 'stopped', capacity);
-        await scans.putSummary(cancelled);
+        await scans.snapshots.put(cancelled);
         return cancelled;
       }
     } catch (error) {

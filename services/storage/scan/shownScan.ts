@@ -11,13 +11,12 @@ import type {
 import { VolumeChanges } from '@/services/storage/changes/volumeChanges';
 import { applyChanges } from '@/services/storage/fileIndex/applyChanges';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
-import type { Growth } from '@/services/storage/growth/findGrowth';
+import { compareScans } from '@/services/storage/growth/compareScans';
 import type { StorageServices } from '@/services/storage/storage';
 import type { Volume } from '@/types/storage';
 
-import { growthOf, keepAsBaseline } from './baseline';
 import { SavedScan, type Scan } from './savedScan';
-import { isUsable } from './snapshots';
+import { isUsable, periodStartOf } from './snapshots';
 import { summaryOf } from './summary';
 
 export interface ShownState extends Scan {
@@ -85,7 +84,7 @@ export class ShownScan implements ChangeListener {
     return this.queue.add(async () => {
       const before = this.state.getState();
       if (!isUsable(finished) && before.snapshot && isUsable(before.snapshot)) {
-        await scans.putSummary(finished);
+        await scans.snapshots.put(finished);
         return finished;
       }
       await runToEnd(index.folders.rollUp(), device);
@@ -93,16 +92,16 @@ export class ShownScan implements ChangeListener {
         await runToEnd(applyChanges(index, await this.changes.besideScan(changes, index)), device);
       // First, or a renamed folder's files would be on offer for a moment.
       await protectedFolders.tracker.follow(this.volume, index, stop);
-      const snapshot = summaryOf(
-        index,
-        finished,
-        missed.length > 0 ? this.usedBytesNow() : undefined
-      );
+      const snapshot = {
+        ...summaryOf(index, finished, missed.length > 0 ? this.usedBytesNow() : undefined),
+        periodStart: this.beginComparing(before, index, finished),
+      };
       this.show(snapshot, index);
       void this.queue.add(async () => {
+        // The figures are drawn first.
+        await device.pause().catch(() => {});
+        await runToEnd(index.arrivals.settled(), device);
         await this.save();
-        await keepAsBaseline(this.services, before);
-        await keepAsBaseline(this.services, { snapshot, index });
       });
       return snapshot;
     });
@@ -111,11 +110,6 @@ export class ShownScan implements ChangeListener {
   /** After each scan, however it ended. */
   prune(): void {
     void this.queue.add(() => this.saved.prune());
-  }
-
-  async growth(): Promise<Growth[] | null> {
-    await this.settled();
-    return growthOf(this.services, this.state.getState());
   }
 
   prepare(paths: string[], changes: StorageChanges): Promise<void> {
@@ -139,6 +133,18 @@ export class ShownScan implements ChangeListener {
         if (mustSave) await this.save();
       }
     });
+  }
+
+  /** Returns the start of the new scan's period. */
+  private beginComparing(
+    { snapshot, index: earlier }: Scan,
+    index: FileIndex,
+    scan: ScanSnapshot
+  ): number {
+    if (!snapshot || !earlier?.isComplete || !index.isComplete) return scan.order;
+    const removedByApp = [...this.jobsUnderWay.keys()].flatMap(job => job.removedFiles);
+    index.arrivals.pending = compareScans(earlier, index, scan.order, removedByApp);
+    return periodStartOf(scan, snapshot, this.services.scans.snapshotsOf(scan.volumeId));
   }
 
   /** Resolves to whether the job concerned this volume. */
@@ -179,6 +185,7 @@ export class ShownScan implements ChangeListener {
   }
 
   private show(snapshot: ScanSnapshot, index: FileIndex): void {
+    index.arrivals.periodStart = snapshot.periodStart;
     this.services.scans.markShown(snapshot);
     this.services.protectedFolders.tracker.noteShown(this.volume, index);
     this.state.setState(({ revision }) => ({ snapshot, index, revision: revision + 1 }));
@@ -187,7 +194,7 @@ export class ShownScan implements ChangeListener {
   private async save(): Promise<void> {
     const scan = this.state.getState();
     if (this.jobsUnderWay.size === 0) await this.saved.save(scan);
-    else if (scan.snapshot) await this.services.scans.putSummary(scan.snapshot);
+    else if (scan.snapshot) await this.services.scans.snapshots.put(scan.snapshot);
   }
 
   private usedBytesNow(): number | undefined {

@@ -16,31 +16,32 @@ export function isUsable(snapshot: ScanSnapshot): boolean {
   return snapshot.status === 'done' || snapshot.reachedLimit;
 }
 
-export function isComparable(a: ScanSnapshot, b: ScanSnapshot): boolean {
-  return (
-    a.status === 'done' &&
-    b.status === 'done' &&
-    a.volumeId === b.volumeId &&
-    isSameScope(scopeOf(a), scopeOf(b))
-  );
-}
+export const PERIOD_DAYS = 7;
 
 /**
- * What a scan is compared with: the last comparable scan of an earlier day or, when there is none,
- * the first of its own day. So scanning again never moves it.
+ * Where What changed counts from: the latest complete scan that is a week older than this one, or
+ * else the first. Only scans that were compared one after another up to `previous` count.
  */
-export function baselineOf(
-  snapshots: ScanSnapshot[],
-  current: ScanSnapshot
-): ScanSnapshot | undefined {
-  const earlier = snapshots.filter(
-    other => other.order < current.order && isComparable(other, current)
+export function periodStartOf(
+  scan: ScanSnapshot,
+  previous: ScanSnapshot,
+  history: ScanSnapshot[]
+): number {
+  const latest = dayjs(scan.startedAt).subtract(PERIOD_DAYS, 'day').valueOf();
+  const start = history.find(
+    ({ status, startedAt, order }) =>
+      status === 'done' && startedAt <= latest && order <= previous.order
   );
-  const measured = earlier.filter(({ folderSizes }) => folderSizes);
-  const candidates = measured.length > 0 ? measured : earlier;
-  return (
-    candidates.find(({ startedAt }) => !dayjs(startedAt).isSame(current.startedAt, 'day')) ??
-    candidates[candidates.length - 1]
+  return Math.max(previous.periodStart, start?.order ?? 0);
+}
+
+/** The scan that a period starts at, if its totals can be set against this one's. */
+export function baselineOf(history: ScanSnapshot[], scan: ScanSnapshot): ScanSnapshot | undefined {
+  return history.find(
+    other =>
+      other.order === scan.periodStart &&
+      other.id !== scan.id &&
+      isSameScope(scopeOf(other), scopeOf(scan))
   );
 }
 

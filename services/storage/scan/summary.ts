@@ -26,7 +26,7 @@ export function runningSnapshot(
     hiddenFolderCount: 0,
     tooDeepCount: 0,
     totals: emptyTotals(),
-    folderSizes: null,
+    periodStart: identity.order,
   };
 }
 
