@@ -1,6 +1,11 @@
 import { comparePaths } from '@/services/platform/device/paths';
 import { sortInSteps } from '@/services/platform/steps/sortInSteps';
-import { eachInSteps, mapInSteps, type Steps } from '@/services/platform/steps/steps';
+import {
+  eachInSteps,
+  filterInSteps,
+  mapInSteps,
+  type Steps,
+} from '@/services/platform/steps/steps';
 import { sumOf } from '@/services/platform/sums';
 import { namedDayOf } from '@/services/storage/dates/namedTime';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
@@ -30,8 +35,8 @@ interface Shot {
 
 const LONGEST_GAP_MS = 2000;
 const LEAST_SHOTS = 3;
-/** Phones end a burst here. A longer run that only modified times speak for is a copied folder. */
-const MOST_UNDATED_SHOTS = 100;
+/** Copying writes photos within seconds too, with pauses of up to a minute for the videos among them. */
+const COPYING = { longestGapMs: 60_000, leastFiles: 21 };
 const SHOTS_PER_STEP = 500;
 const CELLS_PER_SHOT = 32;
 
@@ -66,13 +71,32 @@ function* crowdedShots(pages: PageShots[]): Steps<Shot[]> {
 }
 
 function isBurst(run: Shot[]): boolean {
-  if (run.length < LEAST_SHOTS) return false;
-  const sample = run.slice(0, 2 * MOST_UNDATED_SHOTS + 1);
-  const shotCount = new Set(sample.map(({ name }) => shotNameOf(name))).size;
+  const names = new Set<string>();
   return (
-    shotCount >= LEAST_SHOTS &&
-    (shotCount <= MOST_UNDATED_SHOTS || sample.every(({ name }) => namedDayOf(name)))
+    run.length >= LEAST_SHOTS &&
+    run.some(({ name }) => names.add(shotNameOf(name)).size === LEAST_SHOTS)
   );
+}
+
+function* runsOf(shots: Shot[], longestGapMs: number): Steps<Shot[][]> {
+  const runs: Shot[][] = [];
+  let last: Shot | undefined;
+  yield* eachInSteps(shots, SHOTS_PER_STEP, shot => {
+    if (last?.folder !== shot.folder || shot.time - last.time > longestGapMs) runs.push([]);
+    runs[runs.length - 1].push((last = shot));
+  });
+  return runs;
+}
+
+/** Leaves out the shots that only their modified times speak for, where those look like a copy's. */
+function* withoutCopied(shots: Shot[]): Steps<Shot[]> {
+  const undated = yield* filterInSteps(shots, SHOTS_PER_STEP, ({ name }) => !namedDayOf(name));
+  const copied = new Set<Shot>();
+  for (const run of yield* runsOf(undated, COPYING.longestGapMs)) {
+    if (run.length >= COPYING.leastFiles)
+      yield* eachInSteps(run, SHOTS_PER_STEP, shot => copied.add(shot));
+  }
+  return yield* filterInSteps(shots, SHOTS_PER_STEP, shot => !copied.has(shot));
 }
 
 function* findBursts(index: FileIndex): Steps<Bursts> {
@@ -81,12 +105,7 @@ function* findBursts(index: FileIndex): Steps<Bursts> {
     yield* crowdedShots(pages),
     (a, b) => a.folder - b.folder || a.time - b.time || comparePaths(a.name, b.name)
   );
-  const runs: Shot[][] = [];
-  let last: Shot | undefined;
-  yield* eachInSteps(shots, SHOTS_PER_STEP, shot => {
-    if (last?.folder !== shot.folder || shot.time - last.time > LONGEST_GAP_MS) runs.push([]);
-    runs[runs.length - 1].push((last = shot));
-  });
+  const runs = yield* runsOf(yield* withoutCopied(shots), LONGEST_GAP_MS);
   const bursts: Burst[] = [];
   const allIds: number[] = [];
   yield* eachInSteps(runs, SHOTS_PER_STEP / 10, run => {
