@@ -48,6 +48,11 @@ export function formatDateTime(time: number): string {
   return dayjs(time).format('D MMM YYYY, HH:mm');
 }
 
+/** A name that gives only a day dates its file at midnight, which is no time to show. */
+export function formatMoment(time: number): string {
+  return dayjs(time).startOf('day').valueOf() === time ? formatDate(time) : formatDateTime(time);
+}
+
 const LONGEST_QUOTED_NAME = 60;
 
 /** For a name within a sentence: not too long, and unable to turn the words around it right to left. */

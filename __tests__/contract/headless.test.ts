@@ -113,6 +113,20 @@ test('files prints true dates, and its date and folder filters combine', () => {
     });
 });
 
+test('a name is read as local time, also in the night that the clocks change', () => {
+  const times = {
+    '20210328_013000': '2021-03-28T00:30Z',
+    '20210328_033000': '2021-03-28T01:30Z',
+    '20211031_003000': '2021-10-30T22:30Z',
+    '20211031_233000': '2021-10-31T22:30Z',
+  };
+  Object.keys(times).forEach(time => folder.write(`IMG_${time}.jpg`));
+  const inBerlin = { ...OPTIONS, env: { ...process.env, TZ: 'Europe/Berlin' } };
+  const args = ['run', '-s', 'headless', '--', 'files', folder.root, '--sort', 'oldest'];
+  const { files } = JSON.parse(execFileSync('npm', args, inBerlin));
+  expect(files.map(({ date }) => date)).toEqual(Object.values(times).map(Date.parse));
+});
+
 test('with --state a saved index answers, and a scan says what grew', () => {
   const state = new TempFolder();
   const other = new TempFolder();

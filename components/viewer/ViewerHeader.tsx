@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useOpenElsewhere } from '@/hooks/useOpenElsewhere';
 import { usePathFormat } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
-import { formatBytes, formatDateTime } from '@/locales/format';
+import { formatBytes, formatMoment } from '@/locales/format';
 import { formatFileDate, joinFacts } from '@/locales/phrases';
 import { nameOf, parentOf } from '@/services/platform/device/paths';
 import { canBeOpened } from '@/services/storage/categories/previews';
@@ -37,7 +37,7 @@ export function ViewerHeader({
           {originalNameOf(nameOf(file.path))}
         </OneLine>
         <Text variant="caption" {...SCALE}>
-          {joinFacts([formatFileDate(file, formatDateTime), formatBytes(file.sizeBytes)], 'dot')}
+          {joinFacts([formatFileDate(file, formatMoment), formatBytes(file.sizeBytes)], 'dot')}
         </Text>
         <OneLine variant="caption" {...SCALE}>
           {formatPath(parentOf(file.path))}

@@ -7,7 +7,7 @@ export interface NamedDay {
   /** Where the date ends in the name. */
   end: number;
   startsAt: number;
-  /** Hours count from noon, which a change to summer time never moves. Null for an exact time. */
+  /** Null where `startsAt` is the exact time. */
   noon: number | null;
   /** A bare date could be anybody's note, so it counts only with a time after it. */
   needsTime: boolean;
@@ -15,6 +15,7 @@ export interface NamedDay {
 
 const DATED_NAME =
   /^(?:\.trashed-\d+-)?(?:\d{5}[a-z]+_\d{5}_)?(\D{0,24})(?:(1\d{12})(?!\d)|((?:199|20\d)\d)([-_.]?)(\d\d)\4(\d\d))/i;
+const HALVES_OF_A_DAY = ['AM', 'PM'];
 const DAY_MS = 86_400_000;
 /** Of the characters that may stand before and between the digits of a time, as in " at 10.15.00". */
 const IS_FILLER = new Uint8Array(128);
@@ -59,7 +60,8 @@ export function namedDayOf(name: string): NamedDay | null {
 export function timeAfter(day: NamedDay, text: string, start: number): number {
   if (day.noon === null) return day.startsAt;
   let digits = 0;
-  for (let at = start + day.end, count = 0; count < 6; at++) {
+  let at = start + day.end;
+  for (let count = 0; count < 6; at++) {
     const code = text.charCodeAt(at);
     const digit = code - 48;
     if (digit >= 0 && digit <= 9) {
@@ -69,8 +71,13 @@ export function timeAfter(day: NamedDay, text: string, start: number): number {
   }
   const second = digits % 100;
   const minute = ((digits - second) / 100) % 100;
-  const hour = (digits / 10_000) | 0;
+  let hour = (digits / 10_000) | 0;
+  const half =
+    text[at] === ' ' ? HALVES_OF_A_DAY.indexOf(text.slice(at + 1, at + 3).toUpperCase()) : -1;
+  if (half >= 0) hour = (hour % 12) + 12 * half;
   if (hour > 23 || minute > 59 || second > 59) return NaN;
-  const time = day.noon + ((hour - 12) * 3600 + minute * 60 + second) * 1000;
-  return time < day.startsAt ? day.startsAt : time;
+  const isClockChanged = day.noon - day.startsAt !== DAY_MS / 2;
+  return isClockChanged
+    ? new Date(day.noon).setHours(hour, minute, second)
+    : day.startsAt + (hour * 3600 + minute * 60 + second) * 1000;
 }
