@@ -26,8 +26,9 @@ export function useReel<File extends FileEntry>(reel: Reel<File>, first: FileEnt
   }
   const position = positionOf(spot.path);
 
-  function goTo(wanted: number): string {
-    const near = Math.max(0, Math.min(wanted, files.length - 1));
+  /** Past the end it stays at `last`. */
+  function goTo(wanted: number, last = files.length - 1): string {
+    const near = wanted < files.length ? Math.max(0, wanted) : last;
     setSpot({ path: files[near].path, near, isAtEnd: wanted >= files.length });
     return files[near].path;
   }
@@ -35,10 +36,13 @@ export function useReel<File extends FileEntry>(reel: Reel<File>, first: FileEnt
   return {
     position,
     isAtEnd: spot.isAtEnd,
-    goTo,
+    goTo(wanted) {
+      steps.current = [];
+      goTo(wanted);
+    },
     decideAt(at, decision) {
       const { next, undo } = decide(reel, at, decision);
-      steps.current.push({ from: files[at].path, to: goTo(next), undo });
+      steps.current.push({ from: files[at].path, to: goTo(next, at), undo });
     },
     stepBack() {
       const step = steps.current.at(-1)?.to === spot.path ? steps.current.pop() : undefined;

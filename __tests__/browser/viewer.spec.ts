@@ -246,8 +246,8 @@ test('the viewer over duplicates cannot mark the last copy', async ({ app, folde
     .control(/^View /)
     .first()
     .click();
-  await app.tap('Mark');
   await expect(viewerOf(app)).toContainText(/one copy/i);
-  await app.tap('Mark');
-  await app.sees(/^1 marked/);
+  await expect(app.control('Mark')).toBeDisabled();
+  await app.tap('Keep');
+  await app.sees('Marked', /^1 marked/);
 });

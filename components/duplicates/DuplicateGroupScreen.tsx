@@ -12,6 +12,7 @@ import { useDuplicateReview, useDuplicates } from '@/hooks/useDuplicates';
 import { useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
 import { formatBytes, formatCount } from '@/locales/format';
+import { reasonAlone } from '@/locales/phrases';
 import { isKept, reclaimableBytesOf } from '@/services/tools/duplicates/groups';
 import type { FileEntry } from '@/types/storage';
 
@@ -79,7 +80,11 @@ export function DuplicateGroupScreen({ groupId }: { groupId: string }): ReactEle
             fileCount: isReadOnly ? 0 : group.fates[keepRule].spare.length,
             bytes: reclaimableBytesOf(group, keepRule),
           }}
-          refusal={refusal?.message}
+          refusalFor={copy =>
+            isKept(copy, keepRule) &&
+            group.fates[keepRule].spare.length === group.copies.length - 1 &&
+            reasonAlone('LAST_COPY')
+          }
           onReview={review}
           onClose={() => setViewed(null)}
         />

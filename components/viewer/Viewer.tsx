@@ -26,8 +26,8 @@ interface Props<File extends FileEntry> {
   /** Of all the files, where the reel has only the first of them so far. */
   count?: number;
   marked: Total;
-  /** Why the last mark was not made. */
-  refusal?: string;
+  /** Why a file cannot be marked, beyond its protection. */
+  refusalFor?(file: File): string | false;
   onArrive?(position: number): void;
   onReview?(): void;
   onClose(last: File): void;
@@ -47,6 +47,8 @@ export function Viewer<File extends FileEntry>({ reel, ...props }: Props<File>):
   const { files } = reel;
   const file = files[position];
   const barrier = useBarrierAt(file.path);
+  const refusal = props.refusalFor?.(file);
+  const canMark = !barrier && !refusal;
   const trashMark = trashMarkOf(file.path, useVolume().mounted);
   const [zoomedPath, setZoomedPath] = useState<string>();
   if (zoomedPath && zoomedPath !== file.path) setZoomedPath(undefined);
@@ -79,7 +81,7 @@ export function Viewer<File extends FileEntry>({ reel, ...props }: Props<File>):
             count={files.length}
             position={position}
             isLocked={zoomedPath === file.path}
-            canLift={!barrier}
+            canLift={canMark}
             keyOf={page => files[page].path}
             renderPage={(page, size) => (
               <ViewedFile
@@ -97,7 +99,7 @@ export function Viewer<File extends FileEntry>({ reel, ...props }: Props<File>):
             {reel.isMarked(file) && <Badge tone="red" title={t('viewer.isMarked')} />}
             {barrier && <Badge tone="teal" title={t(`viewer.barriers.${barrier}`)} />}
             {trashMark && <Badge tone="grey" title={trashMark} />}
-            {props.refusal && <Badge tone="amber" title={props.refusal} />}
+            {refusal && <Badge tone="amber" title={refusal} />}
             {way.isAtEnd && <Badge tone="green" title={t('viewer.atEnd')} />}
           </View>
         </View>
@@ -110,7 +112,7 @@ export function Viewer<File extends FileEntry>({ reel, ...props }: Props<File>):
             {...way}
             count={props.count ?? files.length}
             burst={burstAt(reel, position)}
-            canMark={!barrier}
+            canMark={canMark}
             marked={props.marked}
             onReview={() => {
               close();

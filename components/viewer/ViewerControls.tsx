@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, ButtonRow, IconButton } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useHasSettled } from '@/hooks/useHasSettled';
 import type { ReelControls } from '@/hooks/useReel';
 import { useTextRoom } from '@/hooks/useTextRoom';
 import { useWords } from '@/hooks/useWords';
@@ -23,6 +24,7 @@ export function ViewerControls(props: Props): ReactElement {
   const t = useWords();
   const { isCramped } = useTextRoom();
   const { position, count, burst, canMark, marked, decideAt } = props;
+  const hasSeenBurst = useHasSettled(`${burst?.start}`);
   return (
     <View style={styles.controls}>
       <View style={styles.total}>
@@ -53,7 +55,7 @@ export function ViewerControls(props: Props): ReactElement {
         <Button
           title={t('viewer.keepOnly')}
           label={t('viewer.keepOnlyLabel')}
-          disabled={!canMark}
+          disabled={!canMark || !hasSeenBurst}
           onPress={() => decideAt(position, 'keepOnly')}
         />
       )}

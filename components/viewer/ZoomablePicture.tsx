@@ -34,6 +34,8 @@ export function ZoomablePicture({
       ref={zoom}
       maxScale={MOST_ZOOM}
       panEnabled={isZoomed}
+      onPinchStart={() => onZoom(true)}
+      onDoubleTapStart={() => onZoom(true)}
       onGestureEnd={() => onZoom((zoom.current?.getState().scale ?? 1) > 1.05)}
     >
       <Image
