@@ -53,11 +53,12 @@ export function createServices(device: Device): Services {
     if (!tools) {
       const shown = new ShownScan(shared, volume);
       const scanner = new Scanner(shared, shown, index => shared.guard.tidyUp(index));
+      const lists = new OpenLists(shared, shown);
       tools = {
         shown,
         scanner,
-        lists: new OpenLists(shared, shown),
-        duplicates: new DuplicateFinder(shared, scanner),
+        lists,
+        duplicates: new DuplicateFinder(shared, scanner, copy => lists.spare([copy])),
         emptyFolders: new EmptyFolderFinder(shared, scanner),
         cache: new CacheFinder(shared, volume),
       };

@@ -1,7 +1,8 @@
 import { decide } from '@/services/operations/selection/decisions';
 import { folderScopeOf, lookOf } from '@/services/operations/selection/listChoices';
+import { monthOf } from '@/services/storage/query/age';
 
-import { DAY, LONG_AGO, manyFiles, scanned, travelTo } from '../support/phone';
+import { DAY, dieAt, LONG_AGO, manyFiles, scanned, travelTo } from '../support/phone';
 import { noteOf, openSheet, rowsOf, tap, tickedIn } from '../support/selection';
 
 const MEDIA = { filter: { category: 'media' } };
@@ -91,6 +92,50 @@ test('a file that is spared anywhere loses its mark in a list that has stayed cl
   phone.add('c.jpg', 2);
   await phone.scan();
   expect(await tickedIn(phone, await visit(await phone.launch(), MEDIA))).toEqual(['d.mp4']);
+});
+
+test('unticking a folder or a month, or keeping a duplicate, spares those files in other lists too', async () => {
+  const phone = await scanned({
+    'Trip/a.jpg': 1,
+    'b.jpg': { sizeBytes: 2, modifiedAt: Date.now() },
+    'c.jpg': 'same',
+    'd.jpg': 'same',
+  });
+  const media = await visit(phone, MEDIA, list => list.set(rowsOf(list), true));
+  await visit(phone, folderScopeOf(phone.root), async list => {
+    const seen = list.state.getState().ticked.list;
+    list.dispatch({ type: 'all', seen });
+    await list.settled();
+    expect(phone.tools.lists.tickedAbove(phone.at('Trip'))).toBe(list);
+    tap(list, 'Trip');
+    list.dispatch({ type: 'period', seen, period: monthOf(Date.now()), isTicked: false });
+  });
+  const { groups } = await phone.tools.duplicates.find();
+  await phone.tools.duplicates.setMark(groups[0].id, phone.at('c.jpg'), true);
+  expect(await tickedIn(phone, media)).toEqual(['d.jpg']);
+});
+
+test('marks wait for a scan when the app died in the middle of a removal', async () => {
+  const phone = await scanned({ ...FILES, 'x.pdf': 1 });
+  await visit(phone, MEDIA, list => tap(list, 'a.jpg'));
+  await dieAt(phone, 'unlinkFiles', () => phone.remove('x.pdf'));
+  await phone.launch();
+  expect((await phone.launch()).index).toBeNull();
+  await phone.scan();
+  expect(await tickedIn(phone, await visit(phone, MEDIA))).toEqual(['a.jpg']);
+});
+
+test('a filter that comes while more rows are being listed can be undone, also after leaving', async () => {
+  const phone = await scanned(manyFiles(150, i => `${i}.jpg`));
+  await visit(phone, MEDIA, async list => {
+    tap(list, '149.jpg');
+    await list.settled();
+    list.showMore();
+    list.choose({ search: '7' });
+  });
+  expect(await tickedIn(phone, await visit(phone, MEDIA, list => list.undoFilter()))).toEqual([
+    '149.jpg',
+  ]);
 });
 
 test('Undo brings back the ticks that filters cleared, with the filters of that time', async () => {

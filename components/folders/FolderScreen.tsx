@@ -10,13 +10,15 @@ import { volumeNameOf } from '@/locales/phrases';
 import { nameOf } from '@/services/platform/device/paths';
 
 import { Breadcrumb } from './Breadcrumb';
+import { TickedAboveNote } from './TickedAboveNote';
 
 /** Without a path, the volume's root. */
 export function FolderScreen({ path }: { path: string | null }): ReactElement {
   const t = useWords();
-  const { volume } = useVolume();
+  const { volume, lists } = useVolume();
   const trail = useFolderTrail(path ?? volume.root);
   const folder = useFolderNode(trail.path);
+  const above = lists.tickedAbove(trail.path);
   const whyEmpty = folder ? (folder.unread ?? 'empty') : 'missing';
   return (
     <FileListScreen
@@ -26,7 +28,12 @@ export function FolderScreen({ path }: { path: string | null }): ReactElement {
       action={folder ? <ProtectButton path={trail.path} /> : false}
       whenEmpty={{ title: t('files.emptyFolderTitle'), body: t(`files.emptyFolder.${whyEmpty}`) }}
       pinned={<Breadcrumb trail={trail} />}
-      renderIntro={() => <ProtectionNote path={trail.path} />}
+      renderIntro={() => (
+        <>
+          <ProtectionNote path={trail.path} />
+          {above && <TickedAboveNote path={trail.path} above={above} />}
+        </>
+      )}
     />
   );
 }

@@ -20,6 +20,8 @@ export const files = {
   dateUnknown: 'Date unknown',
   moreFolders_one: '{{count, number}} smaller folder matches too. Type more to find it.',
   moreFolders_other: '{{count, number}} smaller folders match too. Type more to find them.',
+  tickedAbove: 'Files in here are ticked in the list of {{name}}.',
+  untick: 'Untick',
   goTo: 'Go to {{name}}',
   showAsList: 'Show as a list',
   showAsGrid: 'Show as a grid',

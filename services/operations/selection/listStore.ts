@@ -10,7 +10,7 @@ import { fileListOf } from '@/services/storage/query/fileList';
 import { FIRST_ROW_COUNT } from '@/services/storage/query/firstRows';
 import type { Matches } from '@/services/storage/query/matches';
 import { holdsId } from '@/services/storage/query/matchSets';
-import { NO_NARROWING } from '@/services/storage/query/narrowing';
+import { isSameNarrowing, NO_NARROWING } from '@/services/storage/query/narrowing';
 import type { ShownScan } from '@/services/storage/scan/shownScan';
 import type { FileEntry } from '@/types/storage';
 
@@ -20,11 +20,12 @@ import {
   hasTicks,
   nothingTickedIn,
   reduceTicks,
+  sparedBy,
   tickOf,
   type TickAction,
   type TickedList,
 } from './listTicks';
-import { isFile, type Item, type Selection, type Tick } from './selection';
+import type { Item, Selection, Tick } from './selection';
 
 export interface ListState {
   choices: ListChoices;
@@ -61,6 +62,9 @@ export class ListStore implements Selection {
   private readonly queue = new SerialQueue();
   /** What the rows were made from. */
   private listedInputs: unknown[] = [];
+  private listedChoices: ListChoices = {};
+  /** From before a restart, until there is an index to find them in. */
+  private waitingMarks: FileEntry[] | null = null;
   private watcherCount = 0;
 
   constructor(
@@ -78,13 +82,23 @@ export class ListStore implements Selection {
       isBehind: false,
       error: null,
     }));
-    if (sitting) this.enqueue(async () => this.resume(await sitting));
+    if (!sitting) return;
+    this.enqueue(async () => {
+      const { marks, place } = await sitting;
+      this.waitingMarks = marks;
+      if (!this.place) this.state.setState({ revealed: (this.place = place) });
+      return this.advance();
+    });
   }
 
-  /** Whether it is on a screen or holds ticks. */
+  /** Whether it is on a screen, or has ticks to lose. */
   get isInUse(): boolean {
     const { ticked } = this.state.getState();
-    return this.watcherCount > 0 || (ticked !== null && hasTicks(ticked));
+    return (
+      this.watcherCount > 0 ||
+      this.waitingMarks !== null ||
+      (ticked !== null && (hasTicks(ticked) || ticked.cleared !== undefined))
+    );
   }
 
   /** Keeps the rows up to date, until the returned function is called. */
@@ -189,11 +203,6 @@ export class ListStore implements Selection {
       .catch((error: unknown) => this.state.setState({ error, ticked: null }));
   }
 
-  private *resume({ marks, place }: Sitting): Steps {
-    if (!this.place) this.state.setState({ revealed: (this.place = place) });
-    yield* this.advance({ type: 'resumed', files: marks });
-  }
-
   private *dropRows(): Steps {
     this.listedInputs = [];
     this.state.setState({ ticked: null, error: null });
@@ -209,8 +218,9 @@ export class ListStore implements Selection {
       ...(isNewQuery && { rowCount: FIRST_ROW_COUNT, revealed: null, isBehind: true }),
     });
     // Nothing stays ticked out of sight.
-    const isNewFilter = JSON.stringify(before.filter) !== JSON.stringify(after.filter);
-    this.dispatch(isNewFilter ? { type: 'filtered', earlierChoices } : undefined);
+    this.dispatch(
+      !isSameNarrowing(earlierChoices, choices) ? { type: 'filtered', earlierChoices } : undefined
+    );
   }
 
   private inputs(): unknown[] {
@@ -228,19 +238,21 @@ export class ListStore implements Selection {
   }
 
   private *advance(action?: TickAction): Steps {
-    // It is about the ticks under the filter before.
+    // Before the rows change, or the ticks that the new filter leaves out could not be brought back.
     if (action?.type === 'filtered') yield* this.reduce(action);
     while (!shallow(this.listedInputs, this.inputs())) yield* this.listAgain();
     if (this.state.getState().isBehind) this.state.setState({ isBehind: false });
+    if (this.waitingMarks && this.state.getState().ticked) {
+      const files = this.waitingMarks;
+      this.waitingMarks = null;
+      yield* this.reduce({ type: 'resumed', files });
+    }
     if (!action || action.type === 'filtered') return;
-    const spared = this.itemsSparedBy(action).filter(isFile);
+    const before = this.state.getState().ticked;
     yield* this.reduce(action);
+    const after = this.state.getState().ticked;
+    const spared = before && after ? yield* sparedBy(action, before, after) : [];
     if (spared.length > 0) this.options.onSpared?.(spared);
-  }
-
-  private itemsSparedBy(action: TickAction): Item[] {
-    if (action.type === 'items' && !action.isTicked) return action.items;
-    return action.type === 'toggled' && this.tickOf(action.item) ? [action.item] : [];
   }
 
   private *reduce(action: TickAction): Steps {
@@ -266,6 +278,10 @@ export class ListStore implements Selection {
         shallow(inputs, this.inputs())
       ));
     if (list === undefined) return;
+    // A filter can change while earlier work is still in the queue.
+    if (!isSameNarrowing(this.listedChoices, choices))
+      yield* this.reduce({ type: 'filtered', earlierChoices: this.listedChoices });
+    this.listedChoices = choices;
     if (list && ticked) yield* this.reduce({ type: 'listed', list });
     else this.state.setState({ ticked: list && nothingTickedIn(list) });
     this.listedInputs = inputs;

@@ -3,7 +3,13 @@ import { findOne, isSameVersion } from '@/services/storage/fileIndex/findFiles';
 import { NONE } from '@/services/storage/fileIndex/folderTable';
 import type { Period } from '@/services/storage/query/age';
 import type { FileList } from '@/services/storage/query/fileList';
-import { datedWithin, matchesOf, narrow, type Matches } from '@/services/storage/query/matches';
+import {
+  allFiles,
+  datedWithin,
+  matchesOf,
+  narrow,
+  type Matches,
+} from '@/services/storage/query/matches';
 import {
   holdsId,
   together,
@@ -95,6 +101,8 @@ function* withTicks(
 /** Ticks hold for the files that the new list has too, unchanged. */
 function* carriedTo(list: FileList, state: TickedList): Steps<TickedList> {
   const empty = nothingTickedIn(list);
+  // An Undo does not outlive its scan, whose index it would keep in memory.
+  if (state.cleared && state.cleared.ticks.files.index !== list.matches.index) return empty;
   if (!hasTicks(state)) return { ...empty, note: state.note, cleared: state.cleared };
   const [earlier, later] = [state.files.index.folders, list.matches.index.folders];
   const findEarlier = earlier.finder();
@@ -187,4 +195,15 @@ export function* reduceTicks(state: TickedList, action: TickAction): Steps<Ticke
     case 'noteDismissed':
       return { ...state, note: null, cleared: undefined };
   }
+}
+
+/** The files that the user chose to keep by this action. Clearing the whole selection is no such choice. */
+export function* sparedBy(
+  action: TickAction,
+  before: TickedList,
+  after: TickedList
+): Steps<FileEntry[]> {
+  if (action.type !== 'items' && action.type !== 'toggled' && action.type !== 'period') return [];
+  const named = action.type === 'items' && !action.isTicked ? action.items.filter(isFile) : [];
+  return (yield* allFiles(yield* without(before.files, after.files))).concat(named);
 }

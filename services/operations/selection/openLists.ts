@@ -1,4 +1,5 @@
 import type { OperationServices } from '@/services/operations/operations';
+import { relativeTo } from '@/services/platform/device/paths';
 import { SerialQueue } from '@/services/platform/steps/serialQueue';
 import { runToEnd } from '@/services/platform/steps/steps';
 import { isAlbum } from '@/services/storage/fileIndex/isAlbum';
@@ -27,9 +28,10 @@ export class OpenLists {
     // At once, so that marks follow their files while their list is still closed.
     for (const record of sittings.on(shown.volume.id)) {
       const sitting = shown.settled().then(() => sittings.read(record));
-      this.saveSoon(this.create(record.scope, record.choices, sitting));
+      this.create(record.scope, record.choices, sitting);
     }
-    shown.state.subscribe(() => this.stores.forEach(store => store.rest()));
+    for (const source of [shown.state, services.protectedFolders.state])
+      source.subscribe(() => this.stores.forEach(store => store.rest()));
   }
 
   open(scope: ListScope): ListStore {
@@ -48,8 +50,15 @@ export class OpenLists {
     await this.saves.drained();
   }
 
+  /** The list of a folder above this one in which some of its files are ticked. */
+  tickedAbove(path: string): ListStore | undefined {
+    return [...this.stores.values()].find(
+      store => store.scope.folder && relativeTo(store.scope.folder, path) && store.tickOf({ path })
+    );
+  }
+
   /** Who keeps a file in one place must not lose it through a mark in another. */
-  private spare(files: FileEntry[], sparedIn: ListStore): void {
+  spare(files: FileEntry[], sparedIn?: ListStore): void {
     for (const store of this.stores.values()) if (store !== sparedIn) store.spare(files);
   }
 
@@ -61,7 +70,7 @@ export class OpenLists {
     });
     this.stores.set(keyOf(scope), store);
     store.state.subscribe(({ ticked }, { ticked: earlier }) => {
-      const holdsFiles = ticked?.files.fileCount || earlier?.files.fileCount;
+      const holdsFiles = ticked?.files.fileCount || (earlier ? earlier.files.fileCount : sitting);
       if (holdsFiles && ticked?.files !== earlier?.files) this.saveSoon(store);
     });
     return store;

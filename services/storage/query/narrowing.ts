@@ -46,3 +46,7 @@ export function narrowingOf(choices: Narrowing): Narrowing {
   const keys = NARROWINGS.filter(key => given[key] !== undefined);
   return Object.fromEntries(keys.map(key => [key, given[key]]));
 }
+
+export function isSameNarrowing(a: Narrowing, b: Narrowing): boolean {
+  return JSON.stringify(narrowingOf(a)) === JSON.stringify(narrowingOf(b));
+}

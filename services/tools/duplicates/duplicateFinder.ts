@@ -6,6 +6,7 @@ import type { TaskContext } from '@/services/platform/task';
 import type { StorageChanges } from '@/services/storage/changes/changeFeed';
 import type { Scanner } from '@/services/storage/scan/scanner';
 import { Finder } from '@/services/tools/finder';
+import type { FileEntry } from '@/types/storage';
 
 import { describeCopies } from './describeCopies';
 import { DuplicateSearch, type DuplicateProgress } from './duplicateSearch';
@@ -38,7 +39,8 @@ export class DuplicateFinder extends Finder<
 
   constructor(
     protected override readonly services: OperationServices,
-    private readonly scanner: Scanner
+    private readonly scanner: Scanner,
+    private readonly onKept: (copy: FileEntry) => void
   ) {
     super(
       services,
@@ -62,12 +64,14 @@ export class DuplicateFinder extends Finder<
       if (keeps) this.keepAfterCleanup(groupId, path);
       return 'BUSY';
     }
-    const { marker } = this;
+    const { marker, onKept } = this;
     const { keepRule } = this.state.getState();
     let refusal: ReasonCode | null = 'LAST_COPY';
     await this.changeGroups(function* (groups) {
       const group = groups.find(({ id }) => id === groupId);
-      if (group?.copies.some(copy => copy.path === path && isProtected(copy))) {
+      const copy = group?.copies.find(other => other.path === path);
+      if (copy && keeps) onKept(copy);
+      if (copy && isProtected(copy)) {
         refusal = 'PROTECTED_COPY';
         return groups;
       }
