@@ -96,6 +96,7 @@ export function createServices(device: Device): Services {
         shared.errorLog.entries,
         shared.history,
         shared.sittings,
+        shared.savedLists.all,
         shredHistory,
       ];
       await Promise.all([...stored.map(service => service.load()), openSavedScans(shared)]);

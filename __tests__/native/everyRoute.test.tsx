@@ -31,12 +31,16 @@ const ROUTES = {
   folder: ['/folder', 'Big'],
   heatmap: ['/heatmap', /^Tap a folder/],
   new: ['/new', 'Nothing new to list'],
+  'saved/[id]': [() => `/saved/${services.savedLists.all.items[0].id}`, 'b.pdf'],
   shredder: ['/shredder', 'Destroy a file'],
   'suggestion/index': ['/suggestion', 'Installers'],
   'suggestion/[id]': ['/suggestion/installers', 'game.apk'],
 };
 
-beforeAll(() => services.launch());
+beforeAll(async () => {
+  await services.launch();
+  await services.savedLists.add('primary', 'Papers', { type: 'pdf' });
+});
 
 // The services outlive each case, so each starts from a new scan of the same files.
 beforeEach(async () => {

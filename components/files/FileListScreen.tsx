@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { ALL_CLEAR_ICON } from '@/components/icons';
 import { ReadOnlyNote } from '@/components/protection/ReadOnlyNote';
+import { SaveListForm } from '@/components/savedLists/SaveListForm';
 import { RescanButton, ScanStatus } from '@/components/scan/ScanStatus';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Card';
@@ -63,6 +64,10 @@ export function FileListScreen(props: Props): ReactElement {
   const parts = useParts(list);
   const [showsBreakdown, setShowsBreakdown] = useState(false);
   const [viewed, setViewed] = useState<FileEntry | null>(null);
+  const filterKey = JSON.stringify(filter);
+  // Another filter is another list, and closes the form.
+  const [saving, setSaving] = useState<string>();
+  const isSaving = saving === filterKey;
   const tiles = useTileLayout();
   const columns = isGrid ? tiles.columns : 1;
   const items = useMemo(() => (list ? listItemsOf(list, columns) : []), [list, columns]);
@@ -81,6 +86,13 @@ export function FileListScreen(props: Props): ReactElement {
         onBack={trail?.back}
         action={
           <>
+            {isNarrowed && (
+              <IconButton
+                icon="bookmark-outline"
+                label={t('savedLists.save')}
+                onPress={() => setSaving(filterKey)}
+              />
+            )}
             {props.action ?? (
               <IconButton
                 icon={showsBreakdown ? 'pie-chart' : 'pie-chart-outline'}
@@ -103,7 +115,7 @@ export function FileListScreen(props: Props): ReactElement {
             <SelectionFooter selection={selection} ticked={ticked} />
           )
         }
-        listKey={JSON.stringify([filter, sort, showsBreakdown, Boolean(list?.browsed)])}
+        listKey={JSON.stringify([filter, sort, showsBreakdown, isSaving, Boolean(list?.browsed)])}
         isBare={isGrid}
         items={items}
         keyOf={item => item.key}
@@ -122,6 +134,7 @@ export function FileListScreen(props: Props): ReactElement {
           )
         }
       >
+        {isSaving && <SaveListForm filter={filter} onClose={() => setSaving(undefined)} />}
         <ScanStatus />
         <ReadOnlyNote />
         {showsBreakdown && props.details}
@@ -143,7 +156,9 @@ export function FileListScreen(props: Props): ReactElement {
             list={list}
             parts={parts}
             isSearching={props.isSearching && !isNarrowed && !ticked?.files.fileCount}
-            isCompact={Boolean(props.renderIntro) || narrowingLabelsOf(view).length > 0}
+            isCompact={
+              Boolean(props.renderIntro) || rules.length + narrowingLabelsOf(filter).length > 0
+            }
             onSelectAll={selection.selectAll}
           />
         )}

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
 
 import { Thumbnail } from '@/components/files/Thumbnail';
 import { Banner } from '@/components/ui/Banner';
@@ -7,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { Card, RowGroup, Section } from '@/components/ui/Card';
 import { Choice } from '@/components/ui/Choice';
 import { Row } from '@/components/ui/Row';
-import { Text, textStyleOf } from '@/components/ui/Text';
-import { usePalette } from '@/hooks/usePalette';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
 import { useIsLockHeld } from '@/hooks/useReview';
 import { useSettings } from '@/hooks/useSettings';
 import { usePathFormat } from '@/hooks/useVolume';
@@ -19,7 +18,6 @@ import type { ShredTarget } from '@/services/operations/guard/shreddedFile';
 import { nameOf, parentOf } from '@/services/platform/device/paths';
 import { CONFIRMATION_WORD, isConfirmation } from '@/services/tools/shred/passPlan';
 import type { ShredOrder } from '@/services/tools/shred/shredder';
-import { corners, space, TOUCH_TARGET } from '@/theme/layout';
 
 import { passOptions } from './passOptions';
 
@@ -31,7 +29,6 @@ export function ShredForm({
   onStart(order: ShredOrder): void;
 }): ReactElement {
   const t = useWords();
-  const palette = usePalette();
   const formatPath = usePathFormat();
   const isLockHeld = useIsLockHeld();
   const [passes, setPasses] = useState(useSettings().defaultPasses);
@@ -61,17 +58,12 @@ export function ShredForm({
       <Card>
         <Text variant="strong">{prompt}</Text>
         <Text variant="caption">{t('shred.warning')}</Text>
-        <TextInput
+        <TextField
           aria-label={prompt}
           value={typed}
           onChangeText={setTyped}
           autoCapitalize="characters"
           autoCorrect={false}
-          style={[
-            textStyleOf('strong'),
-            styles.input,
-            { color: palette.text, borderColor: palette.muted },
-          ]}
         />
         <Banner kind="error" message={isLockHeld && reasonAlone('BUSY')} />
         <Button
@@ -84,12 +76,3 @@ export function ShredForm({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  input: {
-    minHeight: TOUCH_TARGET,
-    borderWidth: 1,
-    borderRadius: corners.icon,
-    paddingHorizontal: space.medium,
-  },
-});

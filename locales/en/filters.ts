@@ -2,6 +2,7 @@
 export const filters = {
   search: 'Search by name',
   searchHint: 'Search',
+  named: 'Name has {{words}}',
   clearSearch: 'Clear search',
   remove: 'Remove the filter {{filter}}',
   clear: 'Clear filters',

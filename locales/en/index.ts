@@ -15,6 +15,7 @@ import { notices } from './notices';
 import { protection } from './protection';
 import { reasons } from './reasons';
 import { review } from './review';
+import { savedLists } from './savedLists';
 import { scan } from './scan';
 import { settings } from './settings';
 import { shell } from './shell';
@@ -41,6 +42,7 @@ export const en = {
   protection,
   reasons,
   review,
+  savedLists,
   scan,
   settings,
   shell,

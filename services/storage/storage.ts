@@ -3,6 +3,7 @@ import type { PlatformServices } from '@/services/platform/platform';
 import { ChangeFeed } from './changes/changeFeed';
 import { ProtectedFolders } from './protection/protectedFolders';
 import { IndexStore } from './savedIndex/indexStore';
+import { SavedLists } from './savedLists';
 import { ScanHistory } from './scan/scanHistory';
 
 /** What the app knows of the files. Nothing here changes one. */
@@ -11,6 +12,7 @@ export interface StorageServices extends PlatformServices {
   scans: ScanHistory;
   indexStore: IndexStore;
   changes: ChangeFeed;
+  savedLists: SavedLists;
 }
 
 export function createStorage(platform: PlatformServices): StorageServices {
@@ -25,5 +27,6 @@ export function createStorage(platform: PlatformServices): StorageServices {
     scans: new ScanHistory(records, notices),
     indexStore: new IndexStore(device, records),
     changes,
+    savedLists: new SavedLists(platform),
   };
 }

@@ -56,8 +56,10 @@ export function isNarrowed(choices: ListChoices): boolean {
 
 export function queryOf(scope: ListScope, choices: ListChoices): Omit<ListQuery, 'rowCount'> {
   const { sort, isGrid } = lookOf(scope, choices);
+  const chosen = narrowingOf(choices);
+  if (chosen.search && scope.filter.search) chosen.search += ` ${scope.filter.search}`;
   return {
-    filter: { ...scope.filter, ...narrowingOf(choices) },
+    filter: { ...scope.filter, ...chosen },
     sort,
     browsing: sort === 'largest' && !isGrid && !isNarrowed(choices) ? scope.folder : undefined,
   };

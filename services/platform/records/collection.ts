@@ -49,6 +49,11 @@ export class Collection<Item extends { id: string; order: number }> {
     return isStored;
   }
 
+  /** Takes back whatever could not be stored. */
+  revert(): void {
+    this.show(this.stored);
+  }
+
   /** Items stay in the list unless they have really left the store. */
   async remove(items: Item[]): Promise<boolean> {
     const ids = new Set(items.map(({ id }) => id));
