@@ -45,19 +45,10 @@ export function CategoryRows(): ReactElement {
     );
   }
   const changes = baseline && stored && changesBetween(baseline, stored);
-  const [latest] = history;
 
   return (
     <>
       <IncompleteScanNote />
-      <Banner
-        message={
-          latest?.status === 'cancelled' &&
-          stored &&
-          latest.order > stored.order &&
-          t('dashboard.cancelledScan')
-        }
-      />
       <Banner message={stored && !index && !isLoading && t('dashboard.figuresOnly')} />
       <RowGroup>
         {breakdown.rows.map(({ category, bytes, percent }) => (

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Footnote } from '@/components/ui/Card';
 import { useNow } from '@/hooks/useNow';
-import { useShownScan } from '@/hooks/useScan';
+import { useScanHistory, useShownScan } from '@/hooks/useScan';
 import { useWords } from '@/hooks/useWords';
-import { formatAge } from '@/locales/phrases';
+import { formatAge, joinSentences } from '@/locales/phrases';
 import type { ScanSnapshot } from '@/services/platform/records/schemas';
 
 const FRESH_MS = 3_600_000;
@@ -23,7 +23,15 @@ export function IncompleteScanNote({ scan }: { scan?: ScanSnapshot }): ReactElem
   const t = useWords();
   const shown = useShownScan().snapshot;
   const snapshot = scan ?? shown;
-  return <Banner message={snapshot && whyIncomplete(t, snapshot)} />;
+  const [latest] = useScanHistory();
+  const later = shown && latest?.order > shown.order && latest.status;
+  const message =
+    snapshot &&
+    joinSentences([
+      (later === 'cancelled' || later === 'failed') && t(`scan.laterOne.${later}`),
+      whyIncomplete(t, snapshot),
+    ]);
+  return <Banner message={message} />;
 }
 
 export function ScanAgeNote(): ReactElement | null {

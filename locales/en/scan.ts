@@ -18,6 +18,10 @@ export const scan = {
   reachedLimit:
     'The scan stopped at its limit of 2,000,000 files and folders, and kept what it had found.',
   cancelled: 'This scan was cancelled before it ended, so files are missing here.',
+  laterOne: {
+    cancelled: 'The last scan was cancelled, so these figures are from an earlier one.',
+    failed: 'The last scan failed, so these figures are from an earlier one.',
+  },
   tooDeep: 'This scan stopped at depth {{depth, number}}, so all that lies deeper is missing here.',
   scanned: 'Scanned {{age}}.',
   // Each fills the `age` of a sentence about a scan.
