@@ -60,14 +60,22 @@ export function CapacityCard(): ReactElement {
   const parts = usedPartsOf(t, breakdown, usedBytes, palette);
   // The parts always fill the used share, even when a scan found more than is used.
   const sharePerByte = usedBytes / totalBytes / sumOf(parts, part => part.bytes);
-  const legend = [...parts, { label: t('dashboard.free'), bytes: freeBytes, color: palette.track }];
+  const isLow = isLowOnSpace(capacity);
+  const legend = [
+    ...parts,
+    {
+      label: isLow ? t('dashboard.freeLow') : t('dashboard.free'),
+      bytes: freeBytes,
+      color: palette.track,
+    },
+  ];
 
   return (
     <Card style={styles.card}>
       <Figures
         figures={[
           [t('dashboard.used'), formatBytes(usedBytes)],
-          isLowOnSpace(capacity)
+          isLow
             ? [t('dashboard.freeLow'), formatBytes(freeBytes), 'amber']
             : [t('dashboard.free'), formatBytes(freeBytes)],
           [t('dashboard.total'), formatBytes(totalBytes)],
@@ -80,7 +88,8 @@ export function CapacityCard(): ReactElement {
         style={styles.bar}
       >
         <Bar
-          height={16}
+          height={isLow ? 22 : 16}
+          warning={isLow ? palette.tones.amber.ink : undefined}
           segments={parts.map(({ bytes, color }) => ({ share: bytes * sharePerByte, color }))}
         />
         <View style={styles.key}>

@@ -13,16 +13,23 @@ export interface Segment {
 export function Bar({
   segments,
   height = 6,
+  warning,
 }: {
   segments: Segment[];
   height?: number;
+  /** Rings the bar in this colour. */
+  warning?: string;
 }): ReactElement {
   const { track, card } = usePalette();
   const shown = segments.filter(({ share }) => share > 0);
   return (
     <View
       aria-hidden
-      style={[styles.track, { height, borderRadius: height / 2, backgroundColor: track }]}
+      style={[
+        styles.track,
+        { height, borderRadius: height / 2, backgroundColor: track },
+        warning !== undefined && { borderWidth: 3, borderColor: warning },
+      ]}
     >
       {shown.map(({ share, color }, position) => (
         <View
