@@ -41,11 +41,11 @@ export interface AppCacheDialog {
   refusal: ReasonCode | null;
 }
 
-export function useAppCacheDialog(onCleared: () => void): AppCacheDialog {
+export function useAppCacheDialog(onCleared?: () => void): AppCacheDialog {
   const { mutate, isPending, data, error } = useMutation({
     mutationFn: () => services.clearAppCaches(),
     // This app's own external cache goes with the others.
-    onSuccess: ({ answer }) => answer === 'cleared' && onCleared(),
+    onSuccess: ({ answer }) => answer === 'cleared' && onCleared?.(),
   });
   return {
     open: () => mutate(),

@@ -4,6 +4,7 @@ import { services } from './appServices';
 
 const OPENERS = {
   access: () => services.access.openSettings(),
+  apps: () => services.device.openAppsBySize(),
   storage: () => services.device.openStorageSettings(),
 };
 

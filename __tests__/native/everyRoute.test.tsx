@@ -32,6 +32,7 @@ const ROUTES = {
   heatmap: ['/heatmap', /^Tap a folder/],
   new: ['/new', 'Nothing new to list'],
   'saved/[id]': [() => `/saved/${services.savedLists.all.items[0].id}`, 'b.pdf'],
+  'not-scanned': ['/not-scanned', 'Apps by size'],
   shredder: ['/shredder', 'Destroy a file'],
   'suggestion/index': ['/suggestion', 'Installers'],
   'suggestion/[id]': ['/suggestion/installers', 'game.apk'],

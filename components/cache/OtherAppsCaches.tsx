@@ -23,7 +23,7 @@ function wordsFor(t: TFunction, { answer, freeBytesChange }: AppCacheOutcome): s
 }
 
 /** For Android 11 and later, where these caches are closed to this app. */
-export function OtherAppsCaches({ onCleared }: { onCleared(): void }): ReactElement {
+export function OtherAppsCaches({ onCleared }: { onCleared?(): void }): ReactElement {
   const t = useWords();
   const { open, isOpen, outcome, refusal } = useAppCacheDialog(onCleared);
   return (

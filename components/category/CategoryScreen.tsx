@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { FileListScreen } from '@/components/files/FileListScreen';
 import { LIST_ICONS } from '@/components/icons';
+import { NotScannedRow } from '@/components/notScanned/NotScannedRow';
 import { Card, RowGroup } from '@/components/ui/Card';
 import { Figures } from '@/components/ui/Figures';
-import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useBaseline, useShownScan } from '@/hooks/useScan';
 import { useWords } from '@/hooks/useWords';
@@ -12,8 +12,6 @@ import { formatBytes, formatChange, formatCount } from '@/locales/format';
 import { breakdownOf } from '@/services/storage/categories/breakdown';
 import { changesBetween } from '@/services/storage/scan/snapshots';
 import type { Category } from '@/types/storage';
-
-import { NotScannedSection } from './NotScannedSection';
 
 function CategoryFigures({ category }: { category: Category }): ReactElement | null {
   const t = useWords();
@@ -48,10 +46,8 @@ function CategoryFigures({ category }: { category: Category }): ReactElement | n
 
 export function CategoryScreen({ category }: { category: Category }): ReactElement {
   const t = useWords();
-  const { snapshot, index } = useShownScan();
+  const { snapshot } = useShownScan();
   const { tone } = LIST_ICONS[category];
-  const ofOther = category === 'other' && snapshot;
-  const refusedFolders = index?.refusedFolders.map(id => index.folders.pathOf(id)) ?? [];
 
   return (
     <FileListScreen
@@ -62,25 +58,17 @@ export function CategoryScreen({ category }: { category: Category }): ReactEleme
         title: t('files.emptyTitle'),
         body: snapshot?.showHidden ? t('category.empty') : t('category.emptyUnlessHidden'),
       }}
-      renderIntro={
-        !ofOther
-          ? undefined
-          : showBreakdown => (
-              <RowGroup>
-                <Row
-                  title={t('category.notScanned')}
-                  value={formatBytes(breakdownOf(ofOther).unscannedBytes)}
-                  onPress={showBreakdown}
-                />
-              </RowGroup>
-            )
+      intro={
+        (category === 'other' || category === 'apps') && (
+          <RowGroup>
+            <NotScannedRow
+              icon={undefined}
+              {...(category === 'apps' && { title: t('category.installedApps'), value: undefined })}
+            />
+          </RowGroup>
+        )
       }
-      details={
-        <>
-          <CategoryFigures category={category} />
-          {ofOther && <NotScannedSection snapshot={ofOther} refusedFolders={refusedFolders} />}
-        </>
-      }
+      details={<CategoryFigures category={category} />}
     />
   );
 }

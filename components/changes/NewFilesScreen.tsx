@@ -29,7 +29,7 @@ function NewFileList({ path, grown }: { path: string | null; grown?: Growth }): 
       tone="amber"
       filter={{ isNew: true, ...(path && { beneath: [path], outside: opened?.outside }) }}
       rules={leftOut ? [leftOut] : []}
-      renderIntro={() => (
+      intro={
         <>
           {grown && grown.removedBytes >= NOTABLE_CHANGE_BYTES && (
             <Footnote>
@@ -42,7 +42,7 @@ function NewFileList({ path, grown }: { path: string | null; grown?: Growth }): 
           {hidden && <Footnote>{hidden}</Footnote>}
           {hidden && <WiderScanButton into="hidden" />}
         </>
-      )}
+      }
       whenEmpty={{ title: t('changes.emptyTitle'), body: t('changes.emptyBody') }}
     />
   );

@@ -47,7 +47,9 @@ interface Props {
   /** In the top bar, in place of the button for the breakdown. */
   action?: ReactNode;
   /** Over the search field. */
-  renderIntro?(showBreakdown: () => void): ReactNode;
+  intro?: ReactNode;
+  /** Under the rows. */
+  below?: ReactNode;
   /** Over the breakdown. */
   details?: ReactNode;
   whenEmpty: { title: string; body: string };
@@ -123,15 +125,17 @@ export function FileListScreen(props: Props): ReactElement {
         renderRow={item => <ListLine item={item} {...lineProps} />}
         onEndReached={showMore}
         below={
-          unnamed &&
-          unnamed.fileCount > 0 && (
-            <Footnote>
-              {t('files.alsoHidden', {
-                count: unnamed.fileCount,
-                size: formatBytes(unnamed.bytes),
-              })}
-            </Footnote>
-          )
+          <>
+            {unnamed && unnamed.fileCount > 0 && (
+              <Footnote>
+                {t('files.alsoHidden', {
+                  count: unnamed.fileCount,
+                  size: formatBytes(unnamed.bytes),
+                })}
+              </Footnote>
+            )}
+            {props.below}
+          </>
         }
       >
         {isSaving && <SaveListForm filter={filter} onClose={() => setSaving(undefined)} />}
@@ -149,16 +153,14 @@ export function FileListScreen(props: Props): ReactElement {
             }}
           />
         )}
-        {!showsBreakdown && props.renderIntro?.(() => setShowsBreakdown(true))}
+        {!showsBreakdown && props.intro}
         {list && (!isEmpty || isNarrowed || isBehind) && (
           <ListHeader
             view={view}
             list={list}
             parts={parts}
             isSearching={props.isSearching && !isNarrowed && !ticked?.files.fileCount}
-            isCompact={
-              Boolean(props.renderIntro) || rules.length + narrowingLabelsOf(filter).length > 0
-            }
+            isCompact={Boolean(props.intro) || rules.length + narrowingLabelsOf(filter).length > 0}
             onSelectAll={selection.selectAll}
           />
         )}

@@ -44,6 +44,8 @@ export function FolderRow({ folder, selection, onOpen, children }: Props): React
           unread
             ? t(`files.unread.${unread}`)
             : joinFacts([formatBytes(sizeBytes), t('common.items', { count: itemCount })], 'dot'),
+          folder.unmeasuredCount > 0 &&
+            t('notScanned.unmeasured', { count: folder.unmeasuredCount }),
         ]}
         control={{ accessibilityHint: isProtected ? t('common.protected') : undefined }}
         onPress={onOpen}

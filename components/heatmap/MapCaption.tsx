@@ -27,9 +27,14 @@ function detailsOf(
 ): [string, string] {
   const { child, sizeBytes, mergedCount } = tile;
   const itemCount = !child ? mergedCount : isFolder(child) ? child.itemCount : 1;
+  const unmeasured = child && isFolder(child) ? child.unmeasuredCount : 0;
   return [
     child ? formatPath(child.path) : titleOf(t, tile),
-    joinFacts([formatBytes(sizeBytes), t('common.items', { count: itemCount })]),
+    joinFacts([
+      formatBytes(sizeBytes),
+      t('common.items', { count: itemCount }),
+      unmeasured > 0 && t('notScanned.unmeasured', { count: unmeasured }),
+    ]),
   ];
 }
 

@@ -14,6 +14,7 @@ const ROUTES_PAST_THE_GATE = [
   'suggestion/[id]',
   'files',
   'new',
+  'not-scanned',
   'saved/[id]',
   'trash',
   'cleanup/[id]',

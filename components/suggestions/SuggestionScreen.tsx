@@ -32,7 +32,7 @@ export function SuggestionScreen({ suggestion, fromCamera }: Props): ReactElemen
       tone={tone}
       filter={{ suggestion, fromCamera }}
       rules={rules}
-      renderIntro={() => <Footnote>{advice}</Footnote>}
+      intro={<Footnote>{advice}</Footnote>}
       whenEmpty={{
         title: t('suggestions.emptyTitle'),
         body: t('suggestions.emptyListBody'),

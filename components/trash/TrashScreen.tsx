@@ -12,7 +12,7 @@ export function TrashScreen(): ReactElement {
     <FileListScreen
       title={t('trash.title')}
       filter={{ inTrash: true }}
-      renderIntro={() => fileCount > 0 && <Footnote>{t('trash.intro')}</Footnote>}
+      intro={fileCount > 0 && <Footnote>{t('trash.intro')}</Footnote>}
       whenEmpty={{ title: t('trash.emptyTitle'), body: t('trash.emptyBody') }}
     />
   );

@@ -9,6 +9,7 @@ export const files = {
     missing: 'This folder is not in the last scan. It may have been moved or removed.',
     refused: 'Closed by Android, so not scanned.',
     tooDeep: 'Past the scan depth.',
+    hidden: 'It may hold files in hidden folders, which the scan did not enter.',
     empty: 'There is nothing to list in this folder.',
   },
   unread: {

@@ -12,6 +12,7 @@ import { heatmap } from './heatmap';
 import { history } from './history';
 import { move } from './move';
 import { notices } from './notices';
+import { notScanned } from './notScanned';
 import { protection } from './protection';
 import { reasons } from './reasons';
 import { review } from './review';
@@ -39,6 +40,7 @@ export const en = {
   history,
   move,
   notices,
+  notScanned,
   protection,
   reasons,
   review,

@@ -30,6 +30,7 @@ export function createBrowserSystem(disk: Disk, clearCaches: () => void): System
         return inform(`A viewer opens ${nameOf(decodeURIComponent(params?.data ?? ''))}`);
       }
       if (action.endsWith('STORAGE_SETTINGS')) return inform("Android's storage settings open");
+      if (action.endsWith('PACKAGE_STORAGE')) return inform("Android's list of apps by size opens");
       if (action.endsWith('CLEAR_APP_CACHE')) {
         const resultCode = await askInDialog('Clear temporary app files?', [
           { label: 'Clear', value: ActivityResult.ok },

@@ -45,6 +45,7 @@ export function createDevice(natives: Natives): Device {
       usesAllFilesAccess ? settingsPages.openAllFilesSettings() : settingsPages.openAppSettings(),
 
     openStorageSettings: () => settingsPages.openStorageSettings(),
+    openAppsBySize: () => settingsPages.openAppsBySize(),
 
     async listVolumes() {
       return (await glue.listVolumes())

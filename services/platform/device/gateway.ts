@@ -63,6 +63,7 @@ export interface Device {
   /** The system page where access is given or taken away. False when none would open. */
   openAccessSettings(): Promise<boolean>;
   openStorageSettings: SettingsPages['openStorageSettings'];
+  openAppsBySize: SettingsPages['openAppsBySize'];
 
   /** The primary volume first. */
   listVolumes(): Promise<Volume[]>;

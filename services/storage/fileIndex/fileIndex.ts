@@ -11,7 +11,7 @@ import { FolderTable, NONE, REMOVED_MARK, ROOT } from './folderTable';
 
 /** A file's id is its page times this, plus its slot. No batch comes near this size. */
 const IDS_PER_PAGE = 65_536;
-const NAMED_REFUSALS = 20;
+const NAMED_FOLDERS = 20;
 
 /** All that one walk found. The dashboard and every tool read it. */
 export class FileIndex {
@@ -26,6 +26,10 @@ export class FileIndex {
   tooDeepCount = 0;
   /** The first few folders that refused a listing. */
   readonly refusedFolders: number[] = [];
+  /** The first few hidden folders that were left out. */
+  readonly hiddenFolders: number[] = [];
+  /** By folder, how many of all those lie beneath it. */
+  readonly hiddenCounts = new Map<number, number>();
   readonly removedFolders: number[] = [];
   /** The folder whose files came last. */
   latestFolder = ROOT;
@@ -74,12 +78,19 @@ export class FileIndex {
 
   private mark(folder: number, mark: number): void {
     this.folders.marks[folder] |= mark;
-    if (mark === FolderMark.hidden) this.hiddenFolderCount++;
+    if (mark === FolderMark.hidden) this.countHidden(folder);
     if (mark === FolderMark.tooDeep) this.tooDeepCount++;
     if (mark === FolderMark.refused || mark === FolderMark.entryRefused) this.skippedCount++;
-    if (mark === FolderMark.refused && this.refusedFolders.length < NAMED_REFUSALS) {
+    if (mark === FolderMark.refused && this.refusedFolders.length < NAMED_FOLDERS) {
       this.refusedFolders.push(folder);
     }
+  }
+
+  private countHidden(folder: number): void {
+    const { hiddenCounts, folders } = this;
+    if (this.hiddenFolderCount++ < NAMED_FOLDERS) this.hiddenFolders.push(folder);
+    for (let id = folders.parents[folder]; id !== NONE; id = folders.parents[id])
+      hiddenCounts.set(id, (hiddenCounts.get(id) ?? 0) + 1);
   }
 
   /** As `add`, after `rollUp`. */
