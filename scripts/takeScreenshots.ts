@@ -30,7 +30,7 @@ runCommand(async () => {
   await tap(/^Media,/);
   await shoot(page, 'category', 'dark');
   await tap('Back');
-  await tap('Look at the suggestions');
+  await tap('Free up space');
   await shoot(page, 'suggestions', 'light');
   await tap(/^Old chat media/);
   await tap(/^Select all/);

@@ -96,6 +96,7 @@ export function createServices(device: Device): Services {
         shared.errorLog.entries,
         shared.history,
         shared.sittings,
+        shared.lastClearOuts,
         shared.savedLists.all,
         shredHistory,
       ];

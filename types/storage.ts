@@ -1,15 +1,16 @@
 export const CATEGORIES = ['media', 'documents', 'downloads', 'apps', 'other'] as const;
 export type Category = (typeof CATEGORIES)[number];
 
+/** The safest first. */
 export const SUGGESTIONS = [
-  'installers',
-  'trash',
-  'oldDownloads',
-  'largeVideos',
-  'oldChatMedia',
-  'oldScreenshots',
-  'oldChatBackups',
   'unfinishedDownloads',
+  'installers',
+  'oldChatBackups',
+  'oldDownloads',
+  'oldScreenshots',
+  'oldChatMedia',
+  'trash',
+  'largeVideos',
   'bursts',
 ] as const;
 export type RemovalSuggestion = (typeof SUGGESTIONS)[number];

@@ -30,7 +30,7 @@ test('only what is cheap gets a thumbnail, and a grid of thousands holds few', a
 test('an installer has no Open', async ({ app }) => {
   await app.open();
   await app.scan();
-  await app.tap('Look at the suggestions');
+  await app.tap('Free up space');
   await app.tap(/^Installers/);
   await app.tap(/^racing-game/);
   await app.sees('Open folder');
@@ -82,7 +82,7 @@ test('on Android 10 a card says that it is read only, and nothing can be ticked'
   await app.scan();
   await offersNothing('Worth a look');
   await expect(app.text(/B worth a look$/)).toHaveCount(0);
-  await app.tap('Look at the suggestions');
+  await app.tap('Free up space');
   await offersNothing(/^Together/);
   await app.tap('Back');
   await app.tap(/^Media,/);

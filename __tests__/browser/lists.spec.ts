@@ -195,7 +195,7 @@ test('a suggestion opens with its filters showing and nothing ticked, and says w
   [1, 2].forEach(i => write(folder, `Pictures/Screenshots/${i}.png`, 1e6, Date.now() - 100 * DAY));
   await app.open({ folder });
   await app.scan();
-  await app.tap('Look at the suggestions');
+  await app.tap('Free up space');
   await app.tap(/^Old screenshots/);
   await app.sees('Screenshots', 'Older than 3 months', '2 files, 2 MB');
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);

@@ -92,13 +92,7 @@ test("Worth a look offers the camera's old videos, and FAT32 says why one stays"
     INTERNAL
   );
   await app.scan();
-  for (const name of [
-    'Look at the suggestions',
-    /^Old camera videos/,
-    /^Select all/,
-    'Move',
-    'Confirm',
-  ])
+  for (const name of ['Free up space', /^Old camera videos/, /^Select all/, 'Move', 'Confirm'])
     await app.tap(name);
   await expect(app.text('Some were not moved')).toBeVisible({ timeout: 120_000 });
   await app.sees('Long.mp4', /FAT32 stops at 4 GB$/);

@@ -40,6 +40,9 @@ export async function tour(app, query, look) {
   await app.tap('About these figures');
   await lookAt('dashboard-about', /^Scanned [\d,]+ files/);
   await lookAt('dashboard-changes', /scans of a volume are kept/);
+  await app.tap(/^Telegram, \+/);
+  await lookAt('new-files', /^New since/);
+  await app.tap('Back');
 
   await app.tap('Search all files');
   await app.control('Search by name', 'textbox').fill('resume');
@@ -52,7 +55,7 @@ export async function tour(app, query, look) {
   await app.tap('Clear search');
   await app.tap('Back');
 
-  await app.tap('Look at the suggestions');
+  await app.tap('Free up space');
   await app.tap(/^Shots taken together/);
   await lookAt('bursts', /^The pictures were not compared/);
   await tapFar(/^View IMG/);
@@ -71,6 +74,10 @@ export async function tour(app, query, look) {
   await app.tap('Age or date');
   await lookAt('category-ages', 'Before a date');
   await app.tap(/^Older than a year, /);
+  await app.tap('Save this list');
+  await lookAt('save-list', 'Name');
+  await app.tap('Save');
+  await app.tap('Dismiss');
   for (const name of ['Show as a grid', /^Sort/, 'Newest']) await app.tap(name);
   await tapFar(/^Select all of /, 'checkbox');
   await app.scrollTo(app.control(/^Select VID/, 'checkbox'));
@@ -136,10 +143,18 @@ export async function tour(app, query, look) {
 
   await app.tap(/^Other,/);
   await app.tap(/^Not scanned,/);
-  await lookAt('other', 'Left out of this scan');
+  await lookAt('not-scanned', /^Such space/);
+  await lookAt('not-scanned-apps', /^These are examples/);
   await app.tap('Back');
-  await app.tap('Look at the suggestions');
+  await app.tap('Back');
+  await app.tap('Free up space');
   await lookAt('suggestions', 'Old chat media');
+  for (const name of ['Installers', 'Old chat media']) await app.tap(`Select ${name}`, 'checkbox');
+  await app.tap('Delete selected');
+  await lookAtSheet('review-grouped', 'Confirm');
+  await app.tap('Cancel');
+  await lookAt('suggestions-ticked', 'Installers');
+  await app.tap('Clear selection');
   await app.tap(/^Old downloads/);
   await lookAt('suggestion', /^Select all/);
   await app.tap('Back');

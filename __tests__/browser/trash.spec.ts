@@ -151,7 +151,7 @@ test('a trashed file is marked in other lists, and left out of other suggestions
   await expect(app.control(/^old\.mp4/)).toContainText('In trash, 3 days left');
   await expect(app.control(/^new\.mp4/)).not.toContainText('In trash');
   await app.tap('Back');
-  await app.tap('Look at the suggestions');
+  await app.tap('Free up space');
   await expect(app.control('Videos over 500 MB, 600 MB, 1 file')).toBeVisible();
 });
 

@@ -11,8 +11,11 @@ test("the camera's videos stand apart, and the other rows agree with the total",
   await app.open({ folder });
   await app.scan();
   await app.sees('1.5 GB worth a look');
-  await app.tap('Look at the suggestions');
-  await app.sees(/^Together 1\.5 GB\. The rows add up to 600 MB more/, 'From your camera');
+  await app.tap('Free up space');
+  await app.sees(
+    /^These suggestions come to 1\.5 GB\. Their rows add up to 600 MB more/,
+    'From your camera'
+  );
 
   await app.tap('Videos over 500 MB, 1.5 GB, 2 files');
   await app.tap(/^Select all/);

@@ -50,8 +50,7 @@ export function DashboardHeader(): ReactElement {
                 />
               )}
               <Button
-                // Beside the trash's button, the icon would wrap the row on a small phone.
-                icon={hasTrash ? undefined : 'refresh'}
+                kind={snapshot ? 'soft' : 'primary'}
                 title={t('dashboard.scanNow')}
                 disabled={scan.isRunning}
                 onPress={scan.start}

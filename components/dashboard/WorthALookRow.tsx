@@ -6,40 +6,41 @@ import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { useSuggestionTotals } from '@/hooks/useFileList';
-import { useMoveSuggestions } from '@/hooks/useMove';
+import { useShownScan } from '@/hooks/useScan';
 import { useTextRoom } from '@/hooks/useTextRoom';
 import { useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
 import { formatBytes } from '@/locales/format';
 import { space } from '@/theme/layout';
 
+/** The dashboard's main action. It is there before its figure, so that the rows below stay still. */
 export function WorthALookRow(): ReactElement | null {
   const t = useWords();
+  const { index, isLoading } = useShownScan();
   const totals = useSuggestionTotals();
   const { isCramped } = useTextRoom();
   const { isReadOnly } = useVolume().volume;
-  const movable = useMoveSuggestions();
-  if (!totals || totals.lists.length + movable.length === 0) return null;
-  const { bytes, fileCount } = totals.overall;
+  if (!index && !isLoading) return null;
+  const { bytes = 0, fileCount = 0 } = totals?.overall ?? {};
   const pill = (
     <Button
-      kind="outlined"
-      title={t('dashboard.look')}
-      label={t('dashboard.lookLabel')}
+      kind={isReadOnly ? 'outlined' : 'primary'}
+      title={isReadOnly ? t('dashboard.look') : t('dashboard.freeUp')}
       onPress={() => router.push('/suggestion')}
     />
   );
   return (
     <RowGroup>
       <Row
-        icon={{ icon: 'bulb-outline', tone: 'amber' }}
         title={
           fileCount > 0 && !isReadOnly
             ? t('dashboard.worthALook', { size: formatBytes(bytes) })
             : t('suggestions.title')
         }
         lines={[
-          fileCount > 0 ? t('common.files', { count: fileCount }) : t('dashboard.onlyCamera'),
+          fileCount > 0
+            ? t('common.files', { count: fileCount })
+            : Boolean(totals?.lists.length) && t('dashboard.onlyCamera'),
         ]}
         trailing={!isCramped && pill}
         style={styles.row}
@@ -50,4 +51,6 @@ export function WorthALookRow(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: space.small } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.small, paddingRight: space.small },
+});

@@ -76,6 +76,7 @@ export function shredWordsOf(job: ShredJob, formatPath: PathFormat): EntryWords 
 export function cleanupTitleOf({ tool, subject }: CleanupJob): string {
   if (tool !== 'dashboard') return t(`shell.tools.${tool}`);
   if (subject === 'trash') return t('trash.title');
+  if (subject === 'worthALook') return t('suggestions.title');
   const category = CATEGORIES.find(known => known === subject);
   const suggestion = ALL_SUGGESTIONS.find(known => known === subject);
   if (category) return t(`category.names.${category}`);

@@ -15,9 +15,10 @@ import { formatBytes, formatCount } from '@/locales/format';
 import { reasonAlone } from '@/locales/phrases';
 import { itemCountOf } from '@/services/operations/plan/plan';
 import { chosenPlanOf, type Review } from '@/services/operations/selection/review';
-import type { Item } from '@/services/operations/selection/selection';
 import type { FileEntry } from '@/types/storage';
 
+import { GroupHeading, GroupTotals } from './GroupRows';
+import { reviewItemsOf } from './reviewItems';
 import { Pictures, Places } from './ReviewOverview';
 import { ReviewRow } from './ReviewRow';
 import { ReviewWays } from './ReviewWays';
@@ -43,15 +44,8 @@ export function ReviewPage({ review, error, onConfirm }: Props): ReactElement {
   const { offered } = review;
   const [shownCount, setShownCount] = useState(PATHS_AT_FIRST);
   const [viewed, setViewed] = useState<FileEntry | null>(null);
-  const items = useMemo(
-    (): Item[] => [
-      ...offered.files.slice(0, shownCount),
-      ...offered.folders
-        .slice(0, Math.max(0, shownCount - offered.files.length))
-        .map(path => ({ path })),
-    ],
-    [offered, shownCount]
-  );
+  const items = useMemo(() => reviewItemsOf(review, shownCount), [review, shownCount]);
+  const isGrouped = review.groupSizes.length > 0;
   const chosen = chosenPlanOf(state);
   const count = itemCountOf(chosen);
   const overview = action === 'delete' ? ways.overview : ways.untrashedOverview;
@@ -66,9 +60,15 @@ export function ReviewPage({ review, error, onConfirm }: Props): ReactElement {
         title={t('review.title')}
         isCovered={viewed !== null}
         items={items}
-        renderRow={item => <ReviewRow review={review} item={item} onView={setViewed} />}
+        renderRow={item =>
+          'heading' in item ? (
+            <GroupHeading group={item.heading} />
+          ) : (
+            <ReviewRow review={review} item={item} onView={setViewed} />
+          )
+        }
         below={
-          items.length < itemCountOf(offered) && (
+          shownCount < itemCountOf(offered) && (
             <Button
               kind="soft"
               title={t('common.showAll', { total: itemCountOf(offered) })}
@@ -100,7 +100,8 @@ export function ReviewPage({ review, error, onConfirm }: Props): ReactElement {
         <Banner kind="error" message={error ?? (isLockHeld && reasonAlone('BUSY'))} />
         <Banner kind="success" message={hasUnreadResult && t('review.resultWaits')} />
         {chosen.target && <MoveOutlook state={state} target={chosen.target} />}
-        {offered.files.length >= LEAST_FILES_SUMMED_UP && (
+        {isGrouped && <GroupTotals groups={overview.groups} />}
+        {!isGrouped && offered.files.length >= LEAST_FILES_SUMMED_UP && (
           <>
             <Pictures files={chosen.files} onView={setViewed} />
             {action !== 'move' && <Places label={t('review.from')} folders={overview.folders} />}

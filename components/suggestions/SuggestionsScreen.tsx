@@ -1,64 +1,96 @@
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 
 import { ALL_CLEAR_ICON } from '@/components/icons';
 import { ReadOnlyNote } from '@/components/protection/ReadOnlyNote';
 import { RescanButton, ScanStatus } from '@/components/scan/ScanStatus';
-import { Footnote, Section } from '@/components/ui/Card';
+import { Button } from '@/components/ui/Button';
+import { Footnote } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { SelectionBar } from '@/components/ui/SelectionBar';
+import { useClearOut } from '@/hooks/useClearOut';
 import { useSuggestionTotals } from '@/hooks/useFileList';
-import { useMoveSuggestions } from '@/hooks/useMove';
+import { openReview } from '@/hooks/useReview';
 import { useWords } from '@/hooks/useWords';
 import { formatBytes } from '@/locales/format';
-import { joinSentences } from '@/locales/phrases';
-import type { SuggestionTotals } from '@/services/storage/query/suggestionTotals';
+import { formatTotal, joinSentences } from '@/locales/phrases';
 
-import { SuggestionRows } from './SuggestionRows';
-
-function sumInWords(t: TFunction, { overall, repeatedBytes }: SuggestionTotals): string {
-  return joinSentences([
-    t('suggestions.together', { size: formatBytes(overall.bytes) }),
-    repeatedBytes > 0 && t('suggestions.overlap', { size: formatBytes(repeatedBytes) }),
-  ]);
-}
+import { OfferSection } from './OfferSection';
+import { OtherWays } from './OtherWays';
 
 export function SuggestionsScreen(): ReactElement {
   const t = useWords();
   const totals = useSuggestionTotals();
-  const movable = useMoveSuggestions();
-  const ordinary = totals?.lists.filter(({ fromCamera }) => !fromCamera) ?? [];
-  const cameras = totals?.lists.filter(({ fromCamera }) => fromCamera) ?? [];
+  const { clearOut, isReady, ticked } = useClearOut();
+  const { offers, lastTime } = clearOut;
+  const others = offers.filter(({ filter }) => !filter.fromCamera);
+  const replaceable = others.filter(({ holdsOwn }) => !holdsOwn);
   return (
-    <Screen title={t('suggestions.title')} action={<RescanButton />}>
+    <Screen
+      title={t('suggestions.title')}
+      action={<RescanButton />}
+      footer={
+        ticked && (
+          <SelectionBar
+            summary={formatTotal(ticked)}
+            actionTitle={t('files.deleteSelected')}
+            isEmpty={false}
+            onAction={() => openReview(clearOut)}
+            onClear={() => clearOut.setOffers(offers, false)}
+          />
+        )
+      }
+    >
       <ScanStatus />
       <ReadOnlyNote />
-      {totals?.lists.length === 0 && movable.length === 0 && (
+      {isReady && offers.length === 0 && (
         <EmptyState
           icon={ALL_CLEAR_ICON}
           title={t('suggestions.emptyTitle')}
           body={t('suggestions.emptyBody')}
         />
       )}
-      {totals && ordinary.length > 0 && (
-        <>
-          <SuggestionRows lists={ordinary} />
-          <Footnote>{sumInWords(t, totals)}</Footnote>
-          <Footnote>{t('suggestions.leftOut')}</Footnote>
-        </>
+      {lastTime.length > 0 && (
+        <Button
+          kind="soft"
+          icon="repeat"
+          title={t('suggestions.asLastTime')}
+          onPress={() => clearOut.setOffers(lastTime, true)}
+        />
       )}
-      {movable.length > 0 && (
-        <Section label={t('move.suggested')}>
-          <SuggestionRows lists={movable} />
-          <Footnote>{t('move.suggestedNote')}</Footnote>
-        </Section>
+      <OfferSection
+        label={t('savedLists.title')}
+        offers={replaceable.filter(({ name }) => name)}
+        clearOut={clearOut}
+      />
+      <OfferSection
+        label={t('suggestions.sections.replaceable')}
+        offers={replaceable.filter(({ name }) => !name)}
+        clearOut={clearOut}
+      />
+      <OfferSection
+        label={t('suggestions.sections.own')}
+        offers={others.filter(({ holdsOwn }) => holdsOwn)}
+        clearOut={clearOut}
+      />
+      {totals && totals.overall.fileCount > 0 && (
+        <Footnote>
+          {joinSentences([
+            t('suggestions.together', { size: formatBytes(totals.overall.bytes) }),
+            totals.repeatedBytes > 0 &&
+              t('suggestions.overlap', { size: formatBytes(totals.repeatedBytes) }),
+            t('suggestions.leftOut'),
+          ])}
+        </Footnote>
       )}
-      {cameras.length > 0 && (
-        <Section label={t('suggestions.camera.title')}>
-          <SuggestionRows lists={cameras} />
-          <Footnote>{t('suggestions.camera.notCounted')}</Footnote>
-        </Section>
-      )}
+      <OfferSection
+        label={t('suggestions.camera.title')}
+        offers={offers.filter(({ filter }) => filter.fromCamera)}
+        clearOut={clearOut}
+      >
+        <Footnote>{t('suggestions.camera.notCounted')}</Footnote>
+      </OfferSection>
+      {isReady && <OtherWays />}
     </Screen>
   );
 }

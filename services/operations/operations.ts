@@ -1,4 +1,6 @@
 import { OperationHistory } from '@/services/operations/history/history';
+import { Collection } from '@/services/platform/records/collection';
+import { lastClearOutSchema, type LastClearOut } from '@/services/platform/records/schemas';
 import type { StorageServices } from '@/services/storage/storage';
 
 import { Guard } from './guard/guard';
@@ -11,6 +13,7 @@ export interface OperationServices extends StorageServices {
   lock: DestructiveLock;
   history: OperationHistory;
   sittings: SavedSittings;
+  lastClearOuts: Collection<LastClearOut>;
 }
 
 export function createOperations(storage: StorageServices): OperationServices {
@@ -19,6 +22,7 @@ export function createOperations(storage: StorageServices): OperationServices {
     guard: new Guard(storage),
     history: new OperationHistory(storage),
     sittings: new SavedSittings(storage),
+    lastClearOuts: new Collection(storage.records, 'clearOut:', lastClearOutSchema),
     lock: new DestructiveLock(),
   };
 }

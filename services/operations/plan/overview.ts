@@ -4,9 +4,12 @@ import { eachInSteps, type Steps } from '@/services/platform/steps/steps';
 import { kindOf } from '@/services/storage/categories/fileKinds';
 import type { FileEntry, Total } from '@/types/storage';
 
+import type { PlanGroup, PlannedFile } from './plan';
+
 export interface Overview extends Total {
   /** The largest first. */
   folders: FolderTotal[];
+  groups: Map<PlanGroup, Total>;
 }
 
 const FILES_PER_STEP = 250;
@@ -30,12 +33,16 @@ export class FolderTotals {
 }
 
 /** What the Review sheet says above its rows. */
-export function* overviewOf(files: FileEntry[]): Steps<Overview> {
+export function* overviewOf(files: PlannedFile[]): Steps<Overview> {
   const totals = new FolderTotals();
+  const groups = new Map<PlanGroup, Total>();
   let bytes = 0;
   yield* eachInSteps(files, FILES_PER_STEP, file => {
     bytes += file.sizeBytes;
     totals.add(file);
+    if (!file.group) return;
+    const { bytes: before = 0, fileCount = 0 } = groups.get(file.group) ?? {};
+    groups.set(file.group, { bytes: before + file.sizeBytes, fileCount: fileCount + 1 });
   });
-  return { bytes, fileCount: files.length, folders: totals.largestFirst() };
+  return { bytes, fileCount: files.length, folders: totals.largestFirst(), groups };
 }

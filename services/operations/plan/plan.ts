@@ -1,5 +1,5 @@
 import type { CleanupJob } from '@/services/platform/records/schemas';
-import type { FileEntry, Volume } from '@/types/storage';
+import type { FileEntry, Suggestion, Volume } from '@/types/storage';
 
 /** Where a moved file came from, with the exact time that a card may have rounded. */
 export interface MoveOrigin {
@@ -7,6 +7,12 @@ export interface MoveOrigin {
   modifiedAt: number;
   /** The target had this file before the move, so it keeps it when the file goes back. */
   wasThere: boolean;
+}
+
+/** A suggestion, or a saved list by its name. */
+export interface PlanGroup {
+  suggestion?: Suggestion;
+  name?: string;
 }
 
 /** A file with its precondition: it is touched only while it has this size and time. */
@@ -20,6 +26,8 @@ export interface PlannedFile extends FileEntry {
   };
   /** A move takes it back there. */
   origin?: MoveOrigin;
+  /** In a plan from several lists, the one that it was ticked in. A group's files stand together. */
+  group?: PlanGroup;
 }
 
 /** A folder that was ticked whole, and does not go. `filled`: it gained something after the scan. */

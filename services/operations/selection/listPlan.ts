@@ -10,7 +10,7 @@ const FILES_PER_STEP = 5000;
 const FOLDERS_PER_STEP = 250;
 
 /** The largest lead, since a mistake with them matters most. The rest stay together by folder. */
-function* largestFirst(files: Matches): Steps<FileEntry[]> {
+export function* largestFirst(files: Matches): Steps<FileEntry[]> {
   const largest = yield* firstFiles(files, 'largest', FIRST_ROW_COUNT);
   const ids = new Set(largest.map(({ indexId }) => indexId));
   return largest.concat(

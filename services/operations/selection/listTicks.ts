@@ -47,7 +47,7 @@ export type TickAction =
   | { type: 'period'; seen: FileList; period: Period; isTicked: boolean }
   | { type: 'all'; seen: FileList }
   | { type: 'filtered'; earlierChoices: ListChoices }
-  | { type: 'resumed' | 'sparedElsewhere'; files: FileEntry[] }
+  | { type: 'resumed' | 'sparedElsewhere' | 'allBut'; files: FileEntry[] }
   | { type: 'filterUndone' | 'cleared' | 'noteDismissed' };
 
 export function nothingTickedIn(list: FileList): TickedList {
@@ -171,6 +171,12 @@ export function* reduceTicks(state: TickedList, action: TickAction): Steps<Ticke
       const ids = action.seen === list ? list.browsed?.subfolderIds : undefined;
       const isInside = ids ? yield* list.matches.index.folders.maskBeneath(ids) : null;
       return yield* changed(state, action.seen.removable, isInside, true);
+    }
+    case 'allBut': {
+      const { removable } = list;
+      const rest = yield* without(removable, yield* unchangedIn(removable.index, action.files));
+      // Who ticks a list that holds nothing else means these.
+      return yield* changed(state, rest.fileCount > 0 ? rest : removable, null, true);
     }
     case 'filtered':
       return hasTicks(state)

@@ -4,6 +4,7 @@ import { SerialQueue } from '@/services/platform/steps/serialQueue';
 import { runToEnd } from '@/services/platform/steps/steps';
 import { isAlbum } from '@/services/storage/fileIndex/isAlbum';
 import { allFiles } from '@/services/storage/query/matches';
+import { NO_NARROWING } from '@/services/storage/query/narrowing';
 import type { ShownScan } from '@/services/storage/scan/shownScan';
 import type { FileEntry } from '@/types/storage';
 
@@ -18,6 +19,7 @@ const MOST_SAVED_MARKS = 20_000;
 export class OpenLists {
   private readonly stores = new Map<string, ListStore>();
   private readonly unsaved = new Set<ListStore>();
+  private readonly spared: FileEntry[][] = [];
   private readonly saves = new SerialQueue();
 
   constructor(
@@ -32,6 +34,10 @@ export class OpenLists {
     }
     for (const source of [shown.state, services.protectedFolders.state])
       source.subscribe(() => this.stores.forEach(store => store.rest()));
+  }
+
+  get volumeId(): string {
+    return this.shown.volume.id;
   }
 
   open(scope: ListScope): ListStore {
@@ -50,6 +56,12 @@ export class OpenLists {
     await this.saves.drained();
   }
 
+  /** For a list whose rows the user does not see, so it leaves out what they have chosen to keep. */
+  tickUnseen(store: ListStore): void {
+    store.choose(NO_NARROWING);
+    store.dispatch({ type: 'allBut', files: this.spared.flat() });
+  }
+
   /** The list of a folder above this one in which some of its files are ticked. */
   tickedAbove(path: string): ListStore | undefined {
     return [...this.stores.values()].find(
@@ -59,6 +71,7 @@ export class OpenLists {
 
   /** Who keeps a file in one place must not lose it through a mark in another. */
   spare(files: FileEntry[], sparedIn?: ListStore): void {
+    this.spared.push(files);
     for (const store of this.stores.values()) if (store !== sparedIn) store.spare(files);
   }
 
@@ -88,7 +101,7 @@ export class OpenLists {
     this.unsaved.delete(store);
     const { scope, place } = store;
     const { ticked, choices } = store.state.getState();
-    const volumeId = this.shown.volume.id;
+    const { volumeId } = this;
     const isSaved = ticked && ticked.files.fileCount <= MOST_SAVED_MARKS;
     await this.services.sittings.save(
       { id: `${volumeId}:${keyOf(scope)}`, volumeId, scope, choices },

@@ -59,6 +59,8 @@ export class Review {
   readonly state;
   /** The sheet's rows. Nothing else can be confirmed, and an unticked row stays among them. */
   readonly offered: Plan;
+  /** How many of its files each group has, in their order. */
+  readonly groupSizes: number[];
   readonly canTrash: boolean;
   readonly moveTargets: MountedVolume[];
   private readonly targetFolders = new Map<string, TargetFolders>();
@@ -92,6 +94,7 @@ export class Review {
     wanted: Wanted
   ) {
     this.offered = ways.delete;
+    this.groupSizes = [...ways.overview.groups.values()].map(({ fileCount }) => fileCount);
     this.canTrash = ways.trash.files.length > 0;
     this.moveTargets = this.canTrash
       ? moveTargetsFor(ways.trash.files[0].path, services.volumes.mounted)
@@ -133,7 +136,9 @@ export class Review {
     try {
       await this.catchUp();
       const plan = chosenPlanOf(this.state.getState());
-      return this.isClosed || itemCountOf(plan) === 0 ? null : await carryOut(plan);
+      if (this.isClosed || itemCountOf(plan) === 0) return null;
+      this.selection.confirmed?.();
+      return await carryOut(plan);
     } finally {
       this.state.setState({ isConfirming: false });
     }

@@ -120,6 +120,10 @@ export const savedIndexSchema = z.object({
 });
 export type SavedIndexRecord = z.infer<typeof savedIndexSchema>;
 
+/** The rows of Worth a look that were last cleared whole. `id` is their volume's. */
+export const lastClearOutSchema = z.object({ ...listed, offerIds: z.array(z.string()) });
+export type LastClearOut = z.infer<typeof lastClearOutSchema>;
+
 const failure = z.object({ path: z.string(), reason: reasonCode });
 export type Failure = z.infer<typeof failure>;
 /** `kind` is the file type that all of them share, if they do. */
@@ -132,7 +136,9 @@ export const cleanupJobSchema = z.object({
   /** The volume to which a move took its files. */
   target: z.optional(z.object({ label: z.string(), isPrimary: z.boolean() })),
   /** The list that its files were chosen in. */
-  subject: z.nullable(z.enum([...CATEGORIES, ...ALL_SUGGESTIONS, 'folder', 'allFiles'])),
+  subject: z.nullable(
+    z.enum([...CATEGORIES, ...ALL_SUGGESTIONS, 'folder', 'allFiles', 'worthALook'])
+  ),
   tool: z.enum(['dashboard', 'duplicates', 'emptyFolders', 'cache']),
   createdAt: time,
   itemCount: amount,

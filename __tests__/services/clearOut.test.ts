@@ -1,0 +1,131 @@
+import { reviewItemsOf } from '@/components/review/reviewItems';
+import { ClearOut } from '@/services/operations/selection/clearOut';
+import { offersOf } from '@/services/operations/selection/offers';
+import { runAtOnce } from '@/services/platform/steps/steps';
+import { monthsAgo } from '@/services/storage/query/age';
+
+import { DAY, manyFiles, scanned, travelTo } from '../support/phone';
+import { openSheet, tap, tickedIn } from '../support/selection';
+
+const FILES = {
+  'Download/a.apk': 30,
+  'Download/b.apk': 20,
+  'Download/c.pdf': 10,
+  'Screenshots/d.png': 5,
+};
+
+afterEach(() => jest.restoreAllMocks());
+
+function openPage(phone) {
+  const offers = runAtOnce(offersOf(phone.index, phone.context, phone.app.savedLists.all.items));
+  const page = new ClearOut(phone.app, phone.tools.lists, offers);
+  const named = (...names) =>
+    offers.filter(offer => names.includes(offer.name ?? offer.suggestion));
+  return { page, offers, named };
+}
+
+test('the safest stands first, own files stand apart, and nothing starts ticked', async () => {
+  const burst = manyFiles(3, i => `DCIM/${i}.jpg`);
+  const phone = await scanned({ ...FILES, ...burst, 'Home/film.mp4': 6e8, '.trashed-1-e.jpg': 1 });
+  const { page, offers } = openPage(phone);
+  expect(
+    offers.map(({ suggestion, holdsOwn }) => (holdsOwn ? `own ${suggestion}` : suggestion))
+  ).toEqual([
+    'installers',
+    'oldDownloads',
+    'oldScreenshots',
+    'own trash',
+    'own largeVideos',
+    'own bursts',
+  ]);
+  expect(await tickedIn(phone, page)).toEqual([]);
+  page.setOffers(offers, true);
+  expect((await tickedIn(phone, page)).join()).not.toContain('DCIM');
+});
+
+test('several suggestions go to one review, grouped, with no file twice', async () => {
+  const phone = await scanned(FILES);
+  const { page, named } = openPage(phone);
+  page.setOffers(named('installers', 'oldDownloads'), true);
+  const sheet = await openSheet(phone, page, null);
+  expect(runAtOnce(page.files())).toMatchObject({ fileCount: 3, bytes: 60 });
+  expect(
+    reviewItemsOf(sheet.review, 2).map(item => item.heading?.suggestion ?? phone.relative(item))
+  ).toEqual(['installers', 'Download/a.apk', 'oldDownloads', 'Download/c.pdf']);
+  sheet.set('Download/a.apk', false);
+  sheet.set('Download/b.apk', false);
+  sheet.set('Download/b.apk', true);
+  expect(await sheet.confirm()).toMatchObject({
+    action: 'delete',
+    doneBytes: 30,
+    subject: 'worthALook',
+  });
+  expect(Object.keys(phone.contents())).toEqual(['Download/a.apk', 'Screenshots/d.png']);
+});
+
+test('what is trimmed from one list does not come back with another, nor with "the same as last time"', async () => {
+  const phone = await scanned(FILES);
+  const { page, named } = openPage(phone);
+  page.setOffers(named('installers', 'oldScreenshots'), true);
+  await page.settled();
+  tap(phone.tools.lists.open({ filter: { fromCamera: false, suggestion: 'installers' } }), 'a.apk');
+  await page.settled();
+  page.setOffers(named('oldDownloads'), true);
+  expect(await tickedIn(phone, page)).toEqual(Object.keys(FILES).slice(1));
+  await (await openSheet(phone, page)).confirm();
+
+  phone.add('Screenshots/e.png');
+  await (await phone.launch()).scan();
+  expect(openPage(phone).page.lastTime.map(({ suggestion }) => suggestion)).toEqual([
+    'oldScreenshots',
+  ]);
+});
+
+describe('a saved list', () => {
+  const totalsOn = phone =>
+    Object.fromEntries(
+      openPage(phone).offers.flatMap(({ name, fileCount }) => (name ? [[name, fileCount]] : []))
+    );
+
+  test('keeps its age relative, and is empty once its folder or source is gone', async () => {
+    const video = { sizeBytes: 9, modifiedAt: Date.now() - 80 * DAY };
+    const phone = await scanned({ 'WhatsApp/Media/a.mp4': video, 'Trip/b.mp4': 1, 'c.mp4': 1 });
+    const { savedLists } = phone.app;
+    await savedLists.add('primary', 'Chat', {
+      source: 'WhatsApp',
+      type: 'video',
+      before: monthsAgo(3),
+    });
+    await savedLists.add('primary', 'Trip', { beneath: [phone.at('Trip')], type: 'video' });
+    expect(totalsOn(await phone.launch())).toEqual({ Chat: 0, Trip: 1 });
+    travelTo(Date.now() + 20 * DAY);
+    expect(totalsOn(phone)).toEqual({ Chat: 1, Trip: 1 });
+    phone.rename('Trip', 'Journey');
+    phone.rename('WhatsApp', 'Kept');
+    await phone.scan();
+    expect([totalsOn(phone), phone.find().length]).toEqual([{ Chat: 0, Trip: 0 }, 3]);
+  });
+
+  test('can be renamed and removed, and a bad name or a failed save changes nothing', async () => {
+    const phone = await scanned(FILES);
+    const { savedLists } = phone.app;
+    const problems = [];
+    for (const name of [' 旅行 🐊 ', 'Papers', ' ', 'PAPERS', 'x'.repeat(61)])
+      problems.push(await savedLists.add('primary', name, { type: 'pdf' }));
+    expect(problems).toEqual([null, null, 'noName', 'takenName', 'longName']);
+    const [papers, trip] = savedLists.all.items;
+    jest.spyOn(phone.store, 'setItem').mockRejectedValueOnce(new Error('I/O'));
+    expect(await savedLists.rename(papers, 'Tax')).toBe('notSaved');
+    expect(totalsOn(phone)).toEqual({ Papers: 1, '旅行 🐊': 1 });
+    await savedLists.rename(papers, 'papers');
+    await savedLists.remove(trip);
+    expect(totalsOn(await phone.launch())).toEqual({ papers: 1 });
+  });
+
+  test('with a part that this release does not know is set aside, and not widened', async () => {
+    const phone = await scanned(FILES);
+    const data = { id: '1', order: 1, volumeId: 'primary', name: 'Odd', filter: { colour: 'red' } };
+    phone.stored.set('savedList:1', JSON.stringify({ v: 3, data }));
+    expect([totalsOn(await phone.launch()), phone.notices]).toEqual([{}, ['recordSetAside']]);
+  });
+});
