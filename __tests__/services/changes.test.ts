@@ -1,4 +1,5 @@
 import { planTo } from '@/services/operations/plan/plan';
+import { noChanges } from '@/services/storage/changes/changeFeed';
 import { baselineOf, changesBetween } from '@/services/storage/scan/snapshots';
 
 import { DAY, GB, LONG_AGO, manyFiles, MB, scanned, travelTo } from '../support/phone';
@@ -211,6 +212,39 @@ test.each([day => `Backups/chat-${day}.zip`, day => `Backups/2027-01-0${day}/app
     ]);
   }
 );
+
+test('tidying up elsewhere hides no growth', async () =>
+  expect(
+    await growthAfter(
+      { 'Old/a.jpg': 2 * MB, 'Old/b.zip': 5 * GB, 'DCIM/c.jpg': MB, 'Season 1/a.mkv': 6 * GB },
+      { 'DCIM/d.mp4': 3 * GB, 'Season 2/a.mkv': 4 * GB },
+      { 'Old/a.jpg': 'DCIM/a.jpg', Old: null, 'Season 1': null }
+    )
+  ).toEqual([
+    ['Season 2', 4 * GB],
+    ['DCIM', 3 * GB],
+  ]));
+
+test('a backup that has replaced another is no growth when it is moved either', async () => {
+  const phone = await scanned({ 'B/1.zip': 2 * GB, ...manyFiles(500, i => `Gone/${i}/a`) });
+  ['B/1.zip', 'Gone'].forEach(path => phone.tree.remove(phone.at(path)));
+  phone.add('B/2.zip', fresh(2 * GB));
+  await phone.scan();
+  phone.rename('B/2.zip', 'Keep/2.zip');
+  await phone.scan();
+  expect([phone.grown, phone.index.arrivals.losses.length]).toEqual([[], 2]);
+});
+
+test('growth is saved when a job ends just as the scan does', async () => {
+  const phone = await scanned({ a: 1 });
+  phone.add('Movies/b.mkv', GB);
+  const changes = { ...noChanges(), madeFolders: [phone.at('Movies')] };
+  jest
+    .spyOn(phone.app.protectedFolders.tracker, 'follow')
+    .mockImplementationOnce(async () => void phone.tools.shown.apply(changes));
+  await phone.scan();
+  expect((await phone.launch()).grown).toEqual([['Movies', GB]]);
+});
 
 test('a file that gets longer has grown by the difference', async () =>
   expect(await growthAfter({ 'd/log': 100 * MB }, { 'd/log': 130 * MB })).toEqual([

@@ -9,10 +9,11 @@ export const changes = {
   grewMost: 'The folders that grew most since the scan of {{time}}.',
   noneGrew: 'No folder has grown since the scan of {{time}}.',
   apartFrom: 'Apart from {{folders}}',
-  removed: 'Other apps removed {{removed}} here, so it grew by {{size}}.',
+  removed: '{{removed}} here was removed or replaced, so it grew by {{size}}.',
   hidden: 'Hidden files hold {{size}} of this.',
   emptyTitle: 'Nothing new to list',
-  emptyBody: 'A file is new when a scan finds it and the scan before did not.',
+  emptyBody:
+    'A file is new when a scan finds it and the scan before did not, or found it with another size.',
   chart: {
     title: 'Used space',
     summary: 'Used space went from {{first}} to {{last}}',

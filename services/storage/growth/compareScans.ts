@@ -7,45 +7,22 @@ import {
 } from '@/services/platform/steps/steps';
 import { noChanges } from '@/services/storage/changes/changeFeed';
 import { applyChanges } from '@/services/storage/fileIndex/applyChanges';
-import type { Loss } from '@/services/storage/fileIndex/arrivals';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import { setNewAt } from '@/services/storage/fileIndex/filePage';
 import type { FilePlace } from '@/services/storage/fileIndex/findFiles';
 import { NONE } from '@/services/storage/fileIndex/folderTable';
 
-import { heirFinder } from './heirs';
-import { pairFiles, unpairedOn, type Side, type Unpaired } from './pairFiles';
+import { lossesOf } from './losses';
+import { pairFiles, unpairedOn, type Moves, type Side, type Unpaired } from './pairFiles';
 import { pairFolders, seenBy } from './pairFolders';
 
 const FOLDERS_PER_STEP = 20_000;
-const LOSSES_PER_STEP = 500;
 
 /** Leaves out the pages on which no folder has a key. */
 function* byFolder(pages: Unpaired[], folderKeys: Int32Array): Steps<Side> {
   const hasKey = ({ page }: Unpaired): boolean =>
     page.batch.spans.some((folder, at) => at % 2 === 0 && folderKeys[folder] !== NONE);
   return { pages: yield* filterInSteps(pages, 4, hasKey), folderKeys };
-}
-
-/** Sums up neighbouring files, by their earlier folder. */
-function addLosses(
-  losses: Loss[],
-  { page, slots }: Unpaired,
-  periodStart: number,
-  lostAt: number
-): void {
-  const { sizes, folders } = page;
-  let inFolder: Loss[] = [];
-  for (let i = 0; i < slots.length; i++) {
-    const slot = slots[i];
-    const folder = folders[slot];
-    const newAt = page.newAt && page.newAt[slot] > periodStart ? page.newAt[slot] : 0;
-    if (inFolder[0]?.folder !== folder) inFolder = [];
-    let at = 0;
-    while (at < inFolder.length && inFolder[at].newAt !== newAt) at++;
-    if (at === inFolder.length) losses.push((inFolder[at] = { folder, bytes: 0, newAt, lostAt }));
-    if (sizes[slot] > 0) inFolder[at].bytes += sizes[slot];
-  }
 }
 
 /**
@@ -68,14 +45,14 @@ export function* compareScans(
   });
   const gone = { pages: yield* mapInSteps(earlier.pages, 4, unpairedOn) };
   const come = { pages: yield* mapInSteps(later.pages, 4, unpairedOn) };
-  const movedTo = new Int32Array(laterOf.length).fill(NONE);
+  const moves: Moves = { movedTo: new Int32Array(laterOf.length).fill(NONE), ofNewFiles: [] };
   const inFolder = yield* byFolder(gone.pages, laterOf);
   const inSameFolder = yield* byFolder(come.pages, ownIds);
   for (const isRough of [true, false])
     yield* pairFiles(inFolder, inSameFolder, { needsSameName: true, isRough });
   for (const isRough of [true, false])
-    yield* pairFiles(gone, come, { needsSameName: true, isRough, movedTo });
-  yield* pairFiles(gone, come, { needsSameName: false, movedTo });
+    yield* pairFiles(gone, come, { needsSameName: true, isRough, moves });
+  yield* pairFiles(gone, come, { needsSameName: false, moves });
 
   const wasSeen = yield* seenBy(earlier, later, earlierOf);
   yield* eachInSteps(come.pages, 1, ({ page, slots }) =>
@@ -83,14 +60,9 @@ export function* compareScans(
   );
 
   yield* applyChanges(earlier, { ...noChanges(), removedFiles: removedByApp });
-  const { periodStart } = later.arrivals;
-  const losses = earlier.arrivals.losses.slice();
-  yield* eachInSteps(gone.pages, 1, page => addLosses(losses, page, periodStart, laterOrder));
-  if (losses.length === 0) return;
-  const isSeen = yield* seenBy(later, earlier, laterOf);
-  const heirOf = heirFinder(earlier.folders, later.folders, folderPairs, movedTo);
-  yield* eachInSteps(losses, LOSSES_PER_STEP, ({ folder, bytes, newAt, lostAt }) => {
-    if (isSeen[folder] && lostAt > periodStart && bytes > 0)
-      later.arrivals.losses.push({ folder: heirOf(folder), bytes, newAt, lostAt });
-  });
+  later.arrivals.losses = yield* lossesOf(
+    { earlier, later, folderPairs, moves },
+    gone.pages,
+    laterOrder
+  );
 }

@@ -18,12 +18,18 @@ export interface Side {
   folderKeys?: Int32Array;
 }
 
+export interface Moves {
+  /** By earlier folder, a later folder that holds one of its files. */
+  movedTo: Int32Array;
+  /** Of each file that had been found new. */
+  ofNewFiles: { from: number; to: number; bytes: number; newAt: number }[];
+}
+
 export interface Round {
   needsSameName: boolean;
   /** Puts only a few earlier files into the table, and pairs the runs that follow those. It misses some. */
   isRough?: boolean;
-  /** Gets, by earlier folder, a later folder that holds one of its files. */
-  movedTo?: Int32Array;
+  moves?: Moves;
 }
 
 /** Up to this many of one size and key are told apart by comparing names, which is quicker than hashing them. */
@@ -58,7 +64,7 @@ function hashName({ page: { names, nameStarts }, nameHashes }: Unpaired, slot: n
 export function* pairFiles(
   earlier: Side,
   later: Side,
-  { needsSameName, isRough, movedTo }: Round
+  { needsSameName, isRough, moves }: Round
 ): Steps {
   const count = sumOf(earlier.pages, ({ slots }) => slots.length);
   if (count === 0 || later.pages.every(({ slots }) => slots.length === 0)) return;
@@ -72,8 +78,10 @@ export function* pairFiles(
     yield;
     columns.push(new Int32Array(length));
   }
+  // A cell's founder is its first entry, which says what the cell is for. Its head is the first one left.
   const [entryHashes, entryPlaces, nextAlike, founders, heads] = columns;
   const isTaken = new Uint8Array(count + 2);
+  // Roughly how many entries share each size and key. It is filled by the same sum as in `cellOf`.
   const crowds = new Uint8ClampedArray(mask + 1);
   isTaken[count + 1] = 1;
 
@@ -125,8 +133,9 @@ export function* pairFiles(
       i < end;
       i++, entry++
     ) {
-      const isInRun = folder === (folder = folders[slots[i]]) && i % stride !== 0;
-      if (isInRun) continue;
+      const previous = folder;
+      folder = folders[slots[i]];
+      if (folder === previous && i % stride !== 0) continue;
       const key = entryKeys[entry];
       if (key === leftOut) continue;
       const cell = cellOf(entrySizes[entry], key, unpaired, slots[i], entry);
@@ -145,8 +154,16 @@ export function* pairFiles(
       const name = page.names.slice(page.nameStarts[slot], page.nameStarts[slot + 1]);
       if (names.slice(nameStarts[from], nameStarts[from + 1]) !== name) return false;
     }
-    if (newAt && newAt[from]) setNewAt(page, slot, newAt[from]);
-    if (movedTo) movedTo[folders[from]] = page.folders[slot];
+    if (newAt && newAt[from]) {
+      setNewAt(page, slot, newAt[from]);
+      moves?.ofNewFiles.push({
+        from: folders[from],
+        to: page.folders[slot],
+        bytes: page.sizes[slot],
+        newAt: newAt[from],
+      });
+    }
+    if (moves) moves.movedTo[folders[from]] = page.folders[slot];
     isTaken[entry] = 1;
     return true;
   }
@@ -171,6 +188,7 @@ export function* pairFiles(
         if (isAlike && !isTaken[entry] && take(entry, page, slot)) break;
       }
       if (entry > last + 2) {
+        // Where nothing has matched for a while, a rough round only samples.
         const isWorthALook = !isRough || misses % (8 * ROUGH_STRIDE) <= ROUGH_STRIDE;
         const cell = isWorthALook ? cellOf(size, key, unpaired, slot, 0) : NONE;
         entry = cell === NONE ? 0 : heads[cell];

@@ -34,7 +34,9 @@ function* folderMaskOf(
       filter.beneath.map(folders.finder()).filter(id => id !== NONE)
     );
   }
-  const barred = filter.outside?.map(folders.finder()).filter(id => id !== NONE) ?? [];
+  const barred = filter.outside?.map(folders.finder()) ?? [];
+  // Under a new name, its files would join a list that was made to leave them out.
+  if (barred.includes(NONE)) return new Uint8Array(folders.length);
   for (const path of filter.isRemovable || filter.suggestion ? protectedPaths : [])
     barred.push(...(yield* folders.findInAnyCase(path)));
   if (barred.length === 0) return mask;

@@ -100,7 +100,6 @@ export class ShownScan implements ChangeListener {
       void this.queue.add(async () => {
         // The figures are drawn first.
         await device.pause().catch(() => {});
-        await runToEnd(index.arrivals.settled(), device);
         await this.save();
       });
       return snapshot;
@@ -163,6 +162,7 @@ export class ShownScan implements ChangeListener {
     // Figures with no index behind them cannot follow a change.
     if ((wasPrepared && isInDoubt) || (hasChanged && !index)) this.forget();
     else if (index) {
+      await runToEnd(index.arrivals.settled(), this.services.device);
       await runToEnd(applyChanges(index, changes), this.services.device);
       this.show(summaryOf(index, snapshot, this.usedBytesNow()), index);
     }
@@ -193,6 +193,7 @@ export class ShownScan implements ChangeListener {
 
   private async save(): Promise<void> {
     const scan = this.state.getState();
+    if (scan.index) await runToEnd(scan.index.arrivals.settled(), this.services.device);
     if (this.jobsUnderWay.size === 0) await this.saved.save(scan);
     else if (scan.snapshot) await this.services.scans.snapshots.put(scan.snapshot);
   }
