@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { ClearOut } from '@/services/operations/selection/clearOut';
+import { ClearOut, type Standing } from '@/services/operations/selection/clearOut';
 import { offersOf } from '@/services/operations/selection/offers';
 import type { Total } from '@/types/storage';
 
@@ -10,8 +10,16 @@ import { identityKeyOf, useIndexQuery } from './useIndexQuery';
 import { useSavedLists } from './useSavedLists';
 import { useVolume } from './useVolume';
 
-/** Draws again whenever a tick changes. `ticked` counts no file twice. */
-export function useClearOut(): { clearOut: ClearOut; isReady: boolean; ticked: Total | null } {
+export interface ClearOutPage {
+  clearOut: ClearOut;
+  isReady: boolean;
+  /** It counts no file twice. */
+  ticked?: Total | null;
+  standings?: Map<string, Standing>;
+}
+
+/** Draws again whenever a tick changes. */
+export function useClearOut(): ClearOutPage {
   const { lists } = useVolume();
   const saved = useSavedLists().lists;
   const { data: offers } = useIndexQuery(['offers', saved], (index, context) =>
@@ -19,8 +27,8 @@ export function useClearOut(): { clearOut: ClearOut; isReady: boolean; ticked: T
   );
   const clearOut = useMemo(() => new ClearOut(services, lists, offers ?? []), [lists, offers]);
   const state = useStore(clearOut.state);
-  const { data: ticked = null } = useIndexQuery(['clearOut', identityKeyOf(state)], () =>
-    clearOut.files()
-  );
-  return { clearOut, isReady: offers !== undefined, ticked };
+  const { data } = useIndexQuery(['clearOut', identityKeyOf(state)], function* () {
+    return { ticked: yield* clearOut.files(), standings: yield* clearOut.standings() };
+  });
+  return { clearOut, isReady: offers !== undefined, ...data };
 }

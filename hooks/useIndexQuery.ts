@@ -13,13 +13,6 @@ import { useVolume } from './useVolume';
 
 export type Derivation<Result> = (index: FileIndex, context: QueryContext) => Steps<Result>;
 
-export interface Derived<Result> {
-  /** Undefined until there is an index, and the first answer. */
-  data: Result | undefined;
-  /** `data` is the answer to an earlier question, and the new one is on its way. */
-  isBehind: boolean;
-}
-
 const identityKeys = new WeakMap<object, number>();
 let keyCount = 0;
 
@@ -33,14 +26,14 @@ export function identityKeyOf(value: object | undefined): number | undefined {
 export function useIndexQuery<Result>(
   key: unknown[],
   derivation: Derivation<Result> | null
-): Derived<Result> {
+): { data: Result | undefined } {
   const { id, root } = useVolume().volume;
   const { index, revision } = useShownScan();
   const protectedPaths = useStore(
     services.protectedFolders.state,
     useShallow(() => services.protectedFolders.pathsOn(id))
   );
-  const { data, isPlaceholderData } = useQuery({
+  const { data } = useQuery({
     queryKey: [id + root, revision, protectedPaths, ...key],
     async queryFn({ signal }) {
       if (!index || !derivation) throw new CancelledError();
@@ -56,5 +49,5 @@ export function useIndexQuery<Result>(
     structuralSharing: false,
     throwOnError: error => !(error instanceof CancelledError),
   });
-  return { data: index ? data : undefined, isBehind: isPlaceholderData };
+  return { data: index ? data : undefined };
 }

@@ -17,7 +17,8 @@ export interface SavedListControls {
 
 export function useSavedLists(): SavedListControls {
   const { savedLists } = services;
-  const { id } = useVolume().volume;
+  const tools = useVolume();
+  const { id } = tools.volume;
   return {
     lists: useStore(
       savedLists.all.state,
@@ -25,6 +26,9 @@ export function useSavedLists(): SavedListControls {
     ),
     add: (name, filter) => savedLists.add(id, name, filter),
     rename: (list, name) => savedLists.rename(list, name),
-    remove: list => savedLists.remove(list),
+    remove(list) {
+      tools.lists.open({ filter: list.filter }).dispatchIfInUse({ type: 'cleared' });
+      return savedLists.remove(list);
+    },
   };
 }

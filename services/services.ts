@@ -3,6 +3,7 @@ import { Runner } from '@/services/operations/runner/runner';
 import { OpenLists } from '@/services/operations/selection/openLists';
 import type { Device } from '@/services/platform/device/gateway';
 import { createPlatform } from '@/services/platform/platform';
+import { volumeHolding } from '@/services/platform/volumes';
 import { openSavedScans } from '@/services/storage/scan/openSavedScans';
 import { Scanner } from '@/services/storage/scan/scanner';
 import { ShownScan } from '@/services/storage/scan/shownScan';
@@ -66,6 +67,13 @@ export function createServices(device: Device): Services {
     }
     return tools;
   }
+
+  // Who fetches a file back from the trash has chosen to keep it.
+  runner.task.state.subscribe(({ result }, before) => {
+    const restored = result !== before.result && result?.action === 'restore' ? result.placed : [];
+    const volume = restored[0] && volumeHolding(shared.volumes.mounted, restored[0].path);
+    if (volume) toolsFor(volume).lists.spare(restored);
+  });
 
   /** A card keeps its tools after it is pulled, so a job that it cut short is still accounted for. */
   function greetVolumes(): void {

@@ -13,7 +13,7 @@ test("the camera's videos stand apart, and the other rows agree with the total",
   await app.sees('1.5 GB worth a look');
   await app.tap('Free up space');
   await app.sees(
-    /^These suggestions come to 1\.5 GB\. Their rows add up to 600 MB more/,
+    /^The app’s suggestions come to 1\.5 GB\. Their rows add up to 600 MB more/,
     'From your camera'
   );
 

@@ -1,4 +1,5 @@
 import { reviewItemsOf } from '@/components/review/reviewItems';
+import { planTo } from '@/services/operations/plan/plan';
 import { ClearOut } from '@/services/operations/selection/clearOut';
 import { offersOf } from '@/services/operations/selection/offers';
 import { runAtOnce } from '@/services/platform/steps/steps';
@@ -76,9 +77,63 @@ test('what is trimmed from one list does not come back with another, nor with "t
 
   phone.add('Screenshots/e.png');
   await (await phone.launch()).scan();
-  expect(openPage(phone).page.lastTime.map(({ suggestion }) => suggestion)).toEqual([
+  expect(openPage(phone).page.lastTime.offers.map(({ suggestion }) => suggestion)).toEqual([
     'oldScreenshots',
   ]);
+});
+
+test('a file that was kept or restored stays out of a ticked row, after a restart too, until it is ticked by hand', async () => {
+  const phone = await scanned(FILES);
+  const tickAll = () => {
+    const { page, offers } = openPage(phone);
+    page.setOffers(offers, true);
+    return page;
+  };
+  const sheet = await openSheet(phone, tickAll(), 'trash');
+  sheet.set('Download/a.apk', false);
+  const { placed } = await sheet.confirm();
+  await phone.app.runner.confirm(
+    planTo(
+      'restore',
+      placed.filter(({ path }) => path.endsWith('png')),
+      null
+    )
+  );
+  await phone.settled();
+  await (await phone.launch()).scan();
+
+  const { page, named } = openPage(phone);
+  expect(page.lastTime).toMatchObject({
+    offers: [{ suggestion: 'oldScreenshots' }],
+    wasTrashed: true,
+  });
+  page.setOffers(named('installers', 'oldDownloads', 'oldScreenshots'), true);
+  expect(await tickedIn(phone, page)).toEqual([]);
+  tap(phone.tools.lists.open({ filter: named('installers')[0].filter }), 'a.apk');
+  await page.settled();
+  expect(runAtOnce(page.standings()).get('oldDownloads/false')).toEqual({
+    ticked: { fileCount: 1, bytes: 30 },
+    keptCount: 0,
+  });
+});
+
+test('unticking a row unticks its files in the others', async () => {
+  const phone = await scanned(FILES);
+  const { page, named } = openPage(phone);
+  page.setOffers(named('installers', 'oldDownloads'), true);
+  page.setOffers(named('installers'), false);
+  expect(await tickedIn(phone, page)).toEqual(['Download/c.pdf']);
+});
+
+test('neither emptying the trash nor a move is offered for repeating', async () => {
+  const phone = await scanned({ ...FILES, '.trashed-1-e.jpg': 1 });
+  const { page, named } = openPage(phone);
+  page.setOffers(named('installers', 'trash'), true);
+  await page.settled();
+  page.confirmed('move');
+  expect(page.lastTime.offers).toEqual([]);
+  page.confirmed('delete');
+  expect(page.lastTime.offers).toEqual(named('installers'));
 });
 
 describe('a saved list', () => {
@@ -97,13 +152,14 @@ describe('a saved list', () => {
       before: monthsAgo(3),
     });
     await savedLists.add('primary', 'Trip', { beneath: [phone.at('Trip')], type: 'video' });
-    expect(totalsOn(await phone.launch())).toEqual({ Chat: 0, Trip: 1 });
+    await savedLists.add('primary', 'Rest', { outside: [phone.at('Trip')] });
+    expect(totalsOn(await phone.launch())).toEqual({ Chat: 0, Trip: 1, Rest: 2 });
     travelTo(Date.now() + 20 * DAY);
-    expect(totalsOn(phone)).toEqual({ Chat: 1, Trip: 1 });
+    expect(totalsOn(phone)).toEqual({ Chat: 1, Trip: 1, Rest: 2 });
     phone.rename('Trip', 'Journey');
     phone.rename('WhatsApp', 'Kept');
     await phone.scan();
-    expect([totalsOn(phone), phone.find().length]).toEqual([{ Chat: 0, Trip: 0 }, 3]);
+    expect([totalsOn(phone), phone.find().length]).toEqual([{ Chat: 0, Trip: 0, Rest: 0 }, 3]);
   });
 
   test('can be renamed and removed, and a bad name or a failed save changes nothing', async () => {

@@ -40,7 +40,8 @@ export function WorthALookRow(): ReactElement | null {
         lines={[
           fileCount > 0
             ? t('common.files', { count: fileCount })
-            : Boolean(totals?.lists.length) && t('dashboard.onlyCamera'),
+            : Object.values(totals?.each ?? {}).some(total => total.fileCount > 0) &&
+              t('dashboard.onlyCamera'),
         ]}
         trailing={!isCramped && pill}
         style={styles.row}

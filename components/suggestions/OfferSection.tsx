@@ -5,10 +5,10 @@ import { RowGroup, Section } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { BESIDE_TICK, WithTick } from '@/components/ui/WithTick';
+import type { ClearOutPage } from '@/hooks/useClearOut';
 import { useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
 import { formatBytes } from '@/locales/format';
-import type { ClearOut } from '@/services/operations/selection/clearOut';
 import { canBeTickedWhole, type Offer } from '@/services/operations/selection/offers';
 import { space } from '@/theme/layout';
 import type { Suggestion } from '@/types/storage';
@@ -19,21 +19,21 @@ export function openSuggestion(suggestion: Suggestion, fromCamera = false): void
   router.push(`/suggestion/${suggestion}${fromCamera ? '?from=camera' : ''}`);
 }
 
-function OfferRow({ offer, clearOut }: { offer: Offer; clearOut: ClearOut }): ReactElement {
+function OfferRow({ offer, page }: { offer: Offer; page: ClearOutPage }): ReactElement {
   const t = useWords();
   const { isReadOnly } = useVolume().volume;
   const { id, suggestion, filter, fileCount } = offer;
-  const ticked = clearOut.tickedIn(offer);
-  const part = ticked?.fileCount === fileCount ? null : ticked;
+  const { ticked, keptCount = 0 } = page.standings?.get(id) ?? {};
+  const tickedCount = ticked?.fileCount ?? 0;
+  const part = tickedCount > 0 && tickedCount !== fileCount && ticked;
+  const canTickMore = canBeTickedWhole(offer) && tickedCount < fileCount - keptCount;
   const title = groupTitleOf(offer);
   return (
     <WithTick
       label={t(filter.fromCamera ? 'suggestions.camera.select' : 'files.select', { name: title })}
-      isTicked={part ? 'mixed' : ticked !== null}
-      onToggle={() => clearOut.setOffers([offer], !ticked)}
-      instead={
-        (isReadOnly || !(ticked || canBeTickedWhole(offer))) && <Icon name="remove-outline" />
-      }
+      isTicked={part ? 'mixed' : tickedCount > 0}
+      onToggle={() => page.clearOut.setOffers([offer], canTickMore)}
+      instead={(isReadOnly || !(tickedCount > 0 || canTickMore)) && <Icon name="remove-outline" />}
     >
       <Row
         title={title}
@@ -41,6 +41,7 @@ function OfferRow({ offer, clearOut }: { offer: Offer; clearOut: ClearOut }): Re
           offerLineOf(filter, fileCount),
           part &&
             t('suggestions.partTicked', { count: part.fileCount, size: formatBytes(part.bytes) }),
+          keptCount > 0 && t('suggestions.kept', { count: keptCount }),
         ]}
         value={formatBytes(offer.bytes)}
         onPress={() =>
@@ -55,17 +56,17 @@ function OfferRow({ offer, clearOut }: { offer: Offer; clearOut: ClearOut }): Re
 interface Props {
   label: string;
   offers: Offer[];
-  clearOut: ClearOut;
+  page: ClearOutPage;
   children?: ReactNode;
 }
 
-export function OfferSection({ label, offers, clearOut, children }: Props): ReactElement | null {
+export function OfferSection({ label, offers, page, children }: Props): ReactElement | null {
   if (offers.length === 0) return null;
   return (
     <Section label={label}>
       <RowGroup>
         {offers.map(offer => (
-          <OfferRow key={offer.id} offer={offer} clearOut={clearOut} />
+          <OfferRow key={offer.id} offer={offer} page={page} />
         ))}
       </RowGroup>
       {children}

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { ALL_CLEAR_ICON } from '@/components/icons';
 import { ReadOnlyNote } from '@/components/protection/ReadOnlyNote';
 import { RescanButton, ScanStatus } from '@/components/scan/ScanStatus';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -21,7 +22,9 @@ import { OtherWays } from './OtherWays';
 export function SuggestionsScreen(): ReactElement {
   const t = useWords();
   const totals = useSuggestionTotals();
-  const { clearOut, isReady, ticked } = useClearOut();
+  const page = useClearOut();
+  const { clearOut, isReady, ticked } = page;
+  const [repeatsTrashing, setRepeatsTrashing] = useState(false);
   const { offers, lastTime } = clearOut;
   const others = offers.filter(({ filter }) => !filter.fromCamera);
   const replaceable = others.filter(({ holdsOwn }) => !holdsOwn);
@@ -35,7 +38,7 @@ export function SuggestionsScreen(): ReactElement {
             summary={formatTotal(ticked)}
             actionTitle={t('files.deleteSelected')}
             isEmpty={false}
-            onAction={() => openReview(clearOut)}
+            onAction={() => openReview(clearOut, repeatsTrashing ? { action: 'trash' } : {})}
             onClear={() => clearOut.setOffers(offers, false)}
           />
         )
@@ -43,6 +46,7 @@ export function SuggestionsScreen(): ReactElement {
     >
       <ScanStatus />
       <ReadOnlyNote />
+      <Banner message={clearOut.isResumed && t('files.notes.resumed')} />
       {isReady && offers.length === 0 && (
         <EmptyState
           icon={ALL_CLEAR_ICON}
@@ -50,28 +54,31 @@ export function SuggestionsScreen(): ReactElement {
           body={t('suggestions.emptyBody')}
         />
       )}
-      {lastTime.length > 0 && (
+      {lastTime.offers.length > 0 && (
         <Button
           kind="soft"
           icon="repeat"
           title={t('suggestions.asLastTime')}
-          onPress={() => clearOut.setOffers(lastTime, true)}
+          onPress={() => {
+            clearOut.setOffers(lastTime.offers, true);
+            setRepeatsTrashing(lastTime.wasTrashed);
+          }}
         />
       )}
       <OfferSection
         label={t('savedLists.title')}
         offers={replaceable.filter(({ name }) => name)}
-        clearOut={clearOut}
+        page={page}
       />
       <OfferSection
         label={t('suggestions.sections.replaceable')}
         offers={replaceable.filter(({ name }) => !name)}
-        clearOut={clearOut}
+        page={page}
       />
       <OfferSection
         label={t('suggestions.sections.own')}
         offers={others.filter(({ holdsOwn }) => holdsOwn)}
-        clearOut={clearOut}
+        page={page}
       />
       {totals && totals.overall.fileCount > 0 && (
         <Footnote>
@@ -86,7 +93,7 @@ export function SuggestionsScreen(): ReactElement {
       <OfferSection
         label={t('suggestions.camera.title')}
         offers={offers.filter(({ filter }) => filter.fromCamera)}
-        clearOut={clearOut}
+        page={page}
       >
         <Footnote>{t('suggestions.camera.notCounted')}</Footnote>
       </OfferSection>

@@ -12,7 +12,9 @@ export const suggestions = {
   asLastTime: 'Tick the same as last time',
   partTicked_one: '{{count, number}} ticked, {{size}}',
   partTicked_other: '{{count, number}} ticked, {{size}}',
-  together: 'These suggestions come to {{size}}.',
+  kept_one: 'You kept {{count, number}} of them',
+  kept_other: 'You kept {{count, number}} of them',
+  together: 'The app’s suggestions come to {{size}}.',
   overlap: 'Their rows add up to {{size}} more, because some files are in more than one.',
   leftOut:
     'They leave out protected and synced folders, and backups other than older chat backups.',

@@ -4,13 +4,20 @@ import type { OperationServices } from '@/services/operations/operations';
 import { planToDelete, type Plan, type PlannedFile } from '@/services/operations/plan/plan';
 import { eachInSteps, type Steps } from '@/services/platform/steps/steps';
 import type { Matches } from '@/services/storage/query/matches';
-import { together, without } from '@/services/storage/query/matchSets';
+import { together, within, without } from '@/services/storage/query/matchSets';
+import type { Total } from '@/types/storage';
 
 import { largestFirst } from './listPlan';
 import type { ListStore } from './listStore';
-import { canBeTickedWhole, type Offer } from './offers';
+import { canBeTickedWhole, isOfTrash, type Offer } from './offers';
 import type { OpenLists } from './openLists';
 import { isFile, type Item, type Selection, type Tick } from './selection';
+
+export interface Standing {
+  ticked: Total;
+  /** Ticking the whole list leaves these out. */
+  keptCount: number;
+}
 
 const FILES_PER_STEP = 5000;
 
@@ -25,7 +32,7 @@ export class ClearOut implements Selection {
     readonly offers: Offer[]
   ) {
     this.stores = new Map(offers.map(offer => [offer, lists.open({ filter: offer.filter })]));
-    const states = [...this.stores.values()].map(({ state }) => state);
+    const states = [...this.stores.values(), lists.kept].map(({ state }) => state);
     let current: object[] = [];
     function getState(): object {
       const next = states.map(state => state.getState());
@@ -41,29 +48,53 @@ export class ClearOut implements Selection {
     };
   }
 
-  /** Those that were ticked whole the last time, and hold files again. */
-  get lastTime(): Offer[] {
+  /** Those that were cleared whole the last time and hold files again, and whether that was to the trash. */
+  get lastTime(): { offers: Offer[]; wasTrashed: boolean } {
     const last = this.services.lastClearOuts.items.find(({ id }) => id === this.lists.volumeId);
-    return this.offers.filter(
-      offer => last?.offerIds.includes(offer.id) && canBeTickedWhole(offer)
+    return {
+      offers: this.offers.filter(
+        offer => last?.offerIds.includes(offer.id) && canBeTickedWhole(offer)
+      ),
+      wasTrashed: last?.wasTrashed ?? false,
+    };
+  }
+
+  /** Whether some of the ticks are from before a restart. */
+  get isResumed(): boolean {
+    return [...this.stores.values()].some(
+      ({ state }) => state.getState().ticked?.note === 'resumed'
     );
   }
 
-  tickedIn(offer: Offer): Matches | null {
-    const files = this.stores.get(offer)?.state.getState().ticked?.files;
-    return files?.fileCount ? files : null;
+  /** By each offer's id. A file counts as ticked in every list that holds it. */
+  *standings(): Steps<Map<string, Standing>> {
+    const [all, kept] = [yield* this.files(), this.lists.kept.tickedFiles];
+    const standings = new Map<string, Standing>();
+    for (const [{ id, matches }, { tickedFiles }] of this.stores) {
+      const shared = all && (yield* within(all, matches));
+      const ticked = shared && tickedFiles ? yield* together(shared, tickedFiles) : shared;
+      standings.set(id, {
+        ticked: { bytes: ticked?.bytes ?? 0, fileCount: ticked?.fileCount ?? 0 },
+        keptCount: kept ? (yield* within(kept, matches)).fileCount : 0,
+      });
+    }
+    return standings;
   }
 
   setOffers(offers: Offer[], isTicked: boolean): void {
     for (const [offer, store] of this.stores) {
       if (!offers.includes(offer)) continue;
       if (isTicked && canBeTickedWhole(offer)) this.lists.tickUnseen(store);
-      if (!isTicked) store.dispatch({ type: 'cleared' });
+      if (isTicked) continue;
+      store.dispatchIfInUse({ type: 'cleared' });
+      this.stores.forEach(other =>
+        other.dispatchIfInUse({ type: 'without', files: offer.matches })
+      );
     }
   }
 
-  async settled(): Promise<void> {
-    for (const store of this.stores.values()) await store.idle();
+  settled(): Promise<void> {
+    return this.lists.idle();
   }
 
   tickOf(item: Item): Tick {
@@ -101,19 +132,23 @@ export class ClearOut implements Selection {
     return all;
   }
 
-  /** A list that was trimmed is not remembered, since ticking it again would take what was kept. */
-  confirmed(): void {
-    const whole = this.offers.filter(offer => this.tickedIn(offer)?.fileCount === offer.fileCount);
+  /** Only what would be safe to repeat is remembered: no move, no trimmed list, and never the trash. */
+  confirmed(action: Plan['action']): void {
+    if (action === 'move') return;
+    const whole = this.ticked().filter(
+      ([{ filter, fileCount }, files]) => files.fileCount === fileCount && !isOfTrash(filter)
+    );
     void this.services.lastClearOuts.put({
       id: this.lists.volumeId,
       order: Date.now(),
-      offerIds: whole.map(({ id }) => id),
+      offerIds: whole.map(([{ id }]) => id),
+      wasTrashed: action === 'trash',
     });
   }
 
   private ticked(): [Offer, Matches][] {
     return this.offers.flatMap((offer): [Offer, Matches][] => {
-      const files = this.tickedIn(offer);
+      const files = this.stores.get(offer)?.tickedFiles;
       return files ? [[offer, files]] : [];
     });
   }

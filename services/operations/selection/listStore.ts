@@ -17,11 +17,12 @@ import type { FileEntry } from '@/types/storage';
 import { queryOf, subjectOf, type ListChoices, type ListScope } from './listChoices';
 import { planOf } from './listPlan';
 import {
+  choiceOf,
   hasTicks,
   nothingTickedIn,
   reduceTicks,
-  sparedBy,
   tickOf,
+  type Choice,
   type TickAction,
   type TickedList,
 } from './listTicks';
@@ -48,7 +49,7 @@ export interface Sitting {
 interface ListOptions {
   choices?: ListChoices;
   sitting?: Promise<Sitting>;
-  onSpared?(files: FileEntry[]): void;
+  onChoice?(choice: Choice): void;
 }
 
 /**
@@ -101,6 +102,11 @@ export class ListStore implements Selection {
     );
   }
 
+  get tickedFiles(): Matches | null {
+    const files = this.state.getState().ticked?.files;
+    return files?.fileCount ? files : null;
+  }
+
   /** Keeps the rows up to date, until the returned function is called. */
   watch(): () => void {
     const stops = [this.shown.state, this.services.protectedFolders.state].map(source =>
@@ -111,13 +117,13 @@ export class ListStore implements Selection {
     return () => {
       stops.forEach(stop => stop());
       this.watcherCount--;
-      this.rest();
+      this.dispatchIfInUse();
     };
   }
 
-  /** Off screen, ticks still follow their files. Without ticks it lets go of its rows, and so of their index. */
-  rest(): void {
-    this.enqueue(() => (this.isInUse ? this.advance() : this.dropRows()));
+  /** As `dispatch`, for a list that is in use. Any other lets go of its rows, and so of their index. */
+  dispatchIfInUse(action?: TickAction): void {
+    this.enqueue(() => (this.isInUse ? this.advance(action) : this.dropRows()));
   }
 
   choose(change: ListChoices): void {
@@ -169,13 +175,6 @@ export class ListStore implements Selection {
   lists(file: FileEntry): boolean {
     const matches = this.state.getState().ticked?.list.matches;
     return matches !== undefined && holdsId(matches, findOne(matches.index, file));
-  }
-
-  /** Unticks files that the user has kept somewhere else. */
-  spare(files: FileEntry[]): void {
-    this.enqueue(() =>
-      this.isInUse ? this.advance({ type: 'sparedElsewhere', files }) : this.dropRows()
-    );
   }
 
   tickOf(item: Item): Tick {
@@ -251,8 +250,9 @@ export class ListStore implements Selection {
     const before = this.state.getState().ticked;
     yield* this.reduce(action);
     const after = this.state.getState().ticked;
-    const spared = before && after ? yield* sparedBy(action, before, after) : [];
-    if (spared.length > 0) this.options.onSpared?.(spared);
+    const { onChoice } = this.options;
+    const choice = onChoice && before && after && (yield* choiceOf(action, before, after));
+    if (choice) onChoice(choice);
   }
 
   private *reduce(action: TickAction): Steps {

@@ -47,7 +47,9 @@ export type TickAction =
   | { type: 'period'; seen: FileList; period: Period; isTicked: boolean }
   | { type: 'all'; seen: FileList }
   | { type: 'filtered'; earlierChoices: ListChoices }
-  | { type: 'resumed' | 'sparedElsewhere' | 'allBut'; files: FileEntry[] }
+  | { type: 'resumed' | 'sparedElsewhere'; files: FileEntry[] }
+  | { type: 'allBut'; kept: Matches | null }
+  | { type: 'without'; files: Matches }
   | { type: 'filterUndone' | 'cleared' | 'noteDismissed' };
 
 export function nothingTickedIn(list: FileList): TickedList {
@@ -173,11 +175,16 @@ export function* reduceTicks(state: TickedList, action: TickAction): Steps<Ticke
       return yield* changed(state, action.seen.removable, isInside, true);
     }
     case 'allBut': {
-      const { removable } = list;
-      const rest = yield* without(removable, yield* unchangedIn(removable.index, action.files));
-      // Who ticks a list that holds nothing else means these.
-      return yield* changed(state, rest.fileCount > 0 ? rest : removable, null, true);
+      const kept = action.kept && (yield* within(action.kept, list.removable));
+      return yield* changed(
+        state,
+        kept ? yield* without(list.removable, kept) : list.removable,
+        null,
+        true
+      );
     }
+    case 'without':
+      return yield* changed(state, action.files, null, false);
     case 'filtered':
       return hasTicks(state)
         ? {
@@ -203,13 +210,21 @@ export function* reduceTicks(state: TickedList, action: TickAction): Steps<Ticke
   }
 }
 
-/** The files that the user chose to keep by this action. Clearing the whole selection is no such choice. */
-export function* sparedBy(
+export interface Choice {
+  spared: FileEntry[];
+  ticked: Matches;
+}
+
+/** What the user chose by this action, among files that they saw. Clearing a selection is no choice. */
+export function* choiceOf(
   action: TickAction,
   before: TickedList,
   after: TickedList
-): Steps<FileEntry[]> {
-  if (action.type !== 'items' && action.type !== 'toggled' && action.type !== 'period') return [];
+): Steps<Choice | null> {
+  if (!['items', 'toggled', 'period', 'all'].includes(action.type)) return null;
   const named = action.type === 'items' && !action.isTicked ? action.items.filter(isFile) : [];
-  return (yield* allFiles(yield* without(before.files, after.files))).concat(named);
+  return {
+    spared: (yield* allFiles(yield* without(before.files, after.files))).concat(named),
+    ticked: yield* without(after.files, before.files),
+  };
 }

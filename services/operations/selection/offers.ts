@@ -3,6 +3,7 @@ import { stakesOf } from '@/services/operations/plan/stakes';
 import type { Steps } from '@/services/platform/steps/steps';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import type { FileFilter, QueryContext } from '@/services/storage/query/fileFilter';
+import type { Matches } from '@/services/storage/query/matches';
 import { matchFiles } from '@/services/storage/query/matchFiles';
 import type { SavedList } from '@/services/storage/savedLists';
 import { SUGGESTIONS, type Total } from '@/types/storage';
@@ -12,8 +13,13 @@ export interface Offer extends Total, PlanGroup {
   /** A saved list's own id, or one made from the suggestion's. */
   id: string;
   filter: FileFilter;
+  matches: Matches;
   /** Some of its files could not be got again. */
   holdsOwn: boolean;
+}
+
+export function isOfTrash({ suggestion, inTrash }: FileFilter): boolean {
+  return suggestion === 'trash' || inTrash === true;
 }
 
 /** The saved lists, and then the suggestions that hold a file, the safest first. */
@@ -39,12 +45,12 @@ export function* offersOf(
     const { bytes, fileCount } = matches;
     if (fileCount === 0 && !('name' in list)) continue;
     // The trash is the last place from which its files can be had back.
-    const isTrash = filter.suggestion === 'trash' || filter.inTrash === true;
     offers.push({
       ...list,
+      matches,
       bytes,
       fileCount,
-      holdsOwn: isTrash || (yield* stakesOf(matches)).own > 0,
+      holdsOwn: isOfTrash(filter) || (yield* stakesOf(matches)).own > 0,
     });
   }
   return offers;

@@ -19,7 +19,6 @@ const MOST_SAVED_MARKS = 20_000;
 export class OpenLists {
   private readonly stores = new Map<string, ListStore>();
   private readonly unsaved = new Set<ListStore>();
-  private readonly spared: FileEntry[][] = [];
   private readonly saves = new SerialQueue();
 
   constructor(
@@ -33,11 +32,16 @@ export class OpenLists {
       this.create(record.scope, record.choices, sitting);
     }
     for (const source of [shown.state, services.protectedFolders.state])
-      source.subscribe(() => this.stores.forEach(store => store.rest()));
+      source.subscribe(() => this.stores.forEach(store => store.dispatchIfInUse()));
   }
 
   get volumeId(): string {
     return this.shown.volume.id;
+  }
+
+  /** A list, so that what is kept follows the index and is saved just as marks are. */
+  get kept(): ListStore {
+    return this.open({ filter: {}, isOfKept: true });
   }
 
   open(scope: ListScope): ListStore {
@@ -52,14 +56,20 @@ export class OpenLists {
 
   /** Resolves once every tap so far has taken effect, and has been saved. */
   async settled(): Promise<void> {
-    for (const store of this.stores.values()) await store.idle();
+    await this.idle();
     await this.saves.drained();
+  }
+
+  /** Resolves once every tap so far has taken effect. Twice, since a tap in one list reaches the others. */
+  async idle(): Promise<void> {
+    for (let round = 0; round < 2; round++)
+      for (const store of this.stores.values()) await store.idle();
   }
 
   /** For a list whose rows the user does not see, so it leaves out what they have chosen to keep. */
   tickUnseen(store: ListStore): void {
     store.choose(NO_NARROWING);
-    store.dispatch({ type: 'allBut', files: this.spared.flat() });
+    store.dispatch({ type: 'allBut', kept: this.kept.tickedFiles });
   }
 
   /** The list of a folder above this one in which some of its files are ticked. */
@@ -71,20 +81,31 @@ export class OpenLists {
 
   /** Who keeps a file in one place must not lose it through a mark in another. */
   spare(files: FileEntry[], sparedIn?: ListStore): void {
-    this.spared.push(files);
-    for (const store of this.stores.values()) if (store !== sparedIn) store.spare(files);
+    if (files.length === 0) return;
+    const { kept } = this;
+    kept.set(files, true);
+    for (const store of this.stores.values())
+      if (store !== sparedIn && store !== kept)
+        store.dispatchIfInUse({ type: 'sparedElsewhere', files });
   }
 
   private create(scope: ListScope, choices: ListChoices, sitting?: Promise<Sitting>): ListStore {
     const store: ListStore = new ListStore(this.services, this.shown, scope, {
       choices,
       sitting,
-      onSpared: files => this.spare(files, store),
+      onChoice: scope.isOfKept
+        ? undefined
+        : ({ spared, ticked }) => {
+            this.spare(spared, store);
+            if (ticked.fileCount > 0) this.kept.dispatchIfInUse({ type: 'without', files: ticked });
+          },
     });
     this.stores.set(keyOf(scope), store);
     store.state.subscribe(({ ticked }, { ticked: earlier }) => {
       const holdsFiles = ticked?.files.fileCount || (earlier ? earlier.files.fileCount : sitting);
-      if (holdsFiles && ticked?.files !== earlier?.files) this.saveSoon(store);
+      const isSame =
+        ticked?.list === earlier?.list && ticked?.files.fileCount === earlier?.files.fileCount;
+      if (holdsFiles && !isSame) this.saveSoon(store);
     });
     return store;
   }

@@ -137,7 +137,7 @@ export class Review {
       await this.catchUp();
       const plan = chosenPlanOf(this.state.getState());
       if (this.isClosed || itemCountOf(plan) === 0) return null;
-      this.selection.confirmed?.();
+      this.selection.confirmed?.(plan.action);
       return await carryOut(plan);
     } finally {
       this.state.setState({ isConfirming: false });

@@ -21,7 +21,11 @@ const sittingSchema = z.object({
   id: z.string(),
   order: z.number(),
   volumeId: z.string(),
-  scope: z.object({ filter: filterSchema, folder: z.optional(z.string()) }),
+  scope: z.object({
+    filter: filterSchema,
+    folder: z.optional(z.string()),
+    isOfKept: z.optional(z.boolean()),
+  }),
   choices: z.partial(z.extend(narrowingSchema, { sort: z.enum(SORTS), isGrid: z.boolean() })),
   /** The marked files and then, with `hasPlace`, the one that the user had come to. */
   bundle: bundleSchema,

@@ -27,7 +27,7 @@ export interface Selection {
   /** The ticked files in their index. Only a list's have that, and only those can go to the trash. */
   files?(): Steps<Matches | null>;
   /** Just before what is ticked is carried out. */
-  confirmed?(): void;
+  confirmed?(action: Plan['action']): void;
 }
 
 /** Works something out from what is ticked when this resolves. Taps made meanwhile count too. */

@@ -121,7 +121,11 @@ export const savedIndexSchema = z.object({
 export type SavedIndexRecord = z.infer<typeof savedIndexSchema>;
 
 /** The rows of Worth a look that were last cleared whole. `id` is their volume's. */
-export const lastClearOutSchema = z.object({ ...listed, offerIds: z.array(z.string()) });
+export const lastClearOutSchema = z.object({
+  ...listed,
+  offerIds: z.array(z.string()),
+  wasTrashed: z.boolean(),
+});
 export type LastClearOut = z.infer<typeof lastClearOutSchema>;
 
 const failure = z.object({ path: z.string(), reason: reasonCode });

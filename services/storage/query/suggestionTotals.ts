@@ -13,7 +13,6 @@ import {
 import type { QueryContext } from './fileFilter';
 import { matchFiles } from './matchFiles';
 
-/** The camera's files in one suggestion, or all its others. Each is a list of its own. */
 export interface SuggestionList extends Total {
   suggestion: Suggestion;
   fromCamera: boolean;
@@ -21,8 +20,6 @@ export interface SuggestionList extends Total {
 
 export interface SuggestionTotals {
   each: Record<RemovalSuggestion, Total>;
-  /** Those that hold a file, largest first. */
-  lists: SuggestionList[];
   /** Counts no file twice, and none of the camera's. */
   overall: Total;
   /** What the lists that make up `overall` come to beyond it, by holding the same files. */
@@ -34,7 +31,6 @@ export function* suggestionTotals(
   context: QueryContext
 ): Steps<SuggestionTotals> {
   const each: Partial<Record<RemovalSuggestion, Total>> = {};
-  const lists: SuggestionList[] = [];
   const overall = { bytes: 0, fileCount: 0 };
   const repeated = { bytes: 0, fileCount: 0 };
   const isCameras = index.classes.maskOf(isFromCamera);
@@ -61,14 +57,9 @@ export function* suggestionTotals(
     const others = { bytes: bytes - cameras.bytes, fileCount: fileCount - cameras.fileCount };
     overall.bytes += others.bytes;
     overall.fileCount += others.fileCount;
-    lists.push(
-      { suggestion, fromCamera: false, ...others },
-      { suggestion, fromCamera: true, ...cameras }
-    );
   }
   return {
     each: each as Record<RemovalSuggestion, Total>,
-    lists: lists.filter(({ fileCount }) => fileCount > 0).sort((a, b) => b.bytes - a.bytes),
     overall: {
       bytes: overall.bytes - repeated.bytes,
       fileCount: overall.fileCount - repeated.fileCount,
