@@ -1,5 +1,5 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
-const ESM_ONLY = 'mime|pretty-bytes|@noble|@formatjs';
+const ESM_ONLY = 'mime|@noble|@formatjs';
 const modulePathIgnorePatterns = ['<rootDir>/.cache'];
 
 module.exports = {

@@ -1,34 +1,40 @@
 import dayjs from 'dayjs';
-import prettyBytes from 'pretty-bytes';
 
 import { isAscii } from '@/services/platform/device/paths';
 
-/** SI, as in Android's Settings. */
+import { formatNumber, isolate, isRightToLeft, t } from './i18n';
+
+const UNITS = ['B', 'kB', 'MB', 'GB', 'TB'] as const;
+
+/** SI, as in Android's Settings. The units are the catalogue's, since those of Hermes have faults. */
 export function formatBytes(bytes: number): string {
   // Rounded first, or 999,999 bytes would read "1000 kB".
-  return prettyBytes(Number(bytes.toPrecision(3)));
+  const rounded = Number(bytes.toPrecision(3));
+  const power = Math.max(
+    0,
+    UNITS.findLastIndex((_, exponent) => Math.abs(rounded) >= 1000 ** exponent)
+  );
+  const unit = UNITS[power];
+  return t(`formats.sizes.${unit}`, { value: rounded / 1000 ** power });
 }
 
 export function formatChange(bytes: number): string {
   return `${bytes < 0 ? '−' : '+'}${formatBytes(Math.abs(bytes))}`;
 }
 
-/** Not `toLocaleString`, which on Hermes is a slow call into Java. */
-export function formatCount(count: number): string {
-  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
-}
+export const formatCount = formatNumber;
 
 /** Rounded down, so that nothing reads 100% before its end. */
 export function formatPercent(percent: number): string {
-  return `${Math.floor(percent)}%`;
+  return t('formats.percent', { value: Math.floor(percent) });
 }
 
 export function formatMonth(time: number): string {
-  return dayjs(time).format('MMMM YYYY');
+  return dayjs(time).format(t('formats.dates.month'));
 }
 
 export function formatShortMonth(time: number): string {
-  return dayjs(time).format('MMM YYYY');
+  return dayjs(time).format(t('formats.dates.shortMonth'));
 }
 
 export function formatYear(time: number): string {
@@ -36,16 +42,18 @@ export function formatYear(time: number): string {
 }
 
 export function formatDate(time: number): string {
-  return dayjs(time).format('D MMM YYYY');
+  return dayjs(time).format(t('formats.dates.date'));
 }
 
 /** The time for a moment of today, and else the date. */
 export function formatDay(time: number): string {
-  return dayjs(time).format(dayjs(time).isSame(Date.now(), 'day') ? 'HH:mm' : 'D MMM');
+  return dayjs(time).format(
+    dayjs(time).isSame(Date.now(), 'day') ? t('formats.dates.time') : t('formats.dates.day')
+  );
 }
 
 export function formatDateTime(time: number): string {
-  return dayjs(time).format('D MMM YYYY, HH:mm');
+  return dayjs(time).format(t('formats.dates.dateTime'));
 }
 
 /** A name that gives only a day dates its file at midnight, which is no time to show. */
@@ -63,7 +71,7 @@ export function quoteName(name: string): string {
     letters.length > LONGEST_QUOTED_NAME
       ? `${letters.slice(0, half).join('')}…${letters.slice(-half).join('')}`
       : name;
-  return isAscii(name) ? short : `\u200E\u2068${short}\u2069`;
+  return isAscii(name) || isRightToLeft() ? short : `\u200E${isolate(short)}`;
 }
 
 const LONGEST_FOLDER_PATH = 36;

@@ -11,13 +11,17 @@ import { dateOf, UNKNOWN_DATE } from '@/services/storage/dates/fileDate';
 import type { FileEntry, Total, Volume } from '@/types/storage';
 
 import { formatBytes, formatDate, formatDateTime } from './format';
-import { t } from './i18n';
+import { isolate, isRightToLeft, t } from './i18n';
 
 type OptionalText = string | false | null | undefined;
 
+const RIGHT_TO_LEFT_MARK = '\u200F';
+
 /** Only for facts that each stand by themselves, never for a sentence's parts. Skips empty ones. */
 export function joinFacts(facts: OptionalText[], separator: 'comma' | 'dot' = 'comma'): string {
-  return facts.filter(Boolean).join(t(`common.separators.${separator}`));
+  const given = facts.flatMap(fact => fact || []);
+  const parts = isRightToLeft() ? given.map(fact => RIGHT_TO_LEFT_MARK + isolate(fact)) : given;
+  return parts.join(t(`common.separators.${separator}`));
 }
 
 export function joinSentences(sentences: OptionalText[]): string {

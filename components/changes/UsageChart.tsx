@@ -10,6 +10,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { useScanHistory } from '@/hooks/useScan';
 import { useWords } from '@/hooks/useWords';
 import { formatBytes, formatDateTime } from '@/locales/format';
+import { isRightToLeft } from '@/locales/i18n';
 import type { ScanSnapshot } from '@/services/platform/records/schemas';
 import { sumOf } from '@/services/platform/sums';
 import { KEPT_SNAPSHOTS } from '@/services/storage/scan/scanHistory';
@@ -52,7 +53,7 @@ function Chart({ scans }: { scans: ScanSnapshot[] }): ReactElement {
           first: formatBytes(ends[0].used),
           last: formatBytes(ends[1].used),
         })}
-        style={styles.plot}
+        style={[styles.plot, isRightToLeft() && styles.mirrored]}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         <Svg width={width} height={HEIGHT}>
@@ -65,7 +66,7 @@ function Chart({ scans }: { scans: ScanSnapshot[] }): ReactElement {
       </View>
       <View style={styles.ends}>
         {ends.map(({ at, used }, position) => (
-          <Text key={position} variant="caption" align={position === 0 ? 'left' : 'right'}>
+          <Text key={position} variant="caption" align={position === 0 ? 'start' : 'end'}>
             {`${formatBytes(used)}\n${formatDateTime(at)}`}
           </Text>
         ))}
@@ -96,6 +97,7 @@ export function UsageChart(): ReactElement | null {
 
 const styles = StyleSheet.create({
   plot: { height: HEIGHT },
+  mirrored: { transform: [{ scaleX: -1 }] },
   ends: { flexDirection: 'row', justifyContent: 'space-between', gap: space.small },
   key: { flexDirection: 'row', alignItems: 'center', gap: space.tight },
 });

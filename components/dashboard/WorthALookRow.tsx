@@ -53,5 +53,5 @@ export function WorthALookRow(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: space.small, paddingRight: space.small },
+  row: { paddingVertical: space.small, paddingEnd: space.small },
 });

@@ -61,7 +61,7 @@ export function EmptyFoldersScreen(): ReactElement {
           isLocked={isReadOnly}
           isTicked={selection.tickOf(row)}
           onPress={() => selection.set([row], !selection.tickOf(row))}
-          style={{ paddingLeft: space.screen * (1 + Math.min(row.depth, DEEPEST_INDENT)) }}
+          style={{ paddingStart: space.screen * (1 + Math.min(row.depth, DEEPEST_INDENT)) }}
         />
       )}
     >

@@ -113,7 +113,7 @@ export function TileRow({ files, ...props }: Props & { files: FileEntry[] }): Re
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: GAP, paddingBottom: GAP },
   frame: { position: 'absolute', inset: 0, borderWidth: 3, borderRadius: corners.icon },
-  plate: { position: 'absolute', left: space.snug, borderRadius: space.tight },
+  plate: { position: 'absolute', start: space.snug, borderRadius: space.tight },
   mark: { top: space.snug },
   caption: {
     bottom: space.snug,
@@ -123,5 +123,5 @@ const styles = StyleSheet.create({
     gap: space.hair,
     paddingHorizontal: space.tight,
   },
-  corner: { position: 'absolute', top: 0, left: 0 },
+  corner: { position: 'absolute', top: 0, start: 0 },
 });

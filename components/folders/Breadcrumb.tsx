@@ -8,6 +8,7 @@ import type { FolderTrail } from '@/hooks/useFolderTrail';
 import { usePalette } from '@/hooks/usePalette';
 import { useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
+import { isRightToLeft } from '@/locales/i18n';
 import { volumeNameOf } from '@/locales/phrases';
 import { joinPath, segmentsUnder } from '@/services/platform/device/paths';
 import { space } from '@/theme/layout';
@@ -26,7 +27,9 @@ export function Breadcrumb({ trail }: { trail: FolderTrail }): ReactElement {
       testID="sideways"
       ref={scroller}
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+      onContentSizeChange={width =>
+        scroller.current?.scrollTo({ x: isRightToLeft() ? -width : width, animated: false })
+      }
       style={styles.strip}
       contentContainerStyle={styles.crumbs}
     >

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { I18nManager, StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { Directed } from '@/components/ui/Directed';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { isShred, type HistoryEntry } from '@/hooks/useHistory';
@@ -40,37 +41,42 @@ export function HistoryRow({
   );
 
   return (
-    <ReanimatedSwipeable
-      enabled={isFinished}
-      renderLeftActions={renderUnderside}
-      renderRightActions={renderUnderside}
-      onSwipeableOpen={onDelete}
-    >
-      <View
-        accessible
-        role="group"
-        aria-label={joinFacts([title, ...lines, flag])}
-        accessibilityActions={
-          isFinished ? [{ name: 'delete', label: t('history.deleteEntry') }] : []
-        }
-        onAccessibilityAction={onDelete}
-        style={{ backgroundColor: card }}
+    // The swipe measures its sides by the direction that the app started in.
+    <Directed isRtl={I18nManager.getConstants().isRTL}>
+      <ReanimatedSwipeable
+        enabled={isFinished}
+        renderLeftActions={renderUnderside}
+        renderRightActions={renderUnderside}
+        onSwipeableOpen={onDelete}
       >
-        <Row icon={icon} title={title} lines={lines}>
-          {flag && <Badge tone="amber" title={flag} />}
-        </Row>
-      </View>
-      {hasFiles && (
-        <View style={[styles.more, { backgroundColor: card }]}>
-          <Button
-            kind="soft"
-            title={t('history.showFiles')}
-            label={t('history.showFilesOf', { title, time: formatDateTime(entry.createdAt) })}
-            onPress={() => router.push(`/cleanup/${entry.id}`)}
-          />
-        </View>
-      )}
-    </ReanimatedSwipeable>
+        <Directed>
+          <View
+            accessible
+            role="group"
+            aria-label={joinFacts([title, ...lines, flag])}
+            accessibilityActions={
+              isFinished ? [{ name: 'delete', label: t('history.deleteEntry') }] : []
+            }
+            onAccessibilityAction={onDelete}
+            style={{ backgroundColor: card }}
+          >
+            <Row icon={icon} title={title} lines={lines}>
+              {flag && <Badge tone="amber" title={flag} />}
+            </Row>
+          </View>
+          {hasFiles && (
+            <View style={[styles.more, { backgroundColor: card }]}>
+              <Button
+                kind="soft"
+                title={t('history.showFiles')}
+                label={t('history.showFilesOf', { title, time: formatDateTime(entry.createdAt) })}
+                onPress={() => router.push(`/cleanup/${entry.id}`)}
+              />
+            </View>
+          )}
+        </Directed>
+      </ReanimatedSwipeable>
+    </Directed>
   );
 }
 

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ButtonRow } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Card';
+import { Directed } from '@/components/ui/Directed';
 import { KEYBOARD_SCROLLABLE } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useHasSettled } from '@/hooks/useHasSettled';
@@ -79,7 +80,7 @@ export function Sheet({
           style={[styles.sheet, { backgroundColor: palette.card, marginHorizontal: sideMargin }]}
         >
           <View style={[styles.handle, { backgroundColor: palette.unscanned }]} />
-          {children}
+          <Directed style={styles.fill}>{children}</Directed>
         </BottomSheet>
       </GestureHandlerRootView>
     </Modal>

@@ -16,6 +16,7 @@ import { space } from '@/theme/layout';
 import { AccessSection } from './AccessSection';
 import { DepthControl } from './DepthControl';
 import { ErrorSection } from './ErrorSection';
+import { LanguageRow } from './LanguageRow';
 import { ProtectedSection } from './ProtectedSection';
 
 const HASH_MODES = ['partial', 'full'] as const;
@@ -107,6 +108,7 @@ export function SettingsScreen(): ReactElement {
               onChange={theme => save({ appearance: theme })}
             />
           </SettingRow>
+          <LanguageRow />
         </RowGroup>
       </Section>
       <AccessSection />

@@ -8,9 +8,11 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/ui/Button';
+import { Directed } from '@/components/ui/Directed';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { queryClient } from '@/hooks/queryClient';
+import { useFollowedLanguage } from '@/hooks/useFollowedLanguage';
 import { useLaunch } from '@/hooks/useLaunch';
 import { usePalette } from '@/hooks/usePalette';
 import { useWords } from '@/hooks/useWords';
@@ -47,11 +49,14 @@ function Launched(): ReactElement | null {
 
 export function AppShell(): ReactElement {
   const { background, isDark } = usePalette();
+  useFollowedLanguage();
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: background }]}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <QueryClientProvider client={queryClient}>
-        <Launched />
+        <Directed style={styles.root}>
+          <Launched />
+        </Directed>
       </QueryClientProvider>
     </GestureHandlerRootView>
   );

@@ -47,7 +47,7 @@ function OfferRow({ offer, page }: { offer: Offer; page: ClearOutPage }): ReactE
         onPress={() =>
           suggestion ? openSuggestion(suggestion, filter.fromCamera) : router.push(`/saved/${id}`)
         }
-        style={{ ...BESIDE_TICK, paddingVertical: space.medium, paddingRight: space.screen }}
+        style={{ ...BESIDE_TICK, paddingVertical: space.medium, paddingEnd: space.screen }}
       />
     </WithTick>
   );

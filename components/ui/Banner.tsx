@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.medium,
     borderRadius: corners.card,
   },
-  dismissible: { paddingRight: 0 },
+  dismissible: { paddingEnd: 0 },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -37,7 +37,7 @@ export function Bar({
           style={[
             styles.segment,
             { width: `${Math.min(1, share) * 100}%`, backgroundColor: color },
-            shown.length > 1 && { borderRightWidth: 2, borderColor: card },
+            shown.length > 1 && { borderEndWidth: 2, borderColor: card },
           ]}
         />
       ))}

@@ -29,7 +29,7 @@ export function Figures({
           style={
             isCramped
               ? styles.line
-              : [styles.cell, position > 0 && { borderLeftWidth: 1, borderColor: border }]
+              : [styles.cell, position > 0 && { borderStartWidth: 1, borderColor: border }]
           }
         >
           <Text variant="heading" color={tone && tones[tone].ink}>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
+import { isRightToLeft } from '@/locales/i18n';
 import type { Tone } from '@/theme/colors';
 import { corners } from '@/theme/layout';
 
@@ -12,6 +13,9 @@ export interface TintedIcon {
   icon: IconName;
   tone: Tone;
 }
+
+const POINTS_SIDEWAYS = /-(back|forward|undo)|^(trending|open|list)/;
+const MIRRORED = { transform: [{ scaleX: -1 }] };
 
 /** Decoration: whatever it says, text beside it or its control's label says too. */
 export function Icon({
@@ -25,7 +29,7 @@ export function Icon({
 }): ReactElement {
   const { muted } = usePalette();
   return (
-    <View aria-hidden>
+    <View aria-hidden style={isRightToLeft() && POINTS_SIDEWAYS.test(name) && MIRRORED}>
       <Ionicons name={name} size={size} color={color ?? muted} />
     </View>
   );

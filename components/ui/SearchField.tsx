@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.small,
-    paddingLeft: space.medium,
+    paddingStart: space.medium,
     borderWidth: 1,
     borderRadius: corners.field,
   },

@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeProps, type TextStyle } from 'react-native';
+import {
+  Platform,
+  Text as NativeText,
+  type TextProps as NativeProps,
+  type TextStyle,
+} from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
 import { emulatedTextScale } from '@/theme/textScale';
@@ -9,7 +14,7 @@ export interface TextProps extends NativeProps {
   variant?: TextVariant;
   /** Captions and section labels are muted unless this says otherwise. */
   color?: string;
-  align?: 'left' | 'center' | 'right';
+  align?: 'start' | 'center' | 'end';
 }
 
 export function textStyleOf(variant: TextVariant, maxScale?: number | null): TextStyle {
@@ -18,11 +23,14 @@ export function textStyleOf(variant: TextVariant, maxScale?: number | null): Tex
   return { ...rest, fontSize: fontSize * scale, lineHeight: lineHeight * scale };
 }
 
-/** Aligned left by default, so that a right-to-left name stays in line with its row. */
+/** There, left and right already follow the layout's direction. */
+const ON_ANDROID = { start: 'left', center: 'center', end: 'right' };
+
+/** Aligned by the layout and not by its own script, so that any name stays in line with its row. */
 export function Text({
   variant = 'body',
   color,
-  align = 'left',
+  align = 'start',
   style,
   ...props
 }: TextProps): ReactElement {
@@ -35,7 +43,7 @@ export function Text({
         textStyleOf(variant, props.maxFontSizeMultiplier),
         {
           color: color ?? (isQuiet ? palette.muted : palette.text),
-          textAlign: align,
+          textAlign: (Platform.OS === 'web' ? align : ON_ANDROID[align]) as TextStyle['textAlign'],
           flexShrink: 1,
           minWidth: 0,
         },

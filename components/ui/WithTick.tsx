@@ -23,8 +23,8 @@ interface Props {
 export const BESIDE_TICK = {
   flex: 1,
   gap: space.small,
-  paddingLeft: 0,
-  paddingRight: space.small,
+  paddingStart: 0,
+  paddingEnd: space.small,
   paddingVertical: space.small,
 };
 
@@ -64,11 +64,11 @@ export function WithTick({
 const styles = StyleSheet.create({
   line: { flexDirection: 'row' },
   stacked: { justifyContent: 'center' },
-  pictured: { marginRight: space.small },
+  pictured: { marginEnd: space.small },
   tick: {
     width: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingLeft: space.tight,
+    paddingStart: space.tight,
   },
 });

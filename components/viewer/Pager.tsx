@@ -10,6 +10,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { isRightToLeft } from '@/locales/i18n';
+
 export interface Size {
   width: number;
   height: number;
@@ -72,7 +74,8 @@ function Page({
 export function Pager(props: Props): ReactElement {
   const { count, position, canLift, onTurn, onLift } = props;
   const [size, setSize] = useState<Size>();
-  const width = size?.width ?? 1;
+  // Negative where the next page lies to the left.
+  const width = (size?.width ?? 1) * (isRightToLeft() ? -1 : 1);
   const scroll = useSharedValue(position);
   const lift = useSharedValue(0);
   const liftedPage = useSharedValue(-1);
@@ -94,7 +97,7 @@ export function Pager(props: Props): ReactElement {
     })
     .onEnd(({ translationX, velocityX }, isFinished) => {
       const reach = translationX + velocityX * COAST_SECONDS;
-      const turns = isFinished && Math.abs(reach) > TURN_DISTANCE ? -Math.sign(reach) : 0;
+      const turns = isFinished && Math.abs(reach) > TURN_DISTANCE ? -Math.sign(reach * width) : 0;
       const page = clamp(target.get() + turns, 0, count - 1);
       if (turns !== 0) scheduleOnRN(onTurn, target.get() + turns);
       target.set(page);

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { trashMarkOf } from '@/components/trash/trashMark';
 import { Badge } from '@/components/ui/Badge';
+import { Directed } from '@/components/ui/Directed';
 import { usePalette } from '@/hooks/usePalette';
 import { useBarrierAt } from '@/hooks/useProtection';
 import { useReel } from '@/hooks/useReel';
@@ -64,62 +65,64 @@ export function Viewer<File extends FileEntry>({ reel, ...props }: Props<File>):
       aria-label={t('viewer.title')}
       onRequestClose={close}
     >
-      <GestureHandlerRootView
-        style={{
-          flex: 1,
-          flexDirection: isWide ? 'row' : 'column',
-          backgroundColor: background,
-          paddingTop: insets.top,
-          paddingRight: insets.right,
-          paddingBottom: insets.bottom,
-          paddingLeft: insets.left,
-        }}
-      >
-        {!isWide && header}
-        <View style={styles.stage}>
-          <Pager
-            count={files.length}
-            position={position}
-            isLocked={zoomedPath === file.path}
-            canLift={canMark}
-            keyOf={page => files[page].path}
-            renderPage={(page, size) => (
-              <ViewedFile
-                file={files[page]}
-                size={size}
-                isCurrent={page === position}
-                isZoomed={zoomedPath === files[page].path}
-                onZoom={isZoomed => setZoomedPath(isZoomed ? files[page].path : undefined)}
-              />
-            )}
-            onTurn={way.goTo}
-            onLift={page => way.decideAt(page, 'mark')}
-          />
-          <View aria-live="polite" style={styles.badges}>
-            {reel.isMarked(file) && <Badge tone="red" title={t('viewer.isMarked')} />}
-            {barrier && <Badge tone="teal" title={t(`viewer.barriers.${barrier}`)} />}
-            {trashMark && <Badge tone="grey" title={trashMark} />}
-            {refusal && <Badge tone="amber" title={refusal} />}
-            {way.isAtEnd && <Badge tone="green" title={t('viewer.atEnd')} />}
-          </View>
-        </View>
-        <ScrollView
-          style={isWide ? styles.beside : styles.below}
-          contentContainerStyle={styles.panel}
+      <GestureHandlerRootView>
+        <Directed
+          style={{
+            flex: 1,
+            flexDirection: isWide ? 'row' : 'column',
+            backgroundColor: background,
+            paddingTop: insets.top,
+            paddingRight: insets.right,
+            paddingBottom: insets.bottom,
+            paddingLeft: insets.left,
+          }}
         >
-          {isWide && header}
-          <ViewerControls
-            {...way}
-            count={props.count ?? files.length}
-            burst={burstAt(reel, position)}
-            canMark={canMark}
-            marked={props.marked}
-            onReview={() => {
-              close();
-              props.onReview?.();
-            }}
-          />
-        </ScrollView>
+          {!isWide && header}
+          <View style={styles.stage}>
+            <Pager
+              count={files.length}
+              position={position}
+              isLocked={zoomedPath === file.path}
+              canLift={canMark}
+              keyOf={page => files[page].path}
+              renderPage={(page, size) => (
+                <ViewedFile
+                  file={files[page]}
+                  size={size}
+                  isCurrent={page === position}
+                  isZoomed={zoomedPath === files[page].path}
+                  onZoom={isZoomed => setZoomedPath(isZoomed ? files[page].path : undefined)}
+                />
+              )}
+              onTurn={way.goTo}
+              onLift={page => way.decideAt(page, 'mark')}
+            />
+            <View aria-live="polite" style={styles.badges}>
+              {reel.isMarked(file) && <Badge tone="red" title={t('viewer.isMarked')} />}
+              {barrier && <Badge tone="teal" title={t(`viewer.barriers.${barrier}`)} />}
+              {trashMark && <Badge tone="grey" title={trashMark} />}
+              {refusal && <Badge tone="amber" title={refusal} />}
+              {way.isAtEnd && <Badge tone="green" title={t('viewer.atEnd')} />}
+            </View>
+          </View>
+          <ScrollView
+            style={isWide ? styles.beside : styles.below}
+            contentContainerStyle={styles.panel}
+          >
+            {isWide && header}
+            <ViewerControls
+              {...way}
+              count={props.count ?? files.length}
+              burst={burstAt(reel, position)}
+              canMark={canMark}
+              marked={props.marked}
+              onReview={() => {
+                close();
+                props.onReview?.();
+              }}
+            />
+          </ScrollView>
+        </Directed>
       </GestureHandlerRootView>
     </Modal>
   );

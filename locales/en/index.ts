@@ -8,6 +8,7 @@ import { duplicates } from './duplicates';
 import { emptyFolders } from './emptyFolders';
 import { files } from './files';
 import { filters } from './filters';
+import { formats } from './formats';
 import { heatmap } from './heatmap';
 import { history } from './history';
 import { move } from './move';
@@ -36,6 +37,7 @@ export const en = {
   emptyFolders,
   files,
   filters,
+  formats,
   heatmap,
   history,
   move,

@@ -30,13 +30,15 @@ export const settings = {
   tools: 'Tools',
   hashMode: 'Hashing mode',
   hashModeHint:
-    'Both find the same duplicates. Quick partial rules out large files by their ends first.',
+    'Both find the same duplicates. Quick partial stops reading a file once it differs.',
   hashModes: {
     partial: 'Quick partial',
     full: 'Full',
   },
   defaultPasses: 'Default shred passes',
   appearance: 'Appearance',
+  language: 'Language',
+  phoneLanguage: 'Same as the phone',
   theme: 'Theme',
   themeHint: 'Auto follows your phone.',
   themes: {

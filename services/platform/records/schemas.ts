@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { REASON_CODES } from '@/services/platform/errors/reasons';
+import { LANGUAGES } from '@/types/languages';
 import { ALL_SUGGESTIONS, CATEGORIES } from '@/types/storage';
 
 // Stored format 3. A released shape changes only with a new version and a migration.
@@ -34,6 +35,7 @@ export const settingsSchema = z.object({
   defaultPasses: z.catch(z.literal(PASS_COUNTS), 1),
   showHidden: z.catch(z.boolean(), false),
   appearance: z.catch(z.enum(['auto', 'light', 'dark']), 'auto'),
+  language: z.catch(z.enum(['auto', ...LANGUAGES]), 'auto'),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
