@@ -63,6 +63,9 @@ function Calendar({ view, onClose }: Props): ReactElement | null {
             onPress={() => pickMonth(month)}
           />
         ))}
+        {(firstMonth ?? year) !== undefined && (
+          <Chip title={t('review.result.done')} icon="checkmark" onPress={onClose} />
+        )}
       </ChipWrap>
     </>
   );
