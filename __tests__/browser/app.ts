@@ -162,6 +162,14 @@ class App {
     });
   }
 
+  async setPhoneLanguage(tag) {
+    await this.page.evaluate(value => {
+      Object.defineProperty(navigator, 'languages', { value: [value], configurable: true });
+      dispatchEvent(new Event('languagechange'));
+    }, tag);
+    await expect(this.page.locator(`#root [lang=${tag.slice(0, 2)}]`).first()).toBeAttached();
+  }
+
   async setAccess(answer) {
     await this.page.evaluate(value => localStorage.setItem('simulator:access', value), answer);
   }

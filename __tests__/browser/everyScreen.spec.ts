@@ -31,9 +31,11 @@ const SETUPS = {
   narrow: { viewport: { width: 320, height: 640 } },
   'large-text': { viewport: { width: 320, height: 640 }, query: '?fontScale=2' },
   landscape: { viewport: { width: 760, height: 360 }, colorScheme: 'dark' },
+  german: { viewport: { width: 320, height: 640 }, language: 'de-DE' },
+  arabic: { language: 'ar-EG' },
 };
 
-for (const [setup, { query = '', ...browser }] of Object.entries(SETUPS)) {
+for (const [setup, { query = '', language, ...browser }] of Object.entries(SETUPS)) {
   test.describe(() => {
     test.use(browser);
 
@@ -41,6 +43,8 @@ for (const [setup, { query = '', ...browser }] of Object.entries(SETUPS)) {
       test.slow();
       const faults = [];
       await tour(app, query, async screen => {
+        // The tour knows its way in English, so the phone changes its language for each look.
+        if (language) await app.setPhoneLanguage(language);
         // Lets a pressed control fade back.
         await page.waitForTimeout(250);
         await page.screenshot({ path: projectPath('.cache/screens', setup, `${screen}.png`) });
@@ -53,6 +57,7 @@ for (const [setup, { query = '', ...browser }] of Object.entries(SETUPS)) {
           found.push(...grave.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`));
         }
         faults.push(...found.map(fault => `${screen}: ${fault}`));
+        if (language) await app.setPhoneLanguage('en-US');
       });
       expect(faults).toEqual([]);
     });

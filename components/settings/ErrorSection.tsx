@@ -16,7 +16,7 @@ export function ErrorSection(): ReactElement {
         {errorCount > 0 && (
           <ButtonRow>
             <Button grow kind="soft" title={t('settings.errors.share')} onPress={share} />
-            <Button grow kind="soft" title={t('common.clear')} onPress={clear} />
+            <Button grow kind="soft" title={t('settings.errors.clear')} onPress={clear} />
           </ButtonRow>
         )}
       </Card>

@@ -57,6 +57,7 @@ export const settings = {
   errors: {
     title: 'Version and errors',
     share: 'Share',
+    clear: 'Clear',
     some: 'The last few unexpected errors. They name none of your files, and go nowhere unless you share them.',
     none: 'No unexpected errors.',
   },
