@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
 import { useWords } from '@/hooks/useWords';
+import { isRightToLeft } from '@/locales/i18n';
 import { corners, space, TOUCH_TARGET } from '@/theme/layout';
 
 import { IconButton } from './Button';
@@ -45,7 +46,11 @@ export function SearchField({ value, autoFocus, onChange, onFocus }: Props): Rea
           onFocus();
         }}
         onBlur={() => setHasFocus(false)}
-        style={[textStyleOf('body', 1.5), styles.input, { color: text }]}
+        style={[
+          textStyleOf('body', 1.5),
+          styles.input,
+          { textAlign: isRightToLeft() ? 'right' : 'left', color: text },
+        ]}
       />
       {value !== '' && (
         <IconButton icon="close" label={t('filters.clearSearch')} onPress={() => onChange('')} />
@@ -57,7 +62,7 @@ export function SearchField({ value, autoFocus, onChange, onFocus }: Props): Rea
 const styles = StyleSheet.create({
   field: {
     flexGrow: 1,
-    flexBasis: 130,
+    flexBasis: 108,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.small,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
+import { isRightToLeft } from '@/locales/i18n';
 import { corners, space, TOUCH_TARGET } from '@/theme/layout';
 
 import { textStyleOf } from './Text';
@@ -12,7 +13,11 @@ export function TextField(props: TextInputProps & { 'aria-label': string }): Rea
     <TextInput
       disableFullscreenUI
       {...props}
-      style={[textStyleOf('strong'), styles.input, { color: text, borderColor: muted }]}
+      style={[
+        textStyleOf('strong'),
+        styles.input,
+        { textAlign: isRightToLeft() ? 'right' : 'left', color: text, borderColor: muted },
+      ]}
     />
   );
 }
