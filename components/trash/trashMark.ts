@@ -1,10 +1,9 @@
 import { t } from '@/locales/i18n';
 import { nameOf, parentOf } from '@/services/platform/device/paths';
+import { DAY_MS } from '@/services/platform/time';
 import { binOwnerAt, folderInfoAt } from '@/services/storage/categories/placeOf';
 import { expiryOf, TRASH_DAYS } from '@/services/storage/categories/visibility';
 import type { Volume } from '@/types/storage';
-
-const DAY_MS = 86_400_000;
 
 /** What a row says of a file in a trash: its days left, or who restores it. Null for any other. */
 export function trashMarkOf(path: string, volumes: Volume[]): string | null {

@@ -5,6 +5,7 @@ import type { Collection } from '@/services/platform/records/collection';
 import type { CleanupJob } from '@/services/platform/records/schemas';
 import { SerialQueue } from '@/services/platform/steps/serialQueue';
 import { filterInSteps, runToEnd } from '@/services/platform/steps/steps';
+import { DAY_MS } from '@/services/platform/time';
 import { TRASH_DAYS } from '@/services/storage/categories/visibility';
 
 import { decodeReceipt, encodeReceipt } from './receiptFormat';
@@ -12,7 +13,7 @@ import { decodeReceipt, encodeReceipt } from './receiptFormat';
 export const FILES_PER_RECEIPT = 20_000;
 /** About 10 MB. Moves have as many again, since only their receipts know the way back. */
 const FILES_IN_ALL = 100_000;
-const KEPT_MS = TRASH_DAYS * 86_400_000;
+const KEPT_MS = TRASH_DAYS * DAY_MS;
 const PREFIX = 'receipt-';
 const FILES_PER_STEP = 1000;
 

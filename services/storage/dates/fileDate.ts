@@ -1,4 +1,5 @@
 import { nameOf } from '@/services/platform/device/paths';
+import { DAY_MS } from '@/services/platform/time';
 import { isMedia } from '@/services/storage/categories/fileClass';
 import { kindOf } from '@/services/storage/categories/fileKinds';
 import type { FileEntry } from '@/types/storage';
@@ -8,7 +9,7 @@ import { namedDayOf, timeAfter, type NamedDay } from './namedTime';
 export const UNKNOWN_DATE = 0;
 /** An earlier time is a clock's or an archive's default, such as 1970 or 1980. */
 export const FIRST_KNOWN_TIME = Date.UTC(1990, 0, 1);
-const TWO_DAYS_MS = 2 * 86_400_000;
+const TWO_DAYS_MS = 2 * DAY_MS;
 
 /** A transfer or a restore resets times, so a date in the name wins over a much later time. */
 export function dateFrom(

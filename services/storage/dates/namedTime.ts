@@ -1,3 +1,5 @@
+import { DAY_MS } from '@/services/platform/time';
+
 import { clockAfter, NO_PREFIX } from './namePatterns';
 
 /** What the start of a name says, up to the end of its date. */
@@ -16,7 +18,6 @@ export interface NamedDay {
 const DATED_NAME =
   /^(?:\.trashed-\d+-)?(?:\d{5}[a-z]+_\d{5}_)?(\D{0,24})(?:(1\d{12})(?!\d)|((?:199|20\d)\d)([-_.]?)(\d\d)\4(\d\d))/i;
 const HALVES_OF_A_DAY = ['AM', 'PM'];
-const DAY_MS = 86_400_000;
 /** Of the characters that may stand before and between the digits of a time, as in " at 10.15.00". */
 const IS_FILLER = new Uint8Array(128);
 for (const filler of ' _-.Tat') IS_FILLER[filler.charCodeAt(0)] = 1;

@@ -1,8 +1,8 @@
+import { DAY_MS } from '@/services/platform/time';
 import type { StorageServices } from '@/services/storage/storage';
 
 import { upgradeScans } from './upgradeScans';
 
-const DAY_MS = 86_400_000;
 const KEPT_WHILE_GONE_MS = 30 * DAY_MS;
 
 /** False when in doubt. */

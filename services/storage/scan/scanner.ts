@@ -4,6 +4,7 @@ import { CancelledError } from '@/services/platform/errors/reasons';
 import { isSameScope } from '@/services/platform/preferences';
 import type { ScanSnapshot } from '@/services/platform/records/schemas';
 import { Task, type TaskContext } from '@/services/platform/task';
+import { DAY_MS } from '@/services/platform/time';
 import { emptyTotals, type CategoryTotals } from '@/services/storage/categories/breakdown';
 import type { StorageChanges } from '@/services/storage/changes/changeFeed';
 import { FileIndex } from '@/services/storage/fileIndex/fileIndex';
@@ -26,7 +27,7 @@ export interface ScanProgress {
 /** Who a scan is for. `screens` are all those that show the volume's index. */
 export type Waiter = 'screens' | 'duplicates' | 'emptyFolders';
 
-const STALE_AFTER_MS = 86_400_000;
+const STALE_AFTER_MS = DAY_MS;
 const NO_PROGRESS: ScanProgress = {
   fileCount: 0,
   folderCount: 0,
