@@ -235,6 +235,16 @@ test('a backup that has replaced another is no growth when it is moved either', 
   expect([phone.grown, phone.index.arrivals.losses.length]).toEqual([[], 2]);
 });
 
+test('a new file that moves takes no later loss along', async () => {
+  const phone = await scanned({ 'Download/old.zip': 900 * MB });
+  phone.add('Download/film.mkv', 800 * MB);
+  await phone.scan();
+  phone.rename('Download/film.mkv', 'Movies/film.mkv');
+  phone.tree.remove(phone.at('Download/old.zip'));
+  await phone.scan();
+  expect(phone.grown).toEqual([['Movies', 800 * MB]]);
+});
+
 test('growth is saved when a job ends just as the scan does', async () => {
   const phone = await scanned({ a: 1 });
   phone.add('Movies/b.mkv', GB);

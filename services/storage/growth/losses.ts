@@ -73,12 +73,11 @@ export function* lossesOf(
     if (!isSeen[loss.folder] || loss.lostAt <= periodStart) return;
     let left = loss.bytes;
     const departed = (loss.newAt <= periodStart && departures.get(loss.folder)) || [];
-    while (left > 0 && departed.length > 0) {
-      const move = departed[departed.length - 1];
-      const share = Math.min(left, move.bytes);
-      keep(move.to, share, loss);
-      left -= share;
-      if ((move.bytes -= share) === 0) departed.pop();
+    for (const move of departed) {
+      const share = loss.lostAt <= move.newAt ? Math.min(left, move.bytes) : 0;
+      if (share > 0) keep(move.to, share, loss);
+      move.bytes -= share;
+      if ((left -= share) === 0) break;
     }
     if (left > 0) keep(heirOf(loss.folder), left, loss);
   });
