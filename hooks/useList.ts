@@ -120,7 +120,7 @@ export function useList(scope: ListScope): List {
             ? selectionOf([file], {
                 index: seen?.matches.index ?? null,
                 subject: subjectOf(scope),
-                list: store,
+                onUnticked: files => store.set(files, false),
               })
             : store
         ),

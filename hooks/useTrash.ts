@@ -57,6 +57,10 @@ export function useTrashedAmong(files: Matches): TrashedCounts | undefined {
 export function reviewTrashed(result: OperationResult): void {
   const { placed, subject } = result;
   const volume = volumeHolding(services.volumes.mounted, placed[0].path);
-  const index = volume ? services.toolsFor(volume).shown.state.getState().index : null;
-  openReview(selectionOf(placed, { index, subject }), { origin: result });
+  const tools = volume && services.toolsFor(volume);
+  const index = tools?.shown.state.getState().index ?? null;
+  openReview(
+    selectionOf(placed, { index, subject, onUnticked: files => tools?.lists.keep(files) }),
+    { origin: result }
+  );
 }

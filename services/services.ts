@@ -3,7 +3,6 @@ import { Runner } from '@/services/operations/runner/runner';
 import { OpenLists } from '@/services/operations/selection/openLists';
 import type { Device } from '@/services/platform/device/gateway';
 import { createPlatform } from '@/services/platform/platform';
-import { volumeHolding } from '@/services/platform/volumes';
 import { openSavedScans } from '@/services/storage/scan/openSavedScans';
 import { Scanner } from '@/services/storage/scan/scanner';
 import { ShownScan } from '@/services/storage/scan/shownScan';
@@ -59,7 +58,7 @@ export function createServices(device: Device): Services {
         shown,
         scanner,
         lists,
-        duplicates: new DuplicateFinder(shared, scanner, copy => lists.spare([copy])),
+        duplicates: new DuplicateFinder(shared, scanner, copy => lists.keep([copy])),
         emptyFolders: new EmptyFolderFinder(shared, scanner),
         cache: new CacheFinder(shared, volume),
       };
@@ -68,11 +67,10 @@ export function createServices(device: Device): Services {
     return tools;
   }
 
-  // Who fetches a file back from the trash has chosen to keep it.
+  // A restored file counts as kept.
   runner.task.state.subscribe(({ result }, before) => {
-    const restored = result !== before.result && result?.action === 'restore' ? result.placed : [];
-    const volume = restored[0] && volumeHolding(shared.volumes.mounted, restored[0].path);
-    if (volume) toolsFor(volume).lists.spare(restored);
+    if (result !== before.result && result?.action === 'restore')
+      shared.keptFiles.set(result.placed, true);
   });
 
   /** A card keeps its tools after it is pulled, so a job that it cut short is still accounted for. */
@@ -104,6 +102,7 @@ export function createServices(device: Device): Services {
         shared.errorLog.entries,
         shared.history,
         shared.sittings,
+        shared.keptFiles,
         shared.lastClearOuts,
         shared.savedLists.all,
         shredHistory,

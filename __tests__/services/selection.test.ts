@@ -42,7 +42,10 @@ describe('what is spared on the Review sheet is unticked', () => {
     tap(list, 'a.pdf', 'b.pdf');
     const sheet = await openSheet(
       phone,
-      selectionOf([rowsOf(list)[0]], { index: phone.index, list })
+      selectionOf([rowsOf(list)[0]], {
+        index: phone.index,
+        onUnticked: files => list.set(files, false),
+      })
     );
     sheet.set('a.pdf', false);
     expect([await sheet.confirm(), await tickedIn(phone, list)]).toEqual([null, ['b.pdf']]);

@@ -5,6 +5,7 @@ import type { StorageServices } from '@/services/storage/storage';
 
 import { Guard } from './guard/guard';
 import { DestructiveLock } from './runner/destructiveLock';
+import { KeptFiles } from './selection/keptFiles';
 import { SavedSittings } from './selection/savedSittings';
 
 /** What it takes to change a file. */
@@ -13,6 +14,7 @@ export interface OperationServices extends StorageServices {
   lock: DestructiveLock;
   history: OperationHistory;
   sittings: SavedSittings;
+  keptFiles: KeptFiles;
   lastClearOuts: Collection<LastClearOut>;
 }
 
@@ -23,6 +25,7 @@ export function createOperations(storage: StorageServices): OperationServices {
     history: new OperationHistory(storage),
     sittings: new SavedSittings(storage),
     lastClearOuts: new Collection(storage.records, 'clearOut:', lastClearOutSchema),
+    keptFiles: new KeptFiles(storage),
     lock: new DestructiveLock(),
   };
 }

@@ -2,7 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { OperationServices } from '@/services/operations/operations';
 import { planToDelete, type Plan, type PlannedFile } from '@/services/operations/plan/plan';
-import { eachInSteps, type Steps } from '@/services/platform/steps/steps';
+import { eachInSteps, runToEnd, type Steps } from '@/services/platform/steps/steps';
 import type { Matches } from '@/services/storage/query/matches';
 import { together, within, without } from '@/services/storage/query/matchSets';
 import type { Total } from '@/types/storage';
@@ -27,12 +27,12 @@ export class ClearOut implements Selection {
   private readonly stores: Map<Offer, ListStore>;
 
   constructor(
-    private readonly services: Pick<OperationServices, 'lastClearOuts'>,
+    private readonly services: Pick<OperationServices, 'lastClearOuts' | 'keptFiles' | 'device'>,
     private readonly lists: OpenLists,
     readonly offers: Offer[]
   ) {
     this.stores = new Map(offers.map(offer => [offer, lists.open({ filter: offer.filter })]));
-    const states = [...this.stores.values(), lists.kept].map(({ state }) => state);
+    const states = [...this.stores.values(), services.keptFiles].map(({ state }) => state);
     let current: object[] = [];
     function getState(): object {
       const next = states.map(state => state.getState());
@@ -68,14 +68,17 @@ export class ClearOut implements Selection {
 
   /** By each offer's id. A file counts as ticked in every list that holds it. */
   *standings(): Steps<Map<string, Standing>> {
-    const [all, kept] = [yield* this.files(), this.lists.kept.tickedFiles];
+    const all = yield* this.files();
     const standings = new Map<string, Standing>();
     for (const [{ id, matches }, { tickedFiles }] of this.stores) {
       const shared = all && (yield* within(all, matches));
       const ticked = shared && tickedFiles ? yield* together(shared, tickedFiles) : shared;
+      const kept = yield* this.services.keptFiles.among(
+        shared ? yield* without(matches, shared) : matches
+      );
       standings.set(id, {
         ticked: { bytes: ticked?.bytes ?? 0, fileCount: ticked?.fileCount ?? 0 },
-        keptCount: kept ? (yield* within(kept, matches)).fileCount : 0,
+        keptCount: kept.fileCount,
       });
     }
     return standings;
@@ -103,7 +106,7 @@ export class ClearOut implements Selection {
 
   set(items: Item[], isTicked: boolean): void {
     const files = items.filter(isFile);
-    if (!isTicked) return this.lists.spare(files);
+    if (!isTicked) return this.lists.keep(files);
     for (const [offer, store] of this.stores) {
       const own = files.filter(({ group }) => group === offer);
       if (own.length > 0) store.set(own, true);
@@ -132,18 +135,27 @@ export class ClearOut implements Selection {
     return all;
   }
 
-  /** Only what would be safe to repeat is remembered: no move, no trimmed list, and never the trash. */
-  confirmed(action: Plan['action']): void {
-    if (action === 'move') return;
-    const whole = this.ticked().filter(
-      ([{ filter, fileCount }, files]) => files.fileCount === fileCount && !isOfTrash(filter)
-    );
-    void this.services.lastClearOuts.put({
+  /** Only what would be safe to repeat is remembered: no move, and never the trash. */
+  async confirmed(action: Plan['action']): Promise<void> {
+    const { lastClearOuts, device } = this.services;
+    const cleared = this.ticked().filter(([{ filter }]) => !isOfTrash(filter));
+    if (action === 'move' || cleared.length === 0) return;
+    await lastClearOuts.put({
       id: this.lists.volumeId,
       order: Date.now(),
-      offerIds: whole.map(([{ id }]) => id),
+      offerIds: await runToEnd(this.idsOfWhole(cleared), device),
       wasTrashed: action === 'trash',
     });
+  }
+
+  /** A list is whole if all of it is ticked but what the user has kept. */
+  private *idsOfWhole(cleared: [Offer, Matches][]): Steps<string[]> {
+    const ids: string[] = [];
+    for (const [{ id, matches }, files] of cleared) {
+      const left = yield* without(matches, files);
+      if ((yield* this.services.keptFiles.among(left)).fileCount === left.fileCount) ids.push(id);
+    }
+    return ids;
   }
 
   private ticked(): [Offer, Matches][] {

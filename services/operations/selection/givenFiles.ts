@@ -6,19 +6,18 @@ import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import { unchangedIn } from '@/services/storage/query/matchSets';
 import type { FileEntry } from '@/types/storage';
 
-import type { Selection } from './selection';
+import { isFile, type Selection } from './selection';
 
 interface Origin {
   index: FileIndex | null;
   subject: Plan['subject'];
-  /** Who spares a file on the sheet spares it in this list too. */
-  list?: Selection;
+  onUnticked?(files: FileEntry[]): void;
 }
 
 const FILES_PER_STEP = 2000;
 
 /** For files that one button stands for, such as a row's own Delete. All start ticked. */
-export function selectionOf(files: FileEntry[], { index, subject, list }: Origin): Selection {
+export function selectionOf(files: FileEntry[], { index, subject, onUnticked }: Origin): Selection {
   const state = createStore(() => ({ spared: new Set<string>() }));
   function ticked(): Steps<FileEntry[]> {
     const { spared } = state.getState();
@@ -32,7 +31,7 @@ export function selectionOf(files: FileEntry[], { index, subject, list }: Origin
       const spared = new Set(state.getState().spared);
       for (const { path } of items) spared[isTicked ? 'delete' : 'add'](path);
       state.setState({ spared });
-      if (!isTicked) list?.set(items, false);
+      if (!isTicked) onUnticked?.(items.filter(isFile));
     },
     *plan() {
       return { ...planToDelete('dashboard', yield* ticked()), subject };

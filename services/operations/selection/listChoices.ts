@@ -20,8 +20,6 @@ export interface ListScope {
   filter: FileFilter;
   /** By size and with no filter, the list shows this folder's subfolders and own files. */
   folder?: string;
-  /** No screen shows this list. Its ticks are the files that the user has chosen to keep. */
-  isOfKept?: boolean;
 }
 
 const BY_SIZE: Look = { sort: 'largest', isGrid: false };
@@ -34,8 +32,7 @@ export const folderScopeOf = (folder: string): ListScope => ({
 });
 
 /** The same for equal scopes, in whatever order their parts are given. */
-export function keyOf({ filter, folder, isOfKept }: ListScope): string {
-  if (isOfKept) return 'kept';
+export function keyOf({ filter, folder }: ListScope): string {
   const parts = Object.entries(filter).filter(([, value]) => value !== undefined);
   return JSON.stringify([folder, ...parts.sort(([a], [b]) => (a < b ? -1 : 1))]);
 }

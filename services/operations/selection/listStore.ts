@@ -48,7 +48,7 @@ export interface Sitting {
 
 interface ListOptions {
   choices?: ListChoices;
-  sitting?: Promise<Sitting>;
+  sitting?: Promise<Sitting | null>;
   onChoice?(choice: Choice): void;
 }
 
@@ -85,11 +85,15 @@ export class ListStore implements Selection {
     }));
     if (!sitting) return;
     this.enqueue(async () => {
-      const { marks, place } = await sitting;
+      const { marks = null, place = null } = (await sitting) ?? {};
       this.waitingMarks = marks;
       if (!this.place) this.state.setState({ revealed: (this.place = place) });
       return this.advance();
     });
+  }
+
+  get isResuming(): boolean {
+    return this.waitingMarks !== null;
   }
 
   /** Whether it is on a screen, or has ticks to lose. */
@@ -97,7 +101,7 @@ export class ListStore implements Selection {
     const { ticked } = this.state.getState();
     return (
       this.watcherCount > 0 ||
-      this.waitingMarks !== null ||
+      this.isResuming ||
       (ticked !== null && (hasTicks(ticked) || ticked.cleared !== undefined))
     );
   }
@@ -138,6 +142,13 @@ export class ListStore implements Selection {
     this.dispatch();
   }
 
+  /** For when the names that they hold must not be kept. Returns whether there were any. */
+  dropWaitingMarks(): boolean {
+    const hadSome = this.isResuming;
+    this.waitingMarks = null;
+    return hadSome;
+  }
+
   notePlace(place: Item | null): void {
     this.place = place;
   }
@@ -167,7 +178,7 @@ export class ListStore implements Selection {
     return this.queue.drained();
   }
 
-  /** As `settled`, but it does not wake a list that rests. */
+  /** Waits for the queued work, without listing the rows again. */
   idle(): Promise<void> {
     return this.queue.drained();
   }

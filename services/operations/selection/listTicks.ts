@@ -48,7 +48,7 @@ export type TickAction =
   | { type: 'all'; seen: FileList }
   | { type: 'filtered'; earlierChoices: ListChoices }
   | { type: 'resumed' | 'sparedElsewhere'; files: FileEntry[] }
-  | { type: 'allBut'; kept: Matches | null }
+  | { type: 'allBut'; keptAmong(files: Matches): Steps<Matches> }
   | { type: 'without'; files: Matches }
   | { type: 'filterUndone' | 'cleared' | 'noteDismissed' };
 
@@ -175,13 +175,8 @@ export function* reduceTicks(state: TickedList, action: TickAction): Steps<Ticke
       return yield* changed(state, action.seen.removable, isInside, true);
     }
     case 'allBut': {
-      const kept = action.kept && (yield* within(action.kept, list.removable));
-      return yield* changed(
-        state,
-        kept ? yield* without(list.removable, kept) : list.removable,
-        null,
-        true
-      );
+      const rest = yield* without(list.removable, yield* action.keptAmong(list.removable));
+      return yield* changed(state, rest, null, true);
     }
     case 'without':
       return yield* changed(state, action.files, null, false);
@@ -210,21 +205,27 @@ export function* reduceTicks(state: TickedList, action: TickAction): Steps<Ticke
   }
 }
 
+/** What the user chose by one tap. */
 export interface Choice {
-  spared: FileEntry[];
-  ticked: Matches;
+  /** The files that it names one by one. */
+  named: FileEntry[];
+  areTicked: boolean;
+  /** All that lost its tick, also with a folder or a month. */
+  unticked: FileEntry[];
 }
 
-/** What the user chose by this action, among files that they saw. Clearing a selection is no choice. */
+/** Null for an action that is no choice about certain files, such as clearing the selection. */
 export function* choiceOf(
   action: TickAction,
   before: TickedList,
   after: TickedList
 ): Steps<Choice | null> {
-  if (!['items', 'toggled', 'period', 'all'].includes(action.type)) return null;
-  const named = action.type === 'items' && !action.isTicked ? action.items.filter(isFile) : [];
+  if (action.type !== 'items' && action.type !== 'toggled' && action.type !== 'period') return null;
+  const items =
+    action.type === 'items' ? action.items : action.type === 'toggled' ? [action.item] : [];
   return {
-    spared: (yield* allFiles(yield* without(before.files, after.files))).concat(named),
-    ticked: yield* without(after.files, before.files),
+    named: items.filter(isFile),
+    areTicked: action.type === 'toggled' ? tickOf(before, action.item) !== true : action.isTicked,
+    unticked: yield* allFiles(yield* without(before.files, after.files)),
   };
 }

@@ -10,6 +10,7 @@ import type { FileEntry } from '@/types/storage';
 
 import { BY_MONTH, keyOf, type ListChoices, type ListScope } from './listChoices';
 import { ListStore, type Sitting } from './listStore';
+import type { Choice } from './listTicks';
 import { isFile } from './selection';
 
 /** More than this come from Select all, which is one tap to repeat. */
@@ -31,17 +32,18 @@ export class OpenLists {
       const sitting = shown.settled().then(() => sittings.read(record));
       this.create(record.scope, record.choices, sitting);
     }
+    services.changes.subscribe({
+      apply: ({ forgottenNames }) => {
+        for (const store of forgottenNames.length > 0 ? this.stores.values() : [])
+          if (store.dropWaitingMarks()) this.saveSoon(store);
+      },
+    });
     for (const source of [shown.state, services.protectedFolders.state])
       source.subscribe(() => this.stores.forEach(store => store.dispatchIfInUse()));
   }
 
   get volumeId(): string {
     return this.shown.volume.id;
-  }
-
-  /** A list, so that what is kept follows the index and is saved just as marks are. */
-  get kept(): ListStore {
-    return this.open({ filter: {}, isOfKept: true });
   }
 
   open(scope: ListScope): ListStore {
@@ -57,19 +59,20 @@ export class OpenLists {
   /** Resolves once every tap so far has taken effect, and has been saved. */
   async settled(): Promise<void> {
     await this.idle();
-    await this.saves.drained();
+    await Promise.all([this.saves.drained(), this.services.keptFiles.settled()]);
   }
 
   /** Resolves once every tap so far has taken effect. Twice, since a tap in one list reaches the others. */
   async idle(): Promise<void> {
     for (let round = 0; round < 2; round++)
       for (const store of this.stores.values()) await store.idle();
+    await this.services.keptFiles.idle();
   }
 
   /** For a list whose rows the user does not see, so it leaves out what they have chosen to keep. */
   tickUnseen(store: ListStore): void {
     store.choose(NO_NARROWING);
-    store.dispatch({ type: 'allBut', kept: this.kept.tickedFiles });
+    store.dispatch({ type: 'allBut', keptAmong: files => this.services.keptFiles.among(files) });
   }
 
   /** The list of a folder above this one in which some of its files are ticked. */
@@ -79,33 +82,47 @@ export class OpenLists {
     );
   }
 
-  /** Who keeps a file in one place must not lose it through a mark in another. */
-  spare(files: FileEntry[], sparedIn?: ListStore): void {
-    if (files.length === 0) return;
-    const { kept } = this;
-    kept.set(files, true);
-    for (const store of this.stores.values())
-      if (store !== sparedIn && store !== kept)
-        store.dispatchIfInUse({ type: 'sparedElsewhere', files });
+  /** Records these files as kept, and unticks them in every other list. */
+  keep(files: FileEntry[], keptIn?: ListStore): void {
+    this.services.keptFiles.set(files, true);
+    this.untick(files, keptIn);
   }
 
-  private create(scope: ListScope, choices: ListChoices, sitting?: Promise<Sitting>): ListStore {
+  private untick(files: FileEntry[], except?: ListStore): void {
+    for (const store of files.length > 0 ? this.stores.values() : [])
+      if (store !== except) store.dispatchIfInUse({ type: 'sparedElsewhere', files });
+  }
+
+  private noteChoice(store: ListStore, { named, areTicked, unticked }: Choice): void {
+    if (areTicked) this.services.keptFiles.set(named, false);
+    else if (named.length > 0) this.keep(named, store);
+    // Unticking a month trims a suggestion. Elsewhere it may only take back a tap.
+    else if (store.scope.filter.suggestion) this.keep(unticked, store);
+    else this.untick(unticked, store);
+  }
+
+  private create(
+    scope: ListScope,
+    choices: ListChoices,
+    sitting?: Promise<Sitting | null>
+  ): ListStore {
+    let savedCount = 0;
+    void sitting?.then(saved => (savedCount = saved?.marks.length ?? 0));
     const store: ListStore = new ListStore(this.services, this.shown, scope, {
       choices,
       sitting,
-      onChoice: scope.isOfKept
-        ? undefined
-        : ({ spared, ticked }) => {
-            this.spare(spared, store);
-            if (ticked.fileCount > 0) this.kept.dispatchIfInUse({ type: 'without', files: ticked });
-          },
+      onChoice: choice => this.noteChoice(store, choice),
     });
     this.stores.set(keyOf(scope), store);
-    store.state.subscribe(({ ticked }, { ticked: earlier }) => {
-      const holdsFiles = ticked?.files.fileCount || (earlier ? earlier.files.fileCount : sitting);
-      const isSame =
-        ticked?.list === earlier?.list && ticked?.files.fileCount === earlier?.files.fileCount;
-      if (holdsFiles && !isSame) this.saveSoon(store);
+    // No action both ticks and unticks, so the ticks change only with their count.
+    store.state.subscribe(({ ticked }) => {
+      const count = ticked?.files.fileCount ?? 0;
+      const hasLostPlace =
+        count > 0 && store.place !== null && isFile(store.place) && !store.lists(store.place);
+      if (hasLostPlace) store.notePlace(null);
+      if ((count === savedCount && !hasLostPlace) || store.isResuming) return;
+      savedCount = count;
+      this.saveSoon(store);
     });
     return store;
   }

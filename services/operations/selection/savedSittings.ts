@@ -11,6 +11,7 @@ import {
 import { Collection } from '@/services/platform/records/collection';
 import { bundleSchema } from '@/services/platform/records/schemas';
 import { runToEnd } from '@/services/platform/steps/steps';
+import { DAY_MS } from '@/services/platform/time';
 import { SORTS } from '@/services/storage/query/firstRows';
 import { filterSchema, narrowingSchema } from '@/services/storage/query/narrowing';
 
@@ -24,7 +25,6 @@ const sittingSchema = z.object({
   scope: z.object({
     filter: filterSchema,
     folder: z.optional(z.string()),
-    isOfKept: z.optional(z.boolean()),
   }),
   choices: z.partial(z.extend(narrowingSchema, { sort: z.enum(SORTS), isGrid: z.boolean() })),
   /** The marked files and then, with `hasPlace`, the one that the user had come to. */
@@ -34,7 +34,7 @@ const sittingSchema = z.object({
 export type SittingRecord = z.infer<typeof sittingSchema>;
 
 const PREFIX = 'marks-';
-const KEPT_MS = 30 * 86_400_000;
+const KEPT_MS = 30 * DAY_MS;
 
 /** The marks of each list, for the next launch. Calls for one id must not overlap. */
 export class SavedSittings {
@@ -56,11 +56,12 @@ export class SavedSittings {
     return this.records.items.filter(record => record.volumeId === volumeId);
   }
 
-  /** One that cannot be read has no marks. */
-  async read({ bundle, hasPlace }: SittingRecord): Promise<Sitting> {
+  /** Null if it cannot be read. */
+  async read({ bundle, hasPlace }: SittingRecord): Promise<Sitting | null> {
     const { device } = this.services;
     const content = await readBundle(device, bundle).catch(() => null);
-    const marks = content ? await runToEnd(decodeReceipt(content), device) : [];
+    if (!content) return null;
+    const marks = await runToEnd(decodeReceipt(content), device);
     return { place: (hasPlace && marks.pop()) || null, marks };
   }
 

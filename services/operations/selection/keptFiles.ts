@@ -1,0 +1,104 @@
+import * as z from 'zod/mini';
+import { createStore } from 'zustand/vanilla';
+
+import type { PlatformServices } from '@/services/platform/platform';
+import {
+  readBundle,
+  removeOtherBundles,
+  UnreadableBundleError,
+  writeBundle,
+} from '@/services/platform/records/bundles';
+import { bundleSchema, type Bundle } from '@/services/platform/records/schemas';
+import { SerialQueue } from '@/services/platform/steps/serialQueue';
+import { eachInSteps, runToEnd, type Steps } from '@/services/platform/steps/steps';
+import { narrow, type Matches } from '@/services/storage/query/matches';
+import type { FileEntry } from '@/types/storage';
+
+const KEY = 'kept';
+const PREFIX = 'kept-';
+const MOST_KEPT = 50_000;
+const FILES_PER_STEP = 2000;
+
+/** It outlasts a rename or a move, and names no file. A chance twin is merely kept too. */
+const fingerprintOf = (sizeBytes: number, modifiedAt: number): number =>
+  sizeBytes * 65_537 + modifiedAt;
+
+/**
+ * The files that the user has chosen to keep. Losing a tick is safe and losing one of these is not,
+ * so they depend on no scan, never expire, and outlast a failed save.
+ */
+export class KeptFiles {
+  readonly state = createStore(() => ({}));
+  /** The latest last. */
+  private fingerprints = new Set<number>();
+  private readonly queue = new SerialQueue();
+  private readonly saves = new SerialQueue();
+  private stored: Bundle[] = [];
+  private isRead = false;
+  private isSaveDue = false;
+
+  constructor(private readonly services: PlatformServices) {}
+
+  async load(): Promise<void> {
+    const { device, records, notices } = this.services;
+    const reading = await records.readAll(KEY, z.object({ bundle: bundleSchema }));
+    this.isRead = reading.isComplete;
+    this.stored = reading.records.map(({ bundle }) => bundle);
+    try {
+      const saved = this.stored[0] && (await readBundle(device, this.stored[0]));
+      if (saved) this.fingerprints = new Set([...saved.numbers, ...this.fingerprints]);
+    } catch (error) {
+      this.isRead = !(error instanceof UnreadableBundleError);
+      notices.post('couldNotRead');
+    }
+  }
+
+  /** Resolves once every change so far counts. */
+  idle(): Promise<void> {
+    return this.queue.drained();
+  }
+
+  /** Resolves once every change so far has been saved too. */
+  async settled(): Promise<void> {
+    await this.idle();
+    await this.saves.drained();
+  }
+
+  set(files: FileEntry[], isKept: boolean): void {
+    void this.queue.add(async () => {
+      const countBefore = this.fingerprints.size;
+      await runToEnd(
+        eachInSteps(files, FILES_PER_STEP, ({ sizeBytes, modifiedAt }) =>
+          this.fingerprints[isKept ? 'add' : 'delete'](fingerprintOf(sizeBytes, modifiedAt))
+        ),
+        this.services.device
+      );
+      if (this.fingerprints.size === countBefore) return;
+      this.state.setState({}, true);
+      if (!this.isSaveDue) void this.saves.add(() => this.save());
+      this.isSaveDue = true;
+    });
+  }
+
+  among(matches: Matches): Steps<Matches> {
+    const { fingerprints } = this;
+    return narrow(
+      matches,
+      ({ sizes, modifiedTimes }) =>
+        fingerprints.size > 0 &&
+        (slot => fingerprints.has(fingerprintOf(sizes[slot], modifiedTimes[slot])))
+    );
+  }
+
+  private async save(): Promise<void> {
+    const { device, records, notices } = this.services;
+    this.isSaveDue = false;
+    if (!this.isRead) await this.load();
+    if (!this.isRead) return;
+    const numbers = new Float64Array([...this.fingerprints].slice(-MOST_KEPT));
+    const bundle = await writeBundle(device, PREFIX, { text: '', numbers }).catch(() => null);
+    if (!bundle) notices.post('couldNotSave');
+    else if (await records.write(KEY, { bundle })) this.stored = [bundle];
+    await removeOtherBundles(device, PREFIX, this.stored);
+  }
+}
