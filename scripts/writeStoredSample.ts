@@ -2,12 +2,15 @@ import fs from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
 
 import { planToDelete } from '@/services/operations/plan/plan';
+import { ClearOut } from '@/services/operations/selection/clearOut';
+import { offersOf } from '@/services/operations/selection/offers';
 import { createDevice } from '@/services/platform/device/createDevice';
 import { FORMAT_VERSION } from '@/services/platform/records/migrations';
 import { runAtOnce } from '@/services/platform/steps/steps';
 import { createServices, type VolumeTools } from '@/services/services';
 import type { FileIndex } from '@/services/storage/fileIndex/fileIndex';
 import { findGrowth } from '@/services/storage/growth/findGrowth';
+import { monthsAgo } from '@/services/storage/query/age';
 import { firstFiles } from '@/services/storage/query/firstRows';
 import { matchFiles } from '@/services/storage/query/matchFiles';
 import { duplicateSelection } from '@/services/tools/duplicates/duplicateSelection';
@@ -78,6 +81,7 @@ function filesOf(tools: VolumeTools): FileEntry[] {
 async function scanWithGrowth({ scanner, shown }: VolumeTools): Promise<void> {
   await scanner.scan();
   await shown.settled();
+  tree.remove(`${ROOT}/Movies/seen.mkv`);
   add('Movies/film.mkv', 900e6);
   await scanner.scan();
   await shown.settled();
@@ -87,6 +91,18 @@ async function cleanWithAFailure(tools: VolumeTools): Promise<void> {
   const archives = filesOf(tools).filter(({ path }) => path.endsWith('.zip'));
   add('Download/edited.zip', 8e6);
   await app.runner.confirm(planToDelete('dashboard', archives));
+}
+
+async function markAndKeep(tools: VolumeTools): Promise<void> {
+  const { lists } = tools;
+  await app.savedLists.add(lists.volumeId, 'Films', { type: 'video', before: monthsAgo(3) });
+  const context = { now: Date.now(), protectedPaths: [] };
+  const [films] = runAtOnce(offersOf(indexOf(tools), context, app.savedLists.all.items));
+  const clearOut = new ClearOut(app, lists, [films]);
+  clearOut.setOffers([films], true);
+  lists.keep(filesOf(tools).filter(({ path }) => path.endsWith('.zip')));
+  await lists.settled();
+  await clearOut.confirmed('trash');
 }
 
 async function shred(relative: string): Promise<void> {
@@ -109,6 +125,7 @@ async function dieWithADuplicateRenamed({ duplicates, shown }: VolumeTools): Pro
 
 runCommand(async () => {
   add('DCIM/Camera/🐊.jpg', 5e6);
+  add('Movies/seen.mkv', 200e6);
   add('Download/old.zip', 9e6);
   add('Download/edited.zip', 7e6);
   add('Documents/shredded.pdf', 2000);
@@ -118,13 +135,19 @@ runCommand(async () => {
 
   await app.launch();
   const [phone, card] = app.volumes.mounted.map(app.toolsFor);
-  await app.preferences.update({ scanDepth: 9, defaultPasses: 7, appearance: 'light' });
+  await app.preferences.update({
+    scanDepth: 9,
+    defaultPasses: 7,
+    appearance: 'light',
+    language: 'de',
+  });
   await app.protectedFolders.protect(`${ROOT}/DCIM`);
   await scanWithGrowth(phone);
   await cleanWithAFailure(phone);
   await shred('Documents/shredded.pdf');
   faults.syncFile = () => Promise.reject(new TypeError('undefined is not a function'));
   await shred('Documents/damaged.pdf');
+  await markAndKeep(phone);
   await dieWithADuplicateRenamed(card);
 
   const sample = {

@@ -1,4 +1,5 @@
 import { DeviceError } from '@/services/platform/device/errors';
+import { runAtOnce } from '@/services/platform/steps/steps';
 
 import { dataOf, phoneWith, SAMPLES, stopClockAt } from '../support/storedSamples';
 
@@ -54,6 +55,12 @@ async function openedOn(phone) {
     cleanups: app.history.jobs.items,
     shreds: app.shredHistory.jobs.items,
     errors: app.errorLog.entries.items,
+    keptCount: phone.index && runAtOnce(app.keptFiles.among(phone.match())).fileCount,
+    savedLists: app.savedLists.all.items,
+    clearOuts: app.lastClearOuts.items,
+    markCounts: app.sittings
+      .on('primary')
+      .map(({ scope }) => phone.tools.lists.open(scope).tickedFiles?.fileCount),
     figures: phone.snapshot,
     files: phone.index && phone.find().map(file => [file.path, file.sizeBytes, file.modifiedAt]),
     growth: phone.index && phone.growth,
@@ -92,6 +99,10 @@ describe.each(Object.entries(SAMPLES))('%s', (_name, sample) => {
       cleanups: dataOf(sample, 'cleanup:').map(job => ({ action: 'delete', ...carriedOver(job) })),
       shreds: dataOf(sample, 'shred:').map(carriedOver),
       errors: dataOf(sample, 'error:'),
+      ...(sample.records.kept && { keptCount: 1 }),
+      savedLists: dataOf(sample, 'savedList:'),
+      clearOuts: dataOf(sample, 'clearOut:'),
+      markCounts: dataOf(sample, 'marks:').map(() => 1),
       figures: snapshots.find(({ volumeId }) => volumeId === 'primary'),
       ...sample.shown,
       // Format 2 did not know which files were new, so What changed starts from its scan.
