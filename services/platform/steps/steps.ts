@@ -44,11 +44,13 @@ export function* inRanges(
 }
 
 export function* eachInSteps<Item>(
-  items: readonly Item[],
+  items: ArrayLike<Item>,
   perStep: number,
-  visit: (item: Item) => void
+  visit: (item: Item, position: number) => void
 ): Steps {
-  yield* inRanges(items.length, perStep, (start, end) => items.slice(start, end).forEach(visit));
+  yield* inRanges(items.length, perStep, (start, end) => {
+    for (let at = start; at < end && at < items.length; at++) visit(items[at], at);
+  });
 }
 
 export function* mapInSteps<Item, Result>(

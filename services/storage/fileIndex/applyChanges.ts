@@ -1,16 +1,30 @@
 import { LargeMap } from '@/services/platform/steps/largeMap';
-import { eachInSteps, type Steps } from '@/services/platform/steps/steps';
+import { eachInSteps, inRanges, type Steps } from '@/services/platform/steps/steps';
 import type { IndexChanges } from '@/services/storage/changes/changeFeed';
 import type { FileEntry } from '@/types/storage';
 
 import { addFiles, addFolders, type AddedFile } from './addFiles';
 import type { FileIndex } from './fileIndex';
-import { findByPath, isSameVersion } from './findFiles';
+import { findIds, isSameVersion } from './findFiles';
 import { FILLED_MARK, NONE } from './folderTable';
 
 const CHANGES_PER_STEP = 100;
 
 const versionOf = (sizeBytes: number, modifiedAt: number): string => `${sizeBytes}@${modifiedAt}`;
+
+/** The `newAt` of these files by their version. Undefined if none is new. */
+function* newAtByVersion(index: FileIndex, ids: Float64Array): Steps<LargeMap<number> | undefined> {
+  let byVersion: LargeMap<number> | undefined;
+  yield* eachInSteps(ids, CHANGES_PER_STEP, id => {
+    const { page, slot = 0 } = index.locate(id) ?? {};
+    if (page?.newAt?.[slot])
+      (byVersion ??= new LargeMap()).set(
+        versionOf(page.sizes[slot], page.modifiedTimes[slot]),
+        page.newAt[slot]
+      );
+  });
+  return byVersion;
+}
 
 /** `renamed` has the `newAt` of removed files by their version, since a new file stays new under another name. */
 function* writeFiles(
@@ -18,18 +32,18 @@ function* writeFiles(
   files: FileEntry[],
   renamed: LargeMap<number> | undefined
 ): Steps {
-  const ids = yield* findByPath(index, files);
+  const ids = yield* findIds(index, files);
   const taken = new LargeMap<true>();
   const added: AddedFile[] = [];
-  yield* eachInSteps(files, CHANGES_PER_STEP, file => {
-    const id = ids.get(file.path) ?? NONE;
+  yield* eachInSteps(files, CHANGES_PER_STEP, (file, position) => {
+    const id = ids[position];
     if (taken.has(file.path) || isSameVersion(index, id, file)) return;
     taken.set(file.path, true);
     const replaced = index.locate(id);
     const newAt =
       replaced?.page.newAt?.[replaced.slot] ??
       renamed?.get(versionOf(file.sizeBytes, file.modifiedAt));
-    index.removeFile(id);
+    if (replaced) index.removeFiles([id]);
     added.push(newAt ? { ...file, newAt } : file);
   });
   yield* addFiles(index, added);
@@ -39,18 +53,11 @@ function* writeFiles(
 export function* applyChanges(index: FileIndex, changes: IndexChanges): Steps {
   const { removedFiles, writtenFiles, removedFolders, filledFolders } = changes;
   const { folders } = index;
-  const ids = yield* findByPath(index, removedFiles);
-  let renamed: LargeMap<number> | undefined;
-  yield* eachInSteps(removedFiles, CHANGES_PER_STEP, ({ path }) => {
-    const id = ids.get(path) ?? NONE;
-    const { page, slot = 0 } = (writtenFiles.length > 0 && index.locate(id)) || {};
-    if (page?.newAt?.[slot])
-      (renamed ??= new LargeMap()).set(
-        versionOf(page.sizes[slot], page.modifiedTimes[slot]),
-        page.newAt[slot]
-      );
-    index.removeFile(id);
-  });
+  const ids = yield* findIds(index, removedFiles);
+  const renamed = writtenFiles.length > 0 ? yield* newAtByVersion(index, ids) : undefined;
+  yield* inRanges(ids.length, CHANGES_PER_STEP, (start, end) =>
+    index.removeFiles(ids.subarray(start, end))
+  );
   yield* writeFiles(index, writtenFiles, renamed);
   yield* addFolders(index, changes.madeFolders);
   const findFolder = folders.finder();

@@ -110,18 +110,33 @@ export class FileIndex {
     }
   }
 
-  /** After `rollUp`. Its id is never used again, so an id always means one version of a file. */
-  removeFile(fileId: number): void {
-    const found = this.locate(fileId);
-    if (!found) return;
-    const { page, slot } = found;
-    const total = this.classes.totalOf(page.classIds[slot]);
-    total.bytes -= page.sizes[slot];
-    total.fileCount--;
-    this.fileCount--;
-    this.folders.grow(page.folders[slot], -page.sizes[slot], -1, 0);
-    page.sizes[slot] = REMOVED_SIZE;
-    page.isUnsaved = true;
+  /**
+   * After `rollUp`. An id is never used again, so it always means one version of a file. One that
+   * the index does not hold is passed over.
+   */
+  removeFiles(fileIds: ArrayLike<number>): void {
+    const { classes, folders } = this;
+    // Neighbours mostly share their folder, so the folders above them shrink once for all.
+    let [folder, bytes, count] = [NONE, 0, 0];
+    for (let i = 0; i < fileIds.length; i++) {
+      const found = this.locate(fileIds[i]);
+      if (!found) continue;
+      const { page, slot } = found;
+      if (page.folders[slot] !== folder) {
+        folders.grow(folder, -bytes, -count, 0);
+        folder = page.folders[slot];
+        bytes = count = 0;
+      }
+      const total = classes.totalOf(page.classIds[slot]);
+      total.bytes -= page.sizes[slot];
+      total.fileCount--;
+      this.fileCount--;
+      bytes += page.sizes[slot];
+      count++;
+      page.sizes[slot] = REMOVED_SIZE;
+      page.isUnsaved = true;
+    }
+    folders.grow(folder, -bytes, -count, 0);
   }
 
   /** After `rollUp`, for a folder that holds nothing. */

@@ -1,6 +1,6 @@
-import { nameOf, parentOf } from '@/services/platform/device/paths';
+import { joinPath, nameOf, parentOf } from '@/services/platform/device/paths';
 import { LargeMap } from '@/services/platform/steps/largeMap';
-import { eachInSteps, type Steps } from '@/services/platform/steps/steps';
+import { eachInSteps, inRanges, type Steps } from '@/services/platform/steps/steps';
 import type { FileEntry } from '@/types/storage';
 
 import type { FileIndex } from './fileIndex';
@@ -20,11 +20,19 @@ export function isSameVersion(index: FileIndex, id: number, file: FileEntry): bo
   );
 }
 
-function isAt(index: FileIndex, id: number, path: string): boolean {
-  return index.locate(id) !== undefined && index.entryOf(id).path === path;
+function isAt(
+  index: FileIndex,
+  id: number,
+  path: string,
+  pathOf = (folder: number): string => index.folders.pathOf(folder)
+): boolean {
+  const found = index.locate(id);
+  if (!found) return false;
+  const { page, slot } = found;
+  return joinPath(pathOf(page.folders[slot]), nameAt(page, slot)) === path;
 }
 
-/** As `findByPath`, for one file and at once, such as for a row that is being drawn. */
+/** As `findIds`, for one file and at once, such as for a row that is being drawn. */
 export function findOne(index: FileIndex, { path, indexId = NONE }: FileEntry): number {
   if (isAt(index, indexId, path)) return indexId;
   const folder = index.folders.finder()(parentOf(path));
@@ -41,18 +49,26 @@ export function findOne(index: FileIndex, { path, indexId = NONE }: FileEntry): 
   return id;
 }
 
-/** The ids under which the index holds files at these paths. One that it lacks is left out. */
-export function* findByPath(index: FileIndex, files: FilePlace[]): Steps<LargeMap<number>> {
+/** For each file in turn, the id under which the index holds its path, or `NONE`. */
+export function* findIds(index: FileIndex, files: FilePlace[]): Steps<Float64Array> {
   const findFolder = index.folders.finder();
-  const ids = new LargeMap<number>();
-  const wantedByFolder = new Map<number, LargeMap<string>>();
-  yield* eachInSteps(files, FILES_PER_STEP, ({ path, indexId = NONE }) => {
-    if (isAt(index, indexId, path)) return ids.set(path, indexId);
-    const folder = findFolder(parentOf(path));
-    if (folder === NONE) return;
-    const wanted = wantedByFolder.get(folder) ?? new LargeMap<string>();
-    wanted.set(nameOf(path), path);
-    wantedByFolder.set(folder, wanted);
+  const pathOf = index.folders.pathMaker();
+  const ids = new Float64Array(files.length);
+  const wantedByFolder = new Map<number, LargeMap<number[]>>();
+  yield* inRanges(files.length, FILES_PER_STEP, (start, end) => {
+    for (let position = start; position < end; position++) {
+      const { path, indexId = NONE } = files[position];
+      ids[position] = isAt(index, indexId, path, pathOf) ? indexId : NONE;
+      if (ids[position] !== NONE) continue;
+      const folder = findFolder(parentOf(path));
+      if (folder === NONE) continue;
+      const wanted = wantedByFolder.get(folder) ?? new LargeMap<number[]>();
+      const name = nameOf(path);
+      const positions = wanted.get(name);
+      if (positions) positions.push(position);
+      else wanted.set(name, [position]);
+      wantedByFolder.set(folder, wanted);
+    }
   });
 
   for (const [folder, wanted] of wantedByFolder) {
@@ -60,12 +76,22 @@ export function* findByPath(index: FileIndex, files: FilePlace[]): Steps<LargeMa
     index.forEachSpan(folder, (...span) => spans.push(span));
     yield* eachInSteps(spans, 1, ([page, start, end]) => {
       for (let slot = start; slot < end; slot++) {
-        const path = wanted.get(nameAt(page, slot));
-        if (path && page.sizes[slot] !== REMOVED_SIZE) ids.set(path, page.firstId + slot);
+        const positions = page.sizes[slot] !== REMOVED_SIZE && wanted.get(nameAt(page, slot));
+        if (positions) for (const position of positions) ids[position] = page.firstId + slot;
       }
     });
   }
   return ids;
+}
+
+/** As `findIds`, by path. One that the index lacks is left out. */
+export function* findByPath(index: FileIndex, files: FilePlace[]): Steps<LargeMap<number>> {
+  const ids = yield* findIds(index, files);
+  const byPath = new LargeMap<number>();
+  yield* eachInSteps(files, FILES_PER_STEP, ({ path }, position) => {
+    if (ids[position] !== NONE) byPath.set(path, ids[position]);
+  });
+  return byPath;
 }
 
 /** Every file with one of these names, in any letter case. */

@@ -74,11 +74,12 @@ export class FolderTable {
   }
 
   /** Adds to the folder's totals, and to those of all above it. */
-  grow(folder: number, bytes: number, fileCount: number, folderCount: number): void {
-    for (let id = folder; id !== NONE; id = this.parents[id]) {
-      this.bytes[id] += bytes;
-      this.fileCounts[id] += fileCount;
-      this.folderCounts[id] += folderCount;
+  grow(folder: number, byteCount: number, fileCount: number, folderCount: number): void {
+    const { parents, bytes, fileCounts, folderCounts } = this;
+    for (let id = folder; id !== NONE; id = parents[id]) {
+      bytes[id] += byteCount;
+      fileCounts[id] += fileCount;
+      folderCounts[id] += folderCount;
     }
   }
 
@@ -108,6 +109,20 @@ export class FolderTable {
       this.lastPath = { folder, path: joinPath(this.root, this.relativePathOf(folder)) };
     }
     return this.lastPath.path;
+  }
+
+  /** Returns a `pathOf` for many folders, which builds each path once, from its parent's. */
+  pathMaker(): (folder: number) => string {
+    const paths = new Map([[ROOT, this.root]]);
+    const pathOf = (folder: number): string => {
+      let path = paths.get(folder);
+      if (path === undefined) {
+        path = joinPath(pathOf(this.parents[folder]), this.names[folder]);
+        paths.set(folder, path);
+      }
+      return path;
+    };
+    return pathOf;
   }
 
   /** The folders at this relative path. Only a disk that heeds letter case has more than one. */
@@ -155,6 +170,11 @@ export class FolderTable {
       }
       return children.get(name) ?? NONE;
     };
-    return path => segmentsUnder(this.root, path)?.reduce(childNamed, ROOT) ?? NONE;
+    let last = { path: this.root, folder: ROOT };
+    return path => {
+      if (path !== last.path)
+        last = { path, folder: segmentsUnder(this.root, path)?.reduce(childNamed, ROOT) ?? NONE };
+      return last.folder;
+    };
   }
 }
