@@ -19,6 +19,7 @@ const PATH_ARGUMENTS: Record<keyof Disk, number[]> = {
   nextBatch: [],
   cancel: [],
   hashFiles: [1],
+  compareFiles: [1],
   inspectFiles: [0],
   inspectFolders: [0],
   isWritable: [0],
@@ -44,7 +45,9 @@ const PATH_ARGUMENTS: Record<keyof Disk, number[]> = {
 };
 
 export function pathsInCall(method: keyof Disk, args: unknown[]): string[] {
-  return PATH_ARGUMENTS[method].flatMap(position => args[position] as string | string[]);
+  return PATH_ARGUMENTS[method]
+    .map(position => args[position] as string | string[] | string[][])
+    .flat(2);
 }
 
 /** A disk whose every method goes through one function: a guard, or a way to another process. */

@@ -4,6 +4,7 @@ import { fromByteArray } from 'base64-js';
 
 import {
   type BatchOutcome,
+  type CompareOutcome,
   type EngineErrorCode,
   type HashOutcome,
   type WalkBatch,
@@ -71,6 +72,12 @@ export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async ()
     }
   }
 
+  async function hashFiles(id: string, paths: string[]): Promise<HashOutcome[]> {
+    const outcomes: HashOutcome[] = [];
+    for (const path of paths) outcomes.push(await digest(id, path));
+    return outcomes;
+  }
+
   function changeEach(
     id: string,
     paths: string[],
@@ -116,9 +123,18 @@ export function createMemoryDisk(phone: MemoryPhone, latency: Latency = async ()
 
     cancel: id => void (walks.delete(id) || cancelled.add(id)),
 
-    async hashFiles(id, paths) {
-      const outcomes: HashOutcome[] = [];
-      for (const path of paths) outcomes.push(await digest(id, path));
+    hashFiles,
+
+    async compareFiles(id, sets) {
+      const outcomes: CompareOutcome[] = [];
+      for (const paths of sets) {
+        const [first, ...others] = await hashFiles(id, paths);
+        outcomes.push(first);
+        for (const other of others) {
+          const isAlike = 'sha256' in first && 'sha256' in other && first.sha256 === other.sha256;
+          outcomes.push(isAlike ? other : { isUnmatched: true });
+        }
+      }
       return outcomes;
     },
 

@@ -23,6 +23,7 @@ const KOTLIN_TO_TYPESCRIPT = {
   Double: 'number',
   Boolean: 'boolean',
   'List<String>': 'string[]',
+  'List<List<String>>': 'string[][]',
   ByteArray: 'Uint8Array',
 };
 

@@ -34,6 +34,8 @@ async function walk({ device, root }, maxDepth = 0, hidden = ['']) {
   return { ...found, folders: folders.slice(1).sort() };
 }
 
+const UNMATCHED = { isUnmatched: true };
+
 const textOf = bytes => Buffer.from(bytes).toString();
 
 describe.each(WORLDS)('%s', (_name, createWorld) => {
@@ -158,6 +160,47 @@ describe.each(WORLDS)('%s', (_name, createWorld) => {
     expect(outcomes.map(({ error }) => error)).toEqual(['NOT_FOUND', 'WRONG_KIND', undefined]);
     engine.cancel('stopped');
     expect(await engine.hashFiles('stopped', [at('d/f')])).toEqual([{ error: 'CANCELLED' }]);
+  });
+
+  test.each([1, 131_072, 300_000])(
+    'of files compared with one of %d bytes, only an identical one gets its hash',
+    async size => {
+      const content = Uint8Array.from({ length: size }, (_, i) => (i * i) % 251);
+      const others = {
+        start: content.slice().fill(255, 0, 1),
+        middle: content.slice().fill(255, size >> 1, (size >> 1) + 1),
+        end: content.slice().fill(255, -1),
+        shorter: content.slice(0, -1),
+        longer: Uint8Array.from([...content, 0]),
+      };
+      for (const [name, bytes] of Object.entries({ ...others, first: content, twin: content }))
+        world.write(name, bytes);
+      const [first, twin, end] = await engine.hashFiles('hash', ['first', 'twin', 'end'].map(at));
+      const sets = [['first', ...Object.keys(others), 'twin'].map(at), [at('end')]];
+      expect(await engine.compareFiles('compare', sets)).toEqual([
+        first,
+        ...Object.keys(others).map(() => UNMATCHED),
+        twin,
+        end,
+      ]);
+    }
+  );
+
+  test('only ordinary files are compared, and comparing can be cancelled', async () => {
+    ['d/a', 'b'].forEach(name => world.write(name, 'same'));
+    world.symlink('b', 'link');
+    const compare = (id, ...names) => engine.compareFiles(id, [names.map(at)]);
+    const [a, b] = await engine.hashFiles('hash', ['d/a', 'b'].map(at));
+    expect(await compare('odd', 'd/a', 'gone', 'd', 'link', 'b')).toEqual([
+      a,
+      UNMATCHED,
+      UNMATCHED,
+      UNMATCHED,
+      b,
+    ]);
+    expect(await compare('odd', 'link', 'b')).toEqual([{ error: 'WRONG_KIND' }, UNMATCHED]);
+    engine.cancel('ended');
+    expect(await compare('ended', 'd/a', 'b')).toEqual([{ error: 'CANCELLED' }, UNMATCHED]);
   });
 
   test('two paths to one file have one inode number', async () => {

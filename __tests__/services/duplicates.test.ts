@@ -54,6 +54,19 @@ describe.each(['partial', 'full'])('in %s mode', hashMode => {
     expect(marksOf(phone)).toEqual([['a.jpg keep', 'b.jpg']]);
   });
 
+  test.each([
+    ['cannot be read', phone => (phone.node('a.jpg').refuses = 'reading')],
+    ['is edited after the scan', phone => phone.add('a.jpg', copy(9))],
+  ])('when the first of three copies %s, the other two are a group', async (_how, change) => {
+    const phone = await launchWith(
+      { 'a.jpg': copy(2), 'b.jpg': copy(1), 'c.jpg': copy() },
+      { hashMode }
+    );
+    phone.onCall(hashMode === 'full' ? 'hashFiles' : 'compareFiles', 1, () => change(phone));
+    expect((await phone.tools.duplicates.find()).skippedCount).toBe(1);
+    expect(marksOf(phone)).toEqual([['b.jpg keep', 'c.jpg']]);
+  });
+
   test('the phases come in order', async () => {
     const phone = await launchWith({ 'a.jpg': copy(), 'b.jpg': copy() }, { hashMode });
     const phases = new Set();
@@ -77,7 +90,7 @@ describe('in partial mode', () => {
     const phone = await launchWith({ a: file(1), b: file(2) });
     const reads = new Set();
     phone.beforeDiskCall = (method, [, position, length]) => {
-      if (method === 'hashFiles') reads.add('all');
+      if (method === 'hashFiles' || method === 'compareFiles') reads.add('all');
       if (method === 'readBase64') reads.add(`${length} at ${position}`);
     };
     expect(await phone.tools.duplicates.find()).toMatchObject({ groups: [], skippedCount: 0 });
@@ -97,6 +110,39 @@ describe('in partial mode', () => {
   ])('%s', async (_name, sizeBytes, differingByte, reads) =>
     expect(await readsFor(sizeBytes, differingByte)).toEqual(reads)
   );
+
+  test('huge files whose ends are all alike need no partial hash', async () => {
+    const phone = await launchWith({ a: copy(0, 600 * MB), b: copy(1, 600 * MB) });
+    const lengths = new Set();
+    phone.beforeDiskCall = (method, [, , length]) => {
+      if (method === 'readBase64') lengths.add(length);
+      if (method === 'hashFiles') phone.tools.duplicates.task.cancel();
+    };
+    await expect(phone.tools.duplicates.find()).rejects.toThrow('CANCELLED');
+    expect([...lengths]).toEqual([4096]);
+  });
+
+  test('many files of one size give the groups that Full gives, and none is read more than twice', async () => {
+    const files = Object.fromEntries(
+      Array.from({ length: 50 }, (_, i) => [
+        `${i}.jpg`,
+        copyOf(i, `photo ${i < 30 ? i % 3 : i}`, 70_000),
+      ])
+    );
+    async function search(hashMode) {
+      const phone = await launchWith(files, { hashMode });
+      const reads = { hashFiles: [], compareFiles: [] };
+      phone.beforeDiskCall = (method, [, paths]) => void reads[method]?.push(...paths.flat());
+      const { groups } = await phone.tools.duplicates.find();
+      return { ...reads, found: [groups.map(({ id }) => id), marksOf(phone)] };
+    }
+    const [quick, full] = [await search('partial'), await search('full')];
+    expect(quick.found).toEqual(full.found);
+    expect([full.found[0].length, full.hashFiles.length, full.compareFiles]).toEqual([3, 50, []]);
+    expect(quick.hashFiles.length).toBeLessThan(40);
+    for (const paths of [quick.hashFiles, quick.compareFiles])
+      expect(new Set(paths).size).toBe(paths.length);
+  });
 
   test('large copies pass the sieves, and one that cannot be read is skipped', async () => {
     const phone = await launchWith({
@@ -135,10 +181,15 @@ test('when the kept copy is deleted elsewhere in the app, another is marked', as
   expect(marksOf(phone)).toEqual([['b.jpg keep', 'c.jpg']]);
 });
 
-test.each(['nextBatch', 'readBase64', 'hashFiles'])(
+test.each(['nextBatch', 'readBase64', 'compareFiles', 'hashFiles'])(
   'a search can be cancelled during %s',
   async method => {
-    const phone = await launchWith({ 'a.jpg': copy(0, 20 * MB), 'b.jpg': copy(0, 20 * MB) });
+    const phone = await launchWith({
+      'a.jpg': copy(0, 20 * MB),
+      'b.jpg': copy(0, 20 * MB),
+      'c.jpg': copy(0, 10),
+      'd.jpg': copy(0, 10),
+    });
     const { duplicates } = phone.tools;
     phone.onCall(method, 1, () => duplicates.task.cancel());
     await expect(duplicates.find()).rejects.toThrow('CANCELLED');
@@ -160,12 +211,12 @@ test('marks cannot change while a cleanup runs', async () => {
 test('a copy that is removed while the search runs is in no group', async () => {
   const phone = await searched({ 'a.jpg': copy(2), 'b.jpg': copy(1), 'c.jpg': copy() });
   const { engine } = phone.device;
-  const hashFiles = async (...args) => {
-    const digests = await engine.hashFiles(...args);
+  const compareFiles = async (...args) => {
+    const digests = await engine.compareFiles(...args);
     await phone.remove('a.jpg');
     return digests;
   };
-  await phone.launch(null, { ...phone.device, engine: { ...engine, hashFiles } });
+  await phone.launch(null, { ...phone.device, engine: { ...engine, compareFiles } });
   await phone.tools.duplicates.find();
   expect(marksOf(phone)).toEqual([['b.jpg keep', 'c.jpg']]);
 });

@@ -278,11 +278,13 @@ export function dieAt(phone, method, start) {
 
 /** The device as it is on a mount that numbers its inodes by path. */
 export function withInodesByPath(device) {
-  const { hashFiles, inspectFiles } = device.engine;
+  const { hashFiles, compareFiles, inspectFiles } = device.engine;
   const engine = {
     ...device.engine,
     hashFiles: async (id, paths) =>
       (await hashFiles(id, paths)).map((digest, i) => ({ ...digest, inode: paths[i] })),
+    compareFiles: async (id, sets) =>
+      (await compareFiles(id, sets)).map((digest, i) => ({ ...digest, inode: sets.flat()[i] })),
     inspectFiles: async paths =>
       (await inspectFiles(paths)).map((facts, i) => ({ ...facts, inode: paths[i] })),
   };

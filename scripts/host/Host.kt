@@ -33,6 +33,8 @@ private fun dispatch(method: String, args: List<*>): Any? {
 
     "hashFiles" -> engine.hashFiles(first, texts(args[1]))
 
+    "compareFiles" -> engine.compareFiles(first, (args[1] as List<*>).map(::texts))
+
     "inspectFiles" -> engine.inspectFiles(texts(args[0]))
 
     "inspectFolders" -> engine.inspectFolders(texts(args[0]))

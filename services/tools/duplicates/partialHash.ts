@@ -11,6 +11,11 @@ export interface Sieve {
   leastBytes: number;
   read(device: Device, file: FileEntry): Promise<Uint8Array[]>;
   keyOf(pieces: Uint8Array[], sizeBytes: number): Steps<string>;
+  /**
+   * For a costly sieve: whether it would read the same bytes from both files, which the engine can
+   * tell much sooner. If all files of a size do, they would get one key, so none is worked out.
+   */
+  readsAlike?(device: Device, id: string, file: FileEntry, other: FileEntry): Promise<boolean>;
 }
 
 const HEAD_BYTES = 4096;
@@ -45,13 +50,20 @@ export const FIRST_BYTES: Sieve = {
   },
 };
 
+/** Past the readable bound the tail is taken early. That is safe: the full hash decides. */
+function endStartsOf({ sizeBytes }: FileEntry): number[] {
+  return [0, Math.min(sizeBytes, READABLE_BYTES) - END_BYTES];
+}
+
 /** Hermes takes as long to decode and hash these 128 kB as the engine's threads over 400 MB. */
 export const PARTIAL_HASH: Sieve = {
   leastBytes: 500_000_000,
-  read(device, { path, sizeBytes }) {
-    // Past the readable bound the tail is taken early. That is safe: the full hash decides.
-    const tailStart = Math.min(sizeBytes, READABLE_BYTES) - END_BYTES;
-    return Promise.all([0, tailStart].map(start => device.readRange(path, start, END_BYTES)));
+  read: (device, file) =>
+    Promise.all(endStartsOf(file).map(start => device.readRange(file.path, start, END_BYTES))),
+  async readsAlike({ engine }, id, file, other) {
+    for (const start of endStartsOf(file))
+      if (!(await engine.compareRange(id, file.path, other.path, start, END_BYTES))) return false;
+    return true;
   },
   keyOf: (ends, sizeBytes) =>
     hashInSteps([...ends, new Uint8Array(Float64Array.of(sizeBytes).buffer)]),
