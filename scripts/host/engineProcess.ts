@@ -69,9 +69,10 @@ export function startEngineProcess(options: JvmOptions = {}): EngineProcess {
             : reject(new DeviceError(errorCodeOf({ code }), String(result)))
         );
         if (stopped) return stop();
+        // Calls that are made together share one write.
         jvm.stdin.cork();
-        for (const piece of encode([call, method, ...args])) jvm.stdin.write(piece);
-        jvm.stdin.uncork();
+        process.nextTick(() => jvm.stdin.uncork());
+        jvm.stdin.write(encode([call, method, ...args]));
       }),
     close: () => void jvm.stdin.end(),
   };

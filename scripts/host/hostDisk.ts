@@ -34,11 +34,13 @@ export function resolveCard(root: string, named: string): string {
 /** Where a path leads, past `..` and links. For a missing path, where its nearest folder does. */
 function destinationOf(target: string): string {
   try {
-    return fs.realpathSync.native(target);
+    // Each removed file is asked after, and an exception costs more than this look.
+    if (fs.existsSync(target)) return fs.realpathSync.native(target);
   } catch {
-    const parent = path.dirname(target);
-    return parent === target ? target : path.join(destinationOf(parent), path.basename(target));
+    // It has gone since.
   }
+  const parent = path.dirname(target);
+  return parent === target ? target : path.join(destinationOf(parent), path.basename(target));
 }
 
 async function dataUriOf(target: string, types: RegExp): Promise<string | null> {

@@ -2,24 +2,46 @@
 
 export type WireValue = null | boolean | number | string | Uint8Array | WireValue[];
 
-function header(tag: string, length: number): Buffer {
-  const bytes = Buffer.from(`${tag}\0\0\0\0`);
-  bytes.writeInt32BE(length, 1);
-  return bytes;
+/** No value needs more for its tag and its length or number. */
+const HEADER_BYTES = 9;
+const MOST_UTF8_BYTES_PER_UNIT = 3;
+
+function mostBytesFor(value: WireValue): number {
+  if (typeof value === 'string') return HEADER_BYTES + value.length * MOST_UTF8_BYTES_PER_UNIT;
+  if (value === null || typeof value !== 'object') return HEADER_BYTES;
+  if (!Array.isArray(value)) return HEADER_BYTES + value.length;
+  return value.reduce<number>((sum, item) => sum + mostBytesFor(item), HEADER_BYTES);
 }
 
-/** Pieces, so that a large byte array is sent without a copy. */
-export function encode(value: WireValue): Uint8Array[] {
-  if (value === null) return [Buffer.from('n')];
-  if (typeof value === 'boolean') return [Buffer.from(value ? 'b\x01' : 'b\0')];
-  if (typeof value === 'number') {
-    const bytes = Buffer.alloc(9, 'd');
-    bytes.writeDoubleBE(value, 1);
-    return [bytes];
+export function encode(message: WireValue): Buffer {
+  const bytes = Buffer.allocUnsafe(mostBytesFor(message));
+  let offset = 0;
+  const putTag = (tag: string): void => void (bytes[offset++] = tag.charCodeAt(0));
+
+  function put(value: WireValue): void {
+    if (value === null) putTag('n');
+    else if (typeof value === 'boolean') {
+      putTag('b');
+      bytes[offset++] = Number(value);
+    } else if (typeof value === 'number') {
+      putTag('d');
+      offset = bytes.writeDoubleBE(value, offset);
+    } else if (typeof value === 'string') {
+      putTag('s');
+      const length = bytes.write(value, offset + 4);
+      offset = bytes.writeInt32BE(length, offset) + length;
+    } else if (Array.isArray(value)) {
+      putTag('l');
+      offset = bytes.writeInt32BE(value.length, offset);
+      value.forEach(put);
+    } else {
+      putTag('y');
+      bytes.set(value, offset + 4);
+      offset = bytes.writeInt32BE(value.length, offset) + value.length;
+    }
   }
-  if (typeof value === 'string') return [header('s', Buffer.byteLength(value)), Buffer.from(value)];
-  if (Array.isArray(value)) return [header('l', value.length), ...value.flatMap(encode)];
-  return [header('y', value.length), value];
+  put(message);
+  return bytes.subarray(0, offset);
 }
 
 export function decode(frame: Buffer): unknown {
