@@ -250,3 +250,15 @@ test('a file that another app deleted is not counted as trashed when the call br
   });
   await expectAsFreshScan(phone);
 });
+
+test('batches that go side by side come from different folders, and every file goes once', async () => {
+  const names = Array.from({ length: 1700 }, (_, i) => `${Math.floor(i / 600)}/${i}.jpg`);
+  const phone = await scanned(Object.fromEntries(names.map(name => [name, 1])));
+  const folders = [];
+  phone.beforeDiskCall = (method, [, paths]) => {
+    if (method === 'renameFiles') folders.push(phone.relative({ path: paths[0] })[0]);
+  };
+  expect(await trash(phone, ...names)).toMatchObject({ doneCount: 1700, alreadyGone: [] });
+  expect(folders.slice(0, 3)).toEqual(['0', '1', '2']);
+  await expectAsFreshScan(phone);
+});

@@ -49,6 +49,8 @@ export interface Execution extends Job {
 export interface Pace {
   filesPerCall: number;
   callsAtOnce: number;
+  /** Set where calls that run at once are to come from distant parts of the plan, and so from different folders. */
+  spreadsOut?: true;
   /** True for a file that may not begin until the one before it in the plan has ended. */
   mustFollow?(file: PlannedFile, previous: PlannedFile): boolean;
 }

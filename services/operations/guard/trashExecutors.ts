@@ -5,11 +5,14 @@ import { originalNameOf, trashPrefixOf } from '@/services/storage/categories/vis
 import type { FileEntry } from '@/types/storage';
 
 import { checkedCall } from './checkedCall';
-import { IN_BATCHES, type Execution, type Executor, type Outcome } from './executor';
+import { IN_BATCHES, type Execution, type Executor, type Outcome, type Pace } from './executor';
 import { tellMediaStore } from './mediaStore';
 import { renameIfUnchanged } from './recheck';
 
 // Android's own trash is a rename in place. It needs no free space and no record, and keeps the time.
+
+/** The system renames in one folder one file at a time, so calls there only wait for each other. */
+const RENAMING: Pace = { ...IN_BATCHES, spreadsOut: true };
 
 async function renameAll(
   execution: Execution,
@@ -55,7 +58,7 @@ export function trashExecutor(execution: Execution): Executor {
   const trashedNameOf = ({ path }: FileEntry): string => prefix + nameOf(path);
   const isTrashable = trashableTestOn(execution.services.volumes.mounted);
   return {
-    ...IN_BATCHES,
+    ...RENAMING,
     refusalFor: file => (isTrashable(file) ? '' : 'ALREADY_IN_TRASH'),
     run: files => renameAll(execution, files, trashedNameOf),
   };
@@ -76,7 +79,7 @@ export function restoreExecutor(execution: Execution): Executor {
   }
 
   return {
-    ...IN_BATCHES,
+    ...RENAMING,
     ignoresProtection: true,
     refusalFor: file => (canBeRestored(file) ? '' : 'NOT_IN_TRASH'),
     targetOf,

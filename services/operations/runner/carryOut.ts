@@ -20,10 +20,19 @@ function* deepestFirst(folders: string[]): Steps<string[][]> {
   return levels.filter(Boolean).reverse();
 }
 
+/** Cuts the items into parts, and takes one from each part in turn. */
+function interleaved<Item>(items: Item[], partCount: number): Item[] {
+  const partLength = Math.ceil(items.length / partCount);
+  const taken: Item[] = [];
+  for (let turn = 0; turn < partLength; turn++)
+    for (let at = turn; at < items.length; at += partLength) taken.push(items[at]);
+  return taken;
+}
+
 /** Splits the files into runs that can go side by side. */
 function* lanesOf(
   files: PlannedFile[],
-  { filesPerCall, mustFollow }: Pace
+  { filesPerCall, callsAtOnce, mustFollow, spreadsOut }: Pace
 ): Steps<PlannedFile[][]> {
   const lanes: PlannedFile[][] = [];
   let lane: PlannedFile[] = [];
@@ -31,7 +40,7 @@ function* lanesOf(
     if (lane.length >= filesPerCall && !mustFollow?.(file, lane[lane.length - 1])) lane = [];
     if (lane.push(file) === 1) lanes.push(lane);
   });
-  return lanes;
+  return spreadsOut ? interleaved(lanes, callsAtOnce) : lanes;
 }
 
 /** Takes a plan through the guard: its files in batches, then its folders. Throws why it had to stop. */

@@ -11,7 +11,7 @@ export async function inParallel<Item>(
       await visit(items[next++]).catch((error: unknown) => failures.push(error));
     }
   }
-  await Promise.all(Array.from({ length: limit }, work));
+  await Promise.all(Array.from({ length: Math.min(limit, items.length) }, work));
   if (failures.length > 0) throw failures[0];
 }
 
