@@ -26,49 +26,27 @@ private fun dispatch(method: String, args: List<*>): Any? {
   val first by lazy { text(0) }
   return when (method) {
     "startWalk" -> engine.startWalk(first, text(1), number(2).toInt(), texts(args[3]))
-
     "nextBatch" -> engine.nextBatch(first)
-
     "cancel" -> engine.cancel(first)
-
     "hashFiles" -> engine.hashFiles(first, texts(args[1]))
-
     "compareFiles" -> engine.compareFiles(first, (args[1] as List<*>).map(::texts))
-
     "inspectFiles" -> engine.inspectFiles(texts(args[0]))
-
     "inspectFolders" -> engine.inspectFolders(texts(args[0]))
-
     "isWritable" -> engine.isWritable(first)
-
     "unlinkFiles" -> engine.unlinkFiles(first, texts(args[1]), args[2] as ByteArray)
-
     "removeEmptyFolder" -> engine.removeEmptyFolder(first)
-
     "renameFiles" -> engine.renameFiles(first, texts(args[1]), args[2] as ByteArray, texts(args[3]))
-
     "makeFolder" -> engine.makeFolder(first)
-
     "copyRange" -> engine.copyRange(first, text(1), text(2), number(3), number(4))
-
     "compareRange" -> engine.compareRange(first, text(1), text(2), number(3), number(4))
-
     "syncPath" -> engine.syncPath(first)
-
     "setModifiedTime" -> engine.setModifiedTime(first, number(1))
-
     "openForOverwrite" -> engine.openForOverwrite(first, text(1))
-
     "writeAt" -> engine.writeAt(first, number(1), args[2] as ByteArray)
-
     "syncFile" -> engine.syncFile(first)
-
     "closeFile" -> engine.closeFile(first)
-
     "getStats" -> engine.getStats(first)
-
     "walkLikeBaseline" -> walkLikeBaseline(first)
-
     else -> error("Unknown method $method")
   }
 }
