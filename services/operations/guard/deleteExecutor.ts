@@ -1,5 +1,7 @@
 import { inspectFile } from '@/services/platform/device/inspectFile';
 import { Refusal } from '@/services/platform/errors/reasons';
+import { sumOf } from '@/services/platform/sums';
+import type { FileEntry } from '@/types/storage';
 
 import { checkedCall } from './checkedCall';
 import { IN_BATCHES, type Execution, type Executor, type Pace } from './executor';
@@ -7,11 +9,17 @@ import { KeptCopies, requireNotFollowed, requireStillKept, type Duplicate } from
 import { tellMediaStore } from './mediaStore';
 import { isUnchanged, unlinkIfUnchanged, unlinkOne } from './recheck';
 
-const GROUP_BY_GROUP: Pace = {
-  filesPerCall: 1,
-  callsAtOnce: 8,
-  mustFollow: (file, previous) => file.twinOf?.sha256 === previous.twinOf?.sha256,
-};
+/** Below this size a duplicate's time goes into its calls, not into reading it, so more can overlap. */
+const SMALL_FILE_BYTES = 1_000_000;
+
+function groupByGroup(files: FileEntry[]): Pace {
+  const areSmall = sumOf(files, file => file.sizeBytes) < files.length * SMALL_FILE_BYTES;
+  return {
+    filesPerCall: 1,
+    callsAtOnce: areSmall ? 24 : 8,
+    mustFollow: (file, previous) => file.twinOf?.sha256 === previous.twinOf?.sha256,
+  };
+}
 
 async function deleteDuplicate(
   execution: Execution,
@@ -43,7 +51,7 @@ export function deleteExecutor(execution: Execution): Executor {
   // A group's duplicates go one at a time, since each is proved against what is there at that moment.
   const isOneByOne = plan.files.some(({ twinOf }) => twinOf);
   return {
-    ...(isOneByOne ? GROUP_BY_GROUP : IN_BATCHES),
+    ...(isOneByOne ? groupByGroup(plan.files) : IN_BATCHES),
 
     async run(files) {
       const { twinOf } = files[0];
