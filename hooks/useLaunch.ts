@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { services } from './appServices';
+import { onReturnToApp } from './onReturnToApp';
 
 /** Launches the services once, and checks access and volumes on each return to the foreground. */
 export function useLaunch(): UseQueryResult<true> {
@@ -14,11 +14,8 @@ export function useLaunch(): UseQueryResult<true> {
 
   useEffect(() => {
     if (!launch.isSuccess) return;
-    const subscription = AppState.addEventListener('change', state => {
-      // Each job checks again for itself, so a failed check here costs nothing.
-      if (state === 'active') services.resume().catch(() => {});
-    });
-    return () => subscription.remove();
+    // Each job checks again for itself, so a failed check here costs nothing.
+    return onReturnToApp(() => services.resume().catch(() => {}));
   }, [launch.isSuccess]);
 
   return launch;

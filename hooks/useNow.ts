@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+
+import { onReturnToApp } from './onReturnToApp';
 
 const TICK_MS = 30_000;
 
@@ -9,10 +10,10 @@ export function useNow(): number {
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), TICK_MS);
     // Timers stop in the background.
-    const subscription = AppState.addEventListener('change', () => setNow(Date.now()));
+    const stopListening = onReturnToApp(() => setNow(Date.now()));
     return () => {
       clearInterval(timer);
-      subscription.remove();
+      stopListening();
     };
   }, []);
   return now;

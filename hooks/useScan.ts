@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -9,6 +8,7 @@ import type { ShownState } from '@/services/storage/scan/shownScan';
 import { baselineOf } from '@/services/storage/scan/snapshots';
 
 import { services } from './appServices';
+import { onReturnToApp } from './onReturnToApp';
 import { useAccess } from './useAccess';
 import { useProgress, useTask, type TaskControls } from './useTask';
 import { useVolume } from './useVolume';
@@ -66,10 +66,6 @@ export function useRefreshWhenStale(): void {
     if (!isGranted) return;
     const refresh = (): unknown => scanner.takeRefreshIfStale() && start();
     refresh();
-    const subscription = AppState.addEventListener(
-      'change',
-      state => state === 'active' && refresh()
-    );
-    return () => subscription.remove();
+    return onReturnToApp(refresh);
   }, [scanner, isGranted, start]);
 }

@@ -1,8 +1,10 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import type { BottomSheetProps } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
-import { AppState, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+
+import { onReturnToApp } from './onReturnToApp';
 
 const RETRY_MS = 400;
 const NO_OFFSET = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -26,10 +28,10 @@ export function useSheetPlacement(): Placement {
   useEffect(() => {
     const place = (): void => ref.current?.snapToIndex(0);
     const retries = isPlaced ? undefined : setInterval(place, RETRY_MS);
-    const returns = AppState.addEventListener('change', state => state === 'active' && place());
+    const stopListening = onReturnToApp(place);
     return () => {
       clearInterval(retries);
-      returns.remove();
+      stopListening();
     };
   }, [isPlaced]);
 
