@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 
 import { NotScannedRow } from '@/components/notScanned/NotScannedRow';
+import { FLUSH_ROW } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useAccess } from '@/hooks/useAccess';
 import { useShownScan } from '@/hooks/useScan';
@@ -31,9 +32,7 @@ export function AboutTheFigures(): ReactElement {
       <Text variant="caption">
         {isPrimary ? t('dashboard.aboutPhone') : t('dashboard.aboutCard')}
       </Text>
-      {snapshot && isGranted && (
-        <NotScannedRow style={{ paddingHorizontal: 0, paddingVertical: 0 }} />
-      )}
+      {snapshot && isGranted && <NotScannedRow style={FLUSH_ROW} />}
     </>
   );
 }

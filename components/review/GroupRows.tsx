@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { LIST_ICONS } from '@/components/icons';
 import { groupTitleOf } from '@/components/suggestions/offerWords';
 import { Section } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Row';
+import { FLUSH_ROW, Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useWords } from '@/hooks/useWords';
 import { formatBytes } from '@/locales/format';
@@ -28,7 +28,7 @@ export function GroupTotals({ groups }: Pick<Overview, 'groups'>): ReactElement 
           title={groupTitleOf(group)}
           value={formatBytes(bytes)}
           valueNote={t('common.files', { count: fileCount })}
-          style={styles.total}
+          style={FLUSH_ROW}
         />
       ))}
     </Section>
@@ -44,7 +44,6 @@ export function GroupHeading({ group }: { group: PlanGroup }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  total: { paddingHorizontal: 0, paddingVertical: 0 },
   heading: {
     paddingHorizontal: space.section,
     paddingTop: space.section,

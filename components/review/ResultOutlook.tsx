@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { LIST_ICONS } from '@/components/icons';
 import { Bar } from '@/components/ui/Bar';
 import { Section } from '@/components/ui/Card';
 import { Figures } from '@/components/ui/Figures';
-import { Row } from '@/components/ui/Row';
+import { FLUSH_ROW, Row } from '@/components/ui/Row';
 import { useSuggestionTotals } from '@/hooks/useFileList';
 import { usePalette } from '@/hooks/usePalette';
 import { closeSheet } from '@/hooks/useReview';
@@ -72,7 +71,7 @@ export function NextSteps(): ReactElement | null {
             title={title}
             lines={[t('common.files', { count: total.fileCount })]}
             value={formatBytes(total.bytes)}
-            style={styles.step}
+            style={FLUSH_ROW}
             onPress={() => {
               closeSheet();
               // With only the tabs open, `dismissTo` would replace them.
@@ -85,5 +84,3 @@ export function NextSteps(): ReactElement | null {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ step: { paddingHorizontal: 0, paddingVertical: 0 } });

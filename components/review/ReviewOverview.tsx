@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Thumbnail, ThumbnailButton } from '@/components/files/Thumbnail';
 import { FOLDER_ICON, KIND_ICONS } from '@/components/icons';
 import { Section } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Row';
+import { FLUSH_ROW, Row } from '@/components/ui/Row';
 import { usePathFormat, useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
 import { formatBytes, shortenFolderPath } from '@/locales/format';
@@ -87,7 +87,7 @@ export function Places({
             lines={[path !== name && path]}
             value={formatBytes(folder.bytes)}
             valueNote={t('common.files', { count: folder.fileCount })}
-            style={styles.place}
+            style={FLUSH_ROW}
           />
         );
       })}
@@ -97,7 +97,7 @@ export function Places({
           title={t('review.otherFolders', { count: rest.length })}
           value={formatBytes(sumOf(rest, folder => folder.bytes))}
           valueNote={t('common.files', { count: sumOf(rest, folder => folder.fileCount) })}
-          style={styles.place}
+          style={FLUSH_ROW}
         />
       )}
     </Section>
@@ -106,5 +106,4 @@ export function Places({
 
 const styles = StyleSheet.create({
   pictures: { flexDirection: 'row', gap: space.tight, minHeight: LEAST_PICTURE_SIZE },
-  place: { paddingHorizontal: 0, paddingVertical: 0 },
 });

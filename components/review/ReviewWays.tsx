@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { CheckRow } from '@/components/ui/CheckRow';
 import type { ChoiceProps } from '@/components/ui/Choice';
 import { RadioRows } from '@/components/ui/RadioRows';
+import { FLUSH_ROW } from '@/components/ui/Row';
 import { useReviewState } from '@/hooks/useReview';
 import { useTextRoom } from '@/hooks/useTextRoom';
 import { usePathFormat } from '@/hooks/useVolume';
@@ -100,11 +100,9 @@ export function ReviewWays({ review }: { review: Review }): ReactElement {
           onPress={() => review.choose({ takesEmptiedFolders: !takesEmptiedFolders })}
           title={t('review.takeFolders', { count: emptiedFolders.length })}
           lines={emptiedFolders.slice(0, NAMED_FOLDERS).map(formatPath)}
-          style={styles.folders}
+          style={FLUSH_ROW}
         />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ folders: { paddingHorizontal: 0, paddingVertical: 0 } });

@@ -32,6 +32,9 @@ export interface RowProps {
   style?: ViewStyle;
 }
 
+/** The style of a row inside something that has its own padding. */
+export const FLUSH_ROW: ViewStyle = { paddingHorizontal: 0, paddingVertical: 0 };
+
 export function Row(props: RowProps): ReactElement {
   const { title, icon, leading, value, valueNote, trailing, clamp, children, onPress } = props;
   const { picture } = props;
