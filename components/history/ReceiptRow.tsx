@@ -8,8 +8,8 @@ import { IconSquare } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { usePathFormat, useVolume } from '@/hooks/useVolume';
 import { useWords } from '@/hooks/useWords';
-import { formatBytes, formatDate } from '@/locales/format';
-import { joinFacts } from '@/locales/phrases';
+import { formatBytes } from '@/locales/format';
+import { formatFileDate, joinFacts } from '@/locales/phrases';
 import { nameOf, parentOf } from '@/services/platform/device/paths';
 import { kindOf } from '@/services/storage/categories/fileKinds';
 import { originalNameOf } from '@/services/storage/categories/visibility';
@@ -33,7 +33,7 @@ export function ReceiptRow({ file, wasDeleted, isStillInTrash }: Props): ReactEl
     <Row
       title={name}
       lines={[
-        joinFacts([formatBytes(file.sizeBytes), formatDate(file.modifiedAt)], 'dot'),
+        joinFacts([formatBytes(file.sizeBytes), formatFileDate(file)], 'dot'),
         formatPath(parentOf(file.path)),
         hasLeftTrash && t('history.receipt.leftTrash'),
       ]}
