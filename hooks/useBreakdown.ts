@@ -15,7 +15,6 @@ export interface ShownBreakdown extends Breakdown {
   totals: CategoryTotals;
   /** The used figure that the rows add up to: a stored scan's own, not today's. */
   usedBytes: number;
-  isLive: boolean;
 }
 
 /** The shown scan's figures or, during a volume's first scan, those that are filling in. */
@@ -30,10 +29,5 @@ export function useBreakdown(): ShownBreakdown | null {
   const scan =
     snapshot ?? (progress && { totals: progress.totals, usedBytes: volume.capacity.usedBytes });
   if (!scan || !isGranted) return null;
-  return {
-    ...breakdownOf(scan),
-    totals: scan.totals,
-    usedBytes: scan.usedBytes,
-    isLive: !snapshot,
-  };
+  return { ...breakdownOf(scan), totals: scan.totals, usedBytes: scan.usedBytes };
 }

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useAppCacheDialog } from '@/hooks/useCache';
 import { useWords } from '@/hooks/useWords';
 import { formatBytes } from '@/locales/format';
-import { joinSentences } from '@/locales/phrases';
+import { joinSentences, reasonAlone } from '@/locales/phrases';
 import type { AppCacheOutcome } from '@/services/tools/cache/appCaches';
 
 function wordsFor(t: TFunction, { answer, freeBytesChange }: AppCacheOutcome): string {
@@ -37,9 +37,7 @@ export function OtherAppsCaches({ onCleared }: { onCleared?(): void }): ReactEle
       <Banner
         message={
           refusal &&
-          (refusal === 'PROTECTED'
-            ? t('cache.otherApps.protected')
-            : t('common.reasonAlone', { reason: t(`reasons.${refusal}`) }))
+          (refusal === 'PROTECTED' ? t('cache.otherApps.protected') : reasonAlone(refusal))
         }
       />
     </Card>

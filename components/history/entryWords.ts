@@ -73,7 +73,7 @@ export function shredWordsOf(job: ShredJob, formatPath: PathFormat): EntryWords 
   };
 }
 
-export function cleanupTitleOf({ tool, subject }: CleanupJob): string {
+function cleanupTitleOf({ tool, subject }: CleanupJob): string {
   if (tool !== 'dashboard') return t(`shell.tools.${tool}`);
   if (subject === 'trash') return t('trash.title');
   if (subject === 'worthALook') return t('suggestions.title');
