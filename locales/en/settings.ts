@@ -1,6 +1,6 @@
 /** The Settings tab. */
 export const settings = {
-  eyebrow: 'Changes apply to the next run',
+  eyebrow: 'Changes are saved at once',
   scanning: 'Scanning',
   depth: {
     title: 'Scan depth',
