@@ -13,8 +13,8 @@ export function useFollowedLanguage(): void {
   const { language, region } = localeFor(useSettings().language, phoneTags);
   useLayoutEffect(() => {
     setLocale({ language, region });
-    // These hold from the next start, and `Directed` turns the layout until then. React Native does
-    // not detect a right-to-left language by itself.
+    // React Native does not detect a right-to-left language by itself. These calls change `isRTL`
+    // only at the next start, so `Directed` turns the layout until then.
     I18nManager.allowRTL(isRightToLeft());
     I18nManager.forceRTL(isRightToLeft());
     I18nManager.swapLeftAndRightInRTL?.(false);

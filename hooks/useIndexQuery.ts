@@ -22,7 +22,10 @@ export function identityKeyOf(value: object | undefined): number | undefined {
   return value && identityKeys.get(value);
 }
 
-/** Something derived from the shown index, and derived again whenever that or `key` changes. Null waits. */
+/**
+ * Something derived from the shown index, and derived again whenever that or `key` changes.
+ * Nothing is derived while `derivation` is null.
+ */
 export function useIndexQuery<Result>(
   key: unknown[],
   derivation: Derivation<Result> | null

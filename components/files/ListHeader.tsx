@@ -42,7 +42,7 @@ export function ListHeader({
   const { isReadOnly } = useVolume().volume;
   const { matches, removable, bursts } = list;
   const protectedCount = matches.fileCount - removable.fileCount;
-  // Among bursts it would leave no shot of any.
+  // In the list of bursts, Select all would take every shot of each burst.
   const canSelectAll = removable.fileCount > 1 && !isReadOnly && !bursts;
   return (
     <View style={styles.header}>

@@ -12,7 +12,7 @@ export function countFilesLostWith(doomed: ShredJob[], all: ShredJob[]): number 
     all.filter(job => flagsDamage(job) && !doomedIds.has(job.id)).map(fileOf)
   );
   const lost = doomed.filter(flagsDamage).filter(
-    // Such a file may lie under the job's id, which no other entry gives.
+    // The shred may have renamed its file to the job's id, and only its own entry has that name.
     job => job.error === 'APP_CLOSED_WHILE_DELETING' || !stillNamed.has(fileOf(job))
   );
   return new Set(lost.map(fileOf)).size;

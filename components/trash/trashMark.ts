@@ -10,7 +10,7 @@ export function trashMarkOf(path: string, volumes: Volume[]): string | null {
   const expiry = expiryOf(nameOf(path));
   if (expiry !== null) {
     const days = Math.ceil((expiry - Date.now()) / DAY_MS);
-    // Quick operations get neighbouring seconds, which must not count as another day.
+    // An expiry is put off by a few seconds to keep it unique, which must not read as another day.
     const count = days === TRASH_DAYS + 1 ? TRASH_DAYS : days;
     return count > 0 ? t('trash.daysLeft', { count }) : t('trash.overdue');
   }

@@ -23,7 +23,7 @@ export function textStyleOf(variant: TextVariant, maxScale?: number | null): Tex
   return { ...rest, fontSize: fontSize * scale, lineHeight: lineHeight * scale };
 }
 
-/** There, left and right already follow the layout's direction. */
+/** In Android's text, left and right already follow the layout's direction. */
 const ON_ANDROID = { start: 'left', center: 'center', end: 'right' };
 
 /** Aligned by the layout and not by its own script, so that any name stays in line with its row. */

@@ -7,7 +7,7 @@ export const KEPT_JOBS = 1000;
 /** AsyncStorage holds 6 MB in all, and there are two kinds of job. */
 const KEPT_BYTES = 2_000_000;
 
-/** Records of one kind, newest first. Memory leads, so the app works when the store does not. */
+/** Records of one kind, newest first. Changes show at once, even if saving them fails. */
 export class Collection<Item extends { id: string; order: number }> {
   readonly state = createStore<{ items: Item[] }>(() => ({ items: [] }));
   /** Whether `load` read every record of this kind. */
