@@ -1,3 +1,5 @@
+import { lightPalette } from '@/theme/colors';
+
 import { expect, INTERNAL, test } from './app';
 
 const addSampleFile = (page, path, sizeBytes) =>
@@ -151,3 +153,17 @@ for (const [width, height, fontScale] of [
       await expect(part).toBeInViewport({ ratio: 1 });
   });
 }
+
+test('the whole screen follows a change of the phone’s theme while it opens', async ({
+  app,
+  page,
+}) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await app.open();
+  await app.scan();
+  await app.control('Free up space').click();
+  await page.emulateMedia({ colorScheme: 'light' });
+  const [red, green, blue] = Buffer.from(lightPalette.text.slice(1), 'hex');
+  for (const words of ['Worth a look', 'Old chat media'])
+    await expect(app.text(words)).toHaveCSS('color', `rgb(${red}, ${green}, ${blue})`);
+});
