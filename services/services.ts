@@ -70,7 +70,7 @@ export function createServices(device: Device): Services {
   // A restored file counts as kept.
   runner.task.state.subscribe(({ result }, before) => {
     if (result !== before.result && result?.action === 'restore')
-      shared.keptFiles.set(result.placed, true);
+      shared.keptFiles.add(result.placed);
   });
 
   /** A card keeps its tools after it is pulled, so a job that it cut short is still accounted for. */

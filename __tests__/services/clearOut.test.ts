@@ -114,6 +114,12 @@ test('a file that was kept or restored stays out of a ticked row, after a restar
   });
 });
 
+function tickedByRow(phone, name) {
+  const { page, named } = openPage(phone);
+  page.setOffers(named(name), true);
+  return tickedIn(phone, page);
+}
+
 const failing = (owner, method) => async phone => {
   const spy = jest.spyOn(phone[owner], method).mockRejectedValue(new Error('I/O'));
   (await phone.launch()).tools.lists.keep([{ path: phone.at('x'), sizeBytes: 1, modifiedAt: 1 }]);
@@ -136,9 +142,20 @@ test.each(
   await phone.settled();
   await event(phone);
   await (await phone.launch({ scanDepth: null })).scan();
-  const { page, named } = openPage(phone);
-  page.setOffers(named('installers'), true);
-  expect(await tickedIn(phone, page)).toEqual(['Download/b.apk']);
+  expect(await tickedByRow(phone, 'installers')).toEqual(['Download/b.apk']);
+});
+
+test('ticking a copy of a kept file leaves that file kept', async () => {
+  const alike = { sizeBytes: 30, modifiedAt: Date.now() - DAY };
+  const phone = await scanned({ 'Download/a.apk': alike, 'Download/b.apk': alike });
+  phone.tools.lists.keep(
+    phone.find({ search: 'a.apk' }).filter(({ path }) => path.endsWith('/a.apk'))
+  );
+  const list = phone.tools.lists.open({ filter: {} });
+  list.set(phone.find({ search: 'b' }), true);
+  expect(await tickedIn(phone, list)).toEqual(['Download/b.apk']);
+  await phone.settled();
+  expect(await tickedByRow(phone, 'installers')).not.toContain('Download/a.apk');
 });
 
 test('unticking a row unticks its files in the others', async () => {

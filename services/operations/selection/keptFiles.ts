@@ -64,12 +64,13 @@ export class KeptFiles {
     await this.saves.drained();
   }
 
-  set(files: FileEntry[], isKept: boolean): void {
+  /** There is no way back, which would also release a copy with the same size and time. A tick by hand still takes the file. */
+  add(files: FileEntry[]): void {
     void this.queue.add(async () => {
       const countBefore = this.fingerprints.size;
       await runToEnd(
         eachInSteps(files, FILES_PER_STEP, ({ sizeBytes, modifiedAt }) =>
-          this.fingerprints[isKept ? 'add' : 'delete'](fingerprintOf(sizeBytes, modifiedAt))
+          this.fingerprints.add(fingerprintOf(sizeBytes, modifiedAt))
         ),
         this.services.device
       );

@@ -84,7 +84,7 @@ export class OpenLists {
 
   /** Records these files as kept, and unticks them in every other list. */
   keep(files: FileEntry[], keptIn?: ListStore): void {
-    this.services.keptFiles.set(files, true);
+    this.services.keptFiles.add(files);
     this.untick(files, keptIn);
   }
 
@@ -94,8 +94,8 @@ export class OpenLists {
   }
 
   private noteChoice(store: ListStore, { named, areTicked, unticked }: Choice): void {
-    if (areTicked) this.services.keptFiles.set(named, false);
-    else if (named.length > 0) this.keep(named, store);
+    if (areTicked) return;
+    if (named.length > 0) this.keep(named, store);
     // Unticking a month trims a suggestion. Elsewhere it may only take back a tap.
     else if (store.scope.filter.suggestion) this.keep(unticked, store);
     else this.untick(unticked, store);
