@@ -67,10 +67,11 @@ export function createServices(device: Device): Services {
     return tools;
   }
 
-  // A restored file counts as kept.
   runner.task.state.subscribe(({ result }, before) => {
-    if (result !== before.result && result?.action === 'restore')
-      shared.keptFiles.add(result.placed);
+    if (!result || result === before.result) return;
+    // A restored file counts as kept.
+    if (result.action === 'restore') shared.keptFiles.add(result.placed);
+    shared.keptFiles.catchUp();
   });
 
   /** A card keeps its tools after it is pulled, so a job that it cut short is still accounted for. */
@@ -115,6 +116,7 @@ export function createServices(device: Device): Services {
     },
 
     async resume() {
+      shared.keptFiles.catchUp();
       await Promise.all([shared.access.recheck(), shared.volumes.refresh()]);
       await catchUp();
     },

@@ -158,6 +158,24 @@ test('ticking a copy of a kept file leaves that file kept', async () => {
   expect(await tickedByRow(phone, 'installers')).not.toContain('Download/a.apk');
 });
 
+test('what was kept on a full phone is saved once a cleanup has made room', async () => {
+  const phone = await scanned(FILES);
+  const { page, named } = openPage(phone);
+  page.setOffers(named('installers'), true);
+  const sheet = await openSheet(phone, page);
+  const write = jest.spyOn(phone.privateFiles, 'write').mockRejectedValue(new Error('ENOSPC'));
+  sheet.set('Download/a.apk', false);
+  await phone.settled();
+  write.mockRestore();
+  await sheet.confirm();
+  await phone.settled();
+  await (await phone.launch()).scan();
+  expect([await tickedByRow(phone, 'installers'), phone.find({ search: 'apk' }).length]).toEqual([
+    [],
+    1,
+  ]);
+});
+
 test('unticking a row unticks its files in the others', async () => {
   const phone = await scanned(FILES);
   const { page, named } = openPage(phone);

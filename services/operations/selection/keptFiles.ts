@@ -35,6 +35,7 @@ export class KeptFiles {
   private readonly saves = new SerialQueue();
   private stored: Bundle[] = [];
   private isRead = false;
+  private isSaved = true;
   private isSaveDue = false;
 
   constructor(private readonly services: PlatformServices) {}
@@ -76,9 +77,15 @@ export class KeptFiles {
       );
       if (this.fingerprints.size === countBefore) return;
       this.state.setState({}, true);
-      if (!this.isSaveDue) void this.saves.add(() => this.save());
-      this.isSaveDue = true;
+      this.isSaved = false;
+      this.catchUp();
     });
+  }
+
+  /** Reads and saves whatever is still to be, such as what a full phone had no room for. */
+  catchUp(): void {
+    if (!this.isSaveDue) void this.saves.add(() => this.save());
+    this.isSaveDue = true;
   }
 
   among(matches: Matches): Steps<Matches> {
@@ -95,11 +102,13 @@ export class KeptFiles {
     const { device, records, notices } = this.services;
     this.isSaveDue = false;
     if (!this.isRead) await this.load();
-    if (!this.isRead) return;
+    if (!this.isRead || this.isSaved) return;
+    this.isSaved = true;
     const numbers = new Float64Array([...this.fingerprints].slice(-MOST_KEPT));
     const bundle = await writeBundle(device, PREFIX, { text: '', numbers }).catch(() => null);
     if (!bundle) notices.post('couldNotSave');
-    else if (await records.write(KEY, { bundle })) this.stored = [bundle];
+    if (bundle && (await records.write(KEY, { bundle }))) this.stored = [bundle];
+    else this.isSaved = false;
     await removeOtherBundles(device, PREFIX, this.stored);
   }
 }
