@@ -176,6 +176,18 @@ test('what was kept on a full phone is saved once a cleanup has made room', asyn
   ]);
 });
 
+test('no row is ticked until the kept files have been read', async () => {
+  const phone = await scanned(FILES);
+  phone.tools.lists.keep(phone.find({ largerThan: 25 }));
+  await phone.settled();
+  const read = jest.spyOn(phone.privateFiles, 'readBytes').mockRejectedValue(new Error('I/O'));
+  await (await phone.launch()).scan();
+  read.mockRestore();
+  expect(await tickedByRow(phone, 'installers')).toEqual([]);
+  await phone.settled();
+  expect(await tickedByRow(phone, 'installers')).toEqual(['Download/b.apk']);
+});
+
 test('unticking a row unticks its files in the others', async () => {
   const phone = await scanned(FILES);
   const { page, named } = openPage(phone);

@@ -43,15 +43,23 @@ export class KeptFiles {
   async load(): Promise<void> {
     const { device, records, notices } = this.services;
     const reading = await records.readAll(KEY, z.object({ bundle: bundleSchema }));
-    this.isRead = reading.isComplete;
     this.stored = reading.records.map(({ bundle }) => bundle);
     try {
       const saved = this.stored[0] && (await readBundle(device, this.stored[0]));
       if (saved) this.fingerprints = new Set([...saved.numbers, ...this.fingerprints]);
+      this.isRead = reading.isComplete;
     } catch (error) {
       this.isRead = !(error instanceof UnreadableBundleError);
       notices.post('couldNotRead');
     }
+  }
+
+  /** False while the stored ones cannot be read. It then says so, and tries again. */
+  checkKnown(): boolean {
+    if (this.isRead) return true;
+    this.services.notices.post('couldNotRead');
+    this.catchUp();
+    return false;
   }
 
   /** Resolves once every change so far counts. */

@@ -71,6 +71,7 @@ export class OpenLists {
 
   /** For a list whose rows the user does not see, so it leaves out what they have chosen to keep. */
   tickUnseen(store: ListStore): void {
+    if (!this.services.keptFiles.checkKnown()) return;
     store.choose(NO_NARROWING);
     store.dispatch({ type: 'allBut', keptAmong: files => this.services.keptFiles.among(files) });
   }
