@@ -236,6 +236,25 @@ describe('a saved list', () => {
     expect([totalsOn(phone), phone.find().length]).toEqual([{ Chat: 0, Trip: 0, Rest: 0 }, 3]);
   });
 
+  test('leaves out a month that was unticked in it', async () => {
+    const phone = await scanned({
+      'old.pdf': 1,
+      'new.pdf': { sizeBytes: 2, modifiedAt: Date.now() },
+    });
+    await phone.app.savedLists.add('primary', 'Papers', { type: 'pdf' });
+    await tickedByRow(phone, 'Papers');
+    const list = phone.tools.lists.open({ filter: openPage(phone).named('Papers')[0].filter });
+    const period = { from: Date.now() - DAY, before: Date.now() + DAY };
+    list.dispatch({
+      type: 'period',
+      period,
+      isTicked: false,
+      seen: list.state.getState().ticked.list,
+    });
+    await phone.settled();
+    expect(await tickedByRow(phone, 'Papers')).toEqual(['old.pdf']);
+  });
+
   test('can be renamed and removed, and a bad name or a failed save changes nothing', async () => {
     const phone = await scanned(FILES);
     const { savedLists } = phone.app;

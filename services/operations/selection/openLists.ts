@@ -97,9 +97,16 @@ export class OpenLists {
   private noteChoice(store: ListStore, { named, areTicked, unticked }: Choice): void {
     if (areTicked) return;
     if (named.length > 0) this.keep(named, store);
-    // Unticking a month trims a suggestion. Elsewhere it may only take back a tap.
-    else if (store.scope.filter.suggestion) this.keep(unticked, store);
+    // Unticking a month trims a row of Worth a look. Elsewhere it may only take back a tap.
+    else if (this.isWorthALook(store.scope)) this.keep(unticked, store);
     else this.untick(unticked, store);
+  }
+
+  private isWorthALook(scope: ListScope): boolean {
+    const saved = this.services.savedLists.all.items;
+    return (
+      !!scope.filter.suggestion || saved.some(({ filter }) => keyOf({ filter }) === keyOf(scope))
+    );
   }
 
   private create(
