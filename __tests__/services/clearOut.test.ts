@@ -188,6 +188,19 @@ test('no row is ticked until the kept files have been read', async () => {
   expect(await tickedByRow(phone, 'installers')).toEqual(['Download/b.apk']);
 });
 
+test('marks that could not be read do not come back for a file that was kept meanwhile', async () => {
+  const phone = await scanned(FILES);
+  await tickedByRow(phone, 'installers');
+  await phone.settled();
+  const read = jest.spyOn(phone.privateFiles, 'readBytes').mockRejectedValue(new Error('I/O'));
+  await (await phone.launch()).scan();
+  read.mockRestore();
+  phone.tools.lists.keep(phone.find({ largerThan: 25 }));
+  await phone.settled();
+  await phone.launch();
+  expect(await tickedIn(phone, openPage(phone).page)).toEqual([]);
+});
+
 test('unticking a row unticks its files in the others', async () => {
   const phone = await scanned(FILES);
   const { page, named } = openPage(phone);

@@ -20,6 +20,8 @@ const MOST_SAVED_MARKS = 20_000;
 export class OpenLists {
   private readonly stores = new Map<string, ListStore>();
   private readonly unsaved = new Set<ListStore>();
+  /** Those whose stored marks could not be read, and may be at the next launch. */
+  private readonly unread = new Set<ListStore>();
   private readonly saves = new SerialQueue();
 
   constructor(
@@ -90,8 +92,11 @@ export class OpenLists {
   }
 
   private untick(files: FileEntry[], except?: ListStore): void {
-    for (const store of files.length > 0 ? this.stores.values() : [])
+    for (const store of files.length > 0 ? this.stores.values() : []) {
       if (store !== except) store.dispatchIfInUse({ type: 'sparedElsewhere', files });
+      // Its stored marks may hold these files, so they are replaced.
+      if (this.unread.delete(store)) this.saveSoon(store);
+    }
   }
 
   private noteChoice(store: ListStore, { named, areTicked, unticked }: Choice): void {
@@ -115,7 +120,10 @@ export class OpenLists {
     sitting?: Promise<Sitting | null>
   ): ListStore {
     let savedCount = 0;
-    void sitting?.then(saved => (savedCount = saved?.marks.length ?? 0));
+    void sitting?.then(saved => {
+      if (saved) savedCount = saved.marks.length;
+      else this.unread.add(store);
+    });
     const store: ListStore = new ListStore(this.services, this.shown, scope, {
       choices,
       sitting,
