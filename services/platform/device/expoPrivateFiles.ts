@@ -7,14 +7,15 @@ import type { PrivateFiles } from './gateway';
 // Under the app's `files`, which Android never clears by itself. The names are plain ASCII.
 const FOLDER = `${legacy.documentDirectory}scans/`;
 
-const makeFolder = (): Promise<void> => legacy.makeDirectoryAsync(FOLDER, { intermediates: true });
+const ensureFolder = (): Promise<void> =>
+  legacy.makeDirectoryAsync(FOLDER, { intermediates: true });
 
 /** Bytes go through the newer `File`, because the legacy API has them only as base64. */
 export const expoPrivateFiles: PrivateFiles = {
-  list: () => makeFolder().then(() => legacy.readDirectoryAsync(FOLDER)),
+  list: () => ensureFolder().then(() => legacy.readDirectoryAsync(FOLDER)),
 
   async write(name, content) {
-    await makeFolder();
+    await ensureFolder();
     if (typeof content === 'string') return legacy.writeAsStringAsync(FOLDER + name, content);
     const file = new File(FOLDER + name);
     file.write(content);
