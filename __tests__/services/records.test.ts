@@ -8,6 +8,7 @@ const DEFAULTS = {
   defaultPasses: 1,
   showHidden: false,
   appearance: 'auto',
+  language: 'auto',
 };
 const keysOf = (phone, prefix) => [...phone.stored.keys()].filter(key => key.startsWith(prefix));
 
@@ -20,6 +21,7 @@ test('settings have their defaults and survive a restart', async () => {
     defaultPasses: 7,
     showHidden: true,
     appearance: 'dark',
+    language: 'de',
   };
   await phone.app.preferences.update(changed);
   expect((await phone.launch()).app.preferences.state.getState()).toEqual(changed);
