@@ -8,7 +8,7 @@ import {
   UnreadableBundleError,
   writeBundle,
 } from '@/services/platform/records/bundles';
-import { bundleSchema, type Bundle } from '@/services/platform/records/schemas';
+import { bundleSchema } from '@/services/platform/records/schemas';
 import { SerialQueue } from '@/services/platform/steps/serialQueue';
 import { eachInSteps, runToEnd, type Steps } from '@/services/platform/steps/steps';
 import { narrow, type Matches } from '@/services/storage/query/matches';
@@ -33,7 +33,6 @@ export class KeptFiles {
   private fingerprints = new Set<number>();
   private readonly queue = new SerialQueue();
   private readonly saves = new SerialQueue();
-  private stored: Bundle[] = [];
   private isRead = false;
   private isSaved = true;
   private isSaveDue = false;
@@ -43,9 +42,9 @@ export class KeptFiles {
   async load(): Promise<void> {
     const { device, records, notices } = this.services;
     const reading = await records.readAll(KEY, z.object({ bundle: bundleSchema }));
-    this.stored = reading.records.map(({ bundle }) => bundle);
+    const [record] = reading.records;
     try {
-      const saved = this.stored[0] && (await readBundle(device, this.stored[0]));
+      const saved = record && (await readBundle(device, record.bundle));
       if (saved) this.fingerprints = new Set([...saved.numbers, ...this.fingerprints]);
       this.isRead = reading.isComplete;
     } catch (error) {
@@ -115,8 +114,9 @@ export class KeptFiles {
     const numbers = new Float64Array([...this.fingerprints].slice(-MOST_KEPT));
     const bundle = await writeBundle(device, PREFIX, { text: '', numbers }).catch(() => null);
     if (!bundle) notices.post('couldNotSave');
-    if (bundle && (await records.write(KEY, { bundle }))) this.stored = [bundle];
+    // A write that reports failure may still have been stored, so no bundle goes before one succeeds.
+    if (bundle && (await records.write(KEY, { bundle })))
+      await removeOtherBundles(device, PREFIX, [bundle]);
     else this.isSaved = false;
-    await removeOtherBundles(device, PREFIX, this.stored);
   }
 }
