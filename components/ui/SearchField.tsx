@@ -17,6 +17,8 @@ interface Props {
   onFocus(): void;
 }
 
+const LEAST_WIDTH = 108;
+
 export function SearchField({ value, autoFocus, onChange, onFocus }: Props): ReactElement {
   const t = useWords();
   const { card, border, text, muted, tones } = usePalette();
@@ -25,6 +27,7 @@ export function SearchField({ value, autoFocus, onChange, onFocus }: Props): Rea
     <View
       style={[
         styles.field,
+        value !== '' && styles.withClearButton,
         { backgroundColor: card, borderColor: hasFocus ? tones.green.solid : border },
       ]}
     >
@@ -62,7 +65,7 @@ export function SearchField({ value, autoFocus, onChange, onFocus }: Props): Rea
 const styles = StyleSheet.create({
   field: {
     flexGrow: 1,
-    flexBasis: 108,
+    flexBasis: LEAST_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.small,
@@ -70,5 +73,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: corners.field,
   },
+  withClearButton: { flexBasis: LEAST_WIDTH + space.small + TOUCH_TARGET },
   input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, outlineStyle: 'solid', outlineWidth: 0 },
 });
