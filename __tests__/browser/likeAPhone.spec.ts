@@ -82,8 +82,8 @@ test('on Android 10 a card says that it is read only, and nothing can be ticked'
   await app.scan();
   await offersNothing('Worth a look');
   await expect(app.text(/B worth a look$/)).toHaveCount(0);
-  await app.tap('Free up space');
-  await offersNothing(/^Together/);
+  await app.tap('Look');
+  await offersNothing(/suggestions come to/);
   await app.tap('Back');
   await app.tap(/^Media,/);
   await app.tap(/^Holiday/);
